@@ -1,0 +1,15 @@
+/** Palette order: the five base cells, then the additional decreases. */
+export const STITCH_CODES = ['K', 'P', 'YO', 'K2TOG', 'NONE', 'SSK', 'P2TOG', 'SK2P', 'CDD'] as const;
+
+export type StitchCode = (typeof STITCH_CODES)[number];
+
+/** `cells` is row-major, with rowIndex 0 at the bottom and columnIndex 0 at the left. */
+export interface ChartGrid {
+  width: number;
+  height: number;
+  cells: readonly StitchCode[];
+}
+
+/** What the knitter does for one cell. It depends on the side from which the row is worked. */
+export type Operation =
+  'k' | 'p' | 'yo' | 'k2tog' | 'p2tog' | 'ssk' | 'ssp' | 'sk2p' | 'sssp' | 'cdd' | 'cddp';

@@ -1,0 +1,40 @@
+// The yarn's centreline: a cubic Hermite spline through control points. The vertex shader draws the same one.
+import {addVectors, getDistance, normalizeVector, scaleVector, subtractVectors, type Vec3} from './vec3';
+
+/** A span's tangents are as long as its chord, up to this limit, so unevenly spaced points never overshoot. */
+export const MAX_TANGENT_LENGTH = 4;
+
+/** The unit bisector of the two chords that meet at `index`. */
+function getTangent(controlPoints: readonly Vec3[], index: number): Vec3 {
+  const point = controlPoints[index];
+  const incoming = normalizeVector(subtractVectors(point, controlPoints[index - 1] ?? point));
+  const outgoing = normalizeVector(subtractVectors(controlPoints[index + 1] ?? point, point));
+  return normalizeVector(addVectors(incoming, outgoing));
+}
+
+/** Samples the span from `index` to `index + 1` about `spacing` apart or closer, without its start point. */
+export function sampleSpan(controlPoints: readonly Vec3[], index: number, spacing: number): Vec3[] {
+  const start = controlPoints[index];
+  const end = controlPoints[index + 1];
+  const chordLength = getDistance(start, end);
+  const tangentLength = Math.min(chordLength, MAX_TANGENT_LENGTH);
+  const startTangent = getTangent(controlPoints, index);
+  const endTangent = getTangent(controlPoints, index + 1);
+  const sampleCount = Math.ceil(chordLength / spacing);
+  return Array.from({length: sampleCount}, (_, sampleIndex) => {
+    const t = (sampleIndex + 1) / sampleCount;
+    const endWeight = t * t * (3 - 2 * t);
+    return addVectors(
+      scaleVector(start, 1 - endWeight),
+      scaleVector(end, endWeight),
+      scaleVector(startTangent, tangentLength * t * (1 - t) * (1 - t)),
+      scaleVector(endTangent, tangentLength * t * t * (t - 1)),
+    );
+  });
+}
+
+/** Samples the whole spline, both ends included. */
+export function sampleCurve(controlPoints: readonly Vec3[], spacing: number): Vec3[] {
+  const spans = controlPoints.slice(1).flatMap((_, index) => sampleSpan(controlPoints, index, spacing));
+  return [controlPoints[0], ...spans];
+}
