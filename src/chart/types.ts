@@ -3,10 +3,13 @@ export const STITCH_CODES = ['K', 'P', 'YO', 'K2TOG', 'NONE', 'SSK', 'P2TOG', 'S
 
 export type StitchCode = (typeof STITCH_CODES)[number];
 
-/** `cells` is row-major, with rowIndex 0 at the bottom and columnIndex 0 at the left. */
-export interface ChartGrid {
+export interface ChartSize {
   width: number;
   height: number;
+}
+
+/** `cells` is row-major, with rowIndex 0 at the bottom and columnIndex 0 at the left. */
+export interface ChartGrid extends ChartSize {
   cells: readonly StitchCode[];
 }
 

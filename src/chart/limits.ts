@@ -1,0 +1,12 @@
+export const MIN_CHART_WIDTH = 4;
+export const MAX_CHART_WIDTH = 60;
+export const MIN_CHART_HEIGHT = 2;
+export const MAX_CHART_HEIGHT = 80;
+
+/** In Unicode code points, after trimming. */
+export const MAX_PATTERN_NAME_LENGTH = 60;
+
+export const MAX_UNDO_STEP_COUNT = 50;
+
+/** In UTF-16 code units. */
+export const MAX_WRITTEN_PATTERN_LENGTH = 50_000;
