@@ -86,7 +86,7 @@ export const STITCH_PATTERN_IDS = [
   'old-shale',
   'cats-eye',
   'shetland-lace-holes',
-  'simple-vine-lace',
+  'vine-lace',
 ] as const;
 
 export const TECHNIQUE_LESSON_IDS = [...KNIT_LESSON_IDS, ...CROCHET_LESSON_IDS] as const;

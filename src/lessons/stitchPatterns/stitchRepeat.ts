@@ -1,0 +1,50 @@
+import {parseChartText} from '@chart/chartText';
+import type {ChartGrid} from '@chart/types';
+import {getCastOnCount} from '@chart/validation';
+
+export type Difficulty = 'beginner' | 'easy' | 'intermediate';
+
+export interface StitchRepeat {
+  difficulty: Difficulty;
+  /** One vertical repeat in the format of `parseChartText`, each row as `leftEdge[repeat]rightEdge`. */
+  chartText: string;
+}
+
+/** The pattern needs a cast-on of `repeatStitchCount × n + edgeStitchCount`. */
+export interface RepeatSize {
+  repeatStitchCount: number;
+  edgeStitchCount: number;
+  repeatRowCount: number;
+}
+
+export interface SwatchSize {
+  width: number;
+  height: number;
+}
+
+const MIN_REPEAT_COUNT = 2;
+
+/** Tiles whole repeats, at least two in each direction, until the chart covers `minSize` stitches and rows. */
+export function expandRepeat(repeat: StitchRepeat, minSize: SwatchSize): ChartGrid {
+  const {repeatStitchCount, edgeStitchCount, repeatRowCount} = getRepeatSize(repeat);
+  return tileRepeat(
+    repeat,
+    Math.max(MIN_REPEAT_COUNT, Math.ceil((minSize.width - edgeStitchCount) / repeatStitchCount)),
+    Math.max(MIN_REPEAT_COUNT, Math.ceil(minSize.height / repeatRowCount)),
+  );
+}
+
+export function getRepeatSize(repeat: StitchRepeat): RepeatSize {
+  const singleRepeat = tileRepeat(repeat, 1, 1);
+  const repeatStitchCount = getCastOnCount(tileRepeat(repeat, 2, 1)) - getCastOnCount(singleRepeat);
+  return {
+    repeatStitchCount,
+    edgeStitchCount: getCastOnCount(singleRepeat) - repeatStitchCount,
+    repeatRowCount: singleRepeat.height,
+  };
+}
+
+function tileRepeat({chartText}: StitchRepeat, horizontalCount: number, verticalCount: number): ChartGrid {
+  const rowsText = chartText.replace(/\[(.+)\]/g, (_, symbols: string) => symbols.repeat(horizontalCount));
+  return parseChartText(`${rowsText}\n`.repeat(verticalCount));
+}
