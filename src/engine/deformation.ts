@@ -7,12 +7,12 @@ import type {Matrix4} from 'three';
 export interface Deformation {
   /** Two vertical cuts as [x, width, x, width]. Fabric to the right of each x moves right by its width. */
   gaps: [number, number, number, number];
+  /** A gap is sharp above this y and spreads over a wedge below it, which only ever stretches the fabric. */
+  gapApexY: number;
   /** The affine transform of the fabric under the right needle. The left needle's is the identity. */
   rightMatrix: Matrix4;
 }
 
-/** A gap is sharp above GAP_APEX_Y and spreads over a wedge below it, which only ever stretches the fabric. */
-export const GAP_APEX_Y = -2.5;
 export const GAP_APEX_WIDTH = 1;
 export const GAP_WIDTH_PER_DEPTH = 1.4;
 
@@ -26,8 +26,8 @@ function getGapWeight(offsetX: number, wedgeWidth: number): number {
 }
 
 /** Returns the x coordinate of the point (x, y) after both gaps have opened. */
-export function applyGaps(gaps: Deformation['gaps'], x: number, y: number): number {
-  const wedgeWidth = GAP_APEX_WIDTH + (y < GAP_APEX_Y ? (GAP_APEX_Y - y) * GAP_WIDTH_PER_DEPTH : 0);
+export function applyGaps({gaps, gapApexY}: Deformation, x: number, y: number): number {
+  const wedgeWidth = GAP_APEX_WIDTH + (y < gapApexY ? (gapApexY - y) * GAP_WIDTH_PER_DEPTH : 0);
   return (
     x + gaps[1] * getGapWeight(x - gaps[0], wedgeWidth) + gaps[3] * getGapWeight(x - gaps[2], wedgeWidth)
   );
@@ -51,7 +51,7 @@ export function blendTransform(matrix: Matrix4, weight: number, points: Float32A
 }
 
 /** Deforms the point at `offset` in place. */
-export function deformPoint({gaps, rightMatrix}: Deformation, points: Float32Array, offset: number): void {
-  points[offset] = applyGaps(gaps, points[offset], points[offset + 1]);
-  blendTransform(rightMatrix, getBendWeight(points[offset]), points, offset);
+export function deformPoint(deformation: Deformation, points: Float32Array, offset: number): void {
+  points[offset] = applyGaps(deformation, points[offset], points[offset + 1]);
+  blendTransform(deformation.rightMatrix, getBendWeight(points[offset]), points, offset);
 }

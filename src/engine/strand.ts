@@ -2,7 +2,7 @@ import {Matrix4} from 'three';
 
 import {sampleSpan} from './curve';
 import {blendTransform, deformPoint} from './deformation';
-import {POINT_STRIDE, type Strand} from './types';
+import {POINT_STRIDE, type RoleRange, type Strand} from './types';
 import type {Vec3} from './vec3';
 
 const CENTRELINE_SPACING = 1.5;
@@ -25,6 +25,25 @@ export function createStrand(capacity: number): Strand {
     deformation: null,
     roles: [],
   };
+}
+
+/** Empties `strand` so that a new frame's points can be appended. */
+export function clearStrand(strand: Strand): void {
+  strand.pointCount = 0;
+  strand.startIndex = 0;
+  strand.endIndex = 0;
+  strand.roles.length = 0;
+  strand.version++;
+}
+
+/** Appends `range`, or extends the last range if `range` continues it in the same colour. */
+export function addRoleRange({roles}: Strand, range: RoleRange): void {
+  const last = roles.at(-1);
+  if (last?.role === range.role && last.strength === range.strength && last.endIndex === range.startIndex) {
+    last.endIndex = range.endIndex;
+  } else {
+    roles.push(range);
+  }
 }
 
 /** Returns every valid control point in scene coordinates. */

@@ -91,6 +91,8 @@ export interface Motion {
   getStep(stepIndex: number): MotionStep;
   /** `position` is stepIndex + t, in [0, stepCount]. The next call overwrites the returned frame. */
   computeFrame(position: number): Frame;
+  /** Charts only: the loops of the last frame, with indices that count its drawn control points. */
+  getFinalLoops?(): Loop[];
 }
 
 /** A loop from foot to foot. Indices count control points. rowIndex -1 is the cast-on. */

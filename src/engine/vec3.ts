@@ -1,3 +1,5 @@
+import type {Matrix4} from 'three';
+
 /** Immutable vectors for set-up code and scripts. Per-frame code works on flat typed arrays instead. */
 export type Vec3 = readonly [x: number, y: number, z: number];
 
@@ -36,4 +38,12 @@ export function normalizeVector(vector: Vec3): Vec3 {
 
 export function getCentroid(points: readonly Vec3[]): Vec3 {
   return scaleVector(addVectors(...points), 1 / points.length);
+}
+
+export function transformVector({elements: m}: Matrix4, [x, y, z]: Vec3): Vec3 {
+  return [
+    m[0] * x + m[4] * y + m[8] * z + m[12],
+    m[1] * x + m[5] * y + m[9] * z + m[13],
+    m[2] * x + m[6] * y + m[10] * z + m[14],
+  ];
 }

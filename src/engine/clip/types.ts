@@ -1,0 +1,59 @@
+// A clip is a tool script plus sparse yarn key poses. Both are indexed by the solver's sample index.
+import type {ToolKind, YarnRole} from '../types';
+
+/** Animated values by group and field, for example `controls.hook.roll` or `controls.view.radius`. */
+export type Controls = Record<string, Record<string, number>>;
+
+export interface Move {
+  durationMs: number;
+  sampleCount: number;
+  /** The value of every channel at each waypoint. The move starts where the previous one ended. */
+  waypoints: number[][];
+}
+
+export interface ScriptStep {
+  id: string;
+  moves: Move[];
+}
+
+export interface Script {
+  /** Each channel's [group, field]. */
+  channels: string[][];
+  initialValues: number[];
+  steps: ScriptStep[];
+}
+
+/** Consecutive control points that share key poses. */
+export interface PoseBlock {
+  pointCount: number;
+  sampleIndices: number[];
+  /** One pose per sample index, in the encoding of poseCodec.ts. */
+  poses: string;
+}
+
+export interface RoleChange {
+  sampleIndex: number;
+  role: YarnRole | null;
+}
+
+/** One section of yarn from startSample to endSample. Adjacent sections share their end points. */
+export interface Track {
+  startSample: number;
+  endSample: number;
+  roleChanges: RoleChange[];
+  blocks: PoseBlock[];
+}
+
+/** `name` is the group of controls that poses the tool. */
+export interface ToolDefinition {
+  name: string;
+  kind: ToolKind;
+  length: number;
+}
+
+export interface Clip {
+  tools: ToolDefinition[];
+  script: Script;
+  /** The tracks of each piece of yarn, in yarn order. */
+  yarns: Track[][];
+}

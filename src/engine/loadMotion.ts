@@ -1,0 +1,16 @@
+import type {ChartGrid} from '@chart/types';
+
+import {createClipMotion} from './clip/createClipMotion';
+import {LESSON_CLIP_LOADERS} from './lessonClips';
+import type {Motion} from './types';
+
+/** `lessonId` names a technique lesson. A stitch pattern is played from its grid, which must be valid. */
+export type MotionSource = {lessonId: string} | {grid: ChartGrid};
+
+/** Does all the work needed before the first frame. */
+export function loadMotion(source: MotionSource): Motion {
+  if ('grid' in source) throw new Error('chart playback is not available');
+  const loadClip = LESSON_CLIP_LOADERS[source.lessonId];
+  if (!loadClip) throw new Error(`no motion for lessonId=${source.lessonId}`);
+  return createClipMotion(loadClip());
+}

@@ -1,0 +1,83 @@
+import {MathUtils} from 'three';
+
+import type {Track} from '@engine/clip/types';
+import {POINT_STRIDE} from '@engine/types';
+
+import {buildPoseBlocks} from './keyPoses';
+import {resamplePolyline} from './polyline';
+import type {Section} from './Section';
+
+/** A track starts with control points this far apart, and a new one starts when they leave the range. */
+const POINT_SPACING = 1.7;
+const MIN_POINT_SPACING = 1.25;
+const MAX_POINT_SPACING = 2.05;
+
+interface OpenTrack {
+  startSample: number;
+  pointCount: number;
+  poses: Float32Array[];
+}
+
+function capturePose(section: Section, pointCount: number): Float32Array {
+  const startDistance = section.particles[0].yarnDistance;
+  const endDistance = section.particles[section.particles.length - 1].yarnDistance;
+  const pose = new Float32Array(pointCount * POINT_STRIDE);
+  resamplePolyline(section.getPoints(), pointCount).forEach((point, pointIndex) => {
+    pose.set(point, pointIndex * POINT_STRIDE);
+    pose[pointIndex * POINT_STRIDE + 3] = MathUtils.lerp(
+      startDistance,
+      endDistance,
+      pointIndex / (pointCount - 1),
+    );
+  });
+  return pose;
+}
+
+/** Collects each section's pose at every sample and turns them into tracks. */
+export class YarnRecorder {
+  private readonly openTracks = new Map<Section, OpenTrack>();
+  private readonly closedTracks = new Map<Section, Track[]>();
+
+  /** Starts a track at `sampleIndex` for each section that has none. */
+  openMissingTracks(sections: readonly Section[], sampleIndex: number): void {
+    for (const section of sections) {
+      if (this.openTracks.has(section)) continue;
+      const pointCount = Math.max(1, Math.round(section.getLength() / POINT_SPACING)) + 1;
+      this.openTracks.set(section, {
+        startSample: sampleIndex,
+        pointCount,
+        poses: [capturePose(section, pointCount)],
+      });
+    }
+  }
+
+  recordSample(sections: readonly Section[]): void {
+    for (const section of sections) {
+      const {pointCount, poses} = this.openTracks.get(section)!;
+      const length = section.getLength();
+      poses.push(capturePose(section, pointCount));
+      const spanCount = pointCount - 1;
+      const isTooDense = length < spanCount * MIN_POINT_SPACING - 1;
+      if (isTooDense || length > spanCount * MAX_POINT_SPACING + 1) this.closeTrack(section);
+    }
+  }
+
+  closeTrack(section: Section): void {
+    const openTrack = this.openTracks.get(section);
+    if (!openTrack) return;
+    this.openTracks.delete(section);
+    const {startSample, poses} = openTrack;
+    const track: Track = {
+      startSample,
+      endSample: startSample + poses.length - 1,
+      roleChanges: [...section.roleChanges],
+      blocks: buildPoseBlocks(poses, startSample),
+    };
+    this.closedTracks.set(section, [...(this.closedTracks.get(section) ?? []), track]);
+  }
+
+  buildTracks(sections: readonly Section[]): Track[] {
+    sections.forEach(section => this.closeTrack(section));
+    return sections.flatMap(section => this.closedTracks.get(section) ?? []);
+  }
+}
