@@ -1,0 +1,42 @@
+import {Scene} from 'three';
+
+import type {Frame} from '@engine/types';
+
+import {createBackground} from './background';
+import {createNoiseTexture} from './noiseTexture';
+import type {OrbitCamera} from './OrbitCamera';
+import {ToolMesh} from './tools/ToolMesh';
+import type {Appearance} from './types';
+import {YarnLayer} from './yarn/YarnLayer';
+
+/** The meshes for the frames of one motion in one appearance. */
+export class FrameScene {
+  readonly root = new Scene();
+  private readonly noiseTexture = createNoiseTexture();
+  private readonly background: ReturnType<typeof createBackground>;
+  private readonly yarn: YarnLayer;
+  private readonly tools: ToolMesh[];
+
+  constructor({strands, tools}: Frame, appearance: Appearance) {
+    this.root.scale.x = appearance.isMirrored ? -1 : 1;
+    this.root.updateMatrix();
+    this.root.matrixAutoUpdate = false;
+    this.background = createBackground(appearance.backgroundColors);
+    this.yarn = new YarnLayer(this.root, strands, appearance, this.noiseTexture);
+    this.tools = tools.map(tool => new ToolMesh(tool, appearance.needleLook, this.noiseTexture));
+    this.root.add(this.background, ...this.tools.map(({root}) => root));
+  }
+
+  update(frame: Frame, camera: OrbitCamera): void {
+    this.yarn.update(camera);
+    this.tools.forEach((mesh, index) => mesh.update(frame.tools[index]));
+  }
+
+  dispose(): void {
+    this.tools.forEach(mesh => mesh.dispose());
+    this.yarn.dispose();
+    this.background.geometry.dispose();
+    this.background.material.dispose();
+    this.noiseTexture.dispose();
+  }
+}

@@ -1,0 +1,58 @@
+import {Group, Mesh, SkinnedMesh, type ShaderMaterial, type Texture} from 'three';
+
+import type {Tool} from '@engine/types';
+
+import {RENDER_ORDER} from '../renderOrder';
+import type {NeedleLook} from '../types';
+import {createToolMaterial} from './material';
+import {TOOL_MODELS} from './models';
+import type {ToolModel} from './types';
+
+/** Poses one tool's model and applies its opacity. */
+export class ToolMesh {
+  readonly root = new Group();
+  private readonly model: ToolModel;
+  private readonly meshes: Mesh[] = [];
+  private readonly material: ShaderMaterial;
+  /** A depth-only pass, then colour, so that only the nearest surface of a translucent tool is blended. */
+  private readonly translucentPasses: ShaderMaterial[];
+
+  constructor(tool: Tool, needleLook: NeedleLook, noiseTexture: Texture) {
+    const {createModel, surface = needleLook} = TOOL_MODELS[tool.kind];
+    const depthMaterial = createToolMaterial(surface, noiseTexture);
+    depthMaterial.colorWrite = false;
+    this.material = createToolMaterial(surface, noiseTexture);
+    this.translucentPasses = [depthMaterial, this.material];
+    this.model = createModel(tool, this.material);
+    this.root.matrixAutoUpdate = false;
+    this.root.add(this.model.object);
+    this.root.traverse(object => {
+      if (object instanceof Mesh) this.meshes.push(object);
+    });
+    for (const mesh of this.meshes) {
+      mesh.frustumCulled = false;
+      mesh.geometry.clearGroups();
+      this.translucentPasses.forEach((_, passIndex) => mesh.geometry.addGroup(0, Infinity, passIndex));
+    }
+  }
+
+  update(tool: Tool): void {
+    const isOpaque = tool.opacity >= 1;
+    this.root.matrix.copy(tool.matrix);
+    this.root.matrixWorldNeedsUpdate = true;
+    this.material.uniforms.opacity.value = tool.opacity;
+    this.model.update?.(tool);
+    for (const mesh of this.meshes) {
+      mesh.material = isOpaque ? this.material : this.translucentPasses;
+      mesh.renderOrder = isOpaque ? RENDER_ORDER.opaqueTool : RENDER_ORDER.translucentTool;
+    }
+  }
+
+  dispose(): void {
+    this.translucentPasses.forEach(material => material.dispose());
+    for (const mesh of this.meshes) {
+      mesh.geometry.dispose();
+      if (mesh instanceof SkinnedMesh) mesh.skeleton.dispose();
+    }
+  }
+}

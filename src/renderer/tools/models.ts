@@ -1,0 +1,14 @@
+import type {ToolKind} from '@engine/types';
+
+import {createCapsuleModel} from './capsuleModel';
+import type {ToolSurface} from './material';
+import {createNeedleModel} from './needle';
+import type {ToolModelFactory} from './types';
+
+/** A kind without a `surface` takes the user's needle look. */
+export const TOOL_MODELS: Record<ToolKind, {createModel: ToolModelFactory; surface?: ToolSurface}> = {
+  needle: {createModel: createNeedleModel},
+  hook: {createModel: createCapsuleModel},
+  marker: {createModel: createCapsuleModel, surface: 'plastic'},
+  hand: {createModel: createCapsuleModel, surface: 'skin'},
+};

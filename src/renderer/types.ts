@@ -1,0 +1,19 @@
+export type YarnLook = 'wool' | 'cotton' | 'mohair' | 'chunky';
+export type NeedleLook = 'wood' | 'metal' | 'bamboo';
+
+/** Colours are CSS hex strings. */
+export interface Appearance {
+  yarnLook: YarnLook;
+  needleLook: NeedleLook;
+  yarnColor: string;
+  backgroundColors: readonly [centre: string, edge: string];
+  /** Reflects the scene in the plane x=0, for left-handed lessons. */
+  isMirrored: boolean;
+}
+
+/** The user's camera, relative to a frame's default view: radians added, and a factor on the distance. */
+export interface Orbit {
+  yaw: number;
+  pitch: number;
+  distance: number;
+}

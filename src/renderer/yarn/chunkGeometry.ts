@@ -1,0 +1,63 @@
+import {BufferAttribute, InstancedBufferGeometry, Sphere, type InstancedBufferAttribute} from 'three';
+
+/**
+ * A chunk is the unit of instancing and culling. Chunk c holds the spans from index
+ * c * SPANS_PER_CHUNK - 1; the span before a strand's first and the one after its last are its caps.
+ */
+export const SPANS_PER_CHUNK = 16;
+
+/** A span's grid of quads. sideCount=1 is a ribbon that faces the camera; more sides make a tube. */
+export interface Tessellation {
+  segmentCount: number;
+  sideCount: number;
+}
+
+export function getChunkIndex(spanIndex: number): number {
+  return Math.floor((spanIndex + 1) / SPANS_PER_CHUNK);
+}
+
+export function getChunkTriangleCount({segmentCount, sideCount}: Tessellation): number {
+  return 2 * SPANS_PER_CHUNK * segmentCount * sideCount;
+}
+
+interface ChunkArrays {
+  /** Per vertex: the span's offset in the chunk, then the fractions along and around the span. */
+  coordinates: Float32Array;
+  indices: Uint16Array;
+}
+
+const arraysByTessellation = new Map<Tessellation, ChunkArrays>();
+
+function createChunkArrays({segmentCount, sideCount}: Tessellation): ChunkArrays {
+  const coordinates: number[] = [];
+  const indices: number[] = [];
+  for (let spanOffset = 0; spanOffset < SPANS_PER_CHUNK; spanOffset++) {
+    for (let ringIndex = 0; ringIndex <= segmentCount; ringIndex++) {
+      for (let sideIndex = 0; sideIndex <= sideCount; sideIndex++) {
+        const index = coordinates.length / 3;
+        const nextRingIndex = index + sideCount + 1;
+        coordinates.push(spanOffset, ringIndex / segmentCount, sideIndex / sideCount);
+        if (ringIndex < segmentCount && sideIndex < sideCount) {
+          indices.push(index, index + 1, nextRingIndex, index + 1, nextRingIndex + 1, nextRingIndex);
+        }
+      }
+    }
+  }
+  return {coordinates: new Float32Array(coordinates), indices: new Uint16Array(indices)};
+}
+
+/** Creates the parameter grid that the vertex shader extrudes once for each of `chunkIndices`. */
+export function createChunkGeometry(
+  tessellation: Tessellation,
+  chunkIndices: InstancedBufferAttribute,
+): InstancedBufferGeometry {
+  const arrays = arraysByTessellation.get(tessellation) ?? createChunkArrays(tessellation);
+  arraysByTessellation.set(tessellation, arrays);
+  const geometry = new InstancedBufferGeometry();
+  geometry.setIndex(new BufferAttribute(arrays.indices, 1));
+  geometry.setAttribute('position', new BufferAttribute(arrays.coordinates, 3));
+  geometry.setAttribute('chunkIndex', chunkIndices);
+  // Unless it is set, three computes this sphere from `position` for depth sorting.
+  geometry.boundingSphere = new Sphere();
+  return geometry;
+}

@@ -1,0 +1,36 @@
+import {getChunkTriangleCount, type Tessellation} from './chunkGeometry';
+
+/** Leaves 20,000 of a frame's 600,000 triangles to the tools. */
+export const MAX_YARN_TRIANGLE_COUNT = 580_000;
+
+export interface DetailLevel {
+  /** The least size of a yarn radius on screen at which this level is worth its cost. */
+  minPixelsPerUnit: number;
+  core: Tessellation;
+  halo: Tessellation;
+}
+
+const FINE_RIBBON: Tessellation = {segmentCount: 4, sideCount: 1};
+const MEDIUM_RIBBON: Tessellation = {segmentCount: 2, sideCount: 1};
+const COARSE_RIBBON: Tessellation = {segmentCount: 1, sideCount: 1};
+
+const DETAIL_LEVELS: readonly DetailLevel[] = [
+  {minPixelsPerUnit: 16, core: {segmentCount: 6, sideCount: 10}, halo: {segmentCount: 6, sideCount: 1}},
+  {minPixelsPerUnit: 4, core: {segmentCount: 4, sideCount: 6}, halo: FINE_RIBBON},
+  {minPixelsPerUnit: 2, core: FINE_RIBBON, halo: FINE_RIBBON},
+  {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: MEDIUM_RIBBON},
+  {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: COARSE_RIBBON},
+];
+
+const COARSEST_LEVEL: DetailLevel = {minPixelsPerUnit: 0, core: COARSE_RIBBON, halo: COARSE_RIBBON};
+
+/** Returns the finest level that suits the zoom and draws `chunkCount` chunks within the triangle budget. */
+export function selectDetailLevel(chunkCount: number, pixelsPerUnit: number): DetailLevel {
+  return (
+    DETAIL_LEVELS.find(
+      ({minPixelsPerUnit, core, halo}) =>
+        pixelsPerUnit >= minPixelsPerUnit &&
+        chunkCount * (getChunkTriangleCount(core) + getChunkTriangleCount(halo)) <= MAX_YARN_TRIANGLE_COUNT,
+    ) ?? COARSEST_LEVEL
+  );
+}

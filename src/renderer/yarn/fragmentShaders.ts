@@ -1,0 +1,94 @@
+import {LIGHTING_GLSL} from '../glsl';
+import {NOISE_GLSL} from '../noiseTexture';
+
+const COMMON_GLSL = /* glsl */ `
+in vec3 albedo;
+in vec3 viewPosition;
+in vec3 viewTangent;
+in vec3 viewOffset;
+in vec3 plyNormal;
+in vec4 surface;
+#define TURN_COUNT surface.x
+#define PIXEL_SIZE surface.y
+#define EXPOSURE surface.z
+#define IS_RIBBON (surface.w < 1.5)
+${LIGHTING_GLSL}
+${NOISE_GLSL}
+
+// Light that reaches a crevice has scattered through several fibres, so shade is saturated, not grey.
+vec3 shadeFibre(vec3 irradiance, float exposure) {
+  vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 0.001));
+  return albedo * irradiance * exposure * mix(hue, vec3(1.0), min(0.25 + exposure * irradiance.g, 1.0));
+}
+`;
+
+/** Shades a tube or ribbon as twisted plies of fibre. */
+export const CORE_FRAGMENT_SHADER = /* glsl */ `
+${COMMON_GLSL}
+
+void main() {
+  vec3 eye = normalize(-viewPosition);
+  vec3 tangent = normalize(viewTangent);
+  vec3 side = cross(tangent, eye);
+  vec3 offset = viewOffset / RADIUS;
+  vec3 bulge = IS_RIBBON ? normalize(cross(side, tangent) + 0.05 * eye) * sqrt(max(1.0 - dot(offset, offset), 0.0)) : vec3(0.0);
+  vec3 radial = normalize(offset + bulge);
+  vec3 around = cross(tangent, radial);
+
+  float angle = atan(dot(radial, cross(tangent, plyNormal)), dot(radial, plyNormal) + 1e-9);
+  // From -1 to 1 across a ply, with a groove at each end.
+  float across = 2.0 * fract(PLY_COUNT * (angle / TAU + TURN_COUNT)) - 1.0;
+  vec2 plyGradient = PLY_COUNT * vec2(1.0 / (TAU * RADIUS), 1.0 / PLY_PITCH);
+  float pliesPerPixel = length(plyGradient) * PIXEL_SIZE;
+  float detail = 1.0 - smoothstep(0.1, 0.36, pliesPerPixel);
+  float groove = across * across;
+  if (abs(dot(offset, side)) > 1.0 - GROOVE_DEPTH * groove * detail) discard;
+
+  vec3 acrossDirection = normalize(around * plyGradient.x + tangent * plyGradient.y);
+  float slope = across * smoothstep(0.0, 0.12 + 3.0 * pliesPerPixel, 1.0 - abs(across));
+  float fibreCount = 24.0 * RADIUS / PLY_COUNT;
+  vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(1.5 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
+  vec4 fibre = getNoise(fibreCell, 2.0 * fibreCount * pliesPerPixel);
+  vec4 tuft = getNoise(vec2(across * 2.0, fibreCell.y), 4.0 * pliesPerPixel);
+  vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * fibre.x * 0.6));
+
+  float facing = max(dot(radial, eye), 0.0);
+  float exposure = EXPOSURE * mix(0.62, 1.0, facing);
+  exposure *= 1.0 - 0.42 * mix(0.2, groove * groove, detail);
+  exposure *= 1.06 + FIBRE_CONTRAST * (0.6 * fibre.y + 0.35 * tuft.z);
+  vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
+  float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
+  gl_FragColor = vec4(encodeColor(shaded + LUSTRE * highlight * exposure), 1.0);
+}
+`;
+
+/**
+ * Shades a wide ribbon through the yarn's axis with loose fibres and a contact shadow, premultiplied. The
+ * depth test confines both to what lies behind the yarn (Everts et al. 2009, "Depth-Dependent Halos").
+ */
+export const HALO_FRAGMENT_SHADER = /* glsl */ `
+${COMMON_GLSL}
+
+void main() {
+  float axisDistance = length(viewOffset);
+  vec3 radial = viewOffset / max(axisDistance, 0.001);
+  vec3 side = cross(normalize(viewTangent), normalize(-viewPosition));
+  // A ribbon spins where the yarn points at the camera.
+  float stability = smoothstep(0.1, 0.6, dot(side, side));
+
+  float falloff = 1.0 - smoothstep(0.3 * RADIUS, HALO_RADIUS, axisDistance);
+  float shadow = 0.5 * min(RADIUS, 1.0) * falloff * falloff * (1.0 - 0.6 * dot(radial, KEY_DIRECTION));
+
+  float height = max(axisDistance - RADIUS * (1.0 - GROOVE_DEPTH), 0.0);
+  float along = TURN_COUNT * PLY_PITCH;
+  float lateral = height + 9.0 * sign(dot(radial, side));
+  float curl = getNoise(vec2(along, lateral), PIXEL_SIZE).x;
+  float forward = getNoise(vec2(5.0 * along + 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).y;
+  float backward = getNoise(vec2(4.0 * along - 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).z;
+  float density = max(1.0 - height / FUZZ_LENGTH, 0.0);
+  float fuzz = FUZZ_OPACITY * density * (0.55 * density + 0.7 * smoothstep(0.1, 0.45, max(forward, backward)));
+
+  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(normalize(radial + vec3(0.0, 0.0, 1.3)), 0.6), 0.85 * EXPOSURE));
+  gl_FragColor = stability * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
+}
+`;

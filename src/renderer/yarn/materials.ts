@@ -1,0 +1,32 @@
+import {ShaderMaterial, type IUniform} from 'three';
+
+import {declareFloats} from '../glsl';
+import type {YarnLook} from '../types';
+import {CORE_FRAGMENT_SHADER, HALO_FRAGMENT_SHADER} from './fragmentShaders';
+import {YARN_PARAMETERS} from './looks';
+import {YARN_VERTEX_SHADER} from './vertexShader';
+
+/** The distance from the yarn's axis at which its fuzz and contact shadow end. */
+export const HALO_RADIUS = 2.7;
+
+export type Uniforms = Record<string, IUniform>;
+
+export function createYarnMaterials(
+  look: YarnLook,
+  uniforms: Uniforms,
+): {core: ShaderMaterial; halo: ShaderMaterial} {
+  const constants = declareFloats({...YARN_PARAMETERS[look], HALO_RADIUS, TAU: 2 * Math.PI});
+  const vertexShader = constants + YARN_VERTEX_SHADER;
+  return {
+    core: new ShaderMaterial({uniforms, vertexShader, fragmentShader: constants + CORE_FRAGMENT_SHADER}),
+    halo: new ShaderMaterial({
+      uniforms,
+      vertexShader,
+      fragmentShader: constants + HALO_FRAGMENT_SHADER,
+      defines: {HALO: true},
+      transparent: true,
+      premultipliedAlpha: true,
+      depthWrite: false,
+    }),
+  };
+}

@@ -1,0 +1,187 @@
+import {MAX_TANGENT_LENGTH} from '@engine/curve';
+import {BEND_END_X, BEND_START_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH} from '@engine/deformation';
+
+import {declareFloats} from '../glsl';
+import {NOISE_SIZE} from '../noiseTexture';
+import {SPANS_PER_CHUNK} from './chunkGeometry';
+
+export const POINT_TEXTURE_WIDTH = 128;
+export const MAX_ROLE_COUNT = 12;
+
+/** The GLSL form of engine/deformation.ts and engine/curve.ts. */
+const CENTRELINE_GLSL = /* glsl */ `
+${declareFloats({MAX_TANGENT_LENGTH, BEND_START_X, BEND_END_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH})}
+
+struct Span {
+  vec4 start;
+  vec4 end;
+  vec3 startTangent;
+  vec3 endTangent;
+};
+
+vec3 getDirection(vec3 vector) {
+  return vector * inversesqrt(max(dot(vector, vector), 1e-12));
+}
+
+vec4 getControlPoint(float pointIndex) {
+  int index = int(clamp(pointIndex, 0.0, LAST_POINT_INDEX));
+  vec4 texel = texelFetch(pointTexture, ivec2(index % ${POINT_TEXTURE_WIDTH}, index / ${POINT_TEXTURE_WIDTH}), 0);
+  vec4 point = STRAND_MATRIX * vec4(texel.xyz, 1.0);
+  float wedgeWidth = GAP_APEX_WIDTH + max(GAP_APEX_Y - point.y, 0.0) * GAP_WIDTH_PER_DEPTH;
+  point.x += dot(GAPS.yw, clamp(0.5 + (point.x - GAPS.xz) / wedgeWidth, 0.0, 1.0));
+  point = mix(point, RIGHT_MATRIX * point, smoothstep(BEND_START_X, BEND_END_X, point.x));
+  return vec4(point.xyz, texel.w);
+}
+
+Span getSpan(float spanIndex) {
+  vec4 start = getControlPoint(spanIndex);
+  vec4 end = getControlPoint(spanIndex + 1.0);
+  vec3 incoming = getDirection(start.xyz - getControlPoint(spanIndex - 1.0).xyz);
+  vec3 chord = getDirection(end.xyz - start.xyz);
+  vec3 outgoing = getDirection(getControlPoint(spanIndex + 2.0).xyz - end.xyz);
+  return Span(start, end, getDirection(incoming + chord), getDirection(chord + outgoing));
+}
+
+// Returns the point at t and the unit tangent there, as columns.
+mat2x3 sampleSpan(Span span, float t) {
+  vec3 chord = span.end.xyz - span.start.xyz;
+  float tangentLength = min(length(chord), MAX_TANGENT_LENGTH);
+  mat3 basis = mat3(chord, span.startTangent * tangentLength, span.endTangent * tangentLength);
+  float s = 1.0 - t;
+  return mat2x3(
+    span.start.xyz + basis * vec3(t * t * (3.0 - 2.0 * t), t * s * s, -t * t * s),
+    getDirection(basis * vec3(6.0 * t * s, s * (1.0 - 3.0 * t), t * (3.0 * t - 2.0)))
+  );
+}
+`;
+
+/**
+ * A control point's cross-section is oriented by its tangent alone, so adjacent spans and strands share
+ * their rings without a pass along the yarn. Within a span the orientation is transported from its start.
+ */
+const ORIENTATION_GLSL = /* glsl */ `
+// Near the fabric's normal, which yarn seldom follows, and off every axis that scripted yarn may follow.
+const vec3 REFERENCE_AXIS = vec3(0.11, 0.17, 0.98);
+
+vec3 getReferenceNormal(vec3 tangent) {
+  return getDirection(cross(tangent, REFERENCE_AXIS));
+}
+
+vec3 transportNormal(vec3 startNormal, vec3 startTangent, vec3 tangent) {
+  vec3 bisector = getDirection(startTangent + tangent);
+  return reflect(startNormal, bisector);
+}
+
+vec3 rotateNormal(vec3 direction, vec3 tangent, float angle) {
+  return direction * cos(angle) + cross(tangent, direction) * sin(angle);
+}
+
+// Returns the angle from the transported normal to the reference normal at the span's end.
+float getTwist(Span span, vec3 startNormal) {
+  vec3 transported = transportNormal(startNormal, span.startTangent, span.endTangent);
+  vec3 endNormal = getReferenceNormal(span.endTangent);
+  return atan(dot(cross(transported, endNormal), span.endTangent), dot(transported, endNormal) + 1e-9);
+}
+
+// Returns the smallest angle equivalent to twist for a section with symmetryCount-fold symmetry.
+float reduceTwist(float twist, float symmetryCount) {
+  float period = TAU / symmetryCount;
+  return twist - period * round(twist / period);
+}
+`;
+
+/** The vec4 offsets of a strand's state, packed into one uniform array so that it costs one GL call. */
+export const STATE_OFFSETS = {
+  matrix: 0,
+  rightMatrix: 4,
+  gaps: 8,
+  /** The first and last span of the drawn range, then the same with its caps. */
+  spans: 9,
+  /** The last valid point index, the role count, the side count and gapApexY. */
+  scalars: 10,
+  /** Per role: startIndex, endIndex, strength and the index of its colour. */
+  roles: 11,
+} as const;
+
+export const STATE_VECTOR_COUNT = STATE_OFFSETS.roles + MAX_ROLE_COUNT;
+
+function readMatrix(offset: number): string {
+  return `mat4(${[0, 1, 2, 3].map(column => `state[${offset + column}]`).join(', ')})`;
+}
+
+export const YARN_VERTEX_SHADER = /* glsl */ `
+${declareFloats({SPANS_PER_CHUNK, NOISE_SIZE})}
+uniform highp sampler2D pointTexture;
+uniform vec4 state[${STATE_VECTOR_COUNT}];
+uniform float pixelAngle;
+uniform vec3 colors[4];
+#define STRAND_MATRIX ${readMatrix(STATE_OFFSETS.matrix)}
+#define RIGHT_MATRIX ${readMatrix(STATE_OFFSETS.rightMatrix)}
+#define GAPS state[${STATE_OFFSETS.gaps}]
+#define SPANS state[${STATE_OFFSETS.spans}]
+#define LAST_POINT_INDEX state[${STATE_OFFSETS.scalars}].x
+#define ROLE_COUNT int(state[${STATE_OFFSETS.scalars}].y)
+#define SIDE_COUNT state[${STATE_OFFSETS.scalars}].z
+#define GAP_APEX_Y state[${STATE_OFFSETS.scalars}].w
+
+in float chunkIndex;
+out vec3 albedo;
+out vec3 viewPosition;
+out vec3 viewTangent;
+out vec3 viewOffset;
+out vec3 plyNormal;
+out vec4 surface;
+${CENTRELINE_GLSL}
+${ORIENTATION_GLSL}
+
+vec3 getAlbedo(float pointIndex) {
+  vec3 blended = colors[0];
+  for (int index = 0; index < ROLE_COUNT; index++) {
+    vec4 role = state[${STATE_OFFSETS.roles} + index];
+    float coverage = 1.0 - smoothstep(0.0, 1.0, max(role.x - pointIndex, pointIndex - role.y));
+    blended = mix(blended, colors[int(role.w)], coverage * role.z);
+  }
+  return blended;
+}
+
+void main() {
+  float slotIndex = chunkIndex * SPANS_PER_CHUNK + position.x - 1.0;
+  float spanIndex = clamp(slotIndex, SPANS.x, SPANS.y);
+  // Slots outside the range collapse to its end ring, except for a cap, whose latitude is the overshoot.
+  float unclampedT = clamp(slotIndex - spanIndex + position.y, SPANS.z - spanIndex, SPANS.w + 1.0 - spanIndex);
+  float t = clamp(unclampedT, 0.0, 1.0);
+  float latitude = (unclampedT - t) * TAU / 4.0;
+
+  Span span = getSpan(spanIndex);
+  mat2x3 curve = sampleSpan(span, t);
+  vec3 tangent = curve[1];
+  vec3 startNormal = getReferenceNormal(span.startTangent);
+  vec3 ringNormal = transportNormal(startNormal, span.startTangent, tangent);
+  float twist = getTwist(span, startNormal);
+
+  mat3 viewRotation = mat3(modelViewMatrix);
+  vec3 viewCentre = (modelViewMatrix * vec4(curve[0], 1.0)).xyz;
+  viewTangent = viewRotation * tangent;
+  // A ribbon is built in view space. The determinant reverses its winding in a mirrored scene.
+  vec3 radial = getDirection(cross(viewCentre, viewTangent)) * (2.0 * position.z - 1.0) * determinant(viewRotation);
+#ifdef HALO
+  float radius = HALO_RADIUS;
+#else
+  float radius = RADIUS;
+  if (SIDE_COUNT > 1.0) {
+    radial = viewRotation * rotateNormal(ringNormal, tangent, TAU * fract(position.z) + reduceTwist(twist, SIDE_COUNT) * t);
+    // The polygon circumscribes the yarn, and the fragment shader trims it to the plies' outline.
+    radius /= cos(0.5 * TAU / SIDE_COUNT);
+  }
+#endif
+  viewOffset = radius * (radial * cos(latitude) + viewTangent * sin(latitude));
+  viewPosition = viewCentre + viewOffset;
+  plyNormal = viewRotation * rotateNormal(ringNormal, tangent, reduceTwist(twist, PLY_COUNT) * t);
+  albedo = getAlbedo(spanIndex + t);
+
+  // Wrapping at the noise period keeps the interpolated turn count precise on a long strand.
+  float turnCount = mod(span.start.w / PLY_PITCH, NOISE_SIZE) + ((span.end.w - span.start.w) * t + latitude) / PLY_PITCH;
+  surface = vec4(turnCount, -viewCentre.z * pixelAngle, 1.0, SIDE_COUNT);
+  gl_Position = projectionMatrix * vec4(viewPosition, 1.0);
+}
+`;

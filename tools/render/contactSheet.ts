@@ -1,0 +1,130 @@
+import {readFileSync, writeFileSync} from 'node:fs';
+import {resolve} from 'node:path';
+import {parseArgs} from 'node:util';
+
+import {build} from 'esbuild';
+import {chromium} from 'playwright-core';
+
+import {parseChartText} from '@chart/chartText';
+import type {NeedleLook, Orbit, YarnLook} from '@renderer/types';
+
+import type {SheetRequest, Subject} from './types';
+
+const USAGE = `Usage: npm run sheet -- <lessonId | FILE.chart | FILE.ts> --output FILE.png [options]
+  FILE.ts               a module whose default export is a Motion or a Fabric
+  --fabric              the chart's finished fabric instead of its playback
+  --steps START,END     the range of positions (default: all)
+  --per-step N          samples per step (default 3)
+  --at P,P,...          exact positions instead
+  --angles three        the default view, then from the side, then from above and behind
+  --angles=YAW:PITCH,.. degrees, added to the default view
+  --distance FACTOR     multiplies the camera distance
+  --view=X,Y,Z,RADIUS   replaces the default view's target and radius
+  --size W[xH]          pixels per cell (default 320; 900 for fabric)
+  --columns N  --yarn LOOK  --needle LOOK  --color HEX  --mirror`;
+
+const THREE_ANGLES = '0:0,65:0,170:25';
+
+const {values: options, positionals} = parseArgs({
+  allowPositionals: true,
+  options: {
+    output: {type: 'string', short: 'o'},
+    fabric: {type: 'boolean', default: false},
+    steps: {type: 'string'},
+    'per-step': {type: 'string', default: '3'},
+    at: {type: 'string'},
+    angles: {type: 'string', default: '0:0'},
+    distance: {type: 'string', default: '1'},
+    view: {type: 'string'},
+    size: {type: 'string'},
+    columns: {type: 'string', default: '6'},
+    yarn: {type: 'string', default: 'wool'},
+    needle: {type: 'string', default: 'wood'},
+    color: {type: 'string'},
+    mirror: {type: 'boolean', default: false},
+  },
+});
+
+function parseNumbers(text: string, separator = ','): number[] {
+  const numbers = text.split(separator).map(Number);
+  if (numbers.some(Number.isNaN))
+    throw new Error(`expected numbers separated by "${separator}", got "${text}"`);
+  return numbers;
+}
+
+function parseSubject(name: string): Subject {
+  if (name.endsWith('.ts')) return {type: 'module'};
+  if (!name.endsWith('.chart')) return {type: 'motion', source: {lessonId: name}};
+  const grid = parseChartText(readFileSync(name, 'utf8'));
+  return options.fabric ? {type: 'fabric', grid} : {type: 'motion', source: {grid}};
+}
+
+function parseOrbits(): Orbit[] {
+  return (options.angles === 'three' ? THREE_ANGLES : options.angles).split(',').map(pair => {
+    const [yaw, pitch = 0] = parseNumbers(pair, ':').map(degrees => (degrees * Math.PI) / 180);
+    return {yaw, pitch, distance: Number(options.distance)};
+  });
+}
+
+function parseRequest(name: string): SheetRequest {
+  const [cellWidth, cellHeight = cellWidth] = parseNumbers(
+    options.size ?? (options.fabric ? '900' : '320'),
+    'x',
+  );
+  const [x, y, z, radius] = options.view ? parseNumbers(options.view) : [];
+  return {
+    subject: parseSubject(name),
+    appearance: {
+      yarnLook: options.yarn as YarnLook,
+      needleLook: options.needle as NeedleLook,
+      isMirrored: options.mirror,
+      ...(options.color && {yarnColor: options.color}),
+    },
+    positions: options.at ? parseNumbers(options.at) : undefined,
+    stepRange: options.steps ? parseNumbers(options.steps) : undefined,
+    samplesPerStep: Number(options['per-step']),
+    orbits: parseOrbits(),
+    view: options.view ? {x, y, z, radius} : {},
+    cellWidth,
+    cellHeight,
+    columnCount: Number(options.columns),
+  };
+}
+
+async function writeSheet(name: string, outputPath: string): Promise<void> {
+  const request = parseRequest(name);
+  const extraPath = {module: resolve(name), fabric: '@engine/fabric/buildFabric', motion: './types'}[
+    request.subject.type
+  ];
+  const {outputFiles} = await build({
+    stdin: {
+      contents: `import {renderSheet} from './sheetPage'; import * as extra from ${JSON.stringify(extraPath)}; globalThis.render = request => renderSheet(request, extra);`,
+      resolveDir: __dirname,
+    },
+    bundle: true,
+    write: false,
+    tsconfig: resolve(__dirname, '../../tsconfig.json'),
+    nodePaths: [resolve(__dirname, '../../node_modules')],
+  });
+  const browser = await chromium.launch({
+    executablePath: '/usr/bin/chromium',
+    args: ['--enable-unsafe-swiftshader', '--use-angle=swiftshader'],
+  });
+  try {
+    const page = await browser.newPage();
+    page.on('console', message => message.text().includes('GPU stall') || console.log(message.text()));
+    page.on('pageerror', error => console.error(error));
+    await page.addScriptTag({content: outputFiles[0].text});
+    const dataUrl = await page.evaluate<string>(`render(${JSON.stringify(request)})`);
+    writeFileSync(outputPath, Buffer.from(dataUrl.split(',')[1], 'base64'));
+  } finally {
+    await browser.close();
+  }
+}
+
+if (positionals.length === 1 && options.output) {
+  void writeSheet(positionals[0], options.output);
+} else {
+  console.error(USAGE);
+  process.exitCode = 1;
+}

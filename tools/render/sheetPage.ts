@@ -1,0 +1,83 @@
+// Runs in Chromium.
+import type {ChartGrid} from '@chart/types';
+import {loadMotion} from '@engine/loadMotion';
+import type {Fabric, Frame, Motion} from '@engine/types';
+import {DEFAULT_APPEARANCE} from '@renderer/appearance';
+import {createFabricFrame} from '@renderer/fabricFrame';
+import {FrameRenderer} from '@renderer/FrameRenderer';
+
+import type {SheetRequest} from './types';
+
+const MAX_CELL_COUNT = 150;
+
+interface Sample {
+  label: string;
+  computeFrame(): Frame;
+}
+
+function getPositions(
+  {stepCount}: Motion,
+  {positions, stepRange = [], samplesPerStep}: SheetRequest,
+): number[] {
+  const [start = 0, end = stepCount] = stepRange;
+  const count = Math.round((Math.min(end, stepCount) - start) * samplesPerStep) + 1;
+  return positions ?? Array.from({length: count}, (_, index) => start + index / samplesPerStep);
+}
+
+function getSamples(subject: Motion | Fabric, request: SheetRequest): Sample[] {
+  if ('strand' in subject) {
+    return [
+      {label: '', computeFrame: () => createFabricFrame(subject, request.cellWidth / request.cellHeight)},
+    ];
+  }
+  return getPositions(subject, request)
+    .map(position => Math.min(position, subject.stepCount))
+    .map(position => ({
+      label: `${position.toFixed(2)} ${subject.getStep(Math.min(Math.floor(position), subject.stepCount - 1)).id}`,
+      computeFrame: () => subject.computeFrame(position),
+    }));
+}
+
+/** Returns the sheet as a PNG data URL. */
+export function renderSheet(
+  request: SheetRequest,
+  extra: {default: Motion | Fabric; buildFabric(grid: ChartGrid): Fabric},
+): string {
+  const {subject, orbits, cellWidth, cellHeight} = request;
+  const samples = getSamples(
+    subject.type === 'motion'
+      ? loadMotion(subject.source)
+      : subject.type === 'fabric'
+        ? extra.buildFabric(subject.grid)
+        : extra.default,
+    request,
+  );
+  const cells = samples.flatMap(sample => orbits.map(orbit => ({...sample, orbit})));
+  if (cells.length > MAX_CELL_COUNT) {
+    throw new Error(`cellCount=${cells.length} exceeds ${MAX_CELL_COUNT}; narrow --steps or --per-step`);
+  }
+  const columnCount = Math.min(request.columnCount, cells.length);
+  const cell = Object.assign(document.createElement('canvas'), {width: cellWidth, height: cellHeight});
+  const sheet = Object.assign(document.createElement('canvas'), {
+    width: columnCount * cellWidth,
+    height: Math.ceil(cells.length / columnCount) * cellHeight,
+  });
+  const context = sheet.getContext('2d', {willReadFrequently: true})!;
+  const renderer = new FrameRenderer(cell.getContext('webgl2', {antialias: false})!);
+  const appearance = {...DEFAULT_APPEARANCE, ...request.appearance};
+  renderer.setSize(cellWidth, cellHeight);
+  context.font = 'bold 14px sans-serif';
+  context.fillStyle = 'white';
+  context.lineWidth = 3;
+  cells.forEach(({label, computeFrame, orbit}, index) => {
+    const frame = computeFrame();
+    const x = (index % columnCount) * cellWidth;
+    const y = Math.floor(index / columnCount) * cellHeight;
+    renderer.renderFrame({...frame, view: {...frame.view, ...request.view}}, orbit, appearance);
+    context.drawImage(cell, x, y);
+    context.strokeText(label, x + 6, y + 17);
+    context.fillText(label, x + 6, y + 17);
+  });
+  renderer.dispose();
+  return sheet.toDataURL('image/png');
+}

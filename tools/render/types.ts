@@ -1,0 +1,24 @@
+import type {ChartGrid} from '@chart/types';
+import type {MotionSource} from '@engine/loadMotion';
+import type {View} from '@engine/types';
+import type {Appearance, Orbit} from '@renderer/types';
+
+/** `module` is the default export, a Motion or a Fabric, of the module bundled with the page. */
+export type Subject =
+  {type: 'motion'; source: MotionSource} | {type: 'fabric'; grid: ChartGrid} | {type: 'module'};
+
+export interface SheetRequest {
+  subject: Subject;
+  appearance: Partial<Appearance>;
+  /** Explicit positions. Without them, `stepRange` is sampled `samplesPerStep` times a step. */
+  positions?: number[];
+  stepRange?: number[];
+  samplesPerStep: number;
+  /** Each position is drawn once for each orbit. */
+  orbits: Orbit[];
+  /** Overrides fields of every frame's default view. */
+  view: Partial<View>;
+  cellWidth: number;
+  cellHeight: number;
+  columnCount: number;
+}
