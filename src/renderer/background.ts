@@ -1,4 +1,4 @@
-import {Color, Mesh, PlaneGeometry, ShaderMaterial} from 'three';
+import {Color, DoubleSide, Mesh, PlaneGeometry, ShaderMaterial} from 'three';
 
 import {LIGHTING_GLSL} from './glsl';
 import {RENDER_ORDER} from './renderOrder';
@@ -35,7 +35,7 @@ export function createBackground([centre, edge]: Appearance['backgroundColors'])
   const uniforms = {centreColor: {value: new Color(centre)}, edgeColor: {value: new Color(edge)}};
   const mesh = new Mesh(
     new PlaneGeometry(2, 2),
-    new ShaderMaterial({vertexShader, fragmentShader, uniforms, depthWrite: false}),
+    new ShaderMaterial({vertexShader, fragmentShader, uniforms, depthWrite: false, side: DoubleSide}),
   );
   mesh.frustumCulled = false;
   mesh.matrixAutoUpdate = false;
