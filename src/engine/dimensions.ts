@@ -9,4 +9,4 @@ export const NEEDLE_TAPER_LENGTH = 7;
 export const NEEDLE_HEIGHT = 9;
 
 /** The least distance between adjacent loops on a needle. */
-export const LOOP_SPACING = 7;
+export const LOOP_SPACING = 7.5;
