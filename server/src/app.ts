@@ -1,0 +1,79 @@
+import {mkdir} from 'node:fs/promises';
+
+import multipart from '@fastify/multipart';
+import {fastify, type FastifyInstance} from 'fastify';
+
+import {RequestError} from '@services/gallery/errorCodes';
+
+import {runCleanup} from './cleanup';
+import type {Config} from './config';
+import {openDatabase, type Database} from './database/connection';
+import {migrateDatabase} from './database/migrate';
+import {handleError} from './http/errorHandler';
+import {handleCreatePost} from './routes/createPost';
+import {handleDeleteAuthorPosts} from './routes/deleteAuthorPosts';
+import {handleGetHealth} from './routes/getHealth';
+import {handleGetImage} from './routes/getImage';
+import {handleListPosts} from './routes/listPosts';
+import {handleReportPost} from './routes/reportPost';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    config: Config;
+    database: Database;
+  }
+}
+
+const CLEANUP_INTERVAL_MS = 60_000;
+
+/** Migrates the database and returns an app that is not yet listening. `close()` releases its resources. */
+export async function buildApp(config: Config): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: {level: config.logLevel},
+    trustProxy: config.trustedProxies ?? false,
+    // Applies to JSON bodies; readUpload limits multipart bodies.
+    bodyLimit: 1024,
+    requestTimeout: 30_000,
+    frameworkErrors: handleError,
+  });
+  const database = openDatabase(config.databaseUrl, reason =>
+    app.log.warn({reason}, 'Database connection lost'),
+  );
+  try {
+    await mkdir(config.imageDirectory, {recursive: true});
+    await migrateDatabase(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+
+  const cleanupTimer = setInterval(() => {
+    runCleanup(database, config.imageDirectory).catch((error: Error) =>
+      app.log.error({stack: error.stack}, 'Cleanup failed'),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(cleanupTimer);
+    await database.destroy();
+  });
+  // A connection that is busy when shutdown starts would otherwise stay open for the keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
+  app.decorate('config', config);
+  app.decorate('database', database);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) => handleError(new RequestError('notFound'), request, reply));
+
+  app.get('/health', handleGetHealth);
+  app.get('/lessons/:lessonId/posts', handleListPosts);
+  app.get('/images/:imageKey', handleGetImage);
+  app.post('/posts/:id/report', handleReportPost);
+  app.delete('/authors/:authorId/posts', handleDeleteAuthorPosts);
+  app.register(async uploadScope => {
+    await uploadScope.register(multipart);
+    uploadScope.post('/posts', handleCreatePost);
+  });
+  return app;
+}

@@ -1,0 +1,13 @@
+import type {Database} from './database/connection';
+import {cancelImageDeletion, listDueImageKeys} from './database/imageDeletions';
+import {deleteExpiredCounters} from './database/rateLimits';
+import {deleteImageFiles} from './images/imageFiles';
+
+/** Removes unreferenced image files and expired rate-limit counters. Instances may run it concurrently. */
+export async function runCleanup(database: Database, imageDirectory: string): Promise<void> {
+  await deleteExpiredCounters(database);
+  for (const imageKey of await listDueImageKeys(database)) {
+    await deleteImageFiles(imageDirectory, [imageKey]);
+    await cancelImageDeletion(database, imageKey);
+  }
+}

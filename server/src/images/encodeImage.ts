@@ -1,0 +1,47 @@
+import pLimit from 'p-limit';
+import sharp, {type Sharp} from 'sharp';
+
+import {RequestError} from '@services/gallery/errorCodes';
+import {IMAGE_LONG_EDGE, JPEG_QUALITY} from '@services/gallery/limits';
+import type {ImageSize} from '@services/gallery/schemas';
+
+export type EncodedImage = Record<ImageSize, Buffer>;
+
+const MAX_PIXEL_COUNT = 4096 * 3072;
+const THUMBNAIL_EDGE = 512;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+// Bounds the decoders' memory and leaves two of libuv's four threads for file reads.
+const limitConcurrency = pLimit(2);
+// No upload is read again, so libvips' operation cache would only retain memory.
+sharp.cache(false);
+
+/** Re-encodes an uploaded JPEG upright, in sRGB and without metadata. Throws a `RequestError` for any other input. */
+export async function encodeImage(upload: Buffer): Promise<EncodedImage> {
+  // Checked first so that sharp's other decoders (SVG, TIFF, HEIF) never parse an upload.
+  if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    rejectImage();
+  }
+  const source = sharp(upload, {autoOrient: true, limitInputPixels: false});
+  const {width, height} = await source.metadata().catch(rejectImage);
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new RequestError('tooManyPixels');
+  }
+  return limitConcurrency(async () => ({
+    full: await encodeJpeg(source, IMAGE_LONG_EDGE, 'inside'),
+    thumbnail: await encodeJpeg(source, THUMBNAIL_EDGE, 'cover'),
+  }));
+}
+
+function encodeJpeg(source: Sharp, edge: number, fit: 'inside' | 'cover'): Promise<Buffer> {
+  return source
+    .clone()
+    .resize(edge, edge, {fit, withoutEnlargement: true})
+    .jpeg({quality: JPEG_QUALITY * 100})
+    .toBuffer()
+    .catch(rejectImage);
+}
+
+function rejectImage(): never {
+  throw new RequestError('invalidImage');
+}

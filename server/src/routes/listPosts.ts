@@ -1,0 +1,21 @@
+import type {FastifyReply, FastifyRequest} from 'fastify';
+
+import {parseInput} from '@services/gallery/errorCodes';
+import {lessonIdSchema, timestampSchema, type GalleryPost} from '@services/gallery/schemas';
+
+import {buildPageQuery} from '../database/posts';
+import {authenticateReader} from '../http/authentication';
+
+const cursorSchema = timestampSchema.transform(timestamp => new Date(timestamp)).optional();
+
+export async function handleListPosts(
+  request: FastifyRequest<{Params: {lessonId: string}; Querystring: {before?: unknown}}>,
+  reply: FastifyReply,
+): Promise<GalleryPost[]> {
+  const lessonId = parseInput(lessonIdSchema, request.params.lessonId, 'unknownLesson');
+  const before = parseInput(cursorSchema, request.query.before, 'invalidRequest');
+  const callerId = await authenticateReader(request);
+  // Android's HTTP client would otherwise cache the list on disk.
+  reply.header('Cache-Control', 'no-store');
+  return buildPageQuery(request.server.database, {lessonId, before, callerId}).execute();
+}

@@ -1,0 +1,61 @@
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import {Linking} from 'react-native';
+
+import {IMAGE_LONG_EDGE, JPEG_QUALITY} from '@services/gallery/limits';
+
+import type {PhotoPicker, PreparedPhoto} from './PhotoPicker';
+
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {mediaTypes: ['images'], quality: 1};
+
+/** `openFile` returns the file at a local URI as an object that the global FormData can upload. */
+export function createDevicePhotoPicker(openFile: (uri: string) => Blob | Promise<Blob>): PhotoPicker {
+  async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<PreparedPhoto | null> {
+    if (result.canceled) {
+      return null;
+    }
+    const uri = await convertToJpeg(result.assets[0].uri);
+    return {uri, file: await openFile(uri)};
+  }
+
+  return {
+    async getDeniedSources() {
+      const permissions = {
+        camera: await ImagePicker.getCameraPermissionsAsync(),
+        library: await ImagePicker.getMediaLibraryPermissionsAsync(),
+      };
+      return (['camera', 'library'] as const).filter(source => permissions[source].status === 'denied');
+    },
+
+    async pickPhoto(source) {
+      // The system's library picker runs outside the app and needs no permission.
+      if (source === 'library') {
+        return preparePhoto(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+      }
+      const {granted} = await ImagePicker.requestCameraPermissionsAsync();
+      return granted ? preparePhoto(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : null;
+    },
+
+    async getPendingPhoto() {
+      const result = await ImagePicker.getPendingResultAsync();
+      return result !== null && 'canceled' in result ? preparePhoto(result) : null;
+    },
+
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
+
+/** Always re-encodes, because an original may be HEIC and may carry GPS tags. Returns the new file's URI. */
+async function convertToJpeg(sourceUri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker's own width and height can be 0 or ignore the EXIF orientation.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > IMAGE_LONG_EDGE) {
+    // `resize` keeps the aspect ratio only when it is given one side.
+    context.resize(original.width >= original.height ? {width: IMAGE_LONG_EDGE} : {height: IMAGE_LONG_EDGE});
+  }
+  const resized = await context.renderAsync();
+  const {uri} = await resized.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
+  [context, original, resized].forEach(sharedObject => sharedObject.release());
+  return uri;
+}
