@@ -1,0 +1,4 @@
+const {name, slug, scheme, version, userInterfaceStyle} = require('../app.config');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {name, slug, scheme, version, userInterfaceStyle, platforms: ['ios', 'android', 'web']};

@@ -1,0 +1,18 @@
+import {useFonts} from 'expo-font';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {TextInput} from 'react-native';
+
+// Native builds embed the fonts through expo-font's config plugin; a browser has to load them.
+const fontFiles = require.context('../../src/assets/fonts', false, /\.ttf$/);
+const FONTS = Object.fromEntries(
+  fontFiles.keys().map(key => [key.slice('./'.length, -'.ttf'.length), fontFiles<string>(key)]),
+);
+
+// BottomSheetTextInput calls this on blur, and react-native-web has only its predecessor.
+TextInput.State.currentlyFocusedInput ??= () => TextInput.State.currentlyFocusedField() as never;
+
+export function BrowserPreview({children}: PropsWithChildren): ReactNode {
+  const [areFontsLoaded, error] = useFonts(FONTS);
+  if (error) throw error;
+  return areFontsLoaded ? children : null;
+}

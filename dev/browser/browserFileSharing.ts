@@ -1,0 +1,18 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import type {FileSharing} from '@services/fileSharing/FileSharing';
+
+/** Downloads the file that a phone would offer in its share sheet. */
+export const browserFileSharing: FileSharing = {
+  async shareJsonFile(fileName, text) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], {type: 'application/json'}));
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  async pickFile() {
+    const file = (await getDocumentAsync({base64: false})).assets?.[0].file;
+    return file ? {byteCount: file.size, readText: () => file.text()} : null;
+  },
+};

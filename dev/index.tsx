@@ -1,0 +1,36 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+import {registerRootComponent} from 'expo';
+import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
+import type {RootStackParamList} from '@navigation/types';
+import type {AppServices} from '@services/AppServices';
+import {deviceFileSharing} from '@services/fileSharing/deviceFileSharing';
+import {openDeviceStore} from '@store/openDeviceStore';
+import {App} from '../src/App';
+import {browserFileSharing} from './browser/browserFileSharing';
+import {BrowserPreview} from './browser/BrowserPreview';
+
+const isBrowser = Platform.OS === 'web';
+
+const services = {
+  fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+} satisfies AppServices;
+
+const appProps = {
+  services,
+  store: openDeviceStore(),
+  navigationRef: createNavigationContainerRef<RootStackParamList>(),
+};
+
+declare global {
+  /** Gives browser tests, screenshot scenes and the debugger console access to the running app. */
+  var purlscope: typeof appProps;
+}
+globalThis.purlscope = appProps;
+
+function DevApp(): ReactElement {
+  const app = <App {...appProps} />;
+  return isBrowser ? <BrowserPreview>{app}</BrowserPreview> : app;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,39 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {AppText} from './AppText';
+import {Illustration, type IllustrationName} from './illustrations/Illustration';
+import {PillButton, type PillButtonProps} from './PillButton';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: PillButtonProps;
+  /** Further controls below `action`. */
+  children?: ReactNode;
+}
+
+/** Fills its parent. Also used for offline and error states. */
+export function EmptyState({illustration, title, message, action, children}: EmptyStateProps): ReactElement {
+  const {height} = useWindowDimensions();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{flexGrow: 1}}>
+      <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center p-6">
+        <Illustration name={illustration} size={Math.min(200, height / 4)} />
+        <AppText role="heading" variant="heading" className="mt-2 text-center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="muted" className="text-center">
+            {message}
+          </AppText>
+        ) : null}
+        {action && <PillButton {...action} className="mt-4 max-w-full" />}
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

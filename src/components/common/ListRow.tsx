@@ -1,0 +1,81 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View, type PressableProps} from 'react-native';
+import {useTheme} from '@providers/ThemeProvider';
+import {mergeClasses} from '@styles/mergeClasses';
+import {AppText, type AppTextProps} from './AppText';
+
+export interface ListRowProps
+  extends Omit<PressableProps, 'children' | 'style'>, Pick<AppTextProps, 'isUserText' | 'language'> {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  /** The current value, shown at the trailing edge. */
+  value?: string;
+  isDestructive?: boolean;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
+  hasChevron?: boolean;
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  label,
+  description,
+  icon: Icon,
+  value,
+  isDestructive = false,
+  isSelected,
+  hasChevron = false,
+  trailing,
+  isUserText,
+  language,
+  className,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      {...pressableProps}
+      className={mergeClasses(
+        'min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-tint50',
+        pressableProps.disabled && 'opacity-40',
+        className,
+      )}>
+      {Icon && (
+        <View
+          className={mergeClasses(
+            'h-9 w-9 items-center justify-center rounded-full',
+            isDestructive ? 'bg-errorSurface' : 'bg-tint100',
+          )}>
+          <Icon size={18} color={isDestructive ? colors.error : colors.onTint} />
+        </View>
+      )}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText
+            color={isDestructive ? 'error' : 'foreground'}
+            weight={isSelected ? 'semibold' : 'regular'}
+            isUserText={isUserText}
+            language={language}
+            className="shrink">
+            {label}
+          </AppText>
+          {value ? <AppText color="muted">{value}</AppText> : null}
+        </View>
+        {description ? (
+          <AppText variant="label" color="muted">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {isSelected && <Check size={22} color={colors.accent} />}
+      {hasChevron && <ChevronRight size={20} color={colors.outline} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement} from 'react';
+import {ActivityIndicator, Pressable, type PressableProps} from 'react-native';
+import {useTheme} from '@providers/ThemeProvider';
+import {mergeClasses} from '@styles/mergeClasses';
+import {AppText} from './AppText';
+import {BUTTON_TONES, type ButtonTone} from './buttonTones';
+
+export interface PillButtonProps extends Omit<PressableProps, 'children' | 'style'> {
+  label: string;
+  icon?: LucideIcon;
+  tone?: ButtonTone;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function PillButton({
+  label,
+  icon: Icon,
+  tone = 'primary',
+  isBusy = false,
+  disabled,
+  className,
+  ...pressableProps
+}: PillButtonProps): ReactElement {
+  const {colors} = useTheme();
+  const {background, foreground} = BUTTON_TONES[tone];
+  return (
+    <Pressable
+      role="button"
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      {...pressableProps}
+      style={{backgroundColor: colors[background]}}
+      className={mergeClasses(
+        'min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-8 py-3 active:opacity-70',
+        disabled && 'opacity-40',
+        className,
+      )}>
+      {isBusy ? (
+        <ActivityIndicator color={colors[foreground]} />
+      ) : (
+        Icon && <Icon size={20} color={colors[foreground]} />
+      )}
+      <AppText weight="semibold" color={foreground} className="shrink text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

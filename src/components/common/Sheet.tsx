@@ -1,0 +1,122 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {createContext, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '@providers/ThemeProvider';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+const MAX_WIDTH = 560;
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** True when the user typed `title`. */
+  isUserTitle?: boolean;
+  /** Called when the user dismisses the sheet; not called when `isVisible` becomes false. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
+export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isVisible === isPresentedRef.current) return;
+    isPresentedRef.current = isVisible;
+    Keyboard.dismiss();
+    if (isVisible) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    // bottom-sheet does not handle Android's Back button.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default the whole sheet is one accessibility element.
+      accessible={false}
+      topInset={insets.top + 8}
+      keyboardBlurBehavior="restore"
+      stackBehavior="push"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2)}}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          testID="sheet"
+          aria-hidden={!isVisible}
+          onAccessibilityEscape={onClose}
+          className="gap-4 px-5"
+          style={{paddingBottom: insets.bottom + 20}}>
+          <View className="-mb-2 -mr-2.5 flex-row items-center">
+            <AppText
+              role="heading"
+              variant="title"
+              weight="bold"
+              isUserText={isUserTitle}
+              numberOfLines={2}
+              className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon={X} color="muted" label={t('close')} onPress={onClose} />
+          </View>
+          <IsInSheetContext.Provider value>{children}</IsInSheetContext.Provider>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const {scheme} = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={scheme === 'dark' ? 0.6 : 0.3}
+    />
+  );
+}
+
+// The library's own background and handle have English-only accessibility labels.
+function SheetBackground({style, pointerEvents}: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, {pointerEvents}]} className="rounded-t-3xl bg-surface" />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />;
+}

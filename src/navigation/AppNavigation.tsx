@@ -1,0 +1,48 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import {StatusBar} from 'expo-status-bar';
+import {useMemo, type ReactElement, type Ref} from 'react';
+import {useTheme} from '@providers/ThemeProvider';
+import {useAppDispatch} from '@store/hooks';
+import {flushWrites} from '@store/persistenceActions';
+import {RootStack} from './RootStack';
+import type {RootStackParamList} from './types';
+
+interface AppNavigationProps {
+  ref?: Ref<NavigationContainerRef<RootStackParamList>>;
+}
+
+export function AppNavigation({ref}: AppNavigationProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const {colors, scheme} = useTheme();
+  const navigationTheme = useMemo<Theme>(
+    () => ({
+      dark: scheme === 'dark',
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.surface,
+        text: colors.foreground,
+        border: colors.border,
+        notification: colors.error,
+      },
+    }),
+    [colors, scheme],
+  );
+
+  return (
+    // Leaving a screen saves its deferred changes.
+    <NavigationContainer ref={ref} theme={navigationTheme} onStateChange={() => dispatch(flushWrites())}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <BottomSheetModalProvider>
+        <RootStack />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {MainTabs} from './MainTabs';
+import type {RootStackParamList} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** `getComponent` defers a screen's modules, such as three.js and the clips, until the screen opens. */
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import {setBackgroundColorAsync} from 'expo-system-ui';
+import {vars} from 'nativewind';
+import {createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement} from 'react';
+import {useColorScheme, View} from 'react-native';
+import type {ColorScheme} from '@constants/appearance';
+import type {Language} from '@constants/languages';
+import {useAppSelector} from '@store/hooks';
+import {selectLanguage} from '@store/settingsSlice';
+import {PALETTES, type Palette} from '@styles/palettes';
+import {getThemeColors, type ThemeColors} from '@styles/themeColors';
+import {useRequiredContext} from './useRequiredContext';
+
+export interface Theme {
+  colors: ThemeColors;
+  /** The tint's shades, which are the same in both schemes. For illustrations. */
+  palette: Palette;
+  scheme: ColorScheme;
+  /** Selects the typeface. */
+  language: Language;
+}
+
+const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  return useRequiredContext(ThemeContext, 'ThemeProvider');
+}
+
+export function ThemeProvider({children}: PropsWithChildren): ReactElement {
+  const paletteName = useAppSelector(state => state.settings.palette);
+  const schemePreference = useAppSelector(state => state.settings.scheme);
+  const language = useAppSelector(selectLanguage);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = schemePreference === 'system' ? systemScheme : schemePreference;
+  const theme = useMemo<Theme>(
+    () => ({colors: getThemeColors(paletteName, scheme), palette: PALETTES[paletteName], scheme, language}),
+    [paletteName, scheme, language],
+  );
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.page);
+  }, [theme.colors.page]);
+
+  return (
+    <ThemeContext.Provider value={theme}>
+      <ThemeVariables>{children}</ThemeVariables>
+    </ThemeContext.Provider>
+  );
+}
+
+/** Defines the variables behind the colour classes. Each view root needs one: the app's and a Modal's. */
+export function ThemeVariables({children}: PropsWithChildren): ReactElement {
+  const {colors} = useTheme();
+  const variables = useMemo(() => vars(colors), [colors]);
+  return (
+    <View className="flex-1" style={variables}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type {Collection, RecordMap} from './collection';
+import {settingsCollection} from './settingsCollection';
+
+/** Every persisted slice, under its key in the Redux state. The key is also the storage key prefix. */
+export const COLLECTIONS = {
+  settings: settingsCollection,
+} satisfies Record<string, Collection>;
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type RecordsByCollection = Record<CollectionName, RecordMap>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export function isCollectionName(name: string): name is CollectionName {
+  return Object.hasOwn(COLLECTIONS, name);
+}
+
+export function createEmptyRecords(): RecordsByCollection {
+  return Object.fromEntries(COLLECTION_NAMES.map(name => [name, {}])) as RecordsByCollection;
+}

@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import {
+  CHART_SYMBOL_SETS,
+  HANDEDNESS_OPTIONS,
+  PALETTE_NAMES,
+  SCHEME_PREFERENCES,
+} from '@constants/appearance';
+import {LANGUAGES} from '@constants/languages';
+import {NEEDLE_LOOKS, YARN_LOOKS} from '@constants/looks';
+import type {Collection} from './collection';
+
+const settingsSchema = z.object({
+  language: z.enum(LANGUAGES),
+  defaultYarnLook: z.enum(YARN_LOOKS),
+  defaultNeedleLook: z.enum(NEEDLE_LOOKS),
+  nickname: z.string().nullable(),
+  installId: z.uuid(),
+  installSecret: z.string().regex(/^[0-9a-f]{64}$/),
+  palette: z.enum(PALETTE_NAMES),
+  scheme: z.enum(SCHEME_PREFERENCES),
+  handedness: z.enum(HANDEDNESS_OPTIONS),
+  hapticsEnabled: z.boolean(),
+  /** null selects the symbols customary for `language`. */
+  chartSymbols: z.enum(CHART_SYMBOL_SETS).nullable(),
+  groupRepeats: z.boolean(),
+  gestureHintSeen: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const fieldSchemas = new Map(Object.entries(settingsSchema.shape));
+
+/** Each field is its own record, so a damaged one cannot affect another, such as the credentials. */
+export const settingsCollection: Collection = {getSchema: id => fieldSchemas.get(id)};

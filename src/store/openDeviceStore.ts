@@ -1,0 +1,18 @@
+import {getRandomValues, randomUUID} from 'expo-crypto';
+import {getLocales} from 'expo-localization';
+import {createMMKV} from 'react-native-mmkv';
+import {matchLanguage} from '@i18n/matchLanguage';
+import type {KeyValueStorage} from '@storage/RecordRepository';
+import {createAppStore, type AppStore} from './store';
+
+const INSTALL_SECRET_BYTE_COUNT = 32;
+
+/** Opens the store with the device's language and new random credentials as first-launch defaults. */
+export function openDeviceStore(storage: KeyValueStorage = createMMKV()): AppStore {
+  const secretBytes = getRandomValues(new Uint8Array(INSTALL_SECRET_BYTE_COUNT));
+  return createAppStore(storage, {
+    language: matchLanguage(getLocales().map(locale => locale.languageTag)),
+    installId: randomUUID(),
+    installSecret: Array.from(secretBytes, byte => byte.toString(16).padStart(2, '0')).join(''),
+  });
+}
