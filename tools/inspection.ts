@@ -1,5 +1,7 @@
 // Exposes the code that the app runs to external checks, as plain data. It holds no logic of its own.
+import type {ChartGrid} from '@chart/types';
 import {YARN_RADIUS} from '@engine/dimensions';
+import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
 import {loadMotion as loadEngineMotion, type MotionSource} from '@engine/loadMotion';
 import {sampleCentreline} from '@engine/strand';
 import {getToolCapsules} from '@engine/tools/capsules';
@@ -35,5 +37,15 @@ export function loadMotion(source: MotionSource): InspectedMotion {
       const {sampleIndices} = sampleCentreline(motion.computeFrame(motion.stepCount).strands);
       return convertLoops(motion.getFinalLoops?.() ?? [], sampleIndices);
     },
+  };
+}
+
+export function buildFabric(grid: ChartGrid): {yarnRadius: number; points: number[]; loops: Loop[]} {
+  const fabric = buildFinishedFabric(grid);
+  const {points, sampleIndices} = sampleCentreline([fabric.strand]);
+  return {
+    yarnRadius: YARN_RADIUS,
+    points: points.flat(),
+    loops: convertLoops(fabric.getLoops(), sampleIndices),
   };
 }

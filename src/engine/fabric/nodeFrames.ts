@@ -1,0 +1,78 @@
+import {POINT_STRIDE} from '../types';
+import type {Shape} from './loopShape';
+
+/** Floats per node: its position, then the images of a shape's x, y and z axes. */
+export const FRAME_STRIDE = 12;
+
+/** A strand's points and the frames in which shapes are written to them. */
+export interface ShapeTarget {
+  points: Float32Array;
+  frames: Float32Array;
+}
+
+/** Writes `shape` in a node's frame, with x and z multiplied by their signs. Returns the next pointIndex. */
+export function writeShape(
+  {points, frames}: ShapeTarget,
+  pointIndex: number,
+  shape: Shape,
+  loopIndex: number,
+  signX: number,
+  signZ: number,
+): number {
+  shape.forEach(([x, y, z], shapeIndex) => {
+    for (let axis = 0; axis < 3; axis++) {
+      const offset = loopIndex * FRAME_STRIDE + axis;
+      points[(pointIndex + shapeIndex) * POINT_STRIDE + axis] =
+        frames[offset] +
+        frames[offset + 3] * x * signX +
+        frames[offset + 6] * y +
+        frames[offset + 9] * z * signZ;
+    }
+  });
+  return pointIndex + shape.length;
+}
+
+/**
+ * Writes `shape` backward from exitIndex, on the side of the node that `direction` points to, and its mirror
+ * image forward from entryIndex. This is the inner loop of both fabrics, so the two halves share their terms.
+ */
+export function writeMirroredShape(
+  {points, frames}: ShapeTarget,
+  entryIndex: number,
+  exitIndex: number,
+  shape: Shape,
+  loopIndex: number,
+  direction: number,
+  face: number,
+): void {
+  for (let axis = 0; axis < 3; axis++) {
+    const offset = loopIndex * FRAME_STRIDE + axis;
+    const origin = frames[offset];
+    const unitX = frames[offset + 3] * direction;
+    const unitY = frames[offset + 6];
+    const unitZ = frames[offset + 9] * face;
+    let entryOffset = entryIndex * POINT_STRIDE + axis;
+    let exitOffset = exitIndex * POINT_STRIDE + axis;
+    for (let shapeIndex = 0; shapeIndex < shape.length; shapeIndex++) {
+      const point = shape[shapeIndex];
+      const centre = origin + unitY * point[1] + unitZ * point[2];
+      const halfWidth = unitX * point[0];
+      points[entryOffset] = centre - halfWidth;
+      points[exitOffset] = centre + halfWidth;
+      entryOffset += POINT_STRIDE;
+      exitOffset -= POINT_STRIDE;
+    }
+  }
+}
+
+/** Returns the sine of the angle by which a loop leans toward +x, measured in its two nodes' frames. */
+export function getLeanSine(frames: Float32Array, loopIndex: number, childIndex: number): number {
+  const node = loopIndex * FRAME_STRIDE;
+  const child = childIndex * FRAME_STRIDE;
+  const deltaX = frames[child] - frames[node];
+  const deltaY = frames[child + 1] - frames[node + 1];
+  const courseX = frames[child + 3] + frames[node + 3];
+  const courseY = frames[child + 4] + frames[node + 4];
+  const squaredLengths = (deltaX * deltaX + deltaY * deltaY) * (courseX * courseX + courseY * courseY);
+  return (deltaX * courseX + deltaY * courseY) / Math.sqrt(squaredLengths);
+}
