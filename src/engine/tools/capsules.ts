@@ -1,9 +1,11 @@
 import type {Capsule, Tool, ToolKind} from '../types';
 import {transformVector} from '../vec3';
+import {getHandCapsules} from './hand';
 import {getNeedleCapsules} from './needle';
 
 const CAPSULE_GETTERS: Partial<Record<ToolKind, (tool: Tool) => Capsule[]>> = {
   needle: getNeedleCapsules,
+  hand: getHandCapsules,
 };
 
 /** Returns the tool's collision shape in its own coordinates. */

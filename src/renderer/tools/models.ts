@@ -1,6 +1,7 @@
 import type {ToolKind} from '@engine/types';
 
 import {createCapsuleModel} from './capsuleModel';
+import {createHandModel} from './hand/model';
 import type {ToolSurface} from './material';
 import {createNeedleModel} from './needle';
 import type {ToolModelFactory} from './types';
@@ -10,5 +11,5 @@ export const TOOL_MODELS: Record<ToolKind, {createModel: ToolModelFactory; surfa
   needle: {createModel: createNeedleModel},
   hook: {createModel: createCapsuleModel},
   marker: {createModel: createCapsuleModel, surface: 'plastic'},
-  hand: {createModel: createCapsuleModel, surface: 'skin'},
+  hand: {createModel: createHandModel, surface: 'skin'},
 };
