@@ -32,7 +32,7 @@ export const THUMB = 0;
 export const INDEX_FINGER = 1;
 
 export const DIGITS: readonly Digit[] = [
-  {base: [-7.5, 7, 1.5], boneLengths: [18, 13, 8.5], radii: [6.6, 4.9, 4.2, 3.4]},
+  {base: [-7.5, 7, 1.5], boneLengths: [18, 12.5, 8], radii: [6.6, 4.9, 4.2, 3.4]},
   {base: [-11.4, 36, 0], boneLengths: [18, 10.5, 6.8], radii: [4.3, 3.7, 3.25, 2.8]},
   {base: [-3.2, 37.5, -0.5], boneLengths: [19, 11.5, 7], radii: [4.3, 3.8, 3.3, 2.85]},
   {base: [4.6, 36, 0], boneLengths: [17.8, 11, 6.8], radii: [4.1, 3.6, 3.15, 2.7]},
@@ -41,6 +41,9 @@ export const DIGITS: readonly Digit[] = [
 
 /** Turns the thumb's pad toward the fingers. */
 const THUMB_TWIST = 1.15;
+
+/** The angle by which the tip of a straight thumb bends backward. */
+const THUMB_TIP_EXTENSION = 0.45;
 
 type DigitAngles = [spread: number, lift: number, firstCurl: number, secondCurl: number];
 
@@ -54,7 +57,13 @@ const GRIP_ANGLES: readonly {open: DigitAngles; closed: DigitAngles}[] = [
 const rotation = new Euler(0, 0, 0, 'ZXY');
 
 function getDigitAngles(digitIndex: number, joints: Tool['joints']): number[] {
-  if (digitIndex === THUMB) return [joints.thumbSpread, joints.thumbLift, joints.thumbCurl, joints.thumbCurl];
+  if (digitIndex === THUMB)
+    return [
+      joints.thumbSpread,
+      joints.thumbLift,
+      joints.thumbCurl,
+      1.8 * joints.thumbCurl - THUMB_TIP_EXTENSION,
+    ];
   if (digitIndex === INDEX_FINGER)
     return [joints.indexSpread, joints.indexLift, joints.indexCurl, 0.6 * joints.indexCurl];
   const {open, closed} = GRIP_ANGLES[digitIndex - INDEX_FINGER - 1];

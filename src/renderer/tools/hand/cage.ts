@@ -1,7 +1,7 @@
 // The hand's subdivision cage: a tube from forearm to knuckles, with a square tube extruded for each digit.
 import {MathUtils, Matrix4, Quaternion} from 'three';
 
-import {DIGITS, getBoneMatrices, type HandJoints} from '@engine/tools/handRig';
+import {DIGITS, getBoneMatrices, THUMB, type HandJoints} from '@engine/tools/handRig';
 import {transformVector, type Vec3} from '@engine/vec3';
 
 import type {QuadMesh} from './quadMesh';
@@ -32,13 +32,13 @@ const BODY_RINGS: readonly (readonly Vec3[])[] = [
     [14.5, -48, -7], [8, -48, -12], [0, -48, -13], [-8, -48, -12], [-14.5, -48, -7]],
   [[-11, -13, 3.6], [-6, -13, 7], [0, -13, 7.4], [6, -13, 7], [11, -13, 3.6],
     [11, -13, -4.4], [6, -13, -7.6], [0, -13, -8], [-6, -13, -7.6], [-11, -13, -4.4]],
-  [[-10, -2, 3.4], [-5.5, -1.5, 6], [0, -1, 6.2], [5.5, -1.5, 6], [10.2, -2, 3.4],
-    [10.8, -2, -4.4], [6, -2, -7], [0, -2, -7], [-6, -2, -6.6], [-10.4, -2, -3.8]],
-  [[-12, 2.5, 7.5], [-5, 3.5, 10.5], [1, 4.5, 6.6], [7.5, 3.5, 9.4], [13.2, 4, 5.4],
-    [12.4, 4, -3.4], [6.5, 4, -6.2], [0, 4, -6.8], [-6.5, 4, -6.2], [-12.6, 4, -3.2]],
-  [[-13.5, 25, 6.5], [-3.5, 19, 7.5], [1.5, 19, 3.2], [9.5, 18, 7.4], [16.8, 18, 5.6],
-    [15.8, 20, -2.8], [8, 21, -5.6], [0, 22, -6.6], [-8, 23, -6], [-16, 24, -3.2]],
-  [[-16, 31, 4.6], [-7.4, 29.5, 4.6], [0.8, 28.5, 4], [8.4, 26.5, 5], [16.2, 25, 5.2],
+  [[-8.6, -3.5, 5], [-3, -3, 6.4], [1.5, -2.5, 6.2], [6, -2.5, 6], [10.2, -3, 3.4],
+    [10.8, -3, -4.4], [6, -3, -7], [0, -3, -7], [-6.5, -3, -6.6], [-11, -3, -2.6]],
+  [[-6, 1, 10], [0.5, 4, 9], [3.5, 4.5, 6.8], [8.5, 3.5, 9.2], [13.2, 4, 5.4],
+    [12.4, 4, -3.4], [6.5, 4, -6.2], [0, 4, -6.8], [-7, 5, -6.2], [-13.6, 5, -1.8]],
+  [[-7, 21.5, 7.5], [-1, 18.5, 5], [3.5, 18.5, 3.8], [10.5, 17.5, 7.4], [16.8, 18, 5.6],
+    [15.8, 20, -2.8], [8, 21, -5.6], [0, 22, -6.6], [-8, 23, -6], [-16.5, 25, -2.8]],
+  [[-15, 30.5, 5], [-6.6, 29, 4.4], [0.8, 28.5, 4], [8.4, 26.5, 5], [16.2, 25, 5.2],
     [16, 31, -2.8], [8.4, 33, -4.8], [0.8, 35, -5.6], [-7.4, 34.5, -5.4], [-16.2, 33, -4.2]],
   [[-15.6, 37.5, 6.2], [-7.4, 37, 7.4], [0.8, 34.2, 7.2], [8.5, 31.6, 7], [15.6, 29.4, 6.2],
     [15.8, 37, -0.8], [8.6, 39.4, 0.6], [0.8, 42, 0], [-7.4, 42.4, -0.6], [-15.6, 41.5, -2]],
@@ -68,6 +68,12 @@ const DIGIT_RINGS: readonly DigitRing[] = [
   {boneIndex: 2, fraction: 1.43, scale: 0.58, boneCoordinate: 3},
 ];
 
+/** Replaces the thumb's first ring, to form the ball of the thumb and the web beside the index finger. */
+// prettier-ignore
+const THUMB_WEB_RING: Vec3[] = [[-12.5, 22, 12.5], [-20.5, 24, 3.5], [-20, 11, 3.5], [-11.5, 8.5, 14.5]];
+/** Turns the thumb's rings about its bones, so that their corners line up with those of its root. */
+const THUMB_RING_ROLL = 0.8;
+
 /** The share of a digit's movement that the skin at its root follows. */
 const ROOT_BONE_COORDINATE = 0.4;
 
@@ -76,6 +82,7 @@ function getRingPoints(
   matrices: Matrix4[],
   {boneIndex, fraction, scale}: DigitRing,
 ): Vec3[] {
+  if (digitIndex === THUMB && boneIndex === 0) return THUMB_WEB_RING;
   const {boneLengths, radii} = DIGITS[digitIndex];
   const [rotation, parentRotation] = [boneIndex, fraction === 0 ? boneIndex - 1 : boneIndex].map(index =>
     new Quaternion().setFromRotationMatrix(matrices[index]),
@@ -85,6 +92,7 @@ function getRingPoints(
     .makeRotationX(-mitreAngle)
     .setPosition(0, fraction * boneLengths[boneIndex], 0)
     .premultiply(matrices[boneIndex]);
+  if (digitIndex === THUMB) matrix.multiply(new Matrix4().makeRotationY(THUMB_RING_ROLL));
   const x = (scale * MathUtils.lerp(radii[boneIndex], radii[boneIndex + 1], fraction)) / LIMIT_RADIUS_RATIO;
   const z = x / Math.cos(mitreAngle);
   const points: Vec3[] = [
