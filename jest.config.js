@@ -55,6 +55,8 @@ function createPhoneProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^three$': '<rootDir>/node_modules/three/build/three.module.js',
       ...PATH_ALIASES,
     },

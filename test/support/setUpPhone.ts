@@ -25,6 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
   measureItemLayout: () => ({x: 0, y: 0, width: 100, height: 100}),
 }));
+// The test renderer has no native view tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({findNodeHandle: () => 1}));
 
 setUpTests();
 
