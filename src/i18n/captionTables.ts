@@ -1,4 +1,4 @@
-import type {Language} from './languages';
+import type {Language} from '@constants/languages';
 import enCastOn from './locales/en/captionsCastOn.json';
 import enCrochet from './locales/en/captionsCrochet.json';
 import enRounds from './locales/en/captionsRounds.json';

@@ -1,5 +1,6 @@
+import type {Handedness} from '@constants/appearance';
+import type {Language} from '@constants/languages';
 import {CAPTION_TABLES} from '@i18n/captionTables';
-import type {Language} from '@i18n/languages';
 
 import type {TechniqueLessonId} from './lessonIds';
 
@@ -7,7 +8,7 @@ export interface CaptionQuery {
   lessonId: TechniqueLessonId;
   stepId: string;
   language: Language;
-  handedness: 'right' | 'left';
+  handedness: Handedness;
 }
 
 /** The English table defines a lesson's steps and their order. */

@@ -7,6 +7,7 @@ import {
 } from '@constants/appearance';
 import {LANGUAGES} from '@constants/languages';
 import {NEEDLE_LOOKS, YARN_LOOKS} from '@constants/looks';
+import {PROJECT_SORT_ORDERS} from '@constants/projects';
 import type {Collection} from './collection';
 
 const settingsSchema = z.object({
@@ -23,7 +24,10 @@ const settingsSchema = z.object({
   /** null selects the symbols customary for `language`. */
   chartSymbols: z.enum(CHART_SYMBOL_SETS).nullable(),
   groupRepeats: z.boolean(),
+  projectSortOrder: z.enum(PROJECT_SORT_ORDERS),
   gestureHintSeen: z.boolean(),
+  /** The storage keys of the unreadable records about which the user has been told. */
+  reportedUnreadableKeys: z.array(z.string()),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -29,7 +29,9 @@ const initialState: Settings = {
   hapticsEnabled: true,
   chartSymbols: null,
   groupRepeats: false,
+  projectSortOrder: 'updated',
   gestureHintSeen: false,
+  reportedUnreadableKeys: [],
 };
 
 export const settingsSlice = createSlice({

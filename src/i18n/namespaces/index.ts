@@ -1,1 +1,3 @@
 export {common} from './common';
+export {settings} from './settings';
+export {lessons} from './lessons';
