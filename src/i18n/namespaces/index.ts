@@ -1,3 +1,6 @@
 export {common} from './common';
-export {settings} from './settings';
+export {learn} from './learn';
 export {lessons} from './lessons';
+export {looks} from './looks';
+export {projects} from './projects';
+export {settings} from './settings';
