@@ -1,4 +1,17 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
 const {version} = require('./package.json');
+
+const APPLICATION_ID = 'app.purlscope';
+const ICON_DIRECTORY = './src/assets/icons';
+const FONT_DIRECTORY = './src/assets/fonts';
+const LOCALE_DIRECTORY = './src/i18n/locales';
+
+const listDirectory = directory =>
+  readdirSync(path.join(__dirname, directory)).filter(name => !name.startsWith('.'));
+const getPermissionPrompts = language => require(`${LOCALE_DIRECTORY}/${language}/permissions.json`);
+
+const languages = listDirectory(LOCALE_DIRECTORY);
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -7,5 +20,40 @@ module.exports = {
   scheme: 'purlscope',
   version,
   platforms: ['ios', 'android'],
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
+  icon: `${ICON_DIRECTORY}/icon.png`,
+  locales: Object.fromEntries(languages.map(language => [language, {ios: getPermissionPrompts(language)}])),
+  ios: {bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: {usesNonExemptEncryption: false}},
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: `${ICON_DIRECTORY}/adaptive-foreground.png`,
+      backgroundImage: `${ICON_DIRECTORY}/adaptive-background.png`,
+      monochromeImage: `${ICON_DIRECTORY}/adaptive-monochrome.png`,
+    },
+    // Expo's project template declares it.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    ['expo-font', {fonts: listDirectory(FONT_DIRECTORY).map(name => `${FONT_DIRECTORY}/${name}`)}],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: getPermissionPrompts('en').NSCameraUsageDescription,
+        photosPermission: getPermissionPrompts('en').NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', {supportedLocales: languages}],
+    [
+      'expo-splash-screen',
+      {
+        image: `${ICON_DIRECTORY}/splash.png`,
+        imageWidth: 160,
+        backgroundColor: '#f2f2f2',
+        dark: {backgroundColor: '#121316'},
+      },
+    ],
+  ],
 };

@@ -1,4 +1,4 @@
-import type {KeyValueStorage} from '@storage/RecordRepository';
+import type {KeyValueStorage} from '@storage/TransactionalStorage';
 
 /** A stand-in for MMKV in tests and benchmarks. */
 export class MemoryStorage implements KeyValueStorage {
@@ -14,10 +14,6 @@ export class MemoryStorage implements KeyValueStorage {
 
   getString(key: string): string | undefined {
     return this.entries.get(key);
-  }
-
-  contains(key: string): boolean {
-    return this.entries.has(key);
   }
 
   set(key: string, value: string): void {

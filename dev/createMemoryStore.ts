@@ -1,4 +1,4 @@
-import type {KeyValueStorage} from '@storage/RecordRepository';
+import type {KeyValueStorage} from '@storage/TransactionalStorage';
 import {createAppStore, type AppStore} from '@store/store';
 import {MemoryStorage} from './MemoryStorage';
 

@@ -6,6 +6,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider as StoreProvider} from 'react-redux';
 import {ErrorBoundary} from '@components/common/ErrorBoundary';
 import {ToastProvider} from '@components/common/ToastProvider';
+import {UnreadableRecordsDialog} from '@components/settings/UnreadableRecordsDialog';
 import {useFlushOnBackground} from '@hooks/useFlushOnBackground';
 import {AppNavigation} from '@navigation/AppNavigation';
 import type {RootStackParamList} from '@navigation/types';
@@ -33,6 +34,7 @@ export function App({services, store, navigationRef}: AppProps): ReactElement {
                 <ErrorBoundary>
                   <ToastProvider>
                     <AppNavigation ref={navigationRef} />
+                    <UnreadableRecordsDialog />
                   </ToastProvider>
                 </ErrorBoundary>
               </ThemeProvider>

@@ -4,7 +4,7 @@ export type PaletteName = (typeof PALETTE_NAMES)[number];
 export type ColorScheme = 'light' | 'dark';
 export const SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
-export const HANDEDNESS_OPTIONS = ['right', 'left'] as const;
+export const HANDEDNESS_OPTIONS = ['left', 'right'] as const;
 export type Handedness = (typeof HANDEDNESS_OPTIONS)[number];
 
 /** Craft Yarn Council symbols, or those of JIS L 0201. */

@@ -10,6 +10,8 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
+      <Stack.Screen name="Licenses" getComponent={() => require('@screens/LicensesScreen').LicensesScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,6 +10,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  About: undefined;
+  Licenses: undefined;
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -1,5 +1,5 @@
 import {setBackgroundColorAsync} from 'expo-system-ui';
-import {vars} from 'nativewind';
+import {colorScheme, vars} from 'nativewind';
 import {createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import type {ColorScheme} from '@constants/appearance';
@@ -35,6 +35,9 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
     () => ({colors: getThemeColors(paletteName, scheme), palette: PALETTES[paletteName], scheme, language}),
     [paletteName, scheme, language],
   );
+
+  // Applies the preference to system surfaces: pickers, the share sheet and the navigation bar.
+  useEffect(() => colorScheme.set(schemePreference), [schemePreference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);

@@ -13,15 +13,7 @@ import {
   type CollectionName,
   type RecordsByCollection,
 } from './collections';
-
-/** The subset of MMKV that the app uses. `set` throws when a write fails. */
-export interface KeyValueStorage {
-  getAllKeys(): string[];
-  getString(key: string): string | undefined;
-  contains(key: string): boolean;
-  set(key: string, value: string): void;
-  remove(key: string): void;
-}
+import {TransactionalStorage, type KeyValueStorage} from './TransactionalStorage';
 
 export interface UnreadableRecord {
   key: string;
@@ -34,11 +26,14 @@ const KEY_PATTERN = /^([^/]+)\/([^~]+)~*$/;
 
 /** Stores each record as JSON under `<collection>/<id>`, and never modifies an unreadable one. */
 export class RecordRepository {
+  private readonly storage: TransactionalStorage;
   private readonly unreadableKeys = new Set<string>();
   /** The data that storage holds, updated after each successful write. */
   private readonly savedRecords = new Map(COLLECTION_NAMES.map(name => [name, new Map<string, unknown>()]));
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(storage: KeyValueStorage) {
+    this.storage = new TransactionalStorage(storage);
+  }
 
   /** Must be called before any write, since it identifies the keys that writes have to avoid. */
   loadRecords(): {records: RecordsByCollection; unreadableRecords: UnreadableRecord[]} {
@@ -80,6 +75,15 @@ export class RecordRepository {
     }
   }
 
+  /** Adds `records`, replacing those with the same id. If it throws, none of them is stored. */
+  importRecords(records: RecordsByCollection): void {
+    const entries = COLLECTION_NAMES.flatMap(name =>
+      Object.entries(records[name]).map(([id, data]) => ({name, id, data})),
+    );
+    this.storage.setAll(entries.map(({name, id, data}) => this.serializeRecord(name, id, data)));
+    for (const {name, id, data} of entries) this.savedRecords.get(name)!.set(id, data);
+  }
+
   private serializeRecord(name: CollectionName, id: string, data: unknown): [key: string, value: string] {
     return [this.getWritableKeys(name, id)[0], JSON.stringify(encodeRecord(COLLECTIONS[name], data))];
   }
@@ -95,7 +99,10 @@ export class RecordRepository {
   /** Returns the record's current key, followed by any readable keys that it supersedes. */
   private getWritableKeys(name: CollectionName, id: string): string[] {
     const keys = [`${name}/${id}`];
-    while (this.unreadableKeys.has(keys[0]) || this.storage.contains(keys[0] + SUCCESSOR_SUFFIX)) {
+    while (
+      this.unreadableKeys.has(keys[0]) ||
+      this.storage.getString(keys[0] + SUCCESSOR_SUFFIX) !== undefined
+    ) {
       keys.unshift(keys[0] + SUCCESSOR_SUFFIX);
     }
     return keys.filter(key => !this.unreadableKeys.has(key));

@@ -2,7 +2,7 @@ import {getRandomValues, randomUUID} from 'expo-crypto';
 import {getLocales} from 'expo-localization';
 import {createMMKV} from 'react-native-mmkv';
 import {matchLanguage} from '@i18n/matchLanguage';
-import type {KeyValueStorage} from '@storage/RecordRepository';
+import type {KeyValueStorage} from '@storage/TransactionalStorage';
 import {createAppStore, type AppStore} from './store';
 
 const INSTALL_SECRET_BYTE_COUNT = 32;

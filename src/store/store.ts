@@ -7,7 +7,8 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {COLLECTION_NAMES, type RecordsByCollection} from '@storage/collections';
-import {RecordRepository, type KeyValueStorage} from '@storage/RecordRepository';
+import {RecordRepository} from '@storage/RecordRepository';
+import type {KeyValueStorage} from '@storage/TransactionalStorage';
 import {flushWrites, recordsImported} from './persistenceActions';
 import {createPersistenceMiddleware} from './persistenceMiddleware';
 import {rootReducer, type RootState} from './rootReducer';

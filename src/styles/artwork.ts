@@ -10,8 +10,14 @@ export const ARTWORK = {
   needleKnobPath: 'M-7.5 -74a7.5 7.5 0 1 0 15 0a7.5 7.5 0 1 0 -15 0Z',
   hookPath:
     'M4 -68C4 -82 -7 -82 -10 -70L-12 -59Q-7 -60 -3 -65L-4 -14Q-8 -6 -8 6V68a8 8 0 0 0 16 0V6Q8 -6 4 -14Z',
-  /** Relative commands for both legs of one knit stitch, starting at its top left. */
-  stitchPath: 'c8 1 11 11 10 20c-8 -1 -11 -11 -10 -20zm20 0c-8 1 -11 11 -10 20c8 -1 11 -11 10 -20z',
+  rowHeight: 13,
   woodFill: '#f3d5a4',
   woodStroke: '#9a6632',
 } as const;
+
+/** Relative commands for both legs of one knit stitch, 20 units wide, starting at its top left. */
+const STITCH_COMMANDS = 'c8 1 11 11 10 20c-8 -1 -11 -11 -10 -20zm20 0c-8 1 -11 11 -10 20c8 -1 11 -11 10 -20z';
+
+export function getStitchRowPath(stitchCount: number): string {
+  return Array.from({length: stitchCount}, (_, index) => `M${index * 20} 0${STITCH_COMMANDS}`).join('');
+}

@@ -5,7 +5,7 @@ import {Sheet, type SheetProps} from './Sheet';
 
 export type MenuAction = Pick<
   ListRowProps,
-  'label' | 'description' | 'icon' | 'isDestructive' | 'isSelected' | 'disabled'
+  'label' | 'description' | 'icon' | 'isDestructive' | 'isSelected' | 'disabled' | 'language'
 > & {
   onPress: () => void;
 };

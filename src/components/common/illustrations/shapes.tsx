@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 import {useTheme} from '@providers/ThemeProvider';
-import {ARTWORK} from '@styles/artwork';
+import {ARTWORK, getStitchRowPath} from '@styles/artwork';
 
 interface ShapeProps {
   transform: string;
@@ -61,24 +61,21 @@ export function Strand({path}: {path: string}): ReactElement {
   );
 }
 
-/** Stockinette, 20 units per stitch and 13 per row, with a stripe in every third row. */
+/** Stockinette with a stripe in every third row. */
 export function Stitches({
   transform,
   columnCount,
   rowCount,
 }: ShapeProps & {columnCount: number; rowCount: number}): ReactElement {
   const {palette} = useTheme();
-  const rowPath = Array.from(
-    {length: columnCount},
-    (_, index) => `M${index * 20} 0${ARTWORK.stitchPath}`,
-  ).join('');
+  const rowPath = getStitchRowPath(columnCount);
   return (
     <G transform={transform} stroke={palette[700]} strokeWidth={2} strokeLinejoin="round">
       {Array.from({length: rowCount}, (_, index) => (
         <Path
           key={index}
           d={rowPath}
-          transform={`translate(0 ${index * 13})`}
+          transform={`translate(0 ${index * ARTWORK.rowHeight})`}
           fill={palette[index % 3 === 2 ? 200 : 400]}
         />
       ))}

@@ -1,0 +1,103 @@
+import {z} from 'zod';
+import {decodeRecord, encodeRecord, type RecordMap} from './collection';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  createEmptyRecords,
+  isCollectionName,
+  type CollectionName,
+  type RecordsByCollection,
+} from './collections';
+import type {Settings} from './settingsCollection';
+
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+const APP_ID = 'purlscope';
+const FORMAT_VERSION = 1;
+/** Neither written to a backup nor read from one. */
+const DEVICE_ONLY_SETTINGS: readonly string[] = [
+  'installId',
+  'installSecret',
+  'reportedUnreadableKeys',
+] satisfies (keyof Settings)[];
+
+const headerSchema = z.object({app: z.literal(APP_ID), formatVersion: z.unknown().optional()});
+const bodySchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  createdAt: z.iso.datetime({offset: true}),
+  collections: z.record(z.string(), z.record(z.string().regex(/^[\w-]+$/), z.unknown())),
+});
+
+export interface Backup {
+  createdAt: string;
+  records: RecordsByCollection;
+}
+
+export type BackupFailure =
+  {reason: 'tooLarge' | 'incomplete' | 'foreign' | 'newer'} | {reason: 'damaged'; path: string};
+export type BackupResult = {backup: Backup} | {failure: BackupFailure};
+
+export function serializeBackup({createdAt, records}: Backup): string {
+  const collections = COLLECTION_NAMES.map(name => {
+    const entries = getPortableEntries(name, records[name]);
+    return [
+      name,
+      Object.fromEntries(entries.map(([id, data]) => [id, encodeRecord(COLLECTIONS[name], data)])),
+    ];
+  });
+  return JSON.stringify({
+    app: APP_ID,
+    formatVersion: FORMAT_VERSION,
+    createdAt,
+    collections: Object.fromEntries(collections),
+  });
+}
+
+/** Validates the whole of `text`, which is untrusted, and reports the first failure. Never throws. */
+export function parseBackup(text: string): BackupResult {
+  if (exceedsBackupLimit(text)) return {failure: {reason: 'tooLarge'}};
+  // trim also removes a byte-order mark.
+  const jsonText = text.trim();
+  let json: unknown;
+  try {
+    json = JSON.parse(jsonText);
+  } catch {
+    return {failure: {reason: jsonText === '' || jsonText.startsWith('{') ? 'incomplete' : 'foreign'}};
+  }
+
+  const header = headerSchema.safeParse(json);
+  if (!header.success) return {failure: {reason: 'foreign'}};
+  const {formatVersion} = header.data;
+  if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION)
+    return {failure: {reason: 'newer'}};
+
+  const body = bodySchema.safeParse(json);
+  return body.success ? decodeBody(body.data) : createDamagedResult(body.error.issues[0].path);
+}
+
+export function exceedsBackupLimit(text: string): boolean {
+  return text.length > MAX_BACKUP_BYTE_COUNT || new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT;
+}
+
+function decodeBody({createdAt, collections}: z.infer<typeof bodySchema>): BackupResult {
+  if (!Object.keys(collections).every(isCollectionName)) return {failure: {reason: 'newer'}};
+  const records = createEmptyRecords();
+  for (const name of COLLECTION_NAMES) {
+    for (const [id, record] of getPortableEntries(name, collections[name] ?? {})) {
+      const result = decodeRecord(COLLECTIONS[name], id, record);
+      if ('data' in result) records[name][id] = result.data;
+      else return result.failure === 'newer' ? {failure: {reason: 'newer'}} : createDamagedResult([name, id]);
+    }
+  }
+  return {backup: {createdAt, records}};
+}
+
+function createDamagedResult(path: PropertyKey[]): BackupResult {
+  // The path is displayed, and its segments come from the file.
+  return {failure: {reason: 'damaged', path: path.join('/').slice(0, 80)}};
+}
+
+function getPortableEntries(name: CollectionName, records: RecordMap): [string, unknown][] {
+  return Object.entries(records).filter(([id]) => name !== 'settings' || !DEVICE_ONLY_SETTINGS.includes(id));
+}
