@@ -10,10 +10,10 @@ export const CAST_ON_TAIL: Shape = [
 ];
 
 /** A long-tail cast-on's thumb loop runs against its course, and its legs cross below an ordinary head. */
-export const THUMB_LOOP_ENTRY: Shape = [[-0.33, -4, 0.36]];
+export const THUMB_LOOP_ENTRY: Shape = [[-0.32, -4, 0.37]];
 export const THUMB_LOOP_HEAD: Shape = HEADS[0][0];
 export const THUMB_LOOP_EXIT: Shape = [
-  [0.3, -4.28, 2.4],
+  [0.3, -4.28, 2.41],
   [-3.82, -5.18, 1.11],
 ];
 
@@ -21,5 +21,5 @@ export const THUMB_LOOP_EXIT: Shape = [
 export const CAST_ON_TURN: Shape = [[-4.31, -3.6, -0.96]];
 
 /** Between two courses the yarn rounds the last node of one and then reaches the first node of the next. */
-export const SELVEDGE_EXIT: Shape = [[5.26, 0.78, -1.44]];
+export const SELVEDGE_EXIT: Shape = [[5.28, 0.77, -1.44]];
 export const SELVEDGE_ENTRY: Shape = [[-4.47, -3.34, -1.42]];

@@ -20,11 +20,11 @@ import {
   LEG,
   LOOP_POINT_COUNT,
 } from './loopShape';
-import {getLeanSine, writeMirroredShape, writeShape, type ShapeTarget} from './nodeFrames';
+import {FRAME_STRIDE, getLeanSine, writeMirroredShape, writeShape, type ShapeTarget} from './nodeFrames';
 
 export const SELVEDGE_POINT_COUNT = SELVEDGE_EXIT.length + SELVEDGE_ENTRY.length;
 
-const MIN_KNEE_SINE = 0.18;
+const MIN_KNEE_RISE = 8;
 
 const THUMB_LOOP_POINT_COUNT = THUMB_LOOP_ENTRY.length + 2 * THUMB_LOOP_HEAD.length + THUMB_LOOP_EXIT.length;
 
@@ -91,9 +91,10 @@ function writePorts(
   const childFace = graph.faces[childIndex];
   const face = (graph.faces[loopIndex] + childFace) / 2;
   const leanSine = getLeanSine(frames, loopIndex, childIndex);
+  const rise = frames[childIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1];
   for (let side = -1; side <= 1; side += 2) {
     const pointIndex = startIndex + (side === direction ? EXIT_PORT_INDEX : ENTRY_PORT_INDEX);
-    if (side * leanSine < -MIN_KNEE_SINE && passesSinker(graph, loopIndex, side * direction)) {
+    if (rise > MIN_KNEE_RISE && side * leanSine <= 0 && passesSinker(graph, loopIndex, side * direction)) {
       writeShape(target, pointIndex, KNEE, childIndex, side, childFace);
       continue;
     }

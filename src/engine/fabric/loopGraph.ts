@@ -54,7 +54,7 @@ export const PARENT_LAYERS: Record<Operation, readonly number[]> = {
   sk2p: [0, 2, 1],
   sssp: [2, 1, 0],
   cdd: [1, 0, 2],
-  cddp: [2, 0, 1],
+  cddp: [1, 0, 2],
 };
 
 /** Returns the sign of x along a course. It is -1 for the courses worked from the right side. */

@@ -10,7 +10,7 @@ export const COURSE_HEIGHT = 6.4;
 const FREE_LEAN = 2;
 const HEIGHT_PER_LEAN = 0.75;
 /** Legs that pass a neighbouring node run side by side, so lean beyond LOOP_SPACING adds this much more. */
-const HEIGHT_PER_LONG_LEAN = 1.5;
+const HEIGHT_PER_LONG_LEAN = 2;
 /** By the child's parent count. */
 const STACK_HEIGHTS = [0, 0, 1.2, 2.4];
 const KNEE_HEIGHT = 2;

@@ -26,7 +26,7 @@ const EXPECTED_READINGS: Record<Operation, string> = {
   sk2p: 'knit 0, knit 2, knit 1',
   sssp: 'purl 0, purl 1, purl 2',
   cdd: 'knit 1, knit 0, knit 2',
-  cddp: 'purl 0, purl 2, purl 1',
+  cddp: 'purl 2, purl 0, purl 1',
 };
 
 /** A loop's centreline from foot to foot. */
