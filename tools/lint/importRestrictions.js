@@ -39,16 +39,13 @@ const RESTRICTED_PACKAGES = [
 ];
 
 function restrictImports(files, patterns) {
-  const developmentCode = {
-    regex: '^(\\./|(\\.\\./)+)(dev|test|bench)/|^(\\.\\./){2,}tools/|^node:',
-    message: 'The app must not import development code or Node modules.',
-  };
+  const nodeModules = {regex: '^node:', message: 'A phone has no Node modules.'};
   return {
     files,
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        {paths: RESTRICTED_PACKAGES, patterns: [developmentCode, ...patterns]},
+        {paths: RESTRICTED_PACKAGES, patterns: [nodeModules, ...patterns]},
       ],
     },
   };
@@ -69,6 +66,15 @@ function getLayerPatterns(layer, layerIndex) {
 }
 
 exports.importRestrictions = [
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {zones: [{target: '.', from: ['dev', 'tools', 'test', 'bench', 'server']}]},
+      ],
+    },
+  },
   restrictImports(['index.ts', 'src/*.tsx'], []),
   ...LAYERS.map((layer, index) =>
     restrictImports([`src/${layer}/**/*.{ts,tsx}`], getLayerPatterns(layer, index)),
