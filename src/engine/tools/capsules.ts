@@ -1,10 +1,12 @@
 import type {Capsule, Tool, ToolKind} from '../types';
 import {transformVector} from '../vec3';
 import {getHandCapsules} from './hand';
+import {getHookCapsules} from './hook';
 import {getNeedleCapsules} from './needle';
 
 const CAPSULE_GETTERS: Partial<Record<ToolKind, (tool: Tool) => Capsule[]>> = {
   needle: getNeedleCapsules,
+  hook: getHookCapsules,
   hand: getHandCapsules,
 };
 

@@ -2,6 +2,7 @@ import type {ToolKind} from '@engine/types';
 
 import {createCapsuleModel} from './capsuleModel';
 import {createHandModel} from './hand/model';
+import {createHookModel} from './hook';
 import type {ToolSurface} from './material';
 import {createNeedleModel} from './needle';
 import type {ToolModelFactory} from './types';
@@ -9,7 +10,7 @@ import type {ToolModelFactory} from './types';
 /** A kind without a `surface` takes the user's needle look. */
 export const TOOL_MODELS: Record<ToolKind, {createModel: ToolModelFactory; surface?: ToolSurface}> = {
   needle: {createModel: createNeedleModel},
-  hook: {createModel: createCapsuleModel},
+  hook: {createModel: createHookModel},
   marker: {createModel: createCapsuleModel, surface: 'plastic'},
   hand: {createModel: createHandModel, surface: 'skin'},
 };
