@@ -1,6 +1,7 @@
 import type {ChartGrid} from '@chart/types';
 
 import {createClipMotion} from './clip/createClipMotion';
+import {createChartMotion} from './knitting/createChartMotion';
 import {LESSON_CLIP_LOADERS} from './lessonClips';
 import type {Motion} from './types';
 
@@ -9,7 +10,7 @@ export type MotionSource = {lessonId: string} | {grid: ChartGrid};
 
 /** Does all the work needed before the first frame. */
 export function loadMotion(source: MotionSource): Motion {
-  if ('grid' in source) throw new Error('chart playback is not available');
+  if ('grid' in source) return createChartMotion(source.grid);
   const loadClip = LESSON_CLIP_LOADERS[source.lessonId];
   if (!loadClip) throw new Error(`no motion for lessonId=${source.lessonId}`);
   return createClipMotion(loadClip());

@@ -1,0 +1,79 @@
+import type {ChartGrid} from '@chart/types';
+
+import {listLoops} from '../fabric/fabricStrand';
+import {buildLoopGraph} from '../fabric/loopGraph';
+import {buildWorkingFabric} from '../fabric/workingFabric';
+import {findFloorIndex} from '../search';
+import type {Frame, Motion, MotionStep} from '../types';
+import {computeClipFrame} from './clipPhase';
+import {KnittingScene} from './KnittingScene';
+import {listPhases, sumDurations, type Phase} from './phases';
+import {computeSettleFrame} from './settlePhase';
+import {computeTurnFrame} from './turnPhase';
+
+/** How many times faster than teaching pace a chart is knitted. */
+export const WORKING_SPEED = 2.4;
+
+export interface ChartMotion extends Motion {
+  getPhases(stepIndex: number): Phase[];
+}
+
+function computePhaseFrame(scene: KnittingScene, stitchIndex: number, phase: Phase, timeMs: number): Frame {
+  switch (phase.kind) {
+    case 'turn':
+      return computeTurnFrame(scene, timeMs / phase.durationMs);
+    case 'clip':
+      return computeClipFrame(scene, stitchIndex, phase.clip, timeMs);
+    case 'settle':
+      return computeSettleFrame(scene, stitchIndex, timeMs / phase.durationMs);
+  }
+}
+
+/** Knits a valid chart, one stitch per step, starting with the cast-on on the left needle. */
+export function createChartMotion(grid: ChartGrid): ChartMotion {
+  const graph = buildLoopGraph(grid);
+  const scene = new KnittingScene(buildWorkingFabric(graph));
+  const castOnCount = graph.courseStarts[1];
+  const operations = graph.operations.slice(castOnCount);
+  const rowStartIndices = Array.from(
+    graph.courseStarts.subarray(1, -1),
+    loopIndex => loopIndex - castOnCount,
+  );
+
+  function getStitch(stepIndex: number): NonNullable<MotionStep['stitch']> {
+    const rowIndex = findFloorIndex(rowStartIndices, stepIndex);
+    return {operation: operations[stepIndex], rowIndex, stitchIndex: stepIndex - rowStartIndices[rowIndex]};
+  }
+
+  function getPhases(stepIndex: number): Phase[] {
+    return listPhases(
+      operations[stepIndex],
+      operations[stepIndex - 1] ?? null,
+      getStitch(stepIndex).stitchIndex === 0,
+    );
+  }
+
+  return {
+    stepCount: operations.length,
+    rowStartIndices,
+    getPhases,
+    getFinalLoops: () => listLoops(graph),
+    getStep: stepIndex => ({
+      id: operations[stepIndex],
+      durationMs: sumDurations(getPhases(stepIndex)) / WORKING_SPEED,
+      stitch: getStitch(stepIndex),
+    }),
+    computeFrame(position) {
+      const stepIndex = Math.min(Math.floor(position), operations.length - 1);
+      const {rowIndex, stitchIndex} = getStitch(stepIndex);
+      scene.row.selectCourse(rowIndex + 1);
+      const phases = getPhases(stepIndex);
+      let timeMs = (position - stepIndex) * sumDurations(phases);
+      let phaseIndex = 0;
+      while (phaseIndex < phases.length - 1 && timeMs > phases[phaseIndex].durationMs) {
+        timeMs -= phases[phaseIndex++].durationMs;
+      }
+      return computePhaseFrame(scene, stitchIndex, phases[phaseIndex], timeMs);
+    },
+  };
+}

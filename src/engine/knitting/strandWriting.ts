@@ -1,0 +1,58 @@
+import {MathUtils} from 'three';
+
+import {addRoleRange} from '../strand';
+import {POINT_STRIDE, type Strand, type YarnRole} from '../types';
+import {lerpVectors, type Vec3} from '../vec3';
+
+export function readPoint({points}: Strand, pointIndex: number): Vec3 {
+  const offset = pointIndex * POINT_STRIDE;
+  return [points[offset], points[offset + 1], points[offset + 2]];
+}
+
+export function writePoint({points}: Strand, pointIndex: number, point: Vec3): void {
+  const offset = pointIndex * POINT_STRIDE;
+  points[offset] = point[0];
+  points[offset + 1] = point[1];
+  points[offset + 2] = point[2];
+}
+
+export function appendPoint(strand: Strand, point: Vec3): void {
+  writePoint(strand, strand.pointCount++, point);
+}
+
+/** Moves a point toward the midpoint of its two neighbours by `weight` in [0, 1]. */
+export function straightenPoint(strand: Strand, pointIndex: number, weight: number): void {
+  const midpoint = lerpVectors(readPoint(strand, pointIndex - 1), readPoint(strand, pointIndex + 1), 0.5);
+  writePoint(strand, pointIndex, lerpVectors(readPoint(strand, pointIndex), midpoint, weight));
+}
+
+/** Colours the points from startIndex to the last one. */
+export function colourFrom(strand: Strand, startIndex: number, role: YarnRole, strength = 1): void {
+  if (strength > 0) addRoleRange(strand, {role, startIndex, endIndex: strand.pointCount - 1, strength});
+}
+
+/** From startIndex on, moves each point's yarn distance by `weight` toward what the chord before it gives. */
+export function measureDistances({points, pointCount}: Strand, startIndex: number, weight = 1): void {
+  for (let offset = startIndex * POINT_STRIDE; offset < pointCount * POINT_STRIDE; offset += POINT_STRIDE) {
+    const previous = offset - POINT_STRIDE;
+    const chordLength = Math.hypot(
+      points[offset] - points[previous],
+      points[offset + 1] - points[previous + 1],
+      points[offset + 2] - points[previous + 2],
+    );
+    points[offset + 3] = MathUtils.lerp(points[offset + 3], points[previous + 3] + chordLength, weight);
+  }
+}
+
+/** Spreads yarn distances evenly over the points from startIndex to the last one. */
+export function spreadDistances(
+  {points, pointCount}: Strand,
+  startIndex: number,
+  startDistance: number,
+  endDistance: number,
+): void {
+  const spacing = (endDistance - startDistance) / (pointCount - 1 - startIndex);
+  for (let index = startIndex; index < pointCount; index++) {
+    points[index * POINT_STRIDE + 3] = startDistance + spacing * (index - startIndex);
+  }
+}

@@ -1,0 +1,98 @@
+// Turning the work: the whole scene makes a half turn, so the full needle becomes the left one.
+import {MathUtils, Matrix4} from 'three';
+
+import {NEEDLE_HEIGHT} from '../dimensions';
+import {COURSE_HEIGHT} from '../fabric/workingLayout';
+import type {Frame} from '../types';
+import {addVectors, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
+import type {KnittingScene} from './KnittingScene';
+import {getClipEndNode, getRestYarn, LEFT_REST_POSE, RIGHT_REST_POSE, YARN_SIDES} from './stage';
+import {appendPoint, measureDistances, readPoint, straightenPoint, writePoint} from './strandWriting';
+import {appendWorkingYarn, getTautYarn} from './workingYarn';
+
+/** The progress at which the half turn is complete. After it the yarn moves to the side needed next. */
+export const HALF_TURN_END = 0.65;
+/** How far the empty needle draws back so that its tip passes the other needle's. */
+const TIP_RETREAT = 5;
+
+const turnMatrix = new Matrix4();
+
+/** Sets turnMatrix, which maps the new row's stage to the previous row's at t=0 and is the identity at t=1. */
+function updateTurnMatrix(extraHeight: number, t: number): Matrix4 {
+  const [lastNodeX, lastNodeY] = getClipEndNode(0);
+  return turnMatrix
+    .makeRotationY(-Math.PI * (1 - t))
+    .setPosition(lastNodeX * (1 - t), (lastNodeY + extraHeight) * (1 - t), 0);
+}
+
+/** Interpolates an offset by turning it about y through +x, which is round the fabric's edge. */
+function swingOffset(start: Vec3, end: Vec3, t: number): Vec3 {
+  const angle = MathUtils.lerp(Math.atan2(start[2], start[0]), Math.atan2(end[2], end[0]), t);
+  const radius = MathUtils.lerp(Math.hypot(start[0], start[2]), Math.hypot(end[0], end[2]), t);
+  // Yarn that changes sides dips under the empty needle.
+  const dip = start[2] * end[2] < 0 ? 0.8 * radius * Math.sin(Math.PI * t) : 0;
+  return [radius * Math.cos(angle), MathUtils.lerp(start[1], end[1], t) - dip, radius * Math.sin(angle)];
+}
+
+function appendTurningYarn({row, strand}: KnittingScene, t: number): void {
+  const {operations} = row.fabric.graph;
+  const toNewStage = updateTurnMatrix(row.extraHeight, 0).invert();
+  const startPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart - 1]][1])).map(point =>
+    transformVector(toNewStage, point),
+  );
+  const endPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart]][0]));
+  const anchor = lerpVectors(startPoints[0], endPoints[0], t);
+  const points = endPoints.map((endPoint, index) =>
+    addVectors(
+      anchor,
+      swingOffset(
+        subtractVectors(startPoints[index], startPoints[0]),
+        subtractVectors(endPoint, endPoints[0]),
+        t,
+      ),
+    ),
+  );
+
+  // The selvedge's two points grow out of the span between the last foot and the anchor.
+  const selvedgeIndex = strand.pointCount - 1;
+  const spanPoint = lerpVectors(readPoint(strand, selvedgeIndex - 1), startPoints[0], 1 / 3);
+  writePoint(strand, selvedgeIndex, lerpVectors(spanPoint, readPoint(strand, selvedgeIndex), t));
+  appendPoint(strand, anchor);
+  appendWorkingYarn(strand, points);
+  straightenPoint(strand, selvedgeIndex + 1, 1);
+  measureDistances(strand, selvedgeIndex, 1 - t);
+  measureDistances(strand, selvedgeIndex + 1);
+}
+
+/** Computes the frame at `progress` in [0, 1] of the turn before the scene's row. */
+export function computeTurnFrame(scene: KnittingScene, progress: number): Frame {
+  const {row} = scene;
+  const {extraHeight, restStates} = row;
+  const turn = MathUtils.smoothstep(progress, 0, HALF_TURN_END);
+  const lift = extraHeight * turn;
+  row.liftLeftLoops(lift, lift);
+  scene.beginFrame(
+    restStates[0].originX,
+    [0, 0, 0, 0],
+    {...LEFT_REST_POSE, y: NEEDLE_HEIGHT - extraHeight + lift},
+    RIGHT_REST_POSE,
+  );
+  scene.appendLeftLoops(
+    restStates[0].tipLoop,
+    restStates[1].tipLoop + 1,
+    MathUtils.smoothstep(progress, 0.9, 1),
+  );
+  scene.appendRightLoops(row.rightStart, row.rightStart);
+  appendTurningYarn(scene, MathUtils.smoothstep(progress, HALF_TURN_END, 1));
+
+  const frame = scene.endFrame();
+  // No fabric hangs from the empty needle, so it moves without bending any.
+  frame.tools[row.courseIndex % 2].matrix.setPosition(
+    RIGHT_REST_POSE.x + TIP_RETREAT * Math.sin(Math.PI * turn),
+    MathUtils.lerp(NEEDLE_HEIGHT - COURSE_HEIGHT - extraHeight, RIGHT_REST_POSE.y, turn),
+    0,
+  );
+  updateTurnMatrix(extraHeight, turn);
+  for (const {matrix} of [...frame.strands, ...frame.tools]) matrix.premultiply(turnMatrix);
+  return frame;
+}

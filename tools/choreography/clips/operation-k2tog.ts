@@ -1,0 +1,7 @@
+import type {BuiltClip} from '../../solver/ClipBuilder';
+import {FROM_FRONT} from '../knitting/Insertion';
+import {buildPlainStitch} from '../knitting/operations';
+
+export function buildClip(): BuiltClip {
+  return buildPlainStitch(2, FROM_FRONT);
+}

@@ -1,0 +1,24 @@
+import {LOOP_SPACING} from '@engine/dimensions';
+import {BACK, FRONT, getClipEndNode, REST_GAP} from '@engine/knitting/stage';
+
+import type {BuiltClip} from '../../solver/ClipBuilder';
+import {OperationStage} from '../knitting/OperationStage';
+import {getLiveLoop} from '@engine/knitting/restShapes';
+import {splitNewLoop} from '../knitting/stitchMovements';
+
+export function buildClip(): BuiltClip {
+  const stage = new OperationStage(0, FRONT);
+  stage.beginStep('over');
+  stage.moveControls(
+    [
+      {fabric: {gap: REST_GAP + LOOP_SPACING / 2}, feed: {x: 12, y: 24, z: 24}},
+      {fabric: {gap: REST_GAP + LOOP_SPACING}, feed: {x: 9, y: 40, z: 2}},
+      {feed: {x: 10, y: 28, z: -22}},
+      {feed: {x: 11, y: 0, z: -26}},
+    ],
+    {durationMs: 1400},
+  );
+  const restPoints = getLiveLoop(getClipEndNode(0), 0, 0);
+  stage.finishStitch(splitNewLoop(stage, stage.workingYarn, restPoints[4], restPoints[9]), [], 0, BACK);
+  return stage.buildClip();
+}

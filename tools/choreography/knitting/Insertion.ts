@@ -1,0 +1,107 @@
+import {MathUtils} from 'three';
+
+import {addVectors, scaleVector, type Vec3} from '@engine/vec3';
+
+import {aimNeedle, type KnittingStage, type StageLoop} from './KnittingStage';
+
+/** The sign of z of a loop's right leg. A Western mount has it in front of the needle. */
+export type Mount = 1 | -1;
+export const WESTERN: Mount = 1;
+export const REVERSED: Mount = -1;
+
+/** The sign of z on the side from which the right needle enters, and toward which it draws the new loop. */
+export type EntrySide = 1 | -1;
+export const FROM_FRONT: EntrySide = 1;
+export const FROM_BACK: EntrySide = -1;
+
+export const LIFTED_LEFT_Y = 11;
+/** The distance between loops that lie side by side on a needle. */
+export const LOOP_PITCH = 2.2;
+
+/** Returns the waypoints of a loop over a needle that lies along x, from its left leg to its right leg. */
+export function getNeedleArc([x, y, z]: Vec3, mount: Mount, spread = 1, radius = 3.1): Vec3[] {
+  return [-110, -60, 0, 60, 110].map(degrees => {
+    const angle = MathUtils.degToRad(degrees);
+    return [x + (spread * degrees) / 110, y + radius * Math.cos(angle), z + mount * radius * Math.sin(angle)];
+  });
+}
+
+/** The geometry of loops that hold both needles, with the right needle crossing under the left. */
+export class Insertion {
+  /** Counted from the left needle's tip. */
+  readonly loops: readonly StageLoop[];
+  readonly side: EntrySide;
+  readonly mount: Mount;
+  /** True if the needle enters from the far side of the near leg, as for a knit, which opens loops to a figure eight. */
+  readonly isCrosswise: boolean;
+  readonly centre: Vec3;
+  readonly yawDegrees: number;
+
+  constructor(loops: readonly StageLoop[], side: EntrySide, mount: Mount = WESTERN) {
+    this.loops = loops;
+    this.side = side;
+    this.mount = mount;
+    this.isCrosswise = side === mount;
+    const portSum = loops.reduce((sum, {ports}) => sum + ports[0][0] + ports[1][0], 0);
+    this.centre = [
+      portSum / (2 * loops.length),
+      5 + 0.8 * (loops.length - 1) - (0.12 * portSum) / (2 * loops.length),
+      0,
+    ];
+    this.yawDegrees = side * (this.isCrosswise ? 55 : 42);
+  }
+
+  getLeftY(): number {
+    return this.centre[1] + (this.isCrosswise ? 6 : 5.6);
+  }
+
+  /** The depth at which the right needle's tip is just outside the loops. */
+  getClearDepth(): number {
+    return -1.2 - 1.2 * this.loops.length;
+  }
+
+  /** The left needle's tip x that keeps all the loops on it. */
+  getLeftTipX(): number {
+    return this.centre[0] + 5 + this.loops.length;
+  }
+
+  getRightPose(depth: number): ReturnType<typeof aimNeedle> {
+    return aimNeedle(this.centre, this.yawDegrees, depth);
+  }
+
+  /** Over the next move, opens the loops by the given distances to the left and right of the needle's axis. */
+  openLoops(stage: KnittingStage, leftWidth: number, rightWidth: number): void {
+    const {centre, side, isCrosswise} = this;
+    const yaw = MathUtils.degToRad(this.yawDegrees);
+    const axis: Vec3 = [Math.cos(yaw), 0, Math.sin(yaw)];
+    const lateral: Vec3 = [side * axis[2], 0, -side * axis[0]];
+    this.loops.forEach((loop, loopIndex) => {
+      const offset = this.getLoopOffset(loopIndex);
+      const x = centre[0] + offset;
+      const ringCentre = addVectors(centre, scaleVector(axis, isCrosswise ? -offset : offset));
+      const arc = getNeedleArc([x, this.getLeftY(), 0], this.mount, isCrosswise ? 2.6 : 1);
+      const crossing = (direction: number): Vec3[] =>
+        isCrosswise ? [[x + 3.9 * direction, centre[1] + 2.7, 0.2 * direction * side]] : [];
+      const waypoints = [
+        addVectors(ringCentre, scaleVector(lateral, -leftWidth)),
+        ...crossing(-1),
+        ...arc,
+        ...crossing(1),
+        addVectors(ringCentre, scaleVector(lateral, rightWidth)),
+      ];
+      stage.shapeLoop(loop, waypoints, this.getRightPose(0));
+    });
+  }
+
+  /** Over the next move, lets the loops hang side by side from the left needle alone. */
+  closeLoops(stage: KnittingStage, rightPose: ReturnType<typeof aimNeedle>, spread = 1): void {
+    this.loops.forEach((loop, loopIndex) => {
+      const centre: Vec3 = [this.centre[0] + this.getLoopOffset(loopIndex), this.getLeftY(), 0];
+      stage.shapeLoop(loop, getNeedleArc(centre, this.mount, spread), rightPose);
+    });
+  }
+
+  private getLoopOffset(loopIndex: number): number {
+    return LOOP_PITCH * ((this.loops.length - 1) / 2 - loopIndex);
+  }
+}

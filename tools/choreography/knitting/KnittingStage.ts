@@ -1,0 +1,116 @@
+import {MathUtils, Matrix4} from 'three';
+
+import {getBendWeight} from '@engine/deformation';
+import {
+  computeRightMatrix,
+  getRestYarn,
+  LEFT_REST_POSE,
+  REST_GAP,
+  RIGHT_REST_POSE,
+  type YarnSide,
+} from '@engine/knitting/stage';
+import type {ToolPose} from '@engine/tools/pose';
+import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
+
+import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
+import type {Section} from '../../solver/Section';
+
+const NEEDLE_LENGTH = 110;
+const LOOP_HOLD_FORCE = 0.04;
+
+type Position = {x: number; y: number; z: number};
+
+export type StageControls = {
+  left: ToolPose;
+  right: ToolPose;
+  feed: Position;
+  /** `gap` parts the fabric of the two needles. `yarnSide` moves the working yarn's root between them. */
+  fabric: {gap: number; yarnSide: number};
+  /** The wrap on the right needle: its distance from the tip, its radius, and its angle from the top. */
+  wrap: {distance: number; radius: number; angle: number};
+  view: Position & {radius: number; yaw: number; pitch: number};
+};
+
+export type StageChanges = ControlChanges<StageControls>;
+
+/** A loop that the needles work on. `section` runs from ports[0], on the left, to ports[1]. */
+export interface StageLoop {
+  section: Section;
+  /** Where the loop leaves the fabric, before the fabric bends. */
+  ports: readonly [Vec3, Vec3];
+}
+
+export function toPosition([x, y, z]: Vec3): Position {
+  return {x, y, z};
+}
+
+/** Returns the pose of a level needle whose tip is `depth` beyond `point`. */
+export function aimNeedle([x, y, z]: Vec3, yawDegrees: number, depth: number): Position & {yaw: number} {
+  const yaw = MathUtils.degToRad(yawDegrees);
+  return {x: x - depth * Math.cos(yaw), y, z: z - depth * Math.sin(yaw), yaw};
+}
+
+/** Two needles whose fabric bends as it does during playback. */
+export class KnittingStage extends ClipBuilder<StageControls> {
+  readonly rightMatrix = new Matrix4();
+
+  constructor(yarnSide: YarnSide) {
+    super(
+      [
+        {name: 'left', kind: 'needle', length: NEEDLE_LENGTH},
+        {name: 'right', kind: 'needle', length: NEEDLE_LENGTH},
+      ],
+      {
+        left: LEFT_REST_POSE,
+        right: RIGHT_REST_POSE,
+        feed: toPosition(getRestYarn(yarnSide)[1]),
+        fabric: {gap: REST_GAP, yarnSide},
+        wrap: {distance: 7, radius: 3, angle: 0},
+        view: {x: 0, y: 6, z: 0, radius: 20, yaw: -0.2, pitch: 0.5},
+      },
+    );
+    this.controlListeners.push(() => computeRightMatrix(this.controls.right, this.rightMatrix));
+  }
+
+  getFeed(): Vec3 {
+    const {x, y, z} = this.controls.feed;
+    return [x, y, z];
+  }
+
+  /** Returns where a point of the fabric lies once the fabric has followed the right needle. */
+  bendPoint(point: Vec3, rightMatrix: Matrix4 = this.rightMatrix): Vec3 {
+    return lerpVectors(point, transformVector(rightMatrix, point), getBendWeight(point[0]));
+  }
+
+  /** Over the next move, which ends with the right needle at `rightPose`, draws `loop` through `waypoints`. */
+  shapeLoop(
+    loop: StageLoop,
+    waypoints: readonly Vec3[],
+    rightPose: Partial<ToolPose>,
+    force = LOOP_HOLD_FORCE,
+  ): void {
+    const rightMatrix = computeRightMatrix({...this.controls.right, ...rightPose}, new Matrix4());
+    const [leftPort, rightPort] = loop.ports.map(port => this.bendPoint(port, rightMatrix));
+    this.yarn.shapeSection(loop.section, [leftPort, ...waypoints, rightPort], {force});
+  }
+
+  /** Holds `loop` in its present shape, with its head on the left needle and its ports on the bending fabric. */
+  hangLoop({section, ports}: StageLoop): void {
+    const needleY = this.controls.left.y;
+    const transform = (point: Vec3): Vec3 => {
+      const onNeedle: Vec3 = [point[0], point[1] + this.controls.left.y - needleY, point[2]];
+      const weight = MathUtils.clamp((point[1] - ports[0][1]) / (needleY - 1.5 - ports[0][1]), 0, 1);
+      return lerpVectors(this.bendPoint(point), onNeedle, weight);
+    };
+    this.yarn.shapeSection(section, section.getPoints(), {transform, force: LOOP_HOLD_FORCE});
+  }
+
+  /** Reports each of `sections` that could not reach its shape, which means that the stitch came out wrong. */
+  checkResiduals(sections: readonly Section[], maxResidual: number): void {
+    sections.forEach((section, sectionIndex) => {
+      const residual = section.getResidual();
+      if (residual > maxResidual)
+        this.reportProblem(`sectionIndex=${sectionIndex} residual=${residual.toFixed(2)}`);
+    });
+  }
+}

@@ -1,0 +1,182 @@
+// The four movements of a stitch: in, around, through and off.
+import {MathUtils} from 'three';
+
+import {NEEDLE_HEIGHT} from '@engine/dimensions';
+import {REST_GAP, TIP_OVERHANG} from '@engine/knitting/stage';
+import {addVectors, transformVector, type Vec3} from '@engine/vec3';
+
+import type {Section} from '../../solver/Section';
+import {FROM_FRONT, type Insertion} from './Insertion';
+import {aimNeedle, toPosition, type KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
+import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
+
+export const WORKING_GAP = REST_GAP + 2;
+const LEG_LENGTH = 9;
+const WRAP_DEPTH = 12;
+const WRAP_DISTANCE = 7;
+const WRAP_HOLD_FORCE = 0.14;
+const TRANSLUCENT_OPACITY = 0.5;
+
+/** The new loop in yarn order, and the working yarn that remains beyond it. */
+export interface NewLoop {
+  entryLeg: Section;
+  head: Section;
+  exitLeg: Section;
+  workingYarn: Section;
+}
+
+function moveFeed({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
+  return {feed: toPosition(addVectors(centre, [x, y * side, z * side]))};
+}
+
+/** Brings the right needle round the left needle's tip and into the loops. */
+export function insertNeedle(
+  stage: KnittingStage,
+  insertion: Insertion,
+  depth: number = WRAP_DEPTH + insertion.loops.length,
+): void {
+  const {centre, side, yawDegrees} = insertion;
+  insertion.openLoops(stage, 2.4, 2.4);
+  stage.moveControls([
+    {
+      right: aimNeedle([centre[0] + 2.5, insertion.getLeftY() + 0.5, 6.8 * side], yawDegrees / 2, 0),
+      fabric: {gap: WORKING_GAP},
+    },
+    {
+      right: insertion.getRightPose(insertion.getClearDepth() - 1),
+      left: {x: insertion.getLeftTipX(), y: insertion.getLeftY()},
+    },
+  ]);
+  pushNeedle(stage, insertion, depth);
+}
+
+export function pushNeedle(
+  stage: KnittingStage,
+  insertion: Insertion,
+  depth: number = WRAP_DEPTH + insertion.loops.length,
+): void {
+  insertion.openLoops(stage, 3.1, 3.1);
+  stage.moveControls({right: insertion.getRightPose(depth)});
+}
+
+function getWrapPoint(stage: KnittingStage, [x, y, z]: Vec3): Vec3 {
+  const {distance, radius, angle} = stage.controls.wrap;
+  const cos = (Math.cos(angle) * radius) / 3;
+  const sin = (Math.sin(angle) * radius) / 3;
+  return transformVector(stage.tools.right.matrix, [distance + x, y * cos - z * sin, y * sin + z * cos]);
+}
+
+/** Wraps the working yarn: under and then over the tip for a knit, over and then under it for a purl. */
+export function wrapYarn(stage: KnittingStage, insertion: Insertion, workingYarn: Section): void {
+  const {side} = insertion;
+  const finalAngle = (side * Math.PI) / 2;
+  // Without friction the yarn would slide off the tip, so a pin keeps it where it first meets the needle.
+  const contact: Vec3 = [WRAP_DISTANCE + 0.5, -3 * side, 0.8 * side];
+  const pin = stage.yarn.addPin(workingYarn, workingYarn.getPoint(0.4), () =>
+    transformVector(stage.tools.right.matrix, contact),
+  );
+  stage.moveControls(
+    [
+      {...moveFeed(insertion, [14, -4, -24]), left: {opacity: side === FROM_FRONT ? TRANSLUCENT_OPACITY : 1}},
+      moveFeed(insertion, [-6, -14, -24]),
+      {...moveFeed(insertion, [-24, -8, -15]), wrap: {distance: WRAP_DISTANCE, radius: 3, angle: finalAngle}},
+    ],
+    {durationMs: 900},
+  );
+  stage.moveControls(
+    [
+      moveFeed(insertion, [-25, 13, -11]),
+      moveFeed(insertion, [-6, 26, -13]),
+      moveFeed(insertion, [13, 19, -18]),
+      moveFeed(insertion, [20, 6, -21]),
+    ],
+    {durationMs: 1200},
+  );
+  stage.yarn.removePin(pin);
+}
+
+/** Divides the working yarn, which lies round the right needle from headStart to headEnd, into a new loop. */
+export function splitNewLoop(
+  {yarn}: KnittingStage,
+  entryLeg: Section,
+  headStart: Vec3,
+  headEnd: Vec3,
+): NewLoop {
+  const head = yarn.splitSection(entryLeg, headStart);
+  const exitLeg = yarn.splitSection(head, headEnd);
+  const workingYarn = yarn.splitSection(exitLeg, exitLeg.getPoint(LEG_LENGTH / exitLeg.getLength()));
+  for (const section of [entryLeg, head, exitLeg]) yarn.setRole(section, 'newLoop');
+  return {entryLeg, head, exitLeg, workingYarn};
+}
+
+/** Holds the wrap on the right needle, as friction would. */
+function catchWrap(stage: KnittingStage, workingYarn: Section): NewLoop {
+  const arc = [95, 50, 0, -50, -95].map((degrees): Vec3 => {
+    const angle = MathUtils.degToRad(degrees);
+    return [0, 3 * Math.cos(angle), 3 * Math.sin(angle)];
+  });
+  const transform = (point: Vec3): Vec3 => getWrapPoint(stage, point);
+  const newLoop = splitNewLoop(stage, workingYarn, transform(arc[0]), transform(arc[arc.length - 1]));
+  stage.yarn.shapeSection(newLoop.head, arc, {transform, force: WRAP_HOLD_FORCE});
+  return newLoop;
+}
+
+/** Draws the wrap back through the loops and seats it on the right needle. */
+export function drawThrough(stage: KnittingStage, insertion: Insertion, workingYarn: Section): NewLoop {
+  const {centre, side, loops} = insertion;
+  const newLoop = catchWrap(stage, workingYarn);
+  insertion.openLoops(stage, 4.6, 3.4);
+  stage.moveControls(
+    {right: insertion.getRightPose(6 + loops.length), wrap: {distance: 2.8, radius: 2.2}},
+    {durationMs: 450},
+  );
+  stage.moveControls({right: insertion.getRightPose(insertion.getClearDepth() + 0.8)}, {durationMs: 800});
+  const seatedPose = aimNeedle(
+    [centre[0] + 1, centre[1] + 2.5, (6.6 + 0.6 * loops.length) * side],
+    12 * side,
+    6,
+  );
+  insertion.closeLoops(stage, seatedPose, 2);
+  stage.moveControls(
+    [
+      {
+        right: aimNeedle([centre[0] + 3.5, centre[1] + 0.8, (6.4 + loops.length) * side], 30 * side, 3.5),
+        wrap: {distance: 3.5},
+      },
+      {right: seatedPose, left: {opacity: 1}, wrap: {distance: 6, radius: 2.9, angle: side * 1.25}},
+    ],
+    {durationMs: 650},
+  );
+  return newLoop;
+}
+
+/** Withdraws the left needle from `loops`, as far as its next loop allows. */
+export function withdrawLeftNeedle(stage: KnittingStage, loops: readonly StageLoop[]): void {
+  const leftmostX = Math.min(...loops.map(({ports}) => (ports[0][0] + ports[1][0]) / 2));
+  stage.moveControls({left: {x: leftmostX - 4.8}});
+}
+
+export interface Stitch {
+  newLoop: NewLoop;
+  /** The worked loops, from the stitch's knit face to its purl face. */
+  parents: readonly StageLoop[];
+  face: number;
+  node: Vec3;
+}
+
+/** Over the next move, closes the parents round the new loop. Returns the right needle's pose for that move. */
+export function shapeStitch(
+  stage: KnittingStage,
+  {newLoop, parents, face, node}: Stitch,
+  force?: number,
+): ReturnType<typeof aimNeedle> {
+  const rightPose = aimNeedle(addVectors(node, [0, NEEDLE_HEIGHT, 0]), 0, TIP_OVERHANG);
+  parents.forEach((parent, layer) =>
+    stage.shapeLoop(parent, getClosedHead(node, parents.length, layer, face), rightPose, force),
+  );
+  const points = getLiveLoop(node, parents.length, face);
+  stage.yarn.shapeSection(newLoop.entryLeg, points.slice(0, 5), {force});
+  stage.yarn.shapeSection(newLoop.head, points.slice(4, 10), {force: WRAP_HOLD_FORCE});
+  stage.yarn.shapeSection(newLoop.exitLeg, points.slice(9), {force});
+  return rightPose;
+}
