@@ -1,3 +1,5 @@
+import type {Language} from '@constants/languages';
+
 import type {LessonId} from './lessonIds';
 
 /** English titles use US terms. These are the lessons that British patterns name differently. */
@@ -11,3 +13,7 @@ export const UK_TERMS: Partial<Record<LessonId, string>> = {
   stockinette: 'stocking stitch',
   seed: 'moss stitch',
 };
+
+export function getUkSubtitle(id: LessonId, language: Language): string | undefined {
+  return language === 'en' && UK_TERMS[id] ? `UK: ${UK_TERMS[id]}` : undefined;
+}

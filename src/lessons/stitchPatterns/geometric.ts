@@ -140,10 +140,10 @@ export const GEOMETRIC_REPEATS = {
   lozenge: {
     difficulty: 'easy',
     chartText: `
-      [----.]
-      [---..]
-      [--...]
       [-....]
+      [--...]
+      [---..]
+      [----.]
       [.----]
       [..---]
       [...--]

@@ -27,6 +27,8 @@ const GROUPS: Record<StitchPatternGroup, {repeats: Record<string, StitchRepeat>;
   lace: {repeats: LACE_REPEATS, minSize: {width: 19, height: 24}},
 };
 
+const REPEAT_CHART_MIN_SIZE = 6;
+
 const REPEATS: Record<StitchPatternId, StitchRepeat> = {
   ...BASIC_REPEATS,
   ...RIB_REPEATS,
@@ -49,5 +51,16 @@ export function getStitchPatternInfo(id: StitchPatternId): StitchPatternInfo {
 }
 
 export function buildStitchPatternChart(id: StitchPatternId): ChartGrid {
-  return expandRepeat(REPEATS[id], GROUPS[getStitchPatternGroup(id)].minSize);
+  return expandRepeat(REPEATS[id], GROUPS[getStitchPatternGroup(id)].minSize, 2);
+}
+
+export function getStitchPatternDifficulty(id: StitchPatternId): Difficulty {
+  return REPEATS[id].difficulty;
+}
+
+/** Returns a roughly square chart with few enough cells to be legible as a thumbnail. */
+export function buildRepeatChart(id: StitchPatternId): ChartGrid {
+  const {repeatStitchCount, edgeStitchCount, repeatRowCount} = getRepeatSize(REPEATS[id]);
+  const size = Math.max(REPEAT_CHART_MIN_SIZE, repeatStitchCount + edgeStitchCount, repeatRowCount);
+  return expandRepeat(REPEATS[id], {width: size - 1, height: size - 1}, 1);
 }

@@ -22,15 +22,13 @@ export interface SwatchSize {
   height: number;
 }
 
-const MIN_REPEAT_COUNT = 2;
-
-/** Tiles whole repeats, at least two in each direction, until the chart covers `minSize` stitches and rows. */
-export function expandRepeat(repeat: StitchRepeat, minSize: SwatchSize): ChartGrid {
+/** Tiles whole repeats, at least `minRepeatCount` each way, until the chart covers `minSize`. */
+export function expandRepeat(repeat: StitchRepeat, minSize: SwatchSize, minRepeatCount: number): ChartGrid {
   const {repeatStitchCount, edgeStitchCount, repeatRowCount} = getRepeatSize(repeat);
   return tileRepeat(
     repeat,
-    Math.max(MIN_REPEAT_COUNT, Math.ceil((minSize.width - edgeStitchCount) / repeatStitchCount)),
-    Math.max(MIN_REPEAT_COUNT, Math.ceil(minSize.height / repeatRowCount)),
+    Math.max(minRepeatCount, Math.ceil((minSize.width - edgeStitchCount) / repeatStitchCount)),
+    Math.max(minRepeatCount, Math.ceil(minSize.height / repeatRowCount)),
   );
 }
 

@@ -1,0 +1,72 @@
+import {formatChartText} from '@chart/chartText';
+import {getRowInstruction} from '@chart/instructions';
+import {getRepeatBlocker} from '@chart/repeating';
+import {validateChart} from '@chart/validation';
+import {getLesson, getNextLessonId, getStitchPatternChart} from '@lessons/catalog';
+import {LESSON_IDS, STITCH_PATTERN_IDS} from '@lessons/lessonIds';
+import {getStitchPatternInfo} from '@lessons/stitchPatterns';
+
+test.each([
+  ['knit', 14],
+  ['crochet', 10],
+  ['stitchPattern', 56],
+])('the kind %s has %i lessons', (kind, expectedCount) => {
+  expect(new Set(LESSON_IDS.filter(id => getLesson(id).kind === kind)).size).toBe(expectedCount);
+});
+
+test('the next lesson is the following one of the same kind', () => {
+  expect(getNextLessonId('knit')).toBe('purl');
+});
+
+test('the last lesson of a kind has no next lesson', () => {
+  expect(getNextLessonId('bind-off')).toBeNull();
+});
+
+test('no two stitch patterns have the same chart', () => {
+  expect(new Set(STITCH_PATTERN_IDS.map(id => formatChartText(getStitchPatternChart(id)))).size).toBe(56);
+});
+
+describe.each(STITCH_PATTERN_IDS)('%s', id => {
+  const chart = getStitchPatternChart(id);
+  const validation = validateChart(chart);
+
+  test('has no error or double yarn over hint', () => {
+    expect(validation).toMatchObject({errors: [], doubleYarnOverRowIndices: []});
+  });
+
+  test('can repeat vertically', () => {
+    expect(getRepeatBlocker(chart)).toBeNull();
+  });
+
+  test('fits the editor', () => {
+    expect(chart.width).toBeLessThanOrEqual(60);
+    expect(chart.height).toBeLessThanOrEqual(80);
+  });
+
+  test('casts on its stated multiple at least twice', () => {
+    const {repeatStitchCount, edgeStitchCount} = getStitchPatternInfo(id);
+    const repeatCount = (validation.castOnCount - edgeStitchCount) / repeatStitchCount;
+    expect(repeatCount).toBe(Math.max(2, Math.round(repeatCount)));
+  });
+
+  test('has one step per stitch', () => {
+    expect(getLesson(id).stepIds).toHaveLength(validation.stitchCounts.reduce((sum, count) => sum + count));
+  });
+});
+
+test.each([
+  ['garter', 2, 'k14'],
+  ['basketweave', 2, 'k5, p3, k5, p3, k5'],
+  ['basketweave', 7, 'p1, k3, p5, k3, p5, k3, p1'],
+  ['king-charles-brocade', 7, 'k5, p1, k1, p1, k9, p1, k1, p1, k5'],
+  ['mistake-rib', 1, `${'k2, p2, '.repeat(5)}k2, p1`],
+  ['mistake-rib', 2, `${'k2, p2, '.repeat(5)}k2, p1`],
+  [
+    'old-shale',
+    3,
+    `[k2tog] 3 times, ${'yo, k1, '.repeat(6)}[k2tog] 6 times, ${'yo, k1, '.repeat(6)}[k2tog] 3 times`,
+  ],
+  ['vine-lace', 1, 'k3, yo, k2, ssk, k2tog, k2, yo, k1, yo, k2, ssk, k2tog, k2, yo, k2'],
+])('%s row %i reads as it is traditionally written', (id, rowNumber, expected) => {
+  expect(getRowInstruction(getStitchPatternChart(id), rowNumber - 1, 'en').stitchText).toBe(expected);
+});
