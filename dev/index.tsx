@@ -9,11 +9,13 @@ import {openDeviceStore} from '@store/openDeviceStore';
 import {App} from '../src/App';
 import {browserFileSharing} from './browser/browserFileSharing';
 import {BrowserPreview} from './browser/BrowserPreview';
+import {createGalleryServices} from './gallery/createGalleryServices';
 
 const isBrowser = Platform.OS === 'web';
 
 const services = {
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+  ...createGalleryServices(isBrowser),
 } satisfies AppServices;
 
 const appProps = {

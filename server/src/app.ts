@@ -1,15 +1,13 @@
 import {mkdir} from 'node:fs/promises';
-
 import multipart from '@fastify/multipart';
 import {fastify, type FastifyInstance} from 'fastify';
-
 import {RequestError} from '@services/gallery/errorCodes';
-
 import {runCleanup} from './cleanup';
 import type {Config} from './config';
 import {openDatabase, type Database} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {handleError} from './http/errorHandler';
+import {RequestLogController} from './http/RequestLogController';
 import {handleCreatePost} from './routes/createPost';
 import {handleDeleteAuthorPosts} from './routes/deleteAuthorPosts';
 import {handleGetHealth} from './routes/getHealth';
@@ -30,6 +28,7 @@ const CLEANUP_INTERVAL_MS = 60_000;
 export async function buildApp(config: Config): Promise<FastifyInstance> {
   const app = fastify({
     logger: {level: config.logLevel},
+    logController: new RequestLogController(),
     trustProxy: config.trustedProxies ?? false,
     // Applies to JSON bodies; readUpload limits multipart bodies.
     bodyLimit: 1024,

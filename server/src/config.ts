@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import {z} from 'zod';
 
 const countSchema = z.coerce.number().int().min(1).max(1_000_000_000);

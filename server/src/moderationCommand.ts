@@ -1,5 +1,4 @@
 import {uuidSchema} from '@services/gallery/schemas';
-
 import type {Database} from './database/connection';
 import {deletePosts} from './database/posts';
 import {listReportedPosts, restorePost} from './database/reports';

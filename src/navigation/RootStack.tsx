@@ -10,6 +10,15 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Gallery" getComponent={() => require('@screens/GalleryScreen').GalleryScreen} />
+      <Stack.Screen
+        name="PostPhoto"
+        getComponent={() => require('@screens/PostPhotoScreen').PostPhotoScreen}
+      />
+      <Stack.Screen
+        name="BlockedUsers"
+        getComponent={() => require('@screens/BlockedUsersScreen').BlockedUsersScreen}
+      />
       <Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => require('@screens/LicensesScreen').LicensesScreen} />
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LessonId} from '@lessons/lessonIds';
 
 export type TabParamList = {
   Learn: undefined;
@@ -8,8 +9,16 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type SceneSource = {lessonId: LessonId} | {patternId: string};
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Player: {source: SceneSource; rowIndex?: number; projectId?: string};
+  FabricView: {source: SceneSource; projectId?: string};
+  /** `createdPostId` is set on return from PostPhoto, and reloads the list. */
+  Gallery: {lessonId: LessonId; createdPostId?: string};
+  PostPhoto: {lessonId: LessonId};
+  BlockedUsers: undefined;
   About: undefined;
   Licenses: undefined;
 };

@@ -1,9 +1,13 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import {blocksSlice} from './blocksSlice';
+import {playerSlice} from './playerSlice';
 import {progressSlice} from './progressSlice';
 import {settingsSlice} from './settingsSlice';
 import {storageStatusSlice} from './storageStatusSlice';
 
 export const rootReducer = combineReducers({
+  blocks: blocksSlice.reducer,
+  player: playerSlice.reducer,
   progress: progressSlice.reducer,
   settings: settingsSlice.reducer,
   storageStatus: storageStatusSlice.reducer,

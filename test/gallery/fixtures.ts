@@ -2,7 +2,6 @@ import {Blob as NodeBlob} from 'node:buffer';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-
 import type {GalleryCaller, NewPost} from '@services/gallery/GalleryApi';
 
 export const PHOTO_PATH = path.join(__dirname, '../fixtures/photo.jpg');

@@ -1,7 +1,5 @@
 import {randomUUID} from 'node:crypto';
-
 import type {GalleryApi} from '@services/gallery/GalleryApi';
-
 import {createMemoryGalleryApi} from '../../dev/gallery/memoryGalleryApi';
 import {createCaller, createJpegBlob, createNewPost, createPaddedJpeg, JPEG_BYTES} from '../gallery/fixtures';
 import {setUpTestServer} from './support/testServer';

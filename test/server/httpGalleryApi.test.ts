@@ -1,11 +1,9 @@
 import {once} from 'node:events';
 import {createServer, type Server, type ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
-
 import type {GalleryApi} from '@services/gallery/GalleryApi';
 import {getGalleryFailure} from '@services/gallery/GalleryError';
 import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
-
 import {createCaller} from '../gallery/fixtures';
 
 let server: Server;

@@ -1,7 +1,5 @@
 import {existsSync} from 'node:fs';
-
 import type {GalleryPost} from '@services/gallery/schemas';
-
 import {runModerationCommand} from '../../server/src/moderationCommand';
 import {createCaller, createNewPost} from '../gallery/fixtures';
 import {setUpTestServer} from './support/testServer';

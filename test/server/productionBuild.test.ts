@@ -1,9 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {on, once} from 'node:events';
 import {request as createRequest} from 'node:http';
-
 import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
-
 import {createCaller, createNewPost} from '../gallery/fixtures';
 import {buildServer, REPOSITORY_ROOT, startServerProcess} from './support/serverProcess';
 import {createUploadForm, getAuthHeaders} from './support/testServer';
@@ -51,7 +49,7 @@ describe('the running server', () => {
       .trim()
       .split('\n')
       .map(line => JSON.parse(line));
-    expect(entries).toContainEqual(expect.objectContaining({res: {statusCode: 201}}));
+    expect(entries).toContainEqual(expect.objectContaining({statusCode: 201}));
     expect(log).not.toContain(author.secret);
   });
 

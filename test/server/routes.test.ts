@@ -1,6 +1,5 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {rm} from 'node:fs/promises';
-
 import {createCaller, createNewPost} from '../gallery/fixtures';
 import {getAuthHeaders, setUpTestServer} from './support/testServer';
 

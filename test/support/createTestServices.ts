@@ -1,5 +1,8 @@
+import {createGalleryTestServices} from '../gallery/testServices';
+
 export function createTestServices() {
   return {
+    ...createGalleryTestServices(),
     fileSharing: {shareJsonFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null)},
   };
 }

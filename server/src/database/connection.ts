@@ -1,6 +1,5 @@
 import {CamelCasePlugin, Kysely, PostgresDialect, type Generated} from 'kysely';
 import {Pool} from 'pg';
-
 import type {GalleryPost, PostStatus, ReportReason} from '@services/gallery/schemas';
 
 export interface Tables {

@@ -3,7 +3,6 @@
  * a row in `image_deletions`. After a crash or a lost connection the cleanup job removes that file.
  */
 import {sql} from 'kysely';
-
 import type {Database} from './connection';
 
 const BATCH_SIZE = 1000;

@@ -1,5 +1,4 @@
 import {Migrator, type Migration} from 'kysely';
-
 import type {Database} from './connection';
 import * as createGallery from './migrations/001-createGallery';
 

@@ -1,9 +1,7 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
-
 import {PAGE_SIZE} from '@services/gallery/limits';
 import type {PostFields} from '@services/gallery/postFields';
 import type {GalleryPost} from '@services/gallery/schemas';
-
 import type {Database, Tables} from './connection';
 import {cancelImageDeletion} from './imageDeletions';
 

@@ -1,5 +1,4 @@
 import {sql} from 'kysely';
-
 import type {Database} from './connection';
 
 interface RateLimitCounter {

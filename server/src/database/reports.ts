@@ -1,9 +1,7 @@
 import {sql} from 'kysely';
-
 import {RequestError} from '@services/gallery/errorCodes';
 import {getReportedPostStatus} from '@services/gallery/postStatus';
 import type {GalleryPost, ReportReason} from '@services/gallery/schemas';
-
 import type {Database} from './connection';
 import {POST_COLUMNS} from './posts';
 

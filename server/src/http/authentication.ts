@@ -1,11 +1,8 @@
 import {createHash, timingSafeEqual} from 'node:crypto';
-
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
-
 import {parseInput, RequestError} from '@services/gallery/errorCodes';
 import {uuidSchema} from '@services/gallery/schemas';
-
 import {findSecretHash, insertAuthorIfAbsent} from '../database/authors';
 import type {Database} from '../database/connection';
 

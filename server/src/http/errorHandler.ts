@@ -1,6 +1,5 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import Negotiator from 'negotiator';
-
 import {getErrorMessage, RequestError, type ErrorCode} from '@services/gallery/errorCodes';
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {

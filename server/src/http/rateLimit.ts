@@ -1,8 +1,6 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyReply} from 'fastify';
-
 import {RequestError} from '@services/gallery/errorCodes';
-
 import type {Config} from '../config';
 import {incrementCounter} from '../database/rateLimits';
 

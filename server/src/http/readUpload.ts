@@ -1,5 +1,4 @@
 import type {FastifyRequest} from 'fastify';
-
 import {RequestError} from '@services/gallery/errorCodes';
 import {MAX_IMAGE_BYTES} from '@services/gallery/limits';
 

@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
-
 import {RequestError} from '@services/gallery/errorCodes';
 import {IMAGE_LONG_EDGE, JPEG_QUALITY} from '@services/gallery/limits';
 import type {ImageSize} from '@services/gallery/schemas';
 
 export type EncodedImage = Record<ImageSize, Buffer>;
 
-const MAX_PIXEL_COUNT = 4096 * 3072;
+/** The app sends at most 1600 × 1600. A progressive JPEG's decoder buffers up to 8 bytes per pixel. */
+const MAX_PIXEL_COUNT = 2048 * 2048;
 const THUMBNAIL_EDGE = 512;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -27,15 +27,14 @@ export async function encodeImage(upload: Buffer): Promise<EncodedImage> {
   if (width * height > MAX_PIXEL_COUNT) {
     throw new RequestError('tooManyPixels');
   }
-  return limitConcurrency(async () => ({
-    full: await encodeJpeg(source, IMAGE_LONG_EDGE, 'inside'),
-    thumbnail: await encodeJpeg(source, THUMBNAIL_EDGE, 'cover'),
-  }));
+  return limitConcurrency(async () => {
+    const full = await encodeJpeg(source, IMAGE_LONG_EDGE, 'inside');
+    return {full, thumbnail: await encodeJpeg(sharp(full), THUMBNAIL_EDGE, 'cover')};
+  });
 }
 
 function encodeJpeg(source: Sharp, edge: number, fit: 'inside' | 'cover'): Promise<Buffer> {
   return source
-    .clone()
     .resize(edge, edge, {fit, withoutEnlargement: true})
     .jpeg({quality: JPEG_QUALITY * 100})
     .toBuffer()

@@ -1,8 +1,6 @@
 import {mkdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-
 import {imageSizeSchema, type ImageSize} from '@services/gallery/schemas';
-
 import type {EncodedImage} from './encodeImage';
 
 /** `imageKey` must be a UUID. Its first two digits spread the files over 256 subdirectories. */

@@ -1,11 +1,8 @@
 import {randomUUID} from 'node:crypto';
-
 import type {FastifyReply, FastifyRequest} from 'fastify';
-
 import {parseInput, RequestError} from '@services/gallery/errorCodes';
 import {parsePostFields} from '@services/gallery/postFields';
 import {uuidSchema, type GalleryPost} from '@services/gallery/schemas';
-
 import {scheduleImageDeletion} from '../database/imageDeletions';
 import {insertPost} from '../database/posts';
 import {assertSameAuthor, authenticateWriter} from '../http/authentication';

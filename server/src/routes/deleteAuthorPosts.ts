@@ -1,5 +1,4 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
-
 import {deletePosts} from '../database/posts';
 import {assertSameAuthor, authenticateWriter} from '../http/authentication';
 import {enforceAddressLimit} from '../http/rateLimit';

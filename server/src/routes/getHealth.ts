@@ -1,5 +1,4 @@
 import {access, constants} from 'node:fs/promises';
-
 import type {FastifyRequest} from 'fastify';
 import {sql} from 'kysely';
 

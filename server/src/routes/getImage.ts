@@ -1,10 +1,7 @@
 import {open} from 'node:fs/promises';
-
 import type {FastifyReply, FastifyRequest} from 'fastify';
-
 import {parseInput, RequestError} from '@services/gallery/errorCodes';
 import {imageSizeSchema, uuidSchema} from '@services/gallery/schemas';
-
 import {isImageVisible} from '../database/posts';
 import {getImagePath} from '../images/imageFiles';
 

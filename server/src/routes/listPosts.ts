@@ -1,8 +1,6 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
-
 import {parseInput} from '@services/gallery/errorCodes';
 import {lessonIdSchema, timestampSchema, type GalleryPost} from '@services/gallery/schemas';
-
 import {buildPageQuery} from '../database/posts';
 import {authenticateReader} from '../http/authentication';
 

@@ -1,9 +1,7 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
-
 import {parseInput} from '@services/gallery/errorCodes';
 import {reportReasonSchema, uuidSchema} from '@services/gallery/schemas';
-
 import {insertReport} from '../database/reports';
 import {authenticateWriter} from '../http/authentication';
 import {enforceAddressLimit, enforceLimit} from '../http/rateLimit';

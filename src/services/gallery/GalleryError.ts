@@ -1,5 +1,7 @@
 export type GalleryFailure =
-  /** No response arrived within the timeout. */
+  /** The build has no gallery address. */
+  | {kind: 'unavailable'}
+  /** There is no connection, or no response arrived within the timeout. */
   | {kind: 'offline'}
   /** A 4xx response. `message` is the server's text for the user. */
   | {kind: 'rejected'; code: string; message: string}

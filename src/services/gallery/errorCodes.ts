@@ -1,14 +1,8 @@
 import type {z} from 'zod';
+import {matchLanguage} from '@i18n/matchLanguage';
+import {galleryErrors} from '@i18n/namespaces/galleryErrors';
 
-import en from '@i18n/locales/en/galleryErrors.json';
-import es from '@i18n/locales/es/galleryErrors.json';
-import ja from '@i18n/locales/ja/galleryErrors.json';
-import ko from '@i18n/locales/ko/galleryErrors.json';
-import zh from '@i18n/locales/zh-Hans/galleryErrors.json';
-
-export type ErrorCode = keyof typeof en;
-
-const MESSAGES_BY_LANGUAGE = new Map<string, Record<ErrorCode, string>>(Object.entries({en, es, ja, ko, zh}));
+export type ErrorCode = keyof typeof galleryErrors.en;
 
 /** Thrown by a gallery backend to reject a request with `code`. */
 export class RequestError extends Error {
@@ -30,6 +24,5 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown, erro
 
 /** Returns the message in the first of the BCP 47 `languageTags` whose language has a table, or in English. */
 export function getErrorMessage(code: ErrorCode, languageTags: string[]): string {
-  const tables = languageTags.map(tag => MESSAGES_BY_LANGUAGE.get(tag.split('-')[0].toLowerCase()));
-  return (tables.find(table => table !== undefined) ?? en)[code];
+  return galleryErrors[matchLanguage(languageTags.map(tag => tag.toLowerCase()))][code];
 }

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-
 import type {GalleryApi, GalleryCaller, NewPost} from './GalleryApi';
 import {GalleryError} from './GalleryError';
 import {REQUEST_TIMEOUT_MS} from './limits';

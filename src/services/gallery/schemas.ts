@@ -1,7 +1,6 @@
 import {z} from 'zod';
-
+import {getTextLength} from '@constants/textLength';
 import {LESSON_IDS} from '@lessons/lessonIds';
-
 import {MAX_CAPTION_LENGTH, MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH} from './limits';
 
 /** Control characters, lone surrogates, line separators and bidirectional overrides. */
@@ -11,7 +10,7 @@ const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const FORBIDDEN_IN_CAPTION = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
 function hasLengthInRange(text: string, minimum: number, maximum: number): boolean {
-  const codePointCount = Array.from(text).length;
+  const codePointCount = getTextLength(text);
   return codePointCount >= minimum && codePointCount <= maximum;
 }
 

@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-
 import type {NetworkMonitor} from './NetworkMonitor';
 
 export function createDeviceNetworkMonitor(): NetworkMonitor {

@@ -1,15 +1,15 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import {Linking} from 'react-native';
-
 import {IMAGE_LONG_EDGE, JPEG_QUALITY} from '@services/gallery/limits';
-
 import type {PhotoPicker, PreparedPhoto} from './PhotoPicker';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {mediaTypes: ['images'], quality: 1};
 
-/** `openFile` returns the file at a local URI as an object that the global FormData can upload. */
-export function createDevicePhotoPicker(openFile: (uri: string) => Blob | Promise<Blob>): PhotoPicker {
+/** Returns the file at a local URI as an object that the global FormData can upload. */
+export type OpenFile = (uri: string) => Blob | Promise<Blob>;
+
+export function createDevicePhotoPicker(openFile: OpenFile): PhotoPicker {
   async function preparePhoto(result: ImagePicker.ImagePickerResult): Promise<PreparedPhoto | null> {
     if (result.canceled) {
       return null;

@@ -1,8 +1,6 @@
 import {mkdir, rm} from 'node:fs/promises';
-
 import type {GalleryCaller} from '@services/gallery/GalleryApi';
 import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
-
 import {buildApp} from '../../../server/src/app';
 import {parseConfig} from '../../../server/src/config';
 import {createCaller, createJpegBlob} from '../../gallery/fixtures';

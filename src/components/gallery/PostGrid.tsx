@@ -1,0 +1,71 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, RefreshControl, View} from 'react-native';
+import {useTheme} from '@providers/ThemeProvider';
+import type {GalleryPost} from '@services/gallery/schemas';
+import {AppText} from '../common/AppText';
+import {PillButton} from '../common/PillButton';
+import {PostCard, type PostHandlers} from './PostCard';
+import {useColumnCount} from './useColumnCount';
+
+export interface PagingProps {
+  isRefreshing: boolean;
+  hasNextPage: boolean;
+  nextPageError: string | null;
+  onRefresh: () => void;
+  onEndReached: () => void;
+  onRetryNextPage: () => void;
+}
+
+interface PostGridProps extends PostHandlers {
+  posts: GalleryPost[];
+  paging: PagingProps;
+}
+
+export function PostGrid({posts, paging, ...handlers}: PostGridProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <FlashList
+      testID="post-grid"
+      data={posts}
+      numColumns={useColumnCount()}
+      keyExtractor={post => post.id}
+      renderItem={({item}) => <PostCard post={item} {...handlers} />}
+      contentContainerStyle={{padding: 10}}
+      // The default would keep the posts that a refresh adds above the viewport.
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshControl={
+        <RefreshControl
+          refreshing={paging.isRefreshing}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+          onRefresh={paging.onRefresh}
+        />
+      }
+      onEndReached={paging.onEndReached}
+      onEndReachedThreshold={1}
+      ListFooterComponent={paging.hasNextPage ? <NextPageStatus {...paging} /> : null}
+    />
+  );
+}
+
+function NextPageStatus({nextPageError, onRetryNextPage}: PagingProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <View className="items-center gap-3 p-5">
+      {nextPageError === null ? (
+        <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
+      ) : (
+        <>
+          <AppText role="alert" color="muted" className="text-center">
+            {nextPageError}
+          </AppText>
+          <PillButton label={t('retry')} tone="secondary" onPress={onRetryNextPage} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import path from 'node:path';
+import type {BrowserApp} from '../../browser/openApp';
+import type {Scene} from '../scene';
+
+const PHOTO_PATH = path.join(__dirname, '../../../dev/samples/photos/stripes.jpg');
+const NICKNAME_RECORDS = {settings: {nickname: 'sample-maker'}};
+const BLOCKS = Object.fromEntries(
+  ['sample-moss', 'サンプル毛糸', 'sample-long-nickname'].map((nickname, index) => {
+    const blockedAuthorId = `00000000-0000-4000-8000-00000000000${index}`;
+    return [blockedAuthorId, {blockedAuthorId, nickname, createdAt: `2026-1${index}-14T12:00:00Z`}];
+  }),
+);
+
+function openGallery(app: BrowserApp): Promise<void> {
+  return app.navigate('Gallery', {lessonId: 'knit'});
+}
+
+/** `override` is a statement over `services`, the app's AppServices. */
+async function openGalleryWith(app: BrowserApp, override: string): Promise<void> {
+  await app.page.evaluate(`{const {services} = purlscope; ${override}; undefined}`);
+  await openGallery(app);
+}
+
+async function openMenu(app: BrowserApp): Promise<void> {
+  await openGallery(app);
+  await app.page
+    .getByLabel(app.t('gallery:menuLabel', {nickname: 'sample-moss'}))
+    .first()
+    .click();
+}
+
+async function openPostPhoto(app: BrowserApp, override = ''): Promise<void> {
+  await openGalleryWith(app, override);
+  await app.pressButton(app.t('gallery:share'));
+}
+
+async function choosePhoto(app: BrowserApp, override?: string): Promise<void> {
+  await openPostPhoto(app, override);
+  app.page.once('filechooser', chooser => chooser.setFiles(PHOTO_PATH));
+  await app.pressButton(app.t('gallery:post.sources.library'));
+  await app.page.getByAltText(app.t('gallery:post.preview')).waitFor();
+}
+
+async function submitPhoto(app: BrowserApp, override?: string): Promise<void> {
+  await choosePhoto(app, override);
+  await app.pressButton(app.t('gallery:post.submit'));
+}
+
+const OFFLINE = 'services.networkMonitor.subscribe = listener => (listener(false), () => {})';
+
+export const scenes: Scene[] = [
+  {name: 'grid', extraSizes: ['tablet'], arrange: openGallery},
+  {name: 'empty', arrange: app => app.navigate('Gallery', {lessonId: 'purl'})},
+  {
+    name: 'loading',
+    arrange: app => openGalleryWith(app, 'services.galleryApi.listPosts = () => new Promise(() => {})'),
+  },
+  {name: 'offline', arrange: app => openGalleryWith(app, OFFLINE)},
+  {
+    name: 'error',
+    arrange: app => openGalleryWith(app, 'services.galleryApi.listPosts = () => Promise.reject(Error())'),
+  },
+  {name: 'unavailable', arrange: app => openGalleryWith(app, 'services.galleryApi = null')},
+  {name: 'menu', arrange: openMenu},
+  {
+    name: 'report',
+    async arrange(app) {
+      await openMenu(app);
+      await app.pressButton(app.t('gallery:report.description'));
+      await app.page.getByRole('radio').last().click();
+    },
+  },
+  {
+    name: 'viewer',
+    extraSizes: ['landscape'],
+    async arrange(app) {
+      await openGallery(app);
+      await app.pressButton('winter jumper');
+    },
+  },
+  {name: 'post-blank', arrange: openPostPhoto},
+  {
+    name: 'post-permission',
+    arrange: app => openPostPhoto(app, `services.photoPicker.getDeniedSources = async () => ['camera']`),
+  },
+  {name: 'post-ready', records: NICKNAME_RECORDS, arrange: choosePhoto},
+  {name: 'post-invalid', arrange: submitPhoto},
+  {name: 'post-offline', records: NICKNAME_RECORDS, arrange: app => submitPhoto(app, OFFLINE)},
+  {
+    name: 'post-uploading',
+    records: NICKNAME_RECORDS,
+    arrange: app => submitPhoto(app, 'services.galleryApi.createPost = () => new Promise(() => {})'),
+  },
+  {name: 'post-done', records: NICKNAME_RECORDS, arrange: submitPhoto},
+  {
+    name: 'post-discard',
+    async arrange(app) {
+      await choosePhoto(app);
+      await app.pressButton(app.t('common:back'));
+    },
+  },
+  {name: 'blocked-empty', arrange: app => app.navigate('BlockedUsers')},
+  {name: 'blocked-list', records: {blocks: BLOCKS}, arrange: app => app.navigate('BlockedUsers')},
+  {
+    name: 'deletion',
+    async arrange(app) {
+      await app.openTab('Settings');
+      await app.pressButton(app.t('gallery:deletion.action'));
+    },
+  },
+];
