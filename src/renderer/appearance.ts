@@ -1,17 +1,11 @@
-import type {YarnRole} from '@engine/types';
+import {SCENE_COLORS} from '@styles/sceneColors';
 
 import type {Appearance} from './types';
-
-export const ROLE_COLORS: Record<YarnRole, string> = {
-  oldLoop: '#4C8DF0',
-  newLoop: '#FF6B57',
-  workingYarn: '#FFD23F',
-};
 
 export const DEFAULT_APPEARANCE: Appearance = {
   yarnLook: 'wool',
   needleLook: 'wood',
-  yarnColor: '#F3E7D0',
-  backgroundColors: ['#3D485C', '#1B212D'],
+  yarnColor: SCENE_COLORS.yarn,
+  backgroundColors: [SCENE_COLORS.backgroundCentre, SCENE_COLORS.backgroundEdge],
   isMirrored: false,
 };

@@ -1,5 +1,4 @@
-export type YarnLook = 'wool' | 'cotton' | 'mohair' | 'chunky';
-export type NeedleLook = 'wood' | 'metal' | 'bamboo';
+import type {NeedleLook, YarnLook} from '@constants/looks';
 
 /** Colours are CSS hex strings. */
 export interface Appearance {

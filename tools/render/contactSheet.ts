@@ -2,12 +2,12 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
-import {build} from 'esbuild';
-import {chromium} from 'playwright-core';
-
 import {parseChartText} from '@chart/chartText';
-import type {NeedleLook, Orbit, YarnLook} from '@renderer/types';
+import type {NeedleLook, YarnLook} from '@constants/looks';
+import type {Orbit} from '@renderer/types';
 
+import {launchBrowser} from '../browser/launchBrowser';
+import {openScriptPage} from './openScriptPage';
 import type {SheetRequest, Subject} from './types';
 
 const USAGE = `Usage: npm run sheet -- <lessonId | FILE.chart | FILE.ts> --output FILE.png [options]
@@ -93,30 +93,16 @@ function parseRequest(name: string): SheetRequest {
 
 async function writeSheet(name: string, outputPath: string): Promise<void> {
   const request = parseRequest(name);
-  const extraPath = {module: resolve(name), fabric: '@engine/fabric/buildFabric', motion: './types'}[
-    request.subject.type
-  ];
-  const {outputFiles} = await build({
-    stdin: {
-      contents: `import {renderSheet} from './sheetPage'; import * as extra from ${JSON.stringify(extraPath)}; globalThis.render = request => renderSheet(request, extra);`,
-      resolveDir: __dirname,
-    },
-    bundle: true,
-    write: false,
-    tsconfig: resolve(__dirname, '../../tsconfig.json'),
-    nodePaths: [resolve(__dirname, '../../node_modules')],
-  });
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-    args: ['--enable-unsafe-swiftshader', '--use-angle=swiftshader'],
-  });
+  const browser = await launchBrowser();
   try {
-    const page = await browser.newPage();
-    page.on('console', message => message.text().includes('GPU stall') || console.log(message.text()));
-    page.on('pageerror', error => console.error(error));
-    await page.addScriptTag({content: outputFiles[0].text});
-    const dataUrl = await page.evaluate<string>(`render(${JSON.stringify(request)})`);
-    writeFileSync(outputPath, Buffer.from(dataUrl.split(',')[1], 'base64'));
+    const page = await openScriptPage(browser, {
+      sheet: resolve(__dirname, 'sheetPage.ts'),
+      ...(request.subject.type === 'module' && {subject: resolve(name)}),
+    });
+    const dataUrl = await page.evaluate<string>(
+      `script.sheet.renderSheet(${JSON.stringify(request)}, script.subject?.default)`,
+    );
+    writeFileSync(outputPath, dataUrl.split(',')[1], 'base64');
   } finally {
     await browser.close();
   }

@@ -1,5 +1,5 @@
 // Runs in Chromium.
-import type {ChartGrid} from '@chart/types';
+import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
 import {loadMotion} from '@engine/loadMotion';
 import type {Fabric, Frame, Motion} from '@engine/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
@@ -38,20 +38,15 @@ function getSamples(subject: Motion | Fabric, request: SheetRequest): Sample[] {
     }));
 }
 
+function loadSubject(subject: Subject, moduleExport: Motion | Fabric): Motion | Fabric {
+  if (subject.type === 'motion') return loadMotion(subject.source);
+  return subject.type === 'fabric' ? buildFinishedFabric(subject.grid) : moduleExport;
+}
+
 /** Returns the sheet as a PNG data URL. */
-export function renderSheet(
-  request: SheetRequest,
-  extra: {default: Motion | Fabric; buildFabric(grid: ChartGrid): Fabric},
-): string {
+export function renderSheet(request: SheetRequest, moduleExport: Motion | Fabric): string {
   const {subject, orbits, cellWidth, cellHeight} = request;
-  const samples = getSamples(
-    subject.type === 'motion'
-      ? loadMotion(subject.source)
-      : subject.type === 'fabric'
-        ? extra.buildFabric(subject.grid)
-        : extra.default,
-    request,
-  );
+  const samples = getSamples(loadSubject(subject, moduleExport), request);
   const cells = samples.flatMap(sample => orbits.map(orbit => ({...sample, orbit})));
   if (cells.length > MAX_CELL_COUNT) {
     throw new Error(`cellCount=${cells.length} exceeds ${MAX_CELL_COUNT}; narrow --steps or --per-step`);

@@ -3,7 +3,7 @@ import {Group, Mesh, SkinnedMesh, type ShaderMaterial, type Texture} from 'three
 import type {Tool} from '@engine/types';
 
 import {RENDER_ORDER} from '../renderOrder';
-import type {NeedleLook} from '../types';
+import type {NeedleLook} from '@constants/looks';
 import {createToolMaterial} from './material';
 import {TOOL_MODELS} from './models';
 import type {ToolModel} from './types';

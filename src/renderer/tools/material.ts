@@ -2,7 +2,7 @@ import {ShaderMaterial, type Texture} from 'three';
 
 import {LIGHTING_GLSL} from '../glsl';
 import {NOISE_GLSL} from '../noiseTexture';
-import type {NeedleLook} from '../types';
+import type {NeedleLook} from '@constants/looks';
 
 export type ToolSurface = NeedleLook | 'skin' | 'plastic';
 

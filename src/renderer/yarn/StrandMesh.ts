@@ -15,7 +15,7 @@ import type {Deformation} from '@engine/deformation';
 import {POINT_STRIDE, type Strand, type YarnRole} from '@engine/types';
 
 import {RENDER_ORDER} from '../renderOrder';
-import type {YarnLook} from '../types';
+import type {YarnLook} from '@constants/looks';
 import {createChunkGeometry, getChunkIndex, type Tessellation} from './chunkGeometry';
 import {ChunkTree} from './ChunkTree';
 import type {DetailLevel} from './detailLevels';

@@ -1,8 +1,8 @@
 import {Color, Matrix4, type Object3D, type Texture} from 'three';
 
 import type {Strand} from '@engine/types';
+import {ROLE_COLORS} from '@styles/sceneColors';
 
-import {ROLE_COLORS} from '../appearance';
 import type {OrbitCamera} from '../OrbitCamera';
 import type {Appearance} from '../types';
 import {selectDetailLevel} from './detailLevels';

@@ -1,6 +1,6 @@
 import {YARN_RADIUS} from '@engine/dimensions';
 
-import type {YarnLook} from '../types';
+import type {YarnLook} from '@constants/looks';
 
 /** Compiled into the yarn shaders as constants. Lengths are in yarn radii. */
 export type YarnParameters = {

@@ -1,7 +1,7 @@
 import {ShaderMaterial, type IUniform} from 'three';
 
 import {declareFloats} from '../glsl';
-import type {YarnLook} from '../types';
+import type {YarnLook} from '@constants/looks';
 import {CORE_FRAGMENT_SHADER, HALO_FRAGMENT_SHADER} from './fragmentShaders';
 import {YARN_PARAMETERS} from './looks';
 import {YARN_VERTEX_SHADER} from './vertexShader';

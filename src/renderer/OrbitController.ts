@@ -1,0 +1,109 @@
+import {MathUtils} from 'three';
+
+import type {Fabric, View} from '@engine/types';
+
+import {clampPitch, DEFAULT_ORBIT, MAX_DISTANCE, MIN_DISTANCE} from './orbit';
+import type {Orbit} from './types';
+
+const TRANSITION_DURATION_MS = 450;
+
+/** The view radius at the closest zoom on a finished fabric: about four stitches across. */
+const MIN_FABRIC_RADIUS = 14;
+
+/** panX and panY offset the default view's target, in scene units. */
+type Pose = Orbit & {panX: number; panY: number};
+
+const DEFAULT_POSE: Pose = {...DEFAULT_ORBIT, panX: 0, panY: 0};
+const POSE_KEYS = Object.keys(DEFAULT_POSE) as (keyof Pose)[];
+
+/** The user's camera. Screen offsets are in halves of the viewport's shorter side, with y up. */
+export class OrbitController {
+  private pose = DEFAULT_POSE;
+  private transition: {start: Pose; progress: number} | null = null;
+  private view: View = {x: 0, y: 0, z: 0, radius: 1, yaw: 0, pitch: 0};
+
+  /** With `bounds`, the target pans within them and the zoom reaches single stitches. */
+  constructor(
+    private readonly onChange: () => void,
+    private readonly bounds?: Fabric['bounds'],
+  ) {}
+
+  /** Returns the orbit at the end of any transition. */
+  getOrbit(): Orbit {
+    const {yaw, pitch, distance} = this.pose;
+    return {yaw, pitch, distance};
+  }
+
+  /** Advances any transition, and returns the camera for a frame whose default view is `view`. */
+  computeCamera(view: View, elapsedMs: number): {view: View; orbit: Orbit} {
+    this.view = view;
+    if (this.transition) {
+      this.transition.progress += elapsedMs / TRANSITION_DURATION_MS;
+      if (this.transition.progress < 1) this.onChange();
+      else this.transition = null;
+    }
+    const pose = this.getDisplayedPose();
+    return {view: {...view, x: view.x + pose.panX, y: view.y + pose.panY}, orbit: pose};
+  }
+
+  rotateView(yawChange: number, pitchChange: number): void {
+    const {yaw, pitch} = this.getDisplayedPose();
+    const totalPitch = clampPitch(clampPitch(this.view.pitch + pitch) + pitchChange);
+    this.setPose({yaw: yaw + yawChange, pitch: totalPitch - this.view.pitch});
+  }
+
+  /** Magnifies by `scale`. With bounds, the point at the screen offset (focusX, focusY) stays in place. */
+  zoomView(scale: number, focusX = 0, focusY = 0): void {
+    const previousDistance = this.getDisplayedPose().distance;
+    const minDistance = this.bounds
+      ? Math.min(MIN_FABRIC_RADIUS / this.view.radius, MIN_DISTANCE)
+      : MIN_DISTANCE;
+    const distance = MathUtils.clamp(previousDistance / scale, minDistance, MAX_DISTANCE);
+    const shift = 1 - previousDistance / distance;
+    this.setPose({distance});
+    this.panView(focusX * shift, focusY * shift);
+  }
+
+  /** Moves the fabric by a screen offset. Without bounds the camera follows the default view's target. */
+  panView(offsetX: number, offsetY: number): void {
+    if (!this.bounds) return;
+    const {min, max} = this.bounds;
+    const {x, y, radius} = this.view;
+    const {yaw, distance, panX, panY} = this.getDisplayedPose();
+    this.setPose({
+      panX: MathUtils.clamp(panX - offsetX * radius * distance * Math.cos(yaw), min[0] - x, max[0] - x),
+      panY: MathUtils.clamp(panY - offsetY * radius * distance, min[1] - y, max[1] - y),
+    });
+  }
+
+  resetView(isAnimated: boolean): void {
+    this.startTransition(DEFAULT_POSE, isAnimated);
+  }
+
+  /** Turns to face the fabric's right side or its wrong side, keeping the zoom. */
+  showSide(isRightSide: boolean, isAnimated: boolean): void {
+    this.startTransition({...this.pose, yaw: isRightSide ? 0 : Math.PI, pitch: 0}, isAnimated);
+  }
+
+  private startTransition(end: Pose, isAnimated: boolean): void {
+    const start = this.getDisplayedPose();
+    const fullTurns = 2 * Math.PI * Math.round((start.yaw - end.yaw) / (2 * Math.PI));
+    this.setPose(end);
+    if (isAnimated) this.transition = {start: {...start, yaw: start.yaw - fullTurns}, progress: 0};
+  }
+
+  private getDisplayedPose(): Pose {
+    if (!this.transition) return this.pose;
+    const {start, progress} = this.transition;
+    const pose = {...start};
+    for (const key of POSE_KEYS)
+      pose[key] = MathUtils.lerp(start[key], this.pose[key], MathUtils.smootherstep(progress, 0, 1));
+    return pose;
+  }
+
+  private setPose(changes: Partial<Pose>): void {
+    this.pose = {...this.getDisplayedPose(), ...changes};
+    this.transition = null;
+    this.onChange();
+  }
+}

@@ -1,0 +1,80 @@
+import type {ExpoWebGLRenderingContext} from 'expo-gl';
+
+import type {Fabric, Frame} from '@engine/types';
+
+import {DEFAULT_APPEARANCE} from './appearance';
+import {FrameRenderer} from './FrameRenderer';
+import {FrameScheduler} from './FrameScheduler';
+import {OrbitController} from './OrbitController';
+import type {Appearance} from './types';
+
+export interface Surface {
+  /** `supportsWebGL2` is set by expo-gl's native code and missing from its types. */
+  context: ExpoWebGLRenderingContext & {supportsWebGL2?: boolean};
+  /** Physical pixels. expo-gl never updates the context's own drawing buffer size. */
+  width: number;
+  height: number;
+  onFirstFrame: () => void;
+  onError: (error: unknown) => void;
+}
+
+/** Draws a scene on demand. It outlives its surfaces, since Android destroys a covered view's GL context. */
+export class Viewport {
+  readonly orbit: OrbitController;
+  private readonly scheduler = new FrameScheduler(elapsedMs => this.drawFrame(elapsedMs));
+  private appearance = DEFAULT_APPEARANCE;
+  private surface: Surface | null = null;
+  private renderer: FrameRenderer | null = null;
+
+  constructor(
+    private readonly computeFrame: (elapsedMs: number, aspect: number) => Frame,
+    panBounds?: Fabric['bounds'],
+  ) {
+    this.orbit = new OrbitController(() => this.requestFrame(), panBounds);
+  }
+
+  requestFrame(): void {
+    this.scheduler.requestFrame();
+  }
+
+  setActive(isActive: boolean): void {
+    this.scheduler.setActive(isActive);
+  }
+
+  setAppearance(appearance: Appearance): void {
+    this.appearance = appearance;
+    this.requestFrame();
+  }
+
+  /** Releases the previous surface's GL resources. expo-gl ignores calls on a destroyed context. */
+  setSurface(surface: Surface | null): void {
+    this.renderer?.dispose();
+    this.renderer = null;
+    this.surface = surface;
+    this.requestFrame();
+  }
+
+  private drawFrame(elapsedMs: number): void {
+    const {surface} = this;
+    if (!surface) return;
+    try {
+      const isFirstFrame = !this.renderer;
+      this.renderer ??= createRenderer(surface);
+      const frame = this.computeFrame(elapsedMs, surface.width / surface.height);
+      const {view, orbit} = this.orbit.computeCamera(frame.view, elapsedMs);
+      this.renderer.renderFrame({...frame, view}, orbit, this.appearance);
+      surface.context.endFrameEXP();
+      if (isFirstFrame) surface.onFirstFrame();
+    } catch (error) {
+      this.surface = null;
+      surface.onError(error);
+    }
+  }
+}
+
+function createRenderer({context, width, height}: Surface): FrameRenderer {
+  if (context.supportsWebGL2 === false) throw new Error('The GL context has supportsWebGL2=false');
+  const renderer = new FrameRenderer(context);
+  renderer.setSize(width, height);
+  return renderer;
+}

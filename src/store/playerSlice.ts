@@ -1,0 +1,70 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {StepPosition} from '@engine/playback';
+import {DEFAULT_ORBIT} from '@renderer/orbit';
+import type {Orbit} from '@renderer/types';
+
+export const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 1.5];
+
+/** `t` and `camera` are committed on pause, step change and gesture end, never per frame. */
+export interface PlayerState extends StepPosition {
+  status: 'loading' | 'paused' | 'playing' | 'ended';
+  speed: number;
+  isLooping: boolean;
+  camera: Orbit;
+}
+
+const initialState: PlayerState = {
+  status: 'loading',
+  stepIndex: 0,
+  t: 0,
+  speed: 1,
+  isLooping: false,
+  camera: DEFAULT_ORBIT,
+};
+
+export const playerSlice = createSlice({
+  name: 'player',
+  initialState,
+  reducers: {
+    playerOpened: ({speed}, {payload}: PayloadAction<StepPosition>) => ({...initialState, ...payload, speed}),
+    sceneLoaded(player) {
+      if (player.status === 'loading') player.status = 'paused';
+    },
+    playbackStarted(player) {
+      if (player.status === 'paused') player.status = 'playing';
+    },
+    playbackPaused(player) {
+      if (player.status === 'playing') player.status = 'paused';
+    },
+    playbackEnded(player) {
+      player.status = 'ended';
+    },
+    positionCommitted(player, {payload}: PayloadAction<StepPosition>) {
+      Object.assign(player, payload);
+      if (player.status === 'ended' && payload.t < 1) player.status = 'paused';
+    },
+    speedChanged(player, {payload}: PayloadAction<number>) {
+      player.speed = payload;
+    },
+    loopToggled(player) {
+      player.isLooping = !player.isLooping;
+    },
+    cameraCommitted(player, {payload}: PayloadAction<Orbit>) {
+      player.camera = payload;
+    },
+  },
+  selectors: {selectPlayer: player => player},
+});
+
+export const {
+  playerOpened,
+  sceneLoaded,
+  playbackStarted,
+  playbackPaused,
+  playbackEnded,
+  positionCommitted,
+  speedChanged,
+  loopToggled,
+  cameraCommitted,
+} = playerSlice.actions;
+export const {selectPlayer} = playerSlice.selectors;
