@@ -1,0 +1,265 @@
+import type {ToolPose} from '@engine/tools/pose';
+import type {View, YarnRole} from '@engine/types';
+import {addVectors, normalizeVector, scaleVector, type Vec3} from '@engine/vec3';
+
+import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
+import type {Section} from '../../solver/Section';
+import {
+  CHAIN_ROOT,
+  KNOT_COLLAR,
+  KNOT_ROOT,
+  OPEN_LOOP,
+  OPENING_CENTRE,
+  REST_LOOP,
+  STITCH_SPACING,
+  TRANSFER_CENTRE,
+  TRANSFER_LOOP,
+} from './knittedShapes';
+import {
+  catchWrap,
+  getPoseThrough,
+  HEAD,
+  HEAD_RADIUS,
+  LOOP_PARTS,
+  NEEDLE_LENGTH,
+  type LoopSections,
+  type LoopShape,
+  type Wrap,
+} from './needleLoop';
+import {checkRestShapes, REST_FORCE} from './restShape';
+import {tieSlipKnot, type SlipKnot} from './slipKnot';
+import {WORKING_SPEED} from './stitchSteps';
+
+type KnittedControls = {
+  left: ToolPose;
+  right: ToolPose;
+  feed: {x: number; y: number; z: number};
+  wrap: Wrap;
+  view: Record<keyof View, number>;
+};
+type Changes = ControlChanges<KnittedControls>;
+
+/** The distance from the left needle's tip to its nearest loop. */
+const TIP_OVERHANG = 7;
+/** Keeps the end of the working yarn outside the view. */
+const FEED_DISTANCE = 75;
+const REST_FEED_DIRECTION: Vec3 = [1, -0.75, -0.45];
+const INSERTION_YAW = 0.95;
+const INSERTION_PITCH = -0.33;
+const REST_VIEW = {y: -4, z: 0, radius: 18, yaw: 0, pitch: 0.2};
+const WORKING_VIEW = {...REST_VIEW, radius: 21, pitch: 0.5};
+
+function getLoopPoint(loopIndex: number, point: Vec3): Vec3 {
+  return addVectors(point, [loopIndex * STITCH_SPACING, 0, 0]);
+}
+
+/** The movements of the knitted cast-on. The loops stay in place while the left needle and the view advance. */
+export class KnittedCastOn extends ClipBuilder<KnittedControls> {
+  private readonly loops: LoopSections[] = [];
+  private readonly knot: SlipKnot;
+  private workingYarn: Section;
+  /** The index of the loop that the right needle works into. */
+  private parentIndex = 0;
+
+  /** Records the steps that tie the slip knot. */
+  constructor() {
+    super(
+      [
+        {name: 'left', kind: 'needle', length: NEEDLE_LENGTH},
+        {name: 'right', kind: 'needle', length: NEEDLE_LENGTH},
+      ],
+      {
+        left: {x: -20, y: 10, z: 0, yaw: Math.PI, pitch: 0, roll: 0, opacity: 1},
+        right: {x: 45, y: 12, z: 20, yaw: 0.4, pitch: 0, roll: 0, opacity: 0},
+        feed: {x: 0, y: 0, z: 0},
+        wrap: {distance: 0, radius: HEAD_RADIUS, angle: 0},
+        view: {x: 0, ...REST_VIEW},
+      },
+    );
+    this.knot = tieSlipKnot(this, {
+      toolName: 'left',
+      handleSide: -1,
+      depth: TIP_OVERHANG + 3,
+      tailPath: [
+        [-6, -12, 4],
+        [-13, -24, 4],
+      ],
+      ballPath: [[1.5, -11.5, -3.5], this.getFeedPoint(REST_FEED_DIRECTION)],
+      finalView: {x: 0, ...REST_VIEW},
+    });
+    this.workingYarn = this.knot.workingYarn;
+  }
+
+  /** Lengthens the slip knot's loop and brings in the right needle. */
+  takeNeedles(): void {
+    const {yarn, knot} = this;
+    const {feed} = this.controls;
+    const head = yarn.splitSection(knot.loop, HEAD[0]);
+    this.loops.push({entryLeg: knot.loop, head, exitLeg: yarn.splitSection(head, HEAD[HEAD.length - 1])});
+    this.setLoopRole(0, 'oldLoop');
+    this.shapeLoop(0, REST_LOOP);
+    yarn.shapeSection(knot.collar, KNOT_COLLAR, {force: REST_FORCE});
+    yarn.shapeSection(knot.tail, [[-18, -27, 2], [-16.5, -19, 3], [-13.5, -12.5, 4], KNOT_COLLAR[0]]);
+    const root = KNOT_ROOT.exit[KNOT_ROOT.exit.length - 1];
+    yarn.shapeSection(this.workingYarn, [root, this.getFeedPoint(REST_FEED_DIRECTION)]);
+    this.moveControls(this.getRestChanges(), {durationMs: 1800});
+    yarn.setTaut(this.workingYarn);
+    yarn.addPin(this.workingYarn, this.workingYarn.getPoint(1), () => [feed.x, feed.y, feed.z]);
+    checkRestShapes(this, {collar: knot.collar, ...this.loops[0]});
+  }
+
+  insertNeedle(): void {
+    this.loops.forEach((_, index) => this.setLoopRole(index, index === this.parentIndex ? 'oldLoop' : null));
+    this.shapeLoop(this.parentIndex, OPEN_LOOP);
+    this.moveControls({right: this.getInsertedPose(-3)});
+    this.moveControls({right: this.getInsertedPose(16)});
+  }
+
+  /** Carries the working yarn under the right needle's tip, up its left side and over it. */
+  wrapYarn(): void {
+    this.moveControls(
+      [
+        {
+          ...this.getFeedChange([0, -0.7, -1]),
+          wrap: {distance: 10, radius: HEAD_RADIUS, angle: 1.3},
+          view: this.selectView({pitch: 1, yaw: -0.2}),
+        },
+        {
+          ...this.getFeedChange([-1, -0.1, -0.6]),
+          view: this.selectView({pitch: 1.4, z: -4}),
+          left: {opacity: 0.55},
+        },
+        this.getFeedChange([-0.5, 1, -0.6]),
+        this.getFeedChange([0.5, 0.8, -0.6]),
+        this.getFeedChange([1, 0, -0.75]),
+      ],
+      {durationMs: 2400},
+    );
+  }
+
+  drawLoop(): void {
+    const {yarn, tools, controls} = this;
+    const {workingYarn, ...loop} = catchWrap(yarn, this.workingYarn, tools.right.matrix, controls.wrap);
+    this.workingYarn = workingYarn;
+    this.loops.push(loop);
+    this.moveControls({
+      right: this.getInsertedPose(6),
+      wrap: {distance: 2.8, radius: 2.2, angle: 1.5},
+      view: {pitch: 0.5, z: 0},
+    });
+    this.moveControls(
+      {right: this.getInsertedPose(-2.5), view: this.selectView(REST_VIEW)},
+      {durationMs: 900},
+    );
+    this.moveControls({
+      right: getPoseThrough(this.getScenePoint([3, -7.5, 8.5]), 0.35, -0.15, 7),
+      left: {opacity: 1},
+      wrap: {distance: 7, radius: HEAD_RADIUS},
+    });
+  }
+
+  /** Lengthens the new loop and carries it round to the left needle's tip. */
+  stretchLoop(): void {
+    const loopIndex = this.parentIndex + 1;
+    const {exitLeg} = this.loops[loopIndex];
+    const root = getLoopPoint(loopIndex, CHAIN_ROOT.exit[CHAIN_ROOT.exit.length - 1]);
+    const pin = this.yarn.addPin(exitLeg, exitLeg.getPoint(1), () => root);
+    this.yarn.setTaut(exitLeg);
+    this.shapeLoop(this.parentIndex, REST_LOOP);
+    this.moveControls({
+      ...this.getFeedChange(REST_FEED_DIRECTION),
+      right: getPoseThrough(this.getScenePoint([14, -3, 6]), 0.1, 0, 6),
+      left: {x: this.getScenePoint([TIP_OVERHANG - 3, 0, 0])[0]},
+      wrap: {distance: 6, angle: 0.7},
+      view: {x: this.getScenePoint([4, 0, 0])[0]},
+    });
+    this.yarn.removePin(pin);
+    this.shapeLoop(loopIndex, TRANSFER_LOOP, ['entryLeg', 'exitLeg']);
+    this.moveControls({
+      right: getPoseThrough(getLoopPoint(loopIndex, TRANSFER_CENTRE), 0, 0, 6),
+      wrap: {angle: 0},
+      view: this.selectView({yaw: -0.4, y: -2}),
+    });
+  }
+
+  enterLoop(): void {
+    this.moveControls(
+      {left: {x: this.getScenePoint([STITCH_SPACING + TIP_OVERHANG + 2, 0, 0])[0]}},
+      {durationMs: 1100},
+    );
+  }
+
+  /** Withdraws the right needle and closes the new loop round the left one. */
+  tightenLoop(): void {
+    this.yarn.holdSection(this.loops[this.parentIndex + 1].head);
+    this.moveControls({right: {x: this.controls.right.x + 10}});
+    this.shapeLoop(++this.parentIndex, REST_LOOP);
+    this.moveControls(this.getRestChanges(), {durationMs: 1100});
+    this.loops.slice(-2).forEach(loop => checkRestShapes(this, loop));
+  }
+
+  showResult(): void {
+    this.loops.forEach((_, index) => this.setLoopRole(index, null));
+    const width = this.parentIndex * STITCH_SPACING;
+    this.moveControls(
+      {view: {x: width / 2 - 4, y: -8, radius: width / 2 + 16, pitch: 0.1}},
+      {durationMs: 2500},
+    );
+  }
+
+  /** At working pace the view keeps one angle instead of following each movement. */
+  private selectView(view: Partial<View>): Partial<View> {
+    return this.speed < WORKING_SPEED ? view : WORKING_VIEW;
+  }
+
+  private getScenePoint(point: Vec3): Vec3 {
+    return getLoopPoint(this.parentIndex, point);
+  }
+
+  private getInsertedPose(depth: number): Partial<ToolPose> {
+    return getPoseThrough(this.getScenePoint(OPENING_CENTRE), INSERTION_YAW, INSERTION_PITCH, depth);
+  }
+
+  private getFeedPoint(direction: Vec3): Vec3 {
+    return this.getScenePoint(
+      addVectors(OPENING_CENTRE, scaleVector(normalizeVector(direction), FEED_DISTANCE)),
+    );
+  }
+
+  private getFeedChange(direction: Vec3): Changes {
+    const [x, y, z] = this.getFeedPoint(direction);
+    return {feed: {x, y, z}};
+  }
+
+  private getRestChanges(): Changes {
+    const [x] = this.getScenePoint([0, 0, 0]);
+    return {
+      ...this.getFeedChange(REST_FEED_DIRECTION),
+      left: {x: x + TIP_OVERHANG},
+      right: {x: x + 10, y: -5, z: 6, yaw: 0.5, pitch: -0.25, opacity: 1},
+      view: {x, ...this.selectView(REST_VIEW)},
+    };
+  }
+
+  private setLoopRole(loopIndex: number, role: YarnRole | null): void {
+    LOOP_PARTS.forEach(part => this.yarn.setRole(this.loops[loopIndex][part], role));
+  }
+
+  private shapeLoop(
+    loopIndex: number,
+    shape: LoopShape,
+    parts: readonly (keyof LoopShape)[] = LOOP_PARTS,
+  ): void {
+    const {entry, exit} = loopIndex === 0 ? KNOT_ROOT : CHAIN_ROOT;
+    const parentExit = loopIndex === 0 ? [] : (loopIndex === 1 ? KNOT_ROOT : CHAIN_ROOT).exit.slice(-1);
+    const paths: LoopShape = {
+      entryLeg: [...parentExit.map(point => getLoopPoint(-1, point)), ...entry, ...shape.entryLeg],
+      head: shape.head,
+      exitLeg: [...shape.exitLeg, ...exit],
+    };
+    for (const part of parts) {
+      const path = paths[part].map(point => getLoopPoint(loopIndex, point));
+      this.yarn.shapeSection(this.loops[loopIndex][part], path, {force: REST_FORCE});
+    }
+  }
+}
