@@ -1,3 +1,4 @@
+import {MAX_CHART_HEIGHT, MAX_CHART_WIDTH, MIN_CHART_HEIGHT, MIN_CHART_WIDTH} from './limits';
 import {STITCH_CODES, type ChartGrid, type ChartSize, type StitchCode} from './types';
 
 /**
@@ -50,4 +51,18 @@ export function getChartTextSize(chartText: string): ChartSize {
   const lineBreakIndex = chartText.indexOf('\n');
   const width = lineBreakIndex < 0 ? chartText.length : lineBreakIndex;
   return {width, height: (chartText.length + 1) / (width + 1)};
+}
+
+const SYMBOL_CLASS = `[${Object.values(SYMBOLS_BY_CODE)
+  .join('')
+  .replace(/[\\^-]/g, '\\$&')}]`;
+const expressionsByWidth: RegExp[] = [];
+
+/** Checks stored text against the symbols and size limits without decoding it. */
+export function isStorableChartText(chartText: string): boolean {
+  const {width, height} = getChartTextSize(chartText);
+  if (width < MIN_CHART_WIDTH || width > MAX_CHART_WIDTH) return false;
+  if (height < MIN_CHART_HEIGHT || height > MAX_CHART_HEIGHT) return false;
+  expressionsByWidth[width] ??= new RegExp(`^${SYMBOL_CLASS}{${width}}(?:\n${SYMBOL_CLASS}{${width}})+$`);
+  return expressionsByWidth[width].test(chartText);
 }

@@ -1,5 +1,6 @@
+import type {Language} from '@constants/languages';
 import {groupRepeats, groupRuns, type StitchGroup} from './grouping';
-import {fillTemplate, NOTATIONS, type Language, type Notation} from './notation';
+import {fillTemplate, NOTATIONS, type Notation} from './notation';
 import {getRowOperations, isRightSideRow} from './operations';
 import type {ChartGrid, Operation} from './types';
 

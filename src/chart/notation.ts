@@ -8,7 +8,6 @@ import zhHans from '@i18n/locales/zh-Hans/notation.json';
 export const NOTATIONS = {en, es, ja, ko, 'zh-Hans': zhHans};
 
 export type Notation = typeof en;
-export type Language = keyof typeof NOTATIONS;
 
 /** A 60×80 chart has thousands of terms, too many to pass through i18next's lookup without a JIT. */
 export function fillTemplate(template: string, values: Record<string, string | number>): string {

@@ -16,3 +16,11 @@ export interface ChartGrid extends ChartSize {
 /** What the knitter does for one cell. It depends on the side from which the row is worked. */
 export type Operation =
   'k' | 'p' | 'yo' | 'k2tog' | 'p2tog' | 'ssk' | 'ssp' | 'sk2p' | 'sssp' | 'cdd' | 'cddp';
+
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}
+
+/** The position is that of the bottom-left cell. */
+export interface CellRectangle extends CellPosition, ChartSize {}

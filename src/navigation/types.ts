@@ -13,6 +13,9 @@ export type SceneSource = {lessonId: LessonId} | {patternId: string};
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ChartEditor: {patternId: string};
+  Instructions: {patternId: string; rowIndex?: number; projectId?: string};
+  PastePattern: undefined;
   Player: {source: SceneSource; rowIndex?: number; projectId?: string};
   FabricView: {source: SceneSource; projectId?: string};
   /** `createdPostId` is set on return from PostPhoto, and reloads the list. */

@@ -1,11 +1,13 @@
 import {blocksCollection} from './blocksCollection';
 import type {Collection, RecordMap} from './collection';
+import {patternsCollection} from './patternsCollection';
 import {progressCollection} from './progressCollection';
 import {settingsCollection} from './settingsCollection';
 
 /** Every persisted slice, under its key in the Redux state. The key is also the storage key prefix. */
 export const COLLECTIONS = {
   blocks: blocksCollection,
+  patterns: patternsCollection,
   progress: progressCollection,
   settings: settingsCollection,
 } satisfies Record<string, Collection>;

@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {blocksSlice} from './blocksSlice';
+import {patternsSlice} from './patternsSlice';
 import {playerSlice} from './playerSlice';
 import {progressSlice} from './progressSlice';
 import {settingsSlice} from './settingsSlice';
@@ -7,6 +8,7 @@ import {storageStatusSlice} from './storageStatusSlice';
 
 export const rootReducer = combineReducers({
   blocks: blocksSlice.reducer,
+  patterns: patternsSlice.reducer,
   player: playerSlice.reducer,
   progress: progressSlice.reducer,
   settings: settingsSlice.reducer,

@@ -1,3 +1,4 @@
+export {chart} from './chart';
 export {common} from './common';
 export {gallery} from './gallery';
 export {galleryErrors} from './galleryErrors';

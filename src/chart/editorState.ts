@@ -1,0 +1,134 @@
+import {areChartsEqual, copyRectangle, paintLine, resizeChart} from './editing';
+import {MAX_UNDO_STEP_COUNT} from './limits';
+import {getDragSelection, isCommandEnabled, SELECTION_COMMANDS, type SelectionCommandName} from './selection';
+import type {CellPosition, CellRectangle, ChartGrid, ChartSize, StitchCode} from './types';
+
+export type EditorTool = 'paint' | 'select' | 'move';
+
+export interface EditorState {
+  /** The chart on screen, including the stroke in progress. */
+  grid: ChartGrid;
+  /** The chart after the last completed edit. */
+  committedGrid: ChartGrid;
+  undoStack: ChartGrid[];
+  redoStack: ChartGrid[];
+  tool: EditorTool;
+  stitchCode: StitchCode;
+  stroke: {
+    start: CellPosition;
+    end: CellPosition;
+    initialSelection: CellRectangle | null;
+    initialTool: EditorTool;
+  } | null;
+  selection: CellRectangle | null;
+  clipboard: ChartGrid | null;
+}
+
+export type EditorAction =
+  | {type: 'strokeStarted'; position: CellPosition; isOnRuler?: boolean}
+  | {type: 'strokeMoved'; position: CellPosition}
+  | {type: 'strokeEnded' | 'strokeCancelled' | 'undone' | 'redone' | 'selectionCopied'}
+  | {type: 'toolSelected'; tool: EditorTool}
+  | {type: 'stitchSelected'; stitchCode: StitchCode}
+  | {type: 'selectionChanged'; selection: CellRectangle}
+  | {type: 'commandApplied'; name: SelectionCommandName}
+  | {type: 'resized'; size: ChartSize};
+
+export function createEditorState(grid: ChartGrid): EditorState {
+  return {
+    grid,
+    committedGrid: grid,
+    undoStack: [],
+    redoStack: [],
+    tool: 'paint',
+    // A new chart is all knit, so a knit brush would appear to do nothing.
+    stitchCode: 'P',
+    stroke: null,
+    selection: null,
+    clipboard: null,
+  };
+}
+
+export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
+  const {grid, committedGrid, undoStack, redoStack, stroke, selection} = state;
+  switch (action.type) {
+    case 'strokeStarted': {
+      const {position, isOnRuler} = action;
+      const newStroke = {
+        start: position,
+        end: position,
+        initialSelection: selection,
+        initialTool: state.tool,
+      };
+      return extendStroke({...state, tool: isOnRuler ? 'select' : state.tool, stroke: newStroke}, position);
+    }
+    case 'strokeMoved': {
+      const {rowIndex, columnIndex} = action.position;
+      const isSameCell = stroke?.end.rowIndex === rowIndex && stroke.end.columnIndex === columnIndex;
+      return isSameCell ? state : extendStroke(state, action.position);
+    }
+    case 'strokeEnded':
+      return stroke ? commitGrid(state, grid) : state;
+    case 'strokeCancelled':
+      if (!stroke) return state;
+      return {
+        ...state,
+        grid: committedGrid,
+        stroke: null,
+        selection: stroke.initialSelection,
+        tool: stroke.initialTool,
+      };
+    case 'undone':
+      if (undoStack.length === 0) return state;
+      return {
+        ...replaceGrid(state, undoStack[0]),
+        undoStack: undoStack.slice(1),
+        redoStack: [committedGrid, ...redoStack],
+      };
+    case 'redone':
+      if (redoStack.length === 0) return state;
+      return {
+        ...replaceGrid(state, redoStack[0]),
+        redoStack: redoStack.slice(1),
+        undoStack: [committedGrid, ...undoStack],
+      };
+    case 'toolSelected':
+      return {...state, tool: action.tool, selection: action.tool === 'paint' ? null : selection};
+    case 'stitchSelected':
+      return {
+        ...state,
+        stitchCode: action.stitchCode,
+        tool: 'paint',
+        selection: state.tool === 'paint' ? selection : null,
+      };
+    case 'selectionChanged':
+      return {...state, selection: action.selection};
+    case 'selectionCopied':
+      return selection ? {...state, clipboard: copyRectangle(grid, selection)} : state;
+    case 'commandApplied':
+      if (!selection || !isCommandEnabled(action.name, {...state, selection})) return state;
+      return commitGrid(state, SELECTION_COMMANDS[action.name].editGrid({...state, selection}));
+    case 'resized':
+      return commitGrid(state, resizeChart(grid, action.size));
+  }
+}
+
+function extendStroke(state: EditorState, end: CellPosition): EditorState {
+  const {grid, stroke, tool, stitchCode} = state;
+  if (!stroke) return state;
+  const nextState = {...state, stroke: {...stroke, end}};
+  if (tool === 'select') return {...nextState, selection: getDragSelection(grid, stroke.start, end)};
+  return {...nextState, grid: paintLine(grid, stroke.end, end, stitchCode), selection: null};
+}
+
+/** An edit that changes no cell is not an undo step. */
+function commitGrid(state: EditorState, grid: ChartGrid): EditorState {
+  if (areChartsEqual(grid, state.committedGrid)) return replaceGrid(state, state.committedGrid);
+  const undoStack = [state.committedGrid, ...state.undoStack].slice(0, MAX_UNDO_STEP_COUNT);
+  return {...replaceGrid(state, grid), undoStack, redoStack: []};
+}
+
+function replaceGrid(state: EditorState, grid: ChartGrid): EditorState {
+  const hasShrunk = grid.width < state.grid.width || grid.height < state.grid.height;
+  return {...state, grid, committedGrid: grid, stroke: null, selection: hasShrunk ? null : state.selection};
+}

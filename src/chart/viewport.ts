@@ -1,0 +1,85 @@
+import type {CellPosition, CellRectangle, ChartSize} from './types';
+
+/** In dp. `x` and `y` locate the chart's top-left corner in the frame. */
+export interface Viewport {
+  x: number;
+  y: number;
+  cellSize: number;
+}
+
+export interface ViewportLayout {
+  /** The area in dp that shows cells. */
+  frame: {width: number; height: number};
+  chart: ChartSize;
+}
+
+export const MAX_CELL_SIZE = 64;
+
+export function getMinCellSize({frame, chart}: ViewportLayout): number {
+  'worklet';
+  return Math.min(frame.width / chart.width, frame.height / chart.height, MAX_CELL_SIZE);
+}
+
+/** Centres content that fits in the frame; otherwise keeps the frame covered. */
+function clampOffset(offset: number, contentLength: number, frameLength: number): number {
+  'worklet';
+  const freeLength = frameLength - contentLength;
+  return freeLength >= 0 ? freeLength / 2 : Math.min(0, Math.max(freeLength, offset));
+}
+
+function clampCellSize(cellSize: number, layout: ViewportLayout): number {
+  'worklet';
+  return Math.min(MAX_CELL_SIZE, Math.max(getMinCellSize(layout), cellSize));
+}
+
+export function clampViewport(viewport: Viewport, layout: ViewportLayout): Viewport {
+  'worklet';
+  const cellSize = clampCellSize(viewport.cellSize, layout);
+  return {
+    x: clampOffset(viewport.x, layout.chart.width * cellSize, layout.frame.width),
+    y: clampOffset(viewport.y, layout.chart.height * cellSize, layout.frame.height),
+    cellSize,
+  };
+}
+
+/** Scales about `focus`, a point in the frame. */
+export function zoomViewport(
+  viewport: Viewport,
+  layout: ViewportLayout,
+  factor: number,
+  focus: {x: number; y: number},
+): Viewport {
+  'worklet';
+  const cellSize = clampCellSize(viewport.cellSize * factor, layout);
+  const scale = cellSize / viewport.cellSize;
+  return clampViewport(
+    {x: focus.x + (viewport.x - focus.x) * scale, y: focus.y + (viewport.y - focus.y) * scale, cellSize},
+    layout,
+  );
+}
+
+export function centerRow(viewport: Viewport, layout: ViewportLayout, rowIndex: number): Viewport {
+  const y = layout.frame.height / 2 - (layout.chart.height - rowIndex - 0.5) * viewport.cellSize;
+  return clampViewport({...viewport, y}, layout);
+}
+
+/** The result lies outside the chart when the point does. */
+export function getCellAtPoint(viewport: Viewport, chart: ChartSize, x: number, y: number): CellPosition {
+  return {
+    rowIndex: chart.height - 1 - Math.floor((y - viewport.y) / viewport.cellSize),
+    columnIndex: Math.floor((x - viewport.x) / viewport.cellSize),
+  };
+}
+
+export function getVisibleRegion(viewport: Viewport, {frame, chart}: ViewportLayout): CellRectangle {
+  const topLeft = getCellAtPoint(viewport, chart, 0, 0);
+  const bottomRight = getCellAtPoint(viewport, chart, frame.width, frame.height);
+  const rowIndex = Math.max(bottomRight.rowIndex, 0);
+  const columnIndex = Math.max(topLeft.columnIndex, 0);
+  return {
+    rowIndex,
+    columnIndex,
+    width: Math.min(bottomRight.columnIndex + 1, chart.width) - columnIndex,
+    height: Math.min(topLeft.rowIndex + 1, chart.height) - rowIndex,
+  };
+}

@@ -1,0 +1,32 @@
+import {memo, type ReactElement} from 'react';
+import {Path} from 'react-native-svg';
+import {buildChartLayers} from '@chart/paths';
+import type {CellRectangle, ChartGrid} from '@chart/types';
+import {useTheme} from '@providers/ThemeProvider';
+import {useAppSelector} from '@store/hooks';
+import {selectChartSymbols} from '@store/settingsSlice';
+import {CHART_COLORS} from '@styles/chartColors';
+
+interface ChartCellsProps extends CellRectangle {
+  grid: ChartGrid;
+  /** The displayed size in dp, which sets the line widths. */
+  cellSize: number;
+}
+
+/** Draws a rectangle of cells in path coordinates, inside the caller's Svg. */
+export const ChartCells = memo(function ChartCells({
+  grid,
+  cellSize,
+  ...region
+}: ChartCellsProps): ReactElement {
+  const {scheme} = useTheme();
+  const symbolSet = useAppSelector(selectChartSymbols);
+  const layers = buildChartLayers(grid, region, {symbolSet, cellSize, colors: CHART_COLORS[scheme]});
+  return (
+    <>
+      {layers.map(({name, ...pathProps}) => (
+        <Path key={name} {...pathProps} strokeLinecap="round" strokeLinejoin="round" />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,43 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {G, Text} from 'react-native-svg';
+import {getChartBounds} from '@chart/editing';
+import {getNumberedLayout, ROW_NUMBER_MARGIN} from '@chart/numbering';
+import type {ChartGrid} from '@chart/types';
+import {useTheme} from '@providers/ThemeProvider';
+import {getFontFamily} from '@styles/fonts';
+import {ChartCells} from './ChartCells';
+
+const MAX_CELL_SIZE = 30;
+const MIN_WIDTH = 200;
+
+/** A whole chart with its row and stitch numbers, scaled to the available width. */
+export function ChartView({grid}: {grid: ChartGrid}): ReactElement {
+  const {t} = useTranslation('chart');
+  const {colors, language} = useTheme();
+  const [availableWidth, setAvailableWidth] = useState(MIN_WIDTH);
+  const cellSize = Math.min(MAX_CELL_SIZE, (availableWidth - 2 * ROW_NUMBER_MARGIN) / grid.width);
+  const {width, height, cellTransform, labels} = getNumberedLayout(grid, cellSize);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('chartLabel', {width: grid.width, height: grid.height})}
+      className="items-center self-stretch"
+      onLayout={event => setAvailableWidth(Math.max(MIN_WIDTH, event.nativeEvent.layout.width))}>
+      <Svg width={width} height={height}>
+        <G transform={cellTransform}>
+          <ChartCells grid={grid} cellSize={cellSize} {...getChartBounds(grid)} />
+        </G>
+        <G fill={colors.muted} fontSize={10} fontFamily={getFontFamily(language, 'semibold')}>
+          {labels.map(({number, x, y}) => (
+            <Text key={`${x} ${y}`} x={x} y={y} textAnchor="middle">
+              {number}
+            </Text>
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import {z} from 'zod';
+import {isStorableChartText} from '@chart/chartText';
+import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
+import type {Collection} from './collection';
+import {createTextSchema} from './textSchema';
+
+const patternSchema = z.object({
+  id: z.uuid(),
+  name: createTextSchema(MAX_PATTERN_NAME_LENGTH).min(1),
+  /** The grid as `formatChartText` writes it. It is decoded only when a screen needs the cells. */
+  chartText: z.string().refine(isStorableChartText),
+  sourceLessonId: z.string().max(100).nullable(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type Pattern = z.infer<typeof patternSchema>;
+
+export const patternsCollection: Collection = {getSchema: () => patternSchema};

@@ -1,0 +1,29 @@
+import type {ColorScheme} from '@constants/appearance';
+
+const LIGHT_COLORS = {
+  knit: '#ffffff',
+  purl: '#efe9f8',
+  yarnOver: '#fdf0c4',
+  decrease: '#dbe8fa',
+  noStitch: '#b4b7bd',
+  symbol: '#1d2230',
+  minorLine: '#cfd1d6',
+  majorLine: '#7d818a',
+};
+
+export type ChartColors = typeof LIGHT_COLORS;
+
+/** Independent of the palette, so that no cell can be mistaken for a selection or an invalid row. */
+export const CHART_COLORS: Record<ColorScheme, ChartColors> = {
+  light: LIGHT_COLORS,
+  dark: {
+    knit: '#24262b',
+    purl: '#3b3450',
+    yarnOver: '#54471f',
+    decrease: '#27405f',
+    noStitch: '#5d6068',
+    symbol: '#f4f4f5',
+    minorLine: '#454850',
+    majorLine: '#8b8f99',
+  },
+};
