@@ -1,37 +1,37 @@
 // Turns a loop graph and one frame per node into yarn. The working and the finished fabric both use it.
 import {POINT_STRIDE, type Loop, type Strand} from '../types';
-import {
-  CAST_ON_TAIL,
-  CAST_ON_TURN,
-  SELVEDGE_ENTRY,
-  SELVEDGE_EXIT,
-  THUMB_LOOP_ENTRY,
-  THUMB_LOOP_EXIT,
-  THUMB_LOOP_HEAD,
-} from './edgeShape';
-import {getCourseDirection, passesSinker, type LoopGraph} from './loopGraph';
-import {
-  ENTRY_PORT_INDEX,
-  EXIT_PORT_INDEX,
-  FEET,
-  HEAD_INDEX,
-  HEADS,
-  KNEE,
-  LEG,
-  LOOP_POINT_COUNT,
-} from './loopShape';
-import {FRAME_STRIDE, getLeanSine, writeMirroredShape, writeShape, type ShapeTarget} from './nodeFrames';
+import type {EdgeShapes} from './edgeShape';
+import {getCourseDirection, type LoopGraph} from './loopGraph';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, HEAD_INDEX, LOOP_POINT_COUNT, type Shape} from './loopShape';
+import {writeMirroredShape, writeShape, type ShapeTarget} from './nodeFrames';
 
-export const SELVEDGE_POINT_COUNT = SELVEDGE_EXIT.length + SELVEDGE_ENTRY.length;
+export const SELVEDGE_POINT_COUNT = 2;
 
-const MIN_KNEE_RISE = 8;
+const TAIL_POINT_COUNT = 4;
+const THUMB_LOOP_POINT_COUNT = 9;
+const CAST_ON_TURN_POINT_COUNT = 1;
 
-const THUMB_LOOP_POINT_COUNT = THUMB_LOOP_ENTRY.length + 2 * THUMB_LOOP_HEAD.length + THUMB_LOOP_EXIT.length;
+/** How the yarn lies at one tension. */
+export interface YarnStyle {
+  /** By parent count. */
+  feet: readonly Shape[];
+  /** By the child's parent count - 1 and then by layer. */
+  heads: readonly (readonly Shape[])[];
+  edges: EdgeShapes;
+  /** Completes the closed loop that starts at startIndex, given its feet and its head. */
+  writeLegs(
+    target: ShapeTarget,
+    graph: LoopGraph,
+    loopIndex: number,
+    startIndex: number,
+    direction: number,
+  ): void;
+}
 
 /** Returns the first of a loop's LOOP_POINT_COUNT control points. The loop must belong to courseIndex. */
 export function getLoopStartIndex({courseStarts}: LoopGraph, courseIndex: number, loopIndex: number): number {
   const castOnPointCount =
-    CAST_ON_TAIL.length + courseStarts[1] * THUMB_LOOP_POINT_COUNT + CAST_ON_TURN.length;
+    TAIL_POINT_COUNT + courseStarts[1] * THUMB_LOOP_POINT_COUNT + CAST_ON_TURN_POINT_COUNT;
   return castOnPointCount + courseIndex * SELVEDGE_POINT_COUNT + loopIndex * LOOP_POINT_COUNT;
 }
 
@@ -49,93 +49,59 @@ export function listLoops(graph: LoopGraph): Loop[] {
   return loops;
 }
 
-function writeCastOn(target: ShapeTarget, {courseStarts, faces}: LoopGraph): void {
-  const face = faces[0];
-  let pointIndex = writeShape(target, 0, CAST_ON_TAIL, courseStarts[1] - 1, 1, face);
-  for (let loopIndex = courseStarts[1] - 1; loopIndex >= 0; loopIndex--) {
-    const entryIndex = writeShape(target, pointIndex, THUMB_LOOP_ENTRY, loopIndex, 1, face);
-    const exitIndex = entryIndex + 2 * THUMB_LOOP_HEAD.length - 1;
-    writeMirroredShape(target, entryIndex, exitIndex, THUMB_LOOP_HEAD, loopIndex, 1, face);
-    pointIndex = writeShape(target, exitIndex + 1, THUMB_LOOP_EXIT, loopIndex, 1, face);
+function writeCastOn(target: ShapeTarget, {courseStarts, faces}: LoopGraph, {heads, edges}: YarnStyle): void {
+  const head = heads[0][0];
+  const lastLoopIndex = courseStarts[1] - 1;
+  let pointIndex = writeShape(target, 0, edges.tail, lastLoopIndex, 1, faces[lastLoopIndex]);
+  for (let loopIndex = lastLoopIndex; loopIndex >= 0; loopIndex--) {
+    const entryIndex = writeShape(target, pointIndex, edges.thumbLoopEntry, loopIndex, 1, faces[loopIndex]);
+    const exitIndex = entryIndex + 2 * head.length - 1;
+    writeMirroredShape(target, entryIndex, exitIndex, head, loopIndex, 1, faces[loopIndex]);
+    pointIndex = writeShape(target, exitIndex + 1, edges.thumbLoopExit, loopIndex, 1, faces[loopIndex]);
   }
-  writeShape(target, pointIndex, CAST_ON_TURN, 0, 1, face);
+  writeShape(target, pointIndex, edges.castOnTurn, 0, 1, faces[0]);
 }
 
 /** Writes the yarn that climbs from the previous course to courseIndex. */
-function writeSelvedge(target: ShapeTarget, graph: LoopGraph, courseIndex: number): void {
-  const loopIndex = graph.courseStarts[courseIndex];
+function writeSelvedge(target: ShapeTarget, graph: LoopGraph, edges: EdgeShapes, courseIndex: number): void {
+  const {courseStarts, faces} = graph;
+  const loopIndex = courseStarts[courseIndex];
   const direction = getCourseDirection(courseIndex);
-  const exitIndex = getLoopStartIndex(graph, courseIndex, loopIndex) - SELVEDGE_POINT_COUNT;
-  const entryIndex = writeShape(
-    target,
-    exitIndex,
-    SELVEDGE_EXIT,
-    loopIndex - 1,
-    -direction,
-    graph.faces[loopIndex - 1],
-  );
-  writeShape(target, entryIndex, SELVEDGE_ENTRY, loopIndex, direction, graph.faces[loopIndex]);
+  const pointIndex = getLoopStartIndex(graph, courseIndex, loopIndex) - SELVEDGE_POINT_COUNT;
+  writeShape(target, pointIndex, edges.selvedgeExit, loopIndex - 1, -direction, faces[loopIndex - 1]);
+  writeShape(target, pointIndex + 1, edges.selvedgeEntry, loopIndex, direction, faces[loopIndex]);
 }
 
-/** Writes a closed loop's ports, given its feet and its head. */
-function writePorts(
+function writeClosedCourse(
   target: ShapeTarget,
   graph: LoopGraph,
-  loopIndex: number,
-  startIndex: number,
-  direction: number,
+  style: YarnStyle,
+  courseIndex: number,
 ): void {
-  const {points, frames} = target;
-  const childIndex = graph.children[loopIndex];
-  const stackCount = graph.parentCounts[childIndex];
-  const childFace = graph.faces[childIndex];
-  const face = (graph.faces[loopIndex] + childFace) / 2;
-  const leanSine = getLeanSine(frames, loopIndex, childIndex);
-  const rise = frames[childIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1];
-  for (let side = -1; side <= 1; side += 2) {
-    const pointIndex = startIndex + (side === direction ? EXIT_PORT_INDEX : ENTRY_PORT_INDEX);
-    if (rise > MIN_KNEE_RISE && side * leanSine <= 0 && passesSinker(graph, loopIndex, side * direction)) {
-      writeShape(target, pointIndex, KNEE, childIndex, side, childFace);
-      continue;
-    }
-    const port = pointIndex * POINT_STRIDE;
-    const foot = port + side * direction * POINT_STRIDE;
-    const head = port - side * direction * POINT_STRIDE;
-    points[port] = (points[foot] + points[head]) / 2;
-    points[port + 1] = (points[foot + 1] + points[head + 1]) / 2;
-    points[port + 2] =
-      stackCount > 1
-        ? points[head + 2] +
-          childFace * LEG.fan * (stackCount - 1 - 2 * graph.layers[loopIndex]) +
-          (graph.faces[loopIndex] * LEG.follow + childFace * LEG.lift)
-        : (points[foot + 2] + points[head + 2]) / 2 + face * (LEG.bulge - side * leanSine * LEG.roll);
-  }
-}
-
-function writeClosedCourse(target: ShapeTarget, graph: LoopGraph, courseIndex: number): void {
   const {courseStarts, children, faces, layers, parentCounts} = graph;
+  const {feet, heads, writeLegs} = style;
   const direction = getCourseDirection(courseIndex);
   let startIndex = getLoopStartIndex(graph, courseIndex, courseStarts[courseIndex]);
   for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
     const childIndex = children[loopIndex];
-    const foot = FEET[parentCounts[loopIndex]];
-    const head = HEADS[parentCounts[childIndex] - 1][layers[loopIndex]];
+    const foot = feet[parentCounts[loopIndex]];
+    const head = heads[parentCounts[childIndex] - 1][layers[loopIndex]];
     const endIndex = startIndex + LOOP_POINT_COUNT - 1;
     const headStartIndex = startIndex + ENTRY_PORT_INDEX + 1;
     const headEndIndex = startIndex + EXIT_PORT_INDEX - 1;
     writeMirroredShape(target, startIndex, endIndex, foot, loopIndex, direction, faces[loopIndex]);
     writeMirroredShape(target, headStartIndex, headEndIndex, head, childIndex, direction, faces[childIndex]);
-    writePorts(target, graph, loopIndex, startIndex, direction);
+    writeLegs(target, graph, loopIndex, startIndex, direction);
     startIndex += LOOP_POINT_COUNT;
   }
 }
 
 /** Writes everything before the last course's first loop: the tail, the cast-on, closed loops and selvedges. */
-export function writeClosedCourses(target: ShapeTarget, graph: LoopGraph): void {
-  writeCastOn(target, graph);
+export function writeClosedCourses(target: ShapeTarget, graph: LoopGraph, style: YarnStyle): void {
+  writeCastOn(target, graph, style);
   for (let courseIndex = 0; courseIndex < graph.courseCount - 1; courseIndex++) {
-    writeClosedCourse(target, graph, courseIndex);
-    writeSelvedge(target, graph, courseIndex + 1);
+    writeClosedCourse(target, graph, style, courseIndex);
+    writeSelvedge(target, graph, style.edges, courseIndex + 1);
   }
 }
 

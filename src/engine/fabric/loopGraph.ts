@@ -13,6 +13,7 @@ export interface LoopGraph {
   courseCount: number;
   /** Each course's first loopIndex, followed by loopCount. */
   courseStarts: Int32Array;
+  courseIndices: Uint16Array;
   /** Cast-on loops are 'k': each is knitted through a loop of the tail. */
   operations: readonly Operation[];
   /** +1 if the loop is drawn through its parents toward the right side, -1 if away, 0 for a yarn over. */
@@ -85,6 +86,7 @@ export function linkCourses(courses: readonly Operation[][]): LoopGraph {
   const loopCount = operations.length;
   const courseCount = courses.length;
   const courseStarts = new Int32Array(courseCount + 1);
+  const courseIndices = new Uint16Array(loopCount);
   const faces = new Int8Array(loopCount);
   const firstParents = new Int32Array(loopCount).fill(NO_LOOP);
   const parentCounts = new Uint8Array(loopCount);
@@ -94,6 +96,7 @@ export function linkCourses(courses: readonly Operation[][]): LoopGraph {
     const startIndex = courseStarts[courseIndex];
     const knitterSide = -getCourseDirection(courseIndex);
     courseStarts[courseIndex + 1] = startIndex + length;
+    courseIndices.fill(courseIndex, startIndex, startIndex + length);
     let parentIndex = startIndex - 1;
     for (let loopIndex = startIndex; loopIndex < startIndex + length; loopIndex++) {
       faces[loopIndex] = DRAW_DIRECTIONS[operations[loopIndex]] * knitterSide;
@@ -111,6 +114,7 @@ export function linkCourses(courses: readonly Operation[][]): LoopGraph {
     loopCount,
     courseCount,
     courseStarts,
+    courseIndices,
     operations,
     faces,
     firstParents,

@@ -1,17 +1,26 @@
 // The piece as it hangs from the needles during playback, with its right side toward +z.
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
-import {completeStrand, getLoopStartIndex, writeClosedCourses} from './fabricStrand';
+import {WORKING_EDGES} from './edgeShape';
+import {completeStrand, getLoopStartIndex, writeClosedCourses, type YarnStyle} from './fabricStrand';
 import {getCourseDirection, type LoopGraph} from './loopGraph';
-import {FEET, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
+import {FEET, HEADS, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
 import {FRAME_STRIDE} from './nodeFrames';
 import {computeWorkingLayout, type WorkingLayout} from './workingLayout';
+import {writeWorkingLegs} from './workingLegs';
 
 export interface WorkingFabric extends WorkingLayout {
   graph: LoopGraph;
   /** The whole piece from the tail. Its last course is live and all others are closed. */
   strand: Strand;
 }
+
+const WORKING_STYLE: YarnStyle = {
+  feet: FEET,
+  heads: HEADS,
+  edges: WORKING_EDGES,
+  writeLegs: writeWorkingLegs,
+};
 
 const LIVE_LEG = [LIVE_PORT, ...LIVE_HEAD];
 
@@ -69,7 +78,7 @@ export function buildWorkingFabric(graph: LoopGraph): WorkingFabric {
   const lastCourseIndex = graph.courseCount - 1;
   const strand = createStrand(getLoopStartIndex(graph, lastCourseIndex, graph.loopCount));
   const fabric = {...layout, graph, strand};
-  writeClosedCourses({points: strand.points, frames: createFrames(graph, layout)}, graph);
+  writeClosedCourses({points: strand.points, frames: createFrames(graph, layout)}, graph, WORKING_STYLE);
   const liveStartIndex = getLoopStartIndex(graph, lastCourseIndex, graph.courseStarts[lastCourseIndex]);
   writeLiveCourse(fabric, lastCourseIndex, strand.points, liveStartIndex);
   completeStrand(strand);
