@@ -10,6 +10,15 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen
+        name="StitchPatternDetail"
+        getComponent={() => require('@screens/StitchPatternDetailScreen').StitchPatternDetailScreen}
+      />
+      <Stack.Screen
+        name="ProjectDetail"
+        getComponent={() => require('@screens/ProjectDetailScreen').ProjectDetailScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
       <Stack.Screen name="Gallery" getComponent={() => require('@screens/GalleryScreen').GalleryScreen} />
       <Stack.Screen
         name="PostPhoto"
@@ -19,7 +28,9 @@ export function RootStack(): ReactElement {
         name="BlockedUsers"
         getComponent={() => require('@screens/BlockedUsersScreen').BlockedUsersScreen}
       />
-      <Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
+      <Stack.Screen name="Player" getComponent={() => require('@screens/PlayerScreen').PlayerScreen} options={{fullScreenGestureEnabled: false}} />
+<Stack.Screen name="FabricView" getComponent={() => require('@screens/FabricViewScreen').FabricViewScreen} options={{fullScreenGestureEnabled: false}} />
+<Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => require('@screens/LicensesScreen').LicensesScreen} />
     </Stack.Navigator>
   );

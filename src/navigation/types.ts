@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {LessonId} from '@lessons/lessonIds';
+import type {LessonId, StitchPatternId} from '@lessons/lessonIds';
 
 export type TabParamList = {
   Learn: undefined;
@@ -16,6 +16,8 @@ export type RootStackParamList = {
   ChartEditor: {patternId: string};
   Instructions: {patternId: string; rowIndex?: number; projectId?: string};
   PastePattern: undefined;
+  StitchPatternDetail: {lessonId: StitchPatternId};
+  ProjectDetail: {projectId: string};
   Player: {source: SceneSource; rowIndex?: number; projectId?: string};
   FabricView: {source: SceneSource; projectId?: string};
   /** `createdPostId` is set on return from PostPhoto, and reloads the list. */

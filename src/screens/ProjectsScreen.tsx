@@ -1,8 +1,117 @@
+import {FlashList} from '@shopify/flash-list';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActionMenu} from '@components/common/ActionMenu';
+import {EmptyState} from '@components/common/EmptyState';
+import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
+import {IconButton} from '@components/common/IconButton';
 import {Screen} from '@components/common/Screen';
+import {Sheet} from '@components/common/Sheet';
+import {DeleteProjectDialog} from '@components/projects/DeleteProjectDialog';
+import {NewProjectForm} from '@components/projects/NewProjectForm';
+import {ProjectCard} from '@components/projects/ProjectCard';
+import {RenameProjectDialog} from '@components/projects/RenameProjectDialog';
+import {PROJECT_SORT_ORDERS} from '@constants/projects';
+import {useProjects} from '@hooks/useProjects';
 
 export function ProjectsScreen(): ReactElement {
-  const {t} = useTranslation();
-  return <Screen isTab title={t('tabs.projects')} />;
+  const {t} = useTranslation(['projects', 'common']);
+  const {summaries, overlay, selectedProject, showOverlay, closeOverlay, ...projects} = useProjects();
+  const startAction = {icon: Plus, label: t('list.start'), onPress: () => showOverlay('create')};
+
+  return (
+    <Screen
+      isTab
+      title={t('common:tabs.projects')}
+      actions={
+        summaries.length > 1 && (
+          <IconButton icon={ArrowUpDown} label={t('sort.title')} onPress={() => showOverlay('sort')} />
+        )
+      }>
+      {summaries.length === 0 ? (
+        <EmptyState
+          illustration="yarn"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={startAction}
+        />
+      ) : (
+        <>
+          <FlashList
+            data={summaries}
+            keyExtractor={({project}) => project.id}
+            maintainVisibleContentPosition={{disabled: true}}
+            contentContainerStyle={{paddingBottom: FLOATING_BUTTON_CLEARANCE}}
+            renderItem={({item}) => (
+              <ProjectCard
+                summary={item}
+                onOpen={() => projects.openProject(item.project)}
+                onShowMenu={() => showOverlay('menu', item.project)}
+                onDelete={() => showOverlay('delete', item.project)}
+              />
+            )}
+          />
+          <FloatingButton {...startAction} />
+        </>
+      )}
+
+      <Sheet isVisible={overlay === 'create'} title={t('form.newTitle')} onClose={closeOverlay}>
+        <NewProjectForm onSubmit={projects.startProject} />
+      </Sheet>
+      <ActionMenu
+        isVisible={overlay === 'sort'}
+        title={t('sort.title')}
+        onClose={closeOverlay}
+        actions={PROJECT_SORT_ORDERS.map(order => ({
+          label: t(`sort.${order}`),
+          isSelected: order === projects.sortOrder,
+          onPress: () => projects.setSortOrder(order),
+        }))}
+      />
+      {selectedProject && (
+        <>
+          <ActionMenu
+            isUserTitle
+            isVisible={overlay === 'menu'}
+            title={selectedProject.name}
+            onClose={closeOverlay}
+            actions={[
+              {icon: Pencil, label: t('common:rename'), onPress: () => showOverlay('rename')},
+              {
+                icon: Copy,
+                label: t('common:duplicate'),
+                description: t('list.duplicateHint'),
+                onPress: () => projects.duplicateProject(selectedProject),
+              },
+              {
+                icon: Trash2,
+                label: t('common:delete'),
+                isDestructive: true,
+                onPress: () => showOverlay('delete'),
+              },
+            ]}
+          />
+          {overlay === 'rename' && (
+            <RenameProjectDialog
+              name={selectedProject.name}
+              onSave={name => projects.renameProject(selectedProject, name)}
+              onClose={closeOverlay}
+            />
+          )}
+          {overlay === 'delete' && (
+            <DeleteProjectDialog
+              name={selectedProject.name}
+              onDelete={() => projects.deleteProject(selectedProject)}
+              onClose={closeOverlay}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import {blocksCollection} from './blocksCollection';
 import type {Collection, RecordMap} from './collection';
 import {patternsCollection} from './patternsCollection';
 import {progressCollection} from './progressCollection';
+import {projectsCollection} from './projectsCollection';
 import {settingsCollection} from './settingsCollection';
 
 /** Every persisted slice, under its key in the Redux state. The key is also the storage key prefix. */
@@ -9,6 +10,7 @@ export const COLLECTIONS = {
   blocks: blocksCollection,
   patterns: patternsCollection,
   progress: progressCollection,
+  projects: projectsCollection,
   settings: settingsCollection,
 } satisfies Record<string, Collection>;
 

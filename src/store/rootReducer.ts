@@ -3,6 +3,7 @@ import {blocksSlice} from './blocksSlice';
 import {patternsSlice} from './patternsSlice';
 import {playerSlice} from './playerSlice';
 import {progressSlice} from './progressSlice';
+import {projectsSlice} from './projectsSlice';
 import {settingsSlice} from './settingsSlice';
 import {storageStatusSlice} from './storageStatusSlice';
 
@@ -11,6 +12,7 @@ export const rootReducer = combineReducers({
   patterns: patternsSlice.reducer,
   player: playerSlice.reducer,
   progress: progressSlice.reducer,
+  projects: projectsSlice.reducer,
   settings: settingsSlice.reducer,
   storageStatus: storageStatusSlice.reducer,
 });

@@ -27,7 +27,7 @@ const GROUPS: Record<StitchPatternGroup, {repeats: Record<string, StitchRepeat>;
   lace: {repeats: LACE_REPEATS, minSize: {width: 19, height: 24}},
 };
 
-const REPEAT_CHART_MIN_SIZE = 6;
+const THUMBNAIL_MIN_SIZE: SwatchSize = {width: 8, height: 8};
 
 const REPEATS: Record<StitchPatternId, StitchRepeat> = {
   ...BASIC_REPEATS,
@@ -58,9 +58,7 @@ export function getStitchPatternDifficulty(id: StitchPatternId): Difficulty {
   return REPEATS[id].difficulty;
 }
 
-/** Returns a roughly square chart with few enough cells to be legible as a thumbnail. */
-export function buildRepeatChart(id: StitchPatternId): ChartGrid {
-  const {repeatStitchCount, edgeStitchCount, repeatRowCount} = getRepeatSize(REPEATS[id]);
-  const size = Math.max(REPEAT_CHART_MIN_SIZE, repeatStitchCount + edgeStitchCount, repeatRowCount);
-  return expandRepeat(REPEATS[id], {width: size - 1, height: size - 1}, 1);
+/** Returns only as many repeats as a chart thumbnail shows. */
+export function buildThumbnailChart(id: StitchPatternId): ChartGrid {
+  return expandRepeat(REPEATS[id], THUMBNAIL_MIN_SIZE, 1);
 }

@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {getCounterArrangement} from './counterMetrics';
+
+interface CounterLayoutProps {
+  /** Fills the background, behind `face` and any stacked `cards`. */
+  zones: ReactNode;
+  face: ReactNode;
+  cards: ReactNode;
+  panelBar: ReactNode;
+}
+
+export function CounterLayout({zones, face, cards, panelBar}: CounterLayoutProps): ReactElement {
+  const {left, right, bottom} = useSafeAreaInsets();
+  const arrangement = getCounterArrangement(useWindowDimensions());
+  const padding = {paddingLeft: left, paddingRight: right, paddingBottom: bottom};
+
+  if (arrangement === 'sideBySide') {
+    return (
+      <View className="flex-1 flex-row bg-surface" style={padding}>
+        <View className="w-80 border-r border-border bg-page">
+          <ScrollView>
+            <View className="gap-2 p-3">{cards}</View>
+          </ScrollView>
+          {panelBar}
+        </View>
+        <View className="flex-1">
+          {zones}
+          {face}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View className="flex-1 bg-surface" style={padding}>
+      <View className="flex-1">
+        {zones}
+        {face}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{flexGrow: 0, maxHeight: arrangement === 'compact' ? '38%' : '56%'}}>
+          <View className="w-full max-w-2xl gap-2 self-center px-3 pb-3">{cards}</View>
+        </ScrollView>
+      </View>
+      {arrangement === 'stacked' && panelBar}
+    </View>
+  );
+}

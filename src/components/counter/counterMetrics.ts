@@ -1,0 +1,37 @@
+/** The box of one digit, in em. A tabular figure of Noto Sans Bold advances 0.572 em. */
+export const DIGIT_WIDTH_RATIO = 0.59;
+export const DIGIT_HEIGHT_RATIO = 1.2;
+
+/** The remaining lengths are in dp. */
+export const GLYPH_SIZE = 60;
+export const GLYPH_MARGIN = 6;
+
+const MAX_FONT_SIZE = 240;
+const MIN_FONT_SIZE = 40;
+const FONT_SIZE_PER_HEIGHT = 0.3;
+const FONT_SIZE_OFFSET = 24;
+
+/** Returns the font size at which `value` fits between the − and + glyphs of a counter of this size. */
+export function getCounterFontSize(value: number, {width, height}: {width: number; height: number}): number {
+  // A single digit is sized as two, so the number does not shrink at row 10.
+  const digitCount = Math.max(String(value).length, 2);
+  const widthLimit = (width - 2 * (GLYPH_SIZE + 2 * GLYPH_MARGIN)) / (digitCount * DIGIT_WIDTH_RATIO);
+  const heightLimit = Math.max(height * FONT_SIZE_PER_HEIGHT + FONT_SIZE_OFFSET, MIN_FONT_SIZE);
+  return Math.floor(Math.min(widthLimit, heightLimit, MAX_FONT_SIZE));
+}
+
+/** `compact` is for split-screen windows and large text; its panels are in the header's menu. */
+export type CounterArrangement = 'stacked' | 'sideBySide' | 'compact';
+
+export function getCounterArrangement({
+  width,
+  height,
+  fontScale,
+}: {
+  width: number;
+  height: number;
+  fontScale: number;
+}): CounterArrangement {
+  if (width >= 640 && width > height) return 'sideBySide';
+  return height < 400 + 130 * fontScale ? 'compact' : 'stacked';
+}

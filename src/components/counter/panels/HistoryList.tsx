@@ -1,0 +1,54 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import {Chip} from '@components/common/Chip';
+import {RowGroup} from '@components/common/RowGroup';
+import {useTheme} from '@providers/ThemeProvider';
+import {parseHistoryText} from '@storage/historyText';
+import type {Project} from '@storage/projectsCollection';
+
+const TIME_FORMAT: Intl.DateTimeFormatOptions = {
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  second: '2-digit',
+};
+
+export function HistoryList({project, onUndo}: {project: Project; onUndo: () => void}): ReactElement {
+  const {t} = useTranslation(['projects', 'common']);
+  const {language} = useTheme();
+  const timeFormat = useMemo(() => new Intl.DateTimeFormat(language, TIME_FORMAT), [language]);
+  const entries = parseHistoryText(project.historyText);
+
+  if (entries.length === 0) {
+    return (
+      <AppText variant="label" color="muted" className="px-1">
+        {t('history.empty')}
+      </AppText>
+    );
+  }
+
+  return (
+    <RowGroup>
+      {entries.map(({kind, changedAt, previous}, index) => {
+        const row = index === 0 ? project.currentRow : entries[index - 1].previous.currentRow;
+        return (
+          <View key={index} className="flex-row items-center gap-2 py-2 pl-4 pr-3">
+            <View accessible className="flex-1">
+              <AppText weight={index === 0 ? 'semibold' : 'regular'}>
+                {t(`history.kinds.${kind}`, {row, from: previous.currentRow})}
+              </AppText>
+              <AppText variant="caption" color="muted" isUserText isTabular>
+                {timeFormat.format(changedAt)}
+              </AppText>
+            </View>
+            {index === 0 && <Chip icon={Undo2} label={t('common:undo')} onPress={onUndo} />}
+          </View>
+        );
+      })}
+    </RowGroup>
+  );
+}

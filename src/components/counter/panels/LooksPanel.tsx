@@ -1,0 +1,37 @@
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PillButton} from '@components/common/PillButton';
+import {Section} from '@components/common/Section';
+import {Sheet} from '@components/common/Sheet';
+import {NeedleLookPicker} from '@components/looks/NeedleLookPicker';
+import {YarnLookPicker} from '@components/looks/YarnLookPicker';
+import type {LinkedChart, PanelProps} from '../types';
+
+interface LooksPanelProps extends PanelProps {
+  chart: LinkedChart | null;
+  onViewFabric: () => void;
+}
+
+export function LooksPanel({
+  project,
+  chart,
+  onEdit,
+  onViewFabric,
+  ...sheetProps
+}: LooksPanelProps): ReactElement {
+  const {t} = useTranslation(['projects', 'looks']);
+  return (
+    <Sheet {...sheetProps} title={t('panels.looks')}>
+      <Section title={t('looks:yarn')}>
+        <YarnLookPicker value={project.yarnLook} onChange={yarnLook => onEdit({yarnLook})} />
+      </Section>
+      <Section title={t('looks:needle')}>
+        <NeedleLookPicker value={project.needleLook} onChange={needleLook => onEdit({needleLook})} />
+      </Section>
+      {chart && chart.repeatBlocker !== 'chartErrors' && (
+        <PillButton tone="secondary" icon={Rotate3d} label={t('pattern.viewFabric')} onPress={onViewFabric} />
+      )}
+    </Sheet>
+  );
+}

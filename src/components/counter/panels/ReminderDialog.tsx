@@ -1,0 +1,82 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ConfirmDialog} from '@components/common/ConfirmDialog';
+import {ListRow} from '@components/common/ListRow';
+import {TextField} from '@components/common/TextField';
+import {useCountField, useTextField} from '@components/projects/useField';
+import {MAX_COUNT, MAX_REMINDER_MESSAGE_LENGTH} from '@constants/projects';
+import type {Reminder} from '@storage/projectsCollection';
+
+interface ReminderDialogProps {
+  /** undefined for a new reminder. */
+  reminder: Reminder | undefined;
+  currentRow: number;
+  onSave: (reminder: Reminder) => void;
+  onDelete: () => void;
+  onCancel: () => void;
+}
+
+export function ReminderDialog({
+  reminder,
+  currentRow,
+  onSave,
+  onDelete,
+  onCancel,
+}: ReminderDialogProps): ReactElement {
+  const {t} = useTranslation(['projects', 'common']);
+  const rowRule = {min: 1, max: MAX_COUNT};
+  const messageField = useTextField(reminder?.message ?? '', MAX_REMINDER_MESSAGE_LENGTH);
+  const startField = useCountField(reminder?.startRow ?? Math.min(currentRow + 1, MAX_COUNT), rowRule);
+  const endField = useCountField(reminder?.endRow ?? null, {
+    ...rowRule,
+    min: startField.value ?? 1,
+    isOptional: true,
+  });
+  // A last row has no meaning without an interval.
+  const intervalField = useCountField(reminder?.interval ?? null, {
+    ...rowRule,
+    isOptional: endField.value === null,
+  });
+
+  function submitReminder(): void {
+    const message = messageField.validate();
+    const startRow = startField.validate();
+    const interval = intervalField.validate();
+    const endRow = endField.validate();
+    if (message && startRow && interval !== undefined && endRow !== undefined) {
+      onSave({message, startRow, interval, endRow});
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t(reminder ? 'reminders.edit' : 'reminders.add')}
+      confirmLabel={t('common:save')}
+      onConfirm={submitReminder}
+      onCancel={onCancel}>
+      <TextField
+        {...messageField.props}
+        autoFocus={!reminder}
+        label={t('reminders.message')}
+        placeholder={t('reminders.messagePlaceholder')}
+      />
+      <View className="flex-row gap-3">
+        <TextField {...startField.props} label={t('reminders.startRow')} className="flex-1" />
+        <TextField {...endField.props} label={t('reminders.endRow')} className="flex-1" />
+      </View>
+      <TextField {...intervalField.props} label={t('reminders.interval')} />
+      {reminder && (
+        <ListRow
+          isDestructive
+          icon={Trash2}
+          label={t('reminders.delete')}
+          onPress={onDelete}
+          className="-mb-2 min-h-11 px-0 py-0"
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

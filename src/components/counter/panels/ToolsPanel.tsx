@@ -1,0 +1,71 @@
+import Tally5 from 'lucide-react-native/icons/tally-5';
+import Timer from 'lucide-react-native/icons/timer';
+import TimerReset from 'lucide-react-native/icons/timer-reset';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '@components/common/ConfirmDialog';
+import {ListRow} from '@components/common/ListRow';
+import {RowGroup} from '@components/common/RowGroup';
+import {Section} from '@components/common/Section';
+import {Sheet} from '@components/common/Sheet';
+import {SwitchRow} from '@components/common/SwitchRow';
+import {pauseTimer, startTimer} from '@store/projects/timer';
+import type {PanelProps} from '../types';
+import {HistoryList} from './HistoryList';
+
+export function ToolsPanel({
+  project,
+  onEdit,
+  onUndo,
+  ...sheetProps
+}: PanelProps & {onUndo: () => void}): ReactElement {
+  const {t} = useTranslation('projects');
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  function setHasTimer(hasTimer: boolean): void {
+    onEdit({hasTimer, ...(hasTimer ? startTimer : pauseTimer)(project, Date.now())});
+  }
+
+  function resetTimer(): void {
+    onEdit({elapsedMs: 0, timerStartedAt: null});
+    setIsConfirmingReset(false);
+  }
+
+  return (
+    <>
+      <Sheet {...sheetProps} title={t('panels.tools')}>
+        <RowGroup>
+          <SwitchRow
+            icon={Tally5}
+            label={t('stitches.title')}
+            description={t('stitches.hint')}
+            value={project.hasStitchCounter}
+            onChange={hasStitchCounter => onEdit({hasStitchCounter})}
+          />
+          <SwitchRow
+            icon={Timer}
+            label={t('timer.title')}
+            description={t('timer.hint')}
+            value={project.hasTimer}
+            onChange={setHasTimer}
+          />
+          {project.hasTimer && (
+            <ListRow icon={TimerReset} label={t('timer.reset')} onPress={() => setIsConfirmingReset(true)} />
+          )}
+        </RowGroup>
+        <Section title={t('history.title')}>
+          <HistoryList project={project} onUndo={onUndo} />
+        </Section>
+      </Sheet>
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirmingReset}
+        title={t('timer.resetTitle')}
+        message={t('timer.resetMessage')}
+        confirmLabel={t('counter.resetConfirm')}
+        onConfirm={resetTimer}
+        onCancel={() => setIsConfirmingReset(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import Play from 'lucide-react-native/icons/play';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import {getLesson} from '@lessons/catalog';
+import type {LessonId} from '@lessons/lessonIds';
+import {useTheme} from '@providers/ThemeProvider';
+import {useFocusedSelector} from '@store/useFocusedSelector';
+import {selectLessonSuggestion} from '@store/lessonSuggestion';
+import {LessonThumbnail} from './LessonThumbnail';
+
+export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): ReactElement | null {
+  const {t} = useTranslation(['learn', 'lessons']);
+  const {colors} = useTheme();
+  const suggestion = useFocusedSelector(selectLessonSuggestion);
+  if (!suggestion) return null;
+  const {reason, lessonId, stepIndex} = suggestion;
+  const {kind, titleKey, stepIds} = getLesson(lessonId);
+  const stepNumber = Math.min(stepIndex + 1, stepIds.length);
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onOpen(lessonId)}
+      className="mx-4 mt-4 min-h-32 flex-row overflow-hidden rounded-2xl bg-tint100 active:opacity-70">
+      <View className="flex-1 justify-center gap-0.5 p-4">
+        <AppText variant="label" weight="semibold" color="accent">
+          {t(`suggestion.${reason}`)}
+        </AppText>
+        <AppText variant="title" weight="bold" color="onTint" className="leading-6">
+          {t(titleKey)}
+        </AppText>
+        <AppText variant="label" color="onTint" isTabular>
+          {reason === 'resume'
+            ? t('stepPosition', {step: stepNumber, total: stepIds.length})
+            : t(`kinds.${kind}`)}
+        </AppText>
+        {reason === 'resume' && (
+          <View className="mt-2 h-1.5 flex-row overflow-hidden rounded-full bg-surface">
+            <View className="rounded-full bg-primary" style={{flex: stepNumber}} />
+            <View style={{flex: stepIds.length - stepNumber}} />
+          </View>
+        )}
+      </View>
+      <LessonThumbnail lessonId={lessonId} className="w-2/5 max-w-56 items-end justify-end p-2.5">
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
+          <Play size={20} color={colors.onPrimary} fill={colors.onPrimary} />
+        </View>
+      </LessonThumbnail>
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {ChartThumbnail} from '@components/chart/ChartThumbnail';
+import {AppText} from '@components/common/AppText';
+import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
+import {buildThumbnailChart, getStitchPatternDifficulty} from '@lessons/stitchPatterns';
+import {getUkSubtitle} from '@lessons/ukTerms';
+import {useTheme} from '@providers/ThemeProvider';
+import {useAppSelector} from '@store/hooks';
+import {selectLessonProgress} from '@store/progressSlice';
+
+interface LessonCardProps {
+  lessonId: LessonId;
+  onOpen: (lessonId: LessonId) => void;
+}
+
+export const LessonCard = memo(function LessonCard({lessonId, onOpen}: LessonCardProps): ReactElement {
+  const {t} = useTranslation(['learn', 'lessons']);
+  const {colors, language} = useTheme();
+  const isWatched = useAppSelector(state => selectLessonProgress(state, lessonId)?.watched ?? false);
+  const title = t(`lessons:${lessonId}.title`);
+  const subtitle = isStitchPatternId(lessonId)
+    ? t(`difficulty.${getStitchPatternDifficulty(lessonId)}`)
+    : getUkSubtitle(lessonId, language);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, subtitle, isWatched && t('watched')].filter(Boolean).join(', ')}
+      onPress={() => onOpen(lessonId)}
+      className="grow overflow-hidden rounded-xl border border-border bg-surface active:opacity-70">
+      <LessonThumbnail lessonId={lessonId} style={{aspectRatio: 4 / 3}}>
+        {isStitchPatternId(lessonId) && (
+          <View className="absolute bottom-2 left-2">
+            <ChartThumbnail grid={buildThumbnailChart(lessonId)} size={42} />
+          </View>
+        )}
+        {isWatched && (
+          <View className="absolute right-2 top-2 h-7 w-7 items-center justify-center rounded-full border-2 border-onOverlay bg-primary">
+            <Check size={15} strokeWidth={3.5} color={colors.onPrimary} />
+          </View>
+        )}
+      </LessonThumbnail>
+      <View className="gap-0.5 px-3 py-2.5">
+        <AppText variant="label" weight="semibold">
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,50 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import {IconButton} from '@components/common/IconButton';
+import {ListCard} from '@components/common/ListCard';
+import {SwipeToDelete} from '@components/common/SwipeToDelete';
+import type {ProjectSummary} from '@store/projects/summary';
+import {formatStatus} from './statusText';
+
+interface ProjectCardProps {
+  summary: ProjectSummary;
+  onOpen: () => void;
+  onShowMenu: () => void;
+  onDelete: () => void;
+}
+
+export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCardProps): ReactElement {
+  const {t} = useTranslation('projects');
+  const {project, pattern, position} = summary;
+  const secondaryColor = position.isComplete ? 'onPrimary' : 'muted';
+  return (
+    <View className="w-full max-w-2xl self-center px-4 pt-4">
+      <SwipeToDelete key={project.id} testID={`project-${project.id}`} onDelete={onDelete}>
+        <ListCard
+          title={project.name}
+          caption={formatStatus(t, position)}
+          value={String(project.currentRow)}
+          progress={position.progress}
+          onPress={onOpen}
+          trailing={
+            <IconButton
+              icon={EllipsisVertical}
+              iconSize={20}
+              color={secondaryColor}
+              label={t('list.options', {name: project.name})}
+              onPress={onShowMenu}
+            />
+          }>
+          {pattern && pattern.name !== project.name && (
+            <AppText variant="label" color={secondaryColor} isUserText numberOfLines={1}>
+              {pattern.name}
+            </AppText>
+          )}
+        </ListCard>
+      </SwipeToDelete>
+    </View>
+  );
+}

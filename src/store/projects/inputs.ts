@@ -1,0 +1,27 @@
+import {getTextLength} from '@constants/textLength';
+
+export interface CountRule {
+  min: number;
+  max: number;
+  isOptional?: boolean;
+}
+
+/** Returns null for blank optional text and undefined for invalid text. Accepts full-width digits. */
+export function parseCount(text: string, {min, max, isOptional}: CountRule): number | null | undefined {
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '' && isOptional) return null;
+  const count = Number(digits);
+  return /^\d+$/.test(digits) && count >= min && count <= max ? count : undefined;
+}
+
+/** Returns the trimmed text, or undefined when it is blank or longer than `maxLength`. */
+export function parseText(text: string, maxLength: number): string | undefined {
+  const length = getTextLength(text);
+  return length >= 1 && length <= maxLength ? text.trim() : undefined;
+}
+
+/** Shortens `name` so that the result of `formatName` has at most `maxLength` code points. */
+export function getCopyName(name: string, formatName: (name: string) => string, maxLength: number): string {
+  const availableLength = maxLength - Array.from(formatName('')).length;
+  return formatName(Array.from(name).slice(0, availableLength).join(''));
+}

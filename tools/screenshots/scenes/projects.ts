@@ -1,0 +1,102 @@
+import {addHistoryEntry} from '@storage/historyText';
+import type {Project} from '@storage/projectsCollection';
+import {
+  createProjectPattern,
+  createSampleProject,
+  indexById,
+  SAMPLE_TIME,
+} from '../../../dev/samples/projects';
+import type {BrowserApp} from '../../browser/openApp';
+import type {Scene} from '../scene';
+
+const pattern = createProjectPattern(1);
+const oddPattern = createProjectPattern(2, {
+  name: 'Eyelet edging',
+  chartText: '.o/.o/.o/.\n..........\n----------',
+});
+const patterns = indexById([pattern, oddPattern]);
+const scarf = {patternId: pattern.id, repeatCount: 25, currentRow: 139};
+const sleeve = {name: 'Left sleeve', targetRow: 96, currentRow: 24};
+
+const equippedScarf: Partial<Project> = {
+  ...scarf,
+  hasTimer: true,
+  elapsedMs: 15_127_000,
+  hasStitchCounter: true,
+  stitchCount: 13,
+  notes: '5 mm needles, three balls of aran.\nSlip the first stitch of every row.',
+  reminders: [
+    {message: 'Change colour', startRow: 19, interval: 24, endRow: 187},
+    {message: 'Bind off loosely', startRow: 200, interval: null, endRow: null},
+  ],
+  historyText: [135, 136, 137, 138].reduce(
+    (text, currentRow) =>
+      addHistoryEntry(text, {
+        kind: 'up',
+        changedAt: SAMPLE_TIME + currentRow * 97_000,
+        previous: {currentRow, stitchCount: 0, isRowFinished: false},
+      }),
+    '',
+  ),
+};
+
+const listRecords = {
+  patterns,
+  projects: indexById([
+    createSampleProject(1, scarf),
+    createSampleProject(2, sleeve),
+    createSampleProject(3, {name: 'Temperature blanket for the whole of the year', currentRow: 412}),
+    createSampleProject(4, {
+      name: 'Dishcloth',
+      patternId: pattern.id,
+      repeatCount: 6,
+      currentRow: 48,
+      isRowFinished: true,
+    }),
+    createSampleProject(5, {name: 'Second sock'}),
+  ]),
+};
+
+async function pressButtons(app: BrowserApp, labelKeys: string[]): Promise<void> {
+  for (const key of labelKeys) await app.pressButton(app.t(key, {name: 'Winter scarf'}));
+}
+
+function createListScene(name: string, records: Scene['records'], ...labelKeys: string[]): Scene {
+  return {name, records, arrange: app => app.openTab('Projects').then(() => pressButtons(app, labelKeys))};
+}
+
+function createCounterScene(name: string, fields: Partial<Project>, ...labelKeys: string[]): Scene {
+  const project = createSampleProject(1, fields);
+  return {
+    name,
+    records: {patterns, projects: indexById([project])},
+    arrange: app =>
+      app.navigate('ProjectDetail', {projectId: project.id}).then(() => pressButtons(app, labelKeys)),
+  };
+}
+
+export const scenes: Scene[] = [
+  createListScene('empty', {}),
+  createListScene('new', {}, 'projects:list.start', 'create'),
+  createListScene('list', listRecords),
+  createListScene('sort', listRecords, 'projects:sort.title'),
+  createListScene('options', listRecords, 'projects:list.options'),
+  createListScene('delete', listRecords, 'projects:list.options', 'delete'),
+  ...[
+    createCounterScene('counter-pattern', scarf),
+    createCounterScene('counter-tools', equippedScarf),
+    createCounterScene('counter-maximum', {currentRow: 9999}),
+  ].map((scene): Scene => ({...scene, extraSizes: ['landscape', 'tablet', 'split']})),
+  createCounterScene('counter-start', {}),
+  createCounterScene('counter-target', sleeve),
+  createCounterScene('counter-complete', {...scarf, currentRow: 200}, 'projects:counter.increment'),
+  createCounterScene('dialog-reset', sleeve, 'projects:counter.reset'),
+  createCounterScene('dialog-row', sleeve, 'projects:counter.setRow'),
+  createCounterScene('dialog-reminder', sleeve, 'projects:panels.reminders', 'projects:reminders.add'),
+  createCounterScene('panel-menu', scarf, 'more'),
+  createCounterScene('panel-link', sleeve, 'projects:panels.pattern'),
+  createCounterScene('panel-unrepeatable', {patternId: oddPattern.id}, 'projects:panels.pattern'),
+  ...['pattern', 'notes', 'reminders', 'looks', 'tools'].map(panel =>
+    createCounterScene(`panel-${panel}`, equippedScarf, `projects:panels.${panel}`),
+  ),
+];
