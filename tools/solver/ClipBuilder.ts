@@ -24,6 +24,8 @@ export interface MoveOptions {
   durationMs?: number;
   /** The least number of samples to simulate, for yarn that has farther to go than the tools. */
   minSampleCount?: number;
+  /** Held sections follow their shapes exactly, without forces or collisions, and other yarn rests. */
+  isKinematic?: boolean;
 }
 
 export interface BuiltClip {
@@ -89,7 +91,8 @@ export class ClipBuilder<T extends Controls> {
       this.simulation.prepareSubsteps(this.getCapsules());
       for (let substep = 1; substep <= SUBSTEPS_PER_SAMPLE; substep++) {
         this.setProgress(waypoints, (index + substep / SUBSTEPS_PER_SAMPLE) / sampleCount);
-        this.simulation.runSubstep(this.getCapsules());
+        if (options.isKinematic) sections.forEach(section => section.moveToTargets());
+        else this.simulation.runSubstep(this.getCapsules());
       }
       sections.forEach(section => section.updateYarnDistance());
       if (step) this.recorder.recordSample(sections);

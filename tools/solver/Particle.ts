@@ -15,8 +15,15 @@ export class Particle {
   yarnDistance = 0;
   /** Remeshing keeps a particle for as long as it is pinned. */
   pinCount = 0;
+  /** Set by the simulation on the particles of frozen sections. */
+  isFrozen = false;
 
-  constructor([x, y, z]: Vec3) {
+  constructor(position: Vec3) {
+    this.setPosition(position);
+  }
+
+  /** Also sets the velocity to zero. */
+  setPosition([x, y, z]: Vec3): void {
     this.x = this.previousX = x;
     this.y = this.previousY = y;
     this.z = this.previousZ = z;
@@ -37,6 +44,7 @@ export class Particle {
   }
 
   addDisplacement(x: number, y: number, z: number, scale: number): void {
+    if (this.isFrozen) return;
     this.x += x * scale;
     this.y += y * scale;
     this.z += z * scale;

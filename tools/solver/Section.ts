@@ -31,6 +31,8 @@ export class Section {
   getRestLength: (() => number) | null = null;
   tension = 0.06;
   hold: Hold | null = null;
+  /** A frozen section is an immovable collider, which is much cheaper to simulate. */
+  isFrozen = false;
   roleChanges: RoleChange[] = [];
   particles: Particle[];
   private targets: Vec3[] = [];
@@ -124,6 +126,11 @@ export class Section {
     const polyline = this.hold?.getPolyline() ?? [];
     this.targets = this.hold?.fractions.map(fraction => interpolatePolyline(polyline, fraction)) ?? [];
     if (this.getRestLength) this.restSegmentLength = this.getRestLength() / (this.particles.length - 1);
+  }
+
+  moveToTargets(): void {
+    this.updateTargets();
+    this.targets.forEach((target, index) => this.particles[index].setPosition(target));
   }
 
   addForces(): void {

@@ -55,6 +55,20 @@ function integrateParticle(particle: Particle): void {
   particle.addDisplacement(x, y, z, Math.min(1, MAX_SPEED / (Math.sqrt(x * x + y * y + z * z) || 1)));
 }
 
+function joinSections(sections: readonly Section[]): Particle[] {
+  return [sections[0].particles[0]].concat(...sections.map(section => section.particles.slice(1)));
+}
+
+/** Returns each run of adjacent sections that are not frozen. */
+function getMovableRuns(sections: readonly Section[]): Section[][] {
+  const runs: Section[][] = [[]];
+  for (const section of sections) {
+    if (section.isFrozen) runs.push([]);
+    else runs[runs.length - 1].push(section);
+  }
+  return runs.filter(run => run.length > 0);
+}
+
 /** Frictionless yarn dynamics: Verlet integration of bounded forces, then projection of contacts. */
 export class Simulation {
   /** The sections of each piece of yarn, in yarn order. */
@@ -69,15 +83,17 @@ export class Simulation {
 
   /** Remeshes the yarn and lists the contacts of the next few substeps. */
   prepareSubsteps(capsules: readonly Capsule[]): void {
-    this.sections = this.yarns.flat();
+    this.sections = this.yarns.flat().filter(section => !section.isFrozen);
     for (const section of this.sections) {
       section.remeshParticles();
       section.updateTargets();
+      for (const particle of section.particles) particle.isFrozen = false;
     }
-    this.chains = this.yarns.map(sections =>
-      [sections[0].particles[0]].concat(...sections.map(section => section.particles.slice(1))),
-    );
-    this.segmentPairs = findSegmentPairs(this.chains);
+    for (const section of this.yarns.flat().filter(({isFrozen}) => isFrozen)) {
+      for (const particle of section.particles) particle.isFrozen = true;
+    }
+    this.chains = this.yarns.flatMap(getMovableRuns).map(joinSections);
+    this.segmentPairs = findSegmentPairs(this.yarns.map(joinSections));
     this.toolPairs = this.chains.flatMap(particles => findToolPairs(particles, capsules));
   }
 

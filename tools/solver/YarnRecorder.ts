@@ -54,6 +54,10 @@ export class YarnRecorder {
   recordSample(sections: readonly Section[]): void {
     for (const section of sections) {
       const {pointCount, poses} = this.openTracks.get(section)!;
+      if (section.isFrozen) {
+        poses.push(poses[poses.length - 1]);
+        continue;
+      }
       const length = section.getLength();
       poses.push(capturePose(section, pointCount));
       const spanCount = pointCount - 1;

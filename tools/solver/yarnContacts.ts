@@ -58,6 +58,8 @@ export function findSegmentPairs(chains: readonly Particle[][]): SegmentPair[] {
       if ((xs[j] - xs[i]) ** 2 + (ys[j] - ys[i]) ** 2 + (zs[j] - zs[i]) ** 2 > SEARCH_RADIUS ** 2) continue;
       const first = segments[i];
       const second = segments[j];
+      if (first.start.isFrozen && first.end.isFrozen && second.start.isFrozen && second.end.isFrozen)
+        continue;
       const arcGap = Math.max(second.arcStart - first.arcEnd, first.arcStart - second.arcEnd);
       if (first.chainIndex !== second.chainIndex || arcGap >= MIN_ARC_GAP) pairs.push({first, second});
     }
