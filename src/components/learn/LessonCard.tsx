@@ -10,6 +10,7 @@ import {getUkSubtitle} from '@lessons/ukTerms';
 import {useTheme} from '@providers/ThemeProvider';
 import {useAppSelector} from '@store/hooks';
 import {selectLessonProgress} from '@store/progressSlice';
+import {LessonThumbnail} from './LessonThumbnail';
 
 interface LessonCardProps {
   lessonId: LessonId;
