@@ -77,6 +77,8 @@ export function parseBackup(text: string): BackupResult {
 }
 
 export function exceedsBackupLimit(text: string): boolean {
+  // A UTF-16 code unit takes 1 to 3 bytes in UTF-8, so most lengths need no encoding.
+  if (3 * text.length <= MAX_BACKUP_BYTE_COUNT) return false;
   return text.length > MAX_BACKUP_BYTE_COUNT || new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT;
 }
 
@@ -84,7 +86,8 @@ function decodeBody({createdAt, collections}: z.infer<typeof bodySchema>): Backu
   if (!Object.keys(collections).every(isCollectionName)) return {failure: {reason: 'newer'}};
   const records = createEmptyRecords();
   for (const name of COLLECTION_NAMES) {
-    for (const [id, record] of getPortableEntries(name, collections[name] ?? {})) {
+    if (!collections[name]) return createDamagedResult([name]);
+    for (const [id, record] of getPortableEntries(name, collections[name])) {
       const result = decodeRecord(COLLECTIONS[name], id, record);
       if ('data' in result) records[name][id] = result.data;
       else return result.failure === 'newer' ? {failure: {reason: 'newer'}} : createDamagedResult([name, id]);

@@ -11,6 +11,4 @@ const blockSchema = z.object({
 
 export type Block = z.infer<typeof blockSchema>;
 
-export const blocksCollection: Collection = {
-  getSchema: id => blockSchema.refine(block => block.blockedAuthorId === id),
-};
+export const blocksCollection: Collection = {getSchema: () => blockSchema, idField: 'blockedAuthorId'};

@@ -6,6 +6,8 @@ export type RecordMap<Value = unknown> = Record<string, Value>;
 export interface Collection {
   /** Returns the schema of the record `id`, or undefined when this release does not know that id. */
   getSchema(id: string): ZodType | undefined;
+  /** The field of a record that must equal its id. */
+  idField?: string;
   /** `migrations[n]` converts data of version n + 1 to version n + 2. Append only. */
   migrations?: readonly ((data: unknown, id: string) => unknown)[];
 }
@@ -29,7 +31,10 @@ export function decodeRecord(collection: Collection, id: string, record: unknown
   if (!schema || record.version > getCurrentVersion(collection)) return {failure: 'newer'};
   try {
     const migrations = collection.migrations?.slice(record.version - 1) ?? [];
-    return {data: schema.parse(migrations.reduce((data, migrate) => migrate(data, id), record.data))};
+    const data = schema.parse(migrations.reduce((previous, migrate) => migrate(previous, id), record.data));
+    return collection.idField && (data as RecordMap)[collection.idField] !== id
+      ? {failure: 'damaged'}
+      : {data};
   } catch {
     return {failure: 'damaged'};
   }

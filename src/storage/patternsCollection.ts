@@ -16,4 +16,7 @@ const patternSchema = z.object({
 
 export type Pattern = z.infer<typeof patternSchema>;
 
-export const patternsCollection: Collection = {getSchema: () => patternSchema};
+// Start-up validates every pattern, and a compiled schema is faster without a JIT.
+const compiledSchema = z.compile(patternSchema);
+
+export const patternsCollection: Collection = {getSchema: () => compiledSchema, idField: 'id'};

@@ -13,4 +13,5 @@ export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
 export const progressCollection: Collection = {
   getSchema: id => (isLessonId(id) ? lessonProgressSchema : undefined),
+  idField: 'lessonId',
 };

@@ -52,4 +52,7 @@ const projectSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Project = z.infer<typeof projectSchema>;
 
-export const projectsCollection: Collection = {getSchema: () => projectSchema};
+// Start-up validates every project, and a compiled schema is faster without a JIT.
+const compiledSchema = z.compile(projectSchema);
+
+export const projectsCollection: Collection = {getSchema: () => compiledSchema, idField: 'id'};

@@ -8,13 +8,14 @@ import {
 import {LANGUAGES} from '@constants/languages';
 import {NEEDLE_LOOKS, YARN_LOOKS} from '@constants/looks';
 import {PROJECT_SORT_ORDERS} from '@constants/projects';
+import {nicknameSchema} from '@services/gallery/schemas';
 import type {Collection} from './collection';
 
 const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   defaultYarnLook: z.enum(YARN_LOOKS),
   defaultNeedleLook: z.enum(NEEDLE_LOOKS),
-  nickname: z.string().nullable(),
+  nickname: nicknameSchema.nullable(),
   installId: z.uuid(),
   installSecret: z.string().regex(/^[0-9a-f]{64}$/),
   palette: z.enum(PALETTE_NAMES),
