@@ -11,6 +11,11 @@ export const browserFileSharing: FileSharing = {
     URL.revokeObjectURL(link.href);
   },
 
+  /** Opens the document in a new tab, from which the browser can print it. */
+  async sharePdfFile(_fileName, html) {
+    window.open(URL.createObjectURL(new Blob([html], {type: 'text/html'})));
+  },
+
   async pickFile() {
     const file = (await getDocumentAsync({base64: false})).assets?.[0].file;
     return file ? {byteCount: file.size, readText: () => file.text()} : null;

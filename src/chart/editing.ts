@@ -20,6 +20,10 @@ export function getChartBounds({width, height}: ChartSize): CellRectangle {
   return {rowIndex: 0, columnIndex: 0, width, height};
 }
 
+export function getRowBounds({width}: ChartSize, rowIndex: number): CellRectangle {
+  return {rowIndex, columnIndex: 0, width, height: 1};
+}
+
 export function areChartsEqual(first: ChartGrid, second: ChartGrid): boolean {
   return (
     first.width === second.width &&

@@ -25,8 +25,7 @@ export interface EditorState {
 }
 
 export type EditorAction =
-  | {type: 'strokeStarted'; position: CellPosition; isOnRuler?: boolean}
-  | {type: 'strokeMoved'; position: CellPosition}
+  | {type: 'strokeStarted' | 'strokeMoved'; position: CellPosition; isOnRuler?: boolean}
   | {type: 'strokeEnded' | 'strokeCancelled' | 'undone' | 'redone' | 'selectionCopied'}
   | {type: 'toolSelected'; tool: EditorTool}
   | {type: 'stitchSelected'; stitchCode: StitchCode}
@@ -64,7 +63,17 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
     }
     case 'strokeMoved': {
       const {rowIndex, columnIndex} = action.position;
-      const isSameCell = stroke?.end.rowIndex === rowIndex && stroke.end.columnIndex === columnIndex;
+      if (!stroke) return state;
+      // A paint stroke may begin on the number beside its row or column and then enter the cells.
+      const isAlignedWithStart =
+        stroke.start.rowIndex === rowIndex || stroke.start.columnIndex === columnIndex;
+      if (state.tool !== stroke.initialTool && !action.isOnRuler && isAlignedWithStart) {
+        return reduceEditorState(reduceEditorState(state, {type: 'strokeCancelled'}), {
+          ...action,
+          type: 'strokeStarted',
+        });
+      }
+      const isSameCell = stroke.end.rowIndex === rowIndex && stroke.end.columnIndex === columnIndex;
       return isSameCell ? state : extendStroke(state, action.position);
     }
     case 'strokeEnded':

@@ -14,6 +14,7 @@ export interface ViewportLayout {
 }
 
 export const MAX_CELL_SIZE = 64;
+const RULER_TOUCH_SIZE = 44;
 
 export function getMinCellSize({frame, chart}: ViewportLayout): number {
   'worklet';
@@ -82,4 +83,22 @@ export function getVisibleRegion(viewport: Viewport, {frame, chart}: ViewportLay
     width: Math.min(bottomRight.columnIndex + 1, chart.width) - columnIndex,
     height: Math.min(topLeft.rowIndex + 1, chart.height) - rowIndex,
   };
+}
+
+/** The row or stitch number at a point, as a position one cell outside the chart; otherwise null. */
+export function getRulerPosition(
+  viewport: Viewport,
+  {frame, chart}: ViewportLayout,
+  x: number,
+  y: number,
+): CellPosition | null {
+  // A chart that fits is centred, so its margins are equal.
+  const marginX = Math.max(viewport.x, 0);
+  const marginY = Math.max(viewport.y, 0);
+  const distanceX = Math.max(marginX - x, x - (frame.width - marginX));
+  const distanceY = y - (frame.height - marginY);
+  if (y < marginY || distanceX > 0 === distanceY > 0 || Math.max(distanceX, distanceY) > RULER_TOUCH_SIZE)
+    return null;
+  const position = getCellAtPoint(viewport, chart, x, y);
+  return distanceX > 0 ? {...position, columnIndex: -1} : {...position, rowIndex: -1};
 }

@@ -19,6 +19,19 @@ export function RootStack(): ReactElement {
         getComponent={() => require('@screens/ProjectDetailScreen').ProjectDetailScreen}
         options={{fullScreenGestureEnabled: false}}
       />
+      <Stack.Screen
+        name="ChartEditor"
+        getComponent={() => require('@screens/ChartEditorScreen').ChartEditorScreen}
+        options={{gestureEnabled: false, fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen
+        name="Instructions"
+        getComponent={() => require('@screens/InstructionsScreen').InstructionsScreen}
+      />
+      <Stack.Screen
+        name="PastePattern"
+        getComponent={() => require('@screens/PastePatternScreen').PastePatternScreen}
+      />
       <Stack.Screen name="Gallery" getComponent={() => require('@screens/GalleryScreen').GalleryScreen} />
       <Stack.Screen
         name="PostPhoto"
@@ -28,9 +41,17 @@ export function RootStack(): ReactElement {
         name="BlockedUsers"
         getComponent={() => require('@screens/BlockedUsersScreen').BlockedUsersScreen}
       />
-      <Stack.Screen name="Player" getComponent={() => require('@screens/PlayerScreen').PlayerScreen} options={{fullScreenGestureEnabled: false}} />
-<Stack.Screen name="FabricView" getComponent={() => require('@screens/FabricViewScreen').FabricViewScreen} options={{fullScreenGestureEnabled: false}} />
-<Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
+      <Stack.Screen
+        name="Player"
+        getComponent={() => require('@screens/PlayerScreen').PlayerScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen
+        name="FabricView"
+        getComponent={() => require('@screens/FabricViewScreen').FabricViewScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => require('@screens/LicensesScreen').LicensesScreen} />
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import type {TextRange} from './syntax';
 
 export type ProblemKind =
   | 'textTooLong'
+  | 'tooManySentences'
   | 'noRows'
   | 'unreadableText'
   | 'unsupportedRound'

@@ -1,7 +1,7 @@
 // The statements of an English written pattern. The input is the lower-case output of
 // normalizeText; syntax.ts declares the result types. Run `npm run grammar` after a change.
 
-Pattern = Gap @(@LocatedStatement Gap)*
+Pattern = Gap @(@LocatedStatement Gap)|..{ return options.statementLimit; }| .*
 
 Gap = [ \n.,;:!-]*
 
@@ -65,8 +65,8 @@ RowLabel
 LineNumber = LineStart @Integer &([.:)] " "? (Stitch / [*([]))
 
 RowNumbers
-  = (RowWord / "r") [ \n.#]* @NumberRange|1..40, ListSeparator (RowWord _)?|
-  / @OrdinalRange|1..40, ListSeparator| _ RowWord
+  = (RowWord / "r") [ \n.#]* @NumberRange|1..40, ListSeparator (!LineStart RowWord _)?|
+  / @OrdinalRange|1..12, ListSeparator| _ RowWord
 
 NumberRange = first:Count last:(RangeSeparator (RowWord _ / "r")? @Count)? !(_ Times) { return {first, last: last ?? first}; }
 

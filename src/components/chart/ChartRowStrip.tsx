@@ -1,5 +1,6 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
+import {getRowBounds} from '@chart/editing';
 import {isRightSideRow} from '@chart/operations';
 import type {ChartGrid} from '@chart/types';
 import {ChartImage} from './ChartImage';
@@ -24,11 +25,7 @@ export function ChartRowStrip({grid, rowIndex}: {grid: ChartGrid; rowIndex: numb
       onContentSizeChange={() =>
         isRightSideRow(rowIndex) && scrollRef.current?.scrollToEnd({animated: false})
       }>
-      <ChartImage
-        grid={grid}
-        region={{rowIndex, columnIndex: 0, width: grid.width, height: 1}}
-        cellSize={cellSize}
-      />
+      <ChartImage grid={grid} region={getRowBounds(grid, rowIndex)} cellSize={cellSize} />
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
 import type {Statement} from '../syntax';
 
-/** Accepts any text: what no other rule matches becomes a `prose` statement. */
-export function parse(text: string): Statement[];
+/** Accepts any text: what no other rule matches becomes a `prose` statement. Stops at `statementLimit`. */
+export function parse(text: string, options: {statementLimit: number}): Statement[];

@@ -1,0 +1,110 @@
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
+import {listLabelledRowIndices, listLabelledStitchNumbers} from '@chart/numbering';
+import type {ChartSize} from '@chart/types';
+import type {ChartError} from '@chart/validation';
+import type {Viewport} from '@chart/viewport';
+import {AppText} from '@components/common/AppText';
+import {FRAME_INSETS} from './useChartViewport';
+
+const LABEL_WIDTH = FRAME_INSETS.left;
+const LABEL_HEIGHT = FRAME_INSETS.bottom;
+
+type Edge = 'left' | 'right' | 'bottom';
+
+interface ChartRulerProps {
+  chart: ChartSize;
+  cellSize: number;
+  liveViewport: SharedValue<Viewport>;
+  errors: ChartError[];
+}
+
+/** Row and stitch numbers. They follow the chart's edges, and stay at the frame's edges when it overflows. */
+export const ChartRuler = memo(function ChartRuler({
+  chart,
+  cellSize,
+  liveViewport,
+  errors,
+}: ChartRulerProps): ReactElement {
+  return (
+    <>
+      <View
+        className="absolute left-0 right-0 top-0 overflow-hidden"
+        style={{bottom: FRAME_INSETS.bottom - 4}}>
+        {(['left', 'right'] as const).flatMap(edge =>
+          listLabelledRowIndices(chart.height, cellSize, edge).map(rowIndex => (
+            <RulerLabel
+              key={rowIndex}
+              edge={edge}
+              number={rowIndex + 1}
+              cellCount={chart.height}
+              isInvalid={errors.some(error => error.rowIndex === rowIndex)}
+              liveViewport={liveViewport}
+            />
+          )),
+        )}
+      </View>
+      <View
+        className="absolute bottom-0 top-0 overflow-hidden"
+        style={{left: LABEL_WIDTH / 2, right: LABEL_WIDTH / 2}}>
+        {listLabelledStitchNumbers(chart.width, cellSize).map(number => (
+          <RulerLabel
+            key={number}
+            edge="bottom"
+            number={number}
+            cellCount={chart.width}
+            liveViewport={liveViewport}
+          />
+        ))}
+      </View>
+    </>
+  );
+});
+
+interface RulerLabelProps {
+  edge: Edge;
+  number: number;
+  /** The number of cells along the ruler. */
+  cellCount: number;
+  isInvalid?: boolean;
+  liveViewport: SharedValue<Viewport>;
+}
+
+const RulerLabel = memo(function RulerLabel({
+  edge,
+  number,
+  cellCount,
+  isInvalid,
+  liveViewport,
+}: RulerLabelProps): ReactElement {
+  const animatedStyle = useAnimatedStyle(() => {
+    const {x, y, cellSize} = liveViewport.get();
+    const centerOffset = (cellCount - number + 0.5) * cellSize;
+    if (edge === 'bottom')
+      return {transform: [{translateX: x + centerOffset}, {translateY: -Math.max(y, 0)}]};
+    return {
+      transform: [
+        {translateX: Math.max(x, 0) * (edge === 'left' ? 1 : -1)},
+        {translateY: FRAME_INSETS.top + y + centerOffset - LABEL_HEIGHT / 2},
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      style={[
+        {position: 'absolute', [edge]: 0, width: LABEL_WIDTH, height: LABEL_HEIGHT, justifyContent: 'center'},
+        animatedStyle,
+      ]}>
+      <AppText
+        variant="caption"
+        weight={isInvalid ? 'bold' : 'regular'}
+        color={isInvalid ? 'error' : 'muted'}
+        isTabular
+        allowFontScaling={false}
+        className="text-center text-[11px]">
+        {number}
+      </AppText>
+    </Animated.View>
+  );
+});

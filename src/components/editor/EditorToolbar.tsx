@@ -1,0 +1,86 @@
+import Hand from 'lucide-react-native/icons/hand';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Redo from 'lucide-react-native/icons/redo-2';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import Undo from 'lucide-react-native/icons/undo-2';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import {memo, type Dispatch, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {EditorAction, EditorTool} from '@chart/editorState';
+import {getMinCellSize, MAX_CELL_SIZE} from '@chart/viewport';
+import {IconButton} from '@components/common/IconButton';
+import type {ChartViewport} from './useChartViewport';
+
+const ZOOM_FACTOR = 1.6;
+const TOOLS = [
+  ['paint', Paintbrush],
+  ['select', SquareDashed],
+  ['move', Hand],
+] as const;
+
+interface EditorToolbarProps {
+  selectedTool: EditorTool;
+  canUndo: boolean;
+  canRedo: boolean;
+  chartViewport: ChartViewport;
+  dispatch: Dispatch<EditorAction>;
+}
+
+export const EditorToolbar = memo(function EditorToolbar({
+  selectedTool,
+  canUndo,
+  canRedo,
+  chartViewport: {viewport, layout, zoomBy},
+  dispatch,
+}: EditorToolbarProps): ReactElement {
+  const {t} = useTranslation(['editor', 'common']);
+  return (
+    <View className="flex-row justify-around py-1.5">
+      <View role="radiogroup" className="flex-row rounded-full bg-page">
+        {TOOLS.map(([tool, icon]) => (
+          <IconButton
+            key={tool}
+            role="radio"
+            aria-checked={tool === selectedTool}
+            icon={icon}
+            iconSize={22}
+            label={t(`tools.${tool}`)}
+            color={tool === selectedTool ? 'onTint' : 'muted'}
+            className={tool === selectedTool ? 'bg-tint300' : 'bg-page'}
+            onPress={() => dispatch({type: 'toolSelected', tool})}
+          />
+        ))}
+      </View>
+      <View className="flex-row">
+        <IconButton
+          icon={ZoomOut}
+          label={t('zoomOut')}
+          disabled={viewport.cellSize <= getMinCellSize(layout)}
+          onPress={() => zoomBy(1 / ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t('zoomIn')}
+          disabled={viewport.cellSize >= MAX_CELL_SIZE}
+          onPress={() => zoomBy(ZOOM_FACTOR)}
+        />
+      </View>
+      <View className="flex-row">
+        <IconButton
+          icon={Undo}
+          label={t('common:undo')}
+          disabled={!canUndo}
+          onPress={() => dispatch({type: 'undone'})}
+        />
+        <IconButton
+          icon={Redo}
+          label={t('redo')}
+          disabled={!canRedo}
+          onPress={() => dispatch({type: 'redone'})}
+        />
+      </View>
+    </View>
+  );
+});

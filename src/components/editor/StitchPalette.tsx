@@ -1,0 +1,36 @@
+import {memo, type Dispatch, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {EditorAction} from '@chart/editorState';
+import {STITCH_CODES, type StitchCode} from '@chart/types';
+import {StitchSymbol} from '@components/chart/StitchSymbol';
+import {ToolTile, ToolTileList} from './ToolTile';
+
+interface StitchPaletteProps {
+  selectedCode: StitchCode | null;
+  isWrapped: boolean;
+  dispatch: Dispatch<EditorAction>;
+}
+
+export const StitchPalette = memo(function StitchPalette({
+  selectedCode,
+  isWrapped,
+  dispatch,
+}: StitchPaletteProps): ReactElement {
+  const {t} = useTranslation('chart');
+  return (
+    <ToolTileList isWrapped={isWrapped}>
+      {STITCH_CODES.map(stitchCode => (
+        <ToolTile
+          key={stitchCode}
+          role="radio"
+          aria-checked={stitchCode === selectedCode}
+          label={t(`stitches.${stitchCode}`)}
+          isSelected={stitchCode === selectedCode}
+          isWrapped={isWrapped}
+          onPress={() => dispatch({type: 'stitchSelected', stitchCode})}>
+          <StitchSymbol code={stitchCode} size={34} />
+        </ToolTile>
+      ))}
+    </ToolTileList>
+  );
+});

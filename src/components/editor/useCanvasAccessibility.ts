@@ -1,0 +1,53 @@
+import type {Dispatch} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ViewProps} from 'react-native';
+import {containsCell, getCell, getChartBounds, getRowBounds} from '@chart/editing';
+import type {EditorAction, EditorState} from '@chart/editorState';
+
+const ACTION_NAMES = ['activate', 'increment', 'decrement', 'nextRow', 'previousRow', 'selectRow'] as const;
+
+const CURSOR_STEPS: Record<string, [rowStep: number, columnStep: number] | undefined> = {
+  increment: [0, -1],
+  decrement: [0, 1],
+  nextRow: [1, 0],
+  previousRow: [-1, 0],
+};
+
+/** Lets a screen reader move a cursor over the cells and paint them. The cursor is the selection's first stitch. */
+export function useCanvasAccessibility(
+  {grid, selection}: EditorState,
+  dispatch: Dispatch<EditorAction>,
+): ViewProps {
+  const {t} = useTranslation(['editor', 'chart']);
+  const {rowIndex, columnIndex: leftColumnIndex, width} = selection ?? getChartBounds(grid);
+  const columnIndex = leftColumnIndex + width - 1;
+  const name = t(`chart:stitches.${getCell(grid, rowIndex, columnIndex)}`);
+
+  return {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    'aria-label': t('chart:chartLabel', {width: grid.width, height: grid.height}),
+    'aria-valuetext': t('cell', {row: rowIndex + 1, stitch: grid.width - columnIndex, name}),
+    accessibilityActions: ACTION_NAMES.map(actionName => ({
+      name: actionName,
+      label: t(`cursor.${actionName}`),
+    })),
+    onAccessibilityAction({nativeEvent: {actionName}}) {
+      if (actionName === 'selectRow') {
+        dispatch({type: 'toolSelected', tool: 'select'});
+        dispatch({type: 'selectionChanged', selection: getRowBounds(grid, rowIndex)});
+        return;
+      }
+      const [rowStep, columnStep] = CURSOR_STEPS[actionName] ?? [0, 0];
+      const cursor = {
+        rowIndex: rowIndex + rowStep,
+        columnIndex: columnIndex + columnStep,
+        width: 1,
+        height: 1,
+      };
+      if (!containsCell(getChartBounds(grid), cursor.rowIndex, cursor.columnIndex)) return;
+      dispatch({type: 'selectionChanged', selection: cursor});
+      if (actionName === 'activate') dispatch({type: 'commandApplied', name: 'fill'});
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import {useLayoutEffect, useMemo, useReducer, useRef, type Dispatch} from 'react';
+import {createEditorState, reduceEditorState, type EditorAction, type EditorState} from '@chart/editorState';
+import {validateChart, type ChartValidation} from '@chart/validation';
+import type {Pattern} from '@storage/patternsCollection';
+import {useAppDispatch} from '@store/hooks';
+import {getPatternGrid, patternChartChanged} from '@store/patternsSlice';
+
+interface ChartEditorModel {
+  state: EditorState;
+  dispatch: Dispatch<EditorAction>;
+  /** Of the last completed edit, so that messages do not flicker during a stroke. */
+  validation: ChartValidation;
+}
+
+export function useChartEditor(pattern: Pattern): ChartEditorModel {
+  const dispatchToStore = useAppDispatch();
+  const [state, dispatch] = useReducer(reduceEditorState, pattern, initialPattern =>
+    createEditorState(getPatternGrid(initialPattern)),
+  );
+  const {committedGrid} = state;
+  const storedGridRef = useRef(committedGrid);
+
+  // The store receives each edit at once and debounces only the write, which it flushes on leaving.
+  useLayoutEffect(() => {
+    if (committedGrid === storedGridRef.current) return;
+    storedGridRef.current = committedGrid;
+    dispatchToStore(patternChartChanged(pattern.id, committedGrid));
+  }, [committedGrid, dispatchToStore, pattern.id]);
+
+  const validation = useMemo(() => validateChart(committedGrid), [committedGrid]);
+  return {state, dispatch, validation};
+}

@@ -1,0 +1,41 @@
+import {setStringAsync} from 'expo-clipboard';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getRowInstructions} from '@chart/instructions';
+import type {ChartGrid} from '@chart/types';
+import {getCastOnCount, isChartValid} from '@chart/validation';
+import {useToast} from '@components/common/ToastProvider';
+import type {Pattern} from '@storage/patternsCollection';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {getPatternGrid} from '@store/patternsSlice';
+import {selectSettings, settingsChanged} from '@store/settingsSlice';
+
+interface InstructionsModel {
+  grid: ChartGrid;
+  isValid: boolean;
+  shouldGroupRepeats: boolean;
+  setShouldGroupRepeats: (shouldGroupRepeats: boolean) => void;
+  copyInstructions: () => Promise<void>;
+}
+
+export function useInstructions(pattern: Pattern): InstructionsModel {
+  const {t} = useTranslation(['patterns', 'chart']);
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const {language, groupRepeats: shouldGroupRepeats} = useAppSelector(selectSettings);
+  const grid = getPatternGrid(pattern);
+  const isValid = useMemo(() => isChartValid(grid), [grid]);
+
+  return {
+    grid,
+    isValid,
+    shouldGroupRepeats,
+    setShouldGroupRepeats: groupRepeats => dispatch(settingsChanged({groupRepeats})),
+    async copyInstructions() {
+      const rowTexts = getRowInstructions(grid, language, {shouldGroupRepeats}).map(row => row.text);
+      const text = [pattern.name, t('chart:castOn', {total: getCastOnCount(grid)}), ...rowTexts].join('\n');
+      const isCopied = await setStringAsync(text).catch(() => false);
+      showToast(t(isCopied ? 'copied' : 'copyFailed'), isCopied ? 'success' : 'error');
+    },
+  };
+}

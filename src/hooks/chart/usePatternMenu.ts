@@ -1,0 +1,78 @@
+import {randomUUID} from 'expo-crypto';
+import Copy from 'lucide-react-native/icons/copy';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
+import type {MenuAction} from '@components/common/ActionMenu';
+import {useToast} from '@components/common/ToastProvider';
+import type {PatternMenuProps} from '@components/patterns/PatternMenu';
+import {useStartProject} from '@hooks/useStartProject';
+import type {Pattern} from '@storage/patternsCollection';
+import {useAppDispatch} from '@store/hooks';
+import {getPatternGrid, patternCreated, patternRenamed} from '@store/patternsSlice';
+import {getCopyName} from '@store/projects/inputs';
+import {useSharePattern} from './useSharePattern';
+
+interface PatternMenuModel {
+  openMenu: (pattern: Pattern, screenAction: MenuAction) => void;
+  menuProps: PatternMenuProps;
+}
+
+/** The actions that the list and the editor both offer. Each screen appends one of its own. */
+export function usePatternMenu(): PatternMenuModel {
+  const {t} = useTranslation(['patterns', 'common']);
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const sharePattern = useSharePattern();
+  const startProject = useStartProject();
+  const [view, setView] = useState<PatternMenuProps['view']>(null);
+  // Kept after closing, so that the sheet keeps its content while it slides away.
+  const [target, setTarget] = useState<{pattern: Pattern; screenAction: MenuAction}>();
+
+  function duplicatePattern(pattern: Pattern): void {
+    const name = getCopyName(
+      pattern.name,
+      baseName => t('copyName', {name: baseName}),
+      MAX_PATTERN_NAME_LENGTH,
+    );
+    dispatch(
+      patternCreated({
+        id: randomUUID(),
+        name,
+        grid: getPatternGrid(pattern),
+        sourceLessonId: pattern.sourceLessonId,
+      }),
+    );
+    showToast(t('duplicated'), 'success');
+  }
+
+  function listActions(pattern: Pattern): MenuAction[] {
+    return [
+      {
+        label: t('startProject'),
+        icon: FolderPlus,
+        onPress: () => startProject({patternId: pattern.id, name: pattern.name}),
+      },
+      {label: t('sharePdf'), icon: Share, onPress: () => sharePattern(pattern)},
+      {label: t('common:rename'), icon: Pencil, onPress: () => setView('rename')},
+      {label: t('common:duplicate'), icon: Copy, onPress: () => duplicatePattern(pattern)},
+    ];
+  }
+
+  return {
+    openMenu(pattern, screenAction) {
+      setTarget({pattern, screenAction});
+      setView('actions');
+    },
+    menuProps: {
+      view,
+      name: target?.pattern.name ?? '',
+      actions: target ? [...listActions(target.pattern), target.screenAction] : [],
+      onRename: name => target && dispatch(patternRenamed(target.pattern.id, name)),
+      onClose: () => setView(null),
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {createChart} from '@chart/editing';
+import type {ChartSize} from '@chart/types';
+import {useCreatePattern} from '@hooks/useCreatePattern';
+import {normalizeSearchText} from '@i18n/searchText';
+import type {RootNavigation} from '@navigation/types';
+import type {Pattern} from '@storage/patternsCollection';
+import {useAppDispatch} from '@store/hooks';
+import {patternDeleted, selectPatterns} from '@store/patternsSlice';
+import {useFocusedSelector} from '@store/useFocusedSelector';
+
+const MIN_SEARCHABLE_COUNT = 7;
+
+interface PatternsModel {
+  hasPatterns: boolean;
+  isSearchable: boolean;
+  query: string;
+  setQuery: (query: string) => void;
+  matchingPatterns: Pattern[];
+  isCreating: boolean;
+  setIsCreating: (isCreating: boolean) => void;
+  createBlankPattern: (name: string, size: ChartSize) => void;
+  openEditor: (pattern: Pattern) => void;
+  openPasteScreen: () => void;
+  patternToDelete: Pattern | null;
+  setPatternToDelete: (pattern: Pattern | null) => void;
+  confirmDeletion: () => void;
+}
+
+export function usePatterns(): PatternsModel {
+  const navigation = useNavigation<RootNavigation>();
+  const dispatch = useAppDispatch();
+  const createPattern = useCreatePattern();
+  const patterns = useFocusedSelector(selectPatterns);
+  const [query, setQuery] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const [patternToDelete, setPatternToDelete] = useState<Pattern | null>(null);
+  const searchText = normalizeSearchText(query.trim());
+
+  return {
+    hasPatterns: patterns.length > 0,
+    isSearchable: patterns.length >= MIN_SEARCHABLE_COUNT || query !== '',
+    query,
+    setQuery,
+    matchingPatterns: searchText
+      ? patterns.filter(({name}) => normalizeSearchText(name).includes(searchText))
+      : patterns,
+    isCreating,
+    setIsCreating,
+    createBlankPattern(name, size) {
+      setIsCreating(false);
+      setQuery('');
+      createPattern({name, grid: createChart(size)});
+    },
+    openEditor: pattern => navigation.navigate('ChartEditor', {patternId: pattern.id}),
+    openPasteScreen() {
+      setIsCreating(false);
+      setQuery('');
+      navigation.navigate('PastePattern');
+    },
+    patternToDelete,
+    setPatternToDelete,
+    confirmDeletion() {
+      if (patternToDelete) dispatch(patternDeleted(patternToDelete.id));
+      setPatternToDelete(null);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {buildPrintableHtml, getPdfFileName} from '@chart/printableHtml';
+import {useToast} from '@components/common/ToastProvider';
+import {useServices} from '@providers/ServicesProvider';
+import type {Pattern} from '@storage/patternsCollection';
+import {useAppStore} from '@store/hooks';
+import {getPatternGrid} from '@store/patternsSlice';
+import {selectChartSymbols} from '@store/settingsSlice';
+
+export function useSharePattern(): (pattern: Pattern) => Promise<void> {
+  const {t} = useTranslation('patterns');
+  const {fileSharing} = useServices();
+  const store = useAppStore();
+  const showToast = useToast();
+  const isSharingRef = useRef(false);
+
+  return async pattern => {
+    if (isSharingRef.current) return;
+    isSharingRef.current = true;
+    const state = store.getState();
+    const {language, groupRepeats: shouldGroupRepeats} = state.settings;
+    const options = {language, shouldGroupRepeats, symbolSet: selectChartSymbols(state)};
+    try {
+      await fileSharing.sharePdfFile(
+        getPdfFileName(pattern.name),
+        buildPrintableHtml(pattern.name, getPatternGrid(pattern), options),
+      );
+    } catch {
+      showToast(t('shareFailed'), 'error');
+    }
+    isSharingRef.current = false;
+  };
+}

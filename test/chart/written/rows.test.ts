@@ -1,0 +1,106 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {formatChartText} from '@chart/chartText';
+import {validateChart} from '@chart/validation';
+import {parseWrittenPattern} from '@chart/written/parseWrittenPattern';
+import {parseChart, parseProblems, parseRowTexts} from './support';
+
+const readFixture = name => readFileSync(join(__dirname, '../../fixtures/written', `${name}.txt`), 'utf8');
+
+test.each([
+  ['R1. k4\nR2. p4', 'k4|p4'],
+  ['1st row: k4\n2nd row: As 1st row.', 'k4|k4'],
+  ['1. k4\n2) p4', 'k4|p4'],
+  ['- **Row 1:** k4\r\n\r\n• Row 2 – p4', 'k4|p4'],
+  ['Cast on 4. Row 1: knit. Row 2: purl.', 'k4|p4'],
+  ['Rows 1 and 3: k4\nRow 2: p4', 'k4|p4|k4'],
+  ['Row 1: k4\nRow 2: p4\nRows 3-6: repeat rows 1-2', 'k4|p4|k4|p4|k4|p4'],
+  ['Row 1: k4\nRow 2: p4\nRepeat these 2 rows once more.', 'k4|p4|k4|p4'],
+  ['Row 1: k4\nRow 2: p4\nWork rows 1 and 2 a total of 2 times.', 'k4|p4|k4|p4'],
+  ['Row 1: k4\nRow 2 and all even rows: purl\nRow 3: p4', 'k4|p4|p4|p4'],
+  ['Row 1 (RS): k4\nRow 3: k4\nAll WS rows: purl', 'k4|p4|k4|p4'],
+  ['Row 1: k1, p3\nRow 2: knit the knits and purl the purls', 'k1, p3|k3, p1'],
+  ['CO 4\nKnit 2 rows.\nNext row: purl', 'k4|k4|p4'],
+  ['Row 1: k2, p2\nRepeat row 1 for pattern.', 'k2, p2|k2, p2'],
+  ['Row 1: k4\nRow 2: p4\nBorder\nRow 1: p4', 'k4|p4|p4'],
+])('orders the rows of %j', (text, expected) => {
+  expect(parseRowTexts(text).join('|')).toBe(expected);
+});
+
+test.each([
+  ['', {kind: 'noRows'}],
+  ['Row 1: k4', {kind: 'tooShort'}],
+  ['Row 1: k4\nRow 3: k4', {kind: 'missingRow', expected: 2}],
+  ['Row 1: k4\nRow 1: p4', {kind: 'duplicateRow', rowNumber: 1}],
+  ['Rows 1-81: k4', {kind: 'tooTall', rowNumber: 81}],
+  ['Round 1: k4\nRound 2: k4', {kind: 'unsupportedRound', lineNumber: 1}],
+  ['Row 1 (RS): k4\nRow 2 (RS): k4', {kind: 'sideConflict', rowNumber: 2}],
+  ['Rows 1-2: k4\nRows 3-5: repeat rows 1-2', {kind: 'rowRepeatMismatch', rowNumber: 3}],
+  ['Rows 1-2: k4\nRepeat rows 1-2 3 times', {kind: 'ambiguousRowRepeat', lineNumber: 2}],
+  ['CO 4\nRow 1: k1, yo, k1, yo, k to end\nRepeat row 1 until there are 9 sts', {kind: 'unreachableCount'}],
+  ['Row 1: k4\nIncrease 5 sts evenly.\nRow 2: purl', {kind: 'unreadableText', lineNumber: 2}],
+  ['Rows 1-2: k4\nWork 10 rows in moss stitch.', {kind: 'unreadableText', lineNumber: 2}],
+  ['Rows 1-2: k8\nBind off 3 sts.\nRow 3: knit', {kind: 'unreadableText', lineNumber: 2}],
+  ['Rows 1-2: k8\nCast on 3 sts.\nRow 3: knit', {kind: 'unreadableText', lineNumber: 2}],
+])('rejects %j', (text, expected) => {
+  expect(parseProblems(text)[0]).toMatchObject(expected);
+});
+
+test('rejects text over 50,000 characters', () => {
+  expect(parseProblems('k'.repeat(50_001))).toMatchObject([{kind: 'textTooLong'}]);
+});
+
+test('asks for a missing cast-on and lists the counts that fit', () => {
+  expect(parseWrittenPattern('Row 1: k1, *k9, p9; rep from *\nRow 2: purl')).toEqual({
+    problems: [{kind: 'missingCastOn'}],
+    fittingCastOnCounts: [19, 37, 55],
+  });
+});
+
+test.each(['Cast on a multiple of 10', 'Cast on 10 + 1', 'Cast on 20 (24, 28) sts'])(
+  'takes no count from %j',
+  line => {
+    expect(parseProblems(`${line}\nRows 1-2: knit`)).toMatchObject([{kind: 'missingCastOn'}]);
+  },
+);
+
+test('uses the supplied cast-on', () => {
+  expect(parseRowTexts('Rows 1-2: knit', {castOnCount: 7})).toEqual(['k7', 'k7']);
+});
+
+test('derives the cast-on from a later row when only one count fits', () => {
+  expect(parseRowTexts('Row 1: knit\nRow 2: k2, p3')).toEqual(['k5', 'k2, p3']);
+});
+
+test('offers a set-up row for a pattern that starts on the wrong side', () => {
+  expect(parseProblems('Row 1 (WS): p4\nRow 2: k4')).toMatchObject([
+    {kind: 'wrongSideStart', canAddSetUpRow: true},
+  ]);
+});
+
+test('adds the set-up row on request', () => {
+  expect(parseRowTexts('Row 1 (WS): p4\nRow 2: yo, ssk, k2', {shouldAddSetUpRow: true})).toEqual([
+    'k4',
+    'p4',
+    'yo, ssk, k2',
+  ]);
+});
+
+test('centres shorter rows between no-stitch cells', () => {
+  expect(formatChartText(parseChart('Row 1: k4\nRow 2: p1, yo, p2, yo, p1').grid)).toBe('.o..o.\nx....x');
+});
+
+test('lists text that it does not chart', () => {
+  const {notices} = parseChart('Rib\nUse 4 mm needles\nRows 1-2 (RS): k2, p2\nyo = yarn over');
+  expect(notices.map(({words}) => words)).toEqual(['Use 4 mm needles', 'yo = yarn over']);
+});
+
+test.each([
+  ['horseshoe-lace', 'Horseshoe lace', 31],
+  ['vine-lace', 'Vine lace', 31],
+  ['dishcloth', 'Small dishcloth', 16],
+])('charts the %s fixture', (name, title, width) => {
+  const result = parseChart(readFixture(name));
+  expect(result).toMatchObject({title, grid: {width, height: 24}});
+  expect(validateChart(result.grid).errors).toEqual([]);
+});
