@@ -17,6 +17,11 @@ export function getHookCapsules({length}: Tool): Capsule[] {
   const lip: Capsule = {start: [2.9, 1.5, 0], end: [6.3, 2.1, 0], startRadius: 0.7, endRadius: 0.45};
   const neck: Capsule = {start: [2.9, -1.2, 0], end: neckEnd, startRadius: 0.8, endRadius: 0.75};
   const throat: Capsule = {start: neckEnd, end: shaftStart, startRadius: 0.75, endRadius: HOOK_RADIUS};
-  const shaft: Capsule = {start: shaftStart, end: [length, 0, 0], startRadius: HOOK_RADIUS, endRadius: HOOK_RADIUS};
+  const shaft: Capsule = {
+    start: shaftStart,
+    end: [length, 0, 0],
+    startRadius: HOOK_RADIUS,
+    endRadius: HOOK_RADIUS,
+  };
   return [head, lip, neck, throat, shaft];
 }

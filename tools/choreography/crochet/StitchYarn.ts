@@ -1,0 +1,98 @@
+import type {Vec3} from '@engine/vec3';
+
+import type {Particle} from '../../solver/Particle';
+import {findNearestIndex} from '../../solver/polyline';
+import type {Section} from '../../solver/Section';
+import type {Pin} from '../../solver/Simulation';
+import {checkRestShapes} from '../castOn/restShape';
+import type {CrochetBuilder} from './controls';
+import {getLastPoint, getStitchPaths, type Stitch, type StitchPaths} from './stitchPaths';
+import type {PostLoop} from './stitchShapes';
+import type {RestingSection, Work} from './Work';
+
+/** Divides the working yarn into the sections of one stitch as the hook forms them. */
+export class StitchYarn {
+  readonly stitch: Stitch;
+  private readonly builder: CrochetBuilder;
+  private readonly work: Work;
+  private readonly paths: StitchPaths;
+  private readonly top: RestingSection;
+  private readonly postLoops: RestingSection[] = [];
+  /** Taut sections slide freely, so these keep each boundary between two of them at its rest position. */
+  private readonly boundaryPins: Pin[] = [];
+
+  constructor(builder: CrochetBuilder, work: Work, stitch: Stitch) {
+    this.builder = builder;
+    this.work = work;
+    this.stitch = stitch;
+    this.paths = getStitchPaths(work.live.end, stitch);
+    this.top = {section: work.live.loop, path: this.paths.top};
+  }
+
+  getNextPostLoop(): PostLoop | undefined {
+    return this.stitch.shape.postLoops[this.postLoops.length];
+  }
+
+  /** Makes the working yarn up to the scene point `end` the next post loop. */
+  splitPostLoop(end: Vec3): Section {
+    const {yarn} = this.builder;
+    const {live, mapToScene} = this.work;
+    const section = live.workingYarn;
+    const path = this.paths.postLoops[this.postLoops.length];
+    live.workingYarn = yarn.splitSection(section, end);
+    this.postLoops.push({section, path});
+    this.boundaryPins.push(yarn.addPin(section, end, () => mapToScene(getLastPoint(path))));
+    return section;
+  }
+
+  /** Makes the loop of working yarn whose head is `head` the next post loop. */
+  splitDrawnLoop(head: Particle): Section {
+    const end = getLastPoint(this.paths.postLoops[this.postLoops.length]);
+    return this.splitPostLoop(this.findNearestPoint(this.getLegs(head).front, end));
+  }
+
+  /** Pulls loops that have left the hook to their rest shapes. */
+  restLoops(sections: Section[]): void {
+    for (const loop of [this.top, ...this.postLoops]) {
+      if (sections.includes(loop.section)) this.work.restSection(loop);
+    }
+  }
+
+  /** Makes the loop of working yarn whose head is `head` the live loop, and adds the stitch to the work. */
+  splitLiveLoop(head: Particle): Section {
+    const {yarn} = this.builder;
+    const {end} = this.paths;
+    const legs = this.getLegs(head);
+    const rise = {section: this.work.live.workingYarn, path: this.paths.rise};
+    const loop = yarn.splitSection(rise.section, this.findNearestPoint(legs.back, end.backLeg[0]));
+    const exit = {
+      section: yarn.splitSection(loop, this.findNearestPoint(legs.front, end.exit[0])),
+      path: end.exit,
+    };
+    const workingYarn = yarn.splitSection(exit.section, this.work.mapToScene(getLastPoint(end.exit)));
+    this.boundaryPins.forEach(pin => yarn.removePin(pin));
+    this.work.restSection(rise);
+    this.work.restSection(exit);
+    this.work.addStitch(this.stitch, {top: this.top, post: [...this.postLoops, rise, exit]});
+    this.work.live = {end, loop, workingYarn};
+    return loop;
+  }
+
+  /** Reports each section that cannot reach its rest shape, which means that the hook made another stitch. */
+  checkTopology(): void {
+    const {top, post} = this.work.getSections(this.stitch);
+    const postEntries = post.map(({section}, index) => [`post[${index}]`, section]);
+    checkRestShapes(this.builder, {top: top.section, ...Object.fromEntries(postEntries)});
+  }
+
+  private getLegs(head: Particle): {back: Vec3[]; front: Vec3[]} {
+    const {workingYarn} = this.work.live;
+    const headIndex = workingYarn.particles.indexOf(head);
+    const points = workingYarn.getPoints();
+    return {back: points.slice(0, headIndex), front: points.slice(headIndex + 1)};
+  }
+
+  private findNearestPoint(points: Vec3[], workPoint: Vec3): Vec3 {
+    return points[findNearestIndex(points, this.work.mapToScene(workPoint))];
+  }
+}

@@ -1,0 +1,89 @@
+// A flat swatch in one strand: a slip knot, a foundation chain, then rows that each start with a turning chain.
+import {addVectors, subtractVectors, type Vec3} from '@engine/vec3';
+
+import {TIGHT_KNOT} from '../castOn/slipKnotShapes';
+import {getStitchEnd, getTopHole, type Placement, type Stitch} from './stitchPaths';
+import {CHAIN, STITCH_WIDTH, type StitchShape} from './stitchShapes';
+import type {WorkLayout} from './Work';
+
+/** The first chain's bump starts around the edge of the row below. */
+// prettier-ignore
+const FIRST_TURNING_CHAIN: StitchShape = {...CHAIN, rise: [[7.8, 2.2, -1], [4.5, -1.2, -1.3], ...CHAIN.rise.slice(1)]};
+const FIRST_TURNING_CROWN: Vec3 = [7.4, 6.6, 0];
+const TURNING_CHAIN_HEIGHT = 5.6;
+const TURNING_CHAIN_SCALE = 0.7;
+
+// prettier-ignore
+const TAIL: Vec3[] = [[-13, -25, 2], [-10.5, -18, 3], [-5.5, -11, 3.5]];
+const KNOT_OFFSET: Vec3 = [0, 5.3, 0];
+
+export interface SwatchOptions {
+  columnCount: number;
+  /** The stitch of the finished rows. */
+  shape: StitchShape;
+  rowCount: number;
+  /** The stitches of the unfinished top row, from `placeInRow`. */
+  startedRow: Stitch[];
+}
+
+export interface Swatch extends WorkLayout {
+  /** The last finished row, by the column index of the top row. */
+  rowBelow: Stitch[];
+}
+
+/** Column 0 is at the origin, on the crocheter's right. `lean` moves the stitch's top toward +x. */
+export function placeInRow(shape: StitchShape, columnIndex: number, lean: number = 0): Stitch {
+  return {
+    shape,
+    placePoint: ([x, y, z]) => [x - columnIndex * STITCH_WIDTH + (lean * y) / shape.crown[1], y, z],
+  };
+}
+
+/** Returns the chains that climb to the height of `shape`, with their Vs toward +z. */
+function getTurningChains(shape: StitchShape): Stitch[] {
+  const chainCount = Math.max(1, Math.ceil((shape.crown[1] - FIRST_TURNING_CROWN[1]) / TURNING_CHAIN_HEIGHT));
+  return Array.from({length: chainCount}, (_, index) => ({
+    shape: index === 0 ? FIRST_TURNING_CHAIN : CHAIN,
+    placePoint(point) {
+      const [x, y, z] = subtractVectors(point, CHAIN.crown);
+      return addVectors(FIRST_TURNING_CROWN, [-z, index * TURNING_CHAIN_HEIGHT - x * TURNING_CHAIN_SCALE, y]);
+    },
+  }));
+}
+
+function moveStitches(stitches: Stitch[], placeRow: Placement): Stitch[] {
+  return stitches.map(({shape, placePoint}) => ({shape, placePoint: point => placeRow(placePoint(point))}));
+}
+
+/** The slip knot takes the position of `chain`, with its collar in place of that chain's V. */
+function getSlipKnot(chain: Stitch): Pick<WorkLayout, 'leadPaths' | 'start'> {
+  const start = getStitchEnd(chain);
+  const knot = [...TAIL, ...TIGHT_KNOT.collar].map(([x, y, z]) =>
+    chain.placePoint(addVectors([-x, y, -z], KNOT_OFFSET, CHAIN.crown)),
+  );
+  return {leadPaths: [[...knot, start.backLeg[0]]], start};
+}
+
+export function createSwatch({columnCount, shape, rowCount, startedRow}: SwatchOptions): Swatch {
+  const stitches = [...getTurningChains(startedRow[0].shape), ...startedRow];
+  const rows: Stitch[][] = [];
+  let origin: Vec3 = [0, 0, 0];
+  let knotPosition!: Stitch;
+  // From the top down: each row is turned, and ends under the first hole of the row above.
+  for (let depth = 0; depth <= rowCount; depth++) {
+    const isFoundation = depth === rowCount;
+    const rowShape = isFoundation ? CHAIN : shape;
+    const row = Array.from({length: columnCount}, (_, columnIndex) => placeInRow(rowShape, columnIndex));
+    const turnPoint = ([x, y, z]: Vec3): Vec3 => (depth % 2 === 0 ? [-x, y, -z] : [x, y, z]);
+    const rowOrigin = subtractVectors(
+      origin,
+      turnPoint(row[columnCount - 1].placePoint(getTopHole(rowShape))),
+    );
+    const placeRow: Placement = point => addVectors(rowOrigin, turnPoint(point));
+    rows.push(moveStitches(row, placeRow));
+    stitches.unshift(...moveStitches(isFoundation ? [] : getTurningChains(shape), placeRow), ...rows[depth]);
+    [knotPosition] = moveStitches([placeInRow(CHAIN, -1)], placeRow);
+    origin = rowOrigin;
+  }
+  return {...getSlipKnot(knotPosition), stitches, rowBelow: rows[0].reverse()};
+}
