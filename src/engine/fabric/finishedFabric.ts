@@ -1,37 +1,60 @@
 // The piece bound off and relaxed, with its right side toward +z.
-import {CONSUMED_COUNTS} from '@chart/operations';
-import type {ChartGrid, Operation} from '@chart/types';
+import type {ChartGrid} from '@chart/types';
 
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Fabric} from '../types';
-import {completeStrand, listLoops, writeClosedCourses, type YarnStyle} from './fabricStrand';
+import {
+  completeStrand,
+  getLoopStartIndex,
+  listLoops,
+  writeClosedCourses,
+  type YarnStyle,
+} from './fabricStrand';
 import {countBoundOffPoints, writeBindOff} from './finished/bindOff';
+import {resolveContacts} from './finished/contacts';
 import {createFrames} from './finished/frames';
 import {writeRelaxedLegs} from './finished/legs';
 import {relaxNodes} from './finished/relaxation';
 import {EDGES, FEET, HEADS} from './finished/shapes';
-import {DRAW_DIRECTIONS, getCourses, linkCourses, type LoopGraph} from './loopGraph';
+import {getCourses, linkCourses, type LoopGraph} from './loopGraph';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from './loopShape';
 
 export const RELAXED_STYLE: YarnStyle = {feet: FEET, heads: HEADS, edges: EDGES, writeLegs: writeRelaxedLegs};
 
 /** Covers the yarn's radius and the spline's bulge between control points. */
 const BOUNDS_MARGIN = 1.5;
 
-/** Returns the stitch that shows the same face as `operation` when it is worked from the other side. */
-function getMatchingStitch(operation: Operation): Operation {
-  return DRAW_DIRECTIONS[operation] > 0 ? 'p' : 'k';
+/**
+ * Links the chart's rows and a bind-off course. The first and last courses take the faces of the courses two
+ * away, as a knitter casts on and binds off in pattern, so that a rib pulls in right up to its ends.
+ */
+export function buildBoundOffGraph(grid: ChartGrid): LoopGraph {
+  const courses = getCourses(grid);
+  const graph = linkCourses([...courses, courses[grid.height].map(() => 'k')]);
+  const {loopCount, courseCount, courseStarts, children, faces, firstParents} = graph;
+  for (let loopIndex = courseStarts[courseCount - 1]; loopIndex < loopCount; loopIndex++) {
+    const parentIndex = firstParents[loopIndex];
+    const sourceIndex = faces[parentIndex] === 0 ? loopIndex - 1 : firstParents[parentIndex];
+    faces[loopIndex] = faces[sourceIndex] || faces[parentIndex] || 1;
+  }
+  for (let loopIndex = 0; loopIndex < courseStarts[1]; loopIndex++) {
+    faces[loopIndex] = faces[children[children[loopIndex]]];
+  }
+  return graph;
 }
 
-/** Links the chart's rows between a cast-on and a bind-off in pattern, which let a rib pull in to its ends. */
-export function buildBoundOffGraph(grid: ChartGrid): LoopGraph {
-  const rows = getCourses(grid).slice(1);
-  const castOn = rows[0].flatMap(operation =>
-    new Array<Operation>(CONSUMED_COUNTS[operation]).fill(getMatchingStitch(operation)),
-  );
-  const lastRow = rows[rows.length - 1];
-  const groundStitch = lastRow.find(operation => operation !== 'yo')!;
-  const bindOff = lastRow.map(operation => getMatchingStitch(operation === 'yo' ? groundStitch : operation));
-  return linkCourses([castOn, ...rows, bindOff]);
+/** Numbers the spans of feet and heads by their node, within which the shapes keep the yarn clear. */
+function groupSpansByNode(graph: LoopGraph, spanCount: number): Int32Array {
+  const {courseCount, courseStarts, courseIndices, children, faces} = graph;
+  const groups = new Int32Array(spanCount);
+  for (let loopIndex = 0; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
+    const startIndex = getLoopStartIndex(graph, courseIndices[loopIndex], loopIndex);
+    groups.fill(children[loopIndex] + 1, startIndex + ENTRY_PORT_INDEX + 1, startIndex + EXIT_PORT_INDEX - 1);
+    if (faces[loopIndex] === 0) continue;
+    groups.fill(loopIndex + 1, startIndex, startIndex + ENTRY_PORT_INDEX - 1);
+    groups.fill(loopIndex + 1, startIndex + EXIT_PORT_INDEX + 1, startIndex + LOOP_POINT_COUNT - 1);
+  }
+  return groups;
 }
 
 function getExtent(points: Float32Array, axis: number): [min: number, max: number] {
@@ -47,10 +70,12 @@ function getExtent(points: Float32Array, axis: number): [min: number, max: numbe
 
 export function buildFinishedFabric(grid: ChartGrid): Fabric {
   const graph = buildBoundOffGraph(grid);
-  const strand = createStrand(countBoundOffPoints(graph));
+  const pointCount = countBoundOffPoints(graph);
+  const strand = createStrand(pointCount);
   const target = {points: strand.points, frames: createFrames(graph, relaxNodes(graph))};
   writeClosedCourses(target, graph, RELAXED_STYLE);
   writeBindOff(target, graph);
+  resolveContacts(strand.points, groupSpansByNode(graph, pointCount - 1));
   completeStrand(strand);
   const [x, y, z] = [0, 1, 2].map(axis => getExtent(strand.points, axis));
   return {

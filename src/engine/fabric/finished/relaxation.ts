@@ -128,7 +128,7 @@ function setWaleSprings({graph, gauge, x, y, sines, strains}: Mesh, isFirst: boo
       ? restLean
       : (x.values[childIndex] - x.values[loopIndex]) * cosine +
         (y.values[childIndex] - y.values[loopIndex]) * sine;
-    const strain = Math.min(Math.abs(lean) - 1, 5);
+    const strain = Math.min(Math.abs(lean) - 1.8, 5);
     if (strain > strains[loopIndex]) strains[loopIndex] = strain;
     if (strain > strains[childIndex]) strains[childIndex] = strain;
     const minRise = getMinRise(gauge, loopIndex, lean);
