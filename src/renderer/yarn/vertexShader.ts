@@ -1,22 +1,25 @@
 import {MAX_TANGENT_LENGTH} from '@engine/curve';
-import {BEND_END_X, BEND_START_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH} from '@engine/deformation';
+import {BEND_END_X, BEND_SPREAD_PER_DEPTH, BEND_START_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH} from '@engine/deformation';
 
-import {declareFloats} from '../glsl';
+import {declareFloats, LIGHTING_GLSL} from '../glsl';
 import {NOISE_SIZE} from '../noiseTexture';
 import {SPANS_PER_CHUNK} from './chunkGeometry';
+import {RELIEF_GLSL} from './reliefMap';
 
 export const POINT_TEXTURE_WIDTH = 128;
 export const MAX_ROLE_COUNT = 12;
 
 /** The GLSL form of engine/deformation.ts and engine/curve.ts. */
 const CENTRELINE_GLSL = /* glsl */ `
-${declareFloats({MAX_TANGENT_LENGTH, BEND_START_X, BEND_END_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH})}
+${declareFloats({MAX_TANGENT_LENGTH, BEND_START_X, BEND_END_X, BEND_SPREAD_PER_DEPTH, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH})}
 
 struct Span {
   vec4 start;
   vec4 end;
   vec3 startTangent;
   vec3 endTangent;
+  vec3 startCurvature;
+  vec3 endCurvature;
 };
 
 vec3 getDirection(vec3 vector) {
@@ -29,17 +32,31 @@ vec4 getControlPoint(float pointIndex) {
   vec4 point = STRAND_MATRIX * vec4(texel.xyz, 1.0);
   float wedgeWidth = GAP_APEX_WIDTH + max(GAP_APEX_Y - point.y, 0.0) * GAP_WIDTH_PER_DEPTH;
   point.x += dot(GAPS.yw, clamp(0.5 + (point.x - GAPS.xz) / wedgeWidth, 0.0, 1.0));
-  point = mix(point, RIGHT_MATRIX * point, smoothstep(BEND_START_X, BEND_END_X, point.x));
+  float spread = max(0.0, -point.y) * BEND_SPREAD_PER_DEPTH;
+  point = mix(point, RIGHT_MATRIX * point, smoothstep(BEND_START_X - spread, BEND_END_X + spread, point.x));
   return vec4(point.xyz, texel.w);
+}
+
+// Returns the unit direction and the length.
+vec4 getChord(vec4 start, vec4 end) {
+  float chordLength = max(distance(start.xyz, end.xyz), 1e-6);
+  return vec4((end.xyz - start.xyz) / chordLength, chordLength);
 }
 
 Span getSpan(float spanIndex) {
   vec4 start = getControlPoint(spanIndex);
   vec4 end = getControlPoint(spanIndex + 1.0);
-  vec3 incoming = getDirection(start.xyz - getControlPoint(spanIndex - 1.0).xyz);
-  vec3 chord = getDirection(end.xyz - start.xyz);
-  vec3 outgoing = getDirection(getControlPoint(spanIndex + 2.0).xyz - end.xyz);
-  return Span(start, end, getDirection(incoming + chord), getDirection(chord + outgoing));
+  vec4 incoming = getChord(getControlPoint(spanIndex - 1.0), start);
+  vec4 chord = getChord(start, end);
+  vec4 outgoing = getChord(end, getControlPoint(spanIndex + 2.0));
+  return Span(
+    start,
+    end,
+    getDirection(incoming.xyz + chord.xyz),
+    getDirection(chord.xyz + outgoing.xyz),
+    2.0 * (chord.xyz - incoming.xyz) / (chord.w + incoming.w),
+    2.0 * (outgoing.xyz - chord.xyz) / (outgoing.w + chord.w)
+  );
 }
 
 // Returns the point at t and the unit tangent there, as columns.
@@ -129,16 +146,25 @@ out vec3 albedo;
 out vec3 viewPosition;
 out vec3 viewTangent;
 out vec3 viewOffset;
+out vec3 viewCurvature;
 out vec3 plyNormal;
 out vec4 surface;
 ${CENTRELINE_GLSL}
 ${ORIENTATION_GLSL}
+#ifdef RELIEF
+${LIGHTING_GLSL}
+${RELIEF_GLSL}
+#endif
 
-vec3 getAlbedo(float pointIndex) {
+// A role fades out over one span, or over ROLE_FADE_LENGTH of a longer one.
+const float ROLE_FADE_LENGTH = 4.0;
+
+vec3 getAlbedo(float pointIndex, float chordLength) {
+  float fadeWidth = ROLE_FADE_LENGTH / max(chordLength, ROLE_FADE_LENGTH);
   vec3 blended = colors[0];
   for (int index = 0; index < ROLE_COUNT; index++) {
     vec4 role = state[${STATE_OFFSETS.roles} + index];
-    float coverage = 1.0 - smoothstep(0.0, 1.0, max(role.x - pointIndex, pointIndex - role.y));
+    float coverage = 1.0 - smoothstep(0.0, fadeWidth, max(role.x - pointIndex, pointIndex - role.y));
     blended = mix(blended, colors[int(role.w)], coverage * role.z);
   }
   return blended;
@@ -167,7 +193,7 @@ void main() {
 #ifdef HALO
   float radius = HALO_RADIUS;
 #else
-  float radius = RADIUS;
+  float radius = RIDGE_RADIUS;
   if (SIDE_COUNT > 1.0) {
     radial = viewRotation * rotateNormal(ringNormal, tangent, TAU * fract(position.z) + reduceTwist(twist, SIDE_COUNT) * t);
     // The polygon circumscribes the yarn, and the fragment shader trims it to the plies' outline.
@@ -177,11 +203,17 @@ void main() {
   viewOffset = radius * (radial * cos(latitude) + viewTangent * sin(latitude));
   viewPosition = viewCentre + viewOffset;
   plyNormal = viewRotation * rotateNormal(ringNormal, tangent, reduceTwist(twist, PLY_COUNT) * t);
-  albedo = getAlbedo(spanIndex + t);
+  viewCurvature = viewRotation * mix(span.startCurvature, span.endCurvature, t);
+  albedo = getAlbedo(spanIndex + t, getChord(span.start, span.end).w);
+#ifdef RELIEF
+  float exposure = getReliefExposure(curve[0], getDirection(-viewCentre) * viewRotation, KEY_DIRECTION * viewRotation);
+#else
+  float exposure = 1.0;
+#endif
 
   // Wrapping at the noise period keeps the interpolated turn count precise on a long strand.
   float turnCount = mod(span.start.w / PLY_PITCH, NOISE_SIZE) + ((span.end.w - span.start.w) * t + latitude) / PLY_PITCH;
-  surface = vec4(turnCount, -viewCentre.z * pixelAngle, 1.0, SIDE_COUNT);
+  surface = vec4(turnCount, -viewCentre.z * pixelAngle, exposure, SIDE_COUNT);
   gl_Position = projectionMatrix * vec4(viewPosition, 1.0);
 }
 `;
