@@ -1,10 +1,10 @@
 import {WebGLRenderer} from 'three';
 
-import type {Frame, Strand} from '@engine/types';
+import type {Strand} from '@engine/types';
 
 import {FrameScene} from './FrameScene';
 import {OrbitCamera} from './OrbitCamera';
-import type {Appearance, Orbit} from './types';
+import type {Appearance, Orbit, SceneFrame} from './types';
 
 /** expo-gl has no canvas. This is the part of one that three uses. */
 function createCanvasStub(): HTMLCanvasElement {
@@ -38,7 +38,7 @@ export class FrameRenderer {
   }
 
   /** Meshes are rebuilt when `frame` belongs to another motion or `appearance` is another object. */
-  renderFrame(frame: Frame, orbit: Orbit, appearance: Appearance): void {
+  renderFrame(frame: SceneFrame, orbit: Orbit, appearance: Appearance): void {
     const firstStrand = frame.strands[0];
     const previous = this.current;
     if (this.current?.appearance !== appearance || this.current.firstStrand !== firstStrand) {

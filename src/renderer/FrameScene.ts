@@ -1,12 +1,10 @@
 import {Scene} from 'three';
 
-import type {Frame} from '@engine/types';
-
 import {createBackground} from './background';
 import {createNoiseTexture} from './noiseTexture';
 import type {OrbitCamera} from './OrbitCamera';
 import {ToolMesh} from './tools/ToolMesh';
-import type {Appearance} from './types';
+import type {Appearance, SceneFrame} from './types';
 import {YarnLayer} from './yarn/YarnLayer';
 
 /** The meshes for the frames of one motion in one appearance. */
@@ -17,17 +15,17 @@ export class FrameScene {
   private readonly yarn: YarnLayer;
   private readonly tools: ToolMesh[];
 
-  constructor({strands, tools}: Frame, appearance: Appearance) {
+  constructor(frame: SceneFrame, appearance: Appearance) {
     this.root.scale.x = appearance.isMirrored ? -1 : 1;
     this.root.updateMatrix();
     this.root.matrixAutoUpdate = false;
     this.background = createBackground(appearance.backgroundColors);
-    this.yarn = new YarnLayer(this.root, strands, appearance, this.noiseTexture);
-    this.tools = tools.map(tool => new ToolMesh(tool, appearance.needleLook, this.noiseTexture));
+    this.yarn = new YarnLayer(this.root, frame, appearance, this.noiseTexture);
+    this.tools = frame.tools.map(tool => new ToolMesh(tool, appearance.needleLook, this.noiseTexture));
     this.root.add(this.background, ...this.tools.map(({root}) => root));
   }
 
-  update(frame: Frame, camera: OrbitCamera): void {
+  update(frame: SceneFrame, camera: OrbitCamera): void {
     this.yarn.update(camera);
     this.tools.forEach((mesh, index) => mesh.update(frame.tools[index]));
   }

@@ -1,12 +1,12 @@
 import type {ExpoWebGLRenderingContext} from 'expo-gl';
 
-import type {Fabric, Frame} from '@engine/types';
+import type {Fabric} from '@engine/types';
 
 import {DEFAULT_APPEARANCE} from './appearance';
 import {FrameRenderer} from './FrameRenderer';
 import {FrameScheduler} from './FrameScheduler';
 import {OrbitController} from './OrbitController';
-import type {Appearance} from './types';
+import type {Appearance, SceneFrame} from './types';
 
 export interface Surface {
   /** `supportsWebGL2` is set by expo-gl's native code and missing from its types. */
@@ -27,7 +27,7 @@ export class Viewport {
   private renderer: FrameRenderer | null = null;
 
   constructor(
-    private readonly computeFrame: (elapsedMs: number, aspect: number) => Frame,
+    private readonly computeFrame: (elapsedMs: number, aspect: number) => SceneFrame,
     panBounds?: Fabric['bounds'],
   ) {
     this.orbit = new OrbitController(() => this.requestFrame(), panBounds);

@@ -1,4 +1,10 @@
 import type {NeedleLook, YarnLook} from '@constants/looks';
+import type {Fabric, Frame} from '@engine/types';
+
+export interface SceneFrame extends Frame {
+  /** Set when the only strand is a finished fabric, which never changes and so can be shaded by its relief. */
+  fabricBounds?: Fabric['bounds'];
+}
 
 /** Colours are CSS hex strings. */
 export interface Appearance {

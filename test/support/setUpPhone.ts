@@ -10,6 +10,7 @@ jest.mock('expo-crypto', () => {
   const {randomUUID, randomFillSync} = require('node:crypto');
   return {randomUUID, getRandomValues: randomFillSync};
 });
+jest.mock('expo-gl', () => require('./gl/mockExpoGl'));
 jest.mock('expo-localization', () => ({getLocales: jest.fn(() => [{languageTag: 'en-US'}])}));
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context'),

@@ -38,13 +38,15 @@ export class ToolMesh {
 
   update(tool: Tool): void {
     const isOpaque = tool.opacity >= 1;
+    // The most translucent tool is drawn last, so that its depth hides no other.
+    const renderOrder = isOpaque ? RENDER_ORDER.opaqueTool : RENDER_ORDER.translucentTool + 1 - tool.opacity;
     this.root.matrix.copy(tool.matrix);
     this.root.matrixWorldNeedsUpdate = true;
     this.material.uniforms.opacity.value = tool.opacity;
     this.model.update?.(tool);
     for (const mesh of this.meshes) {
       mesh.material = isOpaque ? this.material : this.translucentPasses;
-      mesh.renderOrder = isOpaque ? RENDER_ORDER.opaqueTool : RENDER_ORDER.translucentTool;
+      mesh.renderOrder = renderOrder;
     }
   }
 

@@ -14,6 +14,8 @@ const PLANE_STRIDE = 4;
 /** three lists a frustum's four side planes first. */
 const SIDE_PLANE_COUNT = 4;
 
+const CULLED = -1;
+
 const frustum = new Frustum();
 const rightProjection = new Matrix4();
 
@@ -50,16 +52,20 @@ export class ChunkTree {
     );
 
     let count = 0;
-    const visitNode = (node: number, start: number, size: number): void => {
-      if (start > lastChunk || start + size <= firstChunk || this.isCulled(node)) return;
-      if (size === 1) {
-        target[count++] = start;
+    const visitNode = (node: number, start: number, size: number, parentMask: number): void => {
+      if (start > lastChunk || start + size <= firstChunk) return;
+      const planeMask = this.clipNode(node, parentMask);
+      if (planeMask === CULLED) return;
+      if (planeMask === 0 || size === 1) {
+        const end = Math.min(start + size, lastChunk + 1);
+        for (let chunkIndex = Math.max(start, firstChunk); chunkIndex < end; chunkIndex++)
+          target[count++] = chunkIndex;
       } else {
-        visitNode(2 * node, start, size / 2);
-        visitNode(2 * node + 1, start + size / 2, size / 2);
+        visitNode(2 * node, start, size / 2, planeMask);
+        visitNode(2 * node + 1, start + size / 2, size / 2, planeMask);
       }
     };
-    visitNode(1, 0, this.leafCount);
+    visitNode(1, 0, this.leafCount, 2 ** SIDE_PLANE_COUNT - 1);
     return count;
   }
 
@@ -110,25 +116,32 @@ export class ChunkTree {
     }
   }
 
-  /** A deformed point lies between its left and right images, so it is outside a plane if both are. */
-  private isCulled(node: number): boolean {
+  /** Returns CULLED, or the planes of `parentMask` that the node's descendants must still be tested against. */
+  private clipNode(node: number, parentMask: number): number {
     const boxOffset = node * BOX_STRIDE;
-    for (let offset = 0; offset < this.planes.length; offset += 2 * PLANE_STRIDE) {
-      if (this.isOutside(boxOffset, offset) && this.isOutside(boxOffset, offset + PLANE_STRIDE)) return true;
+    let planeMask = 0;
+    for (let index = 0; index < SIDE_PLANE_COUNT; index++) {
+      if ((parentMask & (1 << index)) === 0) continue;
+      const planeOffset = index * 2 * PLANE_STRIDE;
+      const side = this.getBoxSide(boxOffset, planeOffset);
+      // A deformed point lies between its left and right images, so it is on the side that both are on.
+      if (side === 0 || side !== this.getBoxSide(boxOffset, planeOffset + PLANE_STRIDE))
+        planeMask |= 1 << index;
+      else if (side < 0) return CULLED;
     }
-    return false;
+    return planeMask;
   }
 
-  private isOutside(boxOffset: number, planeOffset: number): boolean {
+  /** Returns -1 for a box wholly outside the plane, 1 for one wholly inside, and otherwise 0. */
+  private getBoxSide(boxOffset: number, planeOffset: number): number {
     const {boxes, planes} = this;
-    const x = planes[planeOffset];
-    const y = planes[planeOffset + 1];
-    const z = planes[planeOffset + 2];
-    return (
-      x * boxes[boxOffset + (x > 0 ? 3 : 0)] +
-        y * boxes[boxOffset + (y > 0 ? 4 : 1)] +
-        z * boxes[boxOffset + (z > 0 ? 5 : 2)] <
-      -planes[planeOffset + 3]
-    );
+    let minDistance = planes[planeOffset + 3];
+    let maxDistance = minDistance;
+    for (let axis = 0; axis < 3; axis++) {
+      const weight = planes[planeOffset + axis];
+      minDistance += weight * boxes[boxOffset + (weight > 0 ? axis : axis + 3)];
+      maxDistance += weight * boxes[boxOffset + (weight > 0 ? axis + 3 : axis)];
+    }
+    return maxDistance < 0 ? -1 : minDistance >= 0 ? 1 : 0;
   }
 }

@@ -4,8 +4,9 @@ import type {Strand} from '@engine/types';
 import {ROLE_COLORS} from '@styles/sceneColors';
 
 import type {OrbitCamera} from '../OrbitCamera';
-import type {Appearance} from '../types';
+import type {Appearance, SceneFrame} from '../types';
 import {selectDetailLevel} from './detailLevels';
+import {createReliefMap, type ReliefMap} from './reliefMap';
 import {ROLE_ORDER, StrandMesh} from './StrandMesh';
 
 const projection = new Matrix4();
@@ -16,20 +17,29 @@ function isDrawn({startIndex, endIndex}: Strand): boolean {
 
 /** Draws a motion's strands as one yarn. They share a detail level, so that their end rings coincide. */
 export class YarnLayer {
+  private readonly strands: readonly Strand[];
+  private readonly relief: ReliefMap | undefined;
   private readonly meshes: StrandMesh[];
   private readonly pixelAngle = {value: 0};
 
   constructor(
     private readonly parent: Object3D,
-    private readonly strands: readonly Strand[],
+    {strands, fabricBounds}: SceneFrame,
     {yarnLook, yarnColor}: Appearance,
     noiseTexture: Texture,
   ) {
+    this.strands = strands;
+    this.relief = fabricBounds && createReliefMap(strands[0], fabricBounds);
     const colors = [yarnColor, ...ROLE_ORDER.map(role => ROLE_COLORS[role])];
     const uniforms = {
       colors: {value: new Float32Array(colors.flatMap(color => new Color(color).toArray()))},
       noiseTexture: {value: noiseTexture},
       pixelAngle: this.pixelAngle,
+      ...(this.relief && {
+        reliefTexture: {value: this.relief.texture},
+        reliefOrigin: {value: this.relief.origin},
+        reliefSize: {value: this.relief.size},
+      }),
     };
     this.meshes = strands.map(strand => new StrandMesh(strand, yarnLook, uniforms));
     this.meshes.forEach(({core, halo}) => parent.add(core, halo));
@@ -50,5 +60,6 @@ export class YarnLayer {
 
   dispose(): void {
     this.meshes.forEach(mesh => mesh.dispose());
+    this.relief?.texture.dispose();
   }
 }

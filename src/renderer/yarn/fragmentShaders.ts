@@ -6,6 +6,7 @@ in vec3 albedo;
 in vec3 viewPosition;
 in vec3 viewTangent;
 in vec3 viewOffset;
+in vec3 viewCurvature;
 in vec3 plyNormal;
 in vec4 surface;
 #define TURN_COUNT surface.x
@@ -14,6 +15,16 @@ in vec4 surface;
 #define IS_RIBBON (surface.w < 1.5)
 ${LIGHTING_GLSL}
 ${NOISE_GLSL}
+
+// Yarn bends around other yarn or a tool, so the inside of a bend is a crevice.
+float getExposure(vec3 direction) {
+  return EXPOSURE * (1.04 - 0.42 * smoothstep(-0.12, 0.5, dot(viewCurvature, direction)));
+}
+
+// Rises to 1 as the yarn narrows to a pixel, where shading across it would shimmer.
+float getFlatness() {
+  return smoothstep(0.3, 1.6, PIXEL_SIZE / RADIUS);
+}
 
 // Light that reaches a crevice has scattered through several fibres, so shade is saturated, not grey.
 vec3 shadeFibre(vec3 irradiance, float exposure) {
@@ -30,9 +41,9 @@ void main() {
   vec3 eye = normalize(-viewPosition);
   vec3 tangent = normalize(viewTangent);
   vec3 side = cross(tangent, eye);
-  vec3 offset = viewOffset / RADIUS;
+  vec3 offset = viewOffset / RIDGE_RADIUS;
   vec3 bulge = IS_RIBBON ? normalize(cross(side, tangent) + 0.05 * eye) * sqrt(max(1.0 - dot(offset, offset), 0.0)) : vec3(0.0);
-  vec3 radial = normalize(offset + bulge);
+  vec3 radial = normalize(mix(offset + bulge, eye, 0.9 * getFlatness()));
   vec3 around = cross(tangent, radial);
 
   float angle = atan(dot(radial, cross(tangent, plyNormal)), dot(radial, plyNormal) + 1e-9);
@@ -53,7 +64,7 @@ void main() {
   vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * fibre.x * 0.6));
 
   float facing = max(dot(radial, eye), 0.0);
-  float exposure = EXPOSURE * mix(0.62, 1.0, facing);
+  float exposure = getExposure(radial) * mix(0.7, 1.0, facing) * (1.0 - 0.25 * getFlatness());
   exposure *= 1.0 - 0.42 * mix(0.2, groove * groove, detail);
   exposure *= 1.06 + FIBRE_CONTRAST * (0.6 * fibre.y + 0.35 * tuft.z);
   vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
@@ -79,16 +90,19 @@ void main() {
   float falloff = 1.0 - smoothstep(0.3 * RADIUS, HALO_RADIUS, axisDistance);
   float shadow = 0.5 * min(RADIUS, 1.0) * falloff * falloff * (1.0 - 0.6 * dot(radial, KEY_DIRECTION));
 
-  float height = max(axisDistance - RADIUS * (1.0 - GROOVE_DEPTH), 0.0);
+  float height = max(axisDistance - RIDGE_RADIUS * (1.0 - GROOVE_DEPTH), 0.0);
   float along = TURN_COUNT * PLY_PITCH;
   float lateral = height + 9.0 * sign(dot(radial, side));
   float curl = getNoise(vec2(along, lateral), PIXEL_SIZE).x;
   float forward = getNoise(vec2(5.0 * along + 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).y;
   float backward = getNoise(vec2(4.0 * along - 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).z;
   float density = max(1.0 - height / FUZZ_LENGTH, 0.0);
-  float fuzz = FUZZ_OPACITY * density * (0.55 * density + 0.7 * smoothstep(0.1, 0.45, max(forward, backward)));
+  float fuzz = FUZZ_OPACITY * density * (0.8 * density * density + 0.55 * smoothstep(0.1, 0.45, max(forward, backward)));
+  // A fringe about a pixel wide antialiases the yarn's outline where there is no multisampling.
+  fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 
-  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(normalize(radial + vec3(0.0, 0.0, 1.3)), 0.6), 0.85 * EXPOSURE));
+  vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
+  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), 0.75 * getExposure(direction)));
   gl_FragColor = stability * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
 }
 `;

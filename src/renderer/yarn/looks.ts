@@ -26,8 +26,8 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     GROOVE_DEPTH: 0.2,
     FIBRE_CONTRAST: 0.55,
     LUSTRE: 0.03,
-    FUZZ_OPACITY: 0.6,
-    FUZZ_LENGTH: 0.5,
+    FUZZ_OPACITY: 1,
+    FUZZ_LENGTH: 0.9,
   },
   cotton: {
     RADIUS: 0.92 * YARN_RADIUS,
@@ -56,7 +56,7 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     GROOVE_DEPTH: 0.26,
     FIBRE_CONTRAST: 0.7,
     LUSTRE: 0.02,
-    FUZZ_OPACITY: 0.55,
-    FUZZ_LENGTH: 0.55,
+    FUZZ_OPACITY: 0.9,
+    FUZZ_LENGTH: 0.8,
   },
 };

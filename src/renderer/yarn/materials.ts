@@ -15,15 +15,24 @@ export function createYarnMaterials(
   look: YarnLook,
   uniforms: Uniforms,
 ): {core: ShaderMaterial; halo: ShaderMaterial} {
-  const constants = declareFloats({...YARN_PARAMETERS[look], HALO_RADIUS, TAU: 2 * Math.PI});
+  const parameters = YARN_PARAMETERS[look];
+  // A groove's depth averages a third of GROOVE_DEPTH, so the yarn's mean radius is RADIUS.
+  const RIDGE_RADIUS = parameters.RADIUS / (1 - parameters.GROOVE_DEPTH / 3);
+  const constants = declareFloats({...parameters, RIDGE_RADIUS, HALO_RADIUS, TAU: 2 * Math.PI});
   const vertexShader = constants + YARN_VERTEX_SHADER;
+  const defines = {RELIEF: 'reliefTexture' in uniforms};
   return {
-    core: new ShaderMaterial({uniforms, vertexShader, fragmentShader: constants + CORE_FRAGMENT_SHADER}),
+    core: new ShaderMaterial({
+      uniforms,
+      defines,
+      vertexShader,
+      fragmentShader: constants + CORE_FRAGMENT_SHADER,
+    }),
     halo: new ShaderMaterial({
       uniforms,
       vertexShader,
       fragmentShader: constants + HALO_FRAGMENT_SHADER,
-      defines: {HALO: true},
+      defines: {...defines, HALO: true},
       transparent: true,
       premultipliedAlpha: true,
       depthWrite: false,

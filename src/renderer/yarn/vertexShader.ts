@@ -1,5 +1,11 @@
 import {MAX_TANGENT_LENGTH} from '@engine/curve';
-import {BEND_END_X, BEND_SPREAD_PER_DEPTH, BEND_START_X, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH} from '@engine/deformation';
+import {
+  BEND_END_X,
+  BEND_SPREAD_PER_DEPTH,
+  BEND_START_X,
+  GAP_APEX_WIDTH,
+  GAP_WIDTH_PER_DEPTH,
+} from '@engine/deformation';
 
 import {declareFloats, LIGHTING_GLSL} from '../glsl';
 import {NOISE_SIZE} from '../noiseTexture';

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import type {YarnRole} from '@engine/types';
+import {ROLE_COLORS} from '@styles/sceneColors';
+
+export function RoleLegend(): ReactElement {
+  const {t} = useTranslation('player');
+  return (
+    <View className="flex-row flex-wrap justify-center gap-1" style={{pointerEvents: 'none'}}>
+      {(Object.keys(ROLE_COLORS) as YarnRole[]).map(role => (
+        <View key={role} className="flex-row items-center gap-1.5 rounded-full bg-overlay py-1 pl-2 pr-2.5">
+          <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: ROLE_COLORS[role]}} />
+          <AppText variant="caption" color="onOverlay" maxFontSizeMultiplier={1.4}>
+            {t(`roles.${role}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+const SIDE_PANEL_WIDTH = 340;
+
+const styles = StyleSheet.create({
+  overlay: {position: 'absolute', right: 0, padding: 12, gap: 8, pointerEvents: 'box-none'},
+});
+
+interface SceneLayoutProps {
+  scene: ReactNode;
+  topOverlay?: ReactNode;
+  bottomOverlay?: ReactNode;
+  panel: ReactNode;
+}
+
+export function useIsLandscape(): boolean {
+  const {width, height} = useWindowDimensions();
+  return width > Math.max(height, 1.6 * SIDE_PANEL_WIDTH);
+}
+
+/** Puts the panel below the scene, or beside it in landscape. The scene keeps its parent in both. */
+export function SceneLayout({scene, topOverlay, bottomOverlay, panel}: SceneLayoutProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={{flex: 1, flexDirection: isLandscape ? 'row' : 'column'}}>
+      <View className="flex-1">
+        {scene}
+        <View style={[styles.overlay, {top: 0, left: insets.left}]}>{topOverlay}</View>
+        <View style={[styles.overlay, {bottom: 0, left: insets.left}]}>{bottomOverlay}</View>
+      </View>
+      <View
+        className="bg-surface"
+        style={[
+          {paddingBottom: insets.bottom, paddingRight: insets.right},
+          isLandscape && {width: SIDE_PANEL_WIDTH + insets.right},
+        ]}>
+        {panel}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import {GLView} from 'expo-gl';
+import {useEffect, useState, type ReactElement} from 'react';
+import {PixelRatio, StyleSheet} from 'react-native';
+import type {Viewport} from '@renderer/Viewport';
+import {SceneLoading} from './SceneLoading';
+import {useIsScreenActive} from './useIsScreenActive';
+
+const LOAD_TIMEOUT_MS = 15_000;
+
+interface SceneSurfaceProps {
+  viewport: Viewport;
+  /** In dp. The caller remounts this component when either changes. */
+  width: number;
+  height: number;
+  onReady?: () => void;
+  onError: (error: unknown) => void;
+}
+
+/** Connects `viewport` to a GL surface. */
+export function SceneSurface({viewport, width, height, onReady, onError}: SceneSurfaceProps): ReactElement {
+  const isActive = useIsScreenActive();
+  const [hasFrame, setHasFrame] = useState(false);
+
+  useEffect(() => () => viewport.setSurface(null), [viewport]);
+
+  // iOS stops draining the GL queue while the app is inactive.
+  useEffect(() => {
+    viewport.setActive(isActive);
+    return () => viewport.setActive(false);
+  }, [viewport, isActive]);
+
+  useEffect(() => {
+    if (hasFrame || !isActive) return;
+    const timer = setTimeout(
+      () => onError(new Error(`No frame within ${LOAD_TIMEOUT_MS} ms`)),
+      LOAD_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [hasFrame, isActive, onError]);
+
+  function handleFirstFrame(): void {
+    setHasFrame(true);
+    onReady?.();
+  }
+
+  return (
+    <>
+      <GLView
+        testID="glView"
+        style={StyleSheet.absoluteFill}
+        onLayout={() => viewport.requestFrame()}
+        onContextCreate={context =>
+          viewport.setSurface({
+            context,
+            width: PixelRatio.getPixelSizeForLayoutSize(width),
+            height: PixelRatio.getPixelSizeForLayoutSize(height),
+            onFirstFrame: handleFirstFrame,
+            onError,
+          })
+        }
+      />
+      {!hasFrame && <SceneLoading />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {InstructionList} from '@components/chart/InstructionList';
+import {SceneFallback} from '@components/player/SceneFallback';
+import {SceneLoading} from '@components/player/SceneLoading';
+import {StepList} from '@components/player/StepList';
+import type {SceneContent} from '@hooks/useSceneContent';
+import type {SceneLoader} from '@hooks/useSceneLoader';
+
+/** What a 3D screen shows without a scene: progress, or the written instructions after a failure. */
+export function SceneStatus({
+  loader,
+  content,
+}: {
+  loader: SceneLoader<unknown>;
+  content: SceneContent;
+}): ReactElement {
+  if (!loader.hasFailed) return <SceneLoading />;
+  return (
+    <SceneFallback onRetry={loader.retryLoad}>
+      {content.grid ? <InstructionList grid={content.grid} /> : <StepList lessonId={content.techniqueId} />}
+    </SceneFallback>
+  );
+}

@@ -1,0 +1,42 @@
+import {screen} from '@testing-library/react-native';
+import {YARN_COLORS} from '@styles/sceneColors';
+import {dragScene, layOutScene, openLesson, openScene, performGesture} from '../support/player';
+import {advanceTime, press} from '../support/renderApp';
+
+function openFabric() {
+  return openScene('FabricView', {source: {lessonId: 'seed'}});
+}
+
+test('the finished fabric is one tap from the Player, off the needles', async () => {
+  const app = await openLesson('seed');
+  await press('Finished fabric');
+  await layOutScene();
+  expect(app.getLastDraw().frame.tools).toEqual([]);
+});
+
+test('Wrong side turns the fabric over', async () => {
+  const app = await openFabric();
+  await press('Wrong side', 'radio');
+  await advanceTime(1000);
+  expect(app.getLastDraw().orbit.yaw).toBe(Math.PI);
+});
+
+test('the side control follows an orbit to the back', async () => {
+  await openFabric();
+  await dragScene(350, 0);
+  expect(screen.getByRole('radio', {name: 'Wrong side'})).toBeChecked();
+});
+
+test('a pinch zooms', async () => {
+  const app = await openFabric();
+  await performGesture('zoom', {scale: 1}, {scale: 2});
+  expect(app.getLastDraw().orbit.distance).toBeCloseTo(0.5);
+});
+
+test('the fabric is redrawn in the chosen yarn and colour', async () => {
+  const app = await openFabric();
+  await press('Mohair', 'radio');
+  await press('Cream', 'radio');
+  await advanceTime(50);
+  expect(app.getLastDraw().appearance).toMatchObject({yarnLook: 'mohair', yarnColor: YARN_COLORS.cream});
+});

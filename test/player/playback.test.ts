@@ -1,0 +1,27 @@
+import {advancePosition, splitPosition} from '@engine/playback';
+
+const DURATIONS_MS = [1000, 200, 2000];
+const motion = {stepCount: 3, getStep: stepIndex => ({durationMs: DURATIONS_MS[stepIndex]})};
+
+test('time left over from a step carries into the following ones', () => {
+  expect(advancePosition(motion, {stepIndex: 0, t: 0.5}, 1200, false)).toEqual({
+    stepIndex: 2,
+    t: expect.closeTo(0.25),
+  });
+});
+
+test('the position stops at the end of the last step', () => {
+  expect(advancePosition(motion, {stepIndex: 1, t: 0}, 9000, false)).toEqual({stepIndex: 2, t: 1});
+});
+
+test('looping wraps within the step', () => {
+  expect(advancePosition(motion, {stepIndex: 2, t: 0.75}, 1000, true)).toEqual({stepIndex: 2, t: 0.25});
+});
+
+test.each([
+  [-1, {stepIndex: 0, t: 0}],
+  [1.25, {stepIndex: 1, t: 0.25}],
+  [7, {stepIndex: 2, t: 1}],
+])('slider position %d of 3 steps is %j', (position, expected) => {
+  expect(splitPosition(position, 3)).toEqual(expected);
+});

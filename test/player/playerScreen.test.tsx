@@ -1,0 +1,192 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
+import {AccessibilityInfo} from 'react-native';
+import {parseChartText} from '@chart/chartText';
+import {createPattern} from '@store/patternsSlice';
+import {dragScene, dragSlider, getCaption, layOutScene, openLesson, openScene} from '../support/player';
+import {advanceTime, press, renderApp, setAppState} from '../support/renderApp';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+async function playToEnd() {
+  await dragSlider(0.9999);
+  await press('Play');
+  await advanceTime(500);
+}
+
+describe('playback', () => {
+  test('a lesson opens paused at its first step', async () => {
+    const app = await openLesson('knit');
+    expect(app.getPlayer()).toMatchObject({status: 'paused', stepIndex: 0, t: 0});
+  });
+
+  test('Pause freezes the position', async () => {
+    const app = await openLesson('knit');
+    await press('Play');
+    await advanceTime(300);
+    await press('Pause');
+    const {t} = app.getPlayer();
+    await advanceTime(5000);
+    await press('Play');
+    expect(t).toBeGreaterThan(0);
+    expect(app.getPlayer()).toMatchObject({stepIndex: 0, t});
+  });
+
+  test('scrubbing while playing keeps playing', async () => {
+    const app = await openLesson('garter');
+    await press('Play');
+    await dragSlider(0.5);
+    const {stepIndex} = app.getPlayer();
+    await advanceTime(10_000);
+    expect(app.getPlayer().stepIndex).toBeGreaterThan(stepIndex);
+  });
+
+  test('Play after the end restarts at the first step', async () => {
+    const app = await openLesson('knit');
+    await playToEnd();
+    expect(app.getPlayer().status).toBe('ended');
+    await press('Play');
+    expect(app.getPlayer()).toMatchObject({status: 'playing', stepIndex: 0});
+  });
+
+  test('a repeated step does not advance', async () => {
+    const app = await openLesson('knit');
+    await press('Repeat this step', 'switch');
+    await press('Play');
+    await advanceTime(15_000);
+    expect(app.getPlayer()).toMatchObject({status: 'playing', stepIndex: 0});
+  });
+
+  test('frames within a step do not change the store', async () => {
+    const app = await openLesson('garter');
+    await press('Play');
+    const state = app.store.getState();
+    await advanceTime(500);
+    expect(app.renderFrame.mock.calls.length).toBeGreaterThan(20);
+    expect(app.store.getState()).toBe(state);
+  });
+
+  test('the screen is kept on only while playing', async () => {
+    await openLesson('knit');
+    expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
+    await press('Play');
+    await press('Pause');
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
+  });
+
+  test('leaving the app pauses', async () => {
+    const app = await openLesson('knit');
+    await press('Play');
+    await setAppState('background');
+    expect(app.getPlayer().status).toBe('paused');
+  });
+});
+
+describe('lessons', () => {
+  test('an unwatched lesson reopens at its last step after a relaunch', async () => {
+    const app = await openLesson('knit');
+    await press('Next step');
+    await press('Next step');
+    const relaunched = await app.relaunch();
+    await relaunched.navigate('Player', {source: {lessonId: 'knit'}});
+    expect(screen.getByText(getCaption('knit', 2))).toBeOnTheScreen();
+  });
+
+  test('playing to the end marks the lesson watched', async () => {
+    const app = await openLesson('knit');
+    await playToEnd();
+    expect(app.store.getState().progress.knit.watched).toBe(true);
+  });
+
+  test('scrubbing to the end does not mark the lesson watched', async () => {
+    const app = await openLesson('knit');
+    await dragSlider(1);
+    expect(app.store.getState().progress.knit.watched).toBe(false);
+  });
+
+  test('Next lesson opens the following lesson, unwatched and at its start', async () => {
+    const app = await openLesson('knit');
+    await playToEnd();
+    await press(/Next lesson: Purl/);
+    await layOutScene();
+    expect(screen.getByText(getCaption('purl', 0))).toBeOnTheScreen();
+    expect(app.store.getState().progress.purl).toMatchObject({watched: false, lastStep: 0});
+  });
+
+  test('a written step jumps to that step', async () => {
+    const app = await openLesson('knit');
+    await press('Written steps');
+    fireEvent.press(screen.getByText(getCaption('knit', 3)));
+    expect(app.getPlayer().stepIndex).toBe(3);
+  });
+
+  test('a left-handed technique is mirrored, with its captions', async () => {
+    const app = await openLesson('knit', {settings: {handedness: 'left'}});
+    await press('Next step');
+    expect(app.getLastDraw().appearance.isMirrored).toBe(true);
+    expect(screen.getByText(getCaption('knit', 1, {handedness: 'left'}))).toBeOnTheScreen();
+  });
+
+  test('the gesture hint goes once the user turns the scene', async () => {
+    await openLesson('knit');
+    expect(screen.getByText('Drag to turn')).toBeOnTheScreen();
+    await dragScene(40, 0);
+    expect(screen.queryByText('Drag to turn')).toBeNull();
+  });
+});
+
+describe('charts', () => {
+  test('a chart opens at the requested row', async () => {
+    await openScene('Player', {source: {lessonId: 'stockinette'}, rowIndex: 3});
+    expect(screen.getByText(/^Row 4 of \d+$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Turn the work\. With the yarn in front/)).toBeOnTheScreen();
+  });
+
+  test('Next row goes to the first stitch of the next row', async () => {
+    await openLesson('stockinette');
+    await press('Next step');
+    await press('Next row');
+    expect(screen.getByText(/^Stitch 1 of \d+ · p$/)).toBeOnTheScreen();
+  });
+
+  test('narrowed to a row, the slider ends at the last stitch of that row', async () => {
+    await openLesson('stockinette');
+    await press('Slider range: All');
+    await dragSlider(1.2);
+    expect(screen.getByText(/^Row 1 of/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Stitch (\d+) of \1 /)).toBeOnTheScreen();
+  });
+
+  test('a chart is not mirrored for a left-handed knitter', async () => {
+    const app = await openLesson('garter', {settings: {handedness: 'left'}});
+    expect(app.getLastDraw().appearance.isMirrored).toBe(false);
+  });
+
+  test('a pattern with row errors is explained instead of played', async () => {
+    const app = await renderApp();
+    const action = createPattern({name: 'Draft', grid: parseChartText('.../ ....')});
+    await app.dispatch(action);
+    await app.navigate('Player', {source: {patternId: Object.keys(app.store.getState().patterns)[0]}});
+    expect(screen.getByText("This pattern can't be knitted")).toBeOnTheScreen();
+  });
+});
+
+describe('accessibility', () => {
+  test('a screen reader moves the slider by whole steps', async () => {
+    await openLesson('knit');
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({now: 2});
+  });
+
+  test('each caption is announced', async () => {
+    await openLesson('knit');
+    await press('Next step');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(getCaption('knit', 1));
+  });
+});
