@@ -17,8 +17,10 @@ export const GAP_APEX_WIDTH = 1;
 export const GAP_WIDTH_PER_DEPTH = 1.4;
 
 /** The x interval over which the weight of rightMatrix rises from 0 to 1. */
-export const BEND_START_X = -14;
+export const BEND_START_X = -16;
 export const BEND_END_X = 20;
+/** Below y=0 each end of that interval moves outward by this much per unit of depth. */
+export const BEND_SPREAD_PER_DEPTH = 1.2;
 
 function getGapWeight(offsetX: number, wedgeWidth: number): number {
   const weight = 0.5 + offsetX / wedgeWidth;
@@ -33,9 +35,9 @@ export function applyGaps({gaps, gapApexY}: Deformation, x: number, y: number): 
   );
 }
 
-/** Equals GLSL's smoothstep(BEND_START_X, BEND_END_X, x). */
-export function getBendWeight(x: number): number {
-  const t = (x - BEND_START_X) / (BEND_END_X - BEND_START_X);
+export function getBendWeight(x: number, y: number): number {
+  const spread = y < 0 ? -y * BEND_SPREAD_PER_DEPTH : 0;
+  const t = (x - BEND_START_X + spread) / (BEND_END_X - BEND_START_X + 2 * spread);
   return t <= 0 ? 0 : t >= 1 ? 1 : t * t * (3 - 2 * t);
 }
 
@@ -53,5 +55,5 @@ export function blendTransform(matrix: Matrix4, weight: number, points: Float32A
 /** Deforms the point at `offset` in place. */
 export function deformPoint(deformation: Deformation, points: Float32Array, offset: number): void {
   points[offset] = applyGaps(deformation, points[offset], points[offset + 1]);
-  blendTransform(deformation.rightMatrix, getBendWeight(points[offset]), points, offset);
+  blendTransform(deformation.rightMatrix, getBendWeight(points[offset], points[offset + 1]), points, offset);
 }

@@ -5,7 +5,7 @@ import {blendTransform, deformPoint} from './deformation';
 import {POINT_STRIDE, type RoleRange, type Strand} from './types';
 import type {Vec3} from './vec3';
 
-const CENTRELINE_SPACING = 1.5;
+const CENTRELINE_SPACING = 1.3;
 
 export interface Centreline {
   points: Vec3[];

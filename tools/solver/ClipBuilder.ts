@@ -7,7 +7,7 @@ import {getDistance, transformVector, type Vec3} from '@engine/vec3';
 
 import {Simulation} from './Simulation';
 import {YarnEditor, type Clock} from './YarnEditor';
-import {YarnRecorder} from './YarnRecorder';
+import {FINE_POINT_SPACING, POINT_SPACING, YarnRecorder} from './YarnRecorder';
 
 const SUBSTEPS_PER_SAMPLE = 8;
 const TRAVEL_PER_SAMPLE = 0.25;
@@ -86,8 +86,10 @@ export class ClipBuilder<T extends Controls> {
     step?.moves.push({durationMs, sampleCount, waypoints: waypoints.slice(1)});
 
     const sections = this.yarn.getSections();
+    const spacing = options.isKinematic ? FINE_POINT_SPACING : POINT_SPACING;
+    if (options.isKinematic) sections.forEach(section => this.recorder.closeTrack(section));
     for (let index = 0; index < sampleCount; index++) {
-      if (step) this.recorder.openMissingTracks(sections, this.clock.sampleIndex++);
+      if (step) this.recorder.openMissingTracks(sections, this.clock.sampleIndex++, spacing);
       this.simulation.prepareSubsteps(this.getCapsules());
       for (let substep = 1; substep <= SUBSTEPS_PER_SAMPLE; substep++) {
         this.setProgress(waypoints, (index + substep / SUBSTEPS_PER_SAMPLE) / sampleCount);

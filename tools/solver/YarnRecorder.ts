@@ -7,13 +7,16 @@ import {buildPoseBlocks} from './keyPoses';
 import {resamplePolyline} from './polyline';
 import type {Section} from './Section';
 
-/** A track starts with control points this far apart, and a new one starts when they leave the range. */
-const POINT_SPACING = 1.7;
-const MIN_POINT_SPACING = 1.25;
-const MAX_POINT_SPACING = 2.05;
+export const POINT_SPACING = 1.7;
+/** For a pose that playback must match exactly. */
+export const FINE_POINT_SPACING = 0.9;
+/** A new track starts when the spacing of the control points has changed by more than this. */
+const MAX_SPACING_DECREASE = 0.45;
+const MAX_SPACING_INCREASE = 0.35;
 
 interface OpenTrack {
   startSample: number;
+  spacing: number;
   pointCount: number;
   poses: Float32Array[];
 }
@@ -39,12 +42,13 @@ export class YarnRecorder {
   private readonly closedTracks = new Map<Section, Track[]>();
 
   /** Starts a track at `sampleIndex` for each section that has none. */
-  openMissingTracks(sections: readonly Section[], sampleIndex: number): void {
+  openMissingTracks(sections: readonly Section[], sampleIndex: number, spacing: number): void {
     for (const section of sections) {
       if (this.openTracks.has(section)) continue;
-      const pointCount = Math.max(1, Math.round(section.getLength() / POINT_SPACING)) + 1;
+      const pointCount = Math.max(1, Math.round(section.getLength() / spacing)) + 1;
       this.openTracks.set(section, {
         startSample: sampleIndex,
+        spacing,
         pointCount,
         poses: [capturePose(section, pointCount)],
       });
@@ -53,7 +57,7 @@ export class YarnRecorder {
 
   recordSample(sections: readonly Section[]): void {
     for (const section of sections) {
-      const {pointCount, poses} = this.openTracks.get(section)!;
+      const {spacing, pointCount, poses} = this.openTracks.get(section)!;
       if (section.isFrozen) {
         poses.push(poses[poses.length - 1]);
         continue;
@@ -61,8 +65,8 @@ export class YarnRecorder {
       const length = section.getLength();
       poses.push(capturePose(section, pointCount));
       const spanCount = pointCount - 1;
-      const isTooDense = length < spanCount * MIN_POINT_SPACING - 1;
-      if (isTooDense || length > spanCount * MAX_POINT_SPACING + 1) this.closeTrack(section);
+      const isTooDense = length < spanCount * (spacing - MAX_SPACING_DECREASE) - 1;
+      if (isTooDense || length > spanCount * (spacing + MAX_SPACING_INCREASE) + 1) this.closeTrack(section);
     }
   }
 

@@ -6,7 +6,7 @@ import type {WorkingFabric} from '../fabric/workingFabric';
 import {addRoleRange, clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
 import {POINT_STRIDE, type Frame, type Strand} from '../types';
-import {computeRightMatrix, getLeftBendWeight, getRightBendWeight, STAGE_VIEW} from './stage';
+import {computeRightMatrix, getLiveBendWeight, STAGE_VIEW} from './stage';
 import {JOINT_POINT_COUNT, WorkingRow} from './WorkingRow';
 
 /** The live loops on each needle that lie where the fabric bends. They are recomputed in every frame. */
@@ -113,7 +113,7 @@ export class KnittingScene {
     const shapeIndex = this.row.getShapeIndex(loopIndex);
     for (let index = startIndex; index < endIndex; index++) {
       const offset = this.appendStagePoint(this.row.leftStrand, index, 0, 0);
-      this.bendPoint(offset, getLeftBendWeight(this.strand.points[offset], index - shapeIndex));
+      this.bendLivePoint(offset, index - shapeIndex, 0);
     }
   }
 
@@ -159,12 +159,17 @@ export class KnittingScene {
     return this.frame;
   }
 
+  private bendLivePoint(offset: number, shapeIndex: number, needleWeight: number): void {
+    const {points} = this.strand;
+    this.bendPoint(offset, getLiveBendWeight(points[offset], points[offset + 1], shapeIndex, needleWeight));
+  }
+
   private appendRightPoints(loopIndex: number, startIndex: number, endIndex: number): void {
     const {gaps} = this.deformation;
     const shapeIndex = this.row.getShapeIndex(loopIndex);
     for (let index = startIndex; index < endIndex; index++) {
       const offset = this.appendStagePoint(this.row.rightStrand, index, gaps[1] + gaps[3], 0);
-      this.bendPoint(offset, getRightBendWeight(this.strand.points[offset], index - shapeIndex));
+      this.bendLivePoint(offset, index - shapeIndex, 1);
     }
   }
 
@@ -173,6 +178,6 @@ export class KnittingScene {
     const {points} = this.strand;
     const offset = this.appendStagePoint(this.row.leftStrand, pointIndex, 0, 0);
     points[offset] = applyGaps(this.deformation, points[offset], points[offset + 1]);
-    this.bendPoint(offset, getBendWeight(points[offset]));
+    this.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
   }
 }

@@ -14,6 +14,8 @@ import {REST_GAP} from './stage';
 export const JOINT_POINT_COUNT = 2;
 const FIRST_SHAPE_INDEX = JOINT_POINT_COUNT + SELVEDGE_POINT_COUNT / 2;
 
+const BEYOND_EDGE_X = 1e4;
+
 const LIVE_SPAN = getLiveLoop([0, 0, 0], 1, 1).slice(ENTRY_PORT_INDEX, EXIT_PORT_INDEX + 1);
 
 /** Returns each point's share of the yarn between a live loop's ports. */
@@ -34,6 +36,8 @@ export interface RestState {
   originX: number;
   /** How far the right fabric is moved aside so that its newest loop clears the stage. */
   gapWidth: number;
+  /** Where the fabric below parts. It lies beyond the piece's edge while all of it hangs from one needle. */
+  cutX: number;
 }
 
 /**
@@ -119,21 +123,25 @@ export class WorkingRow {
     this.leftStrand.version++;
   }
 
+  /** Returns the state before newLoop is made. */
+  private getRestState(newLoop: number, tipLoop: number): RestState {
+    const maxOriginX =
+      newLoop === this.rightStart ? Infinity : this.getNodeX(newLoop - 1) - LOOP_SPACING - REST_GAP;
+    if (tipLoop < this.leftStart) return {tipLoop, originX: maxOriginX, gapWidth: 0, cutX: -BEYOND_EDGE_X};
+    const originX = this.getNodeX(tipLoop);
+    const cutX = tipLoop === this.rightStart - 1 ? BEYOND_EDGE_X : originX + LOOP_SPACING / 2;
+    return {tipLoop, originX, gapWidth: Math.max(0, originX - maxOriginX), cutX};
+  }
+
   private listRestStates(): RestState[] {
     const {courseStarts, parentCounts} = this.fabric.graph;
-    const endLoop = courseStarts[this.courseIndex + 1];
-    const clearance = LOOP_SPACING + REST_GAP;
-    const states: RestState[] = [];
     let tipLoop = this.rightStart - 1;
-    for (let loopIndex = this.rightStart; loopIndex < endLoop; loopIndex++) {
-      const originX =
-        tipLoop < this.leftStart ? this.getNodeX(this.leftStart) - LOOP_SPACING : this.getNodeX(tipLoop);
-      const gapWidth =
-        loopIndex === this.rightStart ? 0 : Math.max(0, originX + clearance - this.getNodeX(loopIndex - 1));
-      states.push({tipLoop, originX, gapWidth});
+    const states = [this.getRestState(this.rightStart, tipLoop)];
+    for (let loopIndex = this.rightStart; loopIndex < courseStarts[this.courseIndex + 1]; loopIndex++) {
       tipLoop -= parentCounts[loopIndex];
+      states.push(this.getRestState(loopIndex + 1, tipLoop));
     }
-    return [...states, {tipLoop, originX: this.getNodeX(endLoop - 1) - clearance, gapWidth: 0}];
+    return states;
   }
 
   private fillStrand(strand: Strand, liveCourseIndex: number, pointCount: number): void {

@@ -1,18 +1,12 @@
-import {LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
+import {getBendWeight} from '../deformation';
+import {NEEDLE_HEIGHT} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
 import {addRoleRange} from '../strand';
 import {POINT_STRIDE, type Frame} from '../types';
 import type {KnittingScene} from './KnittingScene';
 import type {OperationClip} from './operationClips';
-import {REST_GAP} from './stage';
-import {
-  appendPoint,
-  colourFrom,
-  measureDistances,
-  readPoint,
-  spreadDistances,
-  straightenPoint,
-} from './strandWriting';
+import {getSelvedgePoint, REST_GAP} from './stage';
+import {appendPoint, colourFrom, measureDistances, spreadDistances} from './strandWriting';
 import {getLeadEnd} from './workingYarn';
 
 /** Appends each worked loop: its feet from the chart's fabric, and the rest from the clip. */
@@ -43,19 +37,22 @@ export function computeClipFrame(
   timeMs: number,
 ): Frame {
   const {row} = scene;
-  const {tipLoop, originX, gapWidth} = row.restStates[stitchIndex];
+  const {tipLoop, originX, gapWidth, cutX} = row.restStates[stitchIndex];
   const sample = clip.runner.seekTime(timeMs);
-  const {left, right, fabric} = clip.runner.controls;
+  const {left, right, fabric, feed} = clip.runner.controls;
   row.liftLeftLoops(row.extraHeight, row.extraHeight + left.y - NEEDLE_HEIGHT);
-  scene.beginFrame(originX, [LOOP_SPACING / 2, gapWidth + fabric.gap - REST_GAP, 0, 0], left, right);
+  scene.beginFrame(originX, [cutX - originX, gapWidth + fabric.gap - REST_GAP, 0, 0], left, right);
   scene.appendLeftLoops(tipLoop - clip.loops.length, row.restStates[stitchIndex + 1].tipLoop + 1, 1);
   appendOldLoops(scene, clip, sample, tipLoop);
   scene.appendRightLoops(tipLoop + 1, row.rightStart + stitchIndex);
 
   const {strand} = scene;
   const fabricEndIndex = strand.pointCount;
-  // The selvedge's second point has no node to follow until the row's first stitch exists.
-  if (stitchIndex === 0) appendPoint(strand, [0, 0, 0]);
+  if (stitchIndex === 0) {
+    const selvedgePoint = getSelvedgePoint(fabric.gap);
+    appendPoint(strand, selvedgePoint);
+    scene.bendPoint(fabricEndIndex * POINT_STRIDE, getBendWeight(selvedgePoint[0], selvedgePoint[1]));
+  }
   addRoleRange(strand, {
     role: 'workingYarn',
     startIndex: strand.pointCount - 1,
@@ -63,9 +60,8 @@ export function computeClipFrame(
     strength: 1,
   });
   clip.workingYarn.appendPoints(sample, strand);
-  appendPoint(strand, getLeadEnd(readPoint(strand, strand.pointCount - 1)));
+  appendPoint(strand, getLeadEnd([feed.x, feed.y, feed.z]));
   colourFrom(strand, strand.pointCount - 2, 'workingYarn');
-  if (stitchIndex === 0) straightenPoint(strand, fabricEndIndex, 1);
   measureDistances(strand, fabricEndIndex);
   return scene.endFrame();
 }

@@ -2,25 +2,26 @@
 import {MathUtils} from 'three';
 
 import {getBendWeight} from '../deformation';
-import {LOOP_SPACING} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
 import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import {addRoleRange} from '../strand';
 import type {ToolPose} from '../tools/pose';
 import {POINT_STRIDE, type Frame} from '../types';
-import {lerpVectors} from '../vec3';
+import {lerpVectors, type Vec3} from '../vec3';
 import type {KnittingScene} from './KnittingScene';
 import {getOperationClip} from './operationClips';
 import {
   getClipEndNode,
+  getClipEndPortZ,
   getClipEndYarn,
   getRestYarn,
+  getSelvedgePoint,
   LEFT_REST_POSE,
   REST_GAP,
   RIGHT_REST_POSE,
   YARN_SIDES,
 } from './stage';
-import {colourFrom, measureDistances, straightenPoint} from './strandWriting';
+import {colourFrom, measureDistances, readPoint, writePoint} from './strandWriting';
 import {appendWorkingYarn, getTautYarn} from './workingYarn';
 
 interface Settling {
@@ -31,6 +32,8 @@ interface Settling {
   nodeShiftY: number;
   /** How far the right fabric is moved aside before the next stitch. */
   nextGapWidth: number;
+  /** The gap between the two needles' fabric at the end of the clip. */
+  clipGap: number;
   roleStrength: number;
 }
 
@@ -42,6 +45,9 @@ function appendOldLoop(scene: KnittingScene, loopIndex: number, settling: Settli
   const {t, nodeShiftX, nodeShiftY, nextGapWidth, roleStrength} = settling;
   const {row, strand} = scene;
   const {points} = strand;
+  const {children, parentCounts, layers, faces} = row.fabric.graph;
+  const child = children[loopIndex];
+  const portZ = getClipEndPortZ(parentCounts[child], layers[loopIndex], faces[child] * row.sideSign);
   const entryIndex = row.getShapeIndex(loopIndex) + ENTRY_PORT_INDEX;
   const exitIndex = row.getShapeIndex(loopIndex) + EXIT_PORT_INDEX;
   for (
@@ -53,15 +59,34 @@ function appendOldLoop(scene: KnittingScene, loopIndex: number, settling: Settli
     const start = isHead
       ? scene.appendStagePoint(row.rightStrand, index, nodeShiftX, nodeShiftY)
       : scene.appendStagePoint(row.leftStrand, index, 0, 0);
+    if (index === entryIndex || index === exitIndex) points[start + 2] = portZ;
     const end = scene.appendStagePoint(row.rightStrand, index, nextGapWidth, 0);
     // Replaces the two appended points by their blend.
     for (let axis = 0; axis < POINT_STRIDE; axis++)
       points[start + axis] += (points[end + axis] - points[start + axis]) * t;
     strand.pointCount--;
-    if (!isHead) scene.bendPoint(start, getBendWeight(points[start]));
+    if (!isHead) scene.bendPoint(start, getBendWeight(points[start], points[start + 1]));
     if (index === exitIndex)
       colourFrom(strand, strand.pointCount - 1 - (exitIndex - entryIndex), 'oldLoop', roleStrength);
   }
+}
+
+/** The selvedge's second point starts at the fabric's edge instead of moving rigidly with the row's first loop. */
+function moveSelvedgePoint(
+  scene: KnittingScene,
+  pointIndex: number,
+  {t, nextGapWidth, clipGap}: Settling,
+): void {
+  const {row, strand} = scene;
+  const [x, y, z] = readPoint(row.rightStrand, row.getFirstIndex(row.rightStart));
+  const end: Vec3 = [
+    row.sideSign * x + nextGapWidth - row.restStates[1].originX,
+    y - row.originY,
+    row.sideSign * z,
+  ];
+  const point = lerpVectors(getSelvedgePoint(clipGap), end, t);
+  writePoint(strand, pointIndex, point);
+  scene.bendPoint(pointIndex * POINT_STRIDE, getBendWeight(point[0], point[1]));
 }
 
 function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settling): void {
@@ -81,7 +106,7 @@ function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settli
       nodeShiftY * (1 - t),
     );
   }
-  if (footIndex > startIndex) straightenPoint(strand, startIndex, 1 - t);
+  if (footIndex > startIndex) moveSelvedgePoint(scene, startIndex, settling);
   measureDistances(strand, startIndex, 1 - t);
   addRoleRange(strand, {
     role: 'workingYarn',
@@ -108,17 +133,17 @@ export function computeSettleFrame(scene: KnittingScene, stitchIndex: number, pr
     nodeShiftX: before.originX + node[0] - row.getNodeX(newLoop),
     nodeShiftY: node[1] - COURSE_HEIGHT,
     nextGapWidth: after.gapWidth,
+    clipGap: fabric.gap,
     roleStrength: 1 - MathUtils.smoothstep(progress, 0.6, 1),
   };
 
   // The gap to the right of the stitch closes while the gap to its left opens.
   const originX = MathUtils.lerp(before.originX, after.originX, t);
-  const cutOffset = LOOP_SPACING / 2 - originX;
   const closingWidth = (before.gapWidth + fabric.gap - REST_GAP) * (1 - t);
   row.liftLeftLoops(row.extraHeight, row.extraHeight);
   scene.beginFrame(
     originX,
-    [before.originX + cutOffset, closingWidth, after.originX + cutOffset, after.gapWidth * t],
+    [before.cutX - originX, closingWidth, after.cutX - originX, after.gapWidth * t],
     blendPose(left, LEFT_REST_POSE, t),
     blendPose(right, RIGHT_REST_POSE, t),
   );

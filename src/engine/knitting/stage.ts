@@ -6,7 +6,7 @@ import type {Operation} from '@chart/types';
 
 import {getBendWeight} from '../deformation';
 import {LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
-import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, FEET} from '../fabric/loopShape';
 import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import type {ToolPose} from '../tools/pose';
 import type {View} from '../types';
@@ -50,20 +50,35 @@ export const RIGHT_REST_POSE: ToolPose = {
 
 /** Returns the working yarn between stitches: where it leaves the fabric, and where it is fed from. */
 export function getRestYarn(side: YarnSide): [anchor: Vec3, feed: Vec3] {
-  const anchor: Vec3 = [LOOP_SPACING / 2 + REST_GAP - 0.5, COURSE_HEIGHT - 1.8, 3.6 * side];
-  return [anchor, side === BACK ? [16, 14, -28] : [21, -4, 25]];
+  const anchor: Vec3 = [LOOP_SPACING / 2 + 0.3, COURSE_HEIGHT - 1.7, 3.6 * side];
+  return [anchor, side === BACK ? [9, 14, -28] : [13, -8, 28]];
+}
+
+/** Before a row's first stitch, the yarn climbs the fabric's edge to this point on its way to the anchor. */
+export function getSelvedgePoint(gap: number): Vec3 {
+  // It stays close to the edge unless the gap opens wide, as it does for a yarn over.
+  return [6.2 + LOOP_SPACING * ((gap - REST_GAP) / LOOP_SPACING) ** 4, 3.8, 0];
 }
 
 /** Returns the node of the new loop at the end of an operation's clip, before it settles into the fabric. */
 export function getClipEndNode(parentCount: number): Vec3 {
   if (parentCount === 0) return [LOOP_SPACING + REST_GAP, COURSE_HEIGHT, 0];
-  return [1 - ((parentCount - 1) * LOOP_SPACING) / 2, COURSE_HEIGHT + 0.3 + 1.2 * parentCount, 0];
+  return [1 - ((parentCount - 1) * LOOP_SPACING) / 2, COURSE_HEIGHT - 0.3 + 2 * parentCount, 0];
 }
 
-/** Returns the working yarn at the end of an operation's clip. It lies as at rest, relative to the new loop. */
-export function getClipEndYarn(parentCount: number, side: YarnSide): Vec3[] {
-  const shift = subtractVectors(getClipEndNode(parentCount), getClipEndNode(0));
-  return getRestYarn(side).map(point => addVectors(point, shift));
+/** Returns how far a worked loop's ports have moved along z at the end of its clip, so crossing legs clear. */
+export function getClipEndPortZ(parentCount: number, layer: number, face: number): number {
+  return face * (parentCount - 1 - 2 * layer) * 1.25;
+}
+
+/** Returns the working yarn at the end of an operation's clip, where it leaves the new loop's last foot. */
+export function getClipEndYarn(parentCount: number, side: YarnSide): [anchor: Vec3, feed: Vec3] {
+  const node = getClipEndNode(parentCount);
+  const [footX, footY, footZ] = FEET[parentCount][0];
+  return [
+    addVectors(node, [-footX - 1, footY, (2 - footZ) * side]),
+    addVectors(getRestYarn(side)[1], subtractVectors(node, getClipEndNode(0))),
+  ];
 }
 
 /**
@@ -77,7 +92,8 @@ export function computeRightMatrix(
   const cos = Math.cos(yaw);
   const sin = Math.sin(yaw);
   const slope = Math.tan(pitch);
-  const tipDistance = x * cos + z * sin;
+  // The fabric folds where the needle's axis crosses its plane, so its length along the fold is kept.
+  const tipDistance = x + z * Math.tan(yaw / 2);
   // prettier-ignore
   return target.set(
     cos, 0, -sin, x - tipDistance * cos,
@@ -91,14 +107,11 @@ export function isHeadPoint(shapeIndex: number): boolean {
   return shapeIndex > ENTRY_PORT_INDEX && shapeIndex < EXIT_PORT_INDEX;
 }
 
-/** The bend weight of a point of a loop on the left needle: its head stays there and its feet follow the fabric. */
-export function getLeftBendWeight(x: number, shapeIndex: number): number {
-  return isHeadPoint(shapeIndex) ? 0 : getBendWeight(x);
-}
-
-/** The same for a loop on the right needle. That needle sinks toward the loop's feet, so the ports give way. */
-export function getRightBendWeight(x: number, shapeIndex: number): number {
-  if (isHeadPoint(shapeIndex)) return 1;
+/** Returns the bend weight of a live loop's point: its needle's weight for the head, else the fabric's. */
+export function getLiveBendWeight(x: number, y: number, shapeIndex: number, needleWeight: number): number {
+  if (isHeadPoint(shapeIndex)) return needleWeight;
+  // The right needle sinks toward its loops' feet, so their ports give way a little.
   const isPort = shapeIndex === ENTRY_PORT_INDEX || shapeIndex === EXIT_PORT_INDEX;
-  return isPort ? (1 + getBendWeight(x)) / 2 : getBendWeight(x);
+  const weight = getBendWeight(x, y);
+  return isPort ? weight + 0.3 * needleWeight * (1 - weight) : weight;
 }

@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 
 import {addRoleRange} from '../strand';
 import {POINT_STRIDE, type Strand, type YarnRole} from '../types';
-import {lerpVectors, type Vec3} from '../vec3';
+import type {Vec3} from '../vec3';
 
 export function readPoint({points}: Strand, pointIndex: number): Vec3 {
   const offset = pointIndex * POINT_STRIDE;
@@ -18,12 +18,6 @@ export function writePoint({points}: Strand, pointIndex: number, point: Vec3): v
 
 export function appendPoint(strand: Strand, point: Vec3): void {
   writePoint(strand, strand.pointCount++, point);
-}
-
-/** Moves a point toward the midpoint of its two neighbours by `weight` in [0, 1]. */
-export function straightenPoint(strand: Strand, pointIndex: number, weight: number): void {
-  const midpoint = lerpVectors(readPoint(strand, pointIndex - 1), readPoint(strand, pointIndex + 1), 0.5);
-  writePoint(strand, pointIndex, lerpVectors(readPoint(strand, pointIndex), midpoint, weight));
 }
 
 /** Colours the points from startIndex to the last one. */

@@ -1,19 +1,31 @@
 // Turning the work: the whole scene makes a half turn, so the full needle becomes the left one.
 import {MathUtils, Matrix4} from 'three';
 
+import {sampleSpan} from '../curve';
 import {NEEDLE_HEIGHT} from '../dimensions';
 import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import type {Frame} from '../types';
-import {addVectors, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
+import {addVectors, getDistance, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
 import type {KnittingScene} from './KnittingScene';
-import {getClipEndNode, getRestYarn, LEFT_REST_POSE, RIGHT_REST_POSE, YARN_SIDES} from './stage';
-import {appendPoint, measureDistances, readPoint, straightenPoint, writePoint} from './strandWriting';
+import {
+  getClipEndNode,
+  getRestYarn,
+  getSelvedgePoint,
+  LEFT_REST_POSE,
+  REST_GAP,
+  RIGHT_REST_POSE,
+  YARN_SIDES,
+} from './stage';
+import {appendPoint, measureDistances, readPoint, writePoint} from './strandWriting';
 import {appendWorkingYarn, getTautYarn} from './workingYarn';
 
 /** The progress at which the half turn is complete. After it the yarn moves to the side needed next. */
 export const HALF_TURN_END = 0.65;
 /** How far the empty needle draws back so that its tip passes the other needle's. */
 const TIP_RETREAT = 5;
+
+/** How far the yarn's anchor swings out, so that it passes outside the selvedge. */
+const SELVEDGE_DETOUR = 4.5;
 
 const turnMatrix = new Matrix4();
 
@@ -30,7 +42,7 @@ function swingOffset(start: Vec3, end: Vec3, t: number): Vec3 {
   const angle = MathUtils.lerp(Math.atan2(start[2], start[0]), Math.atan2(end[2], end[0]), t);
   const radius = MathUtils.lerp(Math.hypot(start[0], start[2]), Math.hypot(end[0], end[2]), t);
   // Yarn that changes sides dips under the empty needle.
-  const dip = start[2] * end[2] < 0 ? 0.8 * radius * Math.sin(Math.PI * t) : 0;
+  const dip = start[2] * end[2] < 0 ? 0.3 * radius * Math.sin(Math.PI * t) : 0;
   return [radius * Math.cos(angle), MathUtils.lerp(start[1], end[1], t) - dip, radius * Math.sin(angle)];
 }
 
@@ -41,7 +53,9 @@ function appendTurningYarn({row, strand}: KnittingScene, t: number): void {
     transformVector(toNewStage, point),
   );
   const endPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart]][0]));
-  const anchor = lerpVectors(startPoints[0], endPoints[0], t);
+  const changesSides = startPoints[0][2] * endPoints[0][2] < 0;
+  const detour = changesSides ? SELVEDGE_DETOUR * Math.sin(Math.PI * t) : 0;
+  const anchor = addVectors(lerpVectors(startPoints[0], endPoints[0], t), [detour, 0, 0]);
   const points = endPoints.map((endPoint, index) =>
     addVectors(
       anchor,
@@ -55,11 +69,12 @@ function appendTurningYarn({row, strand}: KnittingScene, t: number): void {
 
   // The selvedge's two points grow out of the span between the last foot and the anchor.
   const selvedgeIndex = strand.pointCount - 1;
-  const spanPoint = lerpVectors(readPoint(strand, selvedgeIndex - 1), startPoints[0], 1 / 3);
-  writePoint(strand, selvedgeIndex, lerpVectors(spanPoint, readPoint(strand, selvedgeIndex), t));
-  appendPoint(strand, anchor);
+  const foot = readPoint(strand, selvedgeIndex - 1);
+  const span = [readPoint(strand, selvedgeIndex - 2), foot, startPoints[0], startPoints[1]];
+  const spanPoints = sampleSpan(span, 1, getDistance(foot, startPoints[0]) / 2.5);
+  writePoint(strand, selvedgeIndex, lerpVectors(spanPoints[0], readPoint(strand, selvedgeIndex), t));
+  appendPoint(strand, lerpVectors(spanPoints[1], getSelvedgePoint(REST_GAP), t));
   appendWorkingYarn(strand, points);
-  straightenPoint(strand, selvedgeIndex + 1, 1);
   measureDistances(strand, selvedgeIndex, 1 - t);
   measureDistances(strand, selvedgeIndex + 1);
 }

@@ -45,7 +45,7 @@ export class Insertion {
     const portSum = loops.reduce((sum, {ports}) => sum + ports[0][0] + ports[1][0], 0);
     this.centre = [
       portSum / (2 * loops.length),
-      5 + 0.8 * (loops.length - 1) - (0.12 * portSum) / (2 * loops.length),
+      4.8 + 1.2 * (loops.length - 1) - (0.25 * portSum) / (2 * loops.length),
       0,
     ];
     this.yawDegrees = side * (this.isCrosswise ? 55 : 42);

@@ -79,7 +79,13 @@ export class KnittingStage extends ClipBuilder<StageControls> {
 
   /** Returns where a point of the fabric lies once the fabric has followed the right needle. */
   bendPoint(point: Vec3, rightMatrix: Matrix4 = this.rightMatrix): Vec3 {
-    return lerpVectors(point, transformVector(rightMatrix, point), getBendWeight(point[0]));
+    return lerpVectors(point, transformVector(rightMatrix, point), getBendWeight(point[0], point[1]));
+  }
+
+  /** Returns where a loop's ports will lie with the right needle at `rightPose`. */
+  getBentPorts({ports}: StageLoop, rightPose: Partial<ToolPose>): Vec3[] {
+    const rightMatrix = computeRightMatrix({...this.controls.right, ...rightPose}, new Matrix4());
+    return ports.map(port => this.bendPoint(port, rightMatrix));
   }
 
   /** Over the next move, which ends with the right needle at `rightPose`, draws `loop` through `waypoints`. */
@@ -89,8 +95,7 @@ export class KnittingStage extends ClipBuilder<StageControls> {
     rightPose: Partial<ToolPose>,
     force = LOOP_HOLD_FORCE,
   ): void {
-    const rightMatrix = computeRightMatrix({...this.controls.right, ...rightPose}, new Matrix4());
-    const [leftPort, rightPort] = loop.ports.map(port => this.bendPoint(port, rightMatrix));
+    const [leftPort, rightPort] = this.getBentPorts(loop, rightPose);
     this.yarn.shapeSection(loop.section, [leftPort, ...waypoints, rightPort], {force});
   }
 

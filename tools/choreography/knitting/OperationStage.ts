@@ -3,10 +3,10 @@ import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
 import {
   getClipEndNode,
+  getClipEndPortZ,
   getClipEndYarn,
-  getLeftBendWeight,
+  getLiveBendWeight,
   getRestYarn,
-  getRightBendWeight,
   isHeadPoint,
   REST_GAP,
   type YarnSide,
@@ -15,15 +15,16 @@ import {getTautYarn} from '@engine/knitting/workingYarn';
 import type {Capsule} from '@engine/types';
 import {addVectors, lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 
+import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
 import {KnittingStage, toPosition, type StageLoop} from './KnittingStage';
 import {getLiveLoop} from '@engine/knitting/restShapes';
-import {shapeStitch, type NewLoop} from './stitchMovements';
+import {sampleRange, shapeStitch, type NewLoop} from './stitchMovements';
 
-const PORT_PIN_FORCE = 0.6;
+const PORT_PIN_FORCE = 1.3;
 const FINAL_HOLD_FORCE = 0.2;
-const MAX_RESIDUAL = 0.7;
+const MAX_RESIDUAL = 1;
 
 function createCapsuleChain(points: readonly Vec3[], radius: number): Capsule[] {
   return points
@@ -39,7 +40,8 @@ export class OperationStage extends KnittingStage {
   /** Counted from the left needle's tip. */
   readonly loops: StageLoop[];
   readonly workingYarn: Section;
-  private readonly anchorPin: Pin;
+  /** They stand in for the fabric at the working yarn's root and at every port. */
+  private readonly fabricPins: Pin[] = [];
 
   constructor(parentCount: number, yarnSide: YarnSide) {
     super(yarnSide);
@@ -47,27 +49,39 @@ export class OperationStage extends KnittingStage {
     this.workingYarn = this.yarn.addYarn([anchor, feed]);
     this.yarn.setTaut(this.workingYarn);
     this.yarn.setRole(this.workingYarn, 'workingYarn');
-    this.anchorPin = this.yarn.addPin(this.workingYarn, anchor, () => this.getAnchor(), PORT_PIN_FORCE);
+    this.fabricPins.push(this.yarn.addPin(this.workingYarn, anchor, () => this.getAnchor(), PORT_PIN_FORCE));
     this.yarn.addPin(this.workingYarn, feed, () => this.getFeed(), PORT_PIN_FORCE);
     this.loops = Array.from({length: parentCount}, (_, loopIndex) => this.addLoop(-loopIndex * LOOP_SPACING));
-    this.getObstacles = () => [...this.getFabricObstacles(), ...this.getNeighbourObstacles()];
+    this.getObstacles = () => [
+      ...this.getFabricObstacles(),
+      ...this.getLegObstacles(),
+      ...this.getNeighbourObstacles(),
+    ];
   }
 
   /** Pulls the stitch into the pose from which playback settles it into the fabric. */
   finishStitch(newLoop: NewLoop, parents: readonly StageLoop[], face: number, yarnSide: YarnSide): void {
     const node = getClipEndNode(parents.length);
     const [anchor, feed] = getClipEndYarn(parents.length, yarnSide);
-    const exitPoint = getLiveLoop(node, parents.length, face).at(-1)!;
-    this.yarn.removePin(this.anchorPin);
-    for (const force of [undefined, FINAL_HOLD_FORCE]) {
-      const right = shapeStitch(this, {newLoop, parents, face, node}, force);
-      this.yarn.shapeSection(newLoop.workingYarn, [exitPoint, ...getTautYarn(anchor, feed).slice(0, -1)], {
-        force,
-      });
-      const timing = force ? {durationMs: 120} : {durationMs: 800, minSampleCount: 90};
-      this.moveControls({right, left: {y: NEEDLE_HEIGHT}, feed: toPosition(feed)}, timing);
-    }
+    const exitFoot = getLiveLoop(node, parents.length, face).slice(-2);
+    const layeredParents = parents.map(({section, ports: [left, right]}, layer): StageLoop => {
+      const shift: Vec3 = [0, 0, getClipEndPortZ(parents.length, layer, face)];
+      return {section, ports: [addVectors(left, shift), addVectors(right, shift)]};
+    });
+    this.fabricPins.forEach(pin => this.yarn.removePin(pin));
+    const pullToRest = (force: number | undefined, options: MoveOptions): void => {
+      const right = shapeStitch(this, {newLoop, parents: layeredParents, face, node}, force);
+      this.yarn.shapeSection(
+        newLoop.workingYarn,
+        sampleRange([...exitFoot, ...getTautYarn(anchor, feed)], 1, 4),
+        {force},
+      );
+      this.moveControls({right, left: {y: NEEDLE_HEIGHT}, feed: toPosition(feed)}, options);
+    };
+    pullToRest(undefined, {durationMs: 900, minSampleCount: 90});
+    pullToRest(FINAL_HOLD_FORCE, {durationMs: 80, minSampleCount: 40});
     this.checkResiduals(this.yarn.getSections(), MAX_RESIDUAL);
+    pullToRest(FINAL_HOLD_FORCE, {durationMs: 60, isKinematic: true});
   }
 
   private getAnchor(): Vec3 {
@@ -84,8 +98,9 @@ export class OperationStage extends KnittingStage {
       section: this.yarn.addYarn(points),
       ports: [points[0], points[points.length - 1]],
     };
-    for (const port of loop.ports)
-      this.yarn.addPin(loop.section, port, () => this.bendPoint(port), PORT_PIN_FORCE);
+    for (const port of loop.ports) {
+      this.fabricPins.push(this.yarn.addPin(loop.section, port, () => this.bendPoint(port), PORT_PIN_FORCE));
+    }
     this.yarn.setRole(loop.section, 'oldLoop');
     this.hangLoop(loop);
     return loop;
@@ -107,21 +122,29 @@ export class OperationStage extends KnittingStage {
     );
   }
 
+  /** The worked loops below their ports. */
+  private getLegObstacles(): Capsule[] {
+    const portXs = this.loops.flatMap(({ports}) => ports.map(([x]) => x));
+    return portXs.flatMap(x =>
+      createCapsuleChain([this.bendPoint([x, 1.95, 0]), this.bendPoint([x, -6, 0])], YARN_RADIUS),
+    );
+  }
+
   /** The nearest possible live loop on each needle. */
   private getNeighbourObstacles(): Capsule[] {
     const {left, fabric} = this.controls;
-    const bendLoop = (node: Vec3, getWeight: typeof getLeftBendWeight, lift: number): Vec3[] =>
+    const bendLoop = (node: Vec3, needleWeight: number, lift: number): Vec3[] =>
       getLiveLoop(node, 1, 0).map((point, shapeIndex) => {
         const bent = lerpVectors(
           point,
           transformVector(this.rightMatrix, point),
-          getWeight(point[0], shapeIndex),
+          getLiveBendWeight(point[0], point[1], shapeIndex, needleWeight),
         );
         return isHeadPoint(shapeIndex) ? addVectors(bent, [0, lift, 0]) : bent;
       });
     return [
-      bendLoop([-this.loops.length * LOOP_SPACING, 0, 0], getLeftBendWeight, left.y - NEEDLE_HEIGHT),
-      bendLoop([LOOP_SPACING + fabric.gap, COURSE_HEIGHT, 0], getRightBendWeight, 0),
+      bendLoop([-this.loops.length * LOOP_SPACING, 0, 0], 0, left.y - NEEDLE_HEIGHT),
+      bendLoop([LOOP_SPACING + fabric.gap, COURSE_HEIGHT, 0], 1, 0),
     ].flatMap(points =>
       createCapsuleChain(points.slice(ENTRY_PORT_INDEX - 1, EXIT_PORT_INDEX + 2), YARN_RADIUS),
     );

@@ -99,7 +99,11 @@ export function buildSlipKnitPass(slippedCount: number): BuiltClip {
   insertNeedle(stage, insertion);
   const newLoop = drawNewLoop(stage, insertion);
   const parents = getEntryOrder(insertion);
-  const right = shapeStitch(stage, {newLoop, parents, face: FROM_FRONT, node: [-8, 7.5, -6]});
+  const right = shapeStitch(
+    stage,
+    {newLoop, parents, face: FROM_FRONT, node: [-8, 7.5, -6], entryPath: [[8.5, 5.5, -7.5]]},
+    0.1,
+  );
   stage.moveControls({right, feed: {x: -6, y: 0, z: -32}}, {minSampleCount: 90, durationMs: 900});
   stage.beginStep('passOver');
   passLoopsOver(stage, slippedLoops);

@@ -1,16 +1,18 @@
 // The four movements of a stitch: in, around, through and off.
 import {MathUtils} from 'three';
 
+import {sampleSpan} from '@engine/curve';
 import {NEEDLE_HEIGHT} from '@engine/dimensions';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {REST_GAP, TIP_OVERHANG} from '@engine/knitting/stage';
-import {addVectors, transformVector, type Vec3} from '@engine/vec3';
+import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
 import {FROM_FRONT, type Insertion} from './Insertion';
 import {aimNeedle, toPosition, type KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
 import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
 
-export const WORKING_GAP = REST_GAP + 2;
+export const WORKING_GAP = REST_GAP + 4.5;
 const LEG_LENGTH = 9;
 const WRAP_DEPTH = 12;
 const WRAP_DISTANCE = 7;
@@ -26,7 +28,7 @@ export interface NewLoop {
 }
 
 function moveFeed({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
-  return {feed: toPosition(addVectors(centre, [x, y * side, z * side]))};
+  return {feed: toPosition(addVectors(centre, scaleVector([x, y * side, z * side], 1.4)))};
 }
 
 /** Brings the right needle round the left needle's tip and into the loops. */
@@ -156,27 +158,52 @@ export function withdrawLeftNeedle(stage: KnittingStage, loops: readonly StageLo
   stage.moveControls({left: {x: leftmostX - 4.8}});
 }
 
+/** Samples a part of the spline through `points`, with the end tangents that it has within the whole. */
+export function sampleRange(points: readonly Vec3[], startIndex: number, endIndex: number): Vec3[] {
+  const spans = points
+    .slice(startIndex, endIndex)
+    .flatMap((_, offset) => sampleSpan(points, startIndex + offset, 0.7));
+  return [points[startIndex], ...spans];
+}
+
 export interface Stitch {
   newLoop: NewLoop;
   /** The worked loops, from the stitch's knit face to its purl face. */
   parents: readonly StageLoop[];
   face: number;
   node: Vec3;
+  /** The yarn's path to the new loop's first foot, while its root is still held away from it. */
+  entryPath?: readonly Vec3[];
 }
 
 /** Over the next move, closes the parents round the new loop. Returns the right needle's pose for that move. */
 export function shapeStitch(
   stage: KnittingStage,
-  {newLoop, parents, face, node}: Stitch,
+  {newLoop, parents, face, node, entryPath = []}: Stitch,
   force?: number,
 ): ReturnType<typeof aimNeedle> {
   const rightPose = aimNeedle(addVectors(node, [0, NEEDLE_HEIGHT, 0]), 0, TIP_OVERHANG);
-  parents.forEach((parent, layer) =>
-    stage.shapeLoop(parent, getClosedHead(node, parents.length, layer, face), rightPose, force),
-  );
+  parents.forEach((parent, layer) => {
+    const [leftPort, rightPort] = stage.getBentPorts(parent, rightPose);
+    const head = getClosedHead(node, parents.length, layer, face);
+    const points = [
+      addVectors(leftPort, [0, -1, 0]),
+      leftPort,
+      ...head,
+      rightPort,
+      addVectors(rightPort, [0, -1, 0]),
+    ];
+    stage.yarn.shapeSection(parent.section, sampleRange(points, 1, points.length - 2), {force});
+  });
   const points = getLiveLoop(node, parents.length, face);
-  stage.yarn.shapeSection(newLoop.entryLeg, points.slice(0, 5), {force});
-  stage.yarn.shapeSection(newLoop.head, points.slice(4, 10), {force: WRAP_HOLD_FORCE});
-  stage.yarn.shapeSection(newLoop.exitLeg, points.slice(9), {force});
+  stage.yarn.shapeSection(newLoop.entryLeg, [...entryPath, ...sampleRange(points, 0, ENTRY_PORT_INDEX + 1)], {
+    force,
+  });
+  stage.yarn.shapeSection(newLoop.head, sampleRange(points, ENTRY_PORT_INDEX + 1, EXIT_PORT_INDEX - 1), {
+    force: WRAP_HOLD_FORCE,
+  });
+  stage.yarn.shapeSection(newLoop.exitLeg, sampleRange(points, EXIT_PORT_INDEX - 1, points.length - 1), {
+    force,
+  });
   return rightPose;
 }

@@ -10,7 +10,7 @@ export function passYarn(stage: KnittingStage, side: YarnSide): void {
       {
         left: {x: Math.min(left.x, 3.2)},
         right: {x: RIGHT_REST_POSE.x + 4.8},
-        fabric: {gap: 5.5},
+        fabric: {gap: 6},
         feed: {x: 7, y: 25, z: -18 * side},
       },
       {fabric: {yarnSide: 0}, feed: {x: 6, y: 33, z: 0}},
