@@ -1,4 +1,6 @@
 // Positions the nodes of a piece that hangs from straight needles.
+import {MathUtils} from 'three';
+
 import {LOOP_SPACING} from '../dimensions';
 import {fitIsotonic} from './isotonicRegression';
 import {getCourseDirection, NO_LOOP, passesSinker, type LoopGraph} from './loopGraph';
@@ -15,7 +17,15 @@ const HEIGHT_PER_LONG_LEAN = 2;
 const STACK_HEIGHTS = [0, 0, 1.2, 2.4];
 const KNEE_HEIGHT = 2;
 
-const SPREAD_SWEEP_COUNT = 6;
+const SPREAD_SWEEP_COUNT = 8;
+const OVER_RELAXATION = 1.6;
+/** A lean this small pulls on nothing, so plain fabric stays a regular grid. */
+const LEAN_TOLERANCE = 0.7;
+/** A decrease's parents lean anyway, so its course resists further lean this many times more than others. */
+const DECREASE_COURSE_STIFFNESS = 6;
+/** Lace that moves loops far sideways is spread wider on the needle, by up to this factor. */
+const MAX_WIDTH_FACTOR = 1.45;
+const WIDTH_FACTOR_PER_LEAN = 0.03;
 
 export interface WorkingLayout {
   /** By loopIndex. */
@@ -24,13 +34,16 @@ export interface WorkingLayout {
   courseY: Float32Array;
 }
 
-/** Sets each course's nodes LOOP_SPACING apart, shifted so that the loops below have no mean lean. */
-function packCourses({loopCount, courseCount, courseStarts, children}: LoopGraph): Float32Array {
+/** Sets each course's nodes `spacing` apart, shifted so that the loops below have no mean lean. */
+function packCourses(
+  {loopCount, courseCount, courseStarts, children}: LoopGraph,
+  spacing: number,
+): Float32Array {
   const nodeX = new Float32Array(loopCount);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     const startIndex = courseStarts[courseIndex];
     const parentStartIndex = courseStarts[Math.max(courseIndex - 1, 0)];
-    const step = getCourseDirection(courseIndex) * LOOP_SPACING;
+    const step = getCourseDirection(courseIndex) * spacing;
     let startX = 0;
     for (let loopIndex = parentStartIndex; loopIndex < startIndex; loopIndex++) {
       startX +=
@@ -44,7 +57,24 @@ function packCourses({loopCount, courseCount, courseStarts, children}: LoopGraph
 }
 
 function getExcessLean(lean: number): number {
-  return lean > FREE_LEAN ? lean - FREE_LEAN : lean < -FREE_LEAN ? lean + FREE_LEAN : 0;
+  return lean > LEAN_TOLERANCE ? lean - LEAN_TOLERANCE : lean < -LEAN_TOLERANCE ? lean + LEAN_TOLERANCE : 0;
+}
+
+function getMaxLean({courseCount, courseStarts, children}: LoopGraph, nodeX: Float32Array): number {
+  let maxLean = 0;
+  for (let loopIndex = courseStarts[courseCount - 1] - 1; loopIndex >= 0; loopIndex--) {
+    maxLean = Math.max(maxLean, Math.abs(nodeX[children[loopIndex]] - nodeX[loopIndex]));
+  }
+  return maxLean;
+}
+
+/** By courseIndex, how strongly a course is tied to the one below. It is 0 beyond the piece's two ends. */
+function getCourseStiffnesses({courseCount, courseStarts, parentCounts}: LoopGraph): number[] {
+  return Array.from({length: courseCount + 1}, (_, courseIndex) => {
+    if (courseIndex === 0 || courseIndex === courseCount) return 0;
+    const counts = parentCounts.subarray(courseStarts[courseIndex], courseStarts[courseIndex + 1]);
+    return counts.some(parentCount => parentCount > 1) ? DECREASE_COURSE_STIFFNESS : 1;
+  });
 }
 
 /** Opens gaps between nodes so that a steep lean is shared with the courses above and below. */
@@ -54,6 +84,7 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
   for (let loopIndex = 1; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
     if (children[loopIndex] === children[loopIndex - 1]) sharesChild[loopIndex] = 1;
   }
+  const stiffnesses = getCourseStiffnesses(graph);
   // A node's distance along its course, less LOOP_SPACING for each node before it.
   const offsets = new Float32Array(loopCount);
   for (let visitIndex = 0; visitIndex < SPREAD_SWEEP_COUNT * courseCount; visitIndex++) {
@@ -61,17 +92,21 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
     const startIndex = courseStarts[courseIndex];
     const endIndex = courseStarts[courseIndex + 1];
     const direction = getCourseDirection(courseIndex);
+    const parentGain =
+      (OVER_RELAXATION * stiffnesses[courseIndex]) /
+      (stiffnesses[courseIndex] + stiffnesses[courseIndex + 1]);
+    const childGain = OVER_RELAXATION - parentGain;
     for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
       const x = nodeX[loopIndex];
       const childIndex = children[loopIndex];
       const parentIndex = firstParents[loopIndex];
-      let pull = childIndex === NO_LOOP ? 0 : getExcessLean(nodeX[childIndex] - x);
+      let pull = childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x);
       if (parentIndex !== NO_LOOP) {
-        pull += getExcessLean(
-          (nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x,
-        );
+        pull +=
+          parentGain *
+          getExcessLean((nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x);
       }
-      offsets[loopIndex] = (x + pull / 2) * direction - (loopIndex - startIndex) * LOOP_SPACING;
+      offsets[loopIndex] = (x + pull) * direction - (loopIndex - startIndex) * LOOP_SPACING;
     }
     fitIsotonic(offsets, startIndex, endIndex, sharesChild);
     for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
@@ -101,7 +136,13 @@ function stackCourses(graph: LoopGraph, nodeX: Float32Array): Float32Array {
 }
 
 export function computeWorkingLayout(graph: LoopGraph): WorkingLayout {
-  const nodeX = packCourses(graph);
-  spreadLean(graph, nodeX);
+  const maxLean = getMaxLean(graph, packCourses(graph, LOOP_SPACING));
+  const widthFactor = MathUtils.clamp(
+    1 + (maxLean - LOOP_SPACING) * WIDTH_FACTOR_PER_LEAN,
+    1,
+    MAX_WIDTH_FACTOR,
+  );
+  const nodeX = packCourses(graph, LOOP_SPACING * widthFactor);
+  if (maxLean > LEAN_TOLERANCE) spreadLean(graph, nodeX);
   return {nodeX, courseY: stackCourses(graph, nodeX)};
 }

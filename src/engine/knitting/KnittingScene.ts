@@ -101,8 +101,8 @@ export class KnittingScene {
       if (loopIndex < firstOldLoop) continue;
       addRoleRange(strand, {
         role: 'oldLoop',
-        startIndex: shapeIndex + ENTRY_PORT_INDEX,
-        endIndex: shapeIndex + EXIT_PORT_INDEX,
+        startIndex: shapeIndex + ENTRY_PORT_INDEX - 1,
+        endIndex: shapeIndex + EXIT_PORT_INDEX + 1,
         strength,
       });
     }

@@ -25,6 +25,12 @@ function appendOldLoops(scene: KnittingScene, {loops}: OperationClip, sample: nu
       points[entryIndex * POINT_STRIDE + 3],
       points[exitIndex * POINT_STRIDE + 3],
     );
+    addRoleRange(strand, {
+      role: 'oldLoop',
+      startIndex: startIndex - 1,
+      endIndex: strand.pointCount,
+      strength: 1,
+    });
     scene.appendLeftPoints(loopIndex, exitIndex + 1, row.getFirstIndex(loopIndex + 1));
   }
 }

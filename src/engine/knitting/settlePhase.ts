@@ -50,6 +50,7 @@ function appendOldLoop(scene: KnittingScene, loopIndex: number, settling: Settli
   const portZ = getClipEndPortZ(parentCounts[child], layers[loopIndex], faces[child] * row.sideSign);
   const entryIndex = row.getShapeIndex(loopIndex) + ENTRY_PORT_INDEX;
   const exitIndex = row.getShapeIndex(loopIndex) + EXIT_PORT_INDEX;
+  const legStartIndex = strand.pointCount + entryIndex - 1 - row.getFirstIndex(loopIndex);
   for (
     let index = row.getFirstIndex(loopIndex), endIndex = row.getFirstIndex(loopIndex + 1);
     index < endIndex;
@@ -66,8 +67,7 @@ function appendOldLoop(scene: KnittingScene, loopIndex: number, settling: Settli
       points[start + axis] += (points[end + axis] - points[start + axis]) * t;
     strand.pointCount--;
     if (!isHead) scene.bendPoint(start, getBendWeight(points[start], points[start + 1]));
-    if (index === exitIndex)
-      colourFrom(strand, strand.pointCount - 1 - (exitIndex - entryIndex), 'oldLoop', roleStrength);
+    if (index === exitIndex + 1) colourFrom(strand, legStartIndex, 'oldLoop', roleStrength);
   }
 }
 

@@ -37,7 +37,7 @@ export const REST_GAP = 2;
 /** How far a needle's tip extends beyond its first loop between stitches. */
 export const TIP_OVERHANG = 4.5;
 
-export const STAGE_VIEW: View = {x: -0.5, y: 3, z: 0, radius: 23, yaw: -0.25, pitch: 0.55};
+export const STAGE_VIEW: View = {x: 1, y: 0, z: 0, radius: 27, yaw: -0.25, pitch: 0.55};
 
 const NEUTRAL_POSE = {z: 0, pitch: 0, roll: 0, opacity: 1};
 export const LEFT_REST_POSE: ToolPose = {...NEUTRAL_POSE, x: TIP_OVERHANG, y: NEEDLE_HEIGHT, yaw: Math.PI};

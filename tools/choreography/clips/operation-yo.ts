@@ -11,10 +11,10 @@ export function buildClip(): BuiltClip {
   stage.beginStep('over');
   stage.moveControls(
     [
-      {fabric: {gap: REST_GAP + LOOP_SPACING / 2}, feed: {x: 12, y: 24, z: 24}},
-      {fabric: {gap: REST_GAP + LOOP_SPACING}, feed: {x: 9, y: 40, z: 2}},
-      {feed: {x: 10, y: 28, z: -22}},
-      {feed: {x: 11, y: 0, z: -26}},
+      {fabric: {gap: REST_GAP + LOOP_SPACING / 2}, feed: {x: 14, y: 30, z: 30}},
+      {fabric: {gap: REST_GAP + LOOP_SPACING}, feed: {x: 9, y: 48, z: 2}},
+      {feed: {x: 10, y: 34, z: -36}},
+      {feed: {x: 11, y: 0, z: -46}},
     ],
     {durationMs: 1400},
   );

@@ -101,7 +101,6 @@ export class OperationStage extends KnittingStage {
     for (const port of loop.ports) {
       this.fabricPins.push(this.yarn.addPin(loop.section, port, () => this.bendPoint(port), PORT_PIN_FORCE));
     }
-    this.yarn.setRole(loop.section, 'oldLoop');
     this.hangLoop(loop);
     return loop;
   }

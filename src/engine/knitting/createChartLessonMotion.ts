@@ -1,0 +1,93 @@
+import {MathUtils} from 'three';
+
+import {parseChartText} from '@chart/chartText';
+
+import type {Motion, View} from '../types';
+import {createChartMotion, WORKING_SPEED, type ChartMotion} from './createChartMotion';
+import {sumDurations, type Phase} from './phases';
+import {HALF_TURN_END} from './turnPhase';
+
+const VIEW_CHANGE_MS = 900;
+const VIEW_FIELDS = ['x', 'y', 'z', 'radius', 'yaw', 'pitch'] as const;
+
+export interface ChartLessonStep {
+  id: string;
+  view: View;
+  /** Plays at working pace until this many stitches have been finished. Without it, plays one movement. */
+  stitchCount?: number;
+}
+
+/** A technique lesson that is a passage of a chart's playback, divided into captioned steps. */
+export interface ChartLesson {
+  /** The chart as text, top row first. */
+  rows: string[];
+  start: {rowIndex: number; stitchIndex: number};
+  steps: ChartLessonStep[];
+}
+
+/** A range of the chart's playback. */
+interface Passage {
+  startPosition: number;
+  endPosition: number;
+  durationMs: number;
+}
+
+function getMovementDurations(phase: Phase): number[] {
+  if (phase.kind === 'clip') return phase.clip.runner.steps.map(step => step.durationMs);
+  if (phase.kind === 'turn') return [HALF_TURN_END, 1 - HALF_TURN_END].map(share => share * phase.durationMs);
+  return [phase.durationMs];
+}
+
+function listMovements(chart: ChartMotion, stepIndex: number): Passage[] {
+  const durations = chart.getPhases(stepIndex).flatMap(getMovementDurations);
+  const totalMs = durations.reduce((sum, durationMs) => sum + durationMs);
+  let elapsedMs = 0;
+  return durations.map(durationMs => {
+    const startPosition = stepIndex + elapsedMs / totalMs;
+    elapsedMs += durationMs;
+    return {startPosition, endPosition: stepIndex + elapsedMs / totalMs, durationMs};
+  });
+}
+
+function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[] {
+  const firstStepIndex = chart.rowStartIndices[start.rowIndex] + start.stitchIndex;
+  const movements = Array.from({length: chart.stepCount - firstStepIndex}, (_, offset) =>
+    listMovements(chart, firstStepIndex + offset),
+  ).flat();
+  return steps.map(({stitchCount}) => {
+    if (stitchCount === undefined) return movements.shift()!;
+    const {startPosition} = movements[0];
+    const endPosition = Math.floor(startPosition) + stitchCount;
+    const played = movements.splice(
+      0,
+      movements.findIndex(movement => movement.endPosition === endPosition) + 1,
+    );
+    return {startPosition, endPosition, durationMs: sumDurations(played) / WORKING_SPEED};
+  });
+}
+
+export function createChartLessonMotion(lesson: ChartLesson): Motion {
+  const {steps} = lesson;
+  const chart = createChartMotion(parseChartText(lesson.rows.join('\n')));
+  const passages = listPassages(chart, lesson);
+  return {
+    stepCount: steps.length,
+    rowStartIndices: [],
+    getStep: stepIndex => ({
+      id: steps[stepIndex].id,
+      durationMs: passages[stepIndex].durationMs,
+      stitch: null,
+    }),
+    computeFrame(position) {
+      const stepIndex = Math.min(Math.floor(position), steps.length - 1);
+      const t = position - stepIndex;
+      const {startPosition, endPosition, durationMs} = passages[stepIndex];
+      const frame = chart.computeFrame(MathUtils.lerp(startPosition, endPosition, t));
+      const startView = steps[Math.max(stepIndex - 1, 0)].view;
+      const blend = MathUtils.smoothstep(t * durationMs, 0, Math.min(VIEW_CHANGE_MS, durationMs));
+      for (const field of VIEW_FIELDS)
+        frame.view[field] = MathUtils.lerp(startView[field], steps[stepIndex].view[field], blend);
+      return frame;
+    },
+  };
+}
