@@ -1,6 +1,6 @@
 import {Scene} from 'three';
 
-import {createBackground} from './background';
+import {Background} from './Background';
 import {createNoiseTexture} from './noiseTexture';
 import type {OrbitCamera} from './OrbitCamera';
 import {ToolMesh} from './tools/ToolMesh';
@@ -11,7 +11,7 @@ import {YarnLayer} from './yarn/YarnLayer';
 export class FrameScene {
   readonly root = new Scene();
   private readonly noiseTexture = createNoiseTexture();
-  private readonly background: ReturnType<typeof createBackground>;
+  private readonly background: Background;
   private readonly yarn: YarnLayer;
   private readonly tools: ToolMesh[];
 
@@ -19,13 +19,15 @@ export class FrameScene {
     this.root.scale.x = appearance.isMirrored ? -1 : 1;
     this.root.updateMatrix();
     this.root.matrixAutoUpdate = false;
-    this.background = createBackground(appearance.backgroundColors);
-    this.yarn = new YarnLayer(this.root, frame, appearance, this.noiseTexture);
-    this.tools = frame.tools.map(tool => new ToolMesh(tool, appearance.needleLook, this.noiseTexture));
-    this.root.add(this.background, ...this.tools.map(({root}) => root));
+    this.background = new Background(appearance.backgroundColors);
+    const uniforms = {...this.background.uniforms, noiseTexture: {value: this.noiseTexture}};
+    this.yarn = new YarnLayer(this.root, frame, appearance, uniforms);
+    this.tools = frame.tools.map(tool => new ToolMesh(tool, appearance.needleLook, uniforms));
+    this.root.add(this.background.mesh, ...this.tools.map(({root}) => root));
   }
 
   update(frame: SceneFrame, camera: OrbitCamera): void {
+    this.background.update(camera);
     this.yarn.update(camera);
     this.tools.forEach((mesh, index) => mesh.update(frame.tools[index]));
   }
@@ -33,8 +35,7 @@ export class FrameScene {
   dispose(): void {
     this.tools.forEach(mesh => mesh.dispose());
     this.yarn.dispose();
-    this.background.geometry.dispose();
-    this.background.material.dispose();
+    this.background.dispose();
     this.noiseTexture.dispose();
   }
 }

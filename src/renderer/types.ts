@@ -1,5 +1,9 @@
+import type {IUniform} from 'three';
+
 import type {NeedleLook, YarnLook} from '@constants/looks';
 import type {Fabric, Frame} from '@engine/types';
+
+export type Uniforms = Record<string, IUniform>;
 
 export interface SceneFrame extends Frame {
   /** Set when the only strand is a finished fabric, which never changes and so can be shaded by its relief. */

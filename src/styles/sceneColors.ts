@@ -1,6 +1,6 @@
 /** The 3D scene looks the same in the light and dark schemes. */
 export const SCENE_COLORS = {
-  yarn: '#F3E7D0',
+  yarn: '#F2E3C8',
   backgroundCentre: '#3D485C',
   backgroundEdge: '#1B212D',
 };

@@ -1,9 +1,10 @@
-import {Group, Mesh, SkinnedMesh, type ShaderMaterial, type Texture} from 'three';
+import {Group, Mesh, SkinnedMesh, type ShaderMaterial} from 'three';
 
+import type {NeedleLook} from '@constants/looks';
 import type {Tool} from '@engine/types';
 
 import {RENDER_ORDER} from '../renderOrder';
-import type {NeedleLook} from '@constants/looks';
+import type {Uniforms} from '../types';
 import {createToolMaterial} from './material';
 import {TOOL_MODELS} from './models';
 import type {ToolModel} from './types';
@@ -17,11 +18,11 @@ export class ToolMesh {
   /** A depth-only pass, then colour, so that only the nearest surface of a translucent tool is blended. */
   private readonly translucentPasses: ShaderMaterial[];
 
-  constructor(tool: Tool, needleLook: NeedleLook, noiseTexture: Texture) {
+  constructor(tool: Tool, needleLook: NeedleLook, sceneUniforms: Uniforms) {
     const {createModel, surface = needleLook} = TOOL_MODELS[tool.kind];
-    const depthMaterial = createToolMaterial(surface, noiseTexture);
+    const depthMaterial = createToolMaterial(surface, sceneUniforms);
     depthMaterial.colorWrite = false;
-    this.material = createToolMaterial(surface, noiseTexture);
+    this.material = createToolMaterial(surface, sceneUniforms);
     this.translucentPasses = [depthMaterial, this.material];
     this.model = createModel(tool, this.material);
     this.root.matrixAutoUpdate = false;

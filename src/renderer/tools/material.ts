@@ -1,8 +1,11 @@
-import {ShaderMaterial, type Texture} from 'three';
+import {ShaderMaterial} from 'three';
 
+import type {NeedleLook} from '@constants/looks';
+
+import {BACKGROUND_GLSL} from '../Background';
 import {LIGHTING_GLSL} from '../glsl';
 import {NOISE_GLSL} from '../noiseTexture';
-import type {NeedleLook} from '@constants/looks';
+import type {Uniforms} from '../types';
 
 export type ToolSurface = NeedleLook | 'skin' | 'plastic';
 
@@ -59,6 +62,7 @@ in vec3 localPosition;
 in vec3 viewPosition;
 in vec3 viewNormal;
 ${LIGHTING_GLSL}
+${BACKGROUND_GLSL}
 ${NOISE_GLSL}
 
 float getHighlight(vec3 direction, vec3 eye, float shininess) {
@@ -76,16 +80,16 @@ void main() {
   float rim = grazing * grazing;
   vec3 shaded = shadeSurface(localPosition, direction, eye, rim, 0.7 * length(fwidth(localPosition)));
   // A translucent tool keeps a firmer outline, so that its shape stays legible.
-  gl_FragColor = vec4(encodeColor(shaded), min(opacity * (1.0 + 1.5 * rim), 1.0));
+  gl_FragColor = vec4(encodeColor(applyFog(shaded, viewPosition)), min(opacity * (1.0 + 1.5 * rim), 1.0));
 }
 `;
 }
 
-export function createToolMaterial(surface: ToolSurface, noiseTexture: Texture): ShaderMaterial {
+export function createToolMaterial(surface: ToolSurface, sceneUniforms: Uniforms): ShaderMaterial {
   return new ShaderMaterial({
     vertexShader,
     fragmentShader: createFragmentShader(surface),
-    uniforms: {noiseTexture: {value: noiseTexture}, opacity: {value: 1}},
+    uniforms: {...sceneUniforms, opacity: {value: 1}},
     transparent: true,
   });
 }

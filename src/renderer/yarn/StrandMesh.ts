@@ -11,19 +11,20 @@ import {
   type ShaderMaterial,
 } from 'three';
 
+import type {YarnLook} from '@constants/looks';
 import type {Deformation} from '@engine/deformation';
 import {POINT_STRIDE, type Strand, type YarnRole} from '@engine/types';
 
 import {RENDER_ORDER} from '../renderOrder';
-import type {YarnLook} from '@constants/looks';
+import type {Uniforms} from '../types';
 import {createChunkGeometry, getChunkIndex, type Tessellation} from './chunkGeometry';
 import {ChunkTree} from './ChunkTree';
 import type {DetailLevel} from './detailLevels';
-import {createYarnMaterials, type Uniforms} from './materials';
+import {createYarnMaterials} from './materials';
 import {POINT_TEXTURE_WIDTH, STATE_OFFSETS, STATE_VECTOR_COUNT} from './vertexShader';
 
-/** A shorter strand may change every frame, and refitting its boxes would cost more than drawing it whole. */
-const MIN_CULLED_POINT_COUNT = 3000;
+/** A shorter strand is mostly in view, and is drawn whole. */
+const MIN_CULLED_POINT_COUNT = 512;
 
 const NO_DEFORMATION: Deformation = {gaps: [0, 0, 0, 0], gapApexY: 0, rightMatrix: new Matrix4()};
 

@@ -1,10 +1,10 @@
-import {Color, Matrix4, type Object3D, type Texture} from 'three';
+import {Color, Matrix4, type Object3D} from 'three';
 
 import type {Strand} from '@engine/types';
 import {ROLE_COLORS} from '@styles/sceneColors';
 
 import type {OrbitCamera} from '../OrbitCamera';
-import type {Appearance, SceneFrame} from '../types';
+import type {Appearance, SceneFrame, Uniforms} from '../types';
 import {selectDetailLevel} from './detailLevels';
 import {createReliefMap, type ReliefMap} from './reliefMap';
 import {ROLE_ORDER, StrandMesh} from './StrandMesh';
@@ -26,14 +26,14 @@ export class YarnLayer {
     private readonly parent: Object3D,
     {strands, fabricBounds}: SceneFrame,
     {yarnLook, yarnColor}: Appearance,
-    noiseTexture: Texture,
+    sceneUniforms: Uniforms,
   ) {
     this.strands = strands;
     this.relief = fabricBounds && createReliefMap(strands[0], fabricBounds);
     const colors = [yarnColor, ...ROLE_ORDER.map(role => ROLE_COLORS[role])];
     const uniforms = {
       colors: {value: new Float32Array(colors.flatMap(color => new Color(color).toArray()))},
-      noiseTexture: {value: noiseTexture},
+      ...sceneUniforms,
       pixelAngle: this.pixelAngle,
       ...(this.relief && {
         reliefTexture: {value: this.relief.texture},

@@ -16,7 +16,8 @@ const COARSE_RIBBON: Tessellation = {segmentCount: 1, sideCount: 1};
 
 const DETAIL_LEVELS: readonly DetailLevel[] = [
   {minPixelsPerUnit: 16, core: {segmentCount: 6, sideCount: 10}, halo: {segmentCount: 6, sideCount: 1}},
-  {minPixelsPerUnit: 4, core: {segmentCount: 4, sideCount: 6}, halo: FINE_RIBBON},
+  {minPixelsPerUnit: 7, core: {segmentCount: 4, sideCount: 8}, halo: FINE_RIBBON},
+  {minPixelsPerUnit: 4, core: {segmentCount: 3, sideCount: 6}, halo: {segmentCount: 3, sideCount: 1}},
   {minPixelsPerUnit: 2, core: FINE_RIBBON, halo: FINE_RIBBON},
   {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: MEDIUM_RIBBON},
   {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: COARSE_RIBBON},

@@ -1,3 +1,4 @@
+import {BACKGROUND_GLSL} from '../Background';
 import {LIGHTING_GLSL} from '../glsl';
 import {NOISE_GLSL} from '../noiseTexture';
 
@@ -14,11 +15,12 @@ in vec4 surface;
 #define EXPOSURE surface.z
 #define IS_RIBBON (surface.w < 1.5)
 ${LIGHTING_GLSL}
+${BACKGROUND_GLSL}
 ${NOISE_GLSL}
 
 // Yarn bends around other yarn or a tool, so the inside of a bend is a crevice.
 float getExposure(vec3 direction) {
-  return EXPOSURE * (1.04 - 0.42 * smoothstep(-0.12, 0.5, dot(viewCurvature, direction)));
+  return EXPOSURE * (1.04 - 0.58 * smoothstep(-0.25, 0.4, dot(viewCurvature, direction)));
 }
 
 // Rises to 1 as the yarn narrows to a pixel, where shading across it would shimmer.
@@ -53,23 +55,23 @@ void main() {
   float pliesPerPixel = length(plyGradient) * PIXEL_SIZE;
   float detail = 1.0 - smoothstep(0.1, 0.36, pliesPerPixel);
   float groove = across * across;
-  if (abs(dot(offset, side)) > 1.0 - GROOVE_DEPTH * groove * detail) discard;
+  if (abs(dot(offset, side)) > 1.0 - GROOVE_DEPTH * groove * detail || length(cross(offset, eye)) > 1.01) discard;
 
   vec3 acrossDirection = normalize(around * plyGradient.x + tangent * plyGradient.y);
   float slope = across * smoothstep(0.0, 0.12 + 3.0 * pliesPerPixel, 1.0 - abs(across));
   float fibreCount = 24.0 * RADIUS / PLY_COUNT;
   vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(1.5 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
   vec4 fibre = getNoise(fibreCell, 2.0 * fibreCount * pliesPerPixel);
-  vec4 tuft = getNoise(vec2(across * 2.0, fibreCell.y), 4.0 * pliesPerPixel);
+  vec4 tuft = getNoise(vec2(across * 2.0 - fibreCell.y, 2.0 * fibreCell.y), 4.0 * pliesPerPixel);
   vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * fibre.x * 0.6));
 
   float facing = max(dot(radial, eye), 0.0);
-  float exposure = getExposure(radial) * mix(0.7, 1.0, facing) * (1.0 - 0.25 * getFlatness());
-  exposure *= 1.0 - 0.42 * mix(0.2, groove * groove, detail);
-  exposure *= 1.06 + FIBRE_CONTRAST * (0.6 * fibre.y + 0.35 * tuft.z);
+  float exposure = getExposure(radial) * mix(0.58, 1.0, facing) * (1.0 - 0.25 * getFlatness());
+  exposure *= 1.0 - 0.36 * mix(0.2, groove * groove, detail);
+  exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 0.5 * tuft.z);
   vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
   float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
-  gl_FragColor = vec4(encodeColor(shaded + LUSTRE * highlight * exposure), 1.0);
+  gl_FragColor = vec4(encodeColor(applyFog(shaded + LUSTRE * highlight * exposure, viewPosition)), 1.0);
 }
 `;
 
@@ -87,8 +89,11 @@ void main() {
   // A ribbon spins where the yarn points at the camera.
   float stability = smoothstep(0.1, 0.6, dot(side, side));
 
-  float falloff = 1.0 - smoothstep(0.3 * RADIUS, HALO_RADIUS, axisDistance);
-  float shadow = 0.5 * min(RADIUS, 1.0) * falloff * falloff * (1.0 - 0.6 * dot(radial, KEY_DIRECTION));
+  float falloff = 1.0 - smoothstep(0.0, HALO_RADIUS, axisDistance);
+  float shadow = 0.45 * min(RADIUS, 1.0) * falloff * (1.0 - dot(radial, KEY_DIRECTION));
+
+  // Seen edge-on, many rows overlap, so distant ones cast no shadow.
+  shadow *= 1.0 - getFog(1.6 * viewPosition);
 
   float height = max(axisDistance - RIDGE_RADIUS * (1.0 - GROOVE_DEPTH), 0.0);
   float along = TURN_COUNT * PLY_PITCH;
@@ -103,6 +108,6 @@ void main() {
 
   vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
   vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), 0.75 * getExposure(direction)));
-  gl_FragColor = stability * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
+  gl_FragColor = stability * (1.0 - getFog(viewPosition)) * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
 }
 `;

@@ -1,15 +1,15 @@
-import {ShaderMaterial, type IUniform} from 'three';
+import {ShaderMaterial} from 'three';
+
+import type {YarnLook} from '@constants/looks';
 
 import {declareFloats} from '../glsl';
-import type {YarnLook} from '@constants/looks';
+import type {Uniforms} from '../types';
 import {CORE_FRAGMENT_SHADER, HALO_FRAGMENT_SHADER} from './fragmentShaders';
 import {YARN_PARAMETERS} from './looks';
 import {YARN_VERTEX_SHADER} from './vertexShader';
 
 /** The distance from the yarn's axis at which its fuzz and contact shadow end. */
 export const HALO_RADIUS = 2.7;
-
-export type Uniforms = Record<string, IUniform>;
 
 export function createYarnMaterials(
   look: YarnLook,
