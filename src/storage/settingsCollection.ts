@@ -8,14 +8,15 @@ import {
 import {LANGUAGES} from '@constants/languages';
 import {NEEDLE_LOOKS, YARN_LOOKS} from '@constants/looks';
 import {PROJECT_SORT_ORDERS} from '@constants/projects';
-import {nicknameSchema} from '@services/gallery/schemas';
+import {MAX_NICKNAME_LENGTH} from '@services/gallery/limits';
 import type {Collection} from './collection';
+import {createTextSchema} from './textSchema';
 
 const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   defaultYarnLook: z.enum(YARN_LOOKS),
   defaultNeedleLook: z.enum(NEEDLE_LOOKS),
-  nickname: nicknameSchema.nullable(),
+  nickname: createTextSchema(MAX_NICKNAME_LENGTH).nullable(),
   installId: z.uuid(),
   installSecret: z.string().regex(/^[0-9a-f]{64}$/),
   palette: z.enum(PALETTE_NAMES),

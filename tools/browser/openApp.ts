@@ -67,6 +67,8 @@ export async function openApp(browser: Browser, options: OpenAppOptions = {}): P
     hasTouch: true,
   });
   const app = createBrowserApp(page, language);
+  // Disconnects Metro's Fast Refresh, so that editing a file does not reload the page during a run.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
   await preparePage?.(page);
   await page.goto('/', {timeout: LOAD_TIMEOUT_MS});
   await page

@@ -1,0 +1,52 @@
+import {act, screen} from '@testing-library/react-native';
+import {BackHandler, StyleSheet} from 'react-native';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
+import {press, renderApp} from '../support/renderApp';
+
+const {insets} = initialWindowMetrics;
+
+function getHostAncestors(element) {
+  if (!element.parent) return [];
+  return [element.parent, ...getHostAncestors(element.parent)].filter(({type}) => typeof type === 'string');
+}
+
+/** Sums inline styles only: Jest does not compile Tailwind classes. */
+function sumAncestorStyle(element, property) {
+  return getHostAncestors(element).reduce(
+    (sum, {props}) => sum + (StyleSheet.flatten(props.style)?.[property] ?? 0),
+    0,
+  );
+}
+
+let app;
+
+beforeEach(async () => {
+  app = await renderApp();
+  await app.openTab('Settings');
+});
+
+test('the header clears the status bar', () => {
+  expect(sumAncestorStyle(screen.getByRole('heading', {name: 'Settings'}), 'paddingTop')).toBe(insets.top);
+});
+
+test('the tab bar clears the home indicator', () => {
+  expect(sumAncestorStyle(screen.getByRole('tab', {name: 'Learn'}), 'paddingBottom')).toBe(insets.bottom);
+});
+
+test("a stack screen's content clears the home indicator", async () => {
+  await app.navigate('About');
+  expect(sumAncestorStyle(screen.getByText('Privacy'), 'paddingBottom')).toBe(insets.bottom);
+});
+
+test('the controls of a sheet are separate accessibility elements', async () => {
+  await press(/Language/);
+  expect(getHostAncestors(screen.getByTestId('sheet')).filter(({props}) => props.accessible)).toHaveLength(0);
+});
+
+test('the hardware Back button closes a sheet', async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await press(/Language/);
+  const [, handleBackPress] = addListenerSpy.mock.lastCall;
+  await act(async () => handleBackPress());
+  expect(screen.queryByTestId('sheet')).toBeNull();
+});

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import {MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup} from '@storage/backup';
+import {createEmptyRecords} from '@storage/collections';
+import {summarizeRestore} from '@storage/summarizeRestore';
+import {createMemoryStore} from '../../dev/createMemoryStore';
+import fixture from '../fixtures/backup-v1.json';
+
+const fixtureText = JSON.stringify(fixture, null, 2);
+const [patternId] = Object.keys(fixture.collections.patterns);
+const [projectId, otherProjectId] = Object.keys(fixture.collections.projects);
+
+function parseEdited(edit) {
+  const json = JSON.parse(fixtureText);
+  edit(json.collections, json);
+  return parseBackup(JSON.stringify(json));
+}
+
+test('the version 1 sample has 2 patterns and 3 projects', () => {
+  const summary = summarizeRestore(parseBackup(fixtureText).backup.records, createEmptyRecords());
+  expect(summary).toEqual({patternCount: 2, projectCount: 3, replacedCount: 0});
+});
+
+test('parsing and serializing loses no field', () => {
+  expect(JSON.parse(serializeBackup(parseBackup(fixtureText).backup))).toEqual(fixture);
+});
+
+test('only records that differ from the backup count as replaced', () => {
+  const current = parseEdited(({projects}) => projects[projectId].data.currentRow++).backup.records;
+  expect(summarizeRestore(parseBackup(fixtureText).backup.records, current).replacedCount).toBe(1);
+});
+
+describe.each(['installId', 'installSecret'])('%s', field => {
+  const state = createMemoryStore().getState();
+
+  test('is not written to a backup', () => {
+    expect(serializeBackup({createdAt: fixture.createdAt, records: state})).not.toContain(
+      state.settings[field],
+    );
+  });
+
+  test('is not read from a backup', () => {
+    const {backup} = parseEdited(
+      ({settings}) => (settings[field] = {version: 1, data: state.settings[field]}),
+    );
+    expect(backup.records.settings).not.toHaveProperty(field);
+  });
+});
+
+test.each([
+  ['a byte-order mark', `\ufeff${fixtureText}`],
+  ['CRLF line endings', fixtureText.replaceAll('\n', '\r\n')],
+  ['no whitespace', JSON.stringify(fixture)],
+  ['reversed keys', JSON.stringify(Object.fromEntries(Object.entries(fixture).reverse()))],
+])('a file with %s gives the same records', (_, text) => {
+  expect(parseBackup(text).backup.records).toEqual(parseBackup(fixtureText).backup.records);
+});
+
+test('a file truncated at any offset is incomplete', () => {
+  const reasons = Array.from(
+    fixtureText,
+    (_, offset) => parseBackup(fixtureText.slice(0, offset)).failure.reason,
+  );
+  expect(new Set(reasons)).toEqual(new Set(['incomplete']));
+});
+
+test.each(['null', '[]', '{}', '{"formatVersion": 1}', '%PDF-1.7', 'Row 1: k4'])('%s is foreign', text => {
+  expect(parseBackup(text)).toEqual({failure: {reason: 'foreign'}});
+});
+
+test('the size limit counts UTF-8 bytes', () => {
+  expect(parseBackup('編'.repeat(MAX_BACKUP_BYTE_COUNT / 3 + 1))).toEqual({failure: {reason: 'tooLarge'}});
+});
+
+test('a file of exactly the size limit is accepted', () => {
+  const padding = ' '.repeat(MAX_BACKUP_BYTE_COUNT - Buffer.byteLength(fixtureText));
+  expect(parseBackup(fixtureText + padding)).toHaveProperty('backup');
+});
+
+test.each([
+  ['a higher formatVersion', (_, json) => Object.assign(json, {formatVersion: 2, collections: []})],
+  ['a higher record version', ({projects}) => (projects[projectId].version = 2)],
+  ['an unknown collection', collections => (collections.yarnStash = {})],
+  ['an unknown setting', ({settings}) => (settings.sound = {version: 1, data: true})],
+])('a file with %s is newer', (_, edit) => {
+  expect(parseEdited(edit)).toEqual({failure: {reason: 'newer'}});
+});
+
+test.each([
+  ['a negative row', 'projects', projectId, {currentRow: -1}],
+  ['notes over the limit', 'projects', projectId, {notes: 'a'.repeat(5001)}],
+  ["another record's id", 'projects', projectId, {id: otherProjectId}],
+  ['rows of unequal length', 'patterns', patternId, {chartText: '....\n...'}],
+  ['an unknown stitch symbol', 'patterns', patternId, {chartText: '....\n..?.'}],
+  ['a chart over the size limit', 'patterns', patternId, {chartText: Array(81).fill('....').join('\n')}],
+])('a record with %s is named as damaged', (_, name, id, fields) => {
+  const result = parseEdited(collections => Object.assign(collections[name][id].data, fields));
+  expect(result).toEqual({failure: {reason: 'damaged', path: `${name}/${id}`}});
+});
+
+test('a missing collection is named as damaged', () => {
+  expect(parseEdited(collections => delete collections.patterns)).toEqual({
+    failure: {reason: 'damaged', path: 'patterns'},
+  });
+});
+
+test('arbitrary JSON in place of a record is rejected without an exception', () => {
+  const property = fc.property(fc.jsonValue(), fc.boolean(), (data, isVersioned) => {
+    const result = parseEdited(
+      ({projects}) => (projects[projectId] = isVersioned ? {version: 1, data} : data),
+    );
+    expect(result.failure.reason).toBe('damaged');
+  });
+  fc.assert(property, {seed: 1});
+});
