@@ -1,7 +1,7 @@
 import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
 import {NOTATIONS} from './notation';
-import {CONSUMED_COUNTS, getRowOperations, OPERATIONS_BY_CODE} from './operations';
+import {getRowOperations, OPERATIONS_BY_CODE} from './operations';
 import {STITCH_CODES, type ChartGrid, type Operation, type StitchCode} from './types';
 import type {ChartError} from './validation';
 
@@ -42,7 +42,7 @@ export function listAbbreviations(grid: ChartGrid, language: Language): Abbrevia
   const t = i18n.getFixedT(language, 'chart');
   const notation = NOTATIONS[language];
   const rows = Array.from({length: grid.height}, (_, rowIndex) => getRowOperations(grid, rowIndex));
-  const operations = (Object.keys(CONSUMED_COUNTS) as Operation[]).filter(operation =>
+  const operations = (Object.keys(notation.abbreviations) as Operation[]).filter(operation =>
     rows.some(row => row.includes(operation)),
   );
   return [

@@ -1,7 +1,7 @@
 import type {ChartSymbolSet} from '@constants/appearance';
 import type {ChartColors} from '@styles/chartColors';
 import {CELL_UNITS, SYMBOL_PATHS, SYMBOL_STROKE_WIDTH} from './symbols';
-import type {CellRectangle, ChartGrid, ChartSize, StitchCode} from './types';
+import {STITCH_CODES, type CellRectangle, type ChartGrid, type ChartSize, type StitchCode} from './types';
 
 const CELL_FILLS = ['purl', 'yarnOver', 'decrease', 'noStitch'] as const;
 
@@ -109,14 +109,21 @@ function buildCellPaths(
     (_, offset) => `M${(region.columnIndex + offset) * CELL_UNITS} `,
   );
   for (let rowIndex = region.rowIndex; rowIndex < region.rowIndex + region.height; rowIndex++) {
-    const y = String((grid.height - 1 - rowIndex) * CELL_UNITS);
+    const y = (grid.height - 1 - rowIndex) * CELL_UNITS;
+    const outline = y + CELL_OUTLINE;
     const startIndex = rowIndex * grid.width + region.columnIndex;
+    // One join per stitch code is faster on Hermes than one concatenation per cell.
+    const movesByCode = Object.fromEntries(STITCH_CODES.map(code => [code, [] as string[]]));
     for (let offset = 0; offset < region.width; offset++) {
-      const code = grid.cells[startIndex + offset];
-      const move = columnMoves[offset] + y;
+      movesByCode[grid.cells[startIndex + offset]].push(columnMoves[offset]);
+    }
+    for (const code of STITCH_CODES) {
+      const moves = movesByCode[code];
+      if (moves.length === 0) continue;
       const fill = FILLS_BY_CODE[code];
-      if (fill) paths[fill] += move + CELL_OUTLINE;
-      if (symbolPaths[code]) paths.symbols += move + symbolPaths[code];
+      const symbol = y + symbolPaths[code];
+      if (fill) paths[fill] += moves.join(outline) + outline;
+      if (symbolPaths[code]) paths.symbols += moves.join(symbol) + symbol;
     }
   }
   return paths;

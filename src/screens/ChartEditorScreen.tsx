@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import Eye from 'lucide-react-native/icons/eye';
 import Scaling from 'lucide-react-native/icons/scaling';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +37,7 @@ export function ChartEditorScreen({route, navigation}: RootScreenProps<'ChartEdi
 }
 
 function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
-  const {t} = useTranslation(['patterns', 'chart', 'common']);
+  const {t} = useTranslation(['patterns', 'chart']);
   const navigation = useNavigation<RootNavigation>();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -58,34 +57,31 @@ function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
     [chartViewport, dispatch],
   );
 
+  const openFabric = useCallback(
+    () => navigation.navigate('FabricView', {source: {patternId: pattern.id}}),
+    [navigation, pattern.id],
+  );
+
   return (
     <Screen
       isEdgeToEdge
       isUserTitle
       title={pattern.name}
-      subtitle={`${t('chart:castOn', {total: validation.castOnCount})} · ${state.grid.width} × ${state.grid.height}`}
+      subtitle={`${state.grid.width} × ${state.grid.height} · ${t('chart:castOn', {total: validation.castOnCount})}`}
       actions={
-        <>
-          <IconButton
-            icon={Eye}
-            label={t('fabric')}
-            disabled={hasErrors}
-            onPress={() => navigation.navigate('FabricView', {source})}
-          />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common:more')}
-            onPress={() =>
-              openMenu(pattern, {label: t('resize'), icon: Scaling, onPress: () => setIsResizing(true)})
-            }
-          />
-        </>
+        <IconButton
+          icon={Ellipsis}
+          label={t('menu', {name: pattern.name})}
+          onPress={() =>
+            openMenu(pattern, {label: t('resize'), icon: Scaling, onPress: () => setIsResizing(true)})
+          }
+        />
       }>
       <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
         <View
           className="flex-1"
           style={{paddingLeft: insets.left, paddingBottom: isLandscape ? insets.bottom : 0}}>
-          <ValidationBanner validation={validation} onPressRow={showRow} />
+          <ValidationBanner validation={validation} onPressRow={showRow} onOpenFabric={openFabric} />
           <ChartCanvas
             state={state}
             dispatch={dispatch}

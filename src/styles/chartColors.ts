@@ -2,9 +2,9 @@ import type {ColorScheme} from '@constants/appearance';
 
 const LIGHT_COLORS = {
   knit: '#ffffff',
-  purl: '#efe9f8',
-  yarnOver: '#fdf0c4',
-  decrease: '#dbe8fa',
+  purl: '#e8dff8',
+  yarnOver: '#fcebb0',
+  decrease: '#d0e2fb',
   noStitch: '#b4b7bd',
   symbol: '#1d2230',
   minorLine: '#cfd1d6',

@@ -9,6 +9,8 @@ export function formatProblem(
 ): string {
   const t = i18n.getFixedT(language, 'paste');
   const message = t(`problems.${kind}`, {words, actual, expected});
+  const isRowQuoted = Number(/^row (\d+)/i.exec(words ?? '')?.[1]) === rowNumber;
+  if (isRowQuoted && kind !== 'missingRow') return message;
   if (rowNumber !== undefined) return t('atRow', {number: rowNumber, message});
   return lineNumber === undefined ? message : t('atLine', {number: lineNumber, message});
 }

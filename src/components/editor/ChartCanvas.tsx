@@ -84,8 +84,8 @@ export function ChartCanvas({state, dispatch, errors, chartViewport}: ChartCanva
                     {selection && (
                       <Rect
                         {...getPathBox(grid, selection)}
-                        fill={colors.primary}
-                        fillOpacity={0.14}
+                        fill={colors.foreground}
+                        fillOpacity={0.08}
                         stroke={colors.foreground}
                         strokeWidth={2.5 * unitsPerDp}
                         strokeLinejoin="round"

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {memo, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,18 +7,21 @@ import {AccessibilityInfo, Pressable, ScrollView, View} from 'react-native';
 import {formatChartError} from '@chart/descriptions';
 import type {ChartValidation} from '@chart/validation';
 import {AppText} from '@components/common/AppText';
+import {Chip} from '@components/common/Chip';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 
 interface ValidationBannerProps {
   validation: ChartValidation;
   onPressRow: (rowIndex: number) => void;
+  onOpenFabric: () => void;
 }
 
 /** Its height is constant, so that the chart never moves under a finger. Further messages scroll sideways. */
 export const ValidationBanner = memo(function ValidationBanner({
   validation,
   onPressRow,
+  onOpenFabric,
 }: ValidationBannerProps): ReactElement {
   const {t} = useTranslation(['editor', 'chart', 'patterns']);
   const {colors, language} = useTheme();
@@ -76,6 +80,7 @@ export const ValidationBanner = memo(function ValidationBanner({
           </AppText>
         )}
       </ScrollView>
+      {!hasErrors && <Chip icon={Eye} label={t('patterns:fabric')} className="mr-3" onPress={onOpenFabric} />}
     </View>
   );
 });

@@ -1,0 +1,36 @@
+import {parseChartText} from '@chart/chartText';
+import {buildPrintableHtml, getPdfFileName} from '@chart/printableHtml';
+
+const buildHtml = (name, text = '.... ./o.', language = 'en') =>
+  buildPrintableHtml(name, parseChartText(text), {language, symbolSet: 'cyc'});
+const stripTags = html => html.replace(/<[^>]+>/g, '');
+
+test.each([
+  'Eyelets',
+  'Cast on 4',
+  'RS: k2tog\nWS: p2tog',
+  'Row 1 (RS): k1, yo, k2tog, k1',
+  'knit 2 together',
+])('the document contains %j', text => {
+  expect(stripTags(buildHtml('Eyelets'))).toContain(text);
+});
+
+test('the document is written in the app language', () => {
+  expect(stripTags(buildHtml('Eyelets', undefined, 'ja'))).toContain('作り目4目');
+});
+
+test('an invalid row is printed with its error', () => {
+  expect(buildHtml('Eyelets', './.. ....')).toContain('Row 2 uses 5 stitches, 4 available');
+});
+
+test('markup in the name stays text', () => {
+  expect(buildHtml('</title><img src=x>')).not.toContain('<img');
+});
+
+test.each([
+  ['../a/b: 50% #1?', 'a b 50 1.pdf'],
+  ['レースのマフラー', 'レースのマフラー.pdf'],
+  ['...', 'Purlscope.pdf'],
+])('the file name of %j is %j', (name, expected) => {
+  expect(getPdfFileName(name)).toBe(expected);
+});
