@@ -8,6 +8,7 @@ import {
   type CollectionName,
   type RecordsByCollection,
 } from './collections';
+import {dateTimeSchema} from './dateTimeSchema';
 import type {Settings} from './settingsCollection';
 
 export const MAX_BACKUP_MEGABYTES = 50;
@@ -25,7 +26,7 @@ const DEVICE_ONLY_SETTINGS: readonly string[] = [
 const headerSchema = z.object({app: z.literal(APP_ID), formatVersion: z.unknown().optional()});
 const bodySchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
-  createdAt: z.iso.datetime({offset: true}),
+  createdAt: dateTimeSchema,
   collections: z.record(z.string(), z.record(z.string().regex(/^[\w-]+$/), z.unknown())),
 });
 

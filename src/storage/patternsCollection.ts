@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {isStorableChartText} from '@chart/chartText';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
 import type {Collection} from './collection';
+import {dateTimeSchema} from './dateTimeSchema';
 import {createTextSchema} from './textSchema';
 
 const patternSchema = z.object({
@@ -10,8 +11,8 @@ const patternSchema = z.object({
   /** The grid as `formatChartText` writes it. It is decoded only when a screen needs the cells. */
   chartText: z.string().refine(isStorableChartText),
   sourceLessonId: z.string().max(100).nullable(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
 });
 
 export type Pattern = z.infer<typeof patternSchema>;

@@ -8,6 +8,7 @@ import {
   MAX_REMINDER_MESSAGE_LENGTH,
 } from '@constants/projects';
 import type {Collection} from './collection';
+import {dateTimeSchema} from './dateTimeSchema';
 import {HISTORY_TEXT_PATTERN} from './historyText';
 import {createTextSchema} from './textSchema';
 
@@ -45,8 +46,8 @@ const projectSchema = z.object({
   notes: createTextSchema(MAX_NOTES_LENGTH),
   yarnLook: z.enum(YARN_LOOKS),
   needleLook: z.enum(NEEDLE_LOOKS),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;

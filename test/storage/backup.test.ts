@@ -50,6 +50,7 @@ test.each([
   ['a byte-order mark', `\ufeff${fixtureText}`],
   ['CRLF line endings', fixtureText.replaceAll('\n', '\r\n')],
   ['no whitespace', JSON.stringify(fixture)],
+  ['UTC offsets', fixtureText.replaceAll('T19:30:00.000Z', 'T21:30:00+02:00')],
   ['reversed keys', JSON.stringify(Object.fromEntries(Object.entries(fixture).reverse()))],
 ])('a file with %s gives the same records', (_, text) => {
   expect(parseBackup(text).backup.records).toEqual(parseBackup(fixtureText).backup.records);
