@@ -1,0 +1,106 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {formatChartText} from '@chart/chartText';
+import {getStitchPatternChart} from '@lessons/catalog';
+import {lessonStepReached, lessonWatched} from '@store/progressSlice';
+import {advanceTime, press, renderApp} from '../support/renderApp';
+
+async function searchFor(query) {
+  await press('Search lessons');
+  fireEvent.changeText(screen.getByLabelText('Search lessons'), query);
+  await advanceTime(100);
+}
+
+describe('Learn', () => {
+  test('a fresh install suggests the first lesson', async () => {
+    await renderApp();
+    expect(screen.getByRole('button', {name: /Start here/})).toHaveTextContent(/Knitted cast-on/);
+  });
+
+  test('an unfinished lesson is suggested at its step', async () => {
+    const app = await renderApp();
+    await app.dispatch(lessonStepReached({lessonId: 'garter', stepIndex: 2}));
+    await app.relaunch();
+    expect(screen.getByRole('button', {name: /Continue/})).toHaveTextContent(/Garter stitchStep 3 of 280/);
+  });
+
+  test('a watched lesson is followed by the next unwatched one', async () => {
+    const app = await renderApp();
+    await app.dispatch(lessonWatched('purl'));
+    await app.dispatch(lessonWatched('knit'));
+    expect(screen.getByRole('button', {name: /Up next/})).toHaveTextContent(/Turning the work/);
+  });
+
+  test('a lesson stays ticked and counted when it is replayed', async () => {
+    const app = await renderApp();
+    await app.dispatch(lessonWatched('knit'));
+    await app.dispatch(lessonStepReached({lessonId: 'knit', stepIndex: 1}));
+    expect(screen.getByRole('button', {name: 'Knit, Watched'})).toBeOnTheScreen();
+    expect(screen.getByText('1 of 14 watched')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Magic ring', {name: 'Player', params: {source: {lessonId: 'magic-ring'}}}],
+    ['Old Shale', {name: 'StitchPatternDetail', params: {lessonId: 'old-shale'}}],
+  ])('the card "%s" opens its screen', async (title, expectedRoute) => {
+    const app = await renderApp();
+    await searchFor(title);
+    await press(new RegExp(title));
+    expect(app.navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('a search without matches says so', async () => {
+    await renderApp();
+    await searchFor('brioche');
+    expect(screen.getByText('No lessons found')).toBeOnTheScreen();
+  });
+});
+
+describe('Stitch Pattern Detail', () => {
+  async function renderDetail() {
+    const app = await renderApp();
+    await app.navigate('StitchPatternDetail', {lessonId: 'box'});
+    return app;
+  }
+
+  test('shows the stitch multiple and the cast-on', async () => {
+    await renderDetail();
+    expect(screen.getByText('Multiple of 4 + 2 stitches')).toBeOnTheScreen();
+    expect(screen.getByText('Cast on 14')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Watch in 3D', {name: 'Player', params: {source: {lessonId: 'box'}}}],
+    [/Row 3 \(RS\)/, {name: 'Player', params: {source: {lessonId: 'box'}, rowIndex: 2}}],
+    ['View fabric', {name: 'FabricView', params: {source: {lessonId: 'box'}}}],
+    ['Gallery', {name: 'Gallery', params: {lessonId: 'box'}}],
+  ])('%s opens its screen', async (label, expectedRoute) => {
+    const app = await renderDetail();
+    await press(label);
+    expect(app.navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+  });
+
+  test('"Copy to my patterns" opens an editable copy', async () => {
+    const app = await renderDetail();
+    await press('Copy to my patterns');
+    const [pattern] = Object.values(app.store.getState().patterns);
+    expect(pattern).toMatchObject({
+      name: 'Box stitch',
+      sourceLessonId: 'box',
+      chartText: formatChartText(getStitchPatternChart('box')),
+    });
+    expect(app.navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'ChartEditor',
+      params: {patternId: pattern.id},
+    });
+  });
+
+  test('a double tap on "Start a project" links one project to one copy', async () => {
+    const app = await renderDetail();
+    const button = screen.getByRole('button', {name: 'Start a project'});
+    fireEvent.press(button);
+    fireEvent.press(button);
+    const {patterns, projects} = (await app.relaunch()).store.getState();
+    expect(Object.keys(patterns)).toHaveLength(1);
+    expect(Object.values(projects).map(project => project.patternId)).toEqual(Object.keys(patterns));
+  });
+});

@@ -1,0 +1,17 @@
+import {screen} from '@testing-library/react-native';
+import {createProjectRecords, PROJECT_ID} from './projects';
+import {renderApp} from './renderApp';
+
+export async function renderCounter(fields, records) {
+  const app = await renderApp({records: {...createProjectRecords(fields), ...records}});
+  await app.navigate('ProjectDetail', {projectId: PROJECT_ID});
+  return app;
+}
+
+export function getCounter() {
+  return screen.getByRole('slider', {name: 'Row counter'});
+}
+
+export function getProject(app) {
+  return app.store.getState().projects[PROJECT_ID];
+}
