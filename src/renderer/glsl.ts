@@ -20,7 +20,8 @@ vec3 getIrradiance(vec3 direction, float wrap) {
 
 vec3 encodeColor(vec3 linearColor) {
   // Highlights roll off above 0.8, so that pale yarn keeps its texture.
-  vec3 excess = max(linearColor - 0.8, 0.0);
-  return pow(clamp(linearColor, 0.0001, 0.8) + excess / (1.0 + 5.0 * excess), vec3(1.0 / 2.2));
+  float excess = max(max(linearColor.r, linearColor.g), max(linearColor.b, 0.8)) - 0.8;
+  float scale = (0.8 + excess / (1.0 + 5.0 * excess)) / (0.8 + excess);
+  return pow(max(linearColor * scale, 0.0001), vec3(1.0 / 2.2));
 }
 `;

@@ -6,7 +6,7 @@ import {DEFAULT_APPEARANCE} from '@renderer/appearance';
 import {createFabricFrame} from '@renderer/fabricFrame';
 import {FrameRenderer} from '@renderer/FrameRenderer';
 
-import type {SheetRequest} from './types';
+import type {SheetRequest, Subject} from './types';
 
 const MAX_CELL_COUNT = 150;
 

@@ -1,6 +1,5 @@
-import {Frustum, Matrix4, Plane, Vector3} from 'three';
+import {Frustum, Matrix4} from 'three';
 
-import {BEND_END_X, BEND_START_X} from '@engine/deformation';
 import {POINT_STRIDE, type Strand} from '@engine/types';
 
 import {getChunkIndex, SPANS_PER_CHUNK} from './chunkGeometry';
@@ -12,13 +11,7 @@ const MARGIN = HALO_RADIUS + 1.5;
 const BOX_STRIDE = 6;
 const PLANE_STRIDE = 4;
 
-/** three lists a frustum's four side planes first, then its far and near planes. */
 const PLANE_COUNT = 6;
-
-/** Fabric outside the first follows only the left needle, and fabric outside the second only the right. */
-const BEND_START = new Plane(new Vector3(1, 0, 0), -BEND_START_X);
-const BEND_END = new Plane(new Vector3(-1, 0, 0), BEND_END_X);
-const BEND_OFFSET = PLANE_COUNT * 2 * PLANE_STRIDE;
 
 const CULLED = -1;
 
@@ -33,8 +26,8 @@ export class ChunkTree {
   private readonly leafCount: number;
   /** Per node: minimum x, y, z, then maximum x, y, z. */
   private readonly boxes: Float32Array;
-  /** In strand coordinates: each frustum plane for the left and right needle's fabric, then the bend's. */
-  private readonly planes = new Float64Array(BEND_OFFSET + 2 * PLANE_STRIDE);
+  /** Per frustum plane, in strand coordinates: as the left needle's fabric meets it, then as the right's does. */
+  private readonly planes = new Float64Array(PLANE_COUNT * 2 * PLANE_STRIDE);
   private version = -1;
 
   constructor(private readonly strand: Strand) {
@@ -51,8 +44,6 @@ export class ChunkTree {
   ): number {
     const {deformation, version} = this.strand;
     if (this.version !== version) this.fitBoxes();
-    this.setPlane(BEND_START, BEND_OFFSET);
-    this.setPlane(BEND_END, BEND_OFFSET + PLANE_STRIDE);
     this.setPlanes(projection, 0);
     this.setPlanes(
       deformation ? rightProjection.multiplyMatrices(projection, deformation.rightMatrix) : projection,
@@ -106,39 +97,35 @@ export class ChunkTree {
     this.version = version;
   }
 
+  /** Pulls the frustum planes of `projection` back through the strand's matrix, widened by the gaps. */
   private setPlanes(projection: Matrix4, startOffset: number): void {
-    frustum.setFromProjectionMatrix(projection);
-    for (let index = 0; index < PLANE_COUNT; index++) {
-      this.setPlane(frustum.planes[index], startOffset + index * 2 * PLANE_STRIDE);
-    }
-  }
-
-  /** Pulls a plane back through the strand's matrix, moved outward by MARGIN and the gaps. */
-  private setPlane({normal: {x, y, z}, constant}: Plane, offset: number): void {
     const {planes} = this;
     const m = this.strand.matrix.elements;
     const gaps = this.strand.deformation?.gaps;
-    const gapMargin = gaps ? Math.max(x * gaps[1], 0) + Math.max(x * gaps[3], 0) : 0;
-    planes[offset] = x * m[0] + y * m[1] + z * m[2];
-    planes[offset + 1] = x * m[4] + y * m[5] + z * m[6];
-    planes[offset + 2] = x * m[8] + y * m[9] + z * m[10];
-    planes[offset + 3] = x * m[12] + y * m[13] + z * m[14] + constant + gapMargin + MARGIN;
+    frustum.setFromProjectionMatrix(projection);
+    for (let index = 0; index < PLANE_COUNT; index++) {
+      const {normal, constant} = frustum.planes[index];
+      const {x, y, z} = normal;
+      const gapMargin = gaps ? Math.max(x * gaps[1], 0) + Math.max(x * gaps[3], 0) : 0;
+      const offset = startOffset + index * 2 * PLANE_STRIDE;
+      planes[offset] = x * m[0] + y * m[1] + z * m[2];
+      planes[offset + 1] = x * m[4] + y * m[5] + z * m[6];
+      planes[offset + 2] = x * m[8] + y * m[9] + z * m[10];
+      planes[offset + 3] = x * m[12] + y * m[13] + z * m[14] + constant + gapMargin + MARGIN;
+    }
   }
 
   /** Returns CULLED, or the planes of `parentMask` that the node's descendants must still be tested against. */
   private clipNode(node: number, parentMask: number): number {
     const boxOffset = node * BOX_STRIDE;
-    const isLeft = this.strand.deformation === null || this.getBoxSide(boxOffset, BEND_OFFSET) < 0;
-    const isRight = !isLeft && this.getBoxSide(boxOffset, BEND_OFFSET + PLANE_STRIDE) < 0;
     let planeMask = 0;
     for (let index = 0; index < PLANE_COUNT; index++) {
       if ((parentMask & (1 << index)) === 0) continue;
-      const leftOffset = index * 2 * PLANE_STRIDE;
-      const side = this.getBoxSide(boxOffset, isRight ? leftOffset + PLANE_STRIDE : leftOffset);
-      // A point in the bend lies between its left and right images, so it is on the side that both are on.
-      const isCrossing =
-        side === 0 || (!isLeft && !isRight && side !== this.getBoxSide(boxOffset, leftOffset + PLANE_STRIDE));
-      if (isCrossing) planeMask |= 1 << index;
+      const planeOffset = index * 2 * PLANE_STRIDE;
+      const side = this.getBoxSide(boxOffset, planeOffset);
+      // A deformed point lies between its left and right images, so it is on the side that both are on.
+      if (side === 0 || side !== this.getBoxSide(boxOffset, planeOffset + PLANE_STRIDE))
+        planeMask |= 1 << index;
       else if (side < 0) return CULLED;
     }
     return planeMask;

@@ -14,13 +14,14 @@ in vec4 surface;
 #define PIXEL_SIZE surface.y
 #define EXPOSURE surface.z
 #define IS_RIBBON (surface.w < 1.5)
+#define HALO_COORDINATE surface.w
 ${LIGHTING_GLSL}
 ${BACKGROUND_GLSL}
 ${NOISE_GLSL}
 
 // Yarn bends around other yarn or a tool, so the inside of a bend is a crevice.
 float getExposure(vec3 direction) {
-  return EXPOSURE * (1.04 - 0.58 * smoothstep(-0.25, 0.4, dot(viewCurvature, direction)));
+  return EXPOSURE * (1.04 - 0.5 * smoothstep(-0.25, 0.4, dot(viewCurvature, direction)));
 }
 
 // Rises to 1 as the yarn narrows to a pixel, where shading across it would shimmer.
@@ -55,7 +56,7 @@ void main() {
   float pliesPerPixel = length(plyGradient) * PIXEL_SIZE;
   float detail = 1.0 - smoothstep(0.1, 0.36, pliesPerPixel);
   float groove = across * across;
-  if (abs(dot(offset, side)) > 1.0 - GROOVE_DEPTH * groove * detail || length(cross(offset, eye)) > 1.01) discard;
+  if (abs(dot(offset, side)) * length(side) > 1.0 - GROOVE_DEPTH * groove * detail) discard;
 
   vec3 acrossDirection = normalize(around * plyGradient.x + tangent * plyGradient.y);
   float slope = across * smoothstep(0.0, 0.12 + 3.0 * pliesPerPixel, 1.0 - abs(across));
@@ -67,7 +68,7 @@ void main() {
 
   float facing = max(dot(radial, eye), 0.0);
   float exposure = getExposure(radial) * mix(0.58, 1.0, facing) * (1.0 - 0.25 * getFlatness());
-  exposure *= 1.0 - 0.36 * mix(0.2, groove * groove, detail);
+  exposure *= 1.0 - 0.42 * mix(0.2, groove * groove, detail);
   exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 0.5 * tuft.z);
   vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
   float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
@@ -76,7 +77,7 @@ void main() {
 `;
 
 /**
- * Shades a wide ribbon through the yarn's axis with loose fibres and a contact shadow, premultiplied. The
+ * Shades a wide ribbon along the yarn with loose fibres and a contact shadow, premultiplied. The
  * depth test confines both to what lies behind the yarn (Everts et al. 2009, "Depth-Dependent Halos").
  */
 export const HALO_FRAGMENT_SHADER = /* glsl */ `
@@ -87,7 +88,8 @@ void main() {
   vec3 radial = viewOffset / max(axisDistance, 0.001);
   vec3 side = cross(normalize(viewTangent), normalize(-viewPosition));
   // A ribbon spins where the yarn points at the camera.
-  float stability = smoothstep(0.1, 0.6, dot(side, side));
+  float stability = smoothstep(0.15, 0.65, dot(side, side));
+  float mask = smoothstep(0.6 * RADIUS, 0.9 * RADIUS, axisDistance) * (1.0 - smoothstep(0.75, 1.0, abs(HALO_COORDINATE)));
 
   float falloff = 1.0 - smoothstep(0.0, HALO_RADIUS, axisDistance);
   float shadow = 0.45 * min(RADIUS, 1.0) * falloff * (1.0 - dot(radial, KEY_DIRECTION));
@@ -107,7 +109,7 @@ void main() {
   fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 
   vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
-  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), 0.75 * getExposure(direction)));
-  gl_FragColor = stability * (1.0 - getFog(viewPosition)) * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
+  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), 0.66 * getExposure(direction)));
+  gl_FragColor = stability * mask * (1.0 - getFog(viewPosition)) * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
 }
 `;

@@ -24,7 +24,7 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 3,
     PLY_PITCH: 11,
     GROOVE_DEPTH: 0.2,
-    FIBRE_CONTRAST: 0.55,
+    FIBRE_CONTRAST: 0.68,
     LUSTRE: 0.03,
     FUZZ_OPACITY: 1,
     FUZZ_LENGTH: 0.9,

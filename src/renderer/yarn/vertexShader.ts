@@ -154,6 +154,7 @@ out vec3 viewTangent;
 out vec3 viewOffset;
 out vec3 viewCurvature;
 out vec3 plyNormal;
+// The ply's turn count, the pixel size, the exposure, and the core's side count or the halo's cross coordinate.
 out vec4 surface;
 ${CENTRELINE_GLSL}
 ${ORIENTATION_GLSL}
@@ -193,13 +194,20 @@ void main() {
 
   mat3 viewRotation = mat3(modelViewMatrix);
   vec3 viewCentre = (modelViewMatrix * vec4(curve[0], 1.0)).xyz;
-  viewTangent = viewRotation * tangent;
+  viewTangent = viewRotation * getDirection(mix(span.startTangent, span.endTangent, t));
+  vec3 curvature = mix(span.startCurvature, span.endCurvature, t);
+  viewCurvature = viewRotation * curvature;
   // A ribbon is built in view space. The determinant reverses its winding in a mirrored scene.
   vec3 radial = getDirection(cross(viewCentre, viewTangent)) * (2.0 * position.z - 1.0) * determinant(viewRotation);
 #ifdef HALO
-  float radius = HALO_RADIUS;
+  // On the inside of a bend, a ribbon wider than the bend's radius on screen would fold over itself.
+  vec3 screenTangent = cross(viewTangent, getDirection(viewCentre));
+  float screenCurvature = dot(viewCurvature, radial) / max(dot(screenTangent, screenTangent), 0.01);
+  float radius = max(1.0 / max(1.5 * screenCurvature, 1.0 / HALO_RADIUS), RADIUS);
+  float variant = 2.0 * position.z - 1.0;
 #else
   float radius = RIDGE_RADIUS;
+  float variant = SIDE_COUNT;
   if (SIDE_COUNT > 1.0) {
     radial = viewRotation * rotateNormal(ringNormal, tangent, TAU * fract(position.z) + reduceTwist(twist, SIDE_COUNT) * t);
     // The polygon circumscribes the yarn, and the fragment shader trims it to the plies' outline.
@@ -208,18 +216,21 @@ void main() {
 #endif
   viewOffset = radius * (radial * cos(latitude) + viewTangent * sin(latitude));
   viewPosition = viewCentre + viewOffset;
+  // A ribbon lies near the yarn's front surface, where a halo also reaches the flanks of adjacent yarn.
+  if (variant < 1.5) viewPosition -= 0.75 * RADIUS * getDirection(viewPosition);
   plyNormal = viewRotation * rotateNormal(ringNormal, tangent, reduceTwist(twist, PLY_COUNT) * t);
-  viewCurvature = viewRotation * mix(span.startCurvature, span.endCurvature, t);
   albedo = getAlbedo(spanIndex + t, getChord(span.start, span.end).w);
+  vec3 eye = getDirection(-viewCentre) * viewRotation;
 #ifdef RELIEF
-  float exposure = getReliefExposure(curve[0], getDirection(-viewCentre) * viewRotation, KEY_DIRECTION * viewRotation);
+  float exposure = getReliefExposure(curve[0], eye, KEY_DIRECTION * viewRotation);
 #else
-  float exposure = 1.0;
+  // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
+  float exposure = 1.1 - 0.55 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
 #endif
 
   // Wrapping at the noise period keeps the interpolated turn count precise on a long strand.
   float turnCount = mod(span.start.w / PLY_PITCH, NOISE_SIZE) + ((span.end.w - span.start.w) * t + latitude) / PLY_PITCH;
-  surface = vec4(turnCount, -viewCentre.z * pixelAngle, exposure, SIDE_COUNT);
+  surface = vec4(turnCount, -viewCentre.z * pixelAngle, exposure, variant);
   gl_Position = projectionMatrix * vec4(viewPosition, 1.0);
 }
 `;
