@@ -104,12 +104,15 @@ void main() {
   float forward = getNoise(vec2(5.0 * along + 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).y;
   float backward = getNoise(vec2(4.0 * along - 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).z;
   float density = max(1.0 - height / FUZZ_LENGTH, 0.0);
-  float fuzz = FUZZ_OPACITY * density * (0.8 * density * density + 0.55 * smoothstep(0.1, 0.45, max(forward, backward)));
+  // Fibres too fine to resolve leave their mean coverage.
+  float fibres = mix(smoothstep(0.1, 0.45, max(forward, backward)), 0.25, smoothstep(0.05, 0.2, PIXEL_SIZE));
+  float fuzz = FUZZ_OPACITY * density * (0.8 * density * density + 0.55 * fibres);
   // A fringe about a pixel wide antialiases the yarn's outline where there is no multisampling.
   fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 
   vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
-  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), 0.66 * getExposure(direction)));
+  float exposure = mix(0.66 * getExposure(direction), 1.1, smoothstep(0.2, 1.3, height));
+  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), exposure));
   gl_FragColor = stability * mask * (1.0 - getFog(viewPosition)) * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
 }
 `;

@@ -28,7 +28,7 @@ float getReliefExposure(vec3 point, vec3 eye, vec3 light) {
   vec3 lightStep = vec3(light.xy, 0.0);
   vec2 occlusion = smoothstep(-1.6, 4.0, 0.5 * (getOverhang(point, 1.2) + getOverhang(point, 2.8)));
   vec2 horizon = max(getOverhang(point + 4.0 * lightStep, 0.6), getOverhang(point + 9.0 * lightStep, 1.4) - 0.8);
-  vec2 exposure = 1.4 * (1.0 - 0.55 * occlusion) * (1.0 - 0.45 * smoothstep(-0.8, 3.2, horizon));
+  vec2 exposure = 1.24 * (1.0 - 0.55 * occlusion) * (1.0 - 0.45 * smoothstep(-0.8, 3.2, horizon));
   return mix(exposure.y, exposure.x, smoothstep(-0.2, 0.2, eye.z));
 }
 `;

@@ -225,7 +225,7 @@ void main() {
   float exposure = getReliefExposure(curve[0], eye, KEY_DIRECTION * viewRotation);
 #else
   // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
-  float exposure = 1.1 - 0.55 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
+  float exposure = 1.02 - 0.52 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
 #endif
 
   // Wrapping at the noise period keeps the interpolated turn count precise on a long strand.
