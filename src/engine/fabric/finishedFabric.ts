@@ -11,37 +11,25 @@ import {
   type YarnStyle,
 } from './fabricStrand';
 import {countBoundOffPoints, writeBindOff} from './finished/bindOff';
-import {resolveContacts} from './finished/contacts';
-import {createFrames} from './finished/frames';
+import {buildBoundOffGraph} from './finished/boundOffGraph';
+import {ContactSolver} from './finished/ContactSolver';
+import {createRelaxedFrames} from './finished/frames';
 import {writeRelaxedLegs} from './finished/legs';
-import {relaxNodes} from './finished/relaxation';
-import {EDGES, FEET, HEADS} from './finished/shapes';
-import {getCourses, linkCourses, type LoopGraph} from './loopGraph';
+import {relaxMesh} from './finished/relaxation';
+import {RELAXED_EDGES, RELAXED_FEET, RELAXED_HEADS} from './finished/shapes';
+import {createStitchMesh} from './finished/stitchMesh';
+import type {LoopGraph} from './loopGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from './loopShape';
 
-export const RELAXED_STYLE: YarnStyle = {feet: FEET, heads: HEADS, edges: EDGES, writeLegs: writeRelaxedLegs};
+const RELAXED_STYLE: YarnStyle = {
+  feet: RELAXED_FEET,
+  heads: RELAXED_HEADS,
+  edges: RELAXED_EDGES,
+  writeLegs: writeRelaxedLegs,
+};
 
 /** Covers the yarn's radius and the spline's bulge between control points. */
 const BOUNDS_MARGIN = 1.5;
-
-/**
- * Links the chart's rows and a bind-off course. The first and last courses take the faces of the courses two
- * away, as a knitter casts on and binds off in pattern, so that a rib pulls in right up to its ends.
- */
-export function buildBoundOffGraph(grid: ChartGrid): LoopGraph {
-  const courses = getCourses(grid);
-  const graph = linkCourses([...courses, courses[grid.height].map(() => 'k')]);
-  const {loopCount, courseCount, courseStarts, children, faces, firstParents} = graph;
-  for (let loopIndex = courseStarts[courseCount - 1]; loopIndex < loopCount; loopIndex++) {
-    const parentIndex = firstParents[loopIndex];
-    const sourceIndex = faces[parentIndex] === 0 ? loopIndex - 1 : firstParents[parentIndex];
-    faces[loopIndex] = faces[sourceIndex] || faces[parentIndex] || 1;
-  }
-  for (let loopIndex = 0; loopIndex < courseStarts[1]; loopIndex++) {
-    faces[loopIndex] = faces[children[children[loopIndex]]];
-  }
-  return graph;
-}
 
 /** Numbers the spans of feet and heads by their node, within which the shapes keep the yarn clear. */
 function groupSpansByNode(graph: LoopGraph, spanCount: number): Int32Array {
@@ -70,13 +58,17 @@ function getExtent(points: Float32Array, axis: number): [min: number, max: numbe
 
 export function buildFinishedFabric(grid: ChartGrid): Fabric {
   const graph = buildBoundOffGraph(grid);
+  const mesh = createStitchMesh(graph);
+  relaxMesh(mesh);
+
   const pointCount = countBoundOffPoints(graph);
   const strand = createStrand(pointCount);
-  const target = {points: strand.points, frames: createFrames(graph, relaxNodes(graph))};
+  const target = {points: strand.points, frames: createRelaxedFrames(mesh)};
   writeClosedCourses(target, graph, RELAXED_STYLE);
   writeBindOff(target, graph);
-  resolveContacts(strand.points, groupSpansByNode(graph, pointCount - 1));
   completeStrand(strand);
+  new ContactSolver(strand.points, groupSpansByNode(graph, pointCount - 1)).solve();
+
   const [x, y, z] = [0, 1, 2].map(axis => getExtent(strand.points, axis));
   return {
     strand,

@@ -23,8 +23,9 @@ export function fitIsotonic(
     poolStarts[poolCount] = poolStart;
     poolMeans[poolCount++] = mean;
   }
-  poolStarts[poolCount] = endIndex;
-  for (let poolIndex = 0; poolIndex < poolCount; poolIndex++) {
-    values.fill(poolMeans[poolIndex], poolStarts[poolIndex], poolStarts[poolIndex + 1]);
+  for (let poolIndex = poolCount - 1, index = endIndex - 1; poolIndex >= 0; poolIndex--) {
+    const poolStart = poolStarts[poolIndex];
+    const mean = poolMeans[poolIndex];
+    while (index >= poolStart) values[index--] = mean;
   }
 }

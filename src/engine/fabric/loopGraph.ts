@@ -128,15 +128,29 @@ export function buildLoopGraph(grid: ChartGrid): LoopGraph {
   return linkCourses(getCourses(grid));
 }
 
-/**
- * Whether the yarn crosses from one face to the other beside the head of a loop that is not in a decrease.
- * `side` is +1 for the loop's exit leg and -1 for its entry leg.
- */
-export function passesSinker(
-  {children, faces, parentCounts}: LoopGraph,
+/** Returns +1 from a purl node to a knit node, -1 from knit to purl, and 0 otherwise or for NO_LOOP. */
+export function getFaceStep({faces}: LoopGraph, fromIndex: number, toIndex: number): number {
+  if (fromIndex === NO_LOOP || toIndex === NO_LOOP) return 0;
+  return faces[fromIndex] === -faces[toIndex] ? faces[toIndex] : 0;
+}
+
+/** Whether the sinker, the yarn from a node to loopIndex + side, crosses from one face to the other. */
+export function isBesideCrossing(
+  {courseIndices, faces}: LoopGraph,
   loopIndex: number,
   side: number,
 ): boolean {
-  const childIndex = children[loopIndex];
-  return parentCounts[childIndex] === 1 && faces[childIndex - side] === -faces[childIndex];
+  return (
+    faces[loopIndex + side] * faces[loopIndex] < 0 &&
+    courseIndices[loopIndex + side] === courseIndices[loopIndex]
+  );
+}
+
+/**
+ * Whether a leg of a loop that is not in a decrease passes a crossing sinker beside its head. `side` is +1 for
+ * the exit leg and -1 for the entry leg.
+ */
+export function passesSinker(graph: LoopGraph, loopIndex: number, side: number): boolean {
+  const childIndex = graph.children[loopIndex];
+  return graph.parentCounts[childIndex] === 1 && isBesideCrossing(graph, childIndex, -side);
 }

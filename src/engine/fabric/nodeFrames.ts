@@ -19,16 +19,17 @@ export function writeShape(
   signX: number,
   signZ: number,
 ): number {
-  shape.forEach(([x, y, z], shapeIndex) => {
-    for (let axis = 0; axis < 3; axis++) {
-      const offset = loopIndex * FRAME_STRIDE + axis;
+  for (let axis = 0; axis < 3; axis++) {
+    const offset = loopIndex * FRAME_STRIDE + axis;
+    for (let shapeIndex = 0; shapeIndex < shape.length; shapeIndex++) {
+      const point = shape[shapeIndex];
       points[(pointIndex + shapeIndex) * POINT_STRIDE + axis] =
         frames[offset] +
-        frames[offset + 3] * x * signX +
-        frames[offset + 6] * y +
-        frames[offset + 9] * z * signZ;
+        frames[offset + 3] * point[0] * signX +
+        frames[offset + 6] * point[1] +
+        frames[offset + 9] * point[2] * signZ;
     }
-  });
+  }
   return pointIndex + shape.length;
 }
 
@@ -65,14 +66,19 @@ export function writeMirroredShape(
   }
 }
 
-/** Returns the sine of the angle by which a loop leans toward +x, measured in its two nodes' frames. */
-export function getLeanSine(frames: Float32Array, loopIndex: number, childIndex: number): number {
+/** Returns the distance between two nodes in the xy plane. */
+export function getNodeDistance(frames: Float32Array, loopIndex: number, otherIndex: number): number {
+  const deltaX = frames[otherIndex * FRAME_STRIDE] - frames[loopIndex * FRAME_STRIDE];
+  const deltaY = frames[otherIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1];
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/** Returns how far another node lies to the +x side of a node's y axis. */
+export function getLateralOffset(frames: Float32Array, loopIndex: number, otherIndex: number): number {
   const node = loopIndex * FRAME_STRIDE;
-  const child = childIndex * FRAME_STRIDE;
-  const deltaX = frames[child] - frames[node];
-  const deltaY = frames[child + 1] - frames[node + 1];
-  const courseX = frames[child + 3] + frames[node + 3];
-  const courseY = frames[child + 4] + frames[node + 4];
-  const squaredLengths = (deltaX * deltaX + deltaY * deltaY) * (courseX * courseX + courseY * courseY);
-  return (deltaX * courseX + deltaY * courseY) / Math.sqrt(squaredLengths);
+  const other = otherIndex * FRAME_STRIDE;
+  return (
+    (frames[other] - frames[node]) * frames[node + 7] -
+    (frames[other + 1] - frames[node + 1]) * frames[node + 6]
+  );
 }

@@ -1,15 +1,20 @@
 // A strand as short straight segments in a hash grid over the xy plane, kept current as its points move.
 import {MAX_TANGENT_LENGTH} from '../../curve';
 import {POINT_STRIDE} from '../../types';
+import {SEGMENT_STRIDE} from './segmentApproach';
 
-/** Floats per segment: its centre, then the vector from its centre to its end. */
-export const SEGMENT_STRIDE = 6;
-
+/** A longer span is divided. Its parameter runs fastest in the middle, so the parts are shorter on average. */
 const MAX_SEGMENT_LENGTH = 2.9;
+const MEAN_PART_LENGTH = 2;
 /** Also the search radius. Touching segments meet across their lengths, so their centres are this close. */
 const CELL_SIZE = 2.7;
 const CELLS_PER_ROW = 331;
 const NO_SEGMENT = -1;
+
+/** The share of a span's end point in the spline's position at t. */
+export function getEndWeight(t: number): number {
+  return t * t * (3 - 2 * t);
+}
 
 export class SegmentGrid {
   readonly segmentCount: number;
@@ -32,7 +37,8 @@ export class SegmentGrid {
     this.updateTangents(0, spanCount);
     let segmentCount = 0;
     for (let spanIndex = 0; spanIndex < spanCount; spanIndex++) {
-      segmentCount += 1 + ((tangents[spanIndex * POINT_STRIDE + 3] / MAX_SEGMENT_LENGTH) | 0);
+      const chordLength = tangents[spanIndex * POINT_STRIDE + 3];
+      segmentCount += chordLength > MAX_SEGMENT_LENGTH ? Math.ceil(chordLength / MEAN_PART_LENGTH) : 1;
       spanStarts[spanIndex + 1] = segmentCount;
     }
     this.segmentCount = segmentCount;
@@ -48,6 +54,13 @@ export class SegmentGrid {
 
   getChordLength(spanIndex: number): number {
     return this.tangents[spanIndex * POINT_STRIDE + 3];
+  }
+
+  /** Returns the distance along the yarn at parameter t of a span, as if the span were straight. */
+  getYarnDistance(spanIndex: number, t: number): number {
+    const chordLength = this.getChordLength(spanIndex);
+    const tangentTerm = Math.min(chordLength, MAX_TANGENT_LENGTH) * t * (1 - t) * (1 - 2 * t);
+    return this.points[spanIndex * POINT_STRIDE + 3] + chordLength * getEndWeight(t) + tangentTerm;
   }
 
   /** Writes the chord from parameter startT to endT of a span to `target`, as the segment at `offset`. */
@@ -162,9 +175,12 @@ export class SegmentGrid {
       const chordY = points[next + 1] - points[offset + 1];
       const chordZ = points[next + 2] - points[offset + 2];
       const chordLength = Math.sqrt(chordX * chordX + chordY * chordY + chordZ * chordZ) || 1;
-      const sumX = incomingX + (incomingX = chordX / chordLength);
-      const sumY = incomingY + (incomingY = chordY / chordLength);
-      const sumZ = incomingZ + (incomingZ = chordZ / chordLength);
+      const sumX = incomingX + chordX / chordLength;
+      const sumY = incomingY + chordY / chordLength;
+      const sumZ = incomingZ + chordZ / chordLength;
+      incomingX = chordX / chordLength;
+      incomingY = chordY / chordLength;
+      incomingZ = chordZ / chordLength;
       if (offset < first) continue;
       const sumLength = Math.sqrt(sumX * sumX + sumY * sumY + sumZ * sumZ) || 1;
       tangents[offset] = sumX / sumLength;

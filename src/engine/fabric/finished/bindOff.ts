@@ -2,11 +2,11 @@
 import {getLoopStartIndex} from '../fabricStrand';
 import {getCourseDirection, type LoopGraph} from '../loopGraph';
 import {writeMirroredShape, writeShape, type ShapeTarget} from '../nodeFrames';
-import {BIND_OFF, FEET} from './shapes';
+import {CHAIN, RELAXED_FEET} from './shapes';
 
-const FOOT = FEET[1];
-const CHAIN_POINT_COUNT =
-  2 * FOOT.length + BIND_OFF.entry.length + BIND_OFF.head.length + BIND_OFF.exit.length;
+const FOOT = RELAXED_FEET[1];
+const REVERSED_HEAD = [...CHAIN.head].reverse();
+const CHAIN_POINT_COUNT = 2 * FOOT.length + CHAIN.entryLeg.length + CHAIN.head.length + CHAIN.exitLeg.length;
 
 /** Returns the first control point of a loop of the last course. */
 export function getChainStartIndex(graph: LoopGraph, loopIndex: number): number {
@@ -18,7 +18,7 @@ export function getChainStartIndex(graph: LoopGraph, loopIndex: number): number 
 }
 
 export function countBoundOffPoints(graph: LoopGraph): number {
-  return getChainStartIndex(graph, graph.loopCount - 1) + FOOT.length + BIND_OFF.tail.length;
+  return getChainStartIndex(graph, graph.loopCount - 1) + FOOT.length + CHAIN.tail.length;
 }
 
 export function writeBindOff(target: ShapeTarget, graph: LoopGraph): void {
@@ -30,7 +30,7 @@ export function writeBindOff(target: ShapeTarget, graph: LoopGraph): void {
     const face = faces[loopIndex];
     const nextFace = faces[loopIndex + 1];
     // A head is mirrored with the node that it surrounds, but must keep its own loop's entry side.
-    const head = face === nextFace ? BIND_OFF.head : [...BIND_OFF.head].reverse();
+    const head = face === nextFace ? CHAIN.head : REVERSED_HEAD;
     writeMirroredShape(
       target,
       startIndex,
@@ -43,13 +43,13 @@ export function writeBindOff(target: ShapeTarget, graph: LoopGraph): void {
     const headIndex = writeShape(
       target,
       startIndex + FOOT.length,
-      BIND_OFF.entry,
+      CHAIN.entryLeg,
       loopIndex,
       direction,
       face,
     );
     const exitIndex = writeShape(target, headIndex, head, loopIndex + 1, direction, nextFace);
-    writeShape(target, exitIndex, BIND_OFF.exit, loopIndex, direction, face);
+    writeShape(target, exitIndex, CHAIN.exitLeg, loopIndex, direction, face);
   }
   // The last loop is pulled out until the cut end comes through, which leaves its entry leg as the tail.
   const tailIndex = writeShape(
@@ -60,5 +60,5 @@ export function writeBindOff(target: ShapeTarget, graph: LoopGraph): void {
     -direction,
     faces[lastIndex],
   );
-  writeShape(target, tailIndex, BIND_OFF.tail, lastIndex, direction, faces[lastIndex]);
+  writeShape(target, tailIndex, CHAIN.tail, lastIndex, direction, faces[lastIndex]);
 }

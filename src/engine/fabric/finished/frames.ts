@@ -1,47 +1,77 @@
-import {getCourseDirection, NO_LOOP, type LoopGraph} from '../loopGraph';
+// Gives each node of a relaxed mesh the frame in which its feet and heads are written.
+import {getCourseDirection} from '../loopGraph';
 import {FRAME_STRIDE} from '../nodeFrames';
-import type {NodeLayout} from './relaxation';
+import {STITCH_WIDTH} from './courseGauge';
+import type {StitchMesh} from './stitchMesh';
 
-export const F = {tiltX: 0.07, tiltY: 0.06, widen: 0.5, maxScale: 1.3, sink: 0.3};
+/** A node in a stretched course takes up this share of the stretch, and its sinkers the rest. */
+const WIDENING_SHARE = 0.5;
+const MAX_WIDTH_SCALE = 1.3;
 
-export function createFrames(
-  graph: LoopGraph,
-  {x, y, z, sines, courseSlopes, waleSlopes}: NodeLayout,
-): Float32Array {
-  const {loopCount, courseCount, courseStarts, children, faces, firstParents, parentCounts} = graph;
-  const frames = new Float32Array(loopCount * FRAME_STRIDE);
+/** The amplitudes of the unevenness of hand knitting. */
+const ANGLE_JITTER = 0.045;
+const HEIGHT_JITTER = 0.1;
+const DEPTH_JITTER = 0.14;
+
+/** Hashes a node and a channel in [0, 3] to a number in [-1, 1). */
+function getNoise(loopIndex: number, channel: number): number {
+  const hash = Math.imul(loopIndex * 4 + channel, 0x9e3779b1);
+  return Math.imul(hash ^ (hash >>> 15), 0x85ebca6b) / 0x80000000;
+}
+
+/** Returns the angle by which the courses slope on average. The springs leave it free. */
+function getMeanCourseAngle({graph: {courseCount, courseStarts}, x, y}: StitchMesh): number {
+  let width = 0;
+  let height = 0;
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    const startIndex = courseStarts[courseIndex];
+    const firstIndex = courseStarts[courseIndex];
     const lastIndex = courseStarts[courseIndex + 1] - 1;
-    const direction = getCourseDirection(courseIndex);
-    for (let loopIndex = startIndex; loopIndex <= lastIndex; loopIndex++) {
-      const sine = sines[loopIndex];
-      const cosine = Math.sqrt(1 - sine * sine);
-      const isInner = loopIndex > startIndex && loopIndex < lastIndex;
-      const slopeX = courseSlopes[loopIndex] * direction;
-      const slopeY = waleSlopes[loopIndex];
-      const room =
-        isInner && faces[loopIndex - 1] !== 0 && faces[loopIndex + 1] !== 0
-          ? Math.min(
-              (x[loopIndex + 1] - x[loopIndex]) * direction,
-              (x[loopIndex] - x[loopIndex - 1]) * direction,
-            ) / cosine
-          : 0;
-      const scale = room > 6 ? Math.min(F.maxScale, 1 + (room / 6 - 1) * F.widen) : 1;
-      const offset = loopIndex * FRAME_STRIDE;
-      frames[offset] = x[loopIndex];
-      frames[offset + 1] = y[loopIndex];
-      frames[offset + 2] = z[loopIndex];
-      frames[offset + 3] = cosine * scale;
-      frames[offset + 4] = sine * scale;
-      frames[offset + 5] = slopeX;
-      frames[offset + 6] = -sine;
-      frames[offset + 7] = cosine;
-      frames[offset + 8] = slopeY;
-      frames[offset + 9] = sine * slopeY - cosine * slopeX;
-      frames[offset + 10] = -sine * slopeX - cosine * slopeY;
-      frames[offset + 11] = 1;
-    }
+    width += (x.values[lastIndex] - x.values[firstIndex]) * getCourseDirection(courseIndex);
+    height += (y.values[lastIndex] - y.values[firstIndex]) * getCourseDirection(courseIndex);
+  }
+  return Math.atan2(height, width);
+}
+
+function getWidthScale(
+  {graph: {courseIndices, faces}, x: {values: x}, sines}: StitchMesh,
+  loopIndex: number,
+): number {
+  const isAtEdge = courseIndices[loopIndex - 1] !== courseIndices[loopIndex + 1];
+  if (isAtEdge || faces[loopIndex - 1] === 0 || faces[loopIndex + 1] === 0) return 1;
+  const gapX = Math.min(Math.abs(x[loopIndex + 1] - x[loopIndex]), Math.abs(x[loopIndex] - x[loopIndex - 1]));
+  const stretch = gapX / Math.sqrt(1 - sines[loopIndex] * sines[loopIndex]) / STITCH_WIDTH - 1;
+  return stretch > 0 ? Math.min(1 + stretch * WIDENING_SHARE, MAX_WIDTH_SCALE) : 1;
+}
+
+/** Returns the nodes' frames, with the whole piece turned so that its courses are level on average. */
+export function createRelaxedFrames(mesh: StitchMesh): Float32Array {
+  const {graph, relief, x, y, sines} = mesh;
+  const frames = new Float32Array(graph.loopCount * FRAME_STRIDE);
+  const meanAngle = getMeanCourseAngle(mesh);
+  const meanSine = Math.sin(meanAngle);
+  const meanCosine = Math.cos(meanAngle);
+  for (let loopIndex = 0; loopIndex < graph.loopCount; loopIndex++) {
+    const angle = Math.asin(sines[loopIndex]) - meanAngle + getNoise(loopIndex, 0) * ANGLE_JITTER;
+    const sine = Math.sin(angle);
+    const cosine = Math.cos(angle);
+    const widthScale = getWidthScale(mesh, loopIndex);
+    const slopeX = relief.courseSlopes[loopIndex] * getCourseDirection(graph.courseIndices[loopIndex]);
+    const slopeY = relief.waleSlopes[loopIndex];
+    const nodeX = x.values[loopIndex];
+    const nodeY = y.values[loopIndex] + getNoise(loopIndex, 1) * HEIGHT_JITTER;
+    const offset = loopIndex * FRAME_STRIDE;
+    frames[offset] = nodeX * meanCosine + nodeY * meanSine;
+    frames[offset + 1] = nodeY * meanCosine - nodeX * meanSine;
+    frames[offset + 2] = relief.z[loopIndex] + getNoise(loopIndex, 2) * DEPTH_JITTER;
+    frames[offset + 3] = cosine * widthScale;
+    frames[offset + 4] = sine * widthScale;
+    frames[offset + 5] = slopeX;
+    frames[offset + 6] = -sine;
+    frames[offset + 7] = cosine;
+    frames[offset + 8] = slopeY;
+    frames[offset + 9] = sine * slopeY - cosine * slopeX;
+    frames[offset + 10] = -sine * slopeX - cosine * slopeY;
+    frames[offset + 11] = 1;
   }
   return frames;
 }

@@ -1,267 +1,162 @@
-// Lays the nodes out in the plane, as rigidly as possible (Sorkine and Alexa 2007).
+// Lays the nodes out in the plane by alternating between their rotations and their positions (Sorkine and
+// Alexa, "As-Rigid-As-Possible Surface Modeling", 2007). The iteration counts are fixed, so the cost is linear.
 import {fitIsotonic} from '../isotonicRegression';
-import {getCourseDirection, NO_LOOP, type LoopGraph} from '../loopGraph';
-import {
-  alignCourses,
-  createSpringField,
-  integrateCourses,
-  relaxCourse,
-  type SpringField,
-} from '../springField';
-import {G, getMinHeight, getMinRise, measureGauge, type Gauge} from './gauge';
-import {computeRelief, type Relief} from './relief';
+import {getCourseDirection} from '../loopGraph';
+import {alignCourses, integrateCourses, relaxCourse} from '../springField';
+import {estimateRotations, fitRotations} from './rotations';
+import type {StitchMesh} from './stitchMesh';
+import {getMinHeight, getMinRise} from './waleGauge';
 
-export const X = {
-  rounds: 4,
-  sweeps: 4,
-  omega: 1.5,
-  shearX: 0.8,
-  waleY: 1.2,
-  taut: 2.5,
-  maxSine: 0.52,
-  decay: 0.88,
-  stagger: 1.1,
-  bendGap: 1.6,
-  yoWeight: 0.4,
-  gain: 1,
-};
+const ROUND_COUNT = 4;
+const SWEEPS_PER_ROUND = 4;
+const OVER_RELAXATION = 1.5;
 
-export interface NodeLayout extends Relief {
-  x: Float32Array;
-  y: Float32Array;
-  /** Of each node's anticlockwise rotation about z. */
-  sines: Float32Array;
-}
+/** The weights of the springs along y. A loop at its least rise is stiff, and a yarn over is slack. */
+const WALE_WEIGHT = 1.2;
+const TAUT_WALE_WEIGHT = 2.5;
+const YARN_OVER_WALE_WEIGHT = 0.4;
 
-interface Mesh {
-  graph: LoopGraph;
-  gauge: Gauge;
-  x: SpringField;
-  y: SpringField;
-  sines: Float32Array;
-  /** The least distance in x from the start of the course. */
-  minOffsets: Float32Array;
-  slack: Float32Array;
-  strains: Float32Array;
-}
+/** A lean in this range widens the least gaps on both sides of the loop's two nodes. */
+const MIN_WIDENING_LEAN = 1.8;
+const MAX_WIDENING_LEAN = 6.8;
+/** Added to the least gap per unit sine of the course's slope, and of its change in slope. */
+const GAP_PER_SLOPE = 0.6;
+const GAP_PER_BEND = 1.6;
 
-function getSine(tangent: number): number {
-  const sine = tangent / Math.sqrt(1 + tangent * tangent);
-  return sine > X.maxSine ? X.maxSine : sine < -X.maxSine ? -X.maxSine : sine;
-}
+/** How far a node may lie below its neighbour, across the course. A crossing sinker allows less. */
+const MAX_STAGGER = 1.1;
+const MAX_CROSSING_STAGGER = 0.6;
 
-function smoothAlongCourses({courseCount, courseStarts}: LoopGraph, values: Float32Array): void {
-  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    const lastIndex = courseStarts[courseIndex + 1] - 1;
-    let previous = values[courseStarts[courseIndex]];
-    for (let loopIndex = courseStarts[courseIndex]; loopIndex <= lastIndex; loopIndex++) {
-      const value = values[loopIndex];
-      values[loopIndex] =
-        (previous + 2 * value + (loopIndex < lastIndex ? values[loopIndex + 1] : value)) / 4;
-      previous = value;
-    }
-  }
-}
-
-function smoothAlongWales(
-  {loopCount, courseCount, courseStarts}: LoopGraph,
-  x: Float32Array,
-  values: Float32Array,
-  decay: number,
-): void {
-  const weights = new Float32Array(loopCount).fill(1);
-  const accumulate = (courseIndex: number, sourceCourseIndex: number): void => {
-    const direction = getCourseDirection(courseIndex);
-    const firstSourceIndex = courseStarts[sourceCourseIndex];
-    let sourceIndex = courseStarts[sourceCourseIndex + 1] - 1;
-    for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
-      while (
-        sourceIndex > firstSourceIndex &&
-        (2 * x[loopIndex] - x[sourceIndex] - x[sourceIndex - 1]) * direction > 0
-      )
-        sourceIndex--;
-      values[loopIndex] += values[sourceIndex] * decay;
-      weights[loopIndex] += weights[sourceIndex] * decay;
-    }
-  };
-  for (let courseIndex = 1; courseIndex < courseCount; courseIndex++)
-    accumulate(courseIndex, courseIndex - 1);
-  for (let courseIndex = courseCount - 2; courseIndex >= 0; courseIndex--)
-    accumulate(courseIndex, courseIndex + 1);
-  for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) values[loopIndex] /= weights[loopIndex];
-}
-
-function setCourseSprings({graph, gauge, x, y, sines, minOffsets, strains}: Mesh): void {
-  const {courseCount, courseStarts} = graph;
-  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    const direction = getCourseDirection(courseIndex);
-    let minOffset = 0;
-    for (
-      let loopIndex = courseStarts[courseIndex];
-      loopIndex < courseStarts[courseIndex + 1] - 1;
-      loopIndex++
-    ) {
-      const sine = (sines[loopIndex] + sines[loopIndex + 1]) / 2;
-      const cosine = Math.sqrt(1 - sine * sine);
-      const minGap =
-        gauge.minGaps[loopIndex] +
-        Math.abs(sines[loopIndex + 1] - sines[loopIndex]) * G.bendGap +
-        Math.abs(sine) * G.sineGap +
-        Math.max(strains[loopIndex], strains[loopIndex + 1]) * gauge.gapsPerLean[loopIndex];
-      const gap = Math.max(gauge.gaps[loopIndex], minGap) * direction;
-      x.courseDeltas[loopIndex] = gap * cosine;
-      y.courseDeltas[loopIndex] = gap * sine;
-      minOffsets[loopIndex + 1] = minOffset += minGap * cosine;
-    }
-  }
-}
-
-function setWaleSprings({graph, gauge, x, y, sines, strains}: Mesh, isFirst: boolean): void {
-  const {courseCount, courseStarts, children, faces} = graph;
-  strains.fill(0);
-  for (let loopIndex = 0; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
+/** Rotates the wale springs and makes them tall enough for `leans`. Returns the steepest lean at each node. */
+function setWaleSprings({graph, waleGauge, x, y, sines}: StitchMesh, leans: Float32Array): Float32Array {
+  const {children, faces} = graph;
+  const nodeLeans = new Float32Array(graph.loopCount).fill(MIN_WIDENING_LEAN);
+  for (let loopIndex = 0, count = leans.length; loopIndex < count; loopIndex++) {
     const childIndex = children[loopIndex];
+    const lean = Math.abs(leans[loopIndex]);
+    if (lean > nodeLeans[loopIndex]) nodeLeans[loopIndex] = lean;
+    if (lean > nodeLeans[childIndex]) nodeLeans[childIndex] = lean;
     const sine = (sines[loopIndex] + sines[childIndex]) / 2;
     const cosine = Math.sqrt(1 - sine * sine);
-    const restLean = gauge.leans[loopIndex];
-    const lean = isFirst
-      ? restLean
-      : (x.values[childIndex] - x.values[loopIndex]) * cosine +
-        (y.values[childIndex] - y.values[loopIndex]) * sine;
-    const strain = Math.min(Math.abs(lean) - 1.8, 5);
-    if (strain > strains[loopIndex]) strains[loopIndex] = strain;
-    if (strain > strains[childIndex]) strains[childIndex] = strain;
-    const minRise = getMinRise(gauge, loopIndex, lean);
-    const isTaut = minRise > gauge.rises[loopIndex];
-    const rise = isTaut ? minRise : gauge.rises[loopIndex];
+    const restLean = waleGauge.leans[loopIndex];
+    const restRise = waleGauge.rises[loopIndex];
+    const minRise = getMinRise(waleGauge, loopIndex, lean);
+    const isTaut = minRise > restRise;
+    const rise = isTaut ? minRise : restRise;
     x.waleDeltas[loopIndex] = restLean * cosine - rise * sine;
     y.waleDeltas[loopIndex] = restLean * sine + rise * cosine;
-    y.waleWeights[loopIndex] = isTaut ? X.taut : faces[loopIndex] === 0 ? X.yoWeight : X.waleY;
+    y.waleWeights[loopIndex] = isTaut
+      ? TAUT_WALE_WEIGHT
+      : faces[loopIndex] === 0
+        ? YARN_OVER_WALE_WEIGHT
+        : WALE_WEIGHT;
   }
+  return nodeLeans;
 }
 
-/** Pushes apart the nodes of a course that are closer than their least gap. */
-function spreadCourse({graph, x: {values}, minOffsets, slack}: Mesh, courseIndex: number): void {
-  const startIndex = graph.courseStarts[courseIndex];
-  const endIndex = graph.courseStarts[courseIndex + 1];
-  const direction = getCourseDirection(courseIndex);
-  for (let index = startIndex; index < endIndex; index++)
-    slack[index] = values[index] * direction - minOffsets[index];
-  fitIsotonic(slack, startIndex, endIndex);
-  for (let index = startIndex; index < endIndex; index++)
-    values[index] = (slack[index] + minOffsets[index]) * direction;
-}
-
-function estimateRotations({graph, gauge, x: {values}, sines}: Mesh): void {
-  const {loopCount, children} = graph;
-  for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) {
-    const childIndex = children[loopIndex];
-    sines[loopIndex] =
-      childIndex === NO_LOOP ? 0 : (values[loopIndex] + gauge.leans[loopIndex] - values[childIndex]) / 4.8;
-  }
-  smoothAlongWales(graph, values, sines, X.decay);
-  for (let loopIndex = 0; loopIndex < loopCount; loopIndex++)
-    sines[loopIndex] = getSine(sines[loopIndex] * X.gain);
-  smoothAlongCourses(graph, sines);
-}
-
-function fitRotations({graph, gauge, x: {values: x}, y: {values: y}, sines}: Mesh): void {
-  const {loopCount, courseCount, courseStarts, children} = graph;
-  const dots = new Float32Array(loopCount);
-  const crosses = new Float32Array(loopCount);
-  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    const startIndex = courseStarts[courseIndex];
-    const lastIndex = courseStarts[courseIndex + 1] - 1;
-    const gap = getCourseDirection(courseIndex) * 6;
-    for (let loopIndex = startIndex; loopIndex <= lastIndex; loopIndex++) {
-      const previousIndex = loopIndex > startIndex ? loopIndex - 1 : loopIndex;
-      const nextIndex = loopIndex < lastIndex ? loopIndex + 1 : loopIndex;
-      let dot = dots[loopIndex] + (x[nextIndex] - x[previousIndex]) * gap;
-      let cross = crosses[loopIndex] + (y[nextIndex] - y[previousIndex]) * gap;
-      const childIndex = children[loopIndex];
-      if (childIndex !== NO_LOOP) {
-        const deltaX = x[childIndex] - x[loopIndex];
-        const deltaY = y[childIndex] - y[loopIndex];
-        const waleDot = gauge.leans[loopIndex] * deltaX + gauge.rises[loopIndex] * deltaY;
-        const waleCross = gauge.leans[loopIndex] * deltaY * 0.5 - gauge.rises[loopIndex] * deltaX;
-        dots[childIndex] += waleDot;
-        crosses[childIndex] += waleCross;
-        dot += waleDot;
-        cross += waleCross;
-      }
-      sines[loopIndex] = getSine(cross / (dot > 1 ? dot : 1)) * (dot > 200 ? (200 / dot) ** 2 : 1);
-    }
-  }
-  smoothAlongCourses(graph, sines);
-}
-
-/** Raises nodes until every loop has its least rise and no node lies far below its neighbours. */
-function separateCourses({graph, gauge, x: {values: x}, y: {values: y}, sines}: Mesh): void {
-  const {courseCount, courseStarts, children} = graph;
-  const raiseNode = (loopIndex: number, neighbourIndex: number): void => {
-    const sine = (sines[loopIndex] + sines[neighbourIndex]) / 2;
-    const minY =
-      y[neighbourIndex] +
-      ((x[loopIndex] - x[neighbourIndex]) * sine) / Math.sqrt(1 - sine * sine) -
-      (graph.faces[loopIndex] === -graph.faces[neighbourIndex] ? 0.6 : X.stagger);
-    if (y[loopIndex] < minY) y[loopIndex] = minY;
-  };
-  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    const startIndex = courseStarts[courseIndex];
-    const endIndex = courseStarts[courseIndex + 1];
-    for (let loopIndex = startIndex + 1; loopIndex < endIndex; loopIndex++)
-      raiseNode(loopIndex, loopIndex - 1);
-    for (let loopIndex = endIndex - 2; loopIndex >= startIndex; loopIndex--)
-      raiseNode(loopIndex, loopIndex + 1);
-    if (courseIndex === courseCount - 1) return;
-    for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
-      const childIndex = children[loopIndex];
-      const sine = (sines[loopIndex] + sines[childIndex]) / 2;
+/** Rotates every spring with its nodes. Returns each node's least x distance from the start of its course. */
+function setSprings(mesh: StitchMesh, leans: Float32Array): Float32Array {
+  const {graph, x, y, sines} = mesh;
+  const {gaps, minGaps, gapsPerLean} = mesh.courseGauge;
+  const nodeLeans = setWaleSprings(mesh, leans);
+  const minOffsets = new Float32Array(graph.loopCount);
+  for (let courseIndex = 0; courseIndex < graph.courseCount; courseIndex++) {
+    const direction = getCourseDirection(courseIndex);
+    const lastIndex = graph.courseStarts[courseIndex + 1] - 1;
+    for (let loopIndex = graph.courseStarts[courseIndex]; loopIndex < lastIndex; loopIndex++) {
+      const bend = sines[loopIndex + 1] - sines[loopIndex];
+      const sine = sines[loopIndex] + bend / 2;
       const cosine = Math.sqrt(1 - sine * sine);
-      const minY = y[loopIndex] + getMinHeight(gauge, loopIndex, x[childIndex] - x[loopIndex], sine, cosine);
-      if (y[childIndex] < minY) y[childIndex] = minY;
+      const lean = Math.min(Math.max(nodeLeans[loopIndex], nodeLeans[loopIndex + 1]), MAX_WIDENING_LEAN);
+      const minGap =
+        minGaps[loopIndex] +
+        Math.abs(bend) * GAP_PER_BEND +
+        Math.abs(sine) * GAP_PER_SLOPE +
+        (lean - MIN_WIDENING_LEAN) * gapsPerLean[loopIndex];
+      const gap = Math.max(gaps[loopIndex], minGap) * direction;
+      x.courseDeltas[loopIndex] = gap * cosine;
+      y.courseDeltas[loopIndex] = gap * sine;
+      minOffsets[loopIndex + 1] = minOffsets[loopIndex] + minGap * cosine;
+    }
+  }
+  return minOffsets;
+}
+
+function measureLeans({graph: {children}, waleGauge, x, y, sines}: StitchMesh): Float32Array {
+  return waleGauge.leans.map((_, loopIndex) => {
+    const childIndex = children[loopIndex];
+    const sine = (sines[loopIndex] + sines[childIndex]) / 2;
+    const deltaX = x.values[childIndex] - x.values[loopIndex];
+    return deltaX * Math.sqrt(1 - sine * sine) + (y.values[childIndex] - y.values[loopIndex]) * sine;
+  });
+}
+
+/** Moves a course's nodes along x, as little as possible, until no gap is less than its least. */
+function spreadCourse(
+  {graph: {courseStarts}, x: {values: x}}: StitchMesh,
+  courseIndex: number,
+  minOffsets: Float32Array,
+): void {
+  const startIndex = courseStarts[courseIndex];
+  const endIndex = courseStarts[courseIndex + 1];
+  const direction = getCourseDirection(courseIndex);
+  for (let index = startIndex; index < endIndex; index++) x[index] = x[index] * direction - minOffsets[index];
+  fitIsotonic(x, startIndex, endIndex);
+  for (let index = startIndex; index < endIndex; index++)
+    x[index] = (x[index] + minOffsets[index]) * direction;
+}
+
+function limitStagger(
+  {graph: {faces}, x, y, sines}: StitchMesh,
+  loopIndex: number,
+  neighbourIndex: number,
+): void {
+  const sine = (sines[loopIndex] + sines[neighbourIndex]) / 2;
+  const slope = sine / Math.sqrt(1 - sine * sine);
+  const stagger = faces[loopIndex] === -faces[neighbourIndex] ? MAX_CROSSING_STAGGER : MAX_STAGGER;
+  const minY = y.values[neighbourIndex] + (x.values[loopIndex] - x.values[neighbourIndex]) * slope - stagger;
+  if (y.values[loopIndex] < minY) y.values[loopIndex] = minY;
+}
+
+/** Raises nodes from the bottom up until every loop has its least rise, however far the springs converged. */
+function separateCourses(mesh: StitchMesh): void {
+  const {graph, waleGauge, x, y, sines} = mesh;
+  for (let courseIndex = 0; courseIndex < graph.courseCount; courseIndex++) {
+    const startIndex = graph.courseStarts[courseIndex];
+    const endIndex = graph.courseStarts[courseIndex + 1];
+    for (let index = startIndex + 1; index < endIndex; index++) limitStagger(mesh, index, index - 1);
+    for (let index = endIndex - 2; index >= startIndex; index--) limitStagger(mesh, index, index + 1);
+    if (courseIndex === graph.courseCount - 1) return;
+    for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
+      const childIndex = graph.children[loopIndex];
+      const sine = (sines[loopIndex] + sines[childIndex]) / 2;
+      const height = getMinHeight(waleGauge, loopIndex, x.values[childIndex] - x.values[loopIndex], sine);
+      y.values[childIndex] = Math.max(y.values[childIndex], y.values[loopIndex] + height);
     }
   }
 }
 
-export function relaxNodes(graph: LoopGraph): NodeLayout {
-  const {loopCount, courseCount} = graph;
-  const relief = computeRelief(graph);
-  const x = createSpringField(graph, X.shearX);
-  const y = createSpringField(graph);
-  const sines = new Float32Array(loopCount);
-  const mesh = {
-    graph,
-    gauge: measureGauge(graph, relief),
-    x,
-    y,
-    sines,
-    minOffsets: new Float32Array(loopCount),
-    strains: new Float32Array(loopCount),
-    slack: new Float32Array(loopCount),
-  };
-  setCourseSprings(mesh);
-  setWaleSprings(mesh, true);
+/** Sets the x, y and rotation of every node. */
+export function relaxMesh(mesh: StitchMesh): void {
+  const {graph, waleGauge, x, y} = mesh;
+  setSprings(mesh, waleGauge.leans);
   integrateCourses(graph, x);
   estimateRotations(mesh);
-  setCourseSprings(mesh);
-  setWaleSprings(mesh, true);
+  let minOffsets = setSprings(mesh, waleGauge.leans);
   integrateCourses(graph, x);
   integrateCourses(graph, y);
-  for (let roundIndex = 0; roundIndex < X.rounds; roundIndex++) {
+  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
     if (roundIndex > 0) {
       fitRotations(mesh);
-      setWaleSprings(mesh, false);
-      setCourseSprings(mesh);
+      minOffsets = setSprings(mesh, measureLeans(mesh));
       alignCourses(graph, y);
     }
-    for (let visitIndex = 0; visitIndex < X.sweeps * courseCount; visitIndex++) {
-      const courseIndex = visitIndex % courseCount;
-      relaxCourse(graph, x, courseIndex, X.omega, 0);
-      relaxCourse(graph, y, courseIndex, X.omega, 0);
-      spreadCourse(mesh, courseIndex);
+    for (let visitIndex = 0; visitIndex < SWEEPS_PER_ROUND * graph.courseCount; visitIndex++) {
+      const courseIndex = visitIndex % graph.courseCount;
+      relaxCourse(graph, x, courseIndex, OVER_RELAXATION, 0);
+      relaxCourse(graph, y, courseIndex, OVER_RELAXATION, 0);
+      spreadCourse(mesh, courseIndex, minOffsets);
     }
   }
   separateCourses(mesh);
-  return {x: x.values, y: y.values, ...relief, sines};
 }

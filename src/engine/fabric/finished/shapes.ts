@@ -1,266 +1,169 @@
+// The shapes of loopShape.ts and edgeShape.ts for relaxed fabric, whose yarn is compressed where it crosses.
+// The numbers minimise overlap, bending and yarn length over the bundled patterns and random charts.
 import type {EdgeShapes} from '../edgeShape';
 import type {Shape} from '../loopShape';
-export const FEET: readonly Shape[] = [
+
+// prettier-ignore
+export const RELAXED_FEET: readonly Shape[] = [
+  [[2.3, -0.7, 0], [1.7, 0.2, 0], [1.3, 1.3, 0]],
+  [[2.3, -1.7, -1.4], [0.78, -0.6, -0.26], [1.04, 1.15, 1.1]],
+  [[2.75, -1.6, -2.45], [1.18, -1.38, -1.69], [1.02, 1.03, 1.13]],
+  [[2.77, -1.83, -3.72], [1.14, -1.44, -2.74], [1.02, 1.27, 2.3]],
+];
+
+// prettier-ignore
+export const RELAXED_HEADS: readonly (readonly Shape[])[] = [
   [
-    [2.08, -0.23, 0],
-    [1.52, 0.2, 0],
-    [1.03, 1.14, 0],
+    [[1.96, -1.15, 1.1], [2.22, 0.6, -0.26], [0.7, 1.7, -1.4]],
   ],
   [
-    [1.95, -1.38, -1.15],
-    [0.76, -0.38, -0.05],
-    [1.05, 1.25, 1.15],
+    [[1.99, -1.4, 1.71], [2.52, 0.45, 0.33], [1.37, 1.24, -0.79]],
+    [[2.06, -1.94, 0.04], [2.45, -0.59, -0.91], [1.25, 0.39, -2.24]],
   ],
   [
-    [2.48, -1.85, -2.37],
-    [1.1, -1.48, -1.45],
-    [1.02, 1, 1.17],
-  ],
-  [
-    [2.74, -1.9, -3.78],
-    [1.12, -1.38, -2.79],
-    [1.03, 1.17, 2.4],
+    [[1.96, -1.54, 2.81], [2.56, 0.73, 1.17], [0.99, 1.62, -0.18]],
+    [[1.93, -1.81, 0.87], [2.46, -0.01, -0.4], [1.01, 0.96, -1.72]],
+    [[2.16, -2.06, -0.79], [2.45, -0.53, -2.18], [0.88, 0.68, -3.42]],
   ],
 ];
-export const HEADS: readonly (readonly Shape[])[] = [
-  [
-    [
-      [1.95, -1.25, 1.15],
-      [2.24, 0.38, -0.05],
-      [1.05, 1.38, -1.15],
-    ],
-  ],
-  [
-    [
-      [2.02, -1.3, 1.88],
-      [2.52, 0.39, 0.33],
-      [1.28, 1.21, -0.83],
-    ],
-    [
-      [2.09, -1.98, 0.12],
-      [2.45, -0.65, -0.91],
-      [1.07, 0.39, -2.32],
-    ],
-  ],
-  [
-    [
-      [1.93, -1.63, 2.78],
-      [2.54, 0.62, 1.18],
-      [0.97, 1.62, -0.16],
-    ],
-    [
-      [1.91, -1.86, 0.87],
-      [2.45, 0, -0.44],
-      [1.01, 1, -1.73],
-    ],
-    [
-      [2.07, -2.08, -0.86],
-      [2.41, -0.46, -2.22],
-      [0.91, 0.73, -3.46],
-    ],
-  ],
-];
+
+/**
+ * How each point of RELAXED_FEET moves when its loop leans toward +x, per unit sine of the lean. The -x half
+ * moves by the same x and the opposite y and z.
+ */
+// prettier-ignore
 export const FOOT_BENDS: readonly Shape[] = [
-  [
-    [-0.03, 0.26, 0],
-    [-0.01, 0.09, 0],
-    [0.48, -0.3, 0],
-  ],
-  [
-    [-0.05, 0.04, -0.01],
-    [-0.12, 0.18, 0.25],
-    [0.74, -0.01, 0.49],
-  ],
-  [
-    [0.05, 0.02, 0.03],
-    [0.07, -0.02, -0.17],
-    [0.4, -0.15, 0.07],
-  ],
-  [
-    [-0.06, 0.02, 0.02],
-    [0.07, 0.02, -0.08],
-    [0.42, -0.13, -0.2],
-  ],
+  [[0, 0.25, 0], [0, 0.1, 0], [0.5, -0.3, 0]],
+  [[-0.39, 0.32, 0.31], [-0.29, 0.17, 0.68], [0.81, 0.02, 0.87]],
+  [[0.08, 0.19, 0.02], [0.15, -0.05, -0.28], [0.41, -0.17, 0.15]],
+  [[-0.04, 0.03, 0], [0.1, 0.01, -0.1], [0.38, -0.18, -0.19]],
 ];
+
+/** The same for RELAXED_HEADS. */
+// prettier-ignore
 export const HEAD_BENDS: readonly (readonly Shape[])[] = [
   [
-    [
-      [-0.03, 0.53, -0.09],
-      [-0.13, 0.25, -0.36],
-      [0.07, 0.27, 0.05],
-    ],
+    [[0.23, 1.13, -0.08], [-0.27, 0.27, -0.58], [0.29, 0.35, -0.02]],
   ],
   [
-    [
-      [-1.02, -0.45, 0.25],
-      [0.06, -0.12, 0.14],
-      [-0.02, 0.02, 0.01],
-    ],
-    [
-      [-0.72, -0.36, 0.03],
-      [0.09, -0.16, 0.17],
-      [-0.05, -0.05, -0.01],
-    ],
+    [[-0.96, -0.4, 0.33], [0.05, -0.12, 0.14], [-0.03, 0.03, -0.02]],
+    [[-0.83, -0.3, -0.15], [0.11, -0.2, 0.24], [-0.07, -0.02, -0.03]],
   ],
   [
-    [
-      [-0.78, -0.5, 0.08],
-      [0.03, -0.18, 0.12],
-      [0.03, 0.02, 0],
-    ],
-    [
-      [-1.17, -0.48, 0.3],
-      [0.13, -0.13, 0.19],
-      [-0.01, 0, -0.01],
-    ],
-    [
-      [-0.71, -0.26, 0.07],
-      [0.14, -0.15, 0.19],
-      [0, -0.01, -0.02],
-    ],
+    [[-0.81, -0.55, 0.03], [0.04, -0.17, 0.13], [0.03, 0.03, 0.01]],
+    [[-1.3, -0.53, 0.36], [0.12, -0.13, 0.2], [-0.01, 0, -0.01]],
+    [[-0.84, -0.2, -0.09], [0.17, -0.17, 0.24], [-0.01, -0.01, -0.01]],
   ],
 ];
-export const PORTS = [
+
+/** Where the +x leg's port lies relative to the leg's midpoint. Terms per lean are per unit sine of the lean. */
+export interface PortShape {
+  /** The head's share in the port's z. Near 1 it keeps the crossing legs of a decrease in their layers. */
+  headWeight: number;
+  /** Toward the knit face of the child's node and of the loop's own. */
+  headLift: number;
+  footLift: number;
+  headLiftPerLean: number;
+  footLiftPerLean: number;
+  /** Across the loop. */
+  width: number;
+  swayPerLean: number;
+}
+
+/** Indexed like RELAXED_HEADS. */
+export const PORTS: readonly (readonly PortShape[])[] = [
   [
     {
       headWeight: 0.5,
-      lift: 0.2,
-      follow: 0.2,
-      roll: -0.12,
-      footRoll: 0.12,
+      headLift: 0.2,
+      footLift: 0.2,
+      headLiftPerLean: 0.24,
+      footLiftPerLean: 0.28,
       width: -0.01,
-      sway: 0.2,
-      drop: -0.35,
+      swayPerLean: 0.38,
     },
   ],
   [
     {
-      headWeight: 1.2,
-      lift: 0.18,
-      follow: 0.15,
-      roll: 0.06,
-      footRoll: -0.24,
+      headWeight: 1.22,
+      headLift: 0.06,
+      footLift: 0.21,
+      headLiftPerLean: 0.13,
+      footLiftPerLean: -0.1,
+      width: -0.46,
+      swayPerLean: -0.36,
+    },
+    {
+      headWeight: 0.97,
+      headLift: 0.11,
+      footLift: 0.1,
+      headLiftPerLean: -0.78,
+      footLiftPerLean: 0.07,
       width: -0.38,
-      sway: -0.31,
-      drop: -0.17,
-    },
-    {
-      headWeight: 0.85,
-      lift: 0.08,
-      follow: 0.16,
-      roll: -0.65,
-      footRoll: 0.24,
-      width: -0.29,
-      sway: -0.52,
-      drop: 0.12,
+      swayPerLean: -0.61,
     },
   ],
   [
     {
-      headWeight: 1.11,
-      lift: 0.41,
-      follow: 0.2,
-      roll: -0.1,
-      footRoll: -0.06,
-      width: -0.37,
-      sway: -0.07,
-      drop: 0.12,
+      headWeight: 1.3,
+      headLift: 0.35,
+      footLift: 0.33,
+      headLiftPerLean: -0.19,
+      footLiftPerLean: -0.15,
+      width: -0.57,
+      swayPerLean: -0.07,
     },
     {
-      headWeight: 1.34,
-      lift: 0.29,
-      follow: 0.12,
-      roll: -0.01,
-      footRoll: 0.22,
+      headWeight: 1.29,
+      headLift: 0.27,
+      footLift: -0.01,
+      headLiftPerLean: -0.01,
+      footLiftPerLean: 0.19,
+      width: -0.48,
+      swayPerLean: -0.7,
+    },
+    {
+      headWeight: 0.84,
+      headLift: -0.33,
+      footLift: 0.62,
+      headLiftPerLean: -0.36,
+      footLiftPerLean: -0.08,
       width: -0.43,
-      sway: -0.57,
-      drop: 0.21,
-    },
-    {
-      headWeight: 0.8,
-      lift: -0.48,
-      follow: 0.58,
-      roll: -0.1,
-      footRoll: -0.01,
-      width: -0.4,
-      sway: -0.55,
-      drop: 0.02,
+      swayPerLean: -0.78,
     },
   ],
 ];
+
+/** A yarn over's foot rises behind the node beside it. By that node's parent count - 1, in its frame. */
+// prettier-ignore
 export const EYELET_FEET: readonly Shape[] = [
-  [
-    [2.72, -0.92, -1.39],
-    [3.2, -0.31, -1.32],
-    [3.3, -0.16, -1.29],
-  ],
-  [
-    [3.05, -1.47, -2.53],
-    [3.7, -0.36, -2.13],
-    [3.7, 0.4, -1.13],
-  ],
-  [
-    [3.19, -1.57, -3.89],
-    [3.72, -0.02, -3.29],
-    [3.9, 0.85, -1.26],
-  ],
+  [[2.95, -1.2, -1.7], [3.15, 0, -1.7], [3.3, 1.1, -1.17]],
+  [[3.25, -1.2, -2.45], [3.67, -0.25, -2.1], [3.7, 1, -0.81]],
+  [[3.35, -1.4, -3.7], [3.75, -0.24, -3.14], [3.9, 1.1, -1.03]],
 ];
-export const EDGES: EdgeShapes = {
-  tail: [
-    [9.5, -12, -0.5],
-    [8.6, -8.4, 0.3],
-    [6.2, -5.4, 0.3],
-    [3, -4.24, 0.21],
-  ],
-  thumbLoopEntry: [[-0.25, -3.32, 0.62]],
-  thumbLoopExit: [
-    [0.41, -3.07, 2.33],
-    [-2.78, -4.38, 1.37],
-  ],
-  castOnTurn: [[-3.41, -2.92, -0.76]],
-  selvedgeExit: [[4.08, 0.4, -1.54]],
-  selvedgeEntry: [[-3.65, -2.05, -1.62]],
+
+/** Added to an eyelet foot whose leg leans back over that node, so that it rounds the node's side first. */
+// prettier-ignore
+export const EYELET_DETOUR: Shape = [[0.2, 0, 0.3], [0.8, -0.4, 0.7], [1.35, -0.3, 0.7]];
+
+// prettier-ignore
+export const RELAXED_EDGES: EdgeShapes = {
+  tail: [[9.5, -12, -0.5], [8.6, -8.4, 0.3], [6.2, -5.4, 0.3], [3, -4.25, 0.23]],
+  thumbLoopEntry: [[-0.23, -3.28, 0.6]],
+  thumbLoopExit: [[0.41, -3, 2.4], [-2.68, -4.26, 1.45]],
+  castOnTurn: [[-3.39, -2.93, -0.76]],
+  selvedgeExit: [[3.95, 0.6, -1.5]],
+  selvedgeEntry: [[-3.55, -2.2, -1.6]],
 };
-export const BIND_OFF = {
-  entry: [
-    [-0.95, 3.11, 0.82],
-    [-0.12, 4.47, 0.23],
-    [1.03, 5.29, -0.35],
-  ],
+
+/** A bound-off loop between its feet. The head is in the next node's frame, and the rest in the loop's own. */
+// prettier-ignore
+export const CHAIN: Record<'entryLeg' | 'head' | 'exitLeg' | 'tail', Shape> = {
+  entryLeg: [[-1, 2.9, 0.9], [-0.12, 4.43, 0.25], [1.3, 5.2, -0.3]],
   head: [
-    [-0.89, 4.88, -1.63],
-    [0.21, 4.32, -1.53],
-    [1.41, 3.65, -0.9],
-    [2.54, 2.97, 1.58],
-    [1.24, 3.35, 2.94],
-    [-1.66, 4.49, 2.68],
+    [-1.4, 5.2, -1.2], [0.2, 4.4, -1.55], [1.45, 3.55, -0.85],
+    [2.5, 2.9, 1.55], [1.25, 3.3, 2.95], [-1.55, 4.45, 2.63],
   ],
-  exit: [
-    [2.22, 4.71, 1.72],
-    [1.03, 3.68, 1.27],
-  ],
-  tail: [
-    [-0.28, 4.37, 0.51],
-    [2, 6.19, 0.36],
-    [6, 7.4, 0],
-    [10, 6.4, -0.5],
-  ],
+  exitLeg: [[2.25, 4.65, 1.72], [1.05, 3.65, 1.3]],
+  tail: [[-0.44, 4.38, 0.56], [2, 6.19, 0.35], [6, 7.4, 0], [10, 6.4, -0.5]],
 };
-export const JOIN = {sag: 1.31, crossSag: 1.09};
-export const EYELET_BENDS: readonly Shape[] = [
-  [
-    [0.24, -0.08, 0.33],
-    [0.83, -0.46, 0.63],
-    [1.4, -0.2, 0.75],
-  ],
-  [
-    [0.22, -0.02, 0.3],
-    [0.79, -0.42, 0.72],
-    [1.3, -0.37, 0.68],
-  ],
-  [
-    [0.21, 0, 0.29],
-    [0.81, -0.42, 0.71],
-    [1.3, -0.4, 0.72],
-  ],
-];
