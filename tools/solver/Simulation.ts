@@ -1,6 +1,7 @@
 import type {Capsule} from '@engine/types';
 import type {Vec3} from '@engine/vec3';
 
+import {getChains, isNearChains} from './chains';
 import type {Particle} from './Particle';
 import type {Section} from './Section';
 import {findToolPairs, separateFromCapsule, type ToolPair} from './toolContacts';
@@ -55,20 +56,6 @@ function integrateParticle(particle: Particle): void {
   particle.addDisplacement(x, y, z, Math.min(1, MAX_SPEED / (Math.sqrt(x * x + y * y + z * z) || 1)));
 }
 
-function joinSections(sections: readonly Section[]): Particle[] {
-  return [sections[0].particles[0]].concat(...sections.map(section => section.particles.slice(1)));
-}
-
-/** Returns each run of adjacent sections that are not frozen. */
-function getMovableRuns(sections: readonly Section[]): Section[][] {
-  const runs: Section[][] = [[]];
-  for (const section of sections) {
-    if (section.isFrozen) runs.push([]);
-    else runs[runs.length - 1].push(section);
-  }
-  return runs.filter(run => run.length > 0);
-}
-
 /** Frictionless yarn dynamics: Verlet integration of bounded forces, then projection of contacts. */
 export class Simulation {
   /** The sections of each piece of yarn, in yarn order. */
@@ -92,8 +79,9 @@ export class Simulation {
     for (const section of this.yarns.flat().filter(({isFrozen}) => isFrozen)) {
       for (const particle of section.particles) particle.isFrozen = true;
     }
-    this.chains = this.yarns.flatMap(getMovableRuns).map(joinSections);
-    this.segmentPairs = findSegmentPairs(this.yarns.map(joinSections));
+    this.chains = getChains(this.yarns, section => !section.isFrozen);
+    const isCollider = (section: Section): boolean => !section.isFrozen || isNearChains(section, this.chains);
+    this.segmentPairs = findSegmentPairs(getChains(this.yarns, isCollider));
     this.toolPairs = this.chains.flatMap(particles => findToolPairs(particles, capsules));
   }
 

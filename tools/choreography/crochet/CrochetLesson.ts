@@ -4,24 +4,25 @@ import {addVectors, type Vec3} from '@engine/vec3';
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import {convertToPosition, HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetBuilder} from './controls';
 import {Crocheter} from './Crocheter';
+import {MIN_LOOP_DEPTH} from './HookRig';
 import type {Movement, Subject} from './stitchMovements';
 import type {Stitch} from './stitchPaths';
 import type {RestingSection, Work, WorkLayout} from './Work';
 
 const TEACHING_SPEED = 0.8;
-const WORKING_SPEED = 2.4;
+const WORKING_SPEED = 2.6;
 
-/** A view of the point at `height`, a fraction of the stitch's own, under its crown. */
-type Shot = Pick<View, 'radius' | 'yaw' | 'pitch'> & {height: number; offset: Vec3};
+/** A view of the point at `offset` from the hook's throat, the stitch's foot or the middle of its post. */
+type Shot = Pick<View, 'radius' | 'yaw' | 'pitch'> & {anchor: 'hook' | 'foot' | 'post'; offset: Vec3};
 
 const SHOTS: Record<Subject | 'topEdge' | 'wholeStitch' | 'swatch', Shot> = {
-  topEdge: {height: 0.3, offset: [2, 0, 0], radius: 17, yaw: -0.35, pitch: 0.85},
-  hole: {height: 0.5, offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.4},
-  behindWork: {height: 0.2, offset: [1, 0, -4], radius: 17, yaw: -0.75, pitch: 1},
-  yarnOver: {height: 1, offset: [-2, 1, 0], radius: 19, yaw: -0.35, pitch: 0.7},
-  loops: {height: 1, offset: [-1, 1, 2], radius: 19, yaw: -0.2, pitch: 0.45},
-  wholeStitch: {height: 0.6, offset: [2, 0, 0], radius: 24, yaw: -0.2, pitch: 0.5},
-  swatch: {height: 0.2, offset: [6, 0, 0], radius: 31, yaw: 0, pitch: 0.4},
+  topEdge: {anchor: 'foot', offset: [2, 4, 0], radius: 19, yaw: -0.35, pitch: 0.85},
+  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.4},
+  behindWork: {anchor: 'foot', offset: [1, 2, -4], radius: 17, yaw: -0.75, pitch: 1},
+  yarnOver: {anchor: 'hook', offset: [3, -2, 0], radius: 18, yaw: -0.35, pitch: 0.7},
+  loops: {anchor: 'hook', offset: [4, 0, 2], radius: 19, yaw: -0.2, pitch: 0.45},
+  wholeStitch: {anchor: 'post', offset: [2, 1, 0], radius: 24, yaw: -0.2, pitch: 0.5},
+  swatch: {anchor: 'post', offset: [6, -3, 0], radius: 31, yaw: 0, pitch: 0.4},
 };
 
 /** Divides crochet movements into a lesson's steps and directs its view. */
@@ -37,18 +38,26 @@ export class CrochetLesson {
   }
 
   getView(stitch: Stitch, shotName: keyof typeof SHOTS): View {
-    const {height, offset, radius, yaw, pitch} = SHOTS[shotName];
+    const {anchor, offset, radius, yaw, pitch} = SHOTS[shotName];
     const [x, y, z] = stitch.shape.crown;
-    const target = addVectors(this.crocheter.mapToScene([x, height * y, z], stitch), offset);
-    return {...convertToPosition(target), radius, yaw, pitch};
+    const anchors = {
+      hook: this.crocheter.rig.getPoint(MIN_LOOP_DEPTH),
+      foot: this.crocheter.mapToScene([x, 0, z], stitch),
+      post: this.crocheter.mapToScene([x, y / 2, z], stitch),
+    };
+    return {...convertToPosition(addVectors(anchors[anchor], offset)), radius, yaw, pitch};
   }
 
-  getTop(stitch: Stitch): RestingSection {
-    return this.work.getSections(stitch).top;
+  getTops(stitches: Stitch[]): RestingSection[] {
+    return stitches.map(stitch => this.work.getSections(stitch).top);
+  }
+
+  getStrands(stitches: Stitch[]): RestingSection[] {
+    return stitches.map(stitch => this.work.getSections(stitch)).flatMap(({top, post}) => [top, ...post]);
   }
 
   /** Lays out the work and frames it around the first stitch that the lesson will make. */
-  openWith(layout: WorkLayout, firstStitch: Stitch): void {
+  layOutWork(layout: WorkLayout, firstStitch: Stitch): void {
     this.crocheter.queueChanges({view: this.getView(firstStitch, 'swatch')});
     this.crocheter.layOutWork(layout);
     this.work.freezeDistantStitches(firstStitch);
@@ -73,6 +82,12 @@ export class CrochetLesson {
       run(this.crocheter);
     }
     this.builder.speed = 1;
+  }
+
+  /** Begins a step of stitches made at working pace, by widening the view to the first of them. */
+  beginWorkingStep(stepId: string, firstStitch: Stitch): void {
+    this.builder.beginStep(stepId);
+    this.crocheter.moveHook([{view: this.getView(firstStitch, 'wholeStitch')}], {durationMs: 900});
   }
 
   /** Makes `stitch` at working pace, within the current step. */

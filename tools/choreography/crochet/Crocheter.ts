@@ -1,4 +1,4 @@
-import {addVectors, getDistance, lerpVectors, scaleVector, subtractVectors, type Vec3} from '@engine/vec3';
+import {addVectors, lerpVectors, type Vec3} from '@engine/vec3';
 
 import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
@@ -11,23 +11,22 @@ import {
   type CrochetChanges,
 } from './controls';
 import {aimHook, DRAW_ROLL, HOOK_DIRECTIONS, OPEN_ROLL, type HookDirection} from './hookPoses';
-import {HookRig, LOOP_SPACING, MIN_LOOP_DEPTH, WRAP_DEPTH} from './HookRig';
+import {HookRig, LOOP_SPACING, MIN_LOOP_DEPTH, WRAP_DEPTH, WRAP_END_ANGLE} from './HookRig';
 import {getLastPoint, type Stitch} from './stitchPaths';
 import {StitchYarn} from './StitchYarn';
 import {Work, type RestingSection, type WorkLayout} from './Work';
 
 const TENSION = 0.05;
 /** The depth of the loop nearest the tip, between movements. */
-const SEAT_DEPTH = 15.5;
+export const SEAT_DEPTH = 15.5;
 /** The depth of the hole, and of the loop nearest the tip, with the hook inserted. */
 const INSERTED_HOLE_DEPTH = 16;
 const INSERTED_LOOP_DEPTH = 24;
 const LIVE_LOOP_OFFSET: Vec3 = [0, 6.2, 0];
 /** The top V of the stitch below arches by this much to admit the hook. */
 const ARCH_HEIGHT = 2.6;
-const ARCH_RADIUS = 4.6;
 /** The far end of the working yarn, relative to the loop nearest the tip, before and after a yarn over. */
-const RAISED_FEED: Vec3 = [-42, 22, -30];
+export const RAISED_FEED: Vec3 = [-42, 22, -30];
 const LOWERED_FEED: Vec3 = [-53, 5, -19];
 
 /**
@@ -100,14 +99,19 @@ export class Crocheter {
     const entry = this.getEntryPoint();
     const front = convertToVector(aimHook(entry, -6, direction));
     const clearPoint = addVectors(this.rig.getPoint(SEAT_DEPTH), [0, -1, 8]);
-    this.archStrands(strands);
+    this.archedStrands = strands;
+    this.stitchYarn.archStrands(strands, ARCH_HEIGHT);
+    this.stitchYarn.pinBoundaries();
     this.moveHook([
       {hook: aimHook(clearPoint, 13, HOOK_DIRECTIONS.lower), guides: this.getLoopGuide(13)},
       {hook: aimHook(front, 0, HOOK_DIRECTIONS.approach), guides: this.getLoopGuide(MIN_LOOP_DEPTH)},
     ]);
     this.moveHook([
       {hook: aimHook(entry, 3, direction)},
-      {hook: aimHook(entry, INSERTED_HOLE_DEPTH, direction), guides: this.getLoopGuide(INSERTED_LOOP_DEPTH)},
+      {
+        hook: aimHook(entry, INSERTED_HOLE_DEPTH, {...direction, pitch: direction.pitch / 3}),
+        guides: this.getLoopGuide(INSERTED_LOOP_DEPTH),
+      },
     ]);
     this.isInserted = true;
   }
@@ -131,8 +135,12 @@ export class Crocheter {
     const {controls} = this.builder;
     const head = this.rig.getPoint(WRAP_DEPTH, 2);
     const centre = this.rig.getPoint(controls.guides.loopDepth - this.rig.loopCount * LOOP_SPACING);
-    const section = this.stitchYarn.splitPostLoop(this.yarnPin.particle.getPosition());
-    this.seatLoop(section, centre, this.createLiveBaseGetter(), head);
+    const getBase = this.createLiveBaseGetter();
+    const loopIndex = this.rig.loopCount;
+    const getEnd = (): Vec3 => this.rig.getLoopPoint(loopIndex, getBase(), WRAP_END_ANGLE);
+    const section = this.stitchYarn.splitWrap(this.yarnPin.particle.getPosition(), getEnd);
+    this.queueChanges({feed: {...controls.feed}});
+    this.seatLoop(section, centre, getBase, head);
   }
 
   /** Catches a yarn over under the lip and rolls the hook toward the crocheter until its throat faces down. */
@@ -158,7 +166,7 @@ export class Crocheter {
 
   /** Draws the caught yarn through `loopCount` loops, and first through the hole if the hook is in one. */
   drawThroughLoops(loopCount: number): void {
-    const {yarn, controls} = this.builder;
+    const {controls} = this.builder;
     this.rig.keptLoopCount = this.rig.loopCount - loopCount;
     const keptLength = this.rig.keptLoopCount * LOOP_SPACING;
     const lastCentre = this.rig.getPoint(controls.guides.loopDepth - keptLength);
@@ -167,43 +175,26 @@ export class Crocheter {
     const sections = this.rig.releaseLoops(loopCount);
     this.stitchYarn.restLoops(sections);
     if (this.rig.loopCount === 0) this.finishStitch();
-    else this.seatPostLoop();
-    sections.forEach(section => yarn.setRole(section, null));
-  }
-
-  /** In the stitch's own coordinates. */
-  private getHolePoint(height: number): Vec3 {
-    return addVectors(this.stitchYarn.getNextPostLoop()?.hole ?? [0, 0, 0], [0, height, 0]);
+    else this.seatPostLoop(sections);
   }
 
   private getEntryPoint(): Vec3 {
-    return this.mapToScene(this.getHolePoint(0.9));
-  }
-
-  private archStrands(strands: RestingSection[]): void {
-    const {placePoint} = this.stitchYarn.stitch;
-    const hole = placePoint(this.getHolePoint(0));
-    const lift = subtractVectors(placePoint(this.getHolePoint(ARCH_HEIGHT)), hole);
-    const archPoint = (point: Vec3): Vec3 =>
-      addVectors(point, scaleVector(lift, Math.exp(-((getDistance(point, hole) / ARCH_RADIUS) ** 4))));
-    strands.forEach(({section, path}) => this.work.restSection({section, path: path.map(archPoint)}));
-    this.archedStrands = strands;
+    return this.work.mapToScene(this.stitchYarn.getHolePoint(0.9));
   }
 
   private closeHole(): void {
-    for (const strand of this.archedStrands) {
-      this.work.restSection(strand);
-      this.builder.yarn.setRole(strand.section, null);
-    }
+    this.stitchYarn.archStrands(this.archedStrands, this.stitchYarn.stitch.shape.holeStretch ?? 0);
+    this.archedStrands.forEach(({section}) => this.builder.yarn.setRole(section, null));
     this.archedStrands = [];
     this.isInserted = false;
   }
 
-  private seatPostLoop(): void {
+  private seatPostLoop(releasedLoops: Section[] = []): void {
     const {stitch} = this.stitchYarn;
     const seat = this.stitchYarn.getNextPostLoop()?.seat;
     if (!seat) throw new Error('the next post loop of the stitch shape has no seat');
     this.liftYarn(this.mapToScene(seat.centre));
+    releasedLoops.forEach(loop => this.builder.yarn.setRole(loop, null));
     const section = this.stitchYarn.splitDrawnLoop(this.yarnPin.particle);
     this.seatLoop(section, this.mapToScene(seat.centre), () => this.mapToScene(seat.base, stitch));
   }
@@ -221,10 +212,11 @@ export class Crocheter {
   private liftYarn(centre: Vec3): void {
     const legPins = this.rig.addLegPins(this.work.live.workingYarn, this.yarnPin.particle);
     const target = aimHook(centre, 4.5, HOOK_DIRECTIONS.carry);
-    const y = Math.max(this.builder.controls.hook.y + 4, target.y - 2);
+    const {y} = this.builder.controls.hook;
     this.moveHook([
-      {hook: {y, pitch: -0.15, roll: OPEN_ROLL}},
-      {hook: target, guides: {latch: 0, ...this.getLoopGuide(MIN_LOOP_DEPTH)}},
+      {hook: {y: y + 1, pitch: 0, roll: 0.2}},
+      {hook: {y: Math.max(y + 4.5, target.y - 4), pitch: -0.15}},
+      {hook: {...target, roll: OPEN_ROLL}, guides: {latch: 0, ...this.getLoopGuide(MIN_LOOP_DEPTH)}},
     ]);
     legPins.forEach(pin => this.builder.yarn.removePin(pin));
   }

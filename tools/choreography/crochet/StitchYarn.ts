@@ -1,4 +1,4 @@
-import type {Vec3} from '@engine/vec3';
+import {addVectors, getDistance, scaleVector, subtractVectors, type Vec3} from '@engine/vec3';
 
 import type {Particle} from '../../solver/Particle';
 import {findNearestIndex} from '../../solver/polyline';
@@ -10,6 +10,8 @@ import {getLastPoint, getStitchPaths, type Stitch, type StitchPaths} from './sti
 import type {PostLoop} from './stitchShapes';
 import type {RestingSection, Work} from './Work';
 
+const ARCH_RADIUS = 4.8;
+
 /** Divides the working yarn into the sections of one stitch as the hook forms them. */
 export class StitchYarn {
   readonly stitch: Stitch;
@@ -18,8 +20,8 @@ export class StitchYarn {
   private readonly paths: StitchPaths;
   private readonly top: RestingSection;
   private readonly postLoops: RestingSection[] = [];
-  /** Taut sections slide freely, so these keep each boundary between two of them at its rest position. */
-  private readonly boundaryPins: Pin[] = [];
+  /** Taut sections slide freely, so these hold each boundary between two of them. */
+  private boundaryPins: Pin[] = [];
 
   constructor(builder: CrochetBuilder, work: Work, stitch: Stitch) {
     this.builder = builder;
@@ -33,22 +35,41 @@ export class StitchYarn {
     return this.stitch.shape.postLoops[this.postLoops.length];
   }
 
-  /** Makes the working yarn up to the scene point `end` the next post loop. */
-  splitPostLoop(end: Vec3): Section {
-    const {yarn} = this.builder;
-    const {live, mapToScene} = this.work;
-    const section = live.workingYarn;
-    const path = this.paths.postLoops[this.postLoops.length];
-    live.workingYarn = yarn.splitSection(section, end);
-    this.postLoops.push({section, path});
-    this.boundaryPins.push(yarn.addPin(section, end, () => mapToScene(getLastPoint(path))));
+  /** Returns the point at `height` above the hole that the hook enters next, in work coordinates. */
+  getHolePoint(height: number): Vec3 {
+    return this.stitch.placePoint(addVectors(this.getNextPostLoop()?.hole ?? [0, 0, 0], [0, height, 0]));
+  }
+
+  /** Lifts `strands` by `height` from their rest shapes, where they pass over that hole. */
+  archStrands(strands: RestingSection[], height: number): void {
+    const hole = this.getHolePoint(0);
+    const lift = subtractVectors(this.getHolePoint(height), hole);
+    const archPoint = (point: Vec3): Vec3 =>
+      addVectors(point, scaleVector(lift, Math.exp(-((getDistance(point, hole) / ARCH_RADIUS) ** 4))));
+    strands.forEach(({section, path}) => this.work.restSection({section, path: path.map(archPoint)}));
+  }
+
+  /** Makes the working yarn up to the scene point `end` the next post loop, and pins its end to `getTarget()`. */
+  splitWrap(end: Vec3, getTarget: () => Vec3): Section {
+    const section = this.splitPostLoop(end);
+    this.boundaryPins.push(this.builder.yarn.addPin(section, end, getTarget));
     return section;
   }
 
   /** Makes the loop of working yarn whose head is `head` the next post loop. */
   splitDrawnLoop(head: Particle): Section {
     const end = getLastPoint(this.paths.postLoops[this.postLoops.length]);
-    return this.splitPostLoop(this.findNearestPoint(this.getLegs(head).front, end));
+    const section = this.splitPostLoop(this.findNearestPoint(this.getLegs(head).front, end));
+    this.pinBoundaries();
+    return section;
+  }
+
+  /** Pins the end of each post loop to its rest position. */
+  pinBoundaries(): void {
+    this.releaseBoundaries();
+    this.boundaryPins = this.postLoops.map(({section, path}) =>
+      this.builder.yarn.addPin(section, section.getPoint(1), () => this.work.mapToScene(getLastPoint(path))),
+    );
   }
 
   /** Pulls loops that have left the hook to their rest shapes. */
@@ -70,7 +91,7 @@ export class StitchYarn {
       path: end.exit,
     };
     const workingYarn = yarn.splitSection(exit.section, this.work.mapToScene(getLastPoint(end.exit)));
-    this.boundaryPins.forEach(pin => yarn.removePin(pin));
+    this.releaseBoundaries();
     this.work.restSection(rise);
     this.work.restSection(exit);
     this.work.addStitch(this.stitch, {top: this.top, post: [...this.postLoops, rise, exit]});
@@ -83,6 +104,18 @@ export class StitchYarn {
     const {top, post} = this.work.getSections(this.stitch);
     const postEntries = post.map(({section}, index) => [`post[${index}]`, section]);
     checkRestShapes(this.builder, {top: top.section, ...Object.fromEntries(postEntries)});
+  }
+
+  private splitPostLoop(end: Vec3): Section {
+    const {live} = this.work;
+    const section = live.workingYarn;
+    live.workingYarn = this.builder.yarn.splitSection(section, end);
+    this.postLoops.push({section, path: this.paths.postLoops[this.postLoops.length]});
+    return section;
+  }
+
+  private releaseBoundaries(): void {
+    this.boundaryPins.forEach(pin => this.builder.yarn.removePin(pin));
   }
 
   private getLegs(head: Particle): {back: Vec3[]; front: Vec3[]} {

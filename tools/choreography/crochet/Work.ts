@@ -8,7 +8,7 @@ import type {YarnEditor} from '../../solver/YarnEditor';
 import {REST_FORCE} from '../castOn/restShape';
 import {getLastPoint, getStitchPaths, type Stitch, type StitchEnd} from './stitchPaths';
 
-const ACTIVE_RADIUS = 11;
+const ACTIVE_RADIUS = 8.5;
 
 /** A finished section and its rest shape in work coordinates. */
 export interface RestingSection {

@@ -16,7 +16,9 @@ export const HOOK_DIRECTIONS = {
   /** On the way from the top of the last stitch to the front of the next hole. */
   lower: {yaw: 0.4, pitch: 0.4},
   approach: {yaw: 0.85, pitch: 0.5},
-  insert: {yaw: 1.25, pitch: 0.08},
+  insert: {yaw: 1.25, pitch: 0.1},
+  /** Down into the middle of a top V. */
+  insertBackLoop: {yaw: 1.25, pitch: 0.6},
 } satisfies Record<string, HookDirection>;
 
 /** The throat faces up and slightly toward the crocheter. */

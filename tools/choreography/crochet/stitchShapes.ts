@@ -21,6 +21,8 @@ export interface StitchShape {
   crown: Vec3;
   /** From the crown to the centre of that loop while it is on the hook. By default it is straight up. */
   liveLoopOffset?: Vec3;
+  /** The height by which the V of the stitch below stays arched. */
+  holeStretch?: number;
   postLoops: PostLoop[];
   /** Up to the crown, where it becomes the back leg of the next loop. */
   rise: Vec3[];
@@ -107,6 +109,36 @@ export const DOUBLE_CROCHET: StitchShape = {
   exit: raisePath(COLLAR_EXIT, 11),
 };
 
+/** One of two single crochets in the same hole. `side` is 1 for the first, on the right, and -1 for the second. */
+function getIncreaseStitch(side: 1 | -1): StitchShape {
+  const offset: Vec3 = [3.7 * side, 1.2, 0];
+  // Four strands share the hole, so the outer two lie higher.
+  const outerOffset: Vec3 = [0.9 * side, 1.6, 0];
+  const innerOffset: Vec3 = [2.05 * side, -0.1, 0];
+  const [inOffset, outOffset] = side === 1 ? [outerOffset, innerOffset] : [innerOffset, outerOffset];
+  const legX = 2.8 * side;
+  const path: Vec3[] = [
+    [1.6 + legX, 4, -4.6],
+    ...translatePath(FOOT_IN, inOffset),
+    [1.2 + legX, 4.8, 3.9],
+    ...translatePath(COLLAR, offset),
+    [-2.2 + legX, 4.8, 4],
+    ...translatePath(FOOT_OUT, outOffset),
+  ];
+  return {
+    crown: addVectors(SINGLE_CROCHET.crown, offset),
+    holeStretch: 2,
+    postLoops: [
+      {path, seat: {centre: [legX - 2, 11, 3.5], base: [1.8 * side, 2, 3.8]}, hole: [side - 0.9, 0.3, 0]},
+    ],
+    rise: [[legX - 1.1, 3.6, -4.3], ...translatePath(COLLAR_RISE, offset)],
+    exit: translatePath(COLLAR_EXIT, offset),
+  };
+}
+
+export const FIRST_OF_INCREASE = getIncreaseStitch(1);
+export const SECOND_OF_INCREASE = getIncreaseStitch(-1);
+
 const DECREASE_COLLAR_OFFSET: Vec3 = [-5, -0.6, 0];
 const SECOND_HOLE: Vec3 = [-STITCH_WIDTH, 0, 0];
 
@@ -139,10 +171,11 @@ export const DECREASE: StitchShape = {
 
 // prettier-ignore
 export const SLIP_STITCH: StitchShape = {
-  crown: [-0.5, 5.8, 2.8],
+  crown: [-0.5, 5.8, 2.5],
+  liveLoopOffset: [0, 6.8, 0.5],
   postLoops: [],
-  rise: [[6.6, 0.6, -5], [3.4, 0.4, -4.8], [1.4, 0, -3.2], ...FOOT_IN.slice(1), [0.9, 3.2, 3.5], [0, 4.4, 2.3]],
-  exit: [[-0.9, 3.4, 4.4], ...FOOT_OUT.slice(0, -1), [-1.5, 0.1, -3.6]],
+  rise: [[5.4, 0.7, -5.1], [3, 0.3, -4.7], [1.4, 0, -3.2], ...FOOT_IN.slice(1), [0.9, 3.2, 3.5], [0.1, 4.3, 1.9]],
+  exit: [[-1, 3.4, 4], ...FOOT_OUT.slice(0, -1), [-1.5, 0.1, -3.6]],
 };
 
 /** The origin is between the V and the bump on the chain's back. */

@@ -1,4 +1,6 @@
 // A flat swatch in one strand: a slip knot, a foundation chain, then rows that each start with a turning chain.
+import {Euler, Vector3} from 'three';
+
 import {addVectors, subtractVectors, type Vec3} from '@engine/vec3';
 
 import {TIGHT_KNOT} from '../castOn/slipKnotShapes';
@@ -9,21 +11,21 @@ import type {WorkLayout} from './Work';
 /** The first chain's bump starts around the edge of the row below. */
 // prettier-ignore
 const FIRST_TURNING_CHAIN: StitchShape = {...CHAIN, rise: [[7.8, 2.2, -1], [4.5, -1.2, -1.3], ...CHAIN.rise.slice(1)]};
-const FIRST_TURNING_CROWN: Vec3 = [7.4, 6.6, 0];
+const FIRST_TURNING_CROWN: Vec3 = [8.2, 6.6, -0.4];
 const TURNING_CHAIN_HEIGHT = 5.6;
 const TURNING_CHAIN_SCALE = 0.7;
+const TURNING_CHAIN_YAW = 0.25;
+/** Radians per unit of length by which the yarn beyond the last chain's crown bends toward the row. */
+const TURNING_CHAIN_CURVATURE = 0.28;
 
 // prettier-ignore
 const TAIL: Vec3[] = [[-13, -25, 2], [-10.5, -18, 3], [-5.5, -11, 3.5]];
 const KNOT_OFFSET: Vec3 = [0, 5.3, 0];
 
-export interface SwatchOptions {
-  columnCount: number;
-  /** The stitch of the finished rows. */
+export interface FinishedRows {
   shape: StitchShape;
   rowCount: number;
-  /** The stitches of the unfinished top row, from `placeInRow`. */
-  startedRow: Stitch[];
+  columnCount: number;
 }
 
 export interface Swatch extends WorkLayout {
@@ -39,14 +41,18 @@ export function placeInRow(shape: StitchShape, columnIndex: number, lean: number
   };
 }
 
-/** Returns the chains that climb to the height of `shape`, with their Vs toward +z. */
+/** Returns the chains that climb to the height of `shape`, with their Vs toward the front and the edge. */
 function getTurningChains(shape: StitchShape): Stitch[] {
   const chainCount = Math.max(1, Math.ceil((shape.crown[1] - FIRST_TURNING_CROWN[1]) / TURNING_CHAIN_HEIGHT));
   return Array.from({length: chainCount}, (_, index) => ({
     shape: index === 0 ? FIRST_TURNING_CHAIN : CHAIN,
     placePoint(point) {
       const [x, y, z] = subtractVectors(point, CHAIN.crown);
-      return addVectors(FIRST_TURNING_CROWN, [-z, index * TURNING_CHAIN_HEIGHT - x * TURNING_CHAIN_SCALE, y]);
+      const bend = index === chainCount - 1 ? TURNING_CHAIN_CURVATURE * Math.max(0, -x) : 0;
+      const offset = new Vector3(-z, -x * TURNING_CHAIN_SCALE, y).applyEuler(
+        new Euler(0, TURNING_CHAIN_YAW, bend),
+      );
+      return addVectors(FIRST_TURNING_CROWN, [0, index * TURNING_CHAIN_HEIGHT, 0], offset.toArray());
     },
   }));
 }
@@ -64,7 +70,8 @@ function getSlipKnot(chain: Stitch): Pick<WorkLayout, 'leadPaths' | 'start'> {
   return {leadPaths: [[...knot, start.backLeg[0]]], start};
 }
 
-export function createSwatch({columnCount, shape, rowCount, startedRow}: SwatchOptions): Swatch {
+/** `startedRow` holds the first stitches of the top row, from `placeInRow`. */
+export function createSwatch({shape, rowCount, columnCount}: FinishedRows, startedRow: Stitch[]): Swatch {
   const stitches = [...getTurningChains(startedRow[0].shape), ...startedRow];
   const rows: Stitch[][] = [];
   let origin: Vec3 = [0, 0, 0];
