@@ -1,6 +1,6 @@
 import type {ToolPose} from '@engine/tools/pose';
 import type {View, YarnRole} from '@engine/types';
-import {addVectors, normalizeVector, scaleVector, type Vec3} from '@engine/vec3';
+import {addVectors, normalizeVector, scaleVector, transformVector, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
@@ -46,8 +46,10 @@ const FEED_DISTANCE = 75;
 const REST_FEED_DIRECTION: Vec3 = [1, -0.75, -0.45];
 const INSERTION_YAW = 0.95;
 const INSERTION_PITCH = -0.33;
+/** Under the right needle, far enough from the left one for the wrap to be seen. */
+const WRAP_START: Vec3 = [9.5, -HEAD_RADIUS, 0];
 const REST_VIEW = {y: -4, z: 0, radius: 18, yaw: 0, pitch: 0.2};
-const WORKING_VIEW = {...REST_VIEW, radius: 21, pitch: 0.5};
+const WORKING_VIEW = {...REST_VIEW, radius: 21, pitch: 0.6};
 
 function getLoopPoint(loopIndex: number, point: Vec3): Vec3 {
   return addVectors(point, [loopIndex * STITCH_SPACING, 0, 0]);
@@ -112,29 +114,39 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     this.loops.forEach((_, index) => this.setLoopRole(index, index === this.parentIndex ? 'oldLoop' : null));
     this.shapeLoop(this.parentIndex, OPEN_LOOP);
     this.moveControls({right: this.getInsertedPose(-3)});
-    this.moveControls({right: this.getInsertedPose(16)});
+    this.moveControls({right: this.getInsertedPose(19), view: this.selectView({pitch: 0.6})});
   }
 
   /** Carries the working yarn under the right needle's tip, up its left side and over it. */
   wrapYarn(): void {
+    const {yarn, workingYarn, tools} = this;
+    const getGuidePoint = (): Vec3 => transformVector(tools.right.matrix, WRAP_START);
+    const pin = yarn.addPin(workingYarn, workingYarn.getPoint(0.1), getGuidePoint);
+    this.moveControls(
+      {
+        ...this.getFeedChange([0.5, 0.15, -1]),
+        left: {opacity: 0.45},
+        view: this.selectView({pitch: 0.9, yaw: -0.2}),
+      },
+      {durationMs: 700},
+    );
     this.moveControls(
       [
         {
-          ...this.getFeedChange([0, -0.7, -1]),
-          wrap: {distance: 10, radius: HEAD_RADIUS, angle: 1.3},
-          view: this.selectView({pitch: 1, yaw: -0.2}),
+          ...this.getFeedChange([-0.35, 0.15, -1]),
+          wrap: {distance: 8, radius: HEAD_RADIUS, angle: 1.3},
         },
         {
-          ...this.getFeedChange([-1, -0.1, -0.6]),
-          view: this.selectView({pitch: 1.4, z: -4}),
-          left: {opacity: 0.55},
+          ...this.getFeedChange([-1, 0, -0.2]),
+          view: this.selectView({pitch: 1.05, z: -4}),
         },
-        this.getFeedChange([-0.5, 1, -0.6]),
-        this.getFeedChange([0.5, 0.8, -0.6]),
-        this.getFeedChange([1, 0, -0.75]),
+        this.getFeedChange([-0.4, 1, -0.2]),
+        this.getFeedChange([0.6, 0.8, -0.35]),
+        this.getFeedChange([1, 0, -0.65]),
       ],
-      {durationMs: 2400},
+      {durationMs: 2100},
     );
+    yarn.removePin(pin);
   }
 
   drawLoop(): void {
@@ -202,7 +214,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     this.loops.forEach((_, index) => this.setLoopRole(index, null));
     const width = this.parentIndex * STITCH_SPACING;
     this.moveControls(
-      {view: {x: width / 2 - 4, y: -8, radius: width / 2 + 16, pitch: 0.1}},
+      {right: {opacity: 0}, view: {x: width / 2 - 4, y: -8, radius: width / 2 + 16, pitch: 0.1}},
       {durationMs: 2500},
     );
   }

@@ -40,7 +40,7 @@ export class LongTailCastOn extends SlingshotStage {
     this.tailWrap.attachYarn(this.tail, getScenePoint([-24, 19, 23]));
     this.moveControls([
       {needle: getNeedlePose([-22, 26, 28], 35, 20), tailArc: {distance: 5, radius: 2.8}},
-      {needle: getNeedlePose([-21, 35, 35], 50, 0), tailArc: {distance: 13, radius: HEAD_RADIUS}},
+      {needle: getNeedlePose([-24, 32, 35], 36, 0), tailArc: {distance: 13, radius: HEAD_RADIUS}},
     ]);
   }
 

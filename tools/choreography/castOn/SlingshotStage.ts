@@ -48,7 +48,7 @@ const PARTING_NEEDLE_POSE = getNeedlePose([-58, 40, 26], -25, 25, 30);
 /** Clear of both ends of the yarn while the slip knot is tied. */
 const HIDDEN_HAND = {x: -70, y: -110, z: -70, opacity: 0};
 const HAND_BEHIND_STRANDS = {...getScenePosition([0, 0, -40]), opacity: 1};
-const EDGE_VIEW: View = {x: 0, y: -7, z: 0, radius: 29, yaw: 0, pitch: 0.1};
+const EDGE_VIEW: View = {x: 0, y: -7, z: 0, radius: 32, yaw: 0, pitch: 0.1};
 const FREE_STRAND_LENGTH = 45;
 
 /** A needle with a slip knot, and the left hand that holds both of the knot's strands. */
@@ -199,12 +199,15 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
     ]);
     for (const section of [this.grippedTail, this.tail]) this.yarn.setRole(section, null);
     this.moveControls({needle: this.getDisplayPose(0), view: EDGE_VIEW}, {durationMs: 1800});
+    // The invisible hand still collides, so it leaves the space in which the needle turns.
     this.moveControls({hand: HIDDEN_HAND}, {durationMs: 1200});
   }
 
   /** Turns the needle so that its tip points toward +x, as it is held for the first row. */
   turnNeedle(): void {
-    const waypoints = [1, 2, 3, 4, 5, 6].map(index => ({needle: this.getDisplayPose((index * Math.PI) / 6)}));
+    const waypoints = [1, 2, 3, 4, 5, 6].map(index => ({
+      needle: this.getDisplayPose((-index * Math.PI) / 6),
+    }));
     this.moveControls(waypoints, {durationMs: 2800});
   }
 

@@ -77,10 +77,16 @@ export function tieSlipKnot<T extends Controls>(builder: ClipBuilder<T>, options
   const tightPaths = getTightPaths(matrix, options);
 
   /** `tipX` is measured toward the handle. */
-  const getToolChange = (tipX: number, tipY: number, pitch: number, view: Partial<View> = {}) => {
+  const getToolChange = (
+    tipX: number,
+    tipY: number,
+    pitch: number,
+    view: Partial<View> = {},
+  ): ControlChanges<T> => {
     const yaw = handleSide === 1 ? 0 : Math.PI;
     const pose: Partial<ToolPose> = {x: x + handleSide * tipX, y: y + tipY, z, yaw, pitch};
-    return {[toolName]: pose, view} as ControlChanges<T>;
+    const changes: ControlChanges<Controls> = {[toolName]: pose, view};
+    return changes as ControlChanges<T>;
   };
 
   const startPaths = getStagePaths(STRAIGHT_STAGE, matrix, tightPaths);

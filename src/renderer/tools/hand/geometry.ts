@@ -30,7 +30,7 @@ function computeSkinning({vertices, stride}: QuadMesh): {indices: Uint8Array; we
       if (coordinate < MIN_WEIGHT) continue;
       const boneIndex = Math.floor(coordinate - MIN_WEIGHT);
       indices[offset] = 1 + digitIndex * BONES_PER_DIGIT + boneIndex;
-      weights[offset] = coordinate - boneIndex;
+      weights[offset] = Math.min(coordinate - boneIndex, weights[parentOffset]);
       if (boneIndex > 0) indices[parentOffset] = indices[offset] - 1;
       weights[parentOffset] -= weights[offset++];
     }
