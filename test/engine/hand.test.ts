@@ -1,0 +1,79 @@
+import {Line3, MeshBasicMaterial, Vector3} from 'three';
+
+import {loadMotion} from '@engine/loadMotion';
+import {sampleCentreline} from '@engine/strand';
+import {getLocalCapsules} from '@engine/tools/capsules';
+import {buildHandGeometry} from '@renderer/tools/hand/geometry';
+import {createHandModel} from '@renderer/tools/hand/model';
+
+const geometry = buildHandGeometry();
+const {position, skinWeight} = geometry.attributes;
+const vertexIndices = Array.from({length: position.count}, (_, index) => index);
+const triangles = Array.from({length: geometry.index.count / 3}, (_, index) => [
+  ...geometry.index.array.subarray(3 * index, 3 * index + 3),
+]);
+const edges = triangles.flatMap(corners => corners.map((start, index) => [start, corners[(index + 1) % 3]]));
+
+describe('hand surface', () => {
+  it('is closed: every edge is used once in each direction', () => {
+    const keys = new Set(edges.map(String));
+    expect(keys.size).toBe(edges.length);
+    expect(edges.filter(([start, end]) => !keys.has(`${end},${start}`))).toEqual([]);
+  });
+
+  it('is one piece', () => {
+    const neighbours = vertexIndices.map(() => []);
+    edges.forEach(([start, end]) => neighbours[start].push(end));
+    const reached = new Set([0]);
+    for (const index of reached) neighbours[index].forEach(neighbour => reached.add(neighbour));
+    expect(reached.size).toBe(position.count);
+  });
+
+  it('is wound outward', () => {
+    const signedVolume = triangles.reduce((sum, corners) => {
+      const [a, b, c] = corners.map(index => new Vector3().fromBufferAttribute(position, index));
+      return sum + a.dot(b.cross(c)) / 6;
+    }, 0);
+    expect(signedVolume).toBeGreaterThan(0);
+  });
+
+  it('has no negative skin weight', () => {
+    expect(Math.min(...skinWeight.array)).toBeGreaterThanOrEqual(0);
+  });
+});
+
+describe.each(['gripStrands', 'enterThumbLoop', 'drawLoop', 'tightenStitch'])(
+  'hand at the start of %s',
+  stepId => {
+    const motion = loadMotion({lessonId: 'long-tail-cast-on'});
+    const stepIds = Array.from({length: motion.stepCount}, (_, index) => motion.getStep(index).id);
+    const {strands, tools} = motion.computeFrame(stepIds.indexOf(stepId));
+    const hand = tools.find(({kind}) => kind === 'hand');
+    const model = createHandModel(hand, new MeshBasicMaterial());
+    model.update(hand);
+    model.object.updateMatrixWorld(true);
+    const skin = vertexIndices.map(index => model.object.getVertexPosition(index, new Vector3()));
+
+    it('keeps the skin of the fingertips on their collision capsules', () => {
+      const tipCapsules = getLocalCapsules(hand)
+        .slice(-15)
+        .filter((_, index) => index % 3 === 2);
+      const errors = tipCapsules.map(({start, end, startRadius, endRadius}) => {
+        const centre = new Line3(new Vector3(...start), new Vector3(...end)).getCenter(new Vector3());
+        return Math.abs(
+          Math.min(...skin.map(vertex => vertex.distanceTo(centre))) - (startRadius + endRadius) / 2,
+        );
+      });
+      expect(Math.max(...errors)).toBeLessThan(0.5);
+    });
+
+    it('keeps the yarn out of the skin', () => {
+      const inverse = hand.matrix.clone().invert();
+      const distances = sampleCentreline(strands).points.map(point => {
+        const localPoint = new Vector3(...point).applyMatrix4(inverse);
+        return Math.min(...skin.map(vertex => vertex.distanceTo(localPoint)));
+      });
+      expect(Math.min(...distances)).toBeGreaterThan(0.5);
+    });
+  },
+);
