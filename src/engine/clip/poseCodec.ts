@@ -1,50 +1,59 @@
-// Key poses are fixed-width text, so one pose is read without decoding the rest of its clip. A pose is the
-// yarn distance of its first and last point, then x, y and z of each point. A value is two base-90 digits.
+// Key poses are fixed-width text in base 90, so one pose is read without decoding the rest of its clip. A pose
+// starts with five two-digit values: the yarn distance of its first and last point, and its first point. Each
+// further point is three digits, its offset from the point before.
 import {POINT_STRIDE} from '../types';
 import type {PoseBlock} from './types';
 
 const RADIX = 90;
 const FIRST_DIGIT_CODE = 35;
-const LEVEL_COUNT = RADIX * RADIX;
-const ZERO_LEVEL = LEVEL_COUNT / 2;
-const COORDINATE_UNIT = 1 / 24;
+const HEADER_LENGTH = 10;
+const ZERO_COORDINATE = (RADIX * RADIX) / 2;
+const ZERO_OFFSET_CODE = FIRST_DIGIT_CODE + RADIX / 2;
+const COORDINATE_UNIT = 1 / 13;
 const DISTANCE_UNIT = 1 / 2;
 
-function encodeLevel(value: number): string {
-  const level = Math.round(value);
-  if (!(level >= 0 && level < LEVEL_COUNT))
-    throw new RangeError(`level=${level} is outside [0, ${LEVEL_COUNT})`);
-  return String.fromCharCode(
-    FIRST_DIGIT_CODE + Math.floor(level / RADIX),
-    FIRST_DIGIT_CODE + (level % RADIX),
-  );
+function encodeDigit(digit: number): string {
+  if (!(digit >= 0 && digit < RADIX)) throw new RangeError(`digit=${digit} is outside [0, ${RADIX})`);
+  return String.fromCharCode(FIRST_DIGIT_CODE + digit);
 }
 
-function decodeLevel(text: string, valueIndex: number): number {
-  const highDigit = text.charCodeAt(2 * valueIndex) - FIRST_DIGIT_CODE;
-  return highDigit * RADIX + text.charCodeAt(2 * valueIndex + 1) - FIRST_DIGIT_CODE;
+function encodePair(value: number): string {
+  return encodeDigit(Math.floor(value / RADIX)) + encodeDigit(value % RADIX);
+}
+
+function decodePair(text: string, index: number): number {
+  return (text.charCodeAt(index) - FIRST_DIGIT_CODE) * RADIX + text.charCodeAt(index + 1) - FIRST_DIGIT_CODE;
 }
 
 /** `pose` holds control points of POINT_STRIDE floats. */
 export function encodePose(pose: Float32Array): string {
-  let text = encodeLevel(pose[3] / DISTANCE_UNIT) + encodeLevel(pose[pose.length - 1] / DISTANCE_UNIT);
-  for (let offset = 0; offset < pose.length; offset += POINT_STRIDE) {
-    for (let axis = 0; axis < 3; axis++)
-      text += encodeLevel(pose[offset + axis] / COORDINATE_UNIT + ZERO_LEVEL);
-  }
-  return text;
+  const distances = [pose[3], pose[pose.length - 1]].map(distance => Math.round(distance / DISTANCE_UNIT));
+  const coordinates = [...pose]
+    .filter((_, index) => index % POINT_STRIDE < 3)
+    .map(coordinate => Math.round(coordinate / COORDINATE_UNIT));
+  const header = [...distances, ...coordinates.slice(0, 3).map(coordinate => coordinate + ZERO_COORDINATE)];
+  const offsets = coordinates.slice(3).map((coordinate, index) => coordinate - coordinates[index] + RADIX / 2);
+  return [...header.map(encodePair), ...offsets.map(encodeDigit)].join('');
 }
 
 export function decodePose({poses, pointCount}: PoseBlock, keyIndex: number, target: Float32Array): void {
-  let valueIndex = keyIndex * (2 + 3 * pointCount);
-  const startDistance = decodeLevel(poses, valueIndex++) * DISTANCE_UNIT;
-  const endDistance = decodeLevel(poses, valueIndex++) * DISTANCE_UNIT;
-  const spacing = (endDistance - startDistance) / (pointCount - 1);
-  for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
-    const offset = pointIndex * POINT_STRIDE;
-    target[offset] = (decodeLevel(poses, valueIndex++) - ZERO_LEVEL) * COORDINATE_UNIT;
-    target[offset + 1] = (decodeLevel(poses, valueIndex++) - ZERO_LEVEL) * COORDINATE_UNIT;
-    target[offset + 2] = (decodeLevel(poses, valueIndex++) - ZERO_LEVEL) * COORDINATE_UNIT;
-    target[offset + 3] = startDistance + pointIndex * spacing;
+  let index = keyIndex * (HEADER_LENGTH + 3 * (pointCount - 1));
+  let distance = decodePair(poses, index) * DISTANCE_UNIT;
+  const spacing = (decodePair(poses, index + 2) * DISTANCE_UNIT - distance) / (pointCount - 1);
+  let x = decodePair(poses, index + 4) - ZERO_COORDINATE;
+  let y = decodePair(poses, index + 6) - ZERO_COORDINATE;
+  let z = decodePair(poses, index + 8) - ZERO_COORDINATE;
+  index += HEADER_LENGTH;
+  for (let offset = 0; offset < pointCount * POINT_STRIDE; offset += POINT_STRIDE) {
+    if (offset > 0) {
+      x += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
+      y += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
+      z += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
+      distance += spacing;
+    }
+    target[offset] = x * COORDINATE_UNIT;
+    target[offset + 1] = y * COORDINATE_UNIT;
+    target[offset + 2] = z * COORDINATE_UNIT;
+    target[offset + 3] = distance;
   }
 }
