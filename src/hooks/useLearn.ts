@@ -67,8 +67,8 @@ export function useLearn(): LearnState {
 
   function scrollToKind(kind: LessonKind): void {
     const index = items.findIndex(item => item.kind === kind);
-    if (index === 0) listRef.current?.scrollToTop({animated: true});
-    else void listRef.current?.scrollToIndex({index, animated: true});
+    if (index === 0) listRef.current?.scrollToTop();
+    else void listRef.current?.scrollToIndex({index});
   }
 
   return {

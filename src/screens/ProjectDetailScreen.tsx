@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {IconButton} from '@components/common/IconButton';
+import {RenameDialog} from '@components/common/RenameDialog';
 import {Screen} from '@components/common/Screen';
 import {CountDialog} from '@components/counter/CountDialog';
 import {CounterFace} from '@components/counter/CounterFace';
@@ -24,8 +25,7 @@ import {SideBadge} from '@components/counter/SideBadge';
 import {StitchCounter} from '@components/counter/StitchCounter';
 import {TimerButton} from '@components/counter/TimerButton';
 import {DeleteProjectDialog} from '@components/projects/DeleteProjectDialog';
-import {RenameProjectDialog} from '@components/projects/RenameProjectDialog';
-import {MAX_COUNT} from '@constants/projects';
+import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
 import {useCounter} from '@hooks/useCounter';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import {useProjectDetail} from '@hooks/useProjectDetail';
@@ -61,6 +61,14 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
   const cards = (
     <>
       <DueReminders project={project} />
+      {chart && position.chartRow && (
+        <CurrentRowCard
+          chart={chart}
+          chartRow={position.chartRow}
+          onOpenPattern={detail.openPattern}
+          onWatchRow={detail.watchRow}
+        />
+      )}
       {(project.hasTimer || project.hasStitchCounter) && (
         <View className="flex-row justify-center gap-2">
           {project.hasTimer && <TimerButton timer={project} onChange={detail.editProject} />}
@@ -72,14 +80,6 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
             />
           )}
         </View>
-      )}
-      {chart && position.chartRow && (
-        <CurrentRowCard
-          chart={chart}
-          chartRow={position.chartRow}
-          onOpenPattern={detail.openPattern}
-          onWatchRow={detail.watchRow}
-        />
       )}
     </>
   );
@@ -174,7 +174,8 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
         />
       )}
       {overlay === 'rename' && (
-        <RenameProjectDialog
+        <RenameDialog
+          maxLength={MAX_PROJECT_NAME_LENGTH}
           name={name}
           onSave={newName => detail.editProject({name: newName})}
           onClose={closeOverlay}

@@ -10,13 +10,13 @@ import {ActionMenu} from '@components/common/ActionMenu';
 import {EmptyState} from '@components/common/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
 import {IconButton} from '@components/common/IconButton';
+import {RenameDialog} from '@components/common/RenameDialog';
 import {Screen} from '@components/common/Screen';
 import {Sheet} from '@components/common/Sheet';
 import {DeleteProjectDialog} from '@components/projects/DeleteProjectDialog';
 import {NewProjectForm} from '@components/projects/NewProjectForm';
 import {ProjectCard} from '@components/projects/ProjectCard';
-import {RenameProjectDialog} from '@components/projects/RenameProjectDialog';
-import {PROJECT_SORT_ORDERS} from '@constants/projects';
+import {MAX_PROJECT_NAME_LENGTH, PROJECT_SORT_ORDERS} from '@constants/projects';
 import {useProjects} from '@hooks/useProjects';
 
 export function ProjectsScreen(): ReactElement {
@@ -97,7 +97,8 @@ export function ProjectsScreen(): ReactElement {
             ]}
           />
           {overlay === 'rename' && (
-            <RenameProjectDialog
+            <RenameDialog
+              maxLength={MAX_PROJECT_NAME_LENGTH}
               name={selectedProject.name}
               onSave={name => projects.renameProject(selectedProject, name)}
               onClose={closeOverlay}

@@ -12,7 +12,7 @@ import {getCounterFontSize, GLYPH_MARGIN, GLYPH_SIZE} from './counterMetrics';
 import {RollingNumber} from './RollingNumber';
 import {touchStyles} from './touchStyles';
 
-const MIN_HEIGHT_FOR_BUTTONS = 250;
+const MIN_HEIGHT_FOR_BUTTONS = 280;
 
 interface CounterFaceProps {
   row: number;
@@ -39,7 +39,7 @@ export function CounterFace({
 
   return (
     <View
-      className="flex-1"
+      className="min-h-32 flex-1"
       style={touchStyles.childrenOnly}
       onLayout={event => setLayout(event.nativeEvent.layout)}>
       <View className="flex-1 items-center justify-center px-3" style={touchStyles.none}>
@@ -61,19 +61,19 @@ export function CounterFace({
         <RollingNumber value={row} fontSize={getCounterFontSize(row, size)} />
         <Plus size={GLYPH_SIZE} strokeWidth={1.75} color={colors.accent} />
       </View>
-      <View className="flex-1 flex-row items-center justify-center gap-4" style={touchStyles.childrenOnly}>
-        {size.height >= MIN_HEIGHT_FOR_BUTTONS && (
-          <>
-            <CircleButton
-              icon={RotateCcw}
-              label={t('counter.reset')}
-              disabled={row === 0}
-              onPress={onRequestReset}
-            />
-            <CircleButton icon={Pencil} label={t('counter.setRow')} onPress={onRequestRow} />
-          </>
-        )}
-      </View>
+      {size.height >= MIN_HEIGHT_FOR_BUTTONS ? (
+        <View className="flex-1 flex-row items-center justify-center gap-4" style={touchStyles.childrenOnly}>
+          <CircleButton
+            icon={RotateCcw}
+            label={t('counter.reset')}
+            disabled={row === 0}
+            onPress={onRequestReset}
+          />
+          <CircleButton icon={Pencil} label={t('counter.setRow')} onPress={onRequestRow} />
+        </View>
+      ) : (
+        <View style={[touchStyles.none, {flex: 0.3}]} />
+      )}
     </View>
   );
 }

@@ -38,9 +38,7 @@ export function CounterLayout({zones, face, cards, panelBar}: CounterLayoutProps
       <View className="flex-1">
         {zones}
         {face}
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={{flexGrow: 0, maxHeight: arrangement === 'compact' ? '38%' : '56%'}}>
+        <ScrollView alwaysBounceVertical={false} style={{flexGrow: 0, maxHeight: '64%'}}>
           <View className="w-full max-w-2xl gap-2 self-center px-3 pb-3">{cards}</View>
         </ScrollView>
       </View>

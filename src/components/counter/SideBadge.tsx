@@ -8,6 +8,13 @@ import {AppText} from '@components/common/AppText';
 import {useTheme} from '@providers/ThemeProvider';
 import type {ProjectPosition} from '@store/projects/position';
 
+const BADGES = {
+  notStarted: {labelKey: 'counter.startHint', background: 'tint300', color: 'onTint'},
+  rightSide: {labelKey: 'counter.rightSide', background: 'tint300', color: 'onTint'},
+  wrongSide: {labelKey: 'counter.wrongSide', background: 'onTint', color: 'surface'},
+  complete: {labelKey: 'status.patternComplete', background: 'primary', color: 'onPrimary'},
+} as const;
+
 /** Names the side that faces the knitter. Its arrow points the way that the chart row is read. */
 export function SideBadge({
   position: {side, isComplete, chartRow},
@@ -16,32 +23,28 @@ export function SideBadge({
 }): ReactElement {
   const {t} = useTranslation('projects');
   const {colors} = useTheme();
-  if (isComplete && chartRow) {
-    return (
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-primary">
-        <PartyPopper size={26} color={colors.onPrimary} />
-      </View>
-    );
-  }
-  const isWrongSide = side === 'wrongSide';
-  const color = isWrongSide ? 'surface' : 'onTint';
-  const label = t(`counter.${side ?? 'startHint'}`);
+  const state = isComplete && chartRow ? 'complete' : (side ?? 'notStarted');
+  const {labelKey, background, color} = BADGES[state];
+  const direction = state === side && t(`counter.direction.${side}`);
+  const iconProps = {size: 18, strokeWidth: 2.5, color: colors[color]};
   return (
     <View
       accessible
-      aria-label={side ? `${label}, ${t(`counter.direction.${side}`)}` : label}
+      aria-live="polite"
+      aria-label={[t(labelKey), direction].filter(Boolean).join(', ')}
       className="max-w-full flex-row items-center gap-2 rounded-3xl px-4 py-1.5"
-      style={{backgroundColor: isWrongSide ? colors.onTint : colors.tint300}}>
-      {side === 'rightSide' && <ArrowLeft size={18} strokeWidth={2.5} color={colors[color]} />}
+      style={{backgroundColor: colors[background]}}>
+      {state === 'complete' && <PartyPopper {...iconProps} />}
+      {state === 'rightSide' && <ArrowLeft {...iconProps} />}
       <AppText
         weight="semibold"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         className="shrink">
-        {label}
+        {t(labelKey)}
       </AppText>
-      {isWrongSide && <ArrowRight size={18} strokeWidth={2.5} color={colors[color]} />}
+      {state === 'wrongSide' && <ArrowRight {...iconProps} />}
     </View>
   );
 }

@@ -6,18 +6,18 @@ export const DIGIT_HEIGHT_RATIO = 1.2;
 export const GLYPH_SIZE = 60;
 export const GLYPH_MARGIN = 6;
 
-const MAX_FONT_SIZE = 240;
-const MIN_FONT_SIZE = 40;
+const NUMBER_MARGIN = 12;
+const MAX_FONT_SIZE = 260;
+const FONT_SIZE_PER_WIDTH = 0.4;
 const FONT_SIZE_PER_HEIGHT = 0.3;
-const FONT_SIZE_OFFSET = 24;
+const FONT_SIZE_OFFSET = 18;
 
 /** Returns the font size at which `value` fits between the − and + glyphs of a counter of this size. */
 export function getCounterFontSize(value: number, {width, height}: {width: number; height: number}): number {
-  // A single digit is sized as two, so the number does not shrink at row 10.
-  const digitCount = Math.max(String(value).length, 2);
-  const widthLimit = (width - 2 * (GLYPH_SIZE + 2 * GLYPH_MARGIN)) / (digitCount * DIGIT_WIDTH_RATIO);
-  const heightLimit = Math.max(height * FONT_SIZE_PER_HEIGHT + FONT_SIZE_OFFSET, MIN_FONT_SIZE);
-  return Math.floor(Math.min(widthLimit, heightLimit, MAX_FONT_SIZE));
+  const availableWidth = width - 2 * (GLYPH_MARGIN + GLYPH_SIZE + NUMBER_MARGIN);
+  const digitLimit = availableWidth / (String(value).length * DIGIT_WIDTH_RATIO);
+  const heightLimit = height * FONT_SIZE_PER_HEIGHT + FONT_SIZE_OFFSET;
+  return Math.floor(Math.min(digitLimit, width * FONT_SIZE_PER_WIDTH, heightLimit, MAX_FONT_SIZE));
 }
 
 /** `compact` is for split-screen windows and large text; its panels are in the header's menu. */

@@ -17,7 +17,9 @@ export function formatDetailedStatus(
   language: Language,
 ): string {
   const {currentRow, totalRowCount, isComplete, chartRow, side} = position;
-  if (isComplete || !side || !chartRow || chartRow.repeatCount === 1) return formatStatus(t, position);
+  // SideBadge announces a completed pattern.
+  if (isComplete && chartRow) return t('status.rowOfTotal', {row: currentRow, total: totalRowCount});
+  if (!side || !chartRow || chartRow.repeatCount === 1) return formatStatus(t, position);
   return t('status.repeat', {
     row: currentRow,
     total: totalRowCount,
