@@ -12,6 +12,6 @@ export async function startDevServer(environment: Record<string, string | undefi
   const config = parseConfig({LOG_LEVEL: 'warn', ...environment});
   const app = await buildApp(config);
   app.register(cors, {origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: ['GET', 'POST', 'DELETE']});
-  await app.listen({host: config.host, port: config.port});
-  return {port: app.addresses()[0].port, close: () => app.close()};
+  const url = await app.listen({host: config.host, port: config.port});
+  return {port: Number(new URL(url).port), close: () => app.close()};
 }

@@ -1,5 +1,10 @@
 import type {Database} from './connection';
 
+export interface Credentials {
+  authorId: string;
+  secretHash: Buffer;
+}
+
 export async function findSecretHash(database: Database, authorId: string): Promise<Buffer | undefined> {
   const author = await database
     .selectFrom('authors')

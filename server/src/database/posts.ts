@@ -2,6 +2,7 @@ import {sql, type SelectQueryBuilder} from 'kysely';
 import {PAGE_SIZE} from '@services/gallery/limits';
 import type {PostFields} from '@services/gallery/postFields';
 import type {GalleryPost} from '@services/gallery/schemas';
+import type {Credentials} from './authors';
 import type {Database, Tables} from './connection';
 import {cancelImageDeletion} from './imageDeletions';
 
@@ -19,8 +20,8 @@ export const POST_COLUMNS = [
 interface PageFilter {
   lessonId: string;
   before: Date | undefined;
-  /** Posts that this author reported are omitted. */
-  callerId: string | undefined;
+  /** Posts that the caller reported are omitted. A wrong secret yields an empty page. */
+  caller: Credentials | undefined;
 }
 
 interface PostValues extends PostFields {
@@ -31,7 +32,7 @@ interface PostValues extends PostFields {
 
 export function buildPageQuery(
   database: Database,
-  {lessonId, before, callerId}: PageFilter,
+  {lessonId, before, caller}: PageFilter,
 ): SelectQueryBuilder<Tables, 'posts', GalleryPost> {
   let query = database
     .selectFrom('posts')
@@ -41,10 +42,11 @@ export function buildPageQuery(
   if (before !== undefined) {
     query = query.where('posts.createdAt', '<', before);
   }
-  if (callerId !== undefined) {
-    query = query.where(
-      sql<boolean>`not exists (select from reports where post_id = posts.id and reporter_id = ${callerId})`,
-    );
+  if (caller !== undefined) {
+    query = query.where(sql<boolean>`
+      not exists (select from reports where post_id = posts.id and reporter_id = ${caller.authorId})
+      and not exists (select from authors where id = ${caller.authorId} and secret_hash <> ${caller.secretHash})
+    `);
   }
   return query.orderBy('posts.createdAt', 'desc').limit(PAGE_SIZE);
 }

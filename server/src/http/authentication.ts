@@ -3,13 +3,8 @@ import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {parseInput, RequestError} from '@services/gallery/errorCodes';
 import {uuidSchema} from '@services/gallery/schemas';
-import {findSecretHash, insertAuthorIfAbsent} from '../database/authors';
+import {findSecretHash, insertAuthorIfAbsent, type Credentials} from '../database/authors';
 import type {Database} from '../database/connection';
-
-interface Credentials {
-  authorId: string;
-  secretHash: Buffer;
-}
 
 const headersSchema = z.object({
   'x-author-id': uuidSchema,
@@ -20,15 +15,8 @@ const headersSchema = z.object({
 export async function authenticateWriter(request: FastifyRequest): Promise<string> {
   const credentials = parseCredentials(request);
   await insertAuthorIfAbsent(request.server.database, credentials.authorId, credentials.secretHash);
-  return verifyCredentials(request.server.database, credentials);
-}
-
-/** Returns the caller's author id, or undefined for a request without a secret. */
-export async function authenticateReader(request: FastifyRequest): Promise<string | undefined> {
-  if (request.headers.authorization === undefined) {
-    return undefined;
-  }
-  return verifyCredentials(request.server.database, parseCredentials(request));
+  await verifyCredentials(request.server.database, credentials);
+  return credentials.authorId;
 }
 
 /** Rejects a request whose path or form names another author than its credentials. */
@@ -38,17 +26,20 @@ export function assertSameAuthor(callerId: string, requestedAuthorId: unknown): 
   }
 }
 
-function parseCredentials(request: FastifyRequest): Credentials {
+export function parseCredentials(request: Pick<FastifyRequest, 'headers'>): Credentials {
   const headers = parseInput(headersSchema, request.headers, 'unauthorized');
   const secret = Buffer.from(headers.authorization.slice('Bearer '.length), 'hex');
   // The secret is 256 random bits, so a password hash's salt and work factor would add nothing.
   return {authorId: headers['x-author-id'], secretHash: createHash('sha256').update(secret).digest()};
 }
 
-async function verifyCredentials(database: Database, {authorId, secretHash}: Credentials): Promise<string> {
+/** An author who has never written has no stored secret, and passes. */
+export async function verifyCredentials(
+  database: Database,
+  {authorId, secretHash}: Credentials,
+): Promise<void> {
   const storedHash = await findSecretHash(database, authorId);
   if (storedHash !== undefined && !timingSafeEqual(storedHash, secretHash)) {
     throw new RequestError('unauthorized');
   }
-  return authorId;
 }

@@ -2,7 +2,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import {parseInput} from '@services/gallery/errorCodes';
 import {lessonIdSchema, timestampSchema, type GalleryPost} from '@services/gallery/schemas';
 import {buildPageQuery} from '../database/posts';
-import {authenticateReader} from '../http/authentication';
+import {parseCredentials, verifyCredentials} from '../http/authentication';
 
 const cursorSchema = timestampSchema.transform(timestamp => new Date(timestamp)).optional();
 
@@ -12,8 +12,13 @@ export async function handleListPosts(
 ): Promise<GalleryPost[]> {
   const lessonId = parseInput(lessonIdSchema, request.params.lessonId, 'unknownLesson');
   const before = parseInput(cursorSchema, request.query.before, 'invalidRequest');
-  const callerId = await authenticateReader(request);
+  const caller = request.headers.authorization === undefined ? undefined : parseCredentials(request);
+  const posts = await buildPageQuery(request.server.database, {lessonId, before, caller}).execute();
+  // The page query checks the secret, so only an empty page needs a second round trip.
+  if (caller !== undefined && posts.length === 0) {
+    await verifyCredentials(request.server.database, caller);
+  }
   // Android's HTTP client would otherwise cache the list on disk.
   reply.header('Cache-Control', 'no-store');
-  return buildPageQuery(request.server.database, {lessonId, before, callerId}).execute();
+  return posts;
 }

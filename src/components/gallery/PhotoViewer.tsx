@@ -3,19 +3,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {formatDate} from '@i18n/formatDate';
-import {useTheme} from '@providers/ThemeProvider';
 import {PHOTO_VIEWER_BACKGROUND} from '@styles/photoViewer';
-import {AppText} from '../common/AppText';
 import {CircleButton} from '../common/CircleButton';
-import {Avatar} from './Avatar';
 import {PhotoPager, type PhotoPagerProps} from './PhotoPager';
 import type {PostHandlers} from './PostCard';
+import {PostDetails} from './PostDetails';
 
-const MARGIN = 12;
+/** The photo's share of the screen's long side. The post's details take the rest. */
+const PHOTO_FRACTION = 0.72;
 
 type PhotoViewerProps = Omit<PhotoPagerProps, 'size'> & PostHandlers;
 
@@ -27,10 +25,12 @@ export function PhotoViewer({
   ...pagerProps
 }: PhotoViewerProps & {onClose: () => void}): ReactElement {
   const {t} = useTranslation(['gallery', 'common']);
-  const {language} = useTheme();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const sides = {left: insets.left + MARGIN, right: insets.right + MARGIN};
+  const isLandscape = frame.width > frame.height;
+  const pageSize = isLandscape
+    ? {width: Math.round(frame.width * PHOTO_FRACTION), height: frame.height - insets.top}
+    : {width: frame.width, height: frame.height * PHOTO_FRACTION};
   const {post} = pagerProps;
 
   return (
@@ -38,44 +38,33 @@ export function PhotoViewer({
       testID="photo-viewer"
       entering={FadeIn.duration(150)}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, {backgroundColor: PHOTO_VIEWER_BACKGROUND}]}>
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: PHOTO_VIEWER_BACKGROUND,
+          flexDirection: isLandscape ? 'row' : 'column',
+          paddingTop: insets.top,
+        },
+      ]}>
       <StatusBar style="light" />
-      <PhotoPager key={frame.width} size={frame} {...pagerProps} />
-      <View className="absolute flex-row justify-between" style={{...sides, top: insets.top + MARGIN}}>
-        <CircleButton icon={X} tone="overlay" size={44} label={t('common:close')} onPress={onClose} />
+      <View style={pageSize}>
+        <PhotoPager key={pageSize.width} size={pageSize} {...pagerProps} />
+        <View className="absolute top-3" style={{left: insets.left + 12}}>
+          <CircleButton icon={X} tone="overlay" size={44} label={t('common:close')} onPress={onClose} />
+        </View>
         {post.authorId !== ownAuthorId && (
           <CircleButton
             icon={Ellipsis}
             tone="overlay"
             size={44}
             label={t('menuLabel', {nickname: post.nickname})}
+            className="absolute right-3 top-3"
             onPress={() => onOpenMenu(post)}
           />
         )}
       </View>
-      <View
-        className="absolute max-w-md overflow-hidden rounded-2xl bg-overlay"
-        style={{...sides, bottom: insets.bottom + MARGIN, maxHeight: frame.height / 3}}>
-        <ScrollView key={post.id} alwaysBounceVertical={false}>
-          <View className="gap-2.5 p-3.5">
-            <View className="flex-row items-center gap-3">
-              <Avatar nickname={post.nickname} />
-              <View className="flex-1">
-                <AppText weight="semibold" color="onOverlay" isUserText>
-                  {post.nickname}
-                </AppText>
-                <AppText variant="caption" color="onOverlay" isUserText className="opacity-80">
-                  {formatDate(post.createdAt, language)}
-                </AppText>
-              </View>
-            </View>
-            {post.caption ? (
-              <AppText color="onOverlay" isUserText selectable>
-                {post.caption}
-              </AppText>
-            ) : null}
-          </View>
-        </ScrollView>
+      <View className="flex-1" style={{paddingBottom: insets.bottom, paddingRight: insets.right}}>
+        <PostDetails key={post.id} post={post} />
       </View>
     </Animated.View>
   );

@@ -42,11 +42,11 @@ export function PostCard({
               {caption}
             </AppText>
           ) : null}
-          <View className="mt-auto pr-7">
+          <View className="mt-auto gap-0.5">
             <AppText variant="label" weight="semibold" isUserText numberOfLines={1}>
               {nickname}
             </AppText>
-            <AppText variant="caption" color="muted" isUserText numberOfLines={1}>
+            <AppText variant="caption" color="muted" isUserText numberOfLines={1} className="pr-7">
               {formatDate(post.createdAt, language)}
             </AppText>
           </View>
@@ -64,7 +64,7 @@ export function PostCard({
           iconSize={20}
           color="muted"
           label={t('menuLabel', {nickname})}
-          className="absolute bottom-1.5 right-0"
+          className="absolute bottom-0 right-0 pt-2"
           onPress={() => onOpenMenu(post)}
         />
       )}

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type {LessonId} from '@lessons/lessonIds';
 import type {BrowserApp} from '../../browser/openApp';
 import type {Scene} from '../scene';
 
@@ -11,14 +12,19 @@ const BLOCKS = Object.fromEntries(
   }),
 );
 
-function openGallery(app: BrowserApp): Promise<void> {
-  return app.navigate('Gallery', {lessonId: 'knit'});
+async function openGallery(app: BrowserApp, lessonId: LessonId = 'knit'): Promise<void> {
+  await app.navigate('Gallery', {lessonId});
+  await app.page
+    .getByText('sample-moss')
+    .or(app.page.getByText(app.t('gallery:empty.title')))
+    .first()
+    .waitFor();
 }
 
 /** `override` is a statement over `services`, the app's AppServices. */
 async function openGalleryWith(app: BrowserApp, override: string): Promise<void> {
   await app.page.evaluate(`{const {services} = purlscope; ${override}; undefined}`);
-  await openGallery(app);
+  await app.navigate('Gallery', {lessonId: 'knit'});
 }
 
 async function openMenu(app: BrowserApp): Promise<void> {
@@ -50,7 +56,7 @@ const OFFLINE = 'services.networkMonitor.subscribe = listener => (listener(false
 
 export const scenes: Scene[] = [
   {name: 'grid', extraSizes: ['tablet'], arrange: openGallery},
-  {name: 'empty', arrange: app => app.navigate('Gallery', {lessonId: 'purl'})},
+  {name: 'empty', arrange: app => openGallery(app, 'purl')},
   {
     name: 'loading',
     arrange: app => openGalleryWith(app, 'services.galleryApi.listPosts = () => new Promise(() => {})'),
@@ -91,7 +97,18 @@ export const scenes: Scene[] = [
     records: NICKNAME_RECORDS,
     arrange: app => submitPhoto(app, 'services.galleryApi.createPost = () => new Promise(() => {})'),
   },
-  {name: 'post-done', records: NICKNAME_RECORDS, arrange: submitPhoto},
+  {
+    name: 'post-done',
+    records: NICKNAME_RECORDS,
+    async arrange(app) {
+      await submitPhoto(app);
+      await app.page
+        .getByTestId('post-grid')
+        .locator('img')
+        .first()
+        .evaluate((image: HTMLImageElement) => image.decode());
+    },
+  },
   {
     name: 'post-discard',
     async arrange(app) {
