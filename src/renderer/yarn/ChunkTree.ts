@@ -3,9 +3,13 @@ import type {Matrix4} from 'three';
 import {POINT_STRIDE, type Strand} from '@engine/types';
 
 import {getChunkIndex, SPANS_PER_CHUNK} from './chunkGeometry';
-import {ALL_PLANES, CULLED, StrandFrustum} from './StrandFrustum';
+import {DriftProbes} from './DriftProbes';
+import {ALL_PLANES, CULLED, DRIFT_MARGIN, StrandFrustum} from './StrandFrustum';
 
 const BOX_STRIDE = 6;
+
+/** Yarn between the probes may move farther than they do. */
+const MAX_PROBE_DRIFT = DRIFT_MARGIN / 2;
 
 /** A node on the viewport's edge is kept whole if it adds at most this fraction to the chunks kept so far. */
 const MAX_EXCESS_FRACTION = 1 / 128;
@@ -19,22 +23,43 @@ export class ChunkTree {
   /** Per node: minimum x, y, z, then maximum x, y, z. */
   private readonly boxes: Float32Array;
   private readonly frustum: StrandFrustum;
-  private version = -1;
+  private readonly probes: DriftProbes;
+  private selection = {version: -1, firstChunk: 0, lastChunk: 0, count: 0};
 
-  constructor(private readonly strand: Strand) {
+  constructor(
+    private readonly strand: Strand,
+    private readonly target: Uint16Array,
+  ) {
+    this.probes = new DriftProbes(strand);
     this.frustum = new StrandFrustum(strand);
     this.leafCount = 2 ** Math.ceil(Math.log2(getChunkIndex(strand.points.length / POINT_STRIDE) + 1));
     this.boxes = new Float32Array(2 * this.leafCount * BOX_STRIDE);
   }
 
-  /** Writes the chunks in [firstChunk, lastChunk] that `projection` may show, and returns their count. */
-  collectVisibleChunks(
-    projection: Matrix4,
-    firstChunk: number,
-    lastChunk: number,
-    target: Uint16Array,
-  ): number {
-    if (this.version !== this.strand.version) this.fitBoxes();
+  /**
+   * Leaves in `target` the chunks in [firstChunk, lastChunk] that `projection` may show, and returns their
+   * count. A selection is reused until the yarn has moved, so most frames do not search the tree.
+   */
+  selectChunks(projection: Matrix4, firstChunk: number, lastChunk: number): number {
+    const {selection} = this;
+    const {version} = this.strand;
+    if (selection.version !== version) {
+      this.fitBoxes();
+    } else if (
+      selection.firstChunk === firstChunk &&
+      selection.lastChunk === lastChunk &&
+      this.probes.measureDrift(projection) < MAX_PROBE_DRIFT
+    ) {
+      return selection.count;
+    }
+    const count = this.searchTree(projection, firstChunk, lastChunk);
+    this.selection = {version, firstChunk, lastChunk, count};
+    this.probes.resetProbes(projection, this.target, count);
+    return count;
+  }
+
+  private searchTree(projection: Matrix4, firstChunk: number, lastChunk: number): number {
+    const {target} = this;
     this.frustum.setProjection(projection);
 
     let count = 0;
@@ -57,7 +82,7 @@ export class ChunkTree {
 
   private fitBoxes(): void {
     const {boxes, leafCount} = this;
-    const {points, pointCount, version} = this.strand;
+    const {points, pointCount} = this.strand;
     for (let chunkIndex = 0; chunkIndex < leafCount; chunkIndex++) {
       const start = Math.max(chunkIndex * SPANS_PER_CHUNK - 1, 0) * POINT_STRIDE;
       const end = Math.min((chunkIndex + 1) * SPANS_PER_CHUNK, pointCount) * POINT_STRIDE;
@@ -81,6 +106,5 @@ export class ChunkTree {
         boxes[offset + axis + 3] = Math.max(boxes[child + 3], boxes[child + 3 + BOX_STRIDE]);
       }
     }
-    this.version = version;
   }
 }

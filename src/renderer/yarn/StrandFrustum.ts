@@ -5,8 +5,11 @@ import type {Strand} from '@engine/types';
 
 import {HALO_RADIUS} from './materials';
 
-/** Covers the halo and the spline's bulge beyond its control points. */
-const MARGIN = HALO_RADIUS + 1.5;
+/** How far yarn may move toward the view before a culled box could be visible. */
+export const DRIFT_MARGIN = 6;
+
+/** Also covers the halo and the spline's bulge beyond its control points. */
+const MARGIN = DRIFT_MARGIN + HALO_RADIUS + 1;
 
 const PLANE_COUNT = 6;
 

@@ -73,7 +73,7 @@ export class StrandMesh {
     );
     this.chunkIndices = new Uint16Array(getChunkIndex(capacity) + 1);
     this.chunkAttribute = new InstancedBufferAttribute(this.chunkIndices, 1).setUsage(DynamicDrawUsage);
-    this.chunkTree = new ChunkTree(strand);
+    this.chunkTree = new ChunkTree(strand, this.chunkIndices);
     const materials = createYarnMaterials(look, {
       ...sharedUniforms,
       pointTexture: {value: this.pointTexture},
@@ -94,12 +94,7 @@ export class StrandMesh {
     if (endIndex <= startIndex) {
       this.chunkCount = 0;
     } else if (pointCount >= MIN_CULLED_POINT_COUNT) {
-      this.chunkCount = this.chunkTree.collectVisibleChunks(
-        projection,
-        firstChunk,
-        lastChunk,
-        this.chunkIndices,
-      );
+      this.chunkCount = this.chunkTree.selectChunks(projection, firstChunk, lastChunk);
     } else {
       this.chunkCount = lastChunk - firstChunk + 1;
       for (let index = 0; index < this.chunkCount; index++) this.chunkIndices[index] = firstChunk + index;
