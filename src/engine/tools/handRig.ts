@@ -17,6 +17,8 @@ export type HandJoints = {
   indexCurl: number;
   /** Closes the other three fingers: 0 is relaxed, and at 1 they hold yarn against the palm. */
   grip: number;
+  /** Replaces `grip` for the middle finger. */
+  middleGrip?: number;
 };
 
 export interface Digit {
@@ -30,6 +32,7 @@ export interface Digit {
 export const BONES_PER_DIGIT = 3;
 export const THUMB = 0;
 export const INDEX_FINGER = 1;
+const MIDDLE_FINGER = 2;
 
 export const DIGITS: readonly Digit[] = [
   {base: [-7.5, 7, 1.5], boneLengths: [18, 12.5, 8], radii: [6.6, 4.9, 4.2, 3.4]},
@@ -67,7 +70,8 @@ function getDigitAngles(digitIndex: number, joints: Tool['joints']): number[] {
   if (digitIndex === INDEX_FINGER)
     return [joints.indexSpread, joints.indexLift, joints.indexCurl, 0.6 * joints.indexCurl];
   const {open, closed} = GRIP_ANGLES[digitIndex - INDEX_FINGER - 1];
-  return open.map((angle, index) => MathUtils.lerp(angle, closed[index], joints.grip));
+  const grip = digitIndex === MIDDLE_FINGER ? (joints.middleGrip ?? joints.grip) : joints.grip;
+  return open.map((angle, index) => MathUtils.lerp(angle, closed[index], grip));
 }
 
 /** Returns a digit's bone frames in hand coordinates. A bone runs along its +y and bends toward its +z. */

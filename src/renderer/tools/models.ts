@@ -1,8 +1,8 @@
 import type {ToolKind} from '@engine/types';
 
-import {createCapsuleModel} from './capsuleModel';
 import {createHandModel} from './hand/model';
 import {createHookModel} from './hook';
+import {createMarkerModel} from './marker';
 import type {ToolSurface} from './material';
 import {createNeedleModel} from './needle';
 import type {ToolModelFactory} from './types';
@@ -11,6 +11,6 @@ import type {ToolModelFactory} from './types';
 export const TOOL_MODELS: Record<ToolKind, {createModel: ToolModelFactory; surface?: ToolSurface}> = {
   needle: {createModel: createNeedleModel},
   hook: {createModel: createHookModel},
-  marker: {createModel: createCapsuleModel, surface: 'plastic'},
+  marker: {createModel: createMarkerModel, surface: 'plastic'},
   hand: {createModel: createHandModel, surface: 'skin'},
 };
