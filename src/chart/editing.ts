@@ -24,12 +24,19 @@ export function getRowBounds({width}: ChartSize, rowIndex: number): CellRectangl
   return {rowIndex, columnIndex: 0, width, height: 1};
 }
 
-export function areChartsEqual(first: ChartGrid, second: ChartGrid): boolean {
-  return (
-    first.width === second.width &&
-    first.height === second.height &&
-    first.cells.every((code, index) => code === second.cells[index])
-  );
+/** Compares the sizes, and the cells of the rows that `region` spans. */
+export function areChartsEqual(
+  first: ChartGrid,
+  second: ChartGrid,
+  region: CellRectangle = getChartBounds(first),
+): boolean {
+  const {width, height, cells} = first;
+  const otherCells = second.cells;
+  if (width !== second.width || height !== second.height) return false;
+  const endIndex = (region.rowIndex + region.height) * width;
+  let index = region.rowIndex * width;
+  while (index < endIndex && cells[index] === otherCells[index]) index++;
+  return index === endIndex;
 }
 
 /** Paints every cell between two touch samples. Returns `grid` itself when no cell changes. */

@@ -10,11 +10,18 @@ interface Grouping {
   cost: number;
 }
 
+interface Repeat {
+  period: number;
+  count: number;
+  /** The exclusive end of the periodic span. */
+  endIndex: number;
+}
+
 /** Merges consecutive identical operations. */
 export function groupRuns(operations: readonly Operation[]): StitchGroup[] {
   const groups: StitchGroup[] = [];
   for (let index = 0; index < operations.length;) {
-    const count = countRepetitions(operations, index, 1);
+    const count = getRunLength(operations, index);
     groups.push({operation: operations[index], count});
     index += count;
   }
@@ -23,44 +30,70 @@ export function groupRuns(operations: readonly Operation[]): StitchGroup[] {
 
 /** Merges runs and brackets repeated sequences, nested where that shortens the row. */
 export function groupRepeats(operations: readonly Operation[]): StitchGroup[] {
-  return listGroups(findShortestGrouping(operations, new Map()));
+  return listGroups(findShortestGrouping(operations));
 }
 
 /** Dynamic programming over suffixes: `groupings[index]` is the shortest form of `operations[index..]`. */
-function findShortestGrouping(operations: readonly Operation[], cache: Map<string, Grouping>): Grouping {
-  const cacheKey = operations.join();
-  const cachedGrouping = cache.get(cacheKey);
-  if (cachedGrouping) return cachedGrouping;
-
+function findShortestGrouping(operations: readonly Operation[]): Grouping {
+  const repeatsByIndex = findRepeats(operations);
   const groupings = new Array<Grouping>(operations.length);
+  let runLength = 0;
   for (let index = operations.length - 1; index >= 0; index--) {
     const operation = operations[index];
-    let spanLength = countRepetitions(operations, index, 1);
-    let shortest = prependGroup({operation, count: spanLength}, 1, groupings[index + spanLength]);
-    for (let period = 2; index + 2 * period <= operations.length; period++) {
-      // A period that fits twice into the span of a shorter one is a multiple of it.
-      if (operations[index + period] !== operation || 2 * period <= spanLength) continue;
-      const count = countRepetitions(operations, index, period);
-      if (count < 2) continue;
-      spanLength = count * period;
-      const unit = findShortestGrouping(operations.slice(index, index + period), cache);
+    runLength = operation === operations[index + 1] ? runLength + 1 : 1;
+    let shortest = prependGroup({operation, count: runLength}, 1, groupings[index + runLength]);
+    const repeats = repeatsByIndex.get(index);
+    for (let repeatIndex = 0; repeats && repeatIndex < repeats.length; repeatIndex++) {
+      const {period, count} = repeats[repeatIndex];
+      const unit = findShortestGrouping(operations.slice(index, index + period));
       const candidate = prependGroup(
         {groups: listGroups(unit), count},
         unit.cost + 1,
-        groupings[index + spanLength],
+        groupings[index + period * count],
       );
       if (candidate.cost <= shortest.cost) shortest = candidate;
     }
     groupings[index] = shortest;
   }
-  cache.set(cacheKey, groupings[0]);
   return groupings[0];
 }
 
-function countRepetitions(operations: readonly Operation[], startIndex: number, period: number): number {
-  let endIndex = startIndex + period;
-  while (endIndex < operations.length && operations[endIndex] === operations[endIndex - period]) endIndex++;
-  return Math.floor((endIndex - startIndex) / period);
+/** Finds each maximal periodic span, and offers its whole repetitions aligned to either end, by start index. */
+function findRepeats(operations: readonly Operation[]): Map<number, Repeat[]> {
+  const repeatsByIndex = new Map<number, Repeat[]>();
+  const {length} = operations;
+  for (let period = 2; 2 * period <= length; period++) {
+    // Two repetitions make `period` consecutive matches, so probing at that interval misses no span.
+    for (let index = 0; index + period < length; index += period) {
+      if (operations[index] !== operations[index + period]) continue;
+      let startIndex = index;
+      while (startIndex > 0 && operations[startIndex - 1] === operations[startIndex - 1 + period])
+        startIndex--;
+      while (index + period < length && operations[index] === operations[index + period]) index++;
+      const endIndex = index + period;
+      const count = Math.floor((endIndex - startIndex) / period);
+      if (count < 2 || getRunLength(operations, startIndex) >= period) continue;
+      // A span that a shorter period has covered needs no multiple of that period.
+      if (hasSpanEnd(repeatsByIndex.get(startIndex) ?? [], endIndex)) continue;
+      for (const alignedIndex of new Set([startIndex, endIndex - count * period])) {
+        repeatsByIndex.set(alignedIndex, [
+          ...(repeatsByIndex.get(alignedIndex) ?? []),
+          {period, count, endIndex},
+        ]);
+      }
+    }
+  }
+  return repeatsByIndex;
+}
+
+function hasSpanEnd(repeats: Repeat[], endIndex: number): boolean {
+  return repeats.some(repeat => repeat.endIndex === endIndex);
+}
+
+function getRunLength(operations: readonly Operation[], startIndex: number): number {
+  let endIndex = startIndex + 1;
+  while (operations[endIndex] === operations[startIndex]) endIndex++;
+  return endIndex - startIndex;
 }
 
 function prependGroup(group: StitchGroup, cost: number, next: Grouping | undefined): Grouping {

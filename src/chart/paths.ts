@@ -20,6 +20,7 @@ export const FILLS_BY_CODE: Record<StitchCode, CellFill | null> = {
 };
 
 const MAJOR_LINE_INTERVAL = 5;
+const BAND_ROW_COUNT = 20;
 const CELL_OUTLINE = `h${CELL_UNITS}v${CELL_UNITS}h-${CELL_UNITS}z`;
 
 /** A rectangle in path coordinates, whose origin is the chart's top-left corner. */
@@ -64,6 +65,15 @@ export function getPathBox(size: ChartSize, {rowIndex, columnIndex, width, heigh
 }
 
 /** Every SVG element is a native view on a phone, so the cells of `region` share one path per colour. */
+/** The editor draws each band separately, so that painting a cell rebuilds only its band's paths. */
+export function splitIntoBands(region: CellRectangle): CellRectangle[] {
+  return Array.from({length: Math.ceil(region.height / BAND_ROW_COUNT)}, (_, index) => ({
+    ...region,
+    rowIndex: region.rowIndex + index * BAND_ROW_COUNT,
+    height: Math.min(BAND_ROW_COUNT, region.height - index * BAND_ROW_COUNT),
+  }));
+}
+
 export function buildChartLayers(
   grid: ChartGrid,
   region: CellRectangle,

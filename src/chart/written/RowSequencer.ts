@@ -49,11 +49,13 @@ export class RowSequencer {
   }
 
   private registerRows(statement: RowStatement): void {
-    const {numbers, rule, range} = statement;
+    const {numbers, rule, range, rowCount = 1} = statement;
     if (rule) {
       this.ruleStatements.unshift(statement);
     } else if (numbers.length === 0) {
       this.flushRows();
+      for (let count = 1; count < rowCount; count++)
+        this.appendRow({...statement, statedCount: undefined}, undefined);
       this.appendRow(statement, undefined);
     }
     for (const rowNumber of listRowNumbers(numbers, {range})) {

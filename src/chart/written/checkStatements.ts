@@ -12,6 +12,7 @@ export function checkStatements(statements: Statement[], text: string): Problem[
   const lastRowIndex = rowFlags.lastIndexOf(true);
   const castOn = statements.find(statement => statement.kind === 'castOn');
   const bindOffIndex = statements.findIndex(({kind}, index) => kind === 'bindOff' && index > lastRowIndex);
+  const startIndex = castOn ? Math.min(statements.indexOf(castOn), firstRowIndex) : firstRowIndex;
   const endIndex = bindOffIndex < 0 ? statements.length : bindOffIndex;
 
   const problems = statements.flatMap((statement, index): Problem[] => {
@@ -19,10 +20,11 @@ export function checkStatements(statements: Statement[], text: string): Problem[
     if (statement.kind === 'round') return [{kind: 'unsupportedRound', range}];
     if (statement.kind === 'rowDefinition')
       return checkTerms(statement.terms, statement.numbers[0]?.first, text);
-    const isWithinWork = firstRowIndex >= 0 && index > firstRowIndex && index < endIndex;
-    const isBetweenRows = isWithinWork && index < lastRowIndex;
+    const isWithinWork = firstRowIndex >= 0 && index > startIndex && index < endIndex;
+    const isBetweenRows = index > firstRowIndex && index < lastRowIndex;
     const isUnreadable =
-      (statement.kind === 'castOn' && (isWithinWork || statement.count !== castOn?.count)) ||
+      (statement.kind === 'castOn' &&
+        ((isWithinWork && index > firstRowIndex) || statement.count !== castOn?.count)) ||
       (statement.kind === 'bindOff' && isBetweenRows) ||
       (statement.kind === 'prose' && isWithinWork && statement.isInstruction) ||
       (statement.kind === 'prose' && isBetweenRows && !isHeadingOrAside(range, text));

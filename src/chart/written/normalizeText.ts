@@ -10,7 +10,7 @@ export function normalizeText(text: string): string {
     .replace(/\u00d7/g, 'x')
     .replace(/[^\S\n]+/g, ' ')
     .replace(
-      /^ ?(?:[\u2022\u00b7\u25e6\u25aa>#]+ ?|[-*] (?=\**(?:rows?|r\d|cast|bind|repeat rows?)\b))?| $/gim,
+      /^ ?(?:[\u2022\u00b7\u25e6\u25aa>#]+ ?|(?:[-*]|\d+[.)]) (?=\**(?:rows?|r\d|cast|bind|repeat rows?)\b))?| $/gim,
       '',
     )
     .replace(/^\*\*([^*\n]{1,80})\*\*/gm, '$1');

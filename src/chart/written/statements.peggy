@@ -41,7 +41,7 @@ BindOffManner
 
 Round = ("rounds" / "round" / "rnds" / "rnd") [ .]* Integer [^\n]* { return {kind: 'round'}; }
 
-RowDefinition = header:RowHeader terms:(AsTheyAppear / RowTerms) trailer:RowTrailer
+RowDefinition = header:RowHeader terms:(AsTheyAppear / SingleLetterRow / RowTerms) trailer:RowTrailer
   { return {kind: 'rowDefinition', ...header, terms, ...trailer}; }
 
 RowReference
@@ -50,7 +50,7 @@ RowReference
     { return {kind: 'rowReference', ...header, source, extent, ...trailer}; }
 
 PlainRows
-  = operation:KnitOrPurl _ ("for" _)? count:Count _ ("more" _)? RowWord !([ .#]* Count)
+  = operation:KnitOrPurl _ ("for" _)? count:(Count / "a " { return 1; }) _ ("more" _)? RowWord !([ .#]* Count)
     { return {kind: 'plainRows', operation, count}; }
 
 RowHeader = label:RowLabel remarks:HeaderRemark* [ \n:.,=)-]* { return Object.assign(label, ...remarks); }
@@ -59,6 +59,7 @@ RowLabel
   = numbers:RowNumbers { return {numbers}; }
   / number:LineNumber { return {numbers: [{first: number, last: number}]}; }
   / rule:RowRule &(" "? [:(-]) { return {numbers: [], ...rule}; }
+  / "next" _ rowCount:Count _ RowWord &(" "? [:(.-]) { return {numbers: [], rowCount}; }
   / (RowAdjective _)|1..3| RowWord &(" "? [:(.-] / " " Stitch) { return {numbers: []}; }
   / ("decrease" / "increase") " as follows" { return {numbers: []}; }
 
@@ -132,7 +133,7 @@ PatternSummary = source:(RowSource / LastRows) _ ("form" / "make" / "complete" /
   { return {kind: 'rowRepeat', source, extent: {kind: 'indefinite'}}; }
 
 RowSource
-  = The? numbers:RowNumbers { return {numbers}; }
+  = The? numbers:RowNumbers !(HeaderRemark* ":") { return {numbers}; }
   / (("these" / "this" / "the" / "last" / "previous" / "above") WordEnd _)|1..3|
     @(LastRows / (RowAdjective _)? "row" WordEnd { return {lastRowCount: 1}; } / "rows" { return {lastRowCount: null}; })
 
@@ -140,13 +141,13 @@ LastRows = lastRowCount:Count _ RowWord { return {lastRowCount}; }
 
 RowExtent
   = (("increasing" / "decreasing") (_ ("each" / "every") _ "row")? [ \n,]*)? "until" _
-    (("there" / "are" / "is" / "you" / "have" / "reach" / "only" / "a total of") WordEnd _)*
+    UntilFiller*
     stitchCount:Count _ StitchWord CountSuffix* { return {kind: 'untilStitchCount', stitchCount}; }
   / CountedExtent
   / IndefiniteExtent SentenceRest { return {kind: 'indefinite'}; }
 
 IndefiniteExtent
-  = ("for" / "to" / "until" / "as") WordEnd (!IndefiniteWord [^.0-9])|..40| IndefiniteWord
+  = ("for" / "to" / "until" / "till" / "as") WordEnd (!IndefiniteWord [^.0-9])|..40| IndefiniteWord
   / "throughout"
 
 IndefiniteWord = "patt" / "desired" / "required" / "needed" / "measures" / "length" / "long"
@@ -165,8 +166,8 @@ InstructionCue
     / ("work" / "continue" / "cont") WordEnd !((" in pattern")? " " IndefiniteExtent)
     / ("slip" / "sl" / "turn" / "pick" / "end" "ing"? / "but" / "except") WordEnd
     / ("increase" / "inc" / "decrease" / "dec" / "for") " " Count)
-  / (!CountedStitch [^\n.])* CountedStitch
+  / (!CountedWork ([a-z]+ / [0-9]+ / [^\n.]))* CountedWork
 
-CountedStitch = WordStart [kpm] [0-9]
+CountedWork = [kpm] [0-9] / "twice" / Integer " " ("more" / Times / RowWord) / RowWord " " Integer
 
 SentenceRest = ([^\n.] / "." [^ \n])*

@@ -18,6 +18,12 @@ AsTheyAppear
     / ("work" / "knit") _ ("all" _)? The? (StitchWord _)? "as" _ "they" _ ("appear" / "face you" / "present themselves") )
     { return [{kind: 'asTheyAppear', range: range()}]; }
 
+// A bare "k" or "p" is one stitch, except when it is the row's only word.
+SingleLetterRow = operation:[kp] !StitchCount !(_ Extent) &(" "? [\n.] / " "? TrailerPart / !.) {
+  const terms = [{kind: 'stitch', operation, count: 1, range: range()}];
+  return [{kind: 'repeat', terms, extent: {kind: 'fill'}, range: range()}];
+}
+
 RowTerm = AsteriskRepeat / Term
 
 Terms = head:(Term / UnsupportedWords) tail:(Separator @Term / UnsupportedSeparator @UnsupportedWords)*
@@ -73,8 +79,8 @@ Extent = FillExtent / CountedExtent
 
 FillExtent
   = ("across" _)? ("to" / "until" / "till") _ The? ("last" / "final") _
-    count:(@Count (_ StitchWord)? / StitchWord { return 1; }) { return {kind: 'fill', reservedCount: count}; }
-  / "until" _ count:Count _ StitchWord CountSuffix+ { return {kind: 'fill', reservedCount: count}; }
+    count:(@Count (_ StitchWord)? / StitchWord { return 1; }) ":"? { return {kind: 'fill', reservedCount: count}; }
+  / "until" _ UntilFiller* count:Count _ StitchWord CountSuffix+ { return {kind: 'fill', reservedCount: count}; }
   / (("across" _)? ("to" / "until" / "till") _ The? "end" (_ "of")? / ("all" _ ("the way" _)?)? "across")
     WordEnd (" the"? " row" !(" "? [0-9]) / _ The? "row" &(" "? [\n.,;(] / !.))? { return {kind: 'fill'}; }
 
@@ -105,11 +111,7 @@ Stitch
   / ("double" / "2") " "? YarnOver { return {operation: 'yo', count: 2}; }
   / operation:KnitOrPurl count:StitchCount { return {operation, count}; }
   / operation:KnitOrPurl AllStitches { return {operation, count: null, isWholeRow: true}; }
-  / !PlainRows operation:KnitOrPurl {
-      // A bare letter is one stitch, except when it is the row's only word.
-      const isAlone = /[:.)=\d-] ?$/.test(input.slice(offset() - 2, offset())) && !/^ ?[,;a-z]/.test(input.substr(range().end, 2));
-      return {operation, count: null, isWholeRow: text().length > 1 || isAlone};
-    }
+  / !PlainRows operation:KnitOrPurl { return {operation, count: null, isWholeRow: text().length > 1}; }
 
 KnitOrPurl = ("knit" / "k") WordEnd { return 'k'; } / ("purl" / "p") WordEnd { return 'p'; }
 

@@ -52,6 +52,8 @@ export type RowExtent =
 interface RowHeader {
   /** Empty for "Next row" and "All even rows". */
   numbers: NumberRange[];
+  /** The count in "Next 2 rows". */
+  rowCount?: number;
   side?: 'right' | 'wrong';
   /** The statement also covers later rows that have no statement of their own. */
   rule?: {step: 1 | 2; parity?: 0 | 1};

@@ -17,6 +17,8 @@ Word = $[a-z]|1..12|
 
 The = "the" _
 
+UntilFiller = ("there" / "are" / "is" / "you" / "have" / "reach" / "only" / "just" / "a total of") WordEnd _
+
 RowWord = "row" "s"? WordEnd
 
 StitchWord = ("stitches" / "stitch" / "st(s)" / "sts" / "st") WordEnd

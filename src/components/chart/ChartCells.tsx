@@ -1,5 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
+import {shallowEqual} from 'react-redux';
+import {areChartsEqual} from '@chart/editing';
 import {buildChartLayers} from '@chart/paths';
 import type {CellRectangle, ChartGrid} from '@chart/types';
 import {useTheme} from '@providers/ThemeProvider';
@@ -29,4 +31,11 @@ export const ChartCells = memo(function ChartCells({
       ))}
     </>
   );
-});
+}, arePropsEqual);
+
+function arePropsEqual(
+  {grid, ...props}: ChartCellsProps,
+  {grid: nextGrid, ...nextProps}: ChartCellsProps,
+): boolean {
+  return shallowEqual(props, nextProps) && (grid === nextGrid || areChartsEqual(grid, nextGrid, props));
+}

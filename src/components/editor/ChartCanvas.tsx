@@ -5,7 +5,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {getChartBounds, getRowBounds} from '@chart/editing';
 import type {EditorAction, EditorState} from '@chart/editorState';
-import {formatBoxPath, formatViewBox, getPathBox} from '@chart/paths';
+import {formatBoxPath, formatViewBox, getPathBox, splitIntoBands} from '@chart/paths';
 import {CELL_UNITS} from '@chart/symbols';
 import type {ChartError} from '@chart/validation';
 import {getMinCellSize, getVisibleRegion} from '@chart/viewport';
@@ -75,11 +75,9 @@ export function ChartCanvas({state, dispatch, errors, chartViewport}: ChartCanva
                 )}
                 <View style={[styles.layer, {transform: inverseTransform}]}>
                   <Svg {...layout.frame} viewBox={viewBox}>
-                    <ChartCells
-                      grid={grid}
-                      cellSize={viewport.cellSize}
-                      {...getVisibleRegion(viewport, layout)}
-                    />
+                    {splitIntoBands(getVisibleRegion(viewport, layout)).map((band, index) => (
+                      <ChartCells key={index} grid={grid} cellSize={viewport.cellSize} {...band} />
+                    ))}
                     {errorPath !== '' && <Path d={errorPath} fill={colors.error} fillOpacity={0.2} />}
                     {selection && (
                       <Rect

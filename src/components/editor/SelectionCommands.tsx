@@ -17,7 +17,8 @@ import {isCommandEnabled, type SelectionCommandName} from '@chart/selection';
 import {StitchSymbol} from '@components/chart/StitchSymbol';
 import {AppText} from '@components/common/AppText';
 import {useTheme} from '@providers/ThemeProvider';
-import {ToolTile, ToolTileList} from './ToolTile';
+import {ToolTile} from './ToolTile';
+import {ToolTileList} from './ToolTileList';
 
 /** Fill has no icon: it shows the stitch that it paints. */
 const COMMANDS: [name: SelectionCommandName | 'copy', icon?: LucideIcon][] = [

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {EditorAction} from '@chart/editorState';
 import {STITCH_CODES, type StitchCode} from '@chart/types';
 import {StitchSymbol} from '@components/chart/StitchSymbol';
-import {ToolTile, ToolTileList} from './ToolTile';
+import {ToolTile} from './ToolTile';
+import {ToolTileList} from './ToolTileList';
 
 interface StitchPaletteProps {
   selectedCode: StitchCode | null;

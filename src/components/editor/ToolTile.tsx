@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, ScrollView, View, type PressableProps} from 'react-native';
+import {Pressable, type PressableProps} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {mergeClasses} from '@styles/mergeClasses';
 
@@ -25,7 +25,7 @@ export function ToolTile({
       {...pressableProps}
       className={mergeClasses(
         'items-center gap-0.5 rounded-xl border-2 py-1 active:opacity-60',
-        isWrapped ? 'w-1/3' : 'min-w-[60px] justify-center px-1.5',
+        isWrapped ? 'w-1/3' : 'min-w-14 grow justify-center px-1',
         isSelected ? 'border-primary bg-tint50' : 'border-surface bg-surface',
         pressableProps.disabled && 'opacity-30',
       )}>
@@ -39,13 +39,5 @@ export function ToolTile({
         {label}
       </AppText>
     </Pressable>
-  );
-}
-
-export function ToolTileList({isWrapped, children}: {isWrapped: boolean; children: ReactNode}): ReactElement {
-  return (
-    <ScrollView horizontal={!isWrapped} showsHorizontalScrollIndicator={false}>
-      <View className={mergeClasses('flex-row px-2', isWrapped && 'flex-wrap')}>{children}</View>
-    </ScrollView>
   );
 }

@@ -10,6 +10,9 @@ const readFixture = name => readFileSync(join(__dirname, '../../fixtures/written
 test.each([
   ['R1. k4\nR2. p4', 'k4|p4'],
   ['1st row: k4\n2nd row: As 1st row.', 'k4|k4'],
+  ['1. Cast on 4\n2. Row 1: knit\n3. Row 2: purl', 'k4|p4'],
+  ['CO 4\nRow 1: *k1, p1* repeat\nRow 2: P', 'k1, p1, k1, p1|p4'],
+  ['Row 1: k6\nNext 2 rows: k2tog, k to end (4 sts)', 'k6|k2tog, k4|k2tog, k3'],
   ['1. k4\n2) p4', 'k4|p4'],
   ['- **Row 1:** k4\r\n\r\n• Row 2 – p4', 'k4|p4'],
   ['Cast on 4. Row 1: knit. Row 2: purl.', 'k4|p4'],
@@ -40,6 +43,8 @@ test.each([
   ['CO 4\nRow 1: k1, yo, k1, yo, k to end\nRepeat row 1 until there are 9 sts', {kind: 'unreachableCount'}],
   ['Row 1: k4\nIncrease 5 sts evenly.\nRow 2: purl', {kind: 'unreadableText', lineNumber: 2}],
   ['Rows 1-2: k4\nWork 10 rows in moss stitch.', {kind: 'unreadableText', lineNumber: 2}],
+  ['CO 4\nWork the border.\nRows 1-2: knit', {kind: 'unreadableText', lineNumber: 2}],
+  ['Rows 1-2: k4\nDo all that 3 more times.', {kind: 'unreadableText', lineNumber: 2}],
   ['Rows 1-2: k8\nBind off 3 sts.\nRow 3: knit', {kind: 'unreadableText', lineNumber: 2}],
   ['Rows 1-2: k8\nCast on 3 sts.\nRow 3: knit', {kind: 'unreadableText', lineNumber: 2}],
 ])('rejects %j', (text, expected) => {

@@ -9,6 +9,8 @@ test.each([
   ['*K2, P2, repeat from * across, end k2.', RIB],
   ['[k2, p2] twice, knit to end', RIB],
   ['(k2, p2) ×2, k2 (10 sts)', RIB],
+  ['*k2, p2*, repeat between the * until you have 2 stitches left, k2', RIB],
+  ['*k2, p2; repeat from * to last 2: k2', RIB],
   ['K2P2K2P2K2', RIB],
   ['K.2, P.2, K.2, P.2, K.2.', RIB],
   ['knit two, purl two, knit 2, purl 2, knit the last 2 stitches', RIB],

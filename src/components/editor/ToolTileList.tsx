@@ -1,0 +1,61 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {IconButton} from '@components/common/IconButton';
+
+/** The fraction of the visible width by which the button scrolls, so that no tile is skipped. */
+const PAGE_FRACTION = 0.9;
+
+export function ToolTileList({isWrapped, children}: {isWrapped: boolean; children: ReactNode}): ReactElement {
+  if (!isWrapped) return <ToolTileRow>{children}</ToolTileRow>;
+  return (
+    <ScrollView>
+      <View className="flex-row flex-wrap px-2">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** The button shows that there are more tiles, also when none is cut off at the edge. */
+function ToolTileRow({children}: {children: ReactNode}): ReactElement {
+  const {t} = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const maxOffset = contentWidth - visibleWidth;
+  return (
+    <View className="flex-1 flex-row">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        contentContainerStyle={{flexGrow: 1, paddingHorizontal: 8}}
+        onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={width => setContentWidth(width)}
+        onScroll={({nativeEvent: {contentOffset}}) => {
+          offsetRef.current = contentOffset.x;
+          setIsAtEnd(contentOffset.x >= maxOffset - 8);
+        }}>
+        {children}
+      </ScrollView>
+      {maxOffset > 1 && (
+        <View className="my-2 justify-center border-l border-border">
+          <IconButton
+            icon={isAtEnd ? ChevronLeft : ChevronRight}
+            color="muted"
+            label={t('more')}
+            onPress={() =>
+              scrollRef.current?.scrollTo({
+                x: isAtEnd ? 0 : Math.min(maxOffset, offsetRef.current + PAGE_FRACTION * visibleWidth),
+              })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
