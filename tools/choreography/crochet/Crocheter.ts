@@ -64,14 +64,20 @@ export class Crocheter {
 
   /** Takes control of `work.live`, whose loop must be on the hook at `guides.loopDepth`. */
   takeLiveYarn(): void {
+    const {loop} = this.work.live;
+    this.builder.yarn.setTaut(loop, TENSION);
+    this.takeWorkingYarn();
+    this.rig.addLoop(loop, loop.getPoint(0.5), this.createLiveBaseGetter());
+    this.rig.spreadLoop();
+  }
+
+  /** Tensions the working yarn of `work.live` and leads it to the feed. */
+  takeWorkingYarn(): void {
     const {yarn, controls} = this.builder;
-    const {loop, workingYarn} = this.work.live;
-    yarn.setTaut(loop, TENSION);
+    const {workingYarn} = this.work.live;
     yarn.setTaut(workingYarn, TENSION);
     yarn.setRole(workingYarn, 'workingYarn');
     yarn.addPin(workingYarn, workingYarn.getPoint(1), () => convertToVector(controls.feed));
-    this.rig.addLoop(loop, loop.getPoint(0.5), this.createLiveBaseGetter());
-    this.rig.spreadLoop();
   }
 
   /** Adds `changes`, for example of the view or of the hook's opacity, to the next move. */
