@@ -1,5 +1,4 @@
 // Hermes has no Intl.PluralRules, which i18next needs, nor the Intl.Locale that its polyfill needs.
-import '@formatjs/intl-getcanonicallocales/polyfill';
 import '@formatjs/intl-locale/polyfill';
 import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/en';

@@ -65,7 +65,7 @@ async function captureScene(browser: Browser, scene: Scene, variant: OpenAppOpti
   const app = await openApp(browser, {...scene, ...variant, pixelRatio: Number(options['pixel-ratio'])});
   await scene.arrange(app).catch((error: Error) => app.errors.push(error.message));
   await app.page.waitForTimeout(ANIMATION_DURATION_MS);
-  await app.page.screenshot({path: outputPath});
+  await app.page.screenshot({animations: 'disabled', path: outputPath});
   await app.page.close();
   console.log([outputPath, ...app.errors].join('\n  '));
   if (app.errors.length > 0) process.exitCode = 1;

@@ -46,6 +46,7 @@ export function AppText({
     : {fontFamily: getFontFamily(language ?? theme.language, weight), includeFontPadding: false};
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       className={mergeClasses(VARIANTS[variant].className, className)}
       style={[font, {color: theme.colors[color]}, isTabular && TABULAR_FIGURES, style]}
