@@ -1,8 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {AccessibilityInfo} from 'react-native';
-import {parseChartText} from '@chart/chartText';
-import {createPattern} from '@store/patternsSlice';
+import {createProjectPattern, createSampleProject} from '../../dev/samples/projects';
 import {dragScene, dragSlider, getCaption, layOutScene, openLesson, openScene} from '../support/player';
 import {advanceTime, press, renderApp, setAppState} from '../support/renderApp';
 
@@ -169,11 +168,31 @@ describe('charts', () => {
   });
 
   test('a pattern with row errors is explained instead of played', async () => {
-    const app = await renderApp();
-    const action = createPattern({name: 'Draft', grid: parseChartText('.../ ....')});
-    await app.dispatch(action);
-    await app.navigate('Player', {source: {patternId: Object.keys(app.store.getState().patterns)[0]}});
+    const pattern = createProjectPattern(1, {chartText: '.../\n....'});
+    const app = await renderApp({records: {patterns: {[pattern.id]: pattern}}});
+    await app.navigate('Player', {source: {patternId: pattern.id}});
     expect(screen.getByText("This pattern can't be knitted")).toBeOnTheScreen();
+  });
+});
+
+describe('looks', () => {
+  const settings = {defaultYarnLook: 'cotton', defaultNeedleLook: 'metal'};
+
+  test('a lesson uses the default looks', async () => {
+    const app = await openLesson('knit', {settings});
+    expect(app.getLastDraw().appearance).toMatchObject({yarnLook: 'cotton', needleLook: 'metal'});
+  });
+
+  test("a pattern opened from a project uses the project's looks", async () => {
+    const pattern = createProjectPattern(1);
+    const project = createSampleProject(2, {yarnLook: 'chunky', needleLook: 'bamboo'});
+    const records = {settings, patterns: {[pattern.id]: pattern}, projects: {[project.id]: project}};
+    const app = await openScene(
+      'Player',
+      {source: {patternId: pattern.id}, projectId: project.id},
+      {records},
+    );
+    expect(app.getLastDraw().appearance).toMatchObject({yarnLook: 'chunky', needleLook: 'bamboo'});
   });
 });
 

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {GLView} from 'expo-gl';
+import {PixelRatio} from 'react-native';
 import {createStubContext} from '../../dev/gl/createStubContext';
 import {dragScene, getCaption, layOutScene, openLesson} from '../support/player';
 import {advanceTime, press, setAppState} from '../support/renderApp';
@@ -50,6 +51,17 @@ test('a context recreated after the Gallery shows the same step from the same an
   expect(context.endFrameEXP).toHaveBeenCalledTimes(1);
   expect(app.getLastDraw().orbit).toEqual(orbit);
   expect(app.getPlayer().stepIndex).toBe(1);
+});
+
+test('playback continues at the new size after the device is rotated', async () => {
+  await openLesson('knit');
+  await press('Play');
+  const members = {viewport: jest.fn(), endFrameEXP: jest.fn()};
+  overrideNextContext(members);
+  fireEvent(screen.getByTestId('scene'), 'layout', {nativeEvent: {layout: {width: 500, height: 300}}});
+  await advanceTime(500);
+  expect(members.viewport).toHaveBeenLastCalledWith(0, 0, 500 * PixelRatio.get(), 300 * PixelRatio.get());
+  expect(members.endFrameEXP.mock.calls.length).toBeGreaterThan(20);
 });
 
 describe('fallback', () => {

@@ -1,12 +1,15 @@
 import {resolve} from 'node:path';
 
 import {build} from 'esbuild';
-import type {Browser, Page} from 'playwright-core';
+import type {Browser, BrowserContext, Page} from 'playwright-core';
 
 const PROJECT_DIRECTORY = resolve(__dirname, '../..');
 
 /** Opens a blank page in which the global `script` holds the exports of each module, by the given name. */
-export async function openScriptPage(browser: Browser, modulePaths: Record<string, string>): Promise<Page> {
+export async function openScriptPage(
+  browser: Browser | BrowserContext,
+  modulePaths: Record<string, string>,
+): Promise<Page> {
   const contents = Object.entries(modulePaths)
     .map(([name, path]) => `export * as ${name} from ${JSON.stringify(path)};`)
     .join('\n');

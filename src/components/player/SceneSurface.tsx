@@ -1,5 +1,5 @@
 import {GLView} from 'expo-gl';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
 import {PixelRatio, StyleSheet} from 'react-native';
 import type {Viewport} from '@renderer/Viewport';
 import {SceneLoading} from './SceneLoading';
@@ -21,7 +21,8 @@ export function SceneSurface({viewport, width, height, onReady, onError}: SceneS
   const isActive = useIsScreenActive();
   const [hasFrame, setHasFrame] = useState(false);
 
-  useEffect(() => () => viewport.setSurface(null), [viewport]);
+  // A layout effect's cleanup runs before a replacement surface can report its context.
+  useLayoutEffect(() => () => viewport.setSurface(null), [viewport]);
 
   // iOS stops draining the GL queue while the app is inactive.
   useEffect(() => {

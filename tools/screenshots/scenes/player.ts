@@ -12,7 +12,7 @@ async function openPlayer(app: BrowserApp, lessonId: LessonId, fraction: number)
 }
 
 export const scenes: Scene[] = [
-  {name: 'lesson', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'knit', 0.4)},
+  {name: 'lesson', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'knit', 0.52)},
   {name: 'chart', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'basketweave', 0.54)},
   {
     name: 'first-use',
@@ -26,6 +26,7 @@ export const scenes: Scene[] = [
     async arrange(app) {
       await openPlayer(app, 'knit', 0.2);
       await app.pressButton(app.t('player:writtenSteps'));
+      await app.page.getByRole('button', {name: app.t('common:close')}).click({trial: true});
     },
   },
   {
