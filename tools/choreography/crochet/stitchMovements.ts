@@ -69,7 +69,7 @@ const YARN_OVER_FIRST: Movement = {
   },
 };
 
-function getPullUp(strands: RestingSection[], direction?: HookDirection): Movement[] {
+export function getPullUp(strands: RestingSection[], direction?: HookDirection): Movement[] {
   return [createInsertion('insertHook', strands, direction), ...getFirstCatch('behindWork'), PULL_UP];
 }
 
