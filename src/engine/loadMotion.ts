@@ -4,6 +4,7 @@ import {createClipMotion} from './clip/createClipMotion';
 import {CHART_LESSONS} from './knitting/chartLessons';
 import {createChartLessonMotion} from './knitting/createChartLessonMotion';
 import {createChartMotion} from './knitting/createChartMotion';
+import {createSwatchMotion} from './knitting/createSwatchMotion';
 import {LESSON_CLIP_LOADERS} from './lessonClips';
 import type {Motion} from './types';
 
@@ -17,5 +18,6 @@ export function loadMotion(source: MotionSource): Motion {
   if (chartLesson) return createChartLessonMotion(chartLesson);
   const loadClip = LESSON_CLIP_LOADERS[source.lessonId];
   if (!loadClip) throw new Error(`no motion for lessonId=${source.lessonId}`);
-  return createClipMotion(loadClip());
+  const clip = loadClip();
+  return clip.swatch ? createSwatchMotion(clip, clip.swatch) : createClipMotion(clip);
 }

@@ -7,6 +7,25 @@ const MAX_ERROR = 0.17;
 /** A point that slides along the yarn hardly changes the curve, so that part of its error counts less. */
 const TANGENTIAL_WEIGHT = 0.25;
 
+/** The quadratic Savitzky-Golay filter over nine samples. It leaves steady motion unchanged. */
+const SMOOTHING_WEIGHTS = [-21, 14, 39, 54, 59, 54, 39, 14, -21].map(weight => weight / 231);
+const SMOOTHING_RADIUS = (SMOOTHING_WEIGHTS.length - 1) / 2;
+
+/** Removes the jitter of yarn in tight bends, which would otherwise be shown and would need many key poses. */
+function smoothPoses(poses: readonly Float32Array[]): Float32Array[] {
+  return poses.map((pose, poseIndex) => {
+    const firstIndex = poseIndex - SMOOTHING_RADIUS;
+    if (firstIndex < 0 || poseIndex + SMOOTHING_RADIUS >= poses.length || poses[firstIndex] === pose)
+      return pose;
+    const smoothed = new Float32Array(pose.length);
+    SMOOTHING_WEIGHTS.forEach((weight, offset) => {
+      const neighbour = poses[firstIndex + offset];
+      for (let index = 0; index < pose.length; index++) smoothed[index] += weight * neighbour[index];
+    });
+    return smoothed;
+  });
+}
+
 /** Returns the largest squared error of interpolating `actual` between `start` and `end` at `t`. */
 function getSquaredError(start: Float32Array, end: Float32Array, t: number, actual: Float32Array): number {
   let maxError = 0;
@@ -56,11 +75,14 @@ function selectKeyIndices(poses: readonly Float32Array[]): number[] {
 /** Reduces one pose per sample, the first at `startSample`, to blocks of sparse key poses. */
 export function buildPoseBlocks(poses: readonly Float32Array[], startSample: number): PoseBlock[] {
   const pointCount = poses[0].length / POINT_STRIDE;
+  const smoothedPoses = smoothPoses(poses);
   const blockCount = Math.ceil(pointCount / MAX_BLOCK_POINT_COUNT);
   return Array.from({length: blockCount}, (_, blockIndex) => {
     const startIndex = Math.round((pointCount * blockIndex) / blockCount);
     const endIndex = Math.round((pointCount * (blockIndex + 1)) / blockCount);
-    const blockPoses = poses.map(pose => pose.subarray(startIndex * POINT_STRIDE, endIndex * POINT_STRIDE));
+    const blockPoses = smoothedPoses.map(pose =>
+      pose.subarray(startIndex * POINT_STRIDE, endIndex * POINT_STRIDE),
+    );
     const keyIndices = selectKeyIndices(blockPoses);
     return {
       pointCount: endIndex - startIndex,

@@ -1,17 +1,27 @@
 import {clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
-import type {Frame, Motion} from '../types';
+import type {Frame, Motion, Strand} from '../types';
 import {ScriptRunner} from './ScriptRunner';
-import type {Clip} from './types';
+import type {Clip, Controls} from './types';
 import {YarnReader} from './YarnReader';
 
+/** Yarn that the device adds before and after a clip's own. */
+export interface ClipSurroundings {
+  /** Drawn before the clip's strand. */
+  strands: Strand[];
+  /** The number of points that beginStrand and endStrand add together. */
+  extraPointCount: number;
+  beginStrand(strand: Strand, controls: Controls): void;
+  endStrand(strand: Strand, controls: Controls): void;
+}
+
 /** Plays a clip that holds a whole scene: one piece of yarn, its tools and a `view` group of controls. */
-export function createClipMotion(clip: Clip): Motion {
+export function createClipMotion(clip: Clip, surroundings?: ClipSurroundings): Motion {
   const runner = new ScriptRunner(clip.script);
   const yarnReader = new YarnReader(clip.yarns[0]);
-  const strand = createStrand(yarnReader.getMaxPointCount());
+  const strand = createStrand(yarnReader.getMaxPointCount() + (surroundings?.extraPointCount ?? 0));
   const frame: Frame = {
-    strands: [strand],
+    strands: [...(surroundings?.strands ?? []), strand],
     tools: clip.tools.map(({kind, length}) => createTool(kind, length)),
     view: {x: 0, y: 0, z: 0, radius: 1, yaw: 0, pitch: 0},
   };
@@ -26,7 +36,9 @@ export function createClipMotion(clip: Clip): Motion {
       const {startMs, durationMs} = steps[stepIndex];
       const sample = runner.seekTime(startMs + (position - stepIndex) * durationMs);
       clearStrand(strand);
+      surroundings?.beginStrand(strand, controls);
       yarnReader.appendPoints(sample, strand);
+      surroundings?.endStrand(strand, controls);
       strand.endIndex = strand.pointCount - 1;
       clip.tools.forEach(({name}, toolIndex) => applyToolPose(frame.tools[toolIndex], controls[name]));
       Object.assign(frame.view, controls.view);

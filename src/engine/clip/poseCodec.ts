@@ -32,7 +32,9 @@ export function encodePose(pose: Float32Array): string {
     .filter((_, index) => index % POINT_STRIDE < 3)
     .map(coordinate => Math.round(coordinate / COORDINATE_UNIT));
   const header = [...distances, ...coordinates.slice(0, 3).map(coordinate => coordinate + ZERO_COORDINATE)];
-  const offsets = coordinates.slice(3).map((coordinate, index) => coordinate - coordinates[index] + RADIX / 2);
+  const offsets = coordinates
+    .slice(3)
+    .map((coordinate, index) => coordinate - coordinates[index] + RADIX / 2);
   return [...header.map(encodePair), ...offsets.map(encodeDigit)].join('');
 }
 

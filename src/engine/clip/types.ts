@@ -56,4 +56,6 @@ export interface Clip {
   script: Script;
   /** The tracks of each piece of yarn, in yarn order. */
   yarns: Track[][];
+  /** Present if the yarn continues a knitted swatch that the device generates. */
+  swatch?: {stitchCount: number; isYarnCut: boolean};
 }

@@ -6,14 +6,12 @@ import type {WorkingFabric} from '../fabric/workingFabric';
 import {addRoleRange, clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
 import {POINT_STRIDE, type Frame, type Strand} from '../types';
-import {computeRightMatrix, getLiveBendWeight, STAGE_VIEW} from './stage';
+import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, STAGE_VIEW} from './stage';
 import {JOINT_POINT_COUNT, WorkingRow} from './WorkingRow';
 
 /** The live loops on each needle that lie where the fabric bends. They are recomputed in every frame. */
 const NEAR_LOOP_COUNT = 3;
 const MOVING_POINT_CAPACITY = 400;
-/** The depth below its node of a live loop's lowest point. Gaps must be sharp down to there. */
-const FOOT_DEPTH = 3.4;
 const NEEDLE_SPARE_LENGTH = 75;
 
 type Pose = Readonly<Record<string, number>>;

@@ -1,21 +1,16 @@
-import type {View} from '../types';
 import type {ChartLesson, ChartLessonStep} from './createChartLessonMotion';
-
-const KNIT_ENTRY_VIEW: View = {x: 1.5, y: 4, z: 0, radius: 19, yaw: -0.15, pitch: 0.3};
-/** A knit's wrap lies behind the needles, so it is seen from above. */
-const KNIT_WRAP_VIEW: View = {x: -1, y: 5, z: -4, radius: 19, yaw: -0.45, pitch: 1.3};
-const KNIT_DRAW_VIEW: View = {x: 1, y: 5, z: 1, radius: 17, yaw: -0.3, pitch: 0.35};
-const PURL_ENTRY_VIEW: View = {x: 1.5, y: 4, z: 0, radius: 19, yaw: 0.3, pitch: 0.35};
-const PURL_WRAP_VIEW: View = {x: -0.5, y: 4, z: 3, radius: 19, yaw: 0, pitch: 0.45};
-/** A purl is drawn to the back, so it is seen from above. */
-const PURL_DRAW_VIEW: View = {x: 1, y: 6, z: -1, radius: 17, yaw: 0.3, pitch: 1.15};
-const DROP_VIEW: View = {x: 1.5, y: 6, z: 0, radius: 19, yaw: -0.2, pitch: 0.4};
-const TIPS_VIEW: View = {x: 6, y: 8, z: 0, radius: 22, yaw: -0.5, pitch: 0.5};
-const FABRIC_VIEW: View = {x: 8, y: -3, z: 0, radius: 31, yaw: 0, pitch: 0.25};
-
-function shiftView(view: View, x: number): View {
-  return {...view, x: view.x + x};
-}
+import {
+  DROP_VIEW,
+  FABRIC_VIEW,
+  KNIT_DRAW_VIEW,
+  KNIT_ENTRY_VIEW,
+  KNIT_WRAP_VIEW,
+  PURL_DRAW_VIEW,
+  PURL_ENTRY_VIEW,
+  PURL_WRAP_VIEW,
+  shiftView,
+  TIPS_VIEW,
+} from './lessonViews';
 
 /** `x` is the middle of the worked loops. */
 function listKnitSteps(x: number): ChartLessonStep[] {

@@ -3,12 +3,13 @@ import {MathUtils} from 'three';
 import {parseChartText} from '@chart/chartText';
 
 import type {Motion, View} from '../types';
-import {createChartMotion, WORKING_SPEED, type ChartMotion} from './createChartMotion';
+import {createChartMotion, type ChartMotion} from './createChartMotion';
+import {blendViews} from './lessonViews';
 import {sumDurations, type Phase} from './phases';
+import {WORKING_SPEED} from './stage';
 import {HALF_TURN_END} from './turnPhase';
 
 const VIEW_CHANGE_MS = 900;
-const VIEW_FIELDS = ['x', 'y', 'z', 'radius', 'yaw', 'pitch'] as const;
 
 export interface ChartLessonStep {
   id: string;
@@ -85,8 +86,7 @@ export function createChartLessonMotion(lesson: ChartLesson): Motion {
       const frame = chart.computeFrame(MathUtils.lerp(startPosition, endPosition, t));
       const startView = steps[Math.max(stepIndex - 1, 0)].view;
       const blend = MathUtils.smoothstep(t * durationMs, 0, Math.min(VIEW_CHANGE_MS, durationMs));
-      for (const field of VIEW_FIELDS)
-        frame.view[field] = MathUtils.lerp(startView[field], steps[stepIndex].view[field], blend);
+      Object.assign(frame.view, blendViews(startView, steps[stepIndex].view, blend));
       return frame;
     },
   };

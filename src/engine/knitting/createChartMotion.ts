@@ -9,10 +9,8 @@ import {computeClipFrame} from './clipPhase';
 import {KnittingScene} from './KnittingScene';
 import {listPhases, sumDurations, type Phase} from './phases';
 import {computeSettleFrame} from './settlePhase';
+import {WORKING_SPEED} from './stage';
 import {computeTurnFrame} from './turnPhase';
-
-/** How many times faster than teaching pace a chart is knitted. */
-export const WORKING_SPEED = 2.4;
 
 export interface ChartMotion extends Motion {
   getPhases(stepIndex: number): Phase[];

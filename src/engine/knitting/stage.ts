@@ -37,6 +37,11 @@ export const REST_GAP = 2;
 /** How far a needle's tip extends beyond its first loop between stitches. */
 export const TIP_OVERHANG = 4.5;
 
+/** The depth below its node of a live loop's lowest point. Gaps must be sharp down to there. */
+export const FOOT_DEPTH = 3.4;
+/** How many times faster than teaching pace stitches are worked. */
+export const WORKING_SPEED = 2.4;
+
 export const STAGE_VIEW: View = {x: 1, y: 0, z: 0, radius: 27, yaw: -0.25, pitch: 0.55};
 
 const NEUTRAL_POSE = {z: 0, pitch: 0, roll: 0, opacity: 1};
@@ -51,7 +56,7 @@ export const RIGHT_REST_POSE: ToolPose = {
 /** Returns the working yarn between stitches: where it leaves the fabric, and where it is fed from. */
 export function getRestYarn(side: YarnSide): [anchor: Vec3, feed: Vec3] {
   const anchor: Vec3 = [LOOP_SPACING / 2 + 0.3, COURSE_HEIGHT - 1.7, 3.6 * side];
-  return [anchor, side === BACK ? [9, 14, -28] : [13, -8, 28]];
+  return [anchor, side === BACK ? [13, 24, -30] : [13, -8, 28]];
 }
 
 /** Before a row's first stitch, the yarn climbs the fabric's edge to this point on its way to the anchor. */

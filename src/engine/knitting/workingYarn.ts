@@ -3,8 +3,8 @@ import {getDistance, lerpVectors, type Vec3} from '../vec3';
 import {appendPoint, colourFrom, measureDistances} from './strandWriting';
 
 /** The yarn runs on beyond the feed point, straight away from here, until it is off screen. */
-const LEAD_ORIGIN: Vec3 = [2, 5, 0];
-const LEAD_SCALE = 4;
+const LEAD_ORIGIN: Vec3 = [4.5, 3, 0];
+const LEAD_SCALE = 5;
 /** Equals the spacing of a clip's control points, so the yarn bends at its anchor as it does in a clip. */
 const ANCHOR_SPAN_LENGTH = 1.7;
 

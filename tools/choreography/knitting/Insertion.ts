@@ -65,6 +65,11 @@ export class Insertion {
     return this.centre[0] + 5 + this.loops.length;
   }
 
+  /** A pose on the right needle's way from rest to the loops, clear of the left needle. */
+  getApproachPose(): ReturnType<typeof aimNeedle> {
+    return aimNeedle([this.centre[0] + 2.5, this.getLeftY() + 0.5, 6.8 * this.side], this.yawDegrees / 2, 0);
+  }
+
   getRightPose(depth: number): ReturnType<typeof aimNeedle> {
     return aimNeedle(this.centre, this.yawDegrees, depth);
   }
@@ -99,6 +104,27 @@ export class Insertion {
       const centre: Vec3 = [this.centre[0] + this.getLoopOffset(loopIndex), this.getLeftY(), 0];
       stage.shapeLoop(loop, getNeedleArc(centre, this.mount, spread), rightPose);
     });
+  }
+
+  /** Swings the right needle, which has drawn a wrap through, clear of the loops, and pushes it into the wrap. */
+  seatWrap(stage: KnittingStage): void {
+    const {centre, side, loops} = this;
+    const seatedPose = aimNeedle(
+      [centre[0] + 1, centre[1] + 2.5, (6.6 + 0.6 * loops.length) * side],
+      12 * side,
+      6,
+    );
+    this.closeLoops(stage, seatedPose, 2);
+    stage.moveControls(
+      [
+        {
+          right: aimNeedle([centre[0] + 3.5, centre[1] + 0.8, (6.4 + loops.length) * side], 30 * side, 3.5),
+          wrap: {distance: 3.5},
+        },
+        {right: seatedPose, left: {opacity: 1}, wrap: {distance: 6, radius: 2.9, angle: side * 1.25}},
+      ],
+      {durationMs: 650},
+    );
   }
 
   private getLoopOffset(loopIndex: number): number {

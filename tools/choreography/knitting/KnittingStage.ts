@@ -1,18 +1,21 @@
 import {MathUtils, Matrix4} from 'three';
 
 import {getBendWeight} from '@engine/deformation';
+import {blendViews} from '@engine/knitting/lessonViews';
 import {
   computeRightMatrix,
   getRestYarn,
   LEFT_REST_POSE,
   REST_GAP,
   RIGHT_REST_POSE,
+  STAGE_VIEW,
   type YarnSide,
 } from '@engine/knitting/stage';
 import type {ToolPose} from '@engine/tools/pose';
+import type {Capsule, View} from '@engine/types';
 import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 
-import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
+import {ClipBuilder, type ControlChanges, type MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 
 const NEEDLE_LENGTH = 110;
@@ -28,6 +31,9 @@ export type StageControls = {
   fabric: {gap: number; yarnSide: number};
   /** The wrap on the right needle: its distance from the tip, its radius, and its angle from the top. */
   wrap: {distance: number; radius: number; angle: number};
+  /** For lessons on a swatch: the columns worked so far, the room that increases have added, and how much
+   * lower than usual the fabric hangs under the right needle. */
+  swatch: {workedCount: number; extraGap: number; slack: number};
   view: Position & {radius: number; yaw: number; pitch: number};
 };
 
@@ -44,6 +50,12 @@ export function toPosition([x, y, z]: Vec3): Position {
   return {x, y, z};
 }
 
+export function createCapsuleChain(points: readonly Vec3[], radius: number): Capsule[] {
+  return points
+    .slice(1)
+    .map((end, index) => ({start: points[index], end, startRadius: radius, endRadius: radius}));
+}
+
 /** Returns the pose of a level needle whose tip is `depth` beyond `point`. */
 export function aimNeedle([x, y, z]: Vec3, yawDegrees: number, depth: number): Position & {yaw: number} {
   const yaw = MathUtils.degToRad(yawDegrees);
@@ -53,6 +65,8 @@ export function aimNeedle([x, y, z]: Vec3, yawDegrees: number, depth: number): P
 /** Two needles whose fabric bends as it does during playback. */
 export class KnittingStage extends ClipBuilder<StageControls> {
   readonly rightMatrix = new Matrix4();
+  /** The view that the next move ends in. */
+  pendingView: View | null = null;
 
   constructor(yarnSide: YarnSide) {
     super(
@@ -66,10 +80,24 @@ export class KnittingStage extends ClipBuilder<StageControls> {
         feed: toPosition(getRestYarn(yarnSide)[1]),
         fabric: {gap: REST_GAP, yarnSide},
         wrap: {distance: 7, radius: 3, angle: 0},
-        view: {x: 0, y: 6, z: 0, radius: 20, yaw: -0.2, pitch: 0.5},
+        swatch: {workedCount: 0, extraGap: 0, slack: 0},
+        view: STAGE_VIEW,
       },
     );
     this.controlListeners.push(() => computeRightMatrix(this.controls.right, this.rightMatrix));
+  }
+
+  override moveControls(changes: StageChanges | StageChanges[], options?: MoveOptions): void {
+    const {pendingView} = this;
+    this.pendingView = null;
+    const waypoints = [changes]
+      .flat()
+      .map((waypoint, index, {length}) =>
+        pendingView
+          ? {...waypoint, view: blendViews(this.controls.view, pendingView, (index + 1) / length)}
+          : waypoint,
+      );
+    super.moveControls(waypoints, options);
   }
 
   getFeed(): Vec3 {

@@ -18,19 +18,13 @@ import {addVectors, lerpVectors, transformVector, type Vec3} from '@engine/vec3'
 import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
-import {KnittingStage, toPosition, type StageLoop} from './KnittingStage';
+import {createCapsuleChain, KnittingStage, toPosition, type StageLoop} from './KnittingStage';
 import {getLiveLoop} from '@engine/knitting/restShapes';
 import {sampleRange, shapeStitch, type NewLoop} from './stitchMovements';
 
 const PORT_PIN_FORCE = 1.3;
 const FINAL_HOLD_FORCE = 0.2;
 const MAX_RESIDUAL = 1;
-
-function createCapsuleChain(points: readonly Vec3[], radius: number): Capsule[] {
-  return points
-    .slice(1)
-    .map((end, index) => ({start: points[index], end, startRadius: radius, endRadius: radius}));
-}
 
 /**
  * The stage of one chart operation. It simulates only the loops to be worked and the working yarn, and keeps

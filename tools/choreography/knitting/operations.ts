@@ -5,7 +5,15 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN, type EntrySide} from './Insertion';
 import type {StageLoop} from './KnittingStage';
 import {OperationStage} from './OperationStage';
-import {insertLeftNeedle, passLoopsOver, returnLoops, slipLoops, type SlippedLoop} from './slipMovements';
+import {
+  insertLeftNeedle,
+  liftLoopsOver,
+  pickUpLoops,
+  releaseLoops,
+  returnLoops,
+  slipLoops,
+  type SlippedLoop,
+} from './slipMovements';
 import {
   drawThrough,
   insertNeedle,
@@ -106,7 +114,10 @@ export function buildSlipKnitPass(slippedCount: number): BuiltClip {
   );
   stage.moveControls({right, feed: {x: -6, y: 0, z: -32}}, {minSampleCount: 90, durationMs: 900});
   stage.beginStep('passOver');
-  passLoopsOver(stage, slippedLoops);
+  slippedLoops.forEach(({pin}) => stage.yarn.removePin(pin));
+  pickUpLoops(stage, slippedLoops);
+  liftLoopsOver(stage, slippedLoops);
+  releaseLoops(stage, slippedLoops);
   stage.finishStitch(newLoop, [...slippedLoops, ...parents], FROM_FRONT, BACK);
   return stage.buildClip();
 }

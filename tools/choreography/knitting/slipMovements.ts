@@ -77,29 +77,52 @@ function getSpanningArc(x: number, y: number, rightZ: number, radius: number): V
   return [[x, y - 2, 2.9], [x, y + 1.4, 2.8], [x, y + 3.4, 0], ...backArc];
 }
 
+/** Over the next move, makes `loops` span both needles, side by side from nearestX toward +x. */
+function spanNeedles(
+  stage: KnittingStage,
+  loops: readonly StageLoop[],
+  nearestX: number,
+  radius: number,
+): void {
+  const {y, z} = stage.controls.right;
+  loops.forEach((loop, index) => {
+    stage.shapeLoop(
+      loop,
+      getSpanningArc(nearestX + LOOP_PITCH * (loops.length - 1 - index), y, z, radius),
+      {},
+    );
+  });
+}
+
+function getLeftOverhang(loops: readonly StageLoop[]): number {
+  return 2 + LOOP_PITCH * loops.length;
+}
+
 /**
- * Lifts slipped loops, given in the order slipped, over the loop nearest the right needle's tip and off that
- * needle. The right needle must lie behind the left and parallel to it.
+ * Slides the left needle into the fronts of the loops behind the right needle's first, given farthest first.
+ * The right needle must lie behind the left and parallel to it.
  */
-export function passLoopsOver(stage: KnittingStage, loops: readonly SlippedLoop[]): void {
-  const {x: tipX, y, z} = stage.controls.right;
-  const shapeLoops = (nearestX: number, radius: number): void =>
-    loops.forEach((loop, index) => {
-      stage.shapeLoop(
-        loop,
-        getSpanningArc(nearestX + LOOP_PITCH * (loops.length - 1 - index), y, z, radius),
-        {},
-      );
-    });
-  const overhang = 2 + LOOP_PITCH * loops.length;
-  loops.forEach(({pin}) => stage.yarn.removePin(pin));
-  shapeLoops(tipX + 9.5, 3.1);
+export function pickUpLoops(stage: KnittingStage, loops: readonly StageLoop[]): void {
+  const {x: tipX, y} = stage.controls.right;
+  spanNeedles(stage, loops, tipX + 10, 3.1);
   stage.moveControls({left: {y}}, {minSampleCount: 50});
-  stage.moveControls({left: {x: tipX + 9.5 + overhang}});
-  shapeLoops(tipX + 8, 5.4);
-  stage.moveControls({}, {durationMs: 350});
+  stage.moveControls({left: {x: tipX + 10 + getLeftOverhang(loops)}});
+}
+
+/** Lifts picked-up loops over the right needle's first loop and off its tip. */
+export function liftLoopsOver(stage: KnittingStage, loops: readonly StageLoop[]): void {
+  const tipX = stage.controls.right.x;
+  spanNeedles(stage, loops, tipX + 8, 5.4);
+  stage.moveControls({}, {durationMs: 500});
   const liftedX = tipX + 0.5 - LOOP_PITCH * loops.length;
-  shapeLoops(liftedX, 5.4);
-  stage.moveControls({left: {x: liftedX + overhang}, right: {x: tipX + 2}}, {minSampleCount: 70});
-  stage.moveControls({left: {x: liftedX - 2.5}});
+  spanNeedles(stage, loops, liftedX, 5.4);
+  stage.moveControls(
+    {left: {x: liftedX + getLeftOverhang(loops)}, right: {x: tipX + 2}},
+    {minSampleCount: 70, durationMs: 1200},
+  );
+}
+
+/** Withdraws the left needle from lifted loops. */
+export function releaseLoops(stage: KnittingStage, loops: readonly StageLoop[]): void {
+  stage.moveControls({left: {x: stage.controls.left.x - getLeftOverhang(loops) - 2.5}});
 }

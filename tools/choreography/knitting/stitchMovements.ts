@@ -37,11 +37,10 @@ export function insertNeedle(
   insertion: Insertion,
   depth: number = WRAP_DEPTH + insertion.loops.length,
 ): void {
-  const {centre, side, yawDegrees} = insertion;
   insertion.openLoops(stage, 2.4, 2.4);
   stage.moveControls([
     {
-      right: aimNeedle([centre[0] + 2.5, insertion.getLeftY() + 0.5, 6.8 * side], yawDegrees / 2, 0),
+      right: insertion.getApproachPose(),
       fabric: {gap: WORKING_GAP},
     },
     {
@@ -90,7 +89,7 @@ export function wrapYarn(stage: KnittingStage, insertion: Insertion, workingYarn
       moveFeed(insertion, [-25, 13, -11]),
       moveFeed(insertion, [-6, 26, -13]),
       moveFeed(insertion, [13, 19, -18]),
-      moveFeed(insertion, [20, 6, -21]),
+      moveFeed(insertion, [22, 2, -18]),
     ],
     {durationMs: 1200},
   );
@@ -125,30 +124,14 @@ function catchWrap(stage: KnittingStage, workingYarn: Section): NewLoop {
 
 /** Draws the wrap back through the loops and seats it on the right needle. */
 export function drawThrough(stage: KnittingStage, insertion: Insertion, workingYarn: Section): NewLoop {
-  const {centre, side, loops} = insertion;
   const newLoop = catchWrap(stage, workingYarn);
   insertion.openLoops(stage, 4.6, 3.4);
   stage.moveControls(
-    {right: insertion.getRightPose(6 + loops.length), wrap: {distance: 2.8, radius: 2.2}},
+    {right: insertion.getRightPose(6 + insertion.loops.length), wrap: {distance: 2.8, radius: 2.2}},
     {durationMs: 450},
   );
   stage.moveControls({right: insertion.getRightPose(insertion.getClearDepth() + 0.8)}, {durationMs: 800});
-  const seatedPose = aimNeedle(
-    [centre[0] + 1, centre[1] + 2.5, (6.6 + 0.6 * loops.length) * side],
-    12 * side,
-    6,
-  );
-  insertion.closeLoops(stage, seatedPose, 2);
-  stage.moveControls(
-    [
-      {
-        right: aimNeedle([centre[0] + 3.5, centre[1] + 0.8, (6.4 + loops.length) * side], 30 * side, 3.5),
-        wrap: {distance: 3.5},
-      },
-      {right: seatedPose, left: {opacity: 1}, wrap: {distance: 6, radius: 2.9, angle: side * 1.25}},
-    ],
-    {durationMs: 650},
-  );
+  insertion.seatWrap(stage);
   return newLoop;
 }
 

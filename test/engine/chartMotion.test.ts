@@ -1,0 +1,69 @@
+import {parseChartText} from '@chart/chartText';
+import {createChartMotion} from '@engine/knitting/createChartMotion';
+import {sumDurations} from '@engine/knitting/phases';
+import {sampleCentreline} from '@engine/strand';
+
+import {BASE_CODES, createRandomChart} from '../support/randomCharts';
+import {findPenetrations, getJumpDistance, MAX_JUMP_DISTANCE} from '../support/yarn/motionChecks';
+import {findMisreadStitches} from '../support/yarn/stitchReading';
+
+/** Lists the positions at which one phase of playback hands over to the next. */
+function listPhaseBoundaries(motion) {
+  return Array.from({length: motion.stepCount}, (_, stepIndex) => {
+    const phases = motion.getPhases(stepIndex);
+    return phases.map(
+      (_phase, index) => stepIndex + sumDurations(phases.slice(0, index)) / sumDurations(phases),
+    );
+  })
+    .flat()
+    .slice(1);
+}
+
+describe.each([
+  {name: 'seed stitch', grid: parseChartText('-.-.\n.-.-')},
+  {name: 'a double yarn over', grid: parseChartText('..-.\n/oo/')},
+  {name: 'yarn overs at both edges', grid: parseChartText('o//o\no//o')},
+  {name: 'every single decrease on both sides', grid: parseChartText('/o\\o%o\n/o\\o%o')},
+  {name: 'every double decrease on both sides', grid: parseChartText('o<oo^o\no<oo^o')},
+  {
+    name: 'a random chart of the base cells',
+    grid: createRandomChart({seed: 101, width: 6, height: 4, codes: BASE_CODES}),
+  },
+  {name: 'a random chart of all cells', grid: createRandomChart({seed: 102, width: 6, height: 4})},
+])('$name', ({grid}) => {
+  const motion = createChartMotion(grid);
+
+  it('passes the yarn through neither itself nor a needle', () => {
+    expect(findPenetrations(motion, 330)).toEqual([]);
+  });
+
+  it('does not jump between phases', () => {
+    const distances = listPhaseBoundaries(motion).map(position => getJumpDistance(motion, position));
+    expect(Math.max(...distances)).toBeLessThan(MAX_JUMP_DISTANCE);
+  });
+
+  it("ends in the chart's stitches", () => {
+    const centreline = sampleCentreline(motion.computeFrame(motion.stepCount).strands);
+    expect(findMisreadStitches(grid, centreline, motion.getFinalLoops())).toEqual([]);
+  });
+});
+
+it('has one step per stitch, in working order', () => {
+  const motion = createChartMotion(parseChartText('x/-.\n./o.'));
+  const operations = Array.from({length: motion.stepCount}, (_, stepIndex) => motion.getStep(stepIndex).id);
+  expect(operations).toEqual(['k', 'yo', 'k2tog', 'k', 'p2tog', 'k', 'p']);
+});
+
+it('gives the same frame in any scrub order', () => {
+  const grid = createRandomChart({seed: 103, width: 8, height: 6});
+  const motion = createChartMotion(grid);
+  [motion.stepCount, 0.4, motion.rowStartIndices[2] + 0.1].forEach(position => motion.computeFrame(position));
+  const actual = sampleCentreline(motion.computeFrame(14.6).strands);
+  expect(actual).toEqual(sampleCentreline(createChartMotion(grid).computeFrame(14.6).strands));
+});
+
+it('leaves the finished rows of a large chart untouched from frame to frame', () => {
+  const motion = createChartMotion(createRandomChart({seed: 104, width: 60, height: 80}));
+  const {version} = motion.computeFrame(100.2).strands[0];
+  expect(motion.computeFrame(3000.7).strands[0].version).toBe(version);
+});

@@ -1,0 +1,113 @@
+import {LOOP_SPACING} from '@engine/dimensions';
+import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
+import {FABRIC_VIEW} from '@engine/knitting/lessonViews';
+import type {View} from '@engine/types';
+import {addVectors, type Vec3} from '@engine/vec3';
+
+import type {BuiltClip} from '../../solver/ClipBuilder';
+import type {StageLoop} from '../knitting/KnittingStage';
+import {liftLoopsOver, pickUpLoops, releaseLoops} from '../knitting/slipMovements';
+import {beginMovement, beginRepetition, knitStitch} from '../swatch/swatchMovements';
+import {SwatchStage} from '../swatch/SwatchStage';
+
+const STITCH_COUNT = 5;
+/** Leaves room between the needles' first loops for the loop that is lifted off. */
+const PASS_GAP = 5;
+const MAX_CHAIN_RESIDUAL = 2;
+const PASS_VIEW: View = {x: 12, y: 7, z: -3, radius: 19, yaw: -0.1, pitch: 0.6};
+const EDGE_VIEW: View = {...FABRIC_VIEW, x: 12, y: 1, radius: 28, pitch: 0.55};
+
+/** A bound-off loop, relative to its own node. It lies round the neck of the next stitch. */
+const CHAIN_LINK: Vec3[] = [
+  [1.2, 1.6, 1.2],
+  [0.8, 4.8, 1.4],
+  [-2.2, 6, 2.4],
+  [-5, 4.4, 2.8],
+  [-8.3, 3.4, 2.9],
+  [-10.7, 3.4, 0.4],
+  [-8.6, 3.7, -1.9],
+  [-5.4, 4.6, -1.4],
+  [-2.8, 5.6, -0.1],
+  [-1.3, 4, 0.3],
+  [-1.2, 1.6, 1.2],
+];
+
+function pickUpFirstStitch(stage: SwatchStage): StageLoop {
+  const {head} = stage.rightLoops.at(-2)!;
+  stage.yarn.setRole(stage.oldLoops[stage.tipColumn - 1], null);
+  stage.yarn.setRole(head, 'oldLoop');
+  stage.moveControls({
+    right: {x: 3 + PASS_GAP, y: 12.5, z: -6},
+    fabric: {gap: PASS_GAP},
+    feed: {x: 0, y: 0, z: -42},
+  });
+  const node: Vec3 = [2 * LOOP_SPACING + PASS_GAP, COURSE_HEIGHT, 0];
+  const loop: StageLoop = {
+    section: head,
+    ports: [addVectors(node, CHAIN_LINK[0]), addVectors(node, CHAIN_LINK.at(-1)!)],
+  };
+  pickUpLoops(stage, [loop]);
+  return loop;
+}
+
+function dropStitch(stage: SwatchStage, loop: StageLoop): void {
+  releaseLoops(stage, [loop]);
+  const node: Vec3 = [stage.rightLoops.at(-2)!.x, COURSE_HEIGHT, 0];
+  stage.restSection(
+    loop.section,
+    CHAIN_LINK.map(point => addVectors(node, point)),
+    'rightNeedle',
+    0.05,
+  );
+  stage.settleYarn({durationMs: 700, minSampleCount: 70});
+  stage.advanceFabric(0);
+  stage.checkResiduals([loop.section], MAX_CHAIN_RESIDUAL);
+}
+
+/** Lifts the last loop until the cut end comes through the stitch below it. */
+function fastenOff(stage: SwatchStage): void {
+  const {yarn, workingYarn} = stage;
+  const {head, exitLeg, x} = stage.rightLoops.at(-1)!;
+  yarn.setTaut(head);
+  yarn.setRole(stage.rightLoops.at(-2)!.head, null);
+  stage.moveControls(
+    {left: {x: -14}, right: {x: -2, y: 25}, swatch: {slack: 9}, feed: {x: -4, y: 3, z: -6}},
+    {durationMs: 1700},
+  );
+  yarn.removePin(stage.feedPin);
+  yarn.setLength(workingYarn, 2);
+  yarn.setLength(exitLeg, 2);
+  yarn.setLength(head, 34);
+  stage.moveControls({right: {y: 32}, swatch: {slack: 16}}, {durationMs: 1400, minSampleCount: 110});
+  const tail: Vec3[] = [CHAIN_LINK[0], [0.2, 5, 0.8], [-1, 13, 1], [-5, 21, 2], [-11, 23, 2], [-15, 19, 2]];
+  stage.restSection(
+    head,
+    tail.map(point => addVectors([x, COURSE_HEIGHT, 0], point)),
+    'fabric',
+  );
+  stage.moveControls({right: {x: 22}}, {durationMs: 900, minSampleCount: 90});
+}
+
+export function buildClip(): BuiltClip {
+  const stage = new SwatchStage(STITCH_COUNT, 0, {...EDGE_VIEW, x: 0});
+  stage.isYarnCut = true;
+  beginRepetition(stage, 'knitTwo', {...EDGE_VIEW, x: 2, radius: 24});
+  knitStitch(stage);
+  knitStitch(stage);
+  beginMovement(stage, 'pickUp', PASS_VIEW);
+  const loop = pickUpFirstStitch(stage);
+  beginMovement(stage, 'liftOver', PASS_VIEW);
+  liftLoopsOver(stage, [loop]);
+  beginMovement(stage, 'drop', PASS_VIEW);
+  dropStitch(stage, loop);
+  beginRepetition(stage, 'repeat', EDGE_VIEW);
+  while (stage.tipColumn < STITCH_COUNT) {
+    knitStitch(stage);
+    const nextLoop = pickUpFirstStitch(stage);
+    liftLoopsOver(stage, [nextLoop]);
+    dropStitch(stage, nextLoop);
+  }
+  beginMovement(stage, 'fastenOff', {...EDGE_VIEW, x: 16, y: 8, radius: 32});
+  fastenOff(stage);
+  return stage.buildClip();
+}

@@ -1,0 +1,59 @@
+import type {View} from '@engine/types';
+import {addVectors, type Vec3} from '@engine/vec3';
+
+import {FROM_FRONT, getNeedleArc, Insertion, WESTERN} from '../knitting/Insertion';
+import {aimNeedle, type KnittingStage, type StageLoop} from '../knitting/KnittingStage';
+
+export const BACK_LEG_VIEW: View = {x: 1, y: 8, z: -5, radius: 19, yaw: 0.1, pitch: 1.25};
+
+/** The right needle enters a loop behind the left needle, which twists the loop when it is knitted. */
+export class BackLegInsertion extends Insertion {
+  override readonly centre: Vec3;
+  override readonly yawDegrees = 35;
+
+  constructor(loop: StageLoop, x: number) {
+    super([loop], FROM_FRONT);
+    this.centre = [x, 7.5, -5.2];
+  }
+
+  override getLeftY(): number {
+    return 12;
+  }
+
+  override getLeftTipX(): number {
+    return this.centre[0] + 4;
+  }
+
+  override getApproachPose(): ReturnType<typeof aimNeedle> {
+    return aimNeedle([this.getLeftTipX() + 1.8, 13.5, -1.5], 25, 0);
+  }
+
+  override openLoops(stage: KnittingStage, _leftWidth: number, backWidth: number): void {
+    const {centre} = this;
+    const ring: Vec3[] = [
+      [-0.6, -3.3, 0],
+      [0.55 * backWidth, 0, -0.85 * backWidth],
+      [0.4, 4.5, -0.8],
+    ];
+    const arc = getNeedleArc([centre[0], this.getLeftY(), 0], WESTERN).slice(2);
+    stage.shapeLoop(
+      this.loops[0],
+      [...ring.map(offset => addVectors(centre, offset)), ...arc],
+      this.getRightPose(0),
+      0.06,
+    );
+  }
+
+  override seatWrap(stage: KnittingStage): void {
+    const [x] = this.centre;
+    stage.moveControls([
+      {right: aimNeedle([x + 3.6, 12.5, -3.5], 25, 0), wrap: {distance: 3, angle: 0.8}},
+      {right: aimNeedle([x + 3, 18, -2.5], 15, 0), wrap: {distance: 3.5, radius: 2.6}},
+      {
+        right: aimNeedle([x - 1.5, 19, -2], 8, 0),
+        left: {opacity: 1},
+        wrap: {distance: 5, radius: 2.9, angle: 0.2},
+      },
+    ]);
+  }
+}
