@@ -3,13 +3,7 @@ import type {ChartGrid} from '@chart/types';
 
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Fabric} from '../types';
-import {
-  completeStrand,
-  getLoopStartIndex,
-  listLoops,
-  writeClosedCourses,
-  type YarnStyle,
-} from './fabricStrand';
+import {completeStrand, listLoops, writeClosedCourses, type YarnStyle} from './fabricStrand';
 import {countBoundOffPoints, writeBindOff} from './finished/bindOff';
 import {buildBoundOffGraph} from './finished/boundOffGraph';
 import {ContactSolver} from './finished/ContactSolver';
@@ -17,9 +11,8 @@ import {createRelaxedFrames} from './finished/frames';
 import {writeRelaxedLegs} from './finished/legs';
 import {relaxMesh} from './finished/relaxation';
 import {RELAXED_EDGES, RELAXED_FEET, RELAXED_HEADS} from './finished/shapes';
+import {groupSpans} from './finished/spanGroups';
 import {createStitchMesh} from './finished/stitchMesh';
-import type {LoopGraph} from './loopGraph';
-import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from './loopShape';
 
 const RELAXED_STYLE: YarnStyle = {
   feet: RELAXED_FEET,
@@ -28,51 +21,44 @@ const RELAXED_STYLE: YarnStyle = {
   writeLegs: writeRelaxedLegs,
 };
 
-/** Covers the yarn's radius and the spline's bulge between control points. */
-const BOUNDS_MARGIN = 1.5;
+/** Covers the yarn's radius, the spline's bulge between control points and the pushes at contacts. */
+const BOUNDS_MARGIN = 2;
 
-/** Numbers the spans of feet and heads by their node, within which the shapes keep the yarn clear. */
-function groupSpansByNode(graph: LoopGraph, spanCount: number): Int32Array {
-  const {courseCount, courseStarts, courseIndices, children, faces} = graph;
-  const groups = new Int32Array(spanCount);
-  for (let loopIndex = 0; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
-    const startIndex = getLoopStartIndex(graph, courseIndices[loopIndex], loopIndex);
-    groups.fill(children[loopIndex] + 1, startIndex + ENTRY_PORT_INDEX + 1, startIndex + EXIT_PORT_INDEX - 1);
-    if (faces[loopIndex] === 0) continue;
-    groups.fill(loopIndex + 1, startIndex, startIndex + ENTRY_PORT_INDEX - 1);
-    groups.fill(loopIndex + 1, startIndex + EXIT_PORT_INDEX + 1, startIndex + LOOP_POINT_COUNT - 1);
+function measureBounds(points: Float32Array): Fabric['bounds'] {
+  let [minX, minY, minZ] = points;
+  let [maxX, maxY, maxZ] = points;
+  for (let offset = 0, length = points.length; offset < length; offset += POINT_STRIDE) {
+    const x = points[offset];
+    const y = points[offset + 1];
+    const z = points[offset + 2];
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+    if (z < minZ) minZ = z;
+    if (z > maxZ) maxZ = z;
   }
-  return groups;
+  return {
+    min: [minX - BOUNDS_MARGIN, minY - BOUNDS_MARGIN, minZ - BOUNDS_MARGIN],
+    max: [maxX + BOUNDS_MARGIN, maxY + BOUNDS_MARGIN, maxZ + BOUNDS_MARGIN],
+  };
 }
 
-function getExtent(points: Float32Array, axis: number): [min: number, max: number] {
-  let min = Infinity;
-  let max = -Infinity;
-  for (let offset = axis, length = points.length; offset < length; offset += POINT_STRIDE) {
-    const value = points[offset];
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  return [min - BOUNDS_MARGIN, max + BOUNDS_MARGIN];
-}
-
+/** Throws a RangeError if the chart is invalid. */
 export function buildFinishedFabric(grid: ChartGrid): Fabric {
   const graph = buildBoundOffGraph(grid);
   const mesh = createStitchMesh(graph);
   relaxMesh(mesh);
 
-  const pointCount = countBoundOffPoints(graph);
-  const strand = createStrand(pointCount);
-  const target = {points: strand.points, frames: createRelaxedFrames(mesh)};
-  writeClosedCourses(target, graph, RELAXED_STYLE);
-  writeBindOff(target, graph);
+  const strand = createStrand(countBoundOffPoints(graph));
+  const {points} = strand;
+  const frames = createRelaxedFrames(mesh);
+  writeClosedCourses({points, frames}, graph, RELAXED_STYLE);
+  writeBindOff({points, frames}, graph);
   completeStrand(strand);
-  new ContactSolver(strand.points, groupSpansByNode(graph, pointCount - 1)).solve();
 
-  const [x, y, z] = [0, 1, 2].map(axis => getExtent(strand.points, axis));
-  return {
-    strand,
-    bounds: {min: [x[0], y[0], z[0]], max: [x[1], y[1], z[1]]},
-    getLoops: () => listLoops(graph).filter(({rowIndex}) => rowIndex < grid.height),
-  };
+  const bounds = measureBounds(points);
+  const spanGroups = groupSpans(mesh, frames, strand.pointCount - 1);
+  new ContactSolver(points, bounds).solve(spanGroups, graph.loopCount);
+  return {strand, bounds, getLoops: () => listLoops(graph).filter(({rowIndex}) => rowIndex < grid.height)};
 }

@@ -1,13 +1,15 @@
 // Pushes apart the yarn that the node layout leaves too close, one contact at a time.
-import {POINT_STRIDE} from '../../types';
+import {POINT_STRIDE, type Fabric} from '../../types';
 import {findApproach, SEGMENT_STRIDE, type Approach} from './segmentApproach';
-import {getEndWeight, SegmentGrid} from './SegmentGrid';
+import {SegmentGrid} from './SegmentGrid';
+import {NO_GROUP} from './spanGroups';
+import {getEndWeight, SplineSegments} from './SplineSegments';
 
 /** Yarn compresses where it crosses. Below MIN_CLEARANCE it is pushed out to REST_CLEARANCE. */
-const MIN_CLEARANCE = 1.3;
-const REST_CLEARANCE = 1.42;
-/** Covers the error of the grid's segments against the spline. */
-const COARSE_CLEARANCE = 1.48;
+const MIN_CLEARANCE = 1.28;
+const REST_CLEARANCE = 1.4;
+/** Covers the error of the segments against the spline. A closer pair is measured again on fine chords. */
+const COARSE_CLEARANCE = 1.5;
 const FINE_CHORD_LENGTH = 1.2;
 /** Two points closer than this along the yarn are not a contact. */
 const MIN_YARN_SEPARATION = 3;
@@ -17,9 +19,8 @@ const MAX_PUSH = 0.5;
 const MAX_VISIT_COUNT = 40;
 
 export class ContactSolver {
+  private readonly segments: SplineSegments;
   private readonly grid: SegmentGrid;
-  /** By segmentIndex. A segment that is on its own or has moved has a unique negative group. */
-  private readonly groups: Int32Array;
   private readonly queue: number[] = [];
   private readonly isQueued: Uint8Array;
   private readonly visitCounts: Uint8Array;
@@ -27,38 +28,61 @@ export class ContactSolver {
   /** The two fine chords of the last contact test, and each one's start and length in its span's parameter. */
   private readonly chords = new Float32Array(2 * SEGMENT_STRIDE);
   private readonly chordRanges = new Float32Array(4);
-  private readonly approach: Approach = {distance: 0, firstT: 0, secondT: 0, x: 0, y: 0, z: 0};
+  private readonly approach: Approach = {firstT: 0, secondT: 0, x: 0, y: 0, z: 0};
 
-  /**
-   * `points` must hold distances along the yarn. Spans with the same positive entry in spanGroups are taken to
-   * be clear of each other until one of them moves.
-   */
+  /** `points` must lie within `bounds` and hold their distances along the yarn. */
   constructor(
     private readonly points: Float32Array,
-    spanGroups: Int32Array,
+    bounds: Fabric['bounds'],
   ) {
-    const {segmentCount, spanIndices} = (this.grid = new SegmentGrid(points));
-    const groups = (this.groups = new Int32Array(segmentCount));
-    for (let index = 0; index < segmentCount; index++)
-      groups[index] = spanGroups[spanIndices[index]] || ~index;
-    this.isQueued = new Uint8Array(segmentCount);
-    this.visitCounts = new Uint8Array(segmentCount);
+    this.segments = new SplineSegments(points);
+    this.grid = new SegmentGrid(this.segments.geometry, bounds);
+    this.isQueued = new Uint8Array(this.segments.count);
+    this.visitCounts = new Uint8Array(this.segments.count);
   }
 
-  solve(): void {
-    const {grid, groups, neighbours, queue} = this;
-    for (let segmentIndex = 0; segmentIndex < grid.segmentCount; segmentIndex++) {
-      grid.insert(segmentIndex);
-      for (let index = grid.findNeighbours(segmentIndex, groups, neighbours) - 1; index >= 0; index--) {
-        if (this.isTouching(segmentIndex, neighbours[index])) this.enqueue(segmentIndex);
-      }
-    }
+  /** Moves the points. Spans of one group, numbered below groupCount, are taken to be clear until one moves. */
+  solve(spanGroups: Int32Array, groupCount: number): void {
+    const {grid, neighbours} = this;
+    this.queueContacts(spanGroups, groupCount);
     // The queue grows during the loop: a push queues every segment that it moves.
-    for (const segmentIndex of queue) {
+    for (const segmentIndex of this.queue) {
       this.isQueued[segmentIndex] = 0;
-      for (let index = grid.findNeighbours(segmentIndex, groups, neighbours) - 1; index >= 0; index--) {
+      for (let index = grid.findNeighbours(segmentIndex, neighbours) - 1; index >= 0; index--) {
         if (this.isTouching(segmentIndex, neighbours[index])) this.separate(segmentIndex, neighbours[index]);
       }
+    }
+  }
+
+  /** Fills the grid. A whole group is tested before any of it is inserted, so it never meets itself. */
+  private queueContacts(spanGroups: Int32Array, groupCount: number): void {
+    const {grid} = this;
+    const {count, spanIndices} = this.segments;
+    const firstMembers = new Int32Array(groupCount).fill(-1);
+    const nextMembers = new Int32Array(count);
+    const ungrouped: number[] = [];
+    for (let segmentIndex = 0; segmentIndex < count; segmentIndex++) {
+      const group = spanGroups[spanIndices[segmentIndex]];
+      if (group === NO_GROUP) {
+        ungrouped.push(segmentIndex);
+      } else {
+        nextMembers[segmentIndex] = firstMembers[group];
+        firstMembers[group] = segmentIndex;
+      }
+    }
+    for (const firstIndex of firstMembers) {
+      for (let index = firstIndex; index >= 0; index = nextMembers[index]) this.queueIfTouching(index);
+      for (let index = firstIndex; index >= 0; index = nextMembers[index]) grid.insert(index);
+    }
+    for (const segmentIndex of ungrouped) {
+      this.queueIfTouching(segmentIndex);
+      grid.insert(segmentIndex);
+    }
+  }
+
+  private queueIfTouching(segmentIndex: number): void {
+    for (let index = this.grid.findNeighbours(segmentIndex, this.neighbours) - 1; index >= 0; index--) {
+      if (this.isTouching(segmentIndex, this.neighbours[index])) this.enqueue(segmentIndex);
     }
   }
 
@@ -66,60 +90,60 @@ export class ContactSolver {
     if (this.isQueued[segmentIndex] || this.visitCounts[segmentIndex] === MAX_VISIT_COUNT) return;
     this.isQueued[segmentIndex] = 1;
     this.visitCounts[segmentIndex]++;
-    this.groups[segmentIndex] = ~segmentIndex;
     this.queue.push(segmentIndex);
   }
 
   private isTouching(firstIndex: number, secondIndex: number): boolean {
     const {approach} = this;
-    findApproach(this.grid.segments, firstIndex * SEGMENT_STRIDE, secondIndex * SEGMENT_STRIDE, approach);
-    if (approach.distance > COARSE_CLEARANCE) return false;
+    if (!findApproach(this.segments.geometry, firstIndex, secondIndex, COARSE_CLEARANCE, approach))
+      return false;
     const firstDistance = this.writeFineChord(0, firstIndex, approach.firstT);
     const secondDistance = this.writeFineChord(1, secondIndex, approach.secondT);
     if (Math.abs(firstDistance - secondDistance) < MIN_YARN_SEPARATION) return false;
-    findApproach(this.chords, 0, SEGMENT_STRIDE, approach);
-    return approach.distance < MIN_CLEARANCE;
+    return findApproach(this.chords, 0, 1, MIN_CLEARANCE, approach);
   }
 
-  /** Writes a short chord of the spline around a segment's point at segmentT. Returns its distance along the yarn. */
+  /** Writes a fine chord around a segment's point at segmentT. Returns that point's distance along the yarn. */
   private writeFineChord(chordIndex: number, segmentIndex: number, segmentT: number): number {
-    const {grid, chordRanges} = this;
-    const spanIndex = grid.spanIndices[segmentIndex];
-    const firstIndex = grid.spanStarts[spanIndex];
+    const {segments, chordRanges} = this;
+    const spanIndex = segments.spanIndices[segmentIndex];
+    const firstIndex = segments.spanStarts[spanIndex];
     const t =
-      (segmentIndex - firstIndex + (segmentT + 1) / 2) / (grid.spanStarts[spanIndex + 1] - firstIndex);
-    const range = 1 / Math.ceil(grid.getChordLength(spanIndex) / FINE_CHORD_LENGTH);
+      (segmentIndex - firstIndex + (segmentT + 1) / 2) / (segments.spanStarts[spanIndex + 1] - firstIndex);
+    const range = 1 / Math.ceil(segments.getChordLength(spanIndex) / FINE_CHORD_LENGTH);
     const startT = Math.min(Math.max(t - range / 2, 0), 1 - range);
     chordRanges[2 * chordIndex] = startT;
     chordRanges[2 * chordIndex + 1] = range;
-    grid.writeChord(spanIndex, startT, startT + range, this.chords, chordIndex * SEGMENT_STRIDE);
-    return grid.getYarnDistance(spanIndex, t);
+    segments.writeChords(spanIndex, startT, range, 1, this.chords, chordIndex);
+    return segments.getYarnDistance(spanIndex, t);
   }
 
-  /** Resolves the contact that isTouching has just found. */
+  /** Resolves the contact that isTouching has just found, with the least squared movement of control points. */
   private separate(firstIndex: number, secondIndex: number): void {
-    const {approach, chordRanges, grid} = this;
+    const {approach, chordRanges, segments} = this;
+    const distance = Math.hypot(approach.x, approach.y, approach.z);
     const first = getEndWeight(chordRanges[0] + (chordRanges[1] * (approach.firstT + 1)) / 2);
     const second = getEndWeight(chordRanges[2] + (chordRanges[3] * (approach.secondT + 1)) / 2);
     const weightSum = first ** 2 + (1 - first) ** 2 + second ** 2 + (1 - second) ** 2;
-    const scale =
-      Math.min(REST_CLEARANCE - approach.distance, MAX_PUSH) / (approach.distance * weightSum || 1);
-    this.moveSpan(grid.spanIndices[firstIndex], first, scale);
-    this.moveSpan(grid.spanIndices[secondIndex], second, -scale);
+    const scale = Math.min(REST_CLEARANCE - distance, MAX_PUSH) / (distance * weightSum || 1);
+    this.moveSpan(segments.spanIndices[firstIndex], first, scale);
+    this.moveSpan(segments.spanIndices[secondIndex], second, -scale);
   }
 
   private moveSpan(spanIndex: number, endWeight: number, scale: number): void {
-    const {approach, grid, points} = this;
-    for (let end = 0; end < 2; end++) {
-      const offset = (spanIndex + end) * POINT_STRIDE;
-      const weight = scale * (end ? endWeight : 1 - endWeight);
-      points[offset] += approach.x * weight;
-      points[offset + 1] += approach.y * weight;
-      points[offset + 2] += approach.z * weight;
+    this.movePoint(spanIndex, scale * (1 - endWeight));
+    this.movePoint(spanIndex + 1, scale * endWeight);
+    const [startIndex, endIndex] = this.segments.refreshSpan(spanIndex);
+    for (let segmentIndex = startIndex; segmentIndex < endIndex; segmentIndex++) {
+      this.grid.reinsert(segmentIndex);
+      this.enqueue(segmentIndex);
     }
-    grid.refreshSpan(spanIndex);
-    const endIndex = grid.spanStarts[Math.min(spanIndex + 2, grid.spanStarts.length - 1)];
-    for (let index = grid.spanStarts[Math.max(spanIndex - 1, 0)]; index < endIndex; index++)
-      this.enqueue(index);
+  }
+
+  private movePoint(pointIndex: number, scale: number): void {
+    const offset = pointIndex * POINT_STRIDE;
+    this.points[offset] += this.approach.x * scale;
+    this.points[offset + 1] += this.approach.y * scale;
+    this.points[offset + 2] += this.approach.z * scale;
   }
 }

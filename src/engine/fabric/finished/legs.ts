@@ -8,6 +8,8 @@ import {FOOT_BENDS, HEAD_BENDS, PORTS} from './shapes';
 
 /** Bows a yarn over's legs outward, which rounds its hole. */
 const EYELET_BOW = 0.4;
+/** A smaller lean would move no point visibly. */
+const MIN_BEND_LEAN = 0.08;
 
 /** Adds `bend` times `lean` to the points that writeMirroredShape wrote with the same indices and signs. */
 function bendMirroredShape(
@@ -20,6 +22,7 @@ function bendMirroredShape(
   face: number,
   lean: number,
 ): void {
+  if (lean < MIN_BEND_LEAN && lean > -MIN_BEND_LEAN) return;
   const courseX = frames[loopIndex * FRAME_STRIDE + 3] * lean;
   const courseY = frames[loopIndex * FRAME_STRIDE + 4] * lean;
   for (let shapeIndex = 0; shapeIndex < bend.length; shapeIndex++) {

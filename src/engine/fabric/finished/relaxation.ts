@@ -8,8 +8,8 @@ import type {StitchMesh} from './stitchMesh';
 import {getMinHeight, getMinRise} from './waleGauge';
 
 const ROUND_COUNT = 4;
-const SWEEPS_PER_ROUND = 4;
-const OVER_RELAXATION = 1.5;
+const SWEEPS_PER_ROUND = 3;
+const OVER_RELAXATION = 1.55;
 
 /** The weights of the springs along y. A loop at its least rise is stiff, and a yarn over is slack. */
 const WALE_WEIGHT = 1.2;
@@ -139,8 +139,6 @@ function separateCourses(mesh: StitchMesh): void {
 /** Sets the x, y and rotation of every node. */
 export function relaxMesh(mesh: StitchMesh): void {
   const {graph, waleGauge, x, y} = mesh;
-  setSprings(mesh, waleGauge.leans);
-  integrateCourses(graph, x);
   estimateRotations(mesh);
   let minOffsets = setSprings(mesh, waleGauge.leans);
   integrateCourses(graph, x);

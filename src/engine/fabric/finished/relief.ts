@@ -15,7 +15,7 @@ const RIDGE_CURL = 0.8;
 
 /** The pull toward z=0, which sets how far from a change of face the fabric flattens. */
 const GROUND_WEIGHT = 0.14;
-const SWEEP_COUNT = 8;
+const SWEEP_COUNT = 7;
 const OVER_RELAXATION = 1.4;
 
 /** A node's slope per unit of depth between its two neighbours. */

@@ -1,5 +1,6 @@
 // Stitches turn rather than shear, so where wales lean the courses slope. This is what scallops an edge.
 import {getCourseDirection, NO_LOOP, type LoopGraph} from '../loopGraph';
+import {createSpringField, integrateCourses} from '../springField';
 import {STITCH_WIDTH} from './courseGauge';
 import type {StitchMesh} from './stitchMesh';
 import {STITCH_HEIGHT} from './waleGauge';
@@ -29,17 +30,23 @@ function smoothAlongCourses({courseCount, courseStarts}: LoopGraph, values: Floa
   }
 }
 
-/** Replaces each value with an exponentially weighted mean over the nodes above and below it in x. */
-function smoothVertically(
+/**
+ * Returns each node's sum of `values` over the nodes at its x, and the sum of their weights. The weights decay
+ * from its own course downward if `step` is 1, and upward if it is -1.
+ */
+function sumVertically(
   {loopCount, courseCount, courseStarts}: LoopGraph,
   x: Float32Array,
   values: Float32Array,
-): void {
+  step: number,
+): {sums: Float32Array; weights: Float32Array} {
+  const sums = values.slice();
   const weights = new Float32Array(loopCount).fill(1);
-  const accumulateCourse = (courseIndex: number, sourceCourseIndex: number): void => {
+  for (let count = 1; count < courseCount; count++) {
+    const courseIndex = step > 0 ? count : courseCount - 1 - count;
     const direction = getCourseDirection(courseIndex);
-    const firstSourceIndex = courseStarts[sourceCourseIndex];
-    let sourceIndex = courseStarts[sourceCourseIndex + 1] - 1;
+    const firstSourceIndex = courseStarts[courseIndex - step];
+    let sourceIndex = courseStarts[courseIndex - step + 1] - 1;
     for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
       while (
         sourceIndex > firstSourceIndex &&
@@ -47,25 +54,42 @@ function smoothVertically(
       ) {
         sourceIndex--;
       }
-      values[loopIndex] += values[sourceIndex] * WALE_DECAY;
+      sums[loopIndex] += sums[sourceIndex] * WALE_DECAY;
       weights[loopIndex] += weights[sourceIndex] * WALE_DECAY;
     }
-  };
-  for (let index = 1; index < courseCount; index++) accumulateCourse(index, index - 1);
-  for (let index = courseCount - 2; index >= 0; index--) accumulateCourse(index, index + 1);
-  for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) values[loopIndex] /= weights[loopIndex];
+  }
+  return {sums, weights};
 }
 
-/** Estimates rotations from x alone. It finds the large-scale waves, on which relaxation converges slowly. */
-export function estimateRotations({graph, waleGauge, x: {values: x}, sines}: StitchMesh): void {
-  const {loopCount, children} = graph;
+/**
+ * Estimates rotations from how the wales would lean if all stitches were equally wide. This finds the
+ * large-scale waves, on which relaxation converges slowly.
+ */
+export function estimateRotations({graph, waleGauge, sines}: StitchMesh): void {
+  const {loopCount, courseCount, courseStarts, children} = graph;
+  const x = createSpringField(graph);
+  for (let index = 0; index < courseCount; index++) {
+    x.courseDeltas.fill(
+      getCourseDirection(index) * STITCH_WIDTH,
+      courseStarts[index],
+      courseStarts[index + 1],
+    );
+  }
+  x.waleDeltas.set(waleGauge.leans);
+  integrateCourses(graph, x);
   const tangents = new Float32Array(loopCount);
+  const centres = x.values.slice();
   waleGauge.leans.forEach((restLean, loopIndex) => {
-    tangents[loopIndex] = (x[loopIndex] + restLean - x[children[loopIndex]]) / STITCH_HEIGHT;
+    const lean = x.values[children[loopIndex]] - x.values[loopIndex];
+    tangents[loopIndex] = (restLean - lean) / STITCH_HEIGHT;
+    centres[loopIndex] += lean / 2;
   });
-  smoothVertically(graph, x, tangents);
-  for (let loopIndex = 0; loopIndex < loopCount; loopIndex++)
-    sines[loopIndex] = getLimitedSine(tangents[loopIndex]);
+  const below = sumVertically(graph, centres, tangents, 1);
+  const above = sumVertically(graph, centres, tangents, -1);
+  for (let index = 0; index < loopCount; index++) {
+    const sum = below.sums[index] + above.sums[index] - tangents[index];
+    sines[index] = getLimitedSine(sum / (below.weights[index] + above.weights[index] - 1));
+  }
   smoothAlongCourses(graph, sines);
 }
 

@@ -1,14 +1,13 @@
 // The closest points of two segments, on flat arrays.
 
-/** Floats per segment: its centre, then the vector from its centre to its end. */
-export const SEGMENT_STRIDE = 6;
+/** Floats per segment: its centre, the vector from its centre to its end, and that vector's squared length. */
+export const SEGMENT_STRIDE = 7;
 
 /** Keeps the divisions finite for parallel and zero-length segments. */
 const EPSILON = 1e-6;
 
-/** Parameters are in [-1, 1]; (x, y, z) leads from the second to the first. */
+/** Parameters are in [-1, 1], and (x, y, z) leads from the second segment to the first. */
 export interface Approach {
-  distance: number;
   firstT: number;
   secondT: number;
   x: number;
@@ -20,31 +19,43 @@ function clampParameter(t: number): number {
   return t > 1 ? 1 : t < -1 ? -1 : t;
 }
 
-/** `first` and `second` are offsets into `segments`. */
-export function findApproach(segments: Float32Array, first: number, second: number, result: Approach): void {
-  const offsetX = segments[first] - segments[second];
-  const offsetY = segments[first + 1] - segments[second + 1];
-  const offsetZ = segments[first + 2] - segments[second + 2];
-  const firstX = segments[first + 3];
-  const firstY = segments[first + 4];
-  const firstZ = segments[first + 5];
-  const secondX = segments[second + 3];
-  const secondY = segments[second + 4];
-  const secondZ = segments[second + 5];
-  const firstSquared = firstX * firstX + firstY * firstY + firstZ * firstZ + EPSILON;
-  const secondSquared = secondX * secondX + secondY * secondY + secondZ * secondZ + EPSILON;
+/** Returns whether two segments come within maxDistance, and if so writes where to `result`. */
+export function findApproach(
+  geometry: Float32Array,
+  firstIndex: number,
+  secondIndex: number,
+  maxDistance: number,
+  result: Approach,
+): boolean {
+  const first = firstIndex * SEGMENT_STRIDE;
+  const second = secondIndex * SEGMENT_STRIDE;
+  const offsetX = geometry[first] - geometry[second];
+  const offsetY = geometry[first + 1] - geometry[second + 1];
+  const offsetZ = geometry[first + 2] - geometry[second + 2];
+  const firstX = geometry[first + 3];
+  const firstY = geometry[first + 4];
+  const firstZ = geometry[first + 5];
+  const secondX = geometry[second + 3];
+  const secondY = geometry[second + 4];
+  const secondZ = geometry[second + 5];
+  const firstSquared = geometry[first + 6] + EPSILON;
+  const secondSquared = geometry[second + 6] + EPSILON;
   const product = firstX * secondX + firstY * secondY + firstZ * secondZ;
   const firstOffset = firstX * offsetX + firstY * offsetY + firstZ * offsetZ;
   const secondOffset = secondX * offsetX + secondY * offsetY + secondZ * offsetZ;
   const lineT =
     (product * secondOffset - firstOffset * secondSquared) /
     (firstSquared * secondSquared - product * product);
-  const secondT = (result.secondT = clampParameter(
-    (product * clampParameter(lineT) + secondOffset) / secondSquared,
-  ));
-  const firstT = (result.firstT = clampParameter((product * secondT - firstOffset) / firstSquared));
-  const x = (result.x = offsetX + firstX * firstT - secondX * secondT);
-  const y = (result.y = offsetY + firstY * firstT - secondY * secondT);
-  const z = (result.z = offsetZ + firstZ * firstT - secondZ * secondT);
-  result.distance = Math.sqrt(x * x + y * y + z * z);
+  const secondT = clampParameter((product * clampParameter(lineT) + secondOffset) / secondSquared);
+  const firstT = clampParameter((product * secondT - firstOffset) / firstSquared);
+  const x = offsetX + firstX * firstT - secondX * secondT;
+  const y = offsetY + firstY * firstT - secondY * secondT;
+  const z = offsetZ + firstZ * firstT - secondZ * secondT;
+  if (x * x + y * y + z * z > maxDistance * maxDistance) return false;
+  result.firstT = firstT;
+  result.secondT = secondT;
+  result.x = x;
+  result.y = y;
+  result.z = z;
+  return true;
 }

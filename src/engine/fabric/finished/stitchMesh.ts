@@ -1,6 +1,7 @@
 import type {LoopGraph} from '../loopGraph';
 import {createSpringField, type SpringField} from '../springField';
 import {measureCourseGauge, type CourseGauge} from './courseGauge';
+import {flareCourses} from './flare';
 import {computeRelief, type Relief} from './relief';
 import {measureWaleGauge, type WaleGauge} from './waleGauge';
 
@@ -22,10 +23,12 @@ export interface StitchMesh {
 /** Returns a mesh with its relief and rest lengths, and every node at x=0, y=0. */
 export function createStitchMesh(graph: LoopGraph): StitchMesh {
   const relief = computeRelief(graph);
+  const courseGauge = measureCourseGauge(graph, relief);
+  flareCourses(graph, courseGauge);
   return {
     graph,
     relief,
-    courseGauge: measureCourseGauge(graph, relief),
+    courseGauge,
     waleGauge: measureWaleGauge(graph, relief),
     x: createSpringField(graph, SHEAR_WEIGHT),
     y: createSpringField(graph),

@@ -11,7 +11,7 @@ const EYELET_HEIGHT = 5.8;
 const CROSSING_RISE = 0.4;
 const DECREASE_RISE = 0.9;
 
-const MIN_STITCH_HEIGHT = 4.25;
+const MIN_STITCH_HEIGHT = 4.35;
 const MIN_RIDGE_HEIGHT = 3.5;
 const MIN_EYELET_HEIGHT = 5.1;
 const MIN_CROSSING_RISE = 0.25;
@@ -21,11 +21,11 @@ const MIN_RISE_PER_LAYER = 0.22;
 const MIN_RISE_PER_DIVE = 0.35;
 
 /** Leaning legs lie closer together, so lean beyond each threshold adds to the least rise. */
-const FREE_LEAN = 1.4;
-const RISE_PER_LEAN = 0.44;
+const FREE_LEAN = 1;
+const RISE_PER_LEAN = 0.38;
 const CROSSING_RISE_PER_LEAN = 0.7;
 const LONG_LEAN = MIN_STITCH_WIDTH;
-const RISE_PER_LONG_LEAN = 0.8;
+const RISE_PER_LONG_LEAN = 0.85;
 
 /** The top loop of a single decrease is the more upright of the two. By layer. */
 const DECREASE_LEAN_FACTORS = [0.7, 1.3];

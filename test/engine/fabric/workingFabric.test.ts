@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+
+import {LOOP_SPACING, NEEDLE_HEIGHT, NEEDLE_RADIUS, YARN_RADIUS} from '@engine/dimensions';
+import {getLoopStartIndex, listLoops} from '@engine/fabric/fabricStrand';
+import {buildLoopGraph, getCourseDirection, NO_LOOP} from '@engine/fabric/loopGraph';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
+import {buildWorkingFabric, writeLiveCourse, type WorkingFabric} from '@engine/fabric/workingFabric';
+import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
+import {getControlPoints, sampleCentreline} from '@engine/strand';
+import {POINT_STRIDE} from '@engine/types';
+
+import {createRandomChart, getValidChartArbitrary} from '../../support/randomCharts';
+import {getYarnClearance} from '../../support/yarn/clearance';
+import {findMisreadStitches} from '../../support/yarn/stitchReading';
+import {SPECIAL_CHARTS} from './fixtures';
+
+const texture = buildWorkingFabric(
+  buildLoopGraph(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
+);
+const lace = buildWorkingFabric(buildLoopGraph(createRandomChart({seed: 2, width: 20, height: 10})));
+
+/** The piece at the moment when courseIndex is on the needle. */
+function getStrandAtCourse(fabric: WorkingFabric, courseIndex: number) {
+  const {graph, strand} = fabric;
+  const points = strand.points.slice();
+  const pointCount = getLoopStartIndex(graph, courseIndex, graph.courseStarts[courseIndex + 1]);
+  writeLiveCourse(
+    fabric,
+    courseIndex,
+    points,
+    getLoopStartIndex(graph, courseIndex, graph.courseStarts[courseIndex]),
+  );
+  return {...strand, points, pointCount, endIndex: pointCount - 1};
+}
+
+function listGaps({graph: {courseIndices, children}, nodeX}: WorkingFabric) {
+  return [...courseIndices].flatMap((courseIndex, index) =>
+    courseIndex === courseIndices[index + 1]
+      ? {
+          width: (nodeX[index + 1] - nodeX[index]) * getCourseDirection(courseIndex),
+          isInDecrease: children[index] !== NO_LOOP && children[index] === children[index + 1],
+        }
+      : [],
+  );
+}
+
+/** The head points of a live course, relative to the needle's axis above each loop's node. */
+function listLiveHeadPoints(fabric: WorkingFabric, courseIndex: number) {
+  const points = getControlPoints(getStrandAtCourse(fabric, courseIndex));
+  const axisY = fabric.courseY[courseIndex] + NEEDLE_HEIGHT;
+  return listLoops(fabric.graph).flatMap(({rowIndex, startIndex}, loopIndex) =>
+    rowIndex === courseIndex - 1
+      ? points
+          .slice(startIndex + ENTRY_PORT_INDEX + 1, startIndex + EXIT_PORT_INDEX)
+          .map(([x, y, z]) => [x - fabric.nodeX[loopIndex], y - axisY, z])
+      : [],
+  );
+}
+
+describe.each(SPECIAL_CHARTS)('%s', (_, grid) => {
+  const fabric = buildWorkingFabric(buildLoopGraph(grid));
+  const centrelines = Array.from(fabric.courseY, (_y, courseIndex) =>
+    sampleCentreline([getStrandAtCourse(fabric, courseIndex)]),
+  );
+
+  test('the yarn is clear of itself after every row', () => {
+    expect(Math.min(...centrelines.map(({points}) => getYarnClearance(points)))).toBeGreaterThan(1.3);
+  });
+
+  test('the rows worked so far read back after every row', () => {
+    const loops = listLoops(fabric.graph);
+    expect(
+      centrelines.flatMap((centreline, height) => findMisreadStitches({...grid, height}, centreline, loops)),
+    ).toEqual([]);
+  });
+});
+
+describe('random charts', () => {
+  const grids = fc.sample(getValidChartArbitrary({maxWidth: 24, maxHeight: 8}), {seed: 3, numRuns: 20});
+
+  test.each(grids)('$width×$height is clear of itself', grid => {
+    const {strand} = buildWorkingFabric(buildLoopGraph(grid));
+    expect(getYarnClearance(sampleCentreline([strand]).points)).toBeGreaterThan(1.2);
+  });
+
+  test.each(grids)('$width×$height reads back', grid => {
+    const {graph, strand} = buildWorkingFabric(buildLoopGraph(grid));
+    expect(findMisreadStitches(grid, sampleCentreline([strand]), listLoops(graph))).toEqual([]);
+  });
+});
+
+test('knits and purls leave a margin for the deformation of playback', () => {
+  expect(getYarnClearance(sampleCentreline([texture.strand]).points)).toBeGreaterThan(1.75);
+});
+
+test('knits and purls lie on a regular grid', () => {
+  for (const {width} of listGaps(texture)) expect(width).toBeCloseTo(LOOP_SPACING);
+  texture.courseY.forEach((y, courseIndex) => expect(y).toBeCloseTo(courseIndex * COURSE_HEIGHT));
+});
+
+test('adjacent nodes are at least LOOP_SPACING apart', () => {
+  expect(Math.min(...listGaps(lace).map(({width}) => width))).toBeCloseTo(LOOP_SPACING);
+});
+
+test('the parents of a decrease are exactly LOOP_SPACING apart', () => {
+  const gaps = listGaps(lace).filter(({isInDecrease}) => isInDecrease);
+  expect(Math.max(...gaps.map(({width}) => width))).toBeCloseTo(LOOP_SPACING);
+});
+
+test('live loops lie snugly on the needle', () => {
+  const radii = listLiveHeadPoints(lace, 3).map(([, y, z]) => Math.hypot(y, z).toFixed(2));
+  expect(new Set(radii)).toEqual(new Set([(NEEDLE_RADIUS + YARN_RADIUS).toFixed(2)]));
+});
+
+test.each([2, 3])('the live loops of course %i have their +x leg in front', courseIndex => {
+  expect(new Set(listLiveHeadPoints(lace, courseIndex).map(([x, , z]) => Math.sign(x * z)))).toEqual(
+    new Set([1]),
+  );
+});
+
+test('a live loop has the ply phase of the closed loop', () => {
+  const isDistance = (_: number, offset: number) => offset % POINT_STRIDE === 3;
+  expect(getStrandAtCourse(lace, 3).points.filter(isDistance)).toEqual(lace.strand.points.filter(isDistance));
+});
