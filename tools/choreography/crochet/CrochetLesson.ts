@@ -3,7 +3,8 @@ import {addVectors, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import {convertToPosition, HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetBuilder} from './controls';
-import {Crocheter} from './Crocheter';
+import {Crocheter, SEAT_DEPTH} from './Crocheter';
+import {aimHook, HOOK_DIRECTIONS} from './hookPoses';
 import {MIN_LOOP_DEPTH} from './HookRig';
 import type {Movement, Subject} from './stitchMovements';
 import type {Stitch} from './stitchPaths';
@@ -15,14 +16,17 @@ const WORKING_SPEED = 2.6;
 /** A view of the point at `offset` from the hook's throat, the stitch's foot or the middle of its post. */
 type Shot = Pick<View, 'radius' | 'yaw' | 'pitch'> & {anchor: 'hook' | 'foot' | 'post'; offset: Vec3};
 
-const SHOTS: Record<Subject | 'topEdge' | 'wholeStitch' | 'swatch', Shot> = {
-  topEdge: {anchor: 'foot', offset: [2, 4, 0], radius: 19, yaw: -0.35, pitch: 0.85},
+type ShotName = Subject | 'topEdge' | 'wholeStitch' | 'swatch' | 'result';
+
+const SHOTS: Record<ShotName, Shot> = {
+  topEdge: {anchor: 'foot', offset: [2, 4, 0], radius: 19, yaw: -0.35, pitch: 1.02},
   hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.4},
   behindWork: {anchor: 'foot', offset: [1, 2, -4], radius: 17, yaw: -0.75, pitch: 1},
   yarnOver: {anchor: 'hook', offset: [3, -2, 0], radius: 18, yaw: -0.35, pitch: 0.7},
   loops: {anchor: 'hook', offset: [4, 0, 2], radius: 19, yaw: -0.2, pitch: 0.45},
   wholeStitch: {anchor: 'post', offset: [2, 1, 0], radius: 24, yaw: -0.2, pitch: 0.5},
   swatch: {anchor: 'post', offset: [6, -3, 0], radius: 31, yaw: 0, pitch: 0.4},
+  result: {anchor: 'post', offset: [10, -1, 0], radius: 31, yaw: 0, pitch: 0.6},
 };
 
 /** Divides crochet movements into a lesson's steps and directs its view. */
@@ -37,7 +41,7 @@ export class CrochetLesson {
     this.work = this.crocheter.work;
   }
 
-  getView(stitch: Stitch, shotName: keyof typeof SHOTS): View {
+  getView(stitch: Stitch, shotName: ShotName): View {
     const {anchor, offset, radius, yaw, pitch} = SHOTS[shotName];
     const [x, y, z] = stitch.shape.crown;
     const anchors = {
@@ -64,11 +68,16 @@ export class CrochetLesson {
   }
 
   /** A step that colours the `strands` that `stitch` will be worked under. */
-  showStrands(stepId: string, stitch: Stitch, strands: RestingSection[]): void {
+  showStrands(
+    stepId: string,
+    stitch: Stitch,
+    strands: RestingSection[],
+    shotName: ShotName = 'topEdge',
+  ): void {
     this.builder.beginStep(stepId);
     this.builder.settleYarn({durationMs: 300});
     strands.forEach(({section}) => this.builder.yarn.setRole(section, 'oldLoop'));
-    this.holdView(this.getView(stitch, 'topEdge'));
+    this.holdView(this.getView(stitch, shotName));
   }
 
   /** Makes `stitch` slowly, in one step for each movement. */
@@ -105,6 +114,9 @@ export class CrochetLesson {
     this.builder.beginStep('result');
     this.builder.yarn.setRole(this.work.live.loop, null);
     strands.forEach(({section}) => this.builder.yarn.setRole(section, 'newLoop'));
+    this.crocheter.queueChanges({
+      hook: aimHook(this.crocheter.rig.getPoint(SEAT_DEPTH), SEAT_DEPTH, HOOK_DIRECTIONS.reveal),
+    });
     this.holdView(view);
   }
 

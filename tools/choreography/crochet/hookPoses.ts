@@ -19,6 +19,8 @@ export const HOOK_DIRECTIONS = {
   insert: {yaw: 1.25, pitch: 0.1},
   /** Down into the middle of a top V. */
   insertBackLoop: {yaw: 1.25, pitch: 0.6},
+  /** With the handle clear of the finished stitches. */
+  reveal: {yaw: 0.1, pitch: 0.3},
 } satisfies Record<string, HookDirection>;
 
 /** The throat faces up and slightly toward the crocheter. */

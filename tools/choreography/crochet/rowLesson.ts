@@ -50,6 +50,6 @@ export function buildRowLesson({
   for (let index = 1; index <= repeatCount; index++) {
     lesson.workStitch(stitches[index], getMovements([tops[index]]));
   }
-  lesson.showResult(lesson.getTops(stitches), lesson.getView(stitches[repeatCount], 'swatch'));
+  lesson.showResult(lesson.getTops(stitches), lesson.getView(stitches[repeatCount], 'result'));
   return lesson.builder.buildClip();
 }
