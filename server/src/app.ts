@@ -1,10 +1,11 @@
 import {mkdir} from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import {fastify, type FastifyInstance} from 'fastify';
+import type {Pool} from 'pg';
 import {RequestError} from '@services/gallery/errorCodes';
 import {runCleanup} from './cleanup';
 import type {Config} from './config';
-import {openDatabase, type Database} from './database/connection';
+import {createDatabase, createPool, type Database} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {handleError} from './http/errorHandler';
 import {RequestLogController} from './http/RequestLogController';
@@ -19,6 +20,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     config: Config;
     database: Database;
+    pool: Pool;
   }
 }
 
@@ -35,14 +37,13 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
     requestTimeout: 30_000,
     frameworkErrors: handleError,
   });
-  const database = openDatabase(config.databaseUrl, reason =>
-    app.log.warn({reason}, 'Database connection lost'),
-  );
+  const pool = createPool(config.databaseUrl, reason => app.log.warn({reason}, 'Database connection lost'));
+  const database = createDatabase(pool);
   try {
     await mkdir(config.imageDirectory, {recursive: true});
     await migrateDatabase(database);
   } catch (error) {
-    await database.destroy();
+    await pool.end();
     throw error;
   }
 
@@ -53,7 +54,7 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
   }, CLEANUP_INTERVAL_MS);
   app.addHook('onClose', async () => {
     clearInterval(cleanupTimer);
-    await database.destroy();
+    await pool.end();
   });
   // A connection that is busy when shutdown starts would otherwise stay open for the keep-alive timeout.
   app.addHook('preClose', async () => {
@@ -62,6 +63,7 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
 
   app.decorate('config', config);
   app.decorate('database', database);
+  app.decorate('pool', pool);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(new RequestError('notFound'), request, reply));
 

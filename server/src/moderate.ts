@@ -1,11 +1,11 @@
 import {parseConfig} from './config';
-import {openDatabase} from './database/connection';
+import {createDatabase, createPool} from './database/connection';
 import {exitWithError} from './exitWithError';
 import {runModerationCommand} from './moderationCommand';
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
-  const database = openDatabase(config.databaseUrl, console.error);
+  const database = createDatabase(createPool(config.databaseUrl, console.error));
   for (const line of await runModerationCommand(database, config.imageDirectory, process.argv.slice(2))) {
     console.log(line);
   }

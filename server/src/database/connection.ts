@@ -25,7 +25,7 @@ export interface Tables {
 export type Database = Kysely<Tables>;
 
 /** The pool replaces a lost connection on the next query and passes the cause to `onConnectionError`. */
-export function openDatabase(databaseUrl: string, onConnectionError: (message: string) => void): Database {
+export function createPool(databaseUrl: string, onConnectionError: (message: string) => void): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
@@ -39,5 +39,9 @@ export function openDatabase(databaseUrl: string, onConnectionError: (message: s
   pool.on('error', handleError);
   pool.on('acquire', client => client.on('error', handleError));
   pool.on('release', (_error, client) => client.off('error', handleError));
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({dialect: new PostgresDialect({pool}), plugins: [new CamelCasePlugin()]});
 }

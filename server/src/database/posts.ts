@@ -1,10 +1,10 @@
-import {sql, type SelectQueryBuilder} from 'kysely';
-import {PAGE_SIZE} from '@services/gallery/limits';
+import {sql} from 'kysely';
 import type {PostFields} from '@services/gallery/postFields';
 import type {GalleryPost} from '@services/gallery/schemas';
-import type {Credentials} from './authors';
-import type {Database, Tables} from './connection';
+import type {Database} from './connection';
 import {cancelImageDeletion} from './imageDeletions';
+
+export const CREATED_AT_AS_ISO = `to_char(posts.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export const POST_COLUMNS = [
   'posts.id',
@@ -13,42 +13,14 @@ export const POST_COLUMNS = [
   'nickname',
   'caption',
   'imageKey',
-  sql<string>`to_char(posts.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as('createdAt'),
+  sql.raw<string>(CREATED_AT_AS_ISO).as('createdAt'),
   'status',
 ] as const;
-
-interface PageFilter {
-  lessonId: string;
-  before: Date | undefined;
-  /** Posts that the caller reported are omitted. A wrong secret yields an empty page. */
-  caller: Credentials | undefined;
-}
 
 interface PostValues extends PostFields {
   authorId: string;
   imageKey: string;
   idempotencyKey: string | undefined;
-}
-
-export function buildPageQuery(
-  database: Database,
-  {lessonId, before, caller}: PageFilter,
-): SelectQueryBuilder<Tables, 'posts', GalleryPost> {
-  let query = database
-    .selectFrom('posts')
-    .select(POST_COLUMNS)
-    .where('lessonId', '=', lessonId)
-    .where('status', '<>', 'hidden');
-  if (before !== undefined) {
-    query = query.where('posts.createdAt', '<', before);
-  }
-  if (caller !== undefined) {
-    query = query.where(sql<boolean>`
-      not exists (select from reports where post_id = posts.id and reporter_id = ${caller.authorId})
-      and not exists (select from authors where id = ${caller.authorId} and secret_hash <> ${caller.secretHash})
-    `);
-  }
-  return query.orderBy('posts.createdAt', 'desc').limit(PAGE_SIZE);
 }
 
 /**

@@ -1,3 +1,5 @@
+import {createReadStream} from 'node:fs';
+import {buffer as readStream} from 'node:stream/consumers';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
 import {RequestError} from '@services/gallery/errorCodes';
@@ -17,12 +19,13 @@ const limitConcurrency = pLimit(2);
 sharp.cache(false);
 
 /** Re-encodes an uploaded JPEG upright, in sRGB and without metadata. Throws a `RequestError` for any other input. */
-export async function encodeImage(upload: Buffer): Promise<EncodedImage> {
+export async function encodeImage(uploadPath: string): Promise<EncodedImage> {
   // Checked first so that sharp's other decoders (SVG, TIFF, HEIF) never parse an upload.
-  if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+  const signature = await readStream(createReadStream(uploadPath, {end: JPEG_SIGNATURE.length - 1}));
+  if (!signature.equals(JPEG_SIGNATURE)) {
     rejectImage();
   }
-  const source = sharp(upload, {autoOrient: true, limitInputPixels: false});
+  const source = sharp(uploadPath, {autoOrient: true, limitInputPixels: false});
   const {width, height} = await source.metadata().catch(rejectImage);
   if (width * height > MAX_PIXEL_COUNT) {
     throw new RequestError('tooManyPixels');

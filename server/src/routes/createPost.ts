@@ -27,10 +27,10 @@ export async function handleCreatePost(request: FastifyRequest, reply: FastifyRe
   const upload = await readUpload(request);
   assertSameAuthor(authorId, upload.fields.authorId);
   const fields = parsePostFields(upload.fields);
-  if (upload.image === undefined) {
+  if (upload.imagePath === undefined) {
     throw new RequestError('invalidImage');
   }
-  const image = await encodeImage(upload.image);
+  const image = await encodeImage(upload.imagePath);
 
   // The files are written before the row, so a visible post always has its image. They are not
   // deleted here when the insert throws: its commit may have succeeded without an acknowledgement.

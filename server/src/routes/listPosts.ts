@@ -1,7 +1,7 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {parseInput} from '@services/gallery/errorCodes';
 import {lessonIdSchema, timestampSchema, type GalleryPost} from '@services/gallery/schemas';
-import {buildPageQuery} from '../database/posts';
+import {listPosts} from '../database/postPage';
 import {parseCredentials, verifyCredentials} from '../http/authentication';
 
 const cursorSchema = timestampSchema.transform(timestamp => new Date(timestamp)).optional();
@@ -13,7 +13,7 @@ export async function handleListPosts(
   const lessonId = parseInput(lessonIdSchema, request.params.lessonId, 'unknownLesson');
   const before = parseInput(cursorSchema, request.query.before, 'invalidRequest');
   const caller = request.headers.authorization === undefined ? undefined : parseCredentials(request);
-  const posts = await buildPageQuery(request.server.database, {lessonId, before, caller}).execute();
+  const posts = await listPosts(request.server.pool, {lessonId, before, caller});
   // The page query checks the secret, so only an empty page needs a second round trip.
   if (caller !== undefined && posts.length === 0) {
     await verifyCredentials(request.server.database, caller);

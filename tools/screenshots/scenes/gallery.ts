@@ -103,7 +103,7 @@ export const scenes: Scene[] = [
     async arrange(app) {
       await submitPhoto(app);
       await app.page
-        .getByTestId('post-grid')
+        .getByRole('button', {name: app.t('gallery:photoLabel', {nickname: 'sample-maker'})})
         .locator('img')
         .first()
         .evaluate((image: HTMLImageElement) => image.decode());
