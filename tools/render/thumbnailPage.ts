@@ -18,13 +18,15 @@ import type {Appearance, SceneFrame} from '@renderer/types';
 import {SCENE_COLORS, YARN_COLORS} from '@styles/sceneColors';
 import {mixColors} from '@styles/themeColors';
 
+import {THUMBNAIL_MOMENTS} from './thumbnailMoments';
+
 const WIDTH = 960;
 const HEIGHT = 720;
 const SUPERSAMPLING = 1.5;
 const WEBP_QUALITY = 0.72;
 
 /** The part of a swatch's bounds that its thumbnail shows, which leaves out the edges. */
-const SWATCH_CROP = 0.76;
+const SWATCH_CROP = 0.72;
 
 const TECHNIQUE_BACKGROUNDS: Appearance['backgroundColors'][] = [
   ['#4F6288', '#242E47'],
@@ -59,8 +61,12 @@ function composeSwatch(lessonId: StitchPatternId): Thumbnail {
 
 function composeTechnique(lessonId: TechniqueLessonId): Thumbnail {
   const motion = loadMotion({lessonId});
+  const [stepId, t] = THUMBNAIL_MOMENTS[lessonId];
+  const stepIndex = getLesson(lessonId).stepIds.indexOf(stepId);
+  if (stepIndex < 0)
+    throw new Error(`lessonId=${lessonId} has no stepId=${stepId}; update THUMBNAIL_MOMENTS`);
   const backgroundColors = TECHNIQUE_BACKGROUNDS[getLesson(lessonId).order % TECHNIQUE_BACKGROUNDS.length];
-  return {frame: motion.computeFrame(motion.stepCount / 2), appearance: {backgroundColors}};
+  return {frame: motion.computeFrame(stepIndex + t), appearance: {backgroundColors}};
 }
 
 /** Returns the thumbnail as a WebP data URL. */

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollContent} from '@components/common/ScrollContent';
+import {View} from 'react-native';
 import {SegmentedControl} from '@components/common/SegmentedControl';
 import {YarnLookPicker} from '@components/looks/YarnLookPicker';
 import type {YarnLook} from '@constants/looks';
@@ -28,7 +28,7 @@ export function FabricPanel({
 }: FabricPanelProps): ReactElement {
   const {t} = useTranslation('player');
   return (
-    <ScrollContent alwaysBounceVertical={false} className="max-w-md gap-2 py-3">
+    <View className="w-full max-w-md grow justify-evenly gap-2 self-center px-4 py-3">
       <SegmentedControl
         label={t('fabric.side')}
         options={SIDES.map(value => ({value, label: t(value)}))}
@@ -37,6 +37,6 @@ export function FabricPanel({
       />
       <YarnLookPicker value={yarnLook} onChange={onYarnLookChange} />
       <YarnColorPicker value={colorName} onChange={onColorChange} />
-    </ScrollContent>
+    </View>
   );
 }

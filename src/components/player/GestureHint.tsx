@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {useTheme} from '@providers/ThemeProvider';
+import {useSceneLayout} from './useSceneLayout';
 
 const GESTURES = [
   {name: 'drag', Icon: Rotate3d},
@@ -18,12 +19,13 @@ const GESTURES = [
 export function GestureHint({onDismiss}: {onDismiss: () => void}): ReactElement {
   const {t} = useTranslation('player');
   const {colors} = useTheme();
+  const {isCompact} = useSceneLayout();
   return (
-    <View className="w-full max-w-md flex-row items-center self-center rounded-2xl bg-overlay py-2.5 pl-2">
-      <View className="flex-1 flex-row gap-1">
+    <View className="w-full max-w-md flex-row items-center self-center rounded-2xl bg-overlay pl-2">
+      <View className="flex-1 flex-row gap-1 py-2">
         {GESTURES.map(({name, Icon}) => (
           <View key={name} className="flex-1 items-center gap-1">
-            <Icon size={20} color={colors.onOverlay} />
+            {!isCompact && <Icon size={20} color={colors.onOverlay} />}
             <AppText variant="caption" color="onOverlay" maxFontSizeMultiplier={1.3} className="text-center">
               {t(`hint.${name}`)}
             </AppText>

@@ -6,13 +6,11 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {Chip} from '@components/common/Chip';
 import type {PlaybackController} from '@store/PlaybackController';
-import {useIsLandscape} from './SceneLayout';
 import {getSliderRange, SLIDER_SCOPES} from './sliderRange';
 import {SpeedSelector} from './SpeedSelector';
 import {StepSlider} from './StepSlider';
 import {TransportControls} from './TransportControls';
-
-const MAX_COMPACT_HEIGHT = 700;
+import {useSceneLayout} from './useSceneLayout';
 
 interface PlayerPanelProps {
   playback: PlaybackController;
@@ -32,23 +30,23 @@ export function PlayerPanel({
 }: PlayerPanelProps): ReactElement {
   const {t} = useTranslation('player');
   const {height, fontScale} = useWindowDimensions();
-  const isLandscape = useIsLandscape();
+  const {isLandscape, isCompact} = useSceneLayout();
   const [scopeIndex, setScopeIndex] = useState(0);
   const scope = SLIDER_SCOPES[scopeIndex];
-  const isCompact = height <= MAX_COMPACT_HEIGHT;
+  const hasSmallText = isCompact && !isLandscape;
   const textHeight = Math.min((isCompact ? 86 : 116) * fontScale, height / 5);
   const spacing = isCompact ? 6 : 12;
 
   return (
     <View
       className="w-full max-w-2xl self-center px-4"
-      style={[{paddingVertical: spacing}, isLandscape && {flex: 1}]}>
-      <View style={isLandscape ? {flex: 1} : {height: textHeight}}>
-        <ScrollView key={caption} persistentScrollbar alwaysBounceVertical={false}>
-          <AppText variant={isCompact ? 'caption' : 'label'} weight="bold" color="accent" isTabular>
+      style={[{paddingVertical: spacing}, isLandscape && {flexGrow: 1}]}>
+      <View style={isLandscape ? {flexGrow: 1, height: 60} : {height: textHeight}}>
+        <ScrollView key={caption} nestedScrollEnabled persistentScrollbar alwaysBounceVertical={false}>
+          <AppText variant={hasSmallText ? 'caption' : 'label'} weight="bold" color="accent" isTabular>
             {heading}
           </AppText>
-          <AppText variant={isCompact ? 'label' : 'body'}>{caption}</AppText>
+          <AppText variant={hasSmallText ? 'label' : 'body'}>{caption}</AppText>
         </ScrollView>
       </View>
       <View className="flex-row items-center gap-1">

@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
-const SIDE_PANEL_WIDTH = 340;
+import {SIDE_PANEL_WIDTH, useSceneLayout} from './useSceneLayout';
 
 const styles = StyleSheet.create({
   overlay: {position: 'absolute', right: 0, padding: 12, gap: 8, pointerEvents: 'box-none'},
@@ -15,14 +14,9 @@ interface SceneLayoutProps {
   panel: ReactNode;
 }
 
-export function useIsLandscape(): boolean {
-  const {width, height} = useWindowDimensions();
-  return width > Math.max(height, 1.6 * SIDE_PANEL_WIDTH);
-}
-
 /** Puts the panel below the scene, or beside it in landscape. The scene keeps its parent in both. */
 export function SceneLayout({scene, topOverlay, bottomOverlay, panel}: SceneLayoutProps): ReactElement {
-  const isLandscape = useIsLandscape();
+  const {isLandscape} = useSceneLayout();
   const insets = useSafeAreaInsets();
   return (
     <View style={{flex: 1, flexDirection: isLandscape ? 'row' : 'column'}}>
@@ -35,9 +29,11 @@ export function SceneLayout({scene, topOverlay, bottomOverlay, panel}: SceneLayo
         className="bg-surface"
         style={[
           {paddingBottom: insets.bottom, paddingRight: insets.right},
-          isLandscape && {width: SIDE_PANEL_WIDTH + insets.right},
+          isLandscape ? {width: SIDE_PANEL_WIDTH + insets.right} : {maxHeight: '56%'},
         ]}>
-        {panel}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{flexGrow: 1}}>
+          {panel}
+        </ScrollView>
       </View>
     </View>
   );

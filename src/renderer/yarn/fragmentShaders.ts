@@ -60,15 +60,15 @@ void main() {
 
   vec3 acrossDirection = normalize(around * plyGradient.x + tangent * plyGradient.y);
   float slope = across * smoothstep(0.0, 0.12 + 3.0 * pliesPerPixel, 1.0 - abs(across));
-  float fibreCount = 24.0 * RADIUS / PLY_COUNT;
-  vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(1.5 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
+  float fibreCount = 36.0 * RADIUS / PLY_COUNT;
+  vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(2.2 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
   vec4 fibre = getNoise(fibreCell, 2.0 * fibreCount * pliesPerPixel);
   vec4 tuft = getNoise(vec2(across * 2.0 - fibreCell.y, 2.0 * fibreCell.y), 4.0 * pliesPerPixel);
   vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * fibre.x * 0.6));
 
   float facing = max(dot(radial, eye), 0.0);
   float exposure = getExposure(radial) * mix(0.58, 1.0, facing) * (1.0 - 0.25 * getFlatness());
-  exposure *= 1.0 - 0.42 * mix(0.2, groove * groove, detail);
+  exposure *= 1.0 - 0.52 * mix(0.2, groove * groove, detail);
   exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 0.5 * tuft.z);
   vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
   float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
@@ -92,7 +92,7 @@ void main() {
   float mask = smoothstep(0.6 * RADIUS, 0.9 * RADIUS, axisDistance) * (1.0 - smoothstep(0.75, 1.0, abs(HALO_COORDINATE)));
 
   float falloff = 1.0 - smoothstep(0.0, HALO_RADIUS, axisDistance);
-  float shadow = 0.45 * min(RADIUS, 1.0) * falloff * (1.0 - dot(radial, KEY_DIRECTION));
+  float shadow = 0.4 * min(RADIUS, 1.0) * falloff * (1.0 - dot(radial, KEY_DIRECTION));
 
   // Seen edge-on, many rows overlap, so distant ones cast no shadow.
   shadow *= 1.0 - getFog(1.6 * viewPosition);
@@ -105,8 +105,9 @@ void main() {
   float backward = getNoise(vec2(4.0 * along - 9.0 * lateral + 3.0 * curl, along), 10.0 * PIXEL_SIZE).z;
   float density = max(1.0 - height / FUZZ_LENGTH, 0.0);
   // Fibres too fine to resolve leave their mean coverage.
-  float fibres = mix(smoothstep(0.1, 0.45, max(forward, backward)), 0.25, smoothstep(0.05, 0.2, PIXEL_SIZE));
-  float fuzz = FUZZ_OPACITY * density * (0.8 * density * density + 0.55 * fibres);
+  float blur = smoothstep(0.04, 0.16, PIXEL_SIZE);
+  float fibres = mix(smoothstep(0.16, 0.42, max(forward, backward)), 0.25, blur);
+  float fuzz = FUZZ_OPACITY * density * (mix(0.4, 0.8, blur) * density * density + 0.65 * fibres);
   // A fringe about a pixel wide antialiases the yarn's outline where there is no multisampling.
   fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 

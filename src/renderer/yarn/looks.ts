@@ -24,7 +24,7 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 3,
     PLY_PITCH: 11,
     GROOVE_DEPTH: 0.2,
-    FIBRE_CONTRAST: 0.68,
+    FIBRE_CONTRAST: 0.6,
     LUSTRE: 0.03,
     FUZZ_OPACITY: 1,
     FUZZ_LENGTH: 0.9,
@@ -46,7 +46,7 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     GROOVE_DEPTH: 0.16,
     FIBRE_CONTRAST: 0.5,
     LUSTRE: 0.12,
-    FUZZ_OPACITY: 0.7,
+    FUZZ_OPACITY: 1,
     FUZZ_LENGTH: 2.1,
   },
   chunky: {
