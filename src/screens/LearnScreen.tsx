@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
 import {EmptyState} from '@components/common/EmptyState';
 import {IconButton} from '@components/common/IconButton';
 import {Screen} from '@components/common/Screen';
@@ -11,11 +11,13 @@ import {LearnToolbar} from '@components/learn/LearnToolbar';
 import {LessonRow} from '@components/learn/LessonRow';
 import {LessonSectionHeading} from '@components/learn/LessonSectionHeading';
 import {useLearn} from '@hooks/useLearn';
+import {useSectionScroll} from '@hooks/useSectionScroll';
 import type {LessonListItem} from '@lessons/lessonList';
 
 export function LearnScreen(): ReactElement {
   const {t} = useTranslation(['learn', 'common']);
-  const {listRef, ...learn} = useLearn();
+  const learn = useLearn();
+  const {visibleKind, scrollToKind, listProps} = useSectionScroll(learn.items);
   const isSearching = learn.query !== null;
 
   function renderItem({item}: {item: LessonListItem}): ReactElement {
@@ -40,14 +42,14 @@ export function LearnScreen(): ReactElement {
       title={t('common:tabs.learn')}
       actions={
         !isSearching && (
-          <IconButton icon={Search} label={t('search.label')} onPress={() => learn.changeQuery('')} />
+          <IconButton icon={Search} label={t('search.label')} onPress={() => learn.setQuery('')} />
         )
       }>
       <LearnToolbar
         query={learn.query}
-        onChangeQuery={learn.changeQuery}
-        kind={learn.visibleKind}
-        onSelectKind={learn.scrollToKind}
+        onChangeQuery={learn.setQuery}
+        kind={visibleKind}
+        onSelectKind={scrollToKind}
       />
       {learn.items.length === 0 ? (
         <EmptyState
@@ -56,16 +58,17 @@ export function LearnScreen(): ReactElement {
           message={t('search.emptyMessage')}
         />
       ) : (
-        <FlashList
-          ref={listRef}
+        // FlashList 2 can throw when its data shrinks, as it does on every search.
+        <FlatList
+          key={isSearching ? 'results' : 'catalog'}
+          {...listProps}
           data={learn.items}
           renderItem={renderItem}
           keyExtractor={item => item.key}
-          getItemType={item => item.type}
+          initialNumToRender={5}
+          maxToRenderPerBatch={3}
+          windowSize={9}
           ListHeaderComponent={isSearching ? null : <ContinueCard onOpen={learn.playLesson} />}
-          maintainVisibleContentPosition={{disabled: true}}
-          viewabilityConfig={{itemVisiblePercentThreshold: 50, minimumViewTime: 50}}
-          onViewableItemsChanged={learn.trackVisibleKind}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
         />

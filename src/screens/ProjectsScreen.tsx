@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
 import {ActionMenu} from '@components/common/ActionMenu';
 import {EmptyState} from '@components/common/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
@@ -42,10 +42,11 @@ export function ProjectsScreen(): ReactElement {
         />
       ) : (
         <>
-          <FlashList
+          {/* FlashList 2 can throw when its data shrinks. */}
+          <FlatList
+            windowSize={5}
             data={summaries}
             keyExtractor={({project}) => project.id}
-            maintainVisibleContentPosition={{disabled: true}}
             contentContainerStyle={{paddingBottom: FLOATING_BUTTON_CLEARANCE}}
             renderItem={({item}) => (
               <ProjectCard

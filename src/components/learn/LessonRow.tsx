@@ -13,7 +13,7 @@ export function LessonRow({lessonIds, columnCount, onOpen}: LessonRowProps): Rea
   return (
     <View className="flex-row gap-3 px-4 pb-3">
       {Array.from({length: columnCount}, (_, index) => (
-        <View key={index} className="flex-1">
+        <View key={lessonIds[index] ?? index} className="flex-1">
           {index < lessonIds.length && <LessonCard lessonId={lessonIds[index]} onOpen={onOpen} />}
         </View>
       ))}

@@ -14,7 +14,7 @@ export function LessonThumbnail({
 }: ViewProps & {lessonId: LessonId}): ReactElement {
   return (
     <View {...viewProps} className={mergeClasses('overflow-hidden bg-tint100', className)}>
-      <Image source={LESSON_THUMBNAILS[lessonId]} recyclingKey={lessonId} style={StyleSheet.absoluteFill} />
+      <Image source={LESSON_THUMBNAILS[lessonId]} style={StyleSheet.absoluteFill} />
       {children}
     </View>
   );

@@ -22,7 +22,7 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
   const secondaryColor = position.isComplete ? 'onPrimary' : 'muted';
   return (
     <View className="w-full max-w-2xl self-center px-4 pt-4">
-      <SwipeToDelete key={project.id} testID={`project-${project.id}`} onDelete={onDelete}>
+      <SwipeToDelete testID={`project-${project.id}`} onDelete={onDelete}>
         <ListCard
           title={project.name}
           caption={formatStatus(t, position)}
