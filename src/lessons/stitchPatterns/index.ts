@@ -14,7 +14,6 @@ export const STITCH_PATTERN_GROUPS = ['basics', 'ribs', 'textures', 'geometric',
 export type StitchPatternGroup = (typeof STITCH_PATTERN_GROUPS)[number];
 
 export interface StitchPatternInfo extends RepeatSize {
-  group: StitchPatternGroup;
   difficulty: Difficulty;
 }
 
@@ -42,12 +41,10 @@ export function getStitchPatternGroup(id: StitchPatternId): StitchPatternGroup {
 }
 
 export function getStitchPatternInfo(id: StitchPatternId): StitchPatternInfo {
-  const repeat = REPEATS[id];
-  return {
-    group: getStitchPatternGroup(id),
-    difficulty: repeat.difficulty,
-    ...getRepeatSize(repeat),
-  };
+  const size = getRepeatSize(REPEATS[id]);
+  // Edges as wide as a repeat count as one: 5 + 7 is stated as 5 + 2.
+  const edgeStitchCount = size.edgeStitchCount % size.repeatStitchCount;
+  return {...size, edgeStitchCount, difficulty: getStitchPatternDifficulty(id)};
 }
 
 export function buildStitchPatternChart(id: StitchPatternId): ChartGrid {
