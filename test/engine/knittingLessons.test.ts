@@ -98,11 +98,11 @@ it('m1l twists the bar, which reverses the sign of a knit link', () => {
 });
 
 it('m1l crosses the right leg of the bar in front, so that it leans left', () => {
-  const [{points, headIndex}] = getRoleCurves(getLessonFrame('m1l', 'drop'), 'oldLoop');
-  const [leftLegZ, rightLegZ] = [points.slice(0, headIndex), points.slice(headIndex)].map(leg =>
-    Math.max(...leg.map(([, , z]) => z)),
-  );
-  expect(rightLegZ).toBeGreaterThan(leftLegZ);
+  const [{points}] = getRoleCurves(getLessonFrame('m1l', 'drop'), 'oldLoop');
+  const middleX = (points[0][0] + points.at(-1)[0]) / 2;
+  const leftLegPoint = points.find(([x]) => x > middleX);
+  const rightLegPoint = points.findLast(([x]) => x < middleX);
+  expect(rightLegPoint[2]).toBeGreaterThan(leftLegPoint[2]);
 });
 
 it('bind-off leaves the first stitch round the second', () => {

@@ -4,6 +4,8 @@ import {addVectors, type Vec3} from '@engine/vec3';
 import {FROM_FRONT, getNeedleArc, Insertion, WESTERN} from '../knitting/Insertion';
 import {aimNeedle, type KnittingStage, type StageLoop} from '../knitting/KnittingStage';
 
+const HOLD_FORCE = 0.06;
+
 export const BACK_LEG_VIEW: View = {x: 1, y: 8, z: -5, radius: 19, yaw: 0.1, pitch: 1.25};
 
 /** The right needle enters a loop behind the left needle, which twists the loop when it is knitted. */
@@ -29,6 +31,22 @@ export class BackLegInsertion extends Insertion {
   }
 
   override openLoops(stage: KnittingStage, _leftWidth: number, backWidth: number): void {
+    stage.shapeLoop(this.loops[0], this.getOpenPath(backWidth), this.getRightPose(0), HOLD_FORCE);
+  }
+
+  override seatWrap(stage: KnittingStage): void {
+    const [x] = this.centre;
+    const seatedPose = aimNeedle([x - 1.5, 19, -2], 8, 0);
+    stage.shapeLoop(this.loops[0], this.getOpenPath(3.4), seatedPose, HOLD_FORCE);
+    stage.moveControls([
+      {right: aimNeedle([x + 3.6, 12.5, -3.5], 25, 0), wrap: {distance: 3, angle: 0.8}},
+      {right: aimNeedle([x + 3, 18, -2.5], 15, 0), wrap: {distance: 3.5, radius: 2.6}},
+      {right: seatedPose, left: {opacity: 1}, wrap: {distance: 5, radius: 2.9, angle: 0.2}},
+    ]);
+  }
+
+  /** From under the right needle, up behind it and over the left needle. */
+  private getOpenPath(backWidth: number): Vec3[] {
     const {centre} = this;
     const ring: Vec3[] = [
       [-0.6, -3.3, 0],
@@ -36,24 +54,6 @@ export class BackLegInsertion extends Insertion {
       [0.4, 4.5, -0.8],
     ];
     const arc = getNeedleArc([centre[0], this.getLeftY(), 0], WESTERN).slice(2);
-    stage.shapeLoop(
-      this.loops[0],
-      [...ring.map(offset => addVectors(centre, offset)), ...arc],
-      this.getRightPose(0),
-      0.06,
-    );
-  }
-
-  override seatWrap(stage: KnittingStage): void {
-    const [x] = this.centre;
-    stage.moveControls([
-      {right: aimNeedle([x + 3.6, 12.5, -3.5], 25, 0), wrap: {distance: 3, angle: 0.8}},
-      {right: aimNeedle([x + 3, 18, -2.5], 15, 0), wrap: {distance: 3.5, radius: 2.6}},
-      {
-        right: aimNeedle([x - 1.5, 19, -2], 8, 0),
-        left: {opacity: 1},
-        wrap: {distance: 5, radius: 2.9, angle: 0.2},
-      },
-    ]);
+    return [...ring.map(offset => addVectors(centre, offset)), ...arc];
   }
 }
