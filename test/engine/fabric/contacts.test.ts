@@ -24,8 +24,9 @@ function createCrossing(gap: number) {
 
 function solveCrossing(gap: number) {
   const strand = createCrossing(gap);
-  const spanGroups = new Int32Array(strand.pointCount - 1).fill(NO_GROUP);
-  new ContactSolver(strand.points, {min: [-10, -10, -10], max: [10, 10, 10]}).solve(spanGroups, 0);
+  const groups = new Int32Array(strand.pointCount - 1).fill(NO_GROUP);
+  const spanGroups = {groupCount: 0, groups, isShielded: new Uint8Array(groups.length)};
+  new ContactSolver(strand.points, {min: [-10, -10, -10], max: [10, 10, 10]}).solve(spanGroups);
   return strand;
 }
 

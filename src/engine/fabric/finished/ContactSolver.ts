@@ -2,14 +2,14 @@
 import {POINT_STRIDE, type Fabric} from '../../types';
 import {findApproach, SEGMENT_STRIDE, type Approach} from './segmentApproach';
 import {SegmentGrid} from './SegmentGrid';
-import {NO_GROUP} from './spanGroups';
+import {NO_GROUP, type SpanGroups} from './spanGroups';
 import {getEndWeight, SplineSegments} from './SplineSegments';
 
 /** Yarn compresses where it crosses. Below MIN_CLEARANCE it is pushed out to REST_CLEARANCE. */
-const MIN_CLEARANCE = 1.28;
-const REST_CLEARANCE = 1.4;
+const MIN_CLEARANCE = 1.3;
+const REST_CLEARANCE = 1.42;
 /** Covers the error of the segments against the spline. A closer pair is measured again on fine chords. */
-const COARSE_CLEARANCE = 1.5;
+const COARSE_CLEARANCE = 1.52;
 const FINE_CHORD_LENGTH = 1.2;
 /** Two points closer than this along the yarn are not a contact. */
 const MIN_YARN_SEPARATION = 3;
@@ -41,10 +41,10 @@ export class ContactSolver {
     this.visitCounts = new Uint8Array(this.segments.count);
   }
 
-  /** Moves the points. Spans of one group, numbered below groupCount, are taken to be clear until one moves. */
-  solve(spanGroups: Int32Array, groupCount: number): void {
+  /** Moves the points. Spans of one group are taken to be clear until one moves. */
+  solve(spanGroups: SpanGroups): void {
     const {grid, neighbours} = this;
-    this.queueContacts(spanGroups, groupCount);
+    this.queueContacts(spanGroups);
     // The queue grows during the loop: a push queues every segment that it moves.
     for (const segmentIndex of this.queue) {
       this.isQueued[segmentIndex] = 0;
@@ -55,26 +55,25 @@ export class ContactSolver {
   }
 
   /** Fills the grid. A whole group is tested before any of it is inserted, so it never meets itself. */
-  private queueContacts(spanGroups: Int32Array, groupCount: number): void {
+  private queueContacts({groupCount, groups, isShielded}: SpanGroups): void {
     const {grid} = this;
     const {count, spanIndices} = this.segments;
     const firstMembers = new Int32Array(groupCount).fill(-1);
     const nextMembers = new Int32Array(count);
-    const ungrouped: number[] = [];
     for (let segmentIndex = 0; segmentIndex < count; segmentIndex++) {
-      const group = spanGroups[spanIndices[segmentIndex]];
-      if (group === NO_GROUP) {
-        ungrouped.push(segmentIndex);
-      } else {
-        nextMembers[segmentIndex] = firstMembers[group];
-        firstMembers[group] = segmentIndex;
-      }
+      const group = groups[spanIndices[segmentIndex]];
+      if (group === NO_GROUP) continue;
+      nextMembers[segmentIndex] = firstMembers[group];
+      firstMembers[group] = segmentIndex;
     }
     for (const firstIndex of firstMembers) {
-      for (let index = firstIndex; index >= 0; index = nextMembers[index]) this.queueIfTouching(index);
+      for (let index = firstIndex; index >= 0; index = nextMembers[index]) {
+        if (!isShielded[spanIndices[index]]) this.queueIfTouching(index);
+      }
       for (let index = firstIndex; index >= 0; index = nextMembers[index]) grid.insert(index);
     }
-    for (const segmentIndex of ungrouped) {
+    for (let segmentIndex = 0; segmentIndex < count; segmentIndex++) {
+      if (groups[spanIndices[segmentIndex]] !== NO_GROUP) continue;
       this.queueIfTouching(segmentIndex);
       grid.insert(segmentIndex);
     }

@@ -6,7 +6,7 @@ import {SEGMENT_STRIDE} from './segmentApproach';
  * Yarn touches across its length, so for some pair of segments at a contact the squared distance between the
  * centres is at most the sum of their squared half lengths and this value. A cell is as wide as that distance.
  */
-const REACH_SQUARED = 2.6;
+const REACH_SQUARED = 2.8;
 const CELL_SIZE = 2.55;
 /** Keeps the adjacent cells of every segment in range, also after it has been pushed outward. */
 const MARGIN = 3 * CELL_SIZE;
@@ -55,7 +55,7 @@ export class SegmentGrid {
     this.insert(segmentIndex);
   }
 
-  /** Writes the inserted segments near a segment to `result`, except the two on each side of it. Returns their count. */
+  /** Writes the inserted segments near a segment to `result`, except those it joins. Returns their count. */
   findNeighbours(segmentIndex: number, result: number[]): number {
     const {geometry, cellHeads, nextSegments, columnCount} = this;
     const offset = segmentIndex * SEGMENT_STRIDE;
@@ -76,7 +76,7 @@ export class SegmentGrid {
           if (planarDistanceSquared > cellSizeSquared) continue;
           const deltaZ = geometry[other + 2] - z;
           if (planarDistanceSquared + deltaZ * deltaZ > reachSquared + geometry[other + 6]) continue;
-          if (otherIndex < segmentIndex - 2 || otherIndex > segmentIndex + 2) result[count++] = otherIndex;
+          if (otherIndex < segmentIndex - 1 || otherIndex > segmentIndex + 1) result[count++] = otherIndex;
         }
       }
     }

@@ -137,18 +137,21 @@ export class SplineSegments {
         continue;
       }
       // A short span is its own chord, moved by half of the spline's bulge.
-      let from = spanIndex * POINT_STRIDE;
-      let to = from + POINT_STRIDE;
-      const end = from + 3;
-      const chordLength = tangents[end];
+      const start = spanIndex * POINT_STRIDE;
+      const end = start + POINT_STRIDE;
+      const offset = segmentIndex * SEGMENT_STRIDE;
+      const chordLength = tangents[start + 3];
       const bulge = chordLength / 16;
-      geometry[segmentIndex * SEGMENT_STRIDE + 6] = (chordLength * chordLength) / 4;
-      for (let offset = segmentIndex * SEGMENT_STRIDE; from < end; from++, to++, offset++) {
-        const origin = points[from];
-        const half = (points[to] - origin) / 2;
-        geometry[offset] = origin + half + (tangents[from] - tangents[to]) * bulge;
-        geometry[offset + 3] = half;
-      }
+      const x = points[start];
+      const y = points[start + 1];
+      const z = points[start + 2];
+      const halfX = (geometry[offset + 3] = (points[end] - x) / 2);
+      const halfY = (geometry[offset + 4] = (points[end + 1] - y) / 2);
+      const halfZ = (geometry[offset + 5] = (points[end + 2] - z) / 2);
+      geometry[offset] = x + halfX + (tangents[start] - tangents[end]) * bulge;
+      geometry[offset + 1] = y + halfY + (tangents[start + 1] - tangents[end + 1]) * bulge;
+      geometry[offset + 2] = z + halfZ + (tangents[start + 2] - tangents[end + 2]) * bulge;
+      geometry[offset + 6] = (chordLength * chordLength) / 4;
       spanIndices[segmentIndex++] = spanIndex;
     }
   }

@@ -10,6 +10,9 @@ import {EYELET_DETOUR, EYELET_FEET} from './shapes';
 const DETOUR_START_OFFSET = 6;
 const DETOUR_END_OFFSET = 2;
 
+/** How far a leg that runs outward pulls the base of the head open. */
+const HEAD_SPREAD = 0.65;
+
 /** How far the strand of a double yarn over hangs below its heads. It must pass under a crossing sinker. */
 const SAG = 0.7;
 const CROSSING_SAG = 2;
@@ -38,6 +41,13 @@ export function writeEyeletFeet(
       point[1] + EYELET_DETOUR[index][1] * detour,
       point[2] + EYELET_DETOUR[index][2] * detour,
     ]);
+    if (parentCounts[children[loopIndex]] === 1) {
+      const headOffset =
+        (startIndex + (side < 0 ? ENTRY_PORT_INDEX + 1 : EXIT_PORT_INDEX - 1)) * POINT_STRIDE;
+      const spread = HEAD_SPREAD * (1 - detour) * side * direction;
+      target.points[headOffset] += target.frames[children[loopIndex] * FRAME_STRIDE + 3] * spread;
+      target.points[headOffset + 1] += target.frames[children[loopIndex] * FRAME_STRIDE + 4] * spread;
+    }
     const pointIndex = side < 0 ? startIndex : startIndex + LOOP_POINT_COUNT - foot.length;
     writeShape(
       target,

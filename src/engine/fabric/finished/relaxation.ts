@@ -7,7 +7,7 @@ import {estimateRotations, fitRotations} from './rotations';
 import type {StitchMesh} from './stitchMesh';
 import {getMinHeight, getMinRise} from './waleGauge';
 
-const ROUND_COUNT = 4;
+const ROUND_COUNT = 3;
 const SWEEPS_PER_ROUND = 3;
 const OVER_RELAXATION = 1.55;
 

@@ -85,12 +85,12 @@ export const PORTS: readonly (readonly PortShape[])[] = [
   ],
   [
     {
-      headWeight: 1.22,
-      headLift: 0.06,
+      headWeight: 1.05,
+      headLift: 0.2,
       footLift: 0.21,
       headLiftPerLean: 0.13,
       footLiftPerLean: -0.1,
-      width: -0.46,
+      width: -0.05,
       swayPerLean: -0.36,
     },
     {
@@ -110,7 +110,7 @@ export const PORTS: readonly (readonly PortShape[])[] = [
       footLift: 0.33,
       headLiftPerLean: -0.19,
       footLiftPerLean: -0.15,
-      width: -0.57,
+      width: -0.15,
       swayPerLean: -0.07,
     },
     {
