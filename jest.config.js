@@ -69,6 +69,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a run compiles React Native when Jest's cache is empty.
   testTimeout: 240_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,

@@ -38,7 +38,7 @@ export class TransactionalStorage implements KeyValueStorage {
 
   remove(key: string): void {
     this.rollBack();
-    this.storage.remove(key);
+    this.removeOrThrow(key);
   }
 
   /** If this throws or the process ends before it returns, no entry takes effect. */
@@ -54,14 +54,20 @@ export class TransactionalStorage implements KeyValueStorage {
   private rollBack(): void {
     if (this.undoLog.size === 0) return;
     // Removals come first, since they free the space that the writes may need.
-    for (const [key, value] of this.undoLog) if (value === null) this.storage.remove(key);
+    for (const [key, value] of this.undoLog) if (value === null) this.removeOrThrow(key);
     for (const [key, value] of this.undoLog) if (value !== null) this.storage.set(key, value);
     this.clearUndoLog();
   }
 
   private clearUndoLog(): void {
-    this.storage.remove(UNDO_LOG_KEY);
+    this.removeOrThrow(UNDO_LOG_KEY);
     this.undoLog.clear();
+  }
+
+  /** MMKV's `remove` does not throw when it fails. */
+  private removeOrThrow(key: string): void {
+    this.storage.remove(key);
+    if (this.storage.getString(key) !== undefined) throw new Error(`Failed to remove key "${key}"`);
   }
 }
 

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, StyleSheet} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
+import {RootStack} from '@navigation/RootStack';
 import {press, renderApp} from '../support/renderApp';
 
 const {insets} = initialWindowMetrics;
@@ -49,4 +50,9 @@ test('the hardware Back button closes a sheet', async () => {
   const [, handleBackPress] = addListenerSpy.mock.lastCall;
   await act(async () => handleBackPress());
   expect(screen.queryByTestId('sheet')).toBeNull();
+});
+
+test.each(['Player', 'ChartEditor'])('a drag across %s does not navigate back', name => {
+  const route = RootStack().props.children.find(({props}) => props.name === name);
+  expect(route.props.options.fullScreenGestureEnabled).toBe(false);
 });

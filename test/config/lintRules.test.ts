@@ -13,7 +13,7 @@ function getRestrictionMessages(filename, code) {
 test.each([
   ['src/chart/a.ts', "import {a} from '@engine/curve';"],
   ['src/components/common/a.tsx', "import {a} from '../../hooks/useSettings';"],
-  ['src/engine/a.ts', "import {Vector3} from 'three';"],
+  ['src/engine/a.ts', "import {GLView} from 'expo-gl';"],
   ['src/store/a.ts', "import {a} from '../../dev/MemoryStorage';"],
   ['src/store/a.ts', "import {a} from '../../tools/inspection';"],
   ['index.ts', "import {a} from './dev/MemoryStorage';"],
@@ -35,6 +35,8 @@ test.each([
   'StyleSheet.absoluteFillObject;',
   "Platform.OS === 'web';",
   '__DEV__;',
+  'Gesture.Pan().onChange(paintCell);',
+  '<Animated.View className="p-4" />;',
   '<Pressable style={() => style} />;',
   '<Text className="font-bold" />;',
   '<Path fill="#ff0000" />;',
@@ -45,6 +47,7 @@ test.each([
 test.each([
   "import type {RootNavigation} from '@navigation/types';",
   "import Plus from 'lucide-react-native/icons/plus';",
+  'Gesture.Pan().runOnJS(true).onChange(paintCell);',
   'Object.values(rowsById).map(getSide);',
 ])('lint accepts in a screen: %s', code => {
   expect(getRestrictionMessages('src/screens/a.tsx', code)).toEqual([]);

@@ -41,6 +41,12 @@ test('a deleted record stays deleted', () => {
   expect(loadState().projects).toEqual(indexById([otherProject]));
 });
 
+test('a deletion that storage ignores is a write failure', () => {
+  jest.spyOn(storage, 'remove').mockReturnValue(false);
+  store.dispatch(projectDeleted(id));
+  expect(store.getState().storageStatus.hasWriteFailure).toBe(true);
+});
+
 test('a relaunch writes nothing', () => {
   const setSpy = jest.spyOn(storage, 'set');
   loadState();

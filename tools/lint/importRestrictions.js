@@ -59,7 +59,8 @@ function getLayerPatterns(layer, layerIndex) {
     message: `src/${layer} must not import the higher layer src/${upperLayer}.`,
   }));
   const platformPackages = {
-    regex: '^(react|expo|three)($|[-/])',
+    // The engine uses the math classes of three.js.
+    regex: layer === 'engine' ? '^(react|expo)($|[-/])' : '^(react|expo|three)($|[-/])',
     message: `src/${layer} must run without React, native modules or GL.`,
   };
   return PURE_LAYERS.includes(layer) ? [...patterns, platformPackages] : patterns;

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatDate} from '@i18n/formatDate';
+import {useTheme} from '@providers/ThemeProvider';
 import type {Backup} from '@storage/backup';
 import type {RestoreSummary} from '@storage/summarizeRestore';
 import {AppText} from '../common/AppText';
@@ -16,7 +18,8 @@ export interface RestoreDialogProps {
 
 /** Both states render the same Dialog, because iOS cannot present a Modal while it dismisses another. */
 export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps): ReactElement | null {
-  const {t, i18n} = useTranslation(['settings', 'common']);
+  const {t} = useTranslation(['settings', 'common']);
+  const {language} = useTheme();
   if (!prompt) return null;
   if ('error' in prompt) {
     return (
@@ -31,11 +34,6 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
   }
 
   const {backup, summary} = prompt;
-  const date = new Date(backup.createdAt).toLocaleDateString(i18n.language, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
   return (
     <Dialog
       isVisible
@@ -46,7 +44,7 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
         {label: t('restore.confirm'), onPress: () => onRestore(backup)},
       ]}>
       <View className="gap-1.5 rounded-xl bg-tint50 px-4 py-3">
-        <SummaryRow label={t('restore.date')} value={date} />
+        <SummaryRow label={t('restore.date')} value={formatDate(backup.createdAt, language)} />
         <SummaryRow label={t('common:tabs.patterns')} value={summary.patternCount} />
         <SummaryRow label={t('common:tabs.projects')} value={summary.projectCount} />
       </View>
