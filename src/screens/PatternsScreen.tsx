@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {EmptyState} from '@components/common/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
@@ -58,13 +57,12 @@ export function PatternsScreen(): ReactElement {
               className="w-full max-w-2xl self-center px-4 pt-3"
             />
           )}
-          <FlashList
+          <FlatList
             data={model.matchingPatterns}
             keyExtractor={pattern => pattern.id}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            // An edited pattern moves to the top, where anchoring to the old first item would hide it.
-            maintainVisibleContentPosition={{disabled: true}}
+            windowSize={5}
             contentContainerStyle={{paddingTop: 4, paddingBottom: FLOATING_BUTTON_CLEARANCE}}
             ListEmptyComponent={<EmptyState illustration="yarn" title={t('noMatches')} />}
             renderItem={({item}) => (

@@ -160,7 +160,7 @@ Joiner = [ \n,-]* ("and" _)?
 // Markers do not change the fabric.
 Marker = ("pm" / "sm" / "slm" / ("place" / "slip") _ "marker") WordEnd { return null; }
 
-Unsupported = UnsupportedWords / !TrailerPart [*()[\]{}] [^,;\n]* { return {kind: 'unclosedRepeat', range: range()}; }
+Unsupported = UnsupportedWords / !TrailerPart [*()[\]{}] [^\n]* { return {kind: 'unclosedRepeat', range: range()}; }
 
 UnsupportedWords = !([ =:-]* (StatementStart / TrailerPart / RepeatVerb / FillExtent)) [^,;.*()[\]{}\n]+
   { return {kind: 'unsupportedStitch', range: range()}; }

@@ -32,11 +32,11 @@ export function InstructionRow({
   const content = (
     <>
       <View className="flex-1 gap-1">
-        <AppText>
+        <AppText lineBreakStrategyIOS="hangul-word">
           <AppText weight="bold" color={isRightSideRow(row.rowIndex) ? 'accent' : 'muted'}>
             {row.label}
           </AppText>
-          {row.text.slice(row.label.length)}
+          {joinLeadingCounts(row.text.slice(row.label.length))}
         </AppText>
         {error ? (
           <AppText variant="label" weight="semibold" color="error">
@@ -70,4 +70,9 @@ export function InstructionRow({
       </View>
     </Pressable>
   );
+}
+
+/** Prevents a line break inside a term such as the Spanish "2 der". */
+function joinLeadingCounts(text: string): string {
+  return text.replace(/([,:[(] ?\d+) /g, '$1\u00a0');
 }

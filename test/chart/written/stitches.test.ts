@@ -48,7 +48,7 @@ test.each([
   ['k5, turn, p5', 'unsupportedStitch', 'turn'],
   ['ssp, k8', 'unsupportedOnRightSide', 'ssp'],
   ['k2, *p2, k2', 'unclosedRepeat', '*p2, k2'],
-  ['k1, (yo, k2tog, k7', 'unclosedRepeat', '(yo'],
+  ['k1, (yo, k2tog, k7', 'unclosedRepeat', '(yo, k2tog, k7'],
   ['k1, p1 across', 'ambiguousRepeat', 'k1, p1 across'],
   ['*k1, p1; rep from * 2 times, k to end', 'ambiguousRepeat', '*k1, p1; rep from * 2 times'],
   ['*k1, p2; rep from * to end', 'repeatMismatch', '*k1, p2; rep from * to end'],
