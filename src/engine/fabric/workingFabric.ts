@@ -24,14 +24,18 @@ const WORKING_STYLE: YarnStyle = {
 
 const LIVE_LEG = [LIVE_PORT, ...LIVE_HEAD];
 
-function createFrames({loopCount, courseStarts}: LoopGraph, {nodeX, courseY}: WorkingLayout): Float32Array {
+function createFrames(
+  {loopCount, courseStarts}: LoopGraph,
+  {nodeX, nodeWidths, courseY}: WorkingLayout,
+): Float32Array {
   const frames = new Float32Array(loopCount * FRAME_STRIDE);
   courseY.forEach((y, courseIndex) => {
     for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
       const offset = loopIndex * FRAME_STRIDE;
       frames[offset] = nodeX[loopIndex];
       frames[offset + 1] = y;
-      frames[offset + 3] = frames[offset + 7] = frames[offset + 11] = 1;
+      frames[offset + 3] = nodeWidths[loopIndex];
+      frames[offset + 7] = frames[offset + 11] = 1;
     }
   });
   return frames;
@@ -47,7 +51,7 @@ export function writeLiveCourse(
   points: Float32Array,
   pointIndex: number,
 ): void {
-  const {graph, nodeX, courseY, strand} = fabric;
+  const {graph, nodeX, nodeWidths, courseY, strand} = fabric;
   const {courseStarts, faces, parentCounts} = graph;
   const direction = getCourseDirection(courseIndex);
   const sourceShift =
@@ -61,8 +65,9 @@ export function writeLiveCourse(
       const point = isFoot ? foot[shapeIndex] : LIVE_LEG[shapeIndex - foot.length];
       const entry = startOffset + shapeIndex * POINT_STRIDE;
       const exit = startOffset + (LOOP_POINT_COUNT - 1 - shapeIndex) * POINT_STRIDE;
-      points[entry] = nodeX[loopIndex] - point[0] * direction;
-      points[exit] = nodeX[loopIndex] + point[0] * direction;
+      const halfWidth = point[0] * direction * (isFoot ? nodeWidths[loopIndex] : 1);
+      points[entry] = nodeX[loopIndex] - halfWidth;
+      points[exit] = nodeX[loopIndex] + halfWidth;
       points[entry + 1] = points[exit + 1] = courseY[courseIndex] + point[1];
       points[entry + 2] = point[2] * (isFoot ? face : -direction);
       points[exit + 2] = point[2] * (isFoot ? face : direction);

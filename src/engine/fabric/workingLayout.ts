@@ -12,7 +12,7 @@ export const COURSE_HEIGHT = 6.4;
 const FREE_LEAN = 2;
 const HEIGHT_PER_LEAN = 0.75;
 /** Legs that pass a neighbouring node run side by side, so lean beyond LOOP_SPACING adds this much more. */
-const HEIGHT_PER_LONG_LEAN = 2;
+const HEIGHT_PER_LONG_LEAN = 3;
 /** By the child's parent count. */
 const STACK_HEIGHTS = [0, 0, 1.2, 2.4];
 const KNEE_HEIGHT = 2;
@@ -26,10 +26,13 @@ const DECREASE_COURSE_STIFFNESS = 6;
 /** Lace that moves loops far sideways is spread wider on the needle, by up to this factor. */
 const MAX_WIDTH_FACTOR = 1.45;
 const WIDTH_FACTOR_PER_LEAN = 0.03;
+const MAX_NODE_WIDTH = 1.8;
 
 export interface WorkingLayout {
   /** By loopIndex. */
   nodeX: Float32Array;
+  /** By loopIndex: the factor by which a node's feet and heads widen to fill the room beside it. */
+  nodeWidths: Float32Array;
   /** By courseIndex. Every node has z=0. */
   courseY: Float32Array;
 }
@@ -115,6 +118,23 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
   }
 }
 
+/** Edge nodes keep their width, which the selvedges depend on. */
+function widenNodes({loopCount, courseCount, courseStarts}: LoopGraph, nodeX: Float32Array): Float32Array {
+  const nodeWidths = new Float32Array(loopCount).fill(1);
+  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
+    for (
+      let loopIndex = courseStarts[courseIndex] + 1;
+      loopIndex < courseStarts[courseIndex + 1] - 1;
+      loopIndex++
+    ) {
+      const x = nodeX[loopIndex];
+      const room = Math.min(Math.abs(nodeX[loopIndex - 1] - x), Math.abs(nodeX[loopIndex + 1] - x));
+      nodeWidths[loopIndex] = Math.min(room / LOOP_SPACING, MAX_NODE_WIDTH);
+    }
+  }
+  return nodeWidths;
+}
+
 function stackCourses(graph: LoopGraph, nodeX: Float32Array): Float32Array {
   const {courseCount, courseStarts, children, faces, parentCounts} = graph;
   const courseY = new Float32Array(courseCount);
@@ -144,5 +164,5 @@ export function computeWorkingLayout(graph: LoopGraph): WorkingLayout {
   );
   const nodeX = packCourses(graph, LOOP_SPACING * widthFactor);
   if (maxLean > LEAN_TOLERANCE) spreadLean(graph, nodeX);
-  return {nodeX, courseY: stackCourses(graph, nodeX)};
+  return {nodeX, nodeWidths: widenNodes(graph, nodeX), courseY: stackCourses(graph, nodeX)};
 }

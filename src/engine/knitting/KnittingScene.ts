@@ -94,23 +94,28 @@ export class KnittingScene {
     this.appendFabricPoint(leftStrand.endIndex);
     strand.startIndex = 1;
     for (let loopIndex = firstLoop; loopIndex <= lastLoop; loopIndex++) {
-      const shapeIndex = strand.pointCount + row.getShapeIndex(loopIndex) - row.getFirstIndex(loopIndex);
+      const footIndex = strand.pointCount + row.getShapeIndex(loopIndex) - row.getFirstIndex(loopIndex);
       this.appendLeftPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
-      if (loopIndex < firstOldLoop) continue;
-      addRoleRange(strand, {
-        role: 'oldLoop',
-        startIndex: shapeIndex + ENTRY_PORT_INDEX - 1,
-        endIndex: shapeIndex + EXIT_PORT_INDEX + 1,
-        strength,
-      });
+      if (loopIndex >= firstOldLoop) this.colourOldLoop(footIndex, strength);
     }
+  }
+
+  /** Colours the legs and head of the appended loop whose first foot point is at footIndex. */
+  colourOldLoop(footIndex: number, strength: number): void {
+    const startIndex = footIndex + ENTRY_PORT_INDEX - 1;
+    addRoleRange(this.strand, {
+      role: 'oldLoop',
+      startIndex,
+      endIndex: footIndex + EXIT_PORT_INDEX + 1,
+      strength,
+    });
   }
 
   /** Appends the points [startIndex, endIndex) of a live loop on the left needle. */
   appendLeftPoints(loopIndex: number, startIndex: number, endIndex: number): void {
     const shapeIndex = this.row.getShapeIndex(loopIndex);
     for (let index = startIndex; index < endIndex; index++) {
-      const offset = this.appendStagePoint(this.row.leftStrand, index, 0, 0);
+      const offset = this.appendStagePoint(this.row.leftStrand, index, 0);
       this.bendLivePoint(offset, index - shapeIndex, 0);
     }
   }
@@ -135,14 +140,14 @@ export class KnittingScene {
   }
 
   /** Appends a point of one of the row's strands, in stage coordinates and moved aside. Returns its offset. */
-  appendStagePoint(source: Strand, pointIndex: number, shiftX: number, shiftY: number): number {
+  appendStagePoint(source: Strand, pointIndex: number, shiftX: number): number {
     const {points} = this.strand;
     const {sideSign, originY} = this.row;
     const sourcePoints = source.points;
     const sourceOffset = pointIndex * POINT_STRIDE;
     const offset = this.strand.pointCount++ * POINT_STRIDE;
     points[offset] = sideSign * sourcePoints[sourceOffset] - this.originX + shiftX;
-    points[offset + 1] = sourcePoints[sourceOffset + 1] - originY + shiftY;
+    points[offset + 1] = sourcePoints[sourceOffset + 1] - originY;
     points[offset + 2] = sideSign * sourcePoints[sourceOffset + 2];
     points[offset + 3] = sourcePoints[sourceOffset + 3];
     return offset;
@@ -166,7 +171,7 @@ export class KnittingScene {
     const {gaps} = this.deformation;
     const shapeIndex = this.row.getShapeIndex(loopIndex);
     for (let index = startIndex; index < endIndex; index++) {
-      const offset = this.appendStagePoint(this.row.rightStrand, index, gaps[1] + gaps[3], 0);
+      const offset = this.appendStagePoint(this.row.rightStrand, index, gaps[1] + gaps[3]);
       this.bendLivePoint(offset, index - shapeIndex, 1);
     }
   }
@@ -174,7 +179,7 @@ export class KnittingScene {
   /** Appends a point exactly where the left strand draws it. */
   private appendFabricPoint(pointIndex: number): void {
     const {points} = this.strand;
-    const offset = this.appendStagePoint(this.row.leftStrand, pointIndex, 0, 0);
+    const offset = this.appendStagePoint(this.row.leftStrand, pointIndex, 0);
     points[offset] = applyGaps(this.deformation, points[offset], points[offset + 1]);
     this.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
   }

@@ -123,14 +123,24 @@ export class WorkingRow {
     this.leftStrand.version++;
   }
 
+  /** Returns where the room that a node fills ends, on its left (side=-1) or its right (side=1). */
+  private getEdgeX(loopIndex: number, side: number): number {
+    return this.getNodeX(loopIndex) + (side * this.fabric.nodeWidths[loopIndex] * LOOP_SPACING) / 2;
+  }
+
   /** Returns the state before newLoop is made. */
   private getRestState(newLoop: number, tipLoop: number): RestState {
     const maxOriginX =
-      newLoop === this.rightStart ? Infinity : this.getNodeX(newLoop - 1) - LOOP_SPACING - REST_GAP;
+      newLoop === this.rightStart ? Infinity : this.getEdgeX(newLoop - 1, -1) - LOOP_SPACING / 2 - REST_GAP;
     if (tipLoop < this.leftStart) return {tipLoop, originX: maxOriginX, gapWidth: 0, cutX: -BEYOND_EDGE_X};
     const originX = this.getNodeX(tipLoop);
-    const cutX = tipLoop === this.rightStart - 1 ? BEYOND_EDGE_X : originX + LOOP_SPACING / 2;
-    return {tipLoop, originX, gapWidth: Math.max(0, originX - maxOriginX), cutX};
+    const cutX = tipLoop === this.rightStart - 1 ? BEYOND_EDGE_X : this.getEdgeX(tipLoop, 1);
+    return {
+      tipLoop,
+      originX,
+      gapWidth: Math.max(0, this.getEdgeX(tipLoop, 1) - LOOP_SPACING / 2 - maxOriginX),
+      cutX,
+    };
   }
 
   private listRestStates(): RestState[] {

@@ -6,8 +6,8 @@ import {POINT_STRIDE, type Frame} from '../types';
 import type {KnittingScene} from './KnittingScene';
 import type {OperationClip} from './operationClips';
 import {getSelvedgePoint, REST_GAP} from './stage';
-import {appendPoint, colourFrom, measureDistances, spreadDistances} from './strandWriting';
-import {getLeadEnd} from './workingYarn';
+import {appendPoint, measureDistances, spreadDistances} from './strandWriting';
+import {appendLead} from './workingYarn';
 
 /** Appends each worked loop: its feet from the chart's fabric, and the rest from the clip. */
 function appendOldLoops(scene: KnittingScene, {loops}: OperationClip, sample: number, tipLoop: number): void {
@@ -66,8 +66,7 @@ export function computeClipFrame(
     strength: 1,
   });
   clip.workingYarn.appendPoints(sample, strand);
-  appendPoint(strand, getLeadEnd([feed.x, feed.y, feed.z]));
-  colourFrom(strand, strand.pointCount - 2, 'workingYarn');
   measureDistances(strand, fabricEndIndex);
+  appendLead(strand, feed);
   return scene.endFrame();
 }

@@ -2,10 +2,9 @@ import {createClipMotion} from '../clip/createClipMotion';
 import type {Clip} from '../clip/types';
 import {blendTransform, deformPoint} from '../deformation';
 import {POINT_STRIDE, type Motion} from '../types';
-import {appendPoint, colourFrom} from './strandWriting';
 import {createSwatchStrand, SwatchPose} from './swatch';
 import {JOINT_POINT_COUNT} from './WorkingRow';
-import {getLeadEnd} from './workingYarn';
+import {appendLead} from './workingYarn';
 
 /** Plays a clip whose yarn continues a swatch. */
 export function createSwatchMotion(
@@ -30,9 +29,7 @@ export function createSwatchMotion(
       strand.startIndex = JOINT_POINT_COUNT - 1;
     },
     endStrand(strand, {feed}) {
-      if (isYarnCut) return;
-      appendPoint(strand, getLeadEnd([feed.x, feed.y, feed.z]));
-      colourFrom(strand, strand.pointCount - 2, 'workingYarn');
+      if (!isYarnCut) appendLead(strand, feed);
     },
   });
 }

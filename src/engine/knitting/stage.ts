@@ -6,11 +6,11 @@ import type {Operation} from '@chart/types';
 
 import {getBendWeight} from '../deformation';
 import {LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
-import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, FEET} from '../fabric/loopShape';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
 import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import type {ToolPose} from '../tools/pose';
 import type {View} from '../types';
-import {addVectors, subtractVectors, type Vec3} from '../vec3';
+import type {Vec3} from '../vec3';
 
 /** The sign of z on the side of the needles where the working yarn lies. */
 export type YarnSide = 1 | -1;
@@ -44,6 +44,9 @@ export const WORKING_SPEED = 2.4;
 
 export const STAGE_VIEW: View = {x: 1, y: 0, z: 0, radius: 27, yaw: -0.25, pitch: 0.55};
 
+/** The node of the right needle's first loop between stitches. */
+export const RIGHT_REST_NODE: Vec3 = [LOOP_SPACING + REST_GAP, COURSE_HEIGHT, 0];
+
 const NEUTRAL_POSE = {z: 0, pitch: 0, roll: 0, opacity: 1};
 export const LEFT_REST_POSE: ToolPose = {...NEUTRAL_POSE, x: TIP_OVERHANG, y: NEEDLE_HEIGHT, yaw: Math.PI};
 export const RIGHT_REST_POSE: ToolPose = {
@@ -63,27 +66,6 @@ export function getRestYarn(side: YarnSide): [anchor: Vec3, feed: Vec3] {
 export function getSelvedgePoint(gap: number): Vec3 {
   // It stays close to the edge unless the gap opens wide, as it does for a yarn over.
   return [6.2 + LOOP_SPACING * ((gap - REST_GAP) / LOOP_SPACING) ** 4, 3.8, 0];
-}
-
-/** Returns the node of the new loop at the end of an operation's clip, before it settles into the fabric. */
-export function getClipEndNode(parentCount: number): Vec3 {
-  if (parentCount === 0) return [LOOP_SPACING + REST_GAP, COURSE_HEIGHT, 0];
-  return [1 - ((parentCount - 1) * LOOP_SPACING) / 2, COURSE_HEIGHT - 0.3 + 2 * parentCount, 0];
-}
-
-/** Returns how far a worked loop's ports have moved along z at the end of its clip, so crossing legs clear. */
-export function getClipEndPortZ(parentCount: number, layer: number, face: number): number {
-  return face * (parentCount - 1 - 2 * layer) * 1.25;
-}
-
-/** Returns the working yarn at the end of an operation's clip, where it leaves the new loop's last foot. */
-export function getClipEndYarn(parentCount: number, side: YarnSide): [anchor: Vec3, feed: Vec3] {
-  const node = getClipEndNode(parentCount);
-  const [footX, footY, footZ] = FEET[parentCount][0];
-  return [
-    addVectors(node, [-footX - 1, footY, (2 - footZ) * side]),
-    addVectors(getRestYarn(side)[1], subtractVectors(node, getClipEndNode(0))),
-  ];
 }
 
 /**

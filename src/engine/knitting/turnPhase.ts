@@ -8,11 +8,11 @@ import type {Frame} from '../types';
 import {addVectors, getDistance, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
 import type {KnittingScene} from './KnittingScene';
 import {
-  getClipEndNode,
   getRestYarn,
   getSelvedgePoint,
   LEFT_REST_POSE,
   REST_GAP,
+  RIGHT_REST_NODE,
   RIGHT_REST_POSE,
   YARN_SIDES,
 } from './stage';
@@ -31,7 +31,7 @@ const turnMatrix = new Matrix4();
 
 /** Sets turnMatrix, which maps the new row's stage to the previous row's at t=0 and is the identity at t=1. */
 function updateTurnMatrix(extraHeight: number, t: number): Matrix4 {
-  const [lastNodeX, lastNodeY] = getClipEndNode(0);
+  const [lastNodeX, lastNodeY] = RIGHT_REST_NODE;
   return turnMatrix
     .makeRotationY(-Math.PI * (1 - t))
     .setPosition(lastNodeX * (1 - t), (lastNodeY + extraHeight) * (1 - t), 0);
@@ -42,8 +42,9 @@ function swingOffset(start: Vec3, end: Vec3, t: number): Vec3 {
   const angle = MathUtils.lerp(Math.atan2(start[2], start[0]), Math.atan2(end[2], end[0]), t);
   const radius = MathUtils.lerp(Math.hypot(start[0], start[2]), Math.hypot(end[0], end[2]), t);
   // Yarn that changes sides dips under the empty needle.
-  const dip = start[2] * end[2] < 0 ? 0.3 * radius * Math.sin(Math.PI * t) : 0;
-  return [radius * Math.cos(angle), MathUtils.lerp(start[1], end[1], t) - dip, radius * Math.sin(angle)];
+  const dip = start[2] * end[2] < 0 ? Math.sin(Math.PI * t) : 0;
+  const y = MathUtils.lerp(MathUtils.lerp(start[1], end[1], t), -0.2 * radius, dip);
+  return [radius * Math.cos(angle), y, radius * Math.sin(angle)];
 }
 
 function appendTurningYarn({row, strand}: KnittingScene, t: number): void {

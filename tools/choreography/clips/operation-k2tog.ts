@@ -1,7 +1,6 @@
 import type {BuiltClip} from '../../solver/ClipBuilder';
-import {FROM_FRONT} from '../knitting/Insertion';
 import {buildPlainStitch} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildPlainStitch(2, FROM_FRONT);
+  return buildPlainStitch('k2tog');
 }

@@ -1,7 +1,6 @@
 import type {BuiltClip} from '../../solver/ClipBuilder';
-import {FROM_BACK} from '../knitting/Insertion';
 import {buildPlainStitch} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildPlainStitch(1, FROM_BACK);
+  return buildPlainStitch('p');
 }

@@ -1,9 +1,9 @@
 import {LOOP_SPACING} from '@engine/dimensions';
-import {BACK, FRONT, getClipEndNode, REST_GAP} from '@engine/knitting/stage';
+import {getEndPose} from '@engine/knitting/endPoses';
+import {FRONT, REST_GAP} from '@engine/knitting/stage';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {OperationStage} from '../knitting/OperationStage';
-import {getLiveLoop} from '@engine/knitting/restShapes';
 import {splitNewLoop} from '../knitting/stitchMovements';
 
 export function buildClip(): BuiltClip {
@@ -18,7 +18,7 @@ export function buildClip(): BuiltClip {
     ],
     {durationMs: 1400},
   );
-  const restPoints = getLiveLoop(getClipEndNode(0), 0, 0);
-  stage.finishStitch(splitNewLoop(stage, stage.workingYarn, restPoints[4], restPoints[9]), [], 0, BACK);
+  const restPoints = getEndPose('yo').newLoop;
+  stage.finishStitch(splitNewLoop(stage, stage.workingYarn, restPoints[4], restPoints[9]), 'yo');
   return stage.buildClip();
 }

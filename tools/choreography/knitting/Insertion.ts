@@ -45,10 +45,15 @@ export class Insertion {
     const portSum = loops.reduce((sum, {ports}) => sum + ports[0][0] + ports[1][0], 0);
     this.centre = [
       portSum / (2 * loops.length),
-      4.8 + 1.2 * (loops.length - 1) - (0.25 * portSum) / (2 * loops.length),
+      4.8 + 1.1 * (loops.length - 1) ** 2 - (0.25 * portSum) / (2 * loops.length),
       0,
     ];
     this.yawDegrees = side * (this.isCrosswise ? 55 : 42);
+  }
+
+  /** The loops in the order that the needle enters them. The first ends on the stitch's knit face. */
+  getEntryOrder(): readonly StageLoop[] {
+    return this.isCrosswise ? [...this.loops].reverse() : this.loops;
   }
 
   getLeftY(): number {

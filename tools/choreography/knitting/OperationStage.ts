@@ -1,16 +1,10 @@
+import type {Operation} from '@chart/types';
 import {LOOP_SPACING, NEEDLE_HEIGHT, YARN_RADIUS} from '@engine/dimensions';
+import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/fabric/loopGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
-import {
-  getClipEndNode,
-  getClipEndPortZ,
-  getClipEndYarn,
-  getLiveBendWeight,
-  getRestYarn,
-  isHeadPoint,
-  REST_GAP,
-  type YarnSide,
-} from '@engine/knitting/stage';
+import {getLiveBendWeight, getRestYarn, isHeadPoint, REST_GAP, type YarnSide} from '@engine/knitting/stage';
+import {getEndPose} from '@engine/knitting/endPoses';
 import {getTautYarn} from '@engine/knitting/workingYarn';
 import type {Capsule} from '@engine/types';
 import {addVectors, lerpVectors, transformVector, type Vec3} from '@engine/vec3';
@@ -54,13 +48,15 @@ export class OperationStage extends KnittingStage {
   }
 
   /** Pulls the stitch into the pose from which playback settles it into the fabric. */
-  finishStitch(newLoop: NewLoop, parents: readonly StageLoop[], face: number, yarnSide: YarnSide): void {
-    const node = getClipEndNode(parents.length);
-    const [anchor, feed] = getClipEndYarn(parents.length, yarnSide);
-    const exitFoot = getLiveLoop(node, parents.length, face).slice(-2);
-    const layeredParents = parents.map(({section, ports: [left, right]}, layer): StageLoop => {
-      const shift: Vec3 = [0, 0, getClipEndPortZ(parents.length, layer, face)];
-      return {section, ports: [addVectors(left, shift), addVectors(right, shift)]};
+  finishStitch(newLoop: NewLoop, operation: Operation): void {
+    const {node, anchor, feed, parents, newLoop: restPoints} = getEndPose(operation);
+    const face = DRAW_DIRECTIONS[operation];
+    const exitFoot = restPoints.slice(-2);
+    const layeredParents = parents.map((_, layer): StageLoop => {
+      const parentIndex = PARENT_LAYERS[operation].indexOf(layer);
+      const {section, ports} = this.loops[parentIndex];
+      const shift: Vec3 = [0, 0, parents[parentIndex].portZ];
+      return {section, ports: [addVectors(ports[0], shift), addVectors(ports[1], shift)]};
     });
     this.fabricPins.forEach(pin => this.yarn.removePin(pin));
     const pullToRest = (force: number | undefined, options: MoveOptions): void => {

@@ -1,8 +1,10 @@
 // Each chart operation as a sequence of movements.
-import {BACK, FRONT, type YarnSide} from '@engine/knitting/stage';
+import {CONSUMED_COUNTS} from '@chart/operations';
+import type {Operation} from '@chart/types';
+import {BACK, FRONT, YARN_SIDES, type YarnSide} from '@engine/knitting/stage';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
-import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN, type EntrySide} from './Insertion';
+import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN} from './Insertion';
 import type {StageLoop} from './KnittingStage';
 import {OperationStage} from './OperationStage';
 import {
@@ -36,26 +38,15 @@ function drawNewLoop(stage: OperationStage, insertion: Insertion): NewLoop {
   return newLoop;
 }
 
-/** Returns the loops in the order that the needle entered them. The first ends on the stitch's knit face. */
-function getEntryOrder({loops, isCrosswise}: Insertion): readonly StageLoop[] {
-  return isCrosswise ? [...loops].reverse() : loops;
-}
-
-function completeStitch(stage: OperationStage, insertion: Insertion): BuiltClip {
-  const {side} = insertion;
-  stage.finishStitch(
-    drawNewLoop(stage, insertion),
-    getEntryOrder(insertion),
-    side,
-    side === FROM_FRONT ? BACK : FRONT,
-  );
+function completeStitch(stage: OperationStage, insertion: Insertion, operation: Operation): BuiltClip {
+  stage.finishStitch(drawNewLoop(stage, insertion), operation);
   return stage.buildClip();
 }
 
-function workLoops(stage: OperationStage, insertion: Insertion): BuiltClip {
+function workLoops(stage: OperationStage, insertion: Insertion, operation: Operation): BuiltClip {
   stage.beginStep('insert');
   insertNeedle(stage, insertion);
-  return completeStitch(stage, insertion);
+  return completeStitch(stage, insertion, operation);
 }
 
 /** Slips the first `loopCount` loops knitwise, one at a time, which reverses their mount. */
@@ -75,10 +66,10 @@ function reverseMounts(stage: OperationStage, loopCount: number): void {
   passYarn(stage, FRONT);
 }
 
-/** k, p, k2tog and p2tog. */
-export function buildPlainStitch(parentCount: number, side: EntrySide): BuiltClip {
-  const stage = new OperationStage(parentCount, side === FROM_FRONT ? BACK : FRONT);
-  return workLoops(stage, new Insertion(stage.loops, side));
+export function buildPlainStitch(operation: 'k' | 'p' | 'k2tog' | 'p2tog'): BuiltClip {
+  const [yarnSide] = YARN_SIDES[operation];
+  const stage = new OperationStage(CONSUMED_COUNTS[operation], yarnSide);
+  return workLoops(stage, new Insertion(stage.loops, yarnSide === BACK ? FROM_FRONT : FROM_BACK), operation);
 }
 
 export function buildSlipSlipKnit(): BuiltClip {
@@ -87,18 +78,19 @@ export function buildSlipSlipKnit(): BuiltClip {
   stage.beginStep('insert');
   const insertion = insertLeftNeedle(stage, slippedLoops, REVERSED);
   pushNeedle(stage, insertion);
-  return completeStitch(stage, insertion);
+  return completeStitch(stage, insertion, 'ssk');
 }
 
-/** ssp and sssp. */
-export function buildSlipSlipPurl(parentCount: number): BuiltClip {
+export function buildSlipSlipPurl(operation: 'ssp' | 'sssp'): BuiltClip {
+  const parentCount = CONSUMED_COUNTS[operation];
   const stage = new OperationStage(parentCount, BACK);
   reverseMounts(stage, parentCount);
-  return workLoops(stage, new Insertion(stage.loops, FROM_BACK, REVERSED));
+  return workLoops(stage, new Insertion(stage.loops, FROM_BACK, REVERSED), operation);
 }
 
 /** sk2p slips one loop and cdd slips two together. The rest of the three are knitted. */
-export function buildSlipKnitPass(slippedCount: number): BuiltClip {
+export function buildSlipKnitPass(operation: 'sk2p' | 'cdd'): BuiltClip {
+  const slippedCount = operation === 'sk2p' ? 1 : 2;
   const stage = new OperationStage(3, BACK);
   stage.beginStep('slip');
   const slippedLoops = slipLoops(stage, new Insertion(stage.loops.slice(0, slippedCount), FROM_FRONT));
@@ -106,7 +98,7 @@ export function buildSlipKnitPass(slippedCount: number): BuiltClip {
   stage.beginStep('insert');
   insertNeedle(stage, insertion);
   const newLoop = drawNewLoop(stage, insertion);
-  const parents = getEntryOrder(insertion);
+  const parents = insertion.getEntryOrder();
   const right = shapeStitch(
     stage,
     {newLoop, parents, face: FROM_FRONT, node: [-8, 7.5, -6], entryPath: [[8.5, 5.5, -7.5]]},
@@ -118,7 +110,7 @@ export function buildSlipKnitPass(slippedCount: number): BuiltClip {
   pickUpLoops(stage, slippedLoops);
   liftLoopsOver(stage, slippedLoops);
   releaseLoops(stage, slippedLoops);
-  stage.finishStitch(newLoop, [...slippedLoops, ...parents], FROM_FRONT, BACK);
+  stage.finishStitch(newLoop, operation);
   return stage.buildClip();
 }
 
@@ -130,7 +122,7 @@ export function buildCentredPurlDecrease(): BuiltClip {
   const swappedLoops = slipLoops(stage, new Insertion(stage.loops.slice(0, 2), FROM_BACK, REVERSED));
   stage.beginStep('return');
   returnLoops(stage, swappedLoops, WESTERN);
-  return workLoops(stage, new Insertion([...swappedLoops, stage.loops[2]], FROM_BACK));
+  return workLoops(stage, new Insertion([...swappedLoops, stage.loops[2]], FROM_BACK), 'cddp');
 }
 
 export function buildYarnPass(side: YarnSide): BuiltClip {

@@ -30,10 +30,9 @@ export function slipLoops(stage: KnittingStage, insertion: Insertion, carriedCou
   const {loops, centre, side} = insertion;
   insertNeedle(stage, insertion, SLIP_DEPTH + loops.length);
   withdrawLeftNeedle(stage, loops);
-  const entryOrder = insertion.isCrosswise ? [...loops].reverse() : loops;
-  const slippedLoops = entryOrder.map((loop, index) =>
-    carryLoop(stage, loop, 3.5 - 3 * (carriedCount + index)),
-  );
+  const slippedLoops = insertion
+    .getEntryOrder()
+    .map((loop, index) => carryLoop(stage, loop, 3.5 - 3 * (carriedCount + index)));
   stage.moveControls({right: aimNeedle([centre[0], 10.5, 2 * side], 20 * side, 3)});
   return slippedLoops;
 }
