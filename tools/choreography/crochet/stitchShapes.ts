@@ -112,10 +112,9 @@ export const DOUBLE_CROCHET: StitchShape = {
 /** One of two single crochets in the same hole. `side` is 1 for the first, on the right, and -1 for the second. */
 function getIncreaseStitch(side: 1 | -1): StitchShape {
   const offset: Vec3 = [3.7 * side, 1.2, 0];
-  // Four strands share the hole, so the outer two lie higher.
-  const outerOffset: Vec3 = [0.9 * side, 1.6, 0];
-  const innerOffset: Vec3 = [2.05 * side, -0.1, 0];
-  const [inOffset, outOffset] = side === 1 ? [outerOffset, innerOffset] : [innerOffset, outerOffset];
+  // Four strands share the hole. Each loop's first leg lies above its second, as the hook draws them through.
+  const inOffset: Vec3 = [1.4 * side - 0.5, 1.6, 0];
+  const outOffset: Vec3 = [1.3 * side + 0.65, -0.2, 0];
   const legX = 2.8 * side;
   const path: Vec3[] = [
     [1.6 + legX, 4, -4.6],
