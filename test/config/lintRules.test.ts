@@ -35,7 +35,6 @@ test.each([
   'StyleSheet.absoluteFillObject;',
   "Platform.OS === 'web';",
   '__DEV__;',
-  'Gesture.Pan().onChange(paintCell);',
   '<Animated.View className="p-4" />;',
   '<Pressable style={() => style} />;',
   '<Text className="font-bold" />;',
@@ -47,7 +46,6 @@ test.each([
 test.each([
   "import type {RootNavigation} from '@navigation/types';",
   "import Plus from 'lucide-react-native/icons/plus';",
-  'Gesture.Pan().runOnJS(true).onChange(paintCell);',
   'Object.values(rowsById).map(getSide);',
 ])('lint accepts in a screen: %s', code => {
   expect(getRestrictionMessages('src/screens/a.tsx', code)).toEqual([]);

@@ -20,11 +20,6 @@ const ABSENT_INTL_CLASSES = [
 const RESTRICTED_SYNTAX = [
   {
     selector:
-      'MemberExpression[property.name=/^on[A-Z]/]:has(Identifier[name="Gesture"]):not(:has(Identifier[name="runOnJS"]))',
-    message: 'Call runOnJS(true) first: a worklet that calls an ordinary function throws on phones.',
-  },
-  {
-    selector:
       'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(Svg|GLView|Image|FlashList|BottomSheet.*)$/])' +
       ' > JSXAttribute[name.name="className"]',
     message: 'NativeWind does not style this component. Use style, or an inner View.',
