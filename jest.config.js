@@ -14,7 +14,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
-  '@shopify',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {useColumnCount} from '@components/common/useColumnCount';
 import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
 import {buildLessonList, type LessonListItem} from '@lessons/lessonList';
 import {searchLessons} from '@lessons/searchLessons';
@@ -8,9 +8,6 @@ import type {StitchPatternGroup} from '@lessons/stitchPatterns';
 import type {RootNavigation} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectLanguage} from '@store/settingsSlice';
-
-const MIN_COLUMN_WIDTH = 190;
-const LARGE_FONT_SCALE = 1.5;
 
 interface LearnState {
   items: LessonListItem[];
@@ -27,12 +24,10 @@ interface LearnState {
 export function useLearn(): LearnState {
   const navigation = useNavigation<RootNavigation>();
   const language = useAppSelector(selectLanguage);
-  const {width, fontScale} = useWindowDimensions();
+  const columnCount = useColumnCount();
   const [query, setQuery] = useState<string | null>(null);
   const [group, setGroup] = useState<StitchPatternGroup | null>(null);
 
-  const minColumnCount = fontScale >= LARGE_FONT_SCALE ? 1 : 2;
-  const columnCount = Math.max(minColumnCount, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   const items = useMemo(
     () => buildLessonList(searchLessons(query ?? '', language), query === null ? group : null, columnCount),
     [query, language, group, columnCount],

@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {randomUUID} from 'expo-crypto';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useToast} from '@components/common/ToastProvider';
 import {MAX_PROJECT_NAME_LENGTH, type ProjectSortOrder} from '@constants/projects';
+import {formatCopyName} from '@i18n/formatCopyName';
 import type {RootNavigation} from '@navigation/types';
 import type {Project} from '@storage/projectsCollection';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
-import {getCopyName} from '@store/projects/inputs';
 import {sortProjects, summarizeProject, type ProjectSummary} from '@store/projects/summary';
 import {projectCreated, projectDeleted, projectEdited} from '@store/projectsSlice';
 import {selectSettings, settingsChanged} from '@store/settingsSlice';
@@ -35,6 +36,7 @@ export function useProjects(): ProjectsState {
   const {t} = useTranslation('projects');
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const startProject = useStartProject();
   const projects = useFocusedSelector(state => state.projects);
   const patterns = useFocusedSelector(state => state.patterns);
@@ -65,8 +67,9 @@ export function useProjects(): ProjectsState {
     openProject: ({id}) => navigation.navigate('ProjectDetail', {projectId: id}),
     renameProject: ({id}, name) => dispatch(projectEdited({id, changes: {name}})),
     duplicateProject(project) {
-      const copyName = getCopyName(project.name, name => t('list.copyName', {name}), MAX_PROJECT_NAME_LENGTH);
+      const copyName = formatCopyName(project.name, language, MAX_PROJECT_NAME_LENGTH);
       dispatch(projectCreated({...project, id: randomUUID(), name: copyName}));
+      showToast(t('list.duplicated'));
     },
     deleteProject: ({id}) => dispatch(projectDeleted(id)),
   };

@@ -5,3 +5,9 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
+
+/** Returns `items` itself when `query` is blank. */
+export function filterByName<Item extends {name: string}>(items: Item[], query: string): Item[] {
+  const searchText = normalizeSearchText(query.trim());
+  return searchText ? items.filter(({name}) => normalizeSearchText(name).includes(searchText)) : items;
+}

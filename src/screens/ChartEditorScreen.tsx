@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Scaling from 'lucide-react-native/icons/scaling';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,7 +37,7 @@ export function ChartEditorScreen({route, navigation}: RootScreenProps<'ChartEdi
 }
 
 function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
-  const {t} = useTranslation(['patterns', 'chart']);
+  const {t} = useTranslation(['patterns', 'chart', 'common']);
   const navigation = useNavigation<RootNavigation>();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -70,8 +70,8 @@ function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
       subtitle={`${state.grid.width} × ${state.grid.height} · ${t('chart:castOn', {total: validation.castOnCount})}`}
       actions={
         <IconButton
-          icon={Ellipsis}
-          label={t('menu', {name: pattern.name})}
+          icon={EllipsisVertical}
+          label={t('common:optionsFor', {name: pattern.name})}
           onPress={() =>
             openMenu(pattern, {label: t('resize'), icon: Scaling, onPress: () => setIsResizing(true)})
           }

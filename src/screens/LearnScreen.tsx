@@ -58,7 +58,6 @@ export function LearnScreen(): ReactElement {
           message={t('search.emptyMessage')}
         />
       ) : (
-        // FlashList 2 can throw when its data shrinks, as it does on every search.
         <FlatList
           key={isSearching ? 'results' : 'catalog'}
           {...listProps}

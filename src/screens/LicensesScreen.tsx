@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import licenses from '@assets/licenses.json';
 import {AppText} from '@components/common/AppText';
 import {ListRow} from '@components/common/ListRow';
@@ -12,7 +11,7 @@ export function LicensesScreen(): ReactElement {
   const [expandedName, setExpandedName] = useState<string | null>(null);
   return (
     <Screen title={t('licenses')}>
-      <FlashList
+      <FlatList
         data={licenses}
         extraData={expandedName}
         keyExtractor={({name}) => name}

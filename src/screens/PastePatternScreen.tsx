@@ -19,7 +19,7 @@ Row 2 and all even rows: purl
 Row 3: (ssk, yo) 10 times, k1`;
 
 export function PastePatternScreen(): ReactElement {
-  const {t} = useTranslation(['paste', 'patterns']);
+  const {t} = useTranslation(['paste', 'patterns', 'common']);
   const {height} = useWindowDimensions();
   const model = usePastePattern();
   const scrollRef = useRef<ScrollView>(null);
@@ -70,7 +70,7 @@ export function PastePatternScreen(): ReactElement {
         isDestructive
         title={t('discardTitle')}
         message={t('discardMessage')}
-        confirmLabel={t('discard')}
+        confirmLabel={t('common:discard')}
         onConfirm={model.confirmDiscard}
         onCancel={model.cancelDiscard}
       />

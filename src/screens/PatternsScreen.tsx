@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {ConfirmDialog} from '@components/common/ConfirmDialog';
+import {DeleteDialog} from '@components/common/DeleteDialog';
 import {EmptyState} from '@components/common/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
 import {IconButton} from '@components/common/IconButton';
@@ -54,7 +54,7 @@ export function PatternsScreen(): ReactElement {
               inputMode="search"
               value={model.query}
               onChangeText={model.setQuery}
-              className="w-full max-w-2xl self-center px-4 pt-3"
+              className="w-full max-w-2xl self-center px-4 pt-4"
             />
           )}
           <FlatList
@@ -63,10 +63,10 @@ export function PatternsScreen(): ReactElement {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             windowSize={5}
-            contentContainerStyle={{paddingTop: 4, paddingBottom: FLOATING_BUTTON_CLEARANCE}}
+            contentContainerStyle={{paddingBottom: FLOATING_BUTTON_CLEARANCE}}
             ListEmptyComponent={<EmptyState illustration="yarn" title={t('noMatches')} />}
             renderItem={({item}) => (
-              <View className="w-full max-w-2xl self-center px-4 pt-3">
+              <View className="w-full max-w-2xl self-center px-4 pt-4">
                 <PatternCard
                   pattern={item}
                   onOpen={model.openEditor}
@@ -98,15 +98,11 @@ export function PatternsScreen(): ReactElement {
       </Sheet>
       <PatternMenu {...menuProps} />
       {model.patternToDelete && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          hasUserText
-          title={t('deleteTitle', {name: model.patternToDelete.name})}
+        <DeleteDialog
+          name={model.patternToDelete.name}
           message={t('deleteMessage')}
-          confirmLabel={t('common:delete')}
-          onConfirm={model.confirmDeletion}
-          onCancel={() => model.setPatternToDelete(null)}
+          onDelete={model.confirmDeletion}
+          onClose={() => model.setPatternToDelete(null)}
         />
       )}
     </Screen>

@@ -17,7 +17,7 @@ import type {RootScreenProps} from '@navigation/types';
 import {MAX_CAPTION_LENGTH} from '@services/gallery/limits';
 
 export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactElement {
-  const {t} = useTranslation(['gallery', 'lessons']);
+  const {t} = useTranslation(['gallery', 'lessons', 'common']);
   const {lessonId} = route.params;
   const scrollRef = useRef<ScrollView>(null);
   const {selection, isUploading, ...form} = usePostPhoto(lessonId, () => scrollRef.current?.scrollToEnd());
@@ -65,7 +65,7 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
         {...form.discardDialog}
         title={t('discard.title')}
         message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
+        confirmLabel={t('common:discard')}
         isDestructive
       />
     </Screen>

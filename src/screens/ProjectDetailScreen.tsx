@@ -24,7 +24,7 @@ import {ProjectMenu} from '@components/counter/ProjectMenu';
 import {SideBadge} from '@components/counter/SideBadge';
 import {StitchCounter} from '@components/counter/StitchCounter';
 import {TimerButton} from '@components/counter/TimerButton';
-import {DeleteProjectDialog} from '@components/projects/DeleteProjectDialog';
+import {DeleteDialog} from '@components/common/DeleteDialog';
 import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
 import {useCounter} from '@hooks/useCounter';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
@@ -182,7 +182,12 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
         />
       )}
       {overlay === 'delete' && (
-        <DeleteProjectDialog name={name} onDelete={detail.deleteProject} onClose={closeOverlay} />
+        <DeleteDialog
+          message={t('deleteMessage')}
+          name={name}
+          onDelete={detail.deleteProject}
+          onClose={closeOverlay}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
@@ -13,7 +13,7 @@ import {IconButton} from '@components/common/IconButton';
 import {RenameDialog} from '@components/common/RenameDialog';
 import {Screen} from '@components/common/Screen';
 import {Sheet} from '@components/common/Sheet';
-import {DeleteProjectDialog} from '@components/projects/DeleteProjectDialog';
+import {DeleteDialog} from '@components/common/DeleteDialog';
 import {NewProjectForm} from '@components/projects/NewProjectForm';
 import {ProjectCard} from '@components/projects/ProjectCard';
 import {MAX_PROJECT_NAME_LENGTH, PROJECT_SORT_ORDERS} from '@constants/projects';
@@ -22,7 +22,7 @@ import {useProjects} from '@hooks/useProjects';
 export function ProjectsScreen(): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
   const {summaries, overlay, selectedProject, showOverlay, closeOverlay, ...projects} = useProjects();
-  const startAction = {icon: Plus, label: t('list.start'), onPress: () => showOverlay('create')};
+  const startAction = {icon: Plus, label: t('common:startProject'), onPress: () => showOverlay('create')};
 
   return (
     <Screen
@@ -42,7 +42,6 @@ export function ProjectsScreen(): ReactElement {
         />
       ) : (
         <>
-          {/* FlashList 2 can throw when its data shrinks. */}
           <FlatList
             windowSize={5}
             data={summaries}
@@ -90,7 +89,7 @@ export function ProjectsScreen(): ReactElement {
                 onPress: () => projects.duplicateProject(selectedProject),
               },
               {
-                icon: Trash2,
+                icon: Trash,
                 label: t('common:delete'),
                 isDestructive: true,
                 onPress: () => showOverlay('delete'),
@@ -106,7 +105,8 @@ export function ProjectsScreen(): ReactElement {
             />
           )}
           {overlay === 'delete' && (
-            <DeleteProjectDialog
+            <DeleteDialog
+              message={t('deleteMessage')}
               name={selectedProject.name}
               onDelete={() => projects.deleteProject(selectedProject)}
               onClose={closeOverlay}

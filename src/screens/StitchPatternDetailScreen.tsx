@@ -23,7 +23,7 @@ import {useTheme} from '@providers/ThemeProvider';
 
 export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatternDetail'>): ReactElement {
   const {lessonId} = route.params;
-  const {t} = useTranslation('learn');
+  const {t} = useTranslation(['learn', 'common']);
   const {language} = useTheme();
   const {title, grid, ...actions} = useStitchPatternDetail(lessonId);
 
@@ -39,7 +39,7 @@ export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatter
           <ListRow
             hasChevron
             icon={Volleyball}
-            label={t('detail.startProject')}
+            label={t('common:startProject')}
             onPress={actions.startProject}
           />
           <ListRow hasChevron icon={Images} label={t('detail.gallery')} onPress={actions.openGallery} />

@@ -9,7 +9,7 @@ export async function renderCounter(fields, records) {
 }
 
 export function getCounter() {
-  return screen.getByRole('slider', {name: 'Row counter'});
+  return screen.getByRole('adjustable', {name: 'Row counter'});
 }
 
 export function getProject(app) {

@@ -19,13 +19,6 @@ jest.mock('react-native-safe-area-context', () => ({
     insets: {top: 47, bottom: 34, left: 0, right: 0},
   },
 }));
-// The test renderer computes no layout, and FlashList renders no item without one.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({x: 0, y: 0, width: 390, height: 844}),
-  measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
-  measureItemLayout: () => ({x: 0, y: 0, width: 100, height: 100}),
-}));
 // The test renderer has no native view tags.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({findNodeHandle: () => 1}));
 

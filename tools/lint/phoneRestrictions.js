@@ -20,7 +20,7 @@ const ABSENT_INTL_CLASSES = [
 const RESTRICTED_SYNTAX = [
   {
     selector:
-      'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(Svg|GLView|Image|FlashList|BottomSheet.*)$/])' +
+      'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(Svg|GLView|Image|BottomSheet.*)$/])' +
       ' > JSXAttribute[name.name="className"]',
     message: 'NativeWind does not style this component. Use style, or an inner View.',
   },

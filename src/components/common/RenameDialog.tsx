@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from './ConfirmDialog';
 import {TextField} from './TextField';
-import {useTextField} from '@components/projects/useField';
+import {useTextField} from './useField';
 
 interface RenameDialogProps {
   name: string;
@@ -12,7 +12,7 @@ interface RenameDialogProps {
 }
 
 export function RenameDialog({name, maxLength, onSave, onClose}: RenameDialogProps): ReactElement {
-  const {t} = useTranslation(['projects', 'common']);
+  const {t} = useTranslation();
   const nameField = useTextField(name, maxLength);
 
   function submitName(): void {
@@ -25,11 +25,11 @@ export function RenameDialog({name, maxLength, onSave, onClose}: RenameDialogPro
   return (
     <ConfirmDialog
       isVisible
-      title={t('common:rename')}
-      confirmLabel={t('common:save')}
+      title={t('rename')}
+      confirmLabel={t('save')}
       onConfirm={submitName}
       onCancel={onClose}>
-      <TextField {...nameField.props} autoFocus label={t('form.name')} onSubmitEditing={submitName} />
+      <TextField {...nameField.props} autoFocus label={t('field.name')} onSubmitEditing={submitName} />
     </ConfirmDialog>
   );
 }

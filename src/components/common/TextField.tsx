@@ -7,6 +7,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText} from './AppText';
 import {IsInSheetContext} from './Sheet';
+import {useAnnouncement} from './useAnnouncement';
 
 // `maxLength` is excluded because it truncates pasted text and interrupts IME composition.
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -39,6 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet avoids the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <View className={mergeClasses('gap-1', className)}>
@@ -82,7 +84,7 @@ export function TextField({
       {error || hint ? (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+
           variant="label"
           color={error ? 'error' : 'muted'}
           className="px-1">

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {TextField} from '@components/common/TextField';
-import {useCountField} from '@components/projects/useField';
-import type {CountRule} from '@store/projects/inputs';
+import {useCountField} from '@components/common/useField';
+import type {CountRule} from '@components/common/parseField';
 
 interface CountDialogProps extends CountRule {
   title: string;

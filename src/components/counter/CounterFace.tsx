@@ -47,10 +47,11 @@ export function CounterFace({
       </View>
       <View
         accessible
-        role="slider"
+        // iOS derives the adjustable trait from this value, and not from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('counter.label')}
         aria-valuetext={String(row)}
-        aria-live="polite"
+
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
         onAccessibilityAction={({nativeEvent: {actionName}}) =>
           onChangeRow(actionName as 'increment' | 'decrement')

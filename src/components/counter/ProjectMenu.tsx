@@ -1,7 +1,7 @@
 import Hash from 'lucide-react-native/icons/hash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
@@ -36,7 +36,7 @@ export function ProjectMenu({project, onSelect, ...sheetProps}: ProjectMenuProps
           onPress: () => onSelect('reset'),
         },
         {icon: Pencil, label: t('common:rename'), onPress: () => onSelect('rename')},
-        {icon: Trash2, label: t('common:delete'), isDestructive: true, onPress: () => onSelect('delete')},
+        {icon: Trash, label: t('common:delete'), isDestructive: true, onPress: () => onSelect('delete')},
       ]}
     />
   );

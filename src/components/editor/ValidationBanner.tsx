@@ -1,13 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Eye from 'lucide-react-native/icons/eye';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import {memo, useEffect, type ReactElement} from 'react';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import {formatChartError} from '@chart/descriptions';
 import type {ChartValidation} from '@chart/validation';
 import {AppText} from '@components/common/AppText';
 import {Chip} from '@components/common/Chip';
+import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 
@@ -23,7 +24,7 @@ export const ValidationBanner = memo(function ValidationBanner({
   onPressRow,
   onOpenFabric,
 }: ValidationBannerProps): ReactElement {
-  const {t} = useTranslation(['editor', 'chart', 'patterns']);
+  const {t} = useTranslation(['editor', 'chart', 'patterns', 'common']);
   const {colors, language} = useTheme();
   const {errors, doubleYarnOverRowIndices} = validation;
   const hasErrors = errors.length > 0;
@@ -36,9 +37,7 @@ export const ValidationBanner = memo(function ValidationBanner({
   const firstText = messages[0]?.text;
   const StatusIcon = firstText ? Lightbulb : CircleCheck;
 
-  useEffect(() => {
-    if (firstText) AccessibilityInfo.announceForAccessibility(firstText);
-  }, [firstText]);
+  useAnnouncement(firstText);
 
   return (
     <View
@@ -80,7 +79,9 @@ export const ValidationBanner = memo(function ValidationBanner({
           </AppText>
         )}
       </ScrollView>
-      {!hasErrors && <Chip icon={Eye} label={t('patterns:fabric')} className="mr-3" onPress={onOpenFabric} />}
+      {!hasErrors && (
+        <Chip icon={Rotate3d} label={t('common:viewFabric')} className="mr-3" onPress={onOpenFabric} />
+      )}
     </View>
   );
 });

@@ -1,13 +1,12 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, RefreshControl, View} from 'react-native';
+import {ActivityIndicator, FlatList, RefreshControl, View} from 'react-native';
 import {useTheme} from '@providers/ThemeProvider';
 import type {GalleryPost} from '@services/gallery/schemas';
 import {AppText} from '../common/AppText';
 import {PillButton} from '../common/PillButton';
+import {useColumnCount} from '@components/common/useColumnCount';
 import {PostCard, type PostHandlers} from './PostCard';
-import {useColumnCount} from './useColumnCount';
 
 export interface PagingProps {
   isRefreshing: boolean;
@@ -25,16 +24,24 @@ interface PostGridProps extends PostHandlers {
 
 export function PostGrid({posts, paging, ...handlers}: PostGridProps): ReactElement {
   const {colors} = useTheme();
+  const columnCount = useColumnCount();
   return (
-    <FlashList
+    <FlatList
+      // FlatList throws when numColumns changes after mounting.
+      key={columnCount}
       testID="post-grid"
       data={posts}
-      numColumns={useColumnCount()}
+      numColumns={columnCount}
+      initialNumToRender={4}
+      windowSize={7}
       keyExtractor={post => post.id}
-      renderItem={({item}) => <PostCard post={item} {...handlers} />}
+      renderItem={({item}) => (
+        <View style={{width: `${100 / columnCount}%`}}>
+          <PostCard post={item} {...handlers} />
+        </View>
+      )}
       contentContainerStyle={{padding: 10}}
-      // The default would keep the posts that a refresh adds above the viewport.
-      maintainVisibleContentPosition={{disabled: true}}
+
       refreshControl={
         <RefreshControl
           refreshing={paging.isRefreshing}

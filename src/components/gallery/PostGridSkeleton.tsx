@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withRepeat, withTiming} from 'react-native-reanimated';
 import {Card} from '../common/Card';
-import {useColumnCount} from './useColumnCount';
+import {useColumnCount} from '@components/common/useColumnCount';
 
 const ROW_COUNT = 3;
 

@@ -10,9 +10,7 @@ import type {ImageSize} from '@services/gallery/schemas';
 export function PostImage({imageKey, size}: {imageKey: string; size: ImageSize}): ReactElement {
   const {galleryApi} = useServices();
   const {colors} = useTheme();
-  // The key is part of the state because FlashList reuses this component for other posts.
-  const [result, setResult] = useState<{imageKey: string; status: 'loaded' | 'failed'} | null>(null);
-  const status = result?.imageKey === imageKey ? result.status : 'loading';
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   return (
     <View className="flex-1 items-center justify-center">
@@ -22,12 +20,12 @@ export function PostImage({imageKey, size}: {imageKey: string; size: ImageSize})
       ) : (
         <Image
           source={galleryApi?.getImageUrl(imageKey, size)}
-          recyclingKey={imageKey}
+
           contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
           transition={150}
           style={StyleSheet.absoluteFill}
-          onLoad={() => setResult({imageKey, status: 'loaded'})}
-          onError={() => setResult({imageKey, status: 'failed'})}
+          onLoad={() => setStatus('loaded')}
+          onError={() => setStatus('failed')}
         />
       )}
     </View>

@@ -17,7 +17,7 @@ interface StitchPatternSummaryProps {
 }
 
 export function StitchPatternSummary({lessonId, onViewFabric}: StitchPatternSummaryProps): ReactElement {
-  const {t} = useTranslation(['learn', 'lessons']);
+  const {t} = useTranslation(['learn', 'lessons', 'common']);
   const {width, height} = useWindowDimensions();
   const {
     difficulty,
@@ -38,7 +38,7 @@ export function StitchPatternSummary({lessonId, onViewFabric}: StitchPatternSumm
         lessonId={lessonId}
         className="items-end justify-end px-3 py-2"
         style={{height: Math.min(width * 0.66, height * 0.4, MAX_HERO_HEIGHT)}}>
-        <Chip icon={Rotate3d} label={t('detail.viewFabric')} onPress={onViewFabric} />
+        <Chip icon={Rotate3d} label={t('common:viewFabric')} onPress={onViewFabric} />
       </LessonThumbnail>
       <View className="gap-3 p-4">
         <AppText>{t(`lessons:${lessonId}.description`)}</AppText>

@@ -6,7 +6,7 @@ import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
 import type {ChartSize} from '@chart/types';
 import {PillButton} from '@components/common/PillButton';
 import {TextField} from '@components/common/TextField';
-import {useTextField} from '@components/projects/useField';
+import {useTextField} from '@components/common/useField';
 import {useSizeFields} from './useSizeFields';
 
 const DEFAULT_SIZE = {width: 12, height: 12};
@@ -31,7 +31,7 @@ export function NewPatternForm({onSubmit, onPaste}: NewPatternFormProps): ReactE
     <>
       <TextField
         {...nameField.props}
-        label={t('name')}
+        label={t('common:field.name')}
         placeholder={t('namePlaceholder')}
         returnKeyType="done"
       />

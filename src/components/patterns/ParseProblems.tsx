@@ -1,12 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {formatProblem} from '@chart/written/messages';
 import type {ParseFailure, ParseOptions} from '@chart/written/parseWrittenPattern';
 import {AppText} from '@components/common/AppText';
 import {Card} from '@components/common/Card';
 import {PillButton} from '@components/common/PillButton';
+import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useTheme} from '@providers/ThemeProvider';
 import {CastOnQuestion} from './CastOnQuestion';
 
@@ -21,9 +22,7 @@ export function ParseProblems({
 }: ParseProblemsProps): ReactElement {
   const {t} = useTranslation('paste');
   const {colors, language} = useTheme();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(formatProblem(problems[0], language));
-  }, [problems, language]);
+  useAnnouncement(formatProblem(problems[0], language));
 
   if (fittingCastOnCounts) {
     return (

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,7 +21,7 @@ interface PatternCardProps {
 }
 
 export function PatternCard({pattern, onOpen, onOpenMenu, onDelete}: PatternCardProps): ReactElement {
-  const {t} = useTranslation(['patterns', 'chart']);
+  const {t} = useTranslation(['patterns', 'chart', 'common']);
   const {language} = useTheme();
   const grid = getPatternGrid(pattern);
   const errorCount = useMemo(() => validateChart(grid).errors.length, [grid]);
@@ -34,9 +34,9 @@ export function PatternCard({pattern, onOpen, onOpenMenu, onDelete}: PatternCard
         leading={<ChartThumbnail grid={grid} size={68} />}
         trailing={
           <IconButton
-            icon={Ellipsis}
+            icon={EllipsisVertical}
             color="muted"
-            label={t('menu', {name: pattern.name})}
+            label={t('common:optionsFor', {name: pattern.name})}
             onPress={() => onOpenMenu(pattern)}
           />
         }

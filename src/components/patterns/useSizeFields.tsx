@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {MAX_CHART_HEIGHT, MAX_CHART_WIDTH, MIN_CHART_HEIGHT, MIN_CHART_WIDTH} from '@chart/limits';
 import type {ChartSize} from '@chart/types';
 import {TextField} from '@components/common/TextField';
-import {useCountField} from '@components/projects/useField';
+import {useCountField} from '@components/common/useField';
 
 const WIDTH_RULE = {min: MIN_CHART_WIDTH, max: MAX_CHART_WIDTH};
 const HEIGHT_RULE = {min: MIN_CHART_HEIGHT, max: MAX_CHART_HEIGHT};

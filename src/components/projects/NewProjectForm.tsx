@@ -4,7 +4,7 @@ import {PillButton} from '@components/common/PillButton';
 import {TextField} from '@components/common/TextField';
 import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
 import type {Project} from '@storage/projectsCollection';
-import {useCountField, useTextField} from './useField';
+import {useCountField, useTextField} from '@components/common/useField';
 
 interface NewProjectFormProps {
   onSubmit: (fields: Pick<Project, 'name' | 'targetRow'>) => void;
@@ -25,7 +25,7 @@ export function NewProjectForm({onSubmit}: NewProjectFormProps): ReactElement {
     <>
       <TextField
         {...nameField.props}
-        label={t('form.name')}
+        label={t('common:field.name')}
         placeholder={t('form.namePlaceholder')}
         returnKeyType="done"
         onSubmitEditing={submitForm}

@@ -18,6 +18,7 @@ interface ProjectCardProps {
 
 export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCardProps): ReactElement {
   const {t} = useTranslation('projects');
+  const {t: tCommon} = useTranslation();
   const {project, pattern, position} = summary;
   const secondaryColor = position.isComplete ? 'onPrimary' : 'muted';
   return (
@@ -32,9 +33,9 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
           trailing={
             <IconButton
               icon={EllipsisVertical}
-              iconSize={20}
+
               color={secondaryColor}
-              label={t('list.options', {name: project.name})}
+              label={tCommon('optionsFor', {name: project.name})}
               onPress={onShowMenu}
             />
           }>

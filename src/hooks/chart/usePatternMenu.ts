@@ -1,8 +1,8 @@
 import {randomUUID} from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
+import Volleyball from 'lucide-react-native/icons/volleyball';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
@@ -11,9 +11,10 @@ import {useToast} from '@components/common/ToastProvider';
 import type {PatternMenuProps} from '@components/patterns/PatternMenu';
 import {useStartProject} from '@hooks/useStartProject';
 import type {Pattern} from '@storage/patternsCollection';
+import {formatCopyName} from '@i18n/formatCopyName';
+import {useTheme} from '@providers/ThemeProvider';
 import {useAppDispatch} from '@store/hooks';
 import {getPatternGrid, patternCreated, patternRenamed} from '@store/patternsSlice';
-import {getCopyName} from '@store/projects/inputs';
 import {useSharePattern} from './useSharePattern';
 
 interface PatternMenuModel {
@@ -24,6 +25,7 @@ interface PatternMenuModel {
 /** The actions that the list and the editor both offer. Each screen appends one of its own. */
 export function usePatternMenu(): PatternMenuModel {
   const {t} = useTranslation(['patterns', 'common']);
+  const {language} = useTheme();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const sharePattern = useSharePattern();
@@ -33,15 +35,10 @@ export function usePatternMenu(): PatternMenuModel {
   const [target, setTarget] = useState<{pattern: Pattern; screenAction: MenuAction}>();
 
   function duplicatePattern(pattern: Pattern): void {
-    const name = getCopyName(
-      pattern.name,
-      baseName => t('copyName', {name: baseName}),
-      MAX_PATTERN_NAME_LENGTH,
-    );
     dispatch(
       patternCreated({
         id: randomUUID(),
-        name,
+        name: formatCopyName(pattern.name, language, MAX_PATTERN_NAME_LENGTH),
         grid: getPatternGrid(pattern),
         sourceLessonId: pattern.sourceLessonId,
       }),
@@ -52,8 +49,8 @@ export function usePatternMenu(): PatternMenuModel {
   function listActions(pattern: Pattern): MenuAction[] {
     return [
       {
-        label: t('startProject'),
-        icon: FolderPlus,
+        label: t('common:startProject'),
+        icon: Volleyball,
         onPress: () => startProject({patternId: pattern.id, name: pattern.name}),
       },
       {label: t('sharePdf'), icon: Share, onPress: () => sharePattern(pattern)},

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {createChart} from '@chart/editing';
 import type {ChartSize} from '@chart/types';
 import {useCreatePattern} from '@hooks/useCreatePattern';
-import {normalizeSearchText} from '@i18n/searchText';
+import {filterByName} from '@i18n/searchText';
 import type {RootNavigation} from '@navigation/types';
 import type {Pattern} from '@storage/patternsCollection';
 import {useAppDispatch} from '@store/hooks';
@@ -36,16 +36,13 @@ export function usePatterns(): PatternsModel {
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
   const [patternToDelete, setPatternToDelete] = useState<Pattern | null>(null);
-  const searchText = normalizeSearchText(query.trim());
 
   return {
     hasPatterns: patterns.length > 0,
     isSearchable: patterns.length >= MIN_SEARCHABLE_COUNT || query !== '',
     query,
     setQuery,
-    matchingPatterns: searchText
-      ? patterns.filter(({name}) => normalizeSearchText(name).includes(searchText))
-      : patterns,
+    matchingPatterns: filterByName(patterns, query),
     isCreating,
     setIsCreating,
     createBlankPattern(name, size) {
@@ -63,7 +60,6 @@ export function usePatterns(): PatternsModel {
     setPatternToDelete,
     confirmDeletion() {
       if (patternToDelete) dispatch(patternDeleted(patternToDelete.id));
-      setPatternToDelete(null);
     },
   };
 }

@@ -1,8 +1,9 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Keyboard} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useToast} from '@components/common/ToastProvider';
+import {useAnnouncement} from '@components/common/useAnnouncement';
 import type {NicknameFieldProps} from '@components/gallery/NicknameField';
 import type {LessonId} from '@lessons/lessonIds';
 import type {RootNavigation} from '@navigation/types';
@@ -56,9 +57,7 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
     navigation.popTo('Gallery', {lessonId, createdPostId: createdPost.id});
   }, [createdPost, dispatch, lessonId, navigation, showToast, t]);
 
-  useEffect(() => {
-    if (errorMessage !== null) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   async function submitPost(): Promise<void> {
     Keyboard.dismiss();
@@ -89,7 +88,10 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
     isUploading,
     discardDialog: {
       isVisible: pendingAction !== null,
-      onConfirm: () => pendingAction && navigation.dispatch(pendingAction),
+      onConfirm() {
+        setPendingAction(null);
+        if (pendingAction) navigation.dispatch(pendingAction);
+      },
       onCancel: () => setPendingAction(null),
     },
     submitPost,

@@ -14,7 +14,7 @@ import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {Section} from '@components/common/Section';
 import {TextField} from '@components/common/TextField';
-import {useTextField} from '@components/projects/useField';
+import {useTextField} from '@components/common/useField';
 import {useCreatePattern} from '@hooks/useCreatePattern';
 import {useTheme} from '@providers/ThemeProvider';
 
@@ -47,7 +47,7 @@ export function PastePreview({parsedChart: {grid, title, notices}, onEdit}: Past
         </View>
       }>
       <ScrollContent ref={scrollRef}>
-        <TextField {...nameField.props} label={t('patterns:name')} returnKeyType="done" />
+        <TextField {...nameField.props} label={t('common:field.name')} returnKeyType="done" />
         <Card className="px-1 pb-2 pt-4">
           <ChartView grid={grid} />
         </Card>

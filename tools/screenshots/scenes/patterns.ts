@@ -19,7 +19,7 @@ async function openNewPattern(app: BrowserApp): Promise<void> {
 
 async function openListMenu(app: BrowserApp): Promise<void> {
   await app.openTab('Patterns');
-  await app.pressButton(app.t('patterns:menu', {name: lace.name}));
+  await app.pressButton(app.t('optionsFor', {name: lace.name}));
 }
 
 async function previewText(app: BrowserApp, text: string): Promise<void> {

@@ -77,11 +77,11 @@ function createCounterScene(name: string, fields: Partial<Project>, ...labelKeys
 
 export const scenes: Scene[] = [
   createListScene('empty', {}),
-  createListScene('new', {}, 'projects:list.start', 'create'),
+  createListScene('new', {}, 'startProject', 'create'),
   createListScene('list', listRecords),
   createListScene('sort', listRecords, 'projects:sort.title'),
-  createListScene('options', listRecords, 'projects:list.options'),
-  createListScene('delete', listRecords, 'projects:list.options', 'delete'),
+  createListScene('options', listRecords, 'optionsFor'),
+  createListScene('delete', listRecords, 'optionsFor', 'delete'),
   ...[
     createCounterScene('counter-pattern', scarf),
     createCounterScene('counter-tools', equippedScarf),

@@ -20,7 +20,7 @@ export function LooksPanel({
   onViewFabric,
   ...sheetProps
 }: LooksPanelProps): ReactElement {
-  const {t} = useTranslation(['projects', 'looks']);
+  const {t} = useTranslation(['projects', 'looks', 'common']);
   return (
     <Sheet {...sheetProps} title={t('panels.looks')}>
       <Section title={t('looks:yarn')}>
@@ -30,7 +30,7 @@ export function LooksPanel({
         <NeedleLookPicker value={project.needleLook} onChange={needleLook => onEdit({needleLook})} />
       </Section>
       {chart && chart.repeatBlocker !== 'chartErrors' && (
-        <PillButton tone="secondary" icon={Rotate3d} label={t('pattern.viewFabric')} onPress={onViewFabric} />
+        <PillButton tone="secondary" icon={Rotate3d} label={t('common:viewFabric')} onPress={onViewFabric} />
       )}
     </Sheet>
   );

@@ -16,7 +16,7 @@ interface NotesPanelProps {
 
 /** Saves each edit. Text over the limit is never cut: it stays here until it is shortened or discarded. */
 export function NotesPanel({isVisible, notes, onChange, onClose}: NotesPanelProps): ReactElement {
-  const {t} = useTranslation('projects');
+  const {t} = useTranslation(['projects', 'common']);
   const [unsavedText, setUnsavedText] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const errorMessage = t('notes.tooLong', {max: MAX_NOTES_LENGTH});
@@ -50,7 +50,7 @@ export function NotesPanel({isVisible, notes, onChange, onClose}: NotesPanelProp
         isVisible={isConfirming}
         title={t('notes.discardTitle')}
         message={errorMessage}
-        confirmLabel={t('notes.discard')}
+        confirmLabel={t('common:discard')}
         onConfirm={discardText}
         onCancel={() => setIsConfirming(false)}
       />

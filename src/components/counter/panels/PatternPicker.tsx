@@ -5,7 +5,7 @@ import {AppText} from '@components/common/AppText';
 import {RowGroup} from '@components/common/RowGroup';
 import {Section} from '@components/common/Section';
 import {TextField} from '@components/common/TextField';
-import {normalizeSearchText} from '@i18n/searchText';
+import {filterByName} from '@i18n/searchText';
 import {useAppSelector} from '@store/hooks';
 import {selectPatterns} from '@store/patternsSlice';
 import {PatternRow} from './PatternRow';
@@ -22,11 +22,7 @@ export function PatternPicker({selectedId, onSelect}: PatternPickerProps): React
   const {t} = useTranslation('projects');
   const patterns = useAppSelector(selectPatterns);
   const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query.trim());
-  const matches = searchText
-    ? patterns.filter(({name}) => normalizeSearchText(name).includes(searchText))
-    : patterns;
-  const shownPatterns = matches.slice(0, MAX_SHOWN_COUNT);
+  const shownPatterns = filterByName(patterns, query).slice(0, MAX_SHOWN_COUNT);
 
   return (
     <Section title={t('pattern.link')}>

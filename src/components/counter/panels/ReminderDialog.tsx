@@ -1,11 +1,11 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {ListRow} from '@components/common/ListRow';
 import {TextField} from '@components/common/TextField';
-import {useCountField, useTextField} from '@components/projects/useField';
+import {useCountField, useTextField} from '@components/common/useField';
 import {MAX_COUNT, MAX_REMINDER_MESSAGE_LENGTH} from '@constants/projects';
 import type {Reminder} from '@storage/projectsCollection';
 
@@ -71,7 +71,7 @@ export function ReminderDialog({
       {reminder && (
         <ListRow
           isDestructive
-          icon={Trash2}
+          icon={Trash}
           label={t('reminders.delete')}
           onPress={onDelete}
           className="-mb-2 min-h-11 px-0 py-0"

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
-import {parseCount, parseText, type CountRule} from '@store/projects/inputs';
+import {parseCount, parseText, type CountRule} from './parseField';
 
 interface Field<Value> {
   /** undefined while the text is invalid. */
@@ -13,20 +13,20 @@ interface Field<Value> {
 }
 
 export function useTextField(initialText: string, maxLength: number): Field<string> {
-  const {t} = useTranslation('projects');
+  const {t} = useTranslation();
   const field = useField(
     initialText,
     text => parseText(text, maxLength),
-    t('form.textError', {max: maxLength}),
+    t('field.textError', {max: maxLength}),
   );
   return {...field, props: {...field.props, lengthLimit: maxLength}};
 }
 
 export function useCountField(initialCount: number | null, rule: CountRule): Field<number | null> {
-  const {t} = useTranslation('projects');
-  const errorMessage = t('form.numberError', {min: rule.min, max: rule.max});
+  const {t} = useTranslation();
+  const errorMessage = t('field.numberError', {min: rule.min, max: rule.max});
   const field = useField(String(initialCount ?? ''), text => parseCount(text, rule), errorMessage);
-  const placeholder = rule.isOptional ? t('form.optional') : undefined;
+  const placeholder = rule.isOptional ? t('field.optional') : undefined;
   return {...field, props: {...field.props, placeholder, inputMode: 'numeric', selectTextOnFocus: true}};
 }
 

@@ -19,9 +19,3 @@ export function parseText(text: string, maxLength: number): string | undefined {
   const length = getTextLength(text);
   return length >= 1 && length <= maxLength ? text.trim() : undefined;
 }
-
-/** Shortens `name` so that the result of `formatName` has at most `maxLength` code points. */
-export function getCopyName(name: string, formatName: (name: string) => string, maxLength: number): string {
-  const availableLength = maxLength - Array.from(formatName('')).length;
-  return formatName(Array.from(name).slice(0, availableLength).join(''));
-}
