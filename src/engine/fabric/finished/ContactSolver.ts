@@ -96,14 +96,28 @@ export class ContactSolver {
     const {approach} = this;
     if (!findApproach(this.segments.geometry, firstIndex, secondIndex, COARSE_CLEARANCE, approach))
       return false;
-    const firstDistance = this.writeFineChord(0, firstIndex, approach.firstT);
-    const secondDistance = this.writeFineChord(1, secondIndex, approach.secondT);
-    if (Math.abs(firstDistance - secondDistance) < MIN_YARN_SEPARATION) return false;
-    return findApproach(this.chords, 0, 1, MIN_CLEARANCE, approach);
+    this.writeFineChord(0, firstIndex, approach.firstT);
+    this.writeFineChord(1, secondIndex, approach.secondT);
+    if (!findApproach(this.chords, 0, 1, MIN_CLEARANCE, approach)) return false;
+    const {segments} = this;
+    const firstDistance = segments.getYarnDistance(
+      segments.spanIndices[firstIndex],
+      this.getSpanT(0, approach.firstT),
+    );
+    const secondDistance = segments.getYarnDistance(
+      segments.spanIndices[secondIndex],
+      this.getSpanT(1, approach.secondT),
+    );
+    return Math.abs(firstDistance - secondDistance) > MIN_YARN_SEPARATION;
   }
 
-  /** Writes a fine chord around a segment's point at segmentT. Returns that point's distance along the yarn. */
-  private writeFineChord(chordIndex: number, segmentIndex: number, segmentT: number): number {
+  /** Converts a parameter of a fine chord to a parameter of its span. */
+  private getSpanT(chordIndex: number, chordT: number): number {
+    return this.chordRanges[2 * chordIndex] + (this.chordRanges[2 * chordIndex + 1] * (chordT + 1)) / 2;
+  }
+
+  /** Writes a fine chord around a segment's point at segmentT. */
+  private writeFineChord(chordIndex: number, segmentIndex: number, segmentT: number): void {
     const {segments, chordRanges} = this;
     const spanIndex = segments.spanIndices[segmentIndex];
     const firstIndex = segments.spanStarts[spanIndex];
@@ -114,15 +128,14 @@ export class ContactSolver {
     chordRanges[2 * chordIndex] = startT;
     chordRanges[2 * chordIndex + 1] = range;
     segments.writeChords(spanIndex, startT, range, 1, this.chords, chordIndex);
-    return segments.getYarnDistance(spanIndex, t);
   }
 
   /** Resolves the contact that isTouching has just found, with the least squared movement of control points. */
   private separate(firstIndex: number, secondIndex: number): void {
-    const {approach, chordRanges, segments} = this;
+    const {approach, segments} = this;
     const distance = Math.hypot(approach.x, approach.y, approach.z);
-    const first = getEndWeight(chordRanges[0] + (chordRanges[1] * (approach.firstT + 1)) / 2);
-    const second = getEndWeight(chordRanges[2] + (chordRanges[3] * (approach.secondT + 1)) / 2);
+    const first = getEndWeight(this.getSpanT(0, approach.firstT));
+    const second = getEndWeight(this.getSpanT(1, approach.secondT));
     const weightSum = first ** 2 + (1 - first) ** 2 + second ** 2 + (1 - second) ** 2;
     const scale = Math.min(REST_CLEARANCE - distance, MAX_PUSH) / (distance * weightSum || 1);
     this.moveSpan(segments.spanIndices[firstIndex], first, scale);
