@@ -1,16 +1,13 @@
 import {MAX_CHART_WIDTH, MAX_WRITTEN_PATTERN_LENGTH, MIN_CHART_HEIGHT} from '../limits';
 import type {ChartGrid} from '../types';
 import {ChartBuilder} from './ChartBuilder';
-import {checkStatements} from './checkStatements';
 import {getFixedConsumedCount} from './expandRow';
-import {parse} from './generated/grammar';
-import {lowerAsciiLetters, normalizeText} from './normalizeText';
+import {normalizeText} from './normalizeText';
+import {parseStatements} from './parseStatements';
 import {WrittenPatternError, type Location, type NoticeKind, type Problem} from './problems';
 import {createPlainRow, RowSequencer} from './RowSequencer';
 import type {Statement} from './syntax';
 
-const MAX_STATEMENT_COUNT = 500;
-const MAX_PROBLEM_COUNT = 10;
 const MAX_QUOTE_LENGTH = 80;
 
 export interface ParseOptions {
@@ -54,10 +51,7 @@ export function parseWrittenPattern(rawText: string, options: ParseOptions = {})
     return {problems: [{kind: 'textTooLong', actual: rawText.length, expected: MAX_WRITTEN_PATTERN_LENGTH}]};
   }
   const text = normalizeText(rawText);
-  const statements = parse(lowerAsciiLetters(text), {statementLimit: MAX_STATEMENT_COUNT + 1});
-  if (statements.length > MAX_STATEMENT_COUNT)
-    return {problems: [{kind: 'tooManySentences', expected: MAX_STATEMENT_COUNT}]};
-  const problems = checkStatements(statements, text).slice(0, MAX_PROBLEM_COUNT);
+  const {statements, problems} = parseStatements(text);
   if (problems.length > 0) return {problems: problems.map(problem => locateProblem(problem, text))};
 
   const attempts = listCastOnCandidates(statements, options).map(castOnCount => {

@@ -1,7 +1,9 @@
 // The statements of an English written pattern. The input is the lower-case output of
 // normalizeText; syntax.ts declares the result types. Run `npm run grammar` after a change.
 
-Pattern = Gap @(@LocatedStatement Gap)|..{ return options.statementLimit; }| .*
+Pattern = Gap @(BelowProblemLimit @LocatedStatement Gap)|..{ return options.statementLimit; }| .*
+
+BelowProblemLimit = &{ return invalidRowCount < options.problemLimit; }
 
 Gap = [ \n.,;:!-]*
 

@@ -4,11 +4,16 @@
   // Bounds recursion and backtracking on input such as "((((((".
   const MAX_BRACKET_DEPTH = 5;
   let bracketDepth = 0;
+  // A chart row has at most 60 stitches, so this leaves room for a marker after each.
+  const MAX_TERM_COUNT = 125;
+  let invalidRowCount = 0;
 }
 
-RowTerms = head:(RowTerm / Unsupported) tail:(Separator @RowTerm / UnsupportedSeparator @Unsupported)*
+RowTerms = head:(RowTerm / Unsupported) tail:(Separator @RowTerm / UnsupportedSeparator @Unsupported)|..{ return MAX_TERM_COUNT; }|
   extent:(RepeatSeparator RepeatVerb _ @FillExtent)? {
+    if (tail.length === MAX_TERM_COUNT) options.rejectLongRow(range());
     const terms = [head, ...tail].filter(Boolean);
+    if (terms.some(({kind}) => kind === 'unclosedRepeat' || kind === 'unsupportedStitch')) invalidRowCount++;
     return extent ? [{kind: 'repeat', terms, extent, range: range()}] : terms;
   }
 
@@ -26,8 +31,10 @@ SingleLetterRow = operation:[kp] !StitchCount !(_ Extent) &(" "? [\n.] / " "? Tr
 
 RowTerm = AsteriskRepeat / Term
 
-Terms = head:(Term / UnsupportedWords) tail:(Separator @Term / UnsupportedSeparator @UnsupportedWords)*
-  { return [head, ...tail].filter(Boolean); }
+Terms = head:(Term / UnsupportedWords) tail:(Separator @Term / UnsupportedSeparator @UnsupportedWords)|..{ return MAX_TERM_COUNT; }| {
+  if (tail.length === MAX_TERM_COUNT) options.rejectLongRow(range());
+  return [head, ...tail].filter(Boolean);
+}
 
 Term = StitchTerm / BracketRepeat / Marker
 
