@@ -34,8 +34,8 @@ export const RIB_REPEATS = {
   'garter-rib': {
     difficulty: 'beginner',
     chartText: `
-      -[-..-]-
-      .[.--.].`,
+      [---...]---
+      [......]...`,
   },
   'farrow-rib': {
     difficulty: 'beginner',
