@@ -59,6 +59,6 @@ export function buildFinishedFabric(grid: ChartGrid): Fabric {
 
   const bounds = measureBounds(points);
   const spanGroups = groupSpans(mesh, frames, strand.pointCount - 1);
-  new ContactSolver(points, bounds).solve(spanGroups, graph.loopCount);
+  new ContactSolver(points, bounds).solve(spanGroups);
   return {strand, bounds, getLoops: () => listLoops(graph).filter(({rowIndex}) => rowIndex < grid.height)};
 }
