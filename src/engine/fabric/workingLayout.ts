@@ -118,8 +118,11 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
   }
 }
 
-/** Edge nodes keep their width, which the selvedges depend on. */
-function widenNodes({loopCount, courseCount, courseStarts}: LoopGraph, nodeX: Float32Array): Float32Array {
+/** Edge nodes and decreases keep their width, which the selvedges and the crossing legs depend on. */
+function widenNodes(
+  {loopCount, courseCount, courseStarts, parentCounts}: LoopGraph,
+  nodeX: Float32Array,
+): Float32Array {
   const nodeWidths = new Float32Array(loopCount).fill(1);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     for (
@@ -127,6 +130,7 @@ function widenNodes({loopCount, courseCount, courseStarts}: LoopGraph, nodeX: Fl
       loopIndex < courseStarts[courseIndex + 1] - 1;
       loopIndex++
     ) {
+      if (parentCounts[loopIndex] > 1) continue;
       const x = nodeX[loopIndex];
       const room = Math.min(Math.abs(nodeX[loopIndex - 1] - x), Math.abs(nodeX[loopIndex + 1] - x));
       nodeWidths[loopIndex] = Math.min(room / LOOP_SPACING, MAX_NODE_WIDTH);
