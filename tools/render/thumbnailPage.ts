@@ -22,7 +22,7 @@ import {THUMBNAIL_MOMENTS} from './thumbnailMoments';
 
 const WIDTH = 960;
 const HEIGHT = 720;
-const SUPERSAMPLING = 1.5;
+const SUPERSAMPLING = 1.25;
 const WEBP_QUALITY = 0.72;
 
 /** The part of a swatch's bounds that its thumbnail shows, which leaves out the edges. */

@@ -223,6 +223,8 @@ void main() {
   vec3 eye = getDirection(-viewCentre) * viewRotation;
 #ifdef RELIEF
   float exposure = getReliefExposure(curve[0], eye, KEY_DIRECTION * viewRotation);
+  // Fibres that lie across overhead light scatter more of it, which sets purl bumps off from knit legs.
+  exposure *= 0.88 + 0.52 * viewTangent.x * viewTangent.x;
 #else
   // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
   float exposure = 1.02 - 0.52 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
