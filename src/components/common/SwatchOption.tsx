@@ -46,6 +46,7 @@ export function SwatchOption({
         color={isSelected ? 'foreground' : 'muted'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
         className="text-center">
         {label}
       </AppText>
