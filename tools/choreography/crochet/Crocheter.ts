@@ -11,7 +11,7 @@ import {
   type CrochetChanges,
 } from './controls';
 import {aimHook, DRAW_ROLL, HOOK_DIRECTIONS, OPEN_ROLL, type HookDirection} from './hookPoses';
-import {HookRig, LOOP_SPACING, MIN_LOOP_DEPTH, WRAP_DEPTH, WRAP_END_ANGLE} from './HookRig';
+import {HookRig, LOOP_SPACING, MIN_LOOP_DEPTH, WRAP_DEPTH} from './HookRig';
 import {getLastPoint, type Stitch} from './stitchPaths';
 import {StitchYarn} from './StitchYarn';
 import {Work, type RestingSection, type WorkLayout} from './Work';
@@ -22,6 +22,8 @@ export const SEAT_DEPTH = 15.5;
 /** The depth of the hole, and of the loop nearest the tip, with the hook inserted. */
 const INSERTED_HOLE_DEPTH = 16;
 const INSERTED_LOOP_DEPTH = 24;
+/** A yarn over that stays on the shaft continues from its head to the underside of the hook. */
+const KEPT_WRAP_END_ANGLE = 2.9;
 const LIVE_LOOP_OFFSET: Vec3 = [0, 6.2, 0];
 /** The top V of the stitch below arches by this much to admit the hook. */
 const ARCH_HEIGHT = 2.6;
@@ -143,7 +145,7 @@ export class Crocheter {
     const centre = this.rig.getPoint(controls.guides.loopDepth - this.rig.loopCount * LOOP_SPACING);
     const getBase = this.createLiveBaseGetter();
     const loopIndex = this.rig.loopCount;
-    const getEnd = (): Vec3 => this.rig.getLoopPoint(loopIndex, getBase(), WRAP_END_ANGLE);
+    const getEnd = (): Vec3 => this.rig.getLoopPoint(loopIndex, getBase(), KEPT_WRAP_END_ANGLE);
     const section = this.stitchYarn.splitWrap(this.yarnPin.particle.getPosition(), getEnd);
     this.queueChanges({feed: {...controls.feed}});
     this.seatLoop(section, centre, getBase, head);

@@ -18,7 +18,7 @@ const LOOP_SIDE_ANGLES = [-1.5, -0.75, 0.75, 1.5];
 const LOOP_PIN_FORCE = 0.14;
 export const WRAP_DEPTH = 8.2;
 const WRAP_RADIUS = 3.4;
-export const WRAP_END_ANGLE = 2.35;
+const WRAP_END_ANGLE = 2.35;
 /** The yarn nearest to the work stays there; a yarn over carries a particle beyond it. */
 const WRAP_MIN_PARTICLE_INDEX = 4;
 const LEG_PARTICLE_OFFSET = 4;
