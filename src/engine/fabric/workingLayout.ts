@@ -19,8 +19,8 @@ const KNEE_HEIGHT = 2;
 
 const SPREAD_SWEEP_COUNT = 8;
 const OVER_RELAXATION = 1.6;
-/** A lean this small pulls on nothing, so plain fabric stays a regular grid. */
-const LEAN_TOLERANCE = 0.7;
+/** A lean this small pulls on nothing in a course with decreases. Other courses tolerate FREE_LEAN. */
+const DECREASE_LEAN_TOLERANCE = 0.7;
 /** A decrease's parents lean anyway, so its course resists further lean this many times more than others. */
 const DECREASE_COURSE_STIFFNESS = 6;
 /** Lace that moves loops far sideways is spread wider on the needle, by up to this factor. */
@@ -59,8 +59,12 @@ function packCourses(
   return nodeX;
 }
 
-function getExcessLean(lean: number): number {
-  return lean > LEAN_TOLERANCE ? lean - LEAN_TOLERANCE : lean < -LEAN_TOLERANCE ? lean + LEAN_TOLERANCE : 0;
+function getLeanTolerance(stiffness: number): number {
+  return stiffness === DECREASE_COURSE_STIFFNESS ? DECREASE_LEAN_TOLERANCE : FREE_LEAN;
+}
+
+function getExcessLean(lean: number, tolerance: number): number {
+  return lean > tolerance ? lean - tolerance : lean < -tolerance ? lean + tolerance : 0;
 }
 
 function getMaxLean({courseCount, courseStarts, children}: LoopGraph, nodeX: Float32Array): number {
@@ -98,16 +102,22 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
     const parentGain =
       (OVER_RELAXATION * stiffnesses[courseIndex]) /
       (stiffnesses[courseIndex] + stiffnesses[courseIndex + 1]);
+    const parentTolerance = getLeanTolerance(stiffnesses[courseIndex]);
+    const childTolerance = getLeanTolerance(stiffnesses[courseIndex + 1]);
     const childGain = OVER_RELAXATION - parentGain;
     for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
       const x = nodeX[loopIndex];
       const childIndex = children[loopIndex];
       const parentIndex = firstParents[loopIndex];
-      let pull = childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x);
+      let pull =
+        childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x, childTolerance);
       if (parentIndex !== NO_LOOP) {
         pull +=
           parentGain *
-          getExcessLean((nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x);
+          getExcessLean(
+            (nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x,
+            parentTolerance,
+          );
       }
       offsets[loopIndex] = (x + pull) * direction - (loopIndex - startIndex) * LOOP_SPACING;
     }
@@ -167,6 +177,10 @@ export function computeWorkingLayout(graph: LoopGraph): WorkingLayout {
     MAX_WIDTH_FACTOR,
   );
   const nodeX = packCourses(graph, LOOP_SPACING * widthFactor);
-  if (maxLean > LEAN_TOLERANCE) spreadLean(graph, nodeX);
+  // A few increases lean their own course. Spreading them would open ladders in the courses below.
+  const tolerance = graph.parentCounts.some(parentCount => parentCount > 1)
+    ? DECREASE_LEAN_TOLERANCE
+    : LOOP_SPACING + FREE_LEAN;
+  if (maxLean > tolerance) spreadLean(graph, nodeX);
   return {nodeX, nodeWidths: widenNodes(graph, nodeX), courseY: stackCourses(graph, nodeX)};
 }

@@ -6,7 +6,7 @@ import type {WorkingFabric} from '../fabric/workingFabric';
 import {addRoleRange, clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
 import {POINT_STRIDE, type Frame, type Strand} from '../types';
-import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, STAGE_VIEW} from './stage';
+import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, getOldLoopTint, STAGE_VIEW} from './stage';
 import {JOINT_POINT_COUNT, WorkingRow} from './WorkingRow';
 
 /** The live loops on each needle that lie where the fabric bends. They are recomputed in every frame. */
@@ -96,7 +96,8 @@ export class KnittingScene {
     for (let loopIndex = firstLoop; loopIndex <= lastLoop; loopIndex++) {
       const footIndex = strand.pointCount + row.getShapeIndex(loopIndex) - row.getFirstIndex(loopIndex);
       this.appendLeftPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
-      if (loopIndex >= firstOldLoop) this.colourOldLoop(footIndex, strength);
+      if (loopIndex >= firstOldLoop)
+        this.colourOldLoop(footIndex, strength * getOldLoopTint(lastLoop - loopIndex));
     }
   }
 

@@ -1,5 +1,6 @@
 import type {ChartLesson, ChartLessonStep} from './createChartLessonMotion';
 import {
+  CROSSING_VIEW,
   DROP_VIEW,
   FABRIC_VIEW,
   KNIT_DRAW_VIEW,
@@ -15,7 +16,7 @@ import {
 /** `x` is the middle of the worked loops. */
 function listKnitSteps(x: number): ChartLessonStep[] {
   return [
-    {id: 'insert', view: shiftView(KNIT_ENTRY_VIEW, x)},
+    {id: 'insert', view: shiftView(KNIT_ENTRY_VIEW, x), endView: shiftView(CROSSING_VIEW, x)},
     {id: 'wrap', view: shiftView(KNIT_WRAP_VIEW, x)},
     {id: 'draw', view: shiftView(KNIT_DRAW_VIEW, x)},
     {id: 'drop', view: shiftView(DROP_VIEW, x)},
@@ -36,17 +37,19 @@ function listPlainRows(rowCount: number, stitchCount: number): string[] {
 }
 
 const DECREASE_X = -3.5;
+const PLAIN_REPEAT: ChartLessonStep = {id: 'repeat', view: FABRIC_VIEW, stitchCount: 4, endsInColour: true};
+const DECREASE_REPEAT: ChartLessonStep = {...PLAIN_REPEAT, view: shiftView(FABRIC_VIEW, 5)};
 
 export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
   knit: {
     rows: listPlainRows(7, 11),
     start: {rowIndex: 6, stitchIndex: 3},
-    steps: [...listKnitSteps(0), {id: 'repeat', view: FABRIC_VIEW, stitchCount: 4}],
+    steps: [...listKnitSteps(0), PLAIN_REPEAT],
   },
   purl: {
     rows: listPlainRows(8, 11),
     start: {rowIndex: 7, stitchIndex: 3},
-    steps: [...listPurlSteps(0), {id: 'repeat', view: FABRIC_VIEW, stitchCount: 4}],
+    steps: [...listPurlSteps(0), PLAIN_REPEAT],
   },
   'turn-work': {
     rows: ['------', '......', '------', '......', '------', '......'],
@@ -59,19 +62,19 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
     ],
   },
   'yarn-over': {
-    rows: ['...o..o....', ...listPlainRows(6, 9).map(row => `x${row}x`)],
+    rows: ['.....o..o....', ...listPlainRows(6, 11).map(row => `x${row}x`)],
     start: {rowIndex: 6, stitchIndex: 4},
     steps: [
       {id: 'yarnForward', view: TIPS_VIEW},
       {id: 'over', view: TIPS_VIEW},
       {id: 'secure', view: {...DROP_VIEW, x: 6, radius: 23}, stitchCount: 2},
-      {id: 'repeat', view: shiftView(FABRIC_VIEW, 7), stitchCount: 3},
+      {id: 'repeat', view: {...FABRIC_VIEW, x: 19, radius: 28}, stitchCount: 2, endsInColour: true},
     ],
   },
   k2tog: {
     rows: ['x.../../...x', ...listPlainRows(6, 12)],
     start: {rowIndex: 6, stitchIndex: 3},
-    steps: [...listKnitSteps(DECREASE_X), {id: 'repeat', view: shiftView(FABRIC_VIEW, 4), stitchCount: 4}],
+    steps: [...listKnitSteps(DECREASE_X), DECREASE_REPEAT],
   },
   ssk: {
     rows: ['x...\\..\\...x', ...listPlainRows(6, 12)],
@@ -80,12 +83,12 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
       {id: 'slipFirst', view: KNIT_ENTRY_VIEW},
       {id: 'slipSecond', view: shiftView(KNIT_ENTRY_VIEW, DECREASE_X)},
       ...listKnitSteps(DECREASE_X),
-      {id: 'repeat', view: shiftView(FABRIC_VIEW, 4), stitchCount: 4},
+      DECREASE_REPEAT,
     ],
   },
   p2tog: {
     rows: ['x.../../...x', ...listPlainRows(7, 12)],
     start: {rowIndex: 7, stitchIndex: 3},
-    steps: [...listPurlSteps(DECREASE_X), {id: 'repeat', view: shiftView(FABRIC_VIEW, 4), stitchCount: 4}],
+    steps: [...listPurlSteps(DECREASE_X), DECREASE_REPEAT],
   },
 };

@@ -5,7 +5,7 @@ import {addRoleRange} from '../strand';
 import {POINT_STRIDE, type Frame} from '../types';
 import type {KnittingScene} from './KnittingScene';
 import type {OperationClip} from './operationClips';
-import {getSelvedgePoint, REST_GAP} from './stage';
+import {getOldLoopTint, getSelvedgePoint, REST_GAP} from './stage';
 import {appendPoint, measureDistances, spreadDistances} from './strandWriting';
 import {appendLead} from './workingYarn';
 
@@ -29,7 +29,7 @@ function appendOldLoops(scene: KnittingScene, {loops}: OperationClip, sample: nu
       role: 'oldLoop',
       startIndex: startIndex - 1,
       endIndex: strand.pointCount,
-      strength: 1,
+      strength: getOldLoopTint(tipLoop - loopIndex),
     });
     scene.appendLeftPoints(loopIndex, exitIndex + 1, row.getFirstIndex(loopIndex + 1));
   }

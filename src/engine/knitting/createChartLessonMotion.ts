@@ -14,8 +14,12 @@ const VIEW_CHANGE_MS = 900;
 export interface ChartLessonStep {
   id: string;
   view: View;
+  /** A second view, which the step ends in. */
+  endView?: View;
   /** Plays at working pace until this many stitches have been finished. Without it, plays one movement. */
   stitchCount?: number;
+  /** Stops before the last stitch settles, while it still shows its colours. */
+  endsInColour?: boolean;
 }
 
 /** A technique lesson that is a passage of a chart's playback, divided into captioned steps. */
@@ -55,16 +59,27 @@ function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[
   const movements = Array.from({length: chart.stepCount - firstStepIndex}, (_, offset) =>
     listMovements(chart, firstStepIndex + offset),
   ).flat();
-  return steps.map(({stitchCount}) => {
+  return steps.map(({stitchCount, endsInColour}) => {
     if (stitchCount === undefined) return movements.shift()!;
     const {startPosition} = movements[0];
-    const endPosition = Math.floor(startPosition) + stitchCount;
-    const played = movements.splice(
-      0,
-      movements.findIndex(movement => movement.endPosition === endPosition) + 1,
+    const settleIndex = movements.findIndex(
+      ({endPosition}) => endPosition === Math.floor(startPosition) + stitchCount,
     );
+    const played = movements.splice(0, endsInColour ? settleIndex : settleIndex + 1);
+    const {endPosition} = played[played.length - 1];
     return {startPosition, endPosition, durationMs: sumDurations(played) / WORKING_SPEED};
   });
+}
+
+function getView(
+  startView: View,
+  {view, endView = view}: ChartLessonStep,
+  timeMs: number,
+  durationMs: number,
+): View {
+  const changeMs = Math.min(VIEW_CHANGE_MS, durationMs / 2);
+  const arrived = blendViews(startView, view, MathUtils.smoothstep(timeMs, 0, changeMs));
+  return blendViews(arrived, endView, MathUtils.smoothstep(timeMs, durationMs - changeMs, durationMs));
 }
 
 export function createChartLessonMotion(lesson: ChartLesson): Motion {
@@ -84,9 +99,11 @@ export function createChartLessonMotion(lesson: ChartLesson): Motion {
       const t = position - stepIndex;
       const {startPosition, endPosition, durationMs} = passages[stepIndex];
       const frame = chart.computeFrame(MathUtils.lerp(startPosition, endPosition, t));
-      const startView = steps[Math.max(stepIndex - 1, 0)].view;
-      const blend = MathUtils.smoothstep(t * durationMs, 0, Math.min(VIEW_CHANGE_MS, durationMs));
-      Object.assign(frame.view, blendViews(startView, steps[stepIndex].view, blend));
+      const previous = steps[stepIndex - 1] ?? {view: steps[0].view};
+      Object.assign(
+        frame.view,
+        getView(previous.endView ?? previous.view, steps[stepIndex], t * durationMs, durationMs),
+      );
       return frame;
     },
   };

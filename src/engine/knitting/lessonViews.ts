@@ -4,13 +4,15 @@ import {MathUtils} from 'three';
 import type {View} from '../types';
 
 export const KNIT_ENTRY_VIEW: View = {x: 1.5, y: 4, z: 0, radius: 19, yaw: -0.15, pitch: 0.3};
+/** From above, the two needles show as a cross. */
+export const CROSSING_VIEW: View = {x: 0, y: 6, z: -1, radius: 19, yaw: 0, pitch: 1.1};
 /** A knit's wrap lies behind the needles, so it is seen from above. */
-export const KNIT_WRAP_VIEW: View = {x: -1.5, y: 5, z: -4.5, radius: 18, yaw: -1.15, pitch: 1.1};
+export const KNIT_WRAP_VIEW: View = {x: -1.5, y: 5, z: -4.5, radius: 18, yaw: 0, pitch: 1.35};
 export const KNIT_DRAW_VIEW: View = {x: 1, y: 5, z: 1, radius: 17, yaw: -0.3, pitch: 0.35};
 export const PURL_ENTRY_VIEW: View = {x: 1.5, y: 4, z: 0, radius: 19, yaw: 0.3, pitch: 0.35};
 export const PURL_WRAP_VIEW: View = {x: -0.5, y: 4, z: 3, radius: 19, yaw: 0, pitch: 0.45};
-/** A purl is drawn to the back, so it is seen from above. */
-export const PURL_DRAW_VIEW: View = {x: 1, y: 6, z: -1, radius: 17, yaw: 0.3, pitch: 1.15};
+/** A purl is drawn to the back, so it is seen past the left needle's tip. */
+export const PURL_DRAW_VIEW: View = {x: 1, y: 6, z: -1, radius: 17, yaw: 0.74, pitch: 0.54};
 export const DROP_VIEW: View = {x: 1.5, y: 6, z: 0, radius: 19, yaw: -0.2, pitch: 0.4};
 export const TIPS_VIEW: View = {x: 6, y: 8, z: 0, radius: 22, yaw: -0.5, pitch: 0.5};
 export const FABRIC_VIEW: View = {x: 8, y: -3, z: 0, radius: 31, yaw: 0, pitch: 0.25};

@@ -11,6 +11,7 @@ import type {KnittingScene} from './KnittingScene';
 import {getEndPose, type EndPose} from './endPoses';
 import {getOperationClip} from './operationClips';
 import {
+  getOldLoopTint,
   getRestYarn,
   getSelvedgePoint,
   isHeadPoint,
@@ -74,7 +75,7 @@ function appendOldLoop(
     settlePoint(scene, index, settling);
     if (!isHeadPoint(shapeIndex)) scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
   }
-  scene.colourOldLoop(footIndex, settling.roleStrength);
+  scene.colourOldLoop(footIndex, settling.roleStrength * getOldLoopTint(parentIndex));
 }
 
 function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settling): void {

@@ -90,6 +90,11 @@ export function computeRightMatrix(
   );
 }
 
+/** The strength of an old loop's colour. A decrease's second loop is paler, so that its loops can be told apart. */
+export function getOldLoopTint(parentIndex: number): number {
+  return parentIndex === 1 ? 0.7 : 1;
+}
+
 export function isHeadPoint(shapeIndex: number): boolean {
   return shapeIndex > ENTRY_PORT_INDEX && shapeIndex < EXIT_PORT_INDEX;
 }

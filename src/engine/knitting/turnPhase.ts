@@ -47,7 +47,12 @@ function swingOffset(start: Vec3, end: Vec3, t: number): Vec3 {
   return [radius * Math.cos(angle), y, radius * Math.sin(angle)];
 }
 
-function appendTurningYarn({row, strand}: KnittingScene, t: number): void {
+/** Lets raised yarn sink as the work turns, so that it never seems to lie over the needle. */
+function lowerOffset([x, y, z]: Vec3, turn: number): Vec3 {
+  return [x, MathUtils.lerp(y, -Math.abs(y), turn), z];
+}
+
+function appendTurningYarn({row, strand}: KnittingScene, turn: number, t: number): void {
   const {operations} = row.fabric.graph;
   const toNewStage = updateTurnMatrix(row.extraHeight, 0).invert();
   const startPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart - 1]][1])).map(point =>
@@ -61,7 +66,7 @@ function appendTurningYarn({row, strand}: KnittingScene, t: number): void {
     addVectors(
       anchor,
       swingOffset(
-        subtractVectors(startPoints[index], startPoints[0]),
+        lowerOffset(subtractVectors(startPoints[index], startPoints[0]), turn),
         subtractVectors(endPoint, endPoints[0]),
         t,
       ),
@@ -99,7 +104,7 @@ export function computeTurnFrame(scene: KnittingScene, progress: number): Frame 
     MathUtils.smoothstep(progress, 0.9, 1),
   );
   scene.appendRightLoops(row.rightStart, row.rightStart);
-  appendTurningYarn(scene, MathUtils.smoothstep(progress, HALF_TURN_END, 1));
+  appendTurningYarn(scene, turn, MathUtils.smoothstep(progress, HALF_TURN_END, 1));
 
   const frame = scene.endFrame();
   // No fabric hangs from the empty needle, so it moves without bending any.

@@ -48,8 +48,8 @@ const INSERTION_YAW = 0.95;
 const INSERTION_PITCH = -0.33;
 /** Under the right needle, far enough from the left one for the wrap to be seen. */
 const WRAP_START: Vec3 = [9.5, -HEAD_RADIUS, 0];
-const REST_VIEW = {y: -4, z: 0, radius: 18, yaw: 0, pitch: 0.2};
-const WORKING_VIEW = {...REST_VIEW, radius: 21, pitch: 0.6};
+const REST_VIEW = {y: -4, z: 0, radius: 20, yaw: 0, pitch: 0.2};
+const WORKING_VIEW = {...REST_VIEW, radius: 27, pitch: 0.6};
 
 function getLoopPoint(loopIndex: number, point: Vec3): Vec3 {
   return addVectors(point, [loopIndex * STITCH_SPACING, 0, 0]);

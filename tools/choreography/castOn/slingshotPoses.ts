@@ -74,5 +74,5 @@ export function getNeedlePose(
 
 export const HAND_VIEW: View = {...getScenePosition([-19, 35, 18]), radius: 42, yaw: -0.1, pitch: 0.85};
 /** From lower down, so that the needle does not hide the collar. */
-export const COLLAR_VIEW: View = {...getScenePosition([-18, 33, 25]), radius: 32, yaw: -0.5, pitch: 0.25};
-export const STITCH_VIEW: View = {...getScenePosition([-14, 31, 27]), radius: 30, yaw: -0.6, pitch: 0.92};
+export const COLLAR_VIEW: View = {...getScenePosition([-18, 33, 25]), radius: 35, yaw: 0, pitch: 0.4};
+export const STITCH_VIEW: View = {...getScenePosition([-14, 31, 27]), radius: 30, yaw: 0.1, pitch: 0.83};

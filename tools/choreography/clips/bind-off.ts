@@ -15,7 +15,7 @@ const STITCH_COUNT = 5;
 const PASS_GAP = 5;
 const MAX_CHAIN_RESIDUAL = 2;
 const PASS_VIEW: View = {x: 12, y: 7, z: -3, radius: 19, yaw: -0.1, pitch: 0.6};
-const EDGE_VIEW: View = {...FABRIC_VIEW, x: 12, y: 1, radius: 28, pitch: 0.55};
+const EDGE_VIEW: View = {...FABRIC_VIEW, x: 12, y: 1, radius: 28, pitch: 0.8};
 
 /** A bound-off loop, relative to its own node. It lies round the neck of the next stitch. */
 const CHAIN_LINK: Vec3[] = [
@@ -71,7 +71,7 @@ function fastenOff(stage: SwatchStage): void {
   yarn.setTaut(head);
   yarn.setRole(stage.rightLoops.at(-2)!.head, null);
   stage.moveControls(
-    {left: {x: -14}, right: {x: -2, y: 25}, swatch: {slack: 9}, feed: {x: -4, y: 3, z: -6}},
+    {left: {x: -30}, right: {x: -2, y: 25}, swatch: {slack: 9}, feed: {x: -4, y: 3, z: -6}},
     {durationMs: 1700},
   );
   yarn.removePin(stage.feedPin);
@@ -79,13 +79,15 @@ function fastenOff(stage: SwatchStage): void {
   yarn.setLength(exitLeg, 2);
   yarn.setLength(head, 34);
   stage.moveControls({right: {y: 32}, swatch: {slack: 16}}, {durationMs: 1400, minSampleCount: 110});
-  const tail: Vec3[] = [CHAIN_LINK[0], [0.2, 5, 0.8], [-1, 13, 1], [-5, 21, 2], [-11, 23, 2], [-15, 19, 2]];
+  yarn.holdSection(head);
+  stage.moveControls({right: {x: 22}}, {durationMs: 700});
+  const tail: Vec3[] = [CHAIN_LINK[0], [0.2, 5, 0.8], [-2, 9, 1], [-8, 9.5, 2], [-13, 3, 2], [-14, -12, 2]];
   stage.restSection(
     head,
     tail.map(point => addVectors([x, COURSE_HEIGHT, 0], point)),
     'fabric',
   );
-  stage.moveControls({right: {x: 22}}, {durationMs: 900, minSampleCount: 90});
+  stage.settleYarn({durationMs: 900, minSampleCount: 120});
 }
 
 export function buildClip(): BuiltClip {
@@ -96,7 +98,7 @@ export function buildClip(): BuiltClip {
   knitStitch(stage);
   beginMovement(stage, 'pickUp', PASS_VIEW);
   const loop = pickUpFirstStitch(stage);
-  beginMovement(stage, 'liftOver', PASS_VIEW);
+  beginMovement(stage, 'liftOver', {...PASS_VIEW, pitch: 0.9}, {...PASS_VIEW, pitch: 1.3});
   liftLoopsOver(stage, [loop]);
   beginMovement(stage, 'drop', PASS_VIEW);
   dropStitch(stage, loop);

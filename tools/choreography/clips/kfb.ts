@@ -1,5 +1,6 @@
 import {LOOP_SPACING} from '@engine/dimensions';
 import {
+  CROSSING_VIEW,
   DROP_VIEW,
   FABRIC_VIEW,
   KNIT_DRAW_VIEW,
@@ -43,7 +44,7 @@ function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
   stage.clearRoles();
   const loop = stage.takeTipLoop();
   const front = new Insertion([loop], FROM_FRONT);
-  begin(stage, 'insertFront', KNIT_ENTRY_VIEW);
+  begin(stage, 'insertFront', KNIT_ENTRY_VIEW, CROSSING_VIEW);
   insertNeedle(stage, front);
   begin(stage, 'wrapFront', KNIT_WRAP_VIEW);
   wrapYarn(stage, front, stage.workingYarn);
@@ -94,7 +95,7 @@ function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
 export function buildClip(): BuiltClip {
   const stage = new SwatchStage(10, 3, KNIT_ENTRY_VIEW);
   knitFrontAndBack(stage, true);
-  beginRepetition(stage, 'repeat', shiftView(FABRIC_VIEW, 9));
+  beginRepetition(stage, 'repeat', {...FABRIC_VIEW, x: 23, radius: 34});
   knitStitch(stage);
   knitStitch(stage);
   knitStitch(stage);

@@ -78,11 +78,10 @@ function makeOneLeft(stage: SwatchStage, isTaught: boolean): void {
 export function buildClip(): BuiltClip {
   const stage = new SwatchStage(10, 3, BAR_VIEW);
   makeOneLeft(stage, true);
-  beginRepetition(stage, 'repeat', shiftView(FABRIC_VIEW, 9));
+  beginRepetition(stage, 'repeat', {...FABRIC_VIEW, x: 19, radius: 32});
   knitStitch(stage);
   knitStitch(stage);
   knitStitch(stage);
   makeOneLeft(stage, false);
-  knitStitch(stage);
   return stage.buildClip();
 }

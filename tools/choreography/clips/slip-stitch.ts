@@ -1,5 +1,6 @@
 import {LOOP_SPACING} from '@engine/dimensions';
 import {
+  CROSSING_VIEW,
   DROP_VIEW,
   FABRIC_VIEW,
   KNIT_ENTRY_VIEW,
@@ -57,9 +58,9 @@ export function buildClip(): BuiltClip {
   slipLoop(stage, purlwise);
   beginRepetition(stage, 'knitNext', {...DROP_VIEW, x: 5, radius: 23});
   knitStitch(stage);
-  beginMovement(stage, 'enterKnitwise', KNIT_ENTRY_VIEW);
+  beginMovement(stage, 'enterKnitwise', KNIT_ENTRY_VIEW, CROSSING_VIEW);
   const knitwise = enterLoop(stage, FROM_FRONT);
-  beginMovement(stage, 'slipKnitwise', shiftView(DROP_VIEW, 3));
+  beginMovement(stage, 'slipKnitwise', {...DROP_VIEW, x: 5, yaw: 0.5});
   slipLoop(stage, knitwise);
   beginRepetition(stage, 'repeat', shiftView(FABRIC_VIEW, 8));
   knitStitch(stage);

@@ -11,7 +11,7 @@ import {aimNeedle} from '../knitting/KnittingStage';
 import {beginMovement, beginRepetition, MAX_RESIDUAL} from '../swatch/swatchMovements';
 import {getNewLoopPath, SwatchStage, type RightLoop} from '../swatch/SwatchStage';
 
-const ENTRY_VIEW: View = {x: 1.5, y: 10, z: 0, radius: 20, yaw: -0.5, pitch: 0.2};
+const ENTRY_VIEW: View = {x: 1.5, y: 10, z: 0, radius: 20, yaw: -0.85, pitch: 0.46};
 const LEFT_NEEDLE_Y = 8.8;
 const OPEN_GAP = 3.5;
 /** The right needle lifts and turns its first stitch, which opens the V below it toward the left needle. */

@@ -65,8 +65,8 @@ export function aimNeedle([x, y, z]: Vec3, yawDegrees: number, depth: number): P
 /** Two needles whose fabric bends as it does during playback. */
 export class KnittingStage extends ClipBuilder<StageControls> {
   readonly rightMatrix = new Matrix4();
-  /** The view that the next move ends in. */
-  pendingView: View | null = null;
+  /** The views that the next moves end in, one each. */
+  pendingViews: View[] = [];
 
   constructor(yarnSide: YarnSide) {
     super(
@@ -88,8 +88,7 @@ export class KnittingStage extends ClipBuilder<StageControls> {
   }
 
   override moveControls(changes: StageChanges | StageChanges[], options?: MoveOptions): void {
-    const {pendingView} = this;
-    this.pendingView = null;
+    const pendingView = this.pendingViews.shift();
     const waypoints = [changes]
       .flat()
       .map((waypoint, index, {length}) =>

@@ -15,11 +15,11 @@ export const MAX_RESIDUAL = 1.6;
 /** After an increase each following stitch leans this much less than the one before it. */
 const LEAN_DECAY = 1;
 
-/** Begins a step whose first move also brings the camera to `view`. */
-export function beginMovement(stage: SwatchStage, id: string, view: View): void {
+/** Begins a step whose first moves also bring the camera to `views`. */
+export function beginMovement(stage: SwatchStage, id: string, ...views: View[]): void {
   stage.beginStep(id);
   stage.speed = 1;
-  stage.pendingView = view;
+  stage.pendingViews = views;
 }
 
 export function beginRepetition(stage: SwatchStage, id: string, view: View): void {
