@@ -1,6 +1,7 @@
 import {useFonts} from 'expo-font';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {TextInput} from 'react-native';
+import {simulateFontScale} from './simulateFontScale';
 
 // Native builds embed the fonts through expo-font's config plugin; a browser has to load them.
 const fontFiles = require.context('../../src/assets/fonts', false, /\.ttf$/);
@@ -10,6 +11,9 @@ const FONTS = Object.fromEntries(
 
 // BottomSheetTextInput calls this on blur, and react-native-web has only its predecessor.
 TextInput.State.currentlyFocusedInput ??= () => TextInput.State.currentlyFocusedField() as never;
+
+const fontScale = Number(new URLSearchParams(globalThis.location?.search).get('fontScale'));
+if (fontScale > 1) simulateFontScale(fontScale);
 
 export function BrowserPreview({children}: PropsWithChildren): ReactNode {
   const [areFontsLoaded, error] = useFonts(FONTS);

@@ -25,6 +25,8 @@ export interface OpenAppOptions {
   scheme?: ColorScheme;
   language?: Language;
   pixelRatio?: number;
+  /** The system text size; 2 is 200%. */
+  fontScale?: number;
   /** Records added to the empty install, by collection and id. */
   records?: Partial<RecordsByCollection>;
   /** Runs before the page loads, for example to add an init script. */
@@ -55,6 +57,7 @@ export async function openApp(browser: Browser, options: OpenAppOptions = {}): P
     scheme = 'light',
     language = 'en',
     pixelRatio = 1,
+    fontScale = 1,
     records = {},
     preparePage,
   } = options;
@@ -70,7 +73,7 @@ export async function openApp(browser: Browser, options: OpenAppOptions = {}): P
   // Disconnects Metro's Fast Refresh, so that editing a file does not reload the page during a run.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   await preparePage?.(page);
-  await page.goto('/', {timeout: LOAD_TIMEOUT_MS});
+  await page.goto(`/?fontScale=${fontScale}`, {timeout: LOAD_TIMEOUT_MS});
   await page
     .waitForFunction(() => globalThis.purlscope.navigationRef.isReady())
     .catch((cause: unknown) => {

@@ -21,6 +21,7 @@ const {values: options} = parseArgs({
     scheme: {type: 'string'},
     language: {type: 'string'},
     'pixel-ratio': {type: 'string', default: '2'},
+    'font-scale': {type: 'string', default: '1'},
     output: {type: 'string', default: 'screenshots'},
   },
 });
@@ -62,7 +63,12 @@ async function captureScene(browser: Browser, scene: Scene, variant: OpenAppOpti
     options.output,
     `${scene.name}.${variant.size}.${variant.scheme}.${variant.language}.png`,
   );
-  const app = await openApp(browser, {...scene, ...variant, pixelRatio: Number(options['pixel-ratio'])});
+  const app = await openApp(browser, {
+    ...scene,
+    ...variant,
+    pixelRatio: Number(options['pixel-ratio']),
+    fontScale: Number(options['font-scale']),
+  });
   await scene.arrange(app).catch((error: Error) => app.errors.push(error.message));
   await app.page.waitForTimeout(ANIMATION_DURATION_MS);
   await app.page.screenshot({animations: 'disabled', path: outputPath});

@@ -57,8 +57,19 @@ const listRecords = {
   ]),
 };
 
+/** In a short window or at a large text size, the panels are in the header's menu. */
+async function revealPanelButtons(app: BrowserApp): Promise<void> {
+  const button = app.page.getByRole('button', {name: app.t('projects:panels.tools')});
+  await app.page.getByRole('slider').waitFor();
+  if ((await button.count()) === 0) await app.pressButton(app.t('more'));
+  await button.waitFor();
+}
+
 async function pressButtons(app: BrowserApp, labelKeys: string[]): Promise<void> {
-  for (const key of labelKeys) await app.pressButton(app.t(key, {name: 'Winter scarf'}));
+  for (const key of labelKeys) {
+    if (key.startsWith('projects:panels.')) await revealPanelButtons(app);
+    await app.pressButton(app.t(key, {name: 'Winter scarf'}));
+  }
 }
 
 function createListScene(name: string, records: Scene['records'], ...labelKeys: string[]): Scene {
