@@ -1,5 +1,6 @@
-import {CapsuleGeometry, CatmullRomCurve3, Group, Mesh, SphereGeometry, TubeGeometry, Vector3} from 'three';
+import {CapsuleGeometry, CylinderGeometry, Group, Mesh, SphereGeometry} from 'three';
 
+import {sampleCurve} from '@engine/curve';
 import {
   MARKER_ARM,
   MARKER_CLASP,
@@ -8,19 +9,48 @@ import {
   MARKER_PIN,
   MARKER_WIRE_RADIUS,
 } from '@engine/tools/marker';
-import {getCentroid, getDistance, type Vec3} from '@engine/vec3';
+import {
+  addVectors,
+  getCentroid,
+  getDistance,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  type Vec3,
+} from '@engine/vec3';
 
 import type {ToolModelFactory} from './types';
 
 const SIDE_COUNT = 10;
-const WIRE_SEGMENT_COUNT = 32;
+const RING_SPACING = 0.8;
 const CAP_SEGMENT_COUNT = 6;
 
+/** Bends an open cylinder along `curve`, which lies in the xy plane. */
+function createTubeGeometry(curve: readonly Vec3[]): CylinderGeometry {
+  const geometry = new CylinderGeometry(1, 1, 1, SIDE_COUNT, curve.length - 1, true);
+  const {position, normal} = geometry.attributes;
+  curve.forEach((point, ringIndex) => {
+    const chord = subtractVectors(curve[ringIndex + 1] ?? point, curve[ringIndex - 1] ?? point);
+    const [tangentX, tangentY] = normalizeVector(chord);
+    for (let sideIndex = 0; sideIndex <= SIDE_COUNT; sideIndex++) {
+      const index = ringIndex * (SIDE_COUNT + 1) + sideIndex;
+      // The cylinder's rings advance along -y. This turns that axis onto the tangent.
+      const direction: Vec3 = [
+        -tangentY * normal.getX(index),
+        tangentX * normal.getX(index),
+        normal.getZ(index),
+      ];
+      normal.setXYZ(index, ...direction);
+      position.setXYZ(index, ...addVectors(point, scaleVector(direction, MARKER_WIRE_RADIUS)));
+    }
+  });
+  return geometry;
+}
+
 /** Returns a tube through `points` and the sphere that rounds its start. */
-function createWireGeometries(points: readonly Vec3[]): [TubeGeometry, SphereGeometry] {
-  const curve = new CatmullRomCurve3(points.map(point => new Vector3(...point)));
+function createWireGeometries(points: readonly Vec3[]): [CylinderGeometry, SphereGeometry] {
   return [
-    new TubeGeometry(curve, WIRE_SEGMENT_COUNT, MARKER_WIRE_RADIUS, SIDE_COUNT),
+    createTubeGeometry(sampleCurve(points, RING_SPACING)),
     new SphereGeometry(MARKER_WIRE_RADIUS, SIDE_COUNT, CAP_SEGMENT_COUNT).translate(...points[0]),
   ];
 }

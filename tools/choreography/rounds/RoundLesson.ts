@@ -1,0 +1,128 @@
+import {Matrix4} from 'three';
+
+import {ROLE_FADE_SAMPLE_COUNT} from '@engine/clip/YarnReader';
+import type {View} from '@engine/types';
+import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3';
+
+import type {ClipBuilder, ControlChanges} from '../../solver/ClipBuilder';
+import type {Section} from '../../solver/Section';
+import {checkRestShapes} from '../castOn/restShape';
+import {convertToPosition, type CrochetChanges, type CrochetControls} from '../crochet/controls';
+import {RAISED_FEED, SEAT_DEPTH} from '../crochet/Crocheter';
+import {CrochetLesson} from '../crochet/CrochetLesson';
+import {aimHook, HOOK_DIRECTIONS} from '../crochet/hookPoses';
+import {getStitchEnd, type Stitch} from '../crochet/stitchPaths';
+import type {RestingSection} from '../crochet/Work';
+import {holdOnPath} from './animatedHold';
+import {CLOSED_RING, getRestPaths, getRingCentre, getRingStitches} from './ringShapes';
+import {getStrandPath, type RingPose} from './ringStrand';
+
+export type RoundControls = CrochetControls & {ring: Record<keyof RingPose, number>};
+
+const LIVE_LOOP_HEIGHT = 6.4;
+
+/** Maps work coordinates to the scene by turning the work about its centre. */
+function getWorkMatrix(pose: RingPose): Matrix4 {
+  const centre = getRingCentre(pose);
+  const rotation = new Matrix4().makeRotationZ(-pose.turn).setPosition(...centre);
+  return rotation.multiply(new Matrix4().makeTranslation(...scaleVector(centre, -1)));
+}
+
+/** A crochet lesson whose work grows from a magic ring and turns under the hook. */
+export class RoundLesson extends CrochetLesson {
+  declare readonly builder: ClipBuilder<RoundControls>;
+
+  constructor(builder: ClipBuilder<RoundControls>) {
+    super(builder);
+    const updateMatrix = (): Matrix4 => this.work.matrix.copy(getWorkMatrix(builder.controls.ring));
+    updateMatrix();
+    builder.controlListeners.push(updateMatrix);
+  }
+
+  /** The tail and the ring, up to the crossing. */
+  get ringStrand(): Section {
+    return this.builder.yarn.getSections()[0];
+  }
+
+  /** Makes the ring strand follow the `ring` controls. */
+  holdRingStrand(): void {
+    holdOnPath(this.ringStrand, () => getStrandPath(this.builder.controls.ring).map(this.work.mapToScene));
+  }
+
+  /** Frozen work does not follow the `ring` controls. */
+  setWorkFrozen(isFrozen: boolean): void {
+    for (const section of [this.ringStrand, ...this.getStitchSections()]) section.isFrozen = isFrozen;
+  }
+
+  /** Returns the pose that carries the live loop upright over the scene point `crown`, stretched by `lift`. */
+  getCarryPose(crown: Vec3, lift: number = 0): CrochetChanges {
+    const centre = addVectors(crown, [0, LIVE_LOOP_HEIGHT + lift, 0]);
+    return {
+      hook: aimHook(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry),
+      feed: convertToPosition(addVectors(centre, RAISED_FEED)),
+    };
+  }
+
+  /** Returns the waypoint at which the angle `turn` is at the top, with the hook over `lastStitch`. */
+  getTurnWaypoint(turn: number, lastStitch: Stitch, lift: number = 0): ControlChanges<RoundControls> {
+    const matrix = getWorkMatrix({...this.builder.controls.ring, turn});
+    const crown = transformVector(matrix, lastStitch.placePoint(lastStitch.shape.crown));
+    return {...this.getCarryPose(crown, lift), ring: {turn}};
+  }
+
+  /** Colours the V of each of `stitches` in turn, and no other yarn on the hook or beyond it. */
+  countStitches(stitches: Stitch[], view: View): void {
+    const {builder, work} = this;
+    builder.yarn.setRole(work.live.loop, null);
+    builder.yarn.setRole(work.live.workingYarn, null);
+    this.setWorkFrozen(true);
+    builder.moveControls({view}, {durationMs: 1200});
+    for (const stitch of stitches) {
+      work.setStitchRoles(stitch, 'newLoop', null);
+      builder.settleYarn({durationMs: 550, minSampleCount: 2 * ROLE_FADE_SAMPLE_COUNT});
+    }
+  }
+
+  clearCount(stitches: Stitch[]): void {
+    const {builder, work} = this;
+    stitches.forEach(stitch => work.setStitchRoles(stitch, null));
+    builder.settleYarn({durationMs: 400, minSampleCount: ROLE_FADE_SAMPLE_COUNT});
+    builder.yarn.setRole(work.live.workingYarn, 'workingYarn');
+    this.setWorkFrozen(false);
+  }
+
+  /** Pulls the tail until `openStitches` form a disc, and returns them there. `ring.turn` must be 0. */
+  closeRing(openStitches: Stitch[]): Stitch[] {
+    const {builder, work} = this;
+    const {ring} = builder.controls;
+    const sections = this.getStitchSections();
+    let paths = getRestPaths(ring);
+    this.setWorkFrozen(false);
+    sections.forEach((section, index) => holdOnPath(section, () => paths[index].map(work.mapToScene)));
+    builder.controlListeners.push(() => (paths = getRestPaths(ring)));
+    builder.moveControls({ring: CLOSED_RING}, {durationMs: 4500});
+    builder.controlListeners.pop();
+    builder.settleYarn({durationMs: 400});
+    checkRestShapes(builder, Object.fromEntries([this.ringStrand, ...sections].entries()));
+
+    // The packed yarn differs slightly from its paths. Resting it as it lies removes the strain.
+    const restInPlace = ({section}: RestingSection): RestingSection => {
+      const restingSection = {section, path: section.getPoints()};
+      work.restSection(restingSection);
+      return restingSection;
+    };
+    const stitches = getRingStitches(ring);
+    stitches.forEach((stitch, index) => {
+      const {top, post} = work.getSections(openStitches[index]);
+      work.addStitch(stitch, {top: restInPlace(top), post: post.map(restInPlace)});
+    });
+    work.live.end = getStitchEnd(stitches[stitches.length - 1]);
+    return stitches;
+  }
+
+  /** Returns the sections of the chain and of every finished stitch, in yarn order. */
+  private getStitchSections(): Section[] {
+    const otherSections = [this.ringStrand, this.work.live.loop, this.work.live.workingYarn];
+    return this.builder.yarn.getSections().filter(section => !otherSections.includes(section));
+  }
+}
