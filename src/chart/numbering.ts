@@ -32,6 +32,10 @@ export function listLabelledStitchNumbers(width: number, cellSize: number): numb
   );
 }
 
+export function getNumberedWidth(columnCount: number, cellSize: number): number {
+  return columnCount * cellSize + 2 * ROW_NUMBER_MARGIN;
+}
+
 /** Positions a whole chart between its numbers, in dp. A label's `y` is its text baseline. */
 export function getNumberedLayout({width, height}: ChartSize, cellSize: number): NumberedLayout {
   const rightX = ROW_NUMBER_MARGIN + width * cellSize;
@@ -49,7 +53,7 @@ export function getNumberedLayout({width, height}: ChartSize, cellSize: number):
     y: bottomY + BOTTOM_MARGIN / 2 + BASELINE_OFFSET,
   }));
   return {
-    width: rightX + ROW_NUMBER_MARGIN,
+    width: getNumberedWidth(width, cellSize),
     height: bottomY + BOTTOM_MARGIN,
     cellTransform: `translate(${ROW_NUMBER_MARGIN} ${TOP_MARGIN}) scale(${cellSize / CELL_UNITS})`,
     labels: [...rowLabels, ...stitchLabels],

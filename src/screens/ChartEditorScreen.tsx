@@ -26,6 +26,8 @@ import {useAppSelector} from '@store/hooks';
 import {selectPatternById} from '@store/patternsSlice';
 
 const SIDE_PANEL_WIDTH = 324;
+// The two buttons share a line at every text size, so that the chart keeps its height.
+const ACTION_BUTTON_PROPS = {className: 'max-w-full grow px-3', maxFontSizeMultiplier: 1.2};
 
 export function ChartEditorScreen({route, navigation}: RootScreenProps<'ChartEditor'>): ReactElement {
   const pattern = useAppSelector(state => selectPatternById(state, route.params.patternId));
@@ -119,13 +121,13 @@ function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
               <PillButton
                 label={t('instructions')}
                 tone="secondary"
-                className="max-w-full grow px-4"
+                {...ACTION_BUTTON_PROPS}
                 onPress={() => navigation.navigate('Instructions', source)}
               />
               <PillButton
                 label={t('knit')}
                 disabled={hasErrors}
-                className="max-w-full grow px-4"
+                {...ACTION_BUTTON_PROPS}
                 onPress={() => navigation.navigate('Player', {source})}
               />
             </View>

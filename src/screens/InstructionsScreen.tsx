@@ -4,14 +4,13 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
 import {AbbreviationList} from '@components/chart/AbbreviationList';
+import {GroupRepeatsSwitch} from '@components/chart/GroupRepeatsSwitch';
 import {InstructionList} from '@components/chart/InstructionList';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
-import {RowGroup} from '@components/common/RowGroup';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {Section} from '@components/common/Section';
-import {SwitchRow} from '@components/common/SwitchRow';
 import {MissingPattern} from '@components/patterns/MissingPattern';
 import {useInstructions} from '@hooks/chart/useInstructions';
 import {useSharePattern} from '@hooks/chart/useSharePattern';
@@ -41,8 +40,7 @@ interface InstructionsProps {
 
 function Instructions({pattern, currentRowIndex, onPressRow}: InstructionsProps): ReactElement {
   const {t} = useTranslation(['patterns', 'chart']);
-  const {grid, isValid, shouldGroupRepeats, setShouldGroupRepeats, copyInstructions} =
-    useInstructions(pattern);
+  const {grid, isValid, copyInstructions} = useInstructions(pattern);
   const sharePattern = useSharePattern();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -65,9 +63,7 @@ function Instructions({pattern, currentRowIndex, onPressRow}: InstructionsProps)
         </>
       }>
       <ScrollContent ref={scrollRef}>
-        <RowGroup>
-          <SwitchRow label={t('groupRepeats')} value={shouldGroupRepeats} onChange={setShouldGroupRepeats} />
-        </RowGroup>
+        <GroupRepeatsSwitch />
         {!isValid && (
           <AppText variant="label" weight="semibold" color="error" className="px-1">
             {t('fixFirst')}

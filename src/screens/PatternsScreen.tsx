@@ -88,7 +88,7 @@ export function PatternsScreen(): ReactElement {
             label={t('paste')}
             icon={ClipboardPaste}
             tone="secondary"
-            className="mt-1 max-w-full px-6"
+            className="px-6"
             onPress={model.openPasteScreen}
           />
         </EmptyState>

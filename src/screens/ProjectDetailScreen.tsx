@@ -27,6 +27,7 @@ import {TimerButton} from '@components/counter/TimerButton';
 import {DeleteDialog} from '@components/common/DeleteDialog';
 import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
 import {useCounter} from '@hooks/useCounter';
+import {useCounterAnnouncement} from '@hooks/useCounterAnnouncement';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import {useProjectDetail} from '@hooks/useProjectDetail';
 import type {RootScreenProps} from '@navigation/types';
@@ -45,6 +46,7 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
   const {position, chart, overlay, showOverlay, closeOverlay, ...detail} = useProjectDetail(project);
   const counter = useCounter(project.id);
+  useCounterAnnouncement(project, position);
   useKeepAwakeWhileFocused();
   const {name, currentRow} = project;
   const panelProps = {project, onEdit: detail.editProject, onClose: closeOverlay};

@@ -4,17 +4,16 @@ import Play from 'lucide-react-native/icons/play';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {ChartLegend} from '@components/chart/ChartLegend';
-import {ChartView} from '@components/chart/ChartView';
+import {AbbreviationList} from '@components/chart/AbbreviationList';
+import {GroupRepeatsSwitch} from '@components/chart/GroupRepeatsSwitch';
 import {InstructionList} from '@components/chart/InstructionList';
-import {Card} from '@components/common/Card';
 import {ListRow} from '@components/common/ListRow';
 import {PillButton} from '@components/common/PillButton';
 import {RowGroup} from '@components/common/RowGroup';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {Section} from '@components/common/Section';
+import {StitchPatternChart} from '@components/learn/StitchPatternChart';
 import {StitchPatternSummary} from '@components/learn/StitchPatternSummary';
 import {useStitchPatternDetail} from '@hooks/useStitchPatternDetail';
 import {getUkSubtitle} from '@lessons/ukTerms';
@@ -23,7 +22,7 @@ import {useTheme} from '@providers/ThemeProvider';
 
 export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatternDetail'>): ReactElement {
   const {lessonId} = route.params;
-  const {t} = useTranslation(['learn', 'common']);
+  const {t} = useTranslation(['learn', 'chart', 'common']);
   const {language} = useTheme();
   const {title, grid, ...actions} = useStitchPatternDetail(lessonId);
 
@@ -45,15 +44,14 @@ export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatter
           <ListRow hasChevron icon={Images} label={t('detail.gallery')} onPress={actions.openGallery} />
         </RowGroup>
         <Section title={t('detail.chart')}>
-          <Card className="gap-3 px-0">
-            <ChartView grid={grid} />
-            <View className="border-t border-border px-4 pt-3">
-              <ChartLegend grid={grid} />
-            </View>
-          </Card>
+          <StitchPatternChart lessonId={lessonId} />
         </Section>
         <Section title={t('detail.rows')}>
+          <GroupRepeatsSwitch />
           <InstructionList grid={grid} onPressRow={actions.watchPattern} />
+        </Section>
+        <Section title={t('chart:abbreviations')}>
+          <AbbreviationList grid={grid} />
         </Section>
       </ScrollContent>
     </Screen>

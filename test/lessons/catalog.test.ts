@@ -1,10 +1,11 @@
 import {formatChartText} from '@chart/chartText';
+import {getCell} from '@chart/editing';
 import {getRowInstruction} from '@chart/instructions';
 import {getRepeatBlocker} from '@chart/repeating';
 import {validateChart} from '@chart/validation';
 import {getLesson, getNextLessonId, getStitchPatternChart} from '@lessons/catalog';
 import {LESSON_IDS, STITCH_PATTERN_IDS} from '@lessons/lessonIds';
-import {getStitchPatternInfo} from '@lessons/stitchPatterns';
+import {getStitchPatternInfo, getStitchPatternRepeat} from '@lessons/stitchPatterns';
 
 test.each([
   ['knit', 14],
@@ -49,6 +50,15 @@ describe.each(STITCH_PATTERN_IDS)('%s', id => {
     expect(repeatCount).toBe(Math.max(2, Math.round(repeatCount)));
   });
 
+  test('outlines cells that recur one repeat to the left and one above', () => {
+    const {columnIndex, width, height} = getStitchPatternRepeat(id, chart.width);
+    const listCells = (firstRowIndex, firstColumnIndex) =>
+      Array.from({length: width * height}, (_, index) =>
+        getCell(chart, firstRowIndex + Math.floor(index / width), firstColumnIndex + (index % width)),
+      );
+    expect(listCells(height, columnIndex - width)).toEqual(listCells(0, columnIndex));
+  });
+
   test('has one step per stitch', () => {
     expect(getLesson(id).stepIds).toHaveLength(validation.stitchCounts.reduce((sum, count) => sum + count));
   });
@@ -59,6 +69,10 @@ test.each([
   ['basketweave', 2, 'k5, p3, k5, p3, k5'],
   ['basketweave', 7, 'p1, k3, p5, k3, p5, k3, p1'],
   ['king-charles-brocade', 7, 'k5, p1, k1, p1, k9, p1, k1, p1, k5'],
+  ['garter-rib', 2, 'k3, p3, k3, p3, k3, p3, k3'],
+  ['seeded-rib', 2, `k2, p1, ${'k3, p1, '.repeat(4)}k2`],
+  ['waffle', 1, `${'k1, p2, '.repeat(6)}k1`],
+  ['chevron', 1, `${'k1, p7, '.repeat(3)}k1`],
   ['mistake-rib', 1, `${'k2, p2, '.repeat(5)}k2, p1`],
   ['mistake-rib', 2, `${'k2, p2, '.repeat(5)}k2, p1`],
   [

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
+import {AccessibilityInfo} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {patternDeleted} from '@store/patternsSlice';
 import {limitWrites} from '../support/limitWrites';
@@ -138,4 +139,11 @@ test('deleting the project closes its counter', async () => {
   await press('Delete');
   expect(getProject(app)).toBeUndefined();
   expect(app.navigationRef.getCurrentRoute().name).not.toBe('ProjectDetail');
+});
+
+test('a count announces the row, its side and its reminder', async () => {
+  const reminders = [{message: 'Decrease', startRow: 6, interval: null, endRow: null}];
+  await renderCounter({currentRow: 5, reminders});
+  await press('Next row');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Row 6, Wrong side, Decrease');
 });

@@ -1,10 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {G, Text} from 'react-native-svg';
+import Svg, {G, Rect, Text} from 'react-native-svg';
 import {getChartBounds} from '@chart/editing';
 import {getNumberedLayout, ROW_NUMBER_MARGIN} from '@chart/numbering';
-import type {ChartGrid} from '@chart/types';
+import {getPathBox} from '@chart/paths';
+import {CELL_UNITS} from '@chart/symbols';
+import type {CellRectangle, ChartGrid} from '@chart/types';
 import {useTheme} from '@providers/ThemeProvider';
 import {getFontFamily} from '@styles/fonts';
 import {ChartCells} from './ChartCells';
@@ -12,8 +14,8 @@ import {ChartCells} from './ChartCells';
 const MAX_CELL_SIZE = 30;
 const MIN_WIDTH = 200;
 
-/** A whole chart with its row and stitch numbers, scaled to the available width. */
-export function ChartView({grid}: {grid: ChartGrid}): ReactElement {
+/** A whole chart with its row and stitch numbers, scaled to the available width. `repeat` is outlined. */
+export function ChartView({grid, repeat}: {grid: ChartGrid; repeat?: CellRectangle}): ReactElement {
   const {t} = useTranslation('chart');
   const {colors, language} = useTheme();
   const [availableWidth, setAvailableWidth] = useState(MIN_WIDTH);
@@ -29,6 +31,15 @@ export function ChartView({grid}: {grid: ChartGrid}): ReactElement {
       <Svg width={width} height={height}>
         <G transform={cellTransform}>
           <ChartCells grid={grid} cellSize={cellSize} {...getChartBounds(grid)} />
+          {repeat && (
+            <Rect
+              {...getPathBox(grid, repeat)}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={(2 * CELL_UNITS) / cellSize}
+              strokeLinejoin="round"
+            />
+          )}
         </G>
         <G fill={colors.muted} fontSize={10} fontFamily={getFontFamily(language, 'semibold')}>
           {labels.map(({number, x, y}) => (

@@ -3,8 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View, type ViewProps} from 'react-native';
 import type {RowInstruction} from '@chart/instructions';
+import {preventBreaksInTerms} from '@chart/lineBreaks';
 import {isRightSideRow} from '@chart/operations';
 import {AppText} from '@components/common/AppText';
+import {useHasLargeText} from '@components/common/useHasLargeText';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 
@@ -24,29 +26,34 @@ export function InstructionRow({
 }: InstructionRowProps): ReactElement {
   const {t} = useTranslation('chart');
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const className = mergeClasses(
     'min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-surface px-4 py-3',
     isHighlighted && 'border-primary bg-tint50',
     error && 'border-error',
   );
+  const stitchCount = (
+    <AppText variant="caption" color="muted" isTabular>
+      {t('stitchCount', {count: row.stitchCount})}
+    </AppText>
+  );
   const content = (
     <>
       <View className="flex-1 gap-1">
-        <AppText lineBreakStrategyIOS="hangul-word">
+        <AppText aria-label={row.text}>
           <AppText weight="bold" color={isRightSideRow(row.rowIndex) ? 'accent' : 'muted'}>
             {row.label}
           </AppText>
-          {joinLeadingCounts(row.text.slice(row.label.length))}
+          {preventBreaksInTerms(row.text.slice(row.label.length))}
         </AppText>
         {error ? (
           <AppText variant="label" weight="semibold" color="error">
             {error}
           </AppText>
         ) : null}
+        {hasLargeText && stitchCount}
       </View>
-      <AppText variant="caption" color="muted" isTabular>
-        {t('stitchCount', {count: row.stitchCount})}
-      </AppText>
+      {!hasLargeText && stitchCount}
     </>
   );
   if (!onPress) {
@@ -70,9 +77,4 @@ export function InstructionRow({
       </View>
     </Pressable>
   );
-}
-
-/** Prevents a line break inside a term such as the Spanish "2 der". */
-function joinLeadingCounts(text: string): string {
-  return text.replace(/([,:[(] ?\d+) /g, '$1\u00a0');
 }

@@ -6,13 +6,14 @@ import {getFontFamily, type FontWeight} from '@styles/fonts';
 import {mergeClasses} from '@styles/mergeClasses';
 import type {ColorToken} from '@styles/themeColors';
 
+// Larger sizes grow less with the system text size, as the platforms' own styles do.
 const VARIANTS = {
-  caption: {className: 'text-xs', weight: 'regular'},
-  label: {className: 'text-sm', weight: 'regular'},
-  body: {className: 'text-base', weight: 'regular'},
-  title: {className: 'text-lg', weight: 'semibold'},
-  heading: {className: 'text-xl', weight: 'bold'},
-  number: {className: 'text-2xl', weight: 'bold'},
+  caption: {className: 'text-xs', weight: 'regular', maxScale: 2},
+  label: {className: 'text-sm', weight: 'regular', maxScale: 2},
+  body: {className: 'text-base', weight: 'regular', maxScale: 2},
+  title: {className: 'text-lg', weight: 'semibold', maxScale: 1.8},
+  heading: {className: 'text-xl', weight: 'bold', maxScale: 1.7},
+  number: {className: 'text-2xl', weight: 'bold', maxScale: 1.5},
 } as const;
 
 const SYSTEM_WEIGHTS = {regular: '400', semibold: '600', bold: '700'} as const;
@@ -47,6 +48,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...textProps}
       className={mergeClasses(VARIANTS[variant].className, className)}
       style={[font, {color: theme.colors[color]}, isTabular && TABULAR_FIGURES, style]}

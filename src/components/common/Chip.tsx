@@ -30,7 +30,12 @@ export function Chip({label, icon: Icon, isSelected, className, ...pressableProp
           isSelected ? 'border-tint300 bg-tint200' : 'border-border bg-surface',
         )}>
         {Icon && <Icon size={16} color={colors[color]} />}
-        <AppText variant="label" weight="semibold" color={color} className="shrink">
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={1.5}
+          className="shrink">
           {label}
         </AppText>
       </View>

@@ -15,14 +15,14 @@ interface EmptyStateProps {
 
 /** Fills its parent. Also used for offline and error states. */
 export function EmptyState({illustration, title, message, action, children}: EmptyStateProps): ReactElement {
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{flexGrow: 1}}>
       <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center p-6">
-        <Illustration name={illustration} size={Math.min(200, height / 4)} />
+        <Illustration name={illustration} size={Math.min(200, height / (4 * fontScale))} />
         <AppText role="heading" variant="heading" className="mt-2 text-center">
           {title}
         </AppText>
@@ -31,8 +31,12 @@ export function EmptyState({illustration, title, message, action, children}: Emp
             {message}
           </AppText>
         ) : null}
-        {action && <PillButton {...action} className="mt-4 max-w-full" />}
-        {children}
+        {action && (
+          <View className="mt-4 max-w-full gap-3">
+            <PillButton {...action} />
+            {children}
+          </View>
+        )}
       </View>
     </ScrollView>
   );

@@ -3,6 +3,7 @@ import {Pressable, View, type PressableProps} from 'react-native';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {useHasLargeText} from './useHasLargeText';
 
 interface ListCardProps extends Omit<PressableProps, 'children' | 'style' | 'className'> {
   /** Text that the user typed. */
@@ -12,6 +13,7 @@ interface ListCardProps extends Omit<PressableProps, 'children' | 'style' | 'cla
   value?: string;
   /** From 0 to 1. Fills the background from the left; 1 marks the card as complete. */
   progress?: number;
+  /** A picture, omitted at large text sizes. */
   leading?: ReactNode;
   /** A separate control, such as a menu button, outside the card's own touch target. */
   trailing?: ReactNode;
@@ -29,6 +31,7 @@ export function ListCard({
   children,
   ...pressableProps
 }: ListCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const isComplete = progress >= 1;
   const textColor = isComplete ? 'onPrimary' : 'foreground';
   return (
@@ -44,7 +47,7 @@ export function ListCard({
           'flex-1 flex-row items-center gap-3 p-4 active:opacity-60',
           trailing ? 'pr-0' : null,
         )}>
-        {leading}
+        {!hasLargeText && leading}
         <View className="flex-1 gap-0.5">
           {caption ? (
             <AppText variant="caption" color={isComplete ? 'onPrimary' : 'muted'}>
@@ -57,7 +60,7 @@ export function ListCard({
           {children}
         </View>
         {value ? (
-          <AppText variant="number" color={textColor} maxFontSizeMultiplier={1.5}>
+          <AppText variant="number" color={textColor}>
             {value}
           </AppText>
         ) : null}

@@ -6,6 +6,7 @@ import {Pressable, View, type PressableProps} from 'react-native';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText, type AppTextProps} from './AppText';
+import {useHasLargeText} from './useHasLargeText';
 
 export interface ListRowProps
   extends Omit<PressableProps, 'children' | 'style'>, Pick<AppTextProps, 'isUserText' | 'language'> {
@@ -36,6 +37,7 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -46,7 +48,7 @@ export function ListRow({
         pressableProps.disabled && 'opacity-40',
         className,
       )}>
-      {Icon && (
+      {Icon && !hasLargeText && (
         <View
           className={mergeClasses(
             'h-9 w-9 items-center justify-center rounded-full',

@@ -5,6 +5,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText} from './AppText';
 import {BUTTON_TONES, type ButtonTone} from './buttonTones';
+import {useHasLargeText} from './useHasLargeText';
 
 export interface PillButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
@@ -12,6 +13,7 @@ export interface PillButtonProps extends Omit<PressableProps, 'children' | 'styl
   tone?: ButtonTone;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function PillButton({
@@ -19,12 +21,14 @@ export function PillButton({
   icon: Icon,
   tone = 'primary',
   isBusy = false,
+  maxFontSizeMultiplier = 1.7,
   disabled,
   className,
   ...pressableProps
 }: PillButtonProps): ReactElement {
   const {colors} = useTheme();
-  const {background, foreground} = BUTTON_TONES[tone];
+  const hasLargeText = useHasLargeText();
+  const {background, foreground} = BUTTON_TONES[disabled ? 'neutral' : tone];
   return (
     <Pressable
       role="button"
@@ -34,15 +38,20 @@ export function PillButton({
       style={{backgroundColor: colors[background]}}
       className={mergeClasses(
         'min-h-12 flex-row items-center justify-center gap-2 rounded-3xl px-8 py-3 active:opacity-70',
-        disabled && 'opacity-40',
+        hasLargeText && 'px-4',
+        disabled && 'opacity-50',
         className,
       )}>
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        Icon && <Icon size={20} color={colors[foreground]} />
+        Icon && !hasLargeText && <Icon size={20} color={colors[foreground]} />
       )}
-      <AppText weight="semibold" color={foreground} className="shrink text-center">
+      <AppText
+        weight="semibold"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center">
         {label}
       </AppText>
     </Pressable>

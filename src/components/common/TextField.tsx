@@ -58,7 +58,8 @@ export function TextField({
         className={mergeClasses(
           'flex-row items-center rounded-xl border border-outline bg-surface',
           Icon && 'pl-3.5',
-          isFocused && 'border-accent',
+          // Not the accent, which in the default palette looks like the error colour.
+          isFocused && 'border-foreground',
           error && 'border-error',
         )}>
         {Icon && <Icon size={20} color={colors.muted} />}
@@ -68,6 +69,7 @@ export function TextField({
           cursorColor={colors.accent}
           selectionColor={colors.primary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
           {...inputProps}
           style={[styles.input, inputProps.multiline && styles.multiline, {color: colors.foreground}, style]}
           onFocus={event => {

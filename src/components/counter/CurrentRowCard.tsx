@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getRowInstruction} from '@chart/instructions';
+import {preventBreaksInTerms} from '@chart/lineBreaks';
 import {ChartRowStrip} from '@components/chart/ChartRowStrip';
 import {AppText} from '@components/common/AppText';
 import {Card} from '@components/common/Card';
@@ -51,7 +52,9 @@ export function CurrentRowCard({
               {t('chart:stitchCount', {count: stitchCount})}
             </AppText>
           </View>
-          <AppText weight="semibold">{stitchText}</AppText>
+          <AppText weight="semibold" aria-label={stitchText}>
+            {preventBreaksInTerms(stitchText)}
+          </AppText>
         </View>
         <ChartRowStrip grid={grid} rowIndex={rowIndex} />
       </View>

@@ -14,7 +14,7 @@ export function DueReminders({project}: {project: Project}): ReactElement[] {
         key={index}
         accessible
         role="alert"
-        aria-live="assertive"
+
         className="min-h-11 flex-row items-center gap-2.5 rounded-xl bg-primary px-3.5 py-2">
         <View>
           <BellRing size={20} color={colors.onPrimary} />

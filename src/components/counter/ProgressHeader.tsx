@@ -34,7 +34,7 @@ export function ProgressHeader({position}: {position: ProjectPosition}): ReactEl
         <AppText
           {...textProps}
           variant={isLongStatus ? 'caption' : 'label'}
-          aria-live="polite"
+
           className="flex-1">
           {formatDetailedStatus(t, position, language)}
         </AppText>

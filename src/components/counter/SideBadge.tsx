@@ -30,7 +30,7 @@ export function SideBadge({
   return (
     <View
       accessible
-      aria-live="polite"
+
       aria-label={[t(labelKey), direction].filter(Boolean).join(', ')}
       className="max-w-full flex-row items-center gap-2 rounded-3xl px-4 py-1.5"
       style={{backgroundColor: colors[background]}}>

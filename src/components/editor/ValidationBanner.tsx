@@ -3,14 +3,21 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
 import {formatChartError} from '@chart/descriptions';
 import type {ChartValidation} from '@chart/validation';
 import {AppText} from '@components/common/AppText';
 import {Chip} from '@components/common/Chip';
+import {IconButton} from '@components/common/IconButton';
 import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
+
+const BANNER_HEIGHT = 44;
+const MAX_FONT_SCALE = 1.3;
+/** The width in dp of the error count and the margins. */
+const MESSAGE_INSET = 72;
+const MIN_WIDTH_FOR_CHIP = 360;
 
 interface ValidationBannerProps {
   validation: ChartValidation;
@@ -26,6 +33,7 @@ export const ValidationBanner = memo(function ValidationBanner({
 }: ValidationBannerProps): ReactElement {
   const {t} = useTranslation(['editor', 'chart', 'patterns', 'common']);
   const {colors, language} = useTheme();
+  const {width, fontScale} = useWindowDimensions();
   const {errors, doubleYarnOverRowIndices} = validation;
   const hasErrors = errors.length > 0;
   const messages = hasErrors
@@ -36,13 +44,15 @@ export const ValidationBanner = memo(function ValidationBanner({
       }));
   const firstText = messages[0]?.text;
   const StatusIcon = firstText ? Lightbulb : CircleCheck;
+  const FabricButton = firstText || width < MIN_WIDTH_FOR_CHIP * fontScale ? IconButton : Chip;
 
   useAnnouncement(firstText);
 
   return (
     <View
+      style={{height: BANNER_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)}}
       className={mergeClasses(
-        'h-11 flex-row items-center gap-2 border-b border-border pl-4',
+        'min-h-11 flex-row items-center gap-2 border-b border-border pl-4',
         hasErrors ? 'bg-errorSurface' : 'bg-surface',
       )}>
       {hasErrors ? (
@@ -50,7 +60,7 @@ export const ValidationBanner = memo(function ValidationBanner({
           accessible
           aria-label={t('patterns:errorCount', {count: errors.length})}
           className="min-w-5 items-center rounded-full bg-error px-1.5 py-0.5">
-          <AppText variant="caption" weight="bold" color="onError" maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" weight="bold" color="onError" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {errors.length}
           </AppText>
         </View>
@@ -66,21 +76,32 @@ export const ValidationBanner = memo(function ValidationBanner({
             key={rowIndex}
             role="button"
             accessibilityHint={t('showRow')}
-            className="h-11 justify-center active:opacity-60"
+            className="min-h-11 justify-center active:opacity-60"
+            style={{maxWidth: hasErrors ? width - MESSAGE_INSET : undefined}}
             onPress={() => onPressRow(rowIndex)}>
-            <AppText variant="label" weight="semibold" color={hasErrors ? 'error' : 'foreground'}>
+            <AppText
+              variant="label"
+              weight="semibold"
+              color={hasErrors ? 'error' : 'foreground'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="leading-[18px]">
               {text}
             </AppText>
           </Pressable>
         ))}
         {!firstText && (
-          <AppText variant="label" color="muted">
+          <AppText variant="label" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('valid')}
           </AppText>
         )}
       </ScrollView>
       {!hasErrors && (
-        <Chip icon={Rotate3d} label={t('common:viewFabric')} className="mr-3" onPress={onOpenFabric} />
+        <FabricButton
+          icon={Rotate3d}
+          label={t('common:viewFabric')}
+          className="mr-2"
+          onPress={onOpenFabric}
+        />
       )}
     </View>
   );

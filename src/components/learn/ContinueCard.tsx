@@ -3,16 +3,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
+import {useHasLargeText} from '@components/common/useHasLargeText';
 import {getLesson} from '@lessons/catalog';
 import type {LessonId} from '@lessons/lessonIds';
 import {useTheme} from '@providers/ThemeProvider';
 import {useFocusedSelector} from '@store/useFocusedSelector';
 import {selectLessonSuggestion} from '@store/lessonSuggestion';
+import {mergeClasses} from '@styles/mergeClasses';
 import {LessonThumbnail} from './LessonThumbnail';
 
 export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): ReactElement | null {
   const {t} = useTranslation(['learn', 'lessons']);
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const suggestion = useFocusedSelector(selectLessonSuggestion);
   if (!suggestion) return null;
   const {reason, lessonId, stepIndex} = suggestion;
@@ -23,8 +26,11 @@ export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): 
     <Pressable
       role="button"
       onPress={() => onOpen(lessonId)}
-      className="mx-4 mt-4 min-h-32 flex-row overflow-hidden rounded-2xl bg-tint100 active:opacity-70">
-      <View className="flex-1 justify-center gap-0.5 p-4">
+      className={mergeClasses(
+        'mx-4 mt-4 overflow-hidden rounded-2xl bg-tint100 active:opacity-70',
+        hasLargeText ? 'flex-col-reverse' : 'flex-row',
+      )}>
+      <View className={mergeClasses('justify-center gap-0.5 p-4', !hasLargeText && 'flex-1')}>
         <AppText variant="label" weight="semibold" color="accent">
           {t(`suggestion.${reason}`)}
         </AppText>
@@ -43,7 +49,9 @@ export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): 
           </View>
         )}
       </View>
-      <LessonThumbnail lessonId={lessonId} className="w-2/5 max-w-56 items-end justify-end p-2.5">
+      <LessonThumbnail
+        lessonId={lessonId}
+        className={mergeClasses('min-h-32 items-end justify-end p-2.5', !hasLargeText && 'w-2/5 max-w-56')}>
         <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
           <Play size={20} color={colors.onPrimary} fill={colors.onPrimary} />
         </View>

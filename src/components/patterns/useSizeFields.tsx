@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {MAX_CHART_HEIGHT, MAX_CHART_WIDTH, MIN_CHART_HEIGHT, MIN_CHART_WIDTH} from '@chart/limits';
 import type {ChartSize} from '@chart/types';
+import {FieldRow} from '@components/common/FieldRow';
 import {TextField} from '@components/common/TextField';
 import {useCountField} from '@components/common/useField';
 
@@ -19,20 +19,10 @@ export function useSizeFields(initialSize: ChartSize): {
   const heightField = useCountField(initialSize.height, HEIGHT_RULE);
   return {
     sizeFields: (
-      <View className="flex-row gap-3">
-        <TextField
-          {...widthField.props}
-          label={t('width')}
-          hint={t('range', WIDTH_RULE)}
-          className="flex-1"
-        />
-        <TextField
-          {...heightField.props}
-          label={t('height')}
-          hint={t('range', HEIGHT_RULE)}
-          className="flex-1"
-        />
-      </View>
+      <FieldRow>
+        <TextField {...widthField.props} label={t('width')} hint={t('range', WIDTH_RULE)} />
+        <TextField {...heightField.props} label={t('height')} hint={t('range', HEIGHT_RULE)} />
+      </FieldRow>
     ),
     validateSize() {
       const width = widthField.validate();

@@ -6,21 +6,18 @@ import type {ChartGrid} from '@chart/types';
 import {getCastOnCount, isChartValid} from '@chart/validation';
 import {useToast} from '@components/common/ToastProvider';
 import type {Pattern} from '@storage/patternsCollection';
-import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {useAppSelector} from '@store/hooks';
 import {getPatternGrid} from '@store/patternsSlice';
-import {selectSettings, settingsChanged} from '@store/settingsSlice';
+import {selectSettings} from '@store/settingsSlice';
 
 interface InstructionsModel {
   grid: ChartGrid;
   isValid: boolean;
-  shouldGroupRepeats: boolean;
-  setShouldGroupRepeats: (shouldGroupRepeats: boolean) => void;
   copyInstructions: () => Promise<void>;
 }
 
 export function useInstructions(pattern: Pattern): InstructionsModel {
   const {t} = useTranslation(['patterns', 'chart']);
-  const dispatch = useAppDispatch();
   const showToast = useToast();
   const {language, groupRepeats: shouldGroupRepeats} = useAppSelector(selectSettings);
   const grid = getPatternGrid(pattern);
@@ -29,8 +26,6 @@ export function useInstructions(pattern: Pattern): InstructionsModel {
   return {
     grid,
     isValid,
-    shouldGroupRepeats,
-    setShouldGroupRepeats: groupRepeats => dispatch(settingsChanged({groupRepeats})),
     async copyInstructions() {
       const rowTexts = getRowInstructions(grid, language, {shouldGroupRepeats}).map(row => row.text);
       const text = [pattern.name, t('chart:castOn', {total: getCastOnCount(grid)}), ...rowTexts].join('\n');

@@ -1,11 +1,11 @@
-import type {ChartGrid} from '@chart/types';
+import type {CellRectangle, ChartGrid} from '@chart/types';
 
 import type {StitchPatternId} from '../lessonIds';
 import {BASIC_REPEATS} from './basics';
 import {GEOMETRIC_REPEATS} from './geometric';
 import {LACE_REPEATS} from './lace';
 import {RIB_REPEATS} from './ribs';
-import {expandRepeat, getRepeatSize} from './stitchRepeat';
+import {expandRepeat, getRepeatSize, locateRepeat} from './stitchRepeat';
 import type {Difficulty, RepeatSize, StitchRepeat, SwatchSize} from './stitchRepeat';
 import {TEXTURE_REPEATS} from './textures';
 
@@ -49,6 +49,10 @@ export function getStitchPatternInfo(id: StitchPatternId): StitchPatternInfo {
 
 export function buildStitchPatternChart(id: StitchPatternId): ChartGrid {
   return expandRepeat(REPEATS[id], GROUPS[getStitchPatternGroup(id)].minSize, 2);
+}
+
+export function getStitchPatternRepeat(id: StitchPatternId, chartWidth: number): CellRectangle {
+  return locateRepeat(REPEATS[id], chartWidth);
 }
 
 export function getStitchPatternDifficulty(id: StitchPatternId): Difficulty {

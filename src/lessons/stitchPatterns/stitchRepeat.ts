@@ -1,5 +1,5 @@
 import {parseChartText} from '@chart/chartText';
-import type {ChartGrid} from '@chart/types';
+import type {CellRectangle, ChartGrid} from '@chart/types';
 import {getCastOnCount} from '@chart/validation';
 
 export type Difficulty = 'beginner' | 'easy' | 'intermediate';
@@ -40,6 +40,13 @@ export function getRepeatSize(repeat: StitchRepeat): RepeatSize {
     edgeStitchCount: getCastOnCount(singleRepeat) - repeatStitchCount,
     repeatRowCount: singleRepeat.height,
   };
+}
+
+/** Returns the cells of the first repeat worked, in an expansion that is `chartWidth` cells wide. */
+export function locateRepeat({chartText}: StitchRepeat, chartWidth: number): CellRectangle {
+  const rowTexts = chartText.trim().split(/\s+/);
+  const [, {length: width}, rightEdge] = rowTexts[0].split(/[[\]]/);
+  return {rowIndex: 0, columnIndex: chartWidth - rightEdge.length - width, width, height: rowTexts.length};
 }
 
 function tileRepeat({chartText}: StitchRepeat, horizontalCount: number, verticalCount: number): ChartGrid {

@@ -42,8 +42,19 @@ export function PastePreview({parsedChart: {grid, title, notices}, onEdit}: Past
       subtitle={t('chart:size', {width: grid.width, height: grid.height})}
       footer={
         <View className="flex-row flex-wrap gap-2">
-          <PillButton label={t('editText')} tone="secondary" className="grow px-4" onPress={onEdit} />
-          <PillButton label={t('common:save')} className="grow" onPress={savePattern} />
+          <PillButton
+            label={t('editText')}
+            tone="secondary"
+            maxFontSizeMultiplier={1.3}
+            className="grow px-4"
+            onPress={onEdit}
+          />
+          <PillButton
+            label={t('common:save')}
+            maxFontSizeMultiplier={1.3}
+            className="grow px-4"
+            onPress={savePattern}
+          />
         </View>
       }>
       <ScrollContent ref={scrollRef}>

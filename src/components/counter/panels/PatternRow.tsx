@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
+import {useHasLargeText} from '@components/common/useHasLargeText';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Pattern} from '@storage/patternsCollection';
 import {getPatternGrid} from '@store/patternsSlice';
@@ -19,6 +20,7 @@ interface PatternRowProps {
 export function PatternRow({pattern, isSelected, onPress}: PatternRowProps): ReactElement {
   const {t} = useTranslation('chart');
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const grid = getPatternGrid(pattern);
   const isLink = isSelected === undefined;
   return (
@@ -27,7 +29,7 @@ export function PatternRow({pattern, isSelected, onPress}: PatternRowProps): Rea
       aria-checked={isSelected}
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-2.5 active:bg-tint50">
-      <ChartThumbnail grid={grid} size={52} />
+      {!hasLargeText && <ChartThumbnail grid={grid} size={52} />}
       <View className="flex-1">
         <AppText weight="semibold" isUserText numberOfLines={2}>
           {pattern.name}

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
+import {FieldRow} from '@components/common/FieldRow';
 import {ListRow} from '@components/common/ListRow';
 import {TextField} from '@components/common/TextField';
 import {useCountField, useTextField} from '@components/common/useField';
@@ -63,10 +63,10 @@ export function ReminderDialog({
         label={t('reminders.message')}
         placeholder={t('reminders.messagePlaceholder')}
       />
-      <View className="flex-row gap-3">
-        <TextField {...startField.props} label={t('reminders.startRow')} className="flex-1" />
-        <TextField {...endField.props} label={t('reminders.endRow')} className="flex-1" />
-      </View>
+      <FieldRow>
+        <TextField {...startField.props} label={t('reminders.startRow')} />
+        <TextField {...endField.props} label={t('reminders.endRow')} />
+      </FieldRow>
       <TextField {...intervalField.props} label={t('reminders.interval')} />
       {reminder && (
         <ListRow
