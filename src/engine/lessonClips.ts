@@ -12,5 +12,13 @@ export const LESSON_CLIP_LOADERS: Record<string, (() => Clip) | undefined> = {
   unknit: () => require('./clips/unknit.json'),
   'bind-off': () => require('./clips/bind-off.json'),
   // Crochet in rows
+  'crochet-chain': () => require('./clips/crochet-chain.json'),
+  'crochet-slip-stitch': () => require('./clips/crochet-slip-stitch.json'),
+  'single-crochet': () => require('./clips/single-crochet.json'),
+  'half-double-crochet': () => require('./clips/half-double-crochet.json'),
+  'double-crochet': () => require('./clips/double-crochet.json'),
+  'crochet-increase': () => require('./clips/crochet-increase.json'),
+  'crochet-decrease': () => require('./clips/crochet-decrease.json'),
+  'back-loop-crochet': () => require('./clips/back-loop-crochet.json'),
   // Crochet in rounds
 };
