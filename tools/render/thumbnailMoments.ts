@@ -15,7 +15,7 @@ export const THUMBNAIL_MOMENTS: Record<TechniqueLessonId, [stepId: string, t: nu
   kfb: ['drop', 0.9],
   m1l: ['liftBar', 0.95],
   unknit: ['drop', 0.9],
-  'bind-off': ['repeat', 0.72],
+  'bind-off': ['fastenOff', 0.12],
   'crochet-chain': ['result', 0.9],
   'crochet-slip-stitch': ['turnHook', 0.95],
   'single-crochet': ['yarnOverToFinish', 0.95],
