@@ -1,5 +1,5 @@
 // The yarn's centreline: a cubic Hermite spline through control points. The vertex shader draws the same one.
-import {addVectors, getDistance, normalizeVector, scaleVector, subtractVectors, type Vec3} from './vec3';
+import {addVectors, getDistance, normalizeVector, subtractVectors, type Vec3} from './vec3';
 
 /** A span's tangents are as long as its chord, up to this limit, so unevenly spaced points never overshoot. */
 export const MAX_TANGENT_LENGTH = 4;

@@ -5,7 +5,6 @@ import {BACK, FRONT, YARN_SIDES, type YarnSide} from '@engine/knitting/stage';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN} from './Insertion';
-import type {StageLoop} from './KnittingStage';
 import {OperationStage} from './OperationStage';
 import {
   insertLeftNeedle,
