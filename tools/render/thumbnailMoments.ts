@@ -21,9 +21,9 @@ export const THUMBNAIL_MOMENTS: Record<TechniqueLessonId, [stepId: string, t: nu
   'single-crochet': ['yarnOverToFinish', 0.95],
   'half-double-crochet': ['yarnOverToFinish', 0.95],
   'double-crochet': ['result', 0.9],
-  'magic-ring': ['pullTail', 0.2],
+  'magic-ring': ['pullTail', 0.4],
   'crochet-increase': ['finishStitch', 0.98],
   'crochet-decrease': ['pullUpNextLoop', 0.95],
-  'spiral-rounds': ['countRound', 0.9],
+  'spiral-rounds': ['countRound', 0.99],
   'back-loop-crochet': ['insertHook', 0.95],
 };
