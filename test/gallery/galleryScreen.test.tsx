@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {RefreshControl, View} from 'react-native';
 import {GalleryError} from '@services/gallery/GalleryError';
 import {advanceTime, press} from '../support/renderApp';
 import {createCaller, createNewPost} from './fixtures';
@@ -9,12 +9,26 @@ const HAT = {nickname: 'first-author', caption: 'A hat'};
 const SCARF = {nickname: 'second-author', caption: 'A scarf'};
 const FULL_PAGE = Array.from({length: 30}, () => SCARF);
 
-/** Under Jest a page is one column of 30 items, each 100 high. */
+/** The test renderer computes no layout, so this reports rows that are 100 high, and scrolls to the last. */
 async function scrollToEnd() {
-  for (const y of [1500, 2150]) {
-    const size = {width: 390, height: 844};
-    fireEvent.scroll(screen.getByTestId('post-grid'), {
-      nativeEvent: {contentOffset: {x: 0, y}, layoutMeasurement: size, contentSize: {...size, height: 3000}},
+  const viewport = {x: 0, y: 0, width: 390, height: 300};
+  for (let batch = 0; batch < 5; batch++) {
+    const grid = screen.getByTestId('post-grid');
+    const rows = grid.findAll(node => node.props.onCellLayout);
+    const height = 100 * (rows.at(-1).props.index + 1);
+    fireEvent(grid, 'layout', {nativeEvent: {layout: viewport}});
+    for (const row of rows) {
+      fireEvent(row.findByType(View), 'layout', {
+        nativeEvent: {layout: {...viewport, y: 100 * row.props.index, height: 100}},
+      });
+    }
+    fireEvent(grid, 'contentSizeChange', viewport.width, height);
+    fireEvent.scroll(grid, {
+      nativeEvent: {
+        contentOffset: {x: 0, y: height - viewport.height},
+        layoutMeasurement: viewport,
+        contentSize: {...viewport, height},
+      },
     });
     await advanceTime(200);
   }
@@ -115,6 +129,13 @@ describe('paging', () => {
     await blockUser('second-author');
     await advanceTime(20);
     expect(await screen.findByText('A hat')).toBeOnTheScreen();
+  });
+
+  it('continues past a blocked page that follows visible posts', async () => {
+    await openGallery([HAT, ...FULL_PAGE, ...FULL_PAGE, {...HAT, caption: 'A mitten'}]);
+    await blockUser('second-author');
+    await scrollToEnd();
+    expect(screen.getByText('A hat')).toBeOnTheScreen();
   });
 
   it('shows a new post after a pull to refresh', async () => {

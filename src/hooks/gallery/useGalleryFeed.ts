@@ -44,10 +44,10 @@ export function useGalleryFeed({lessonId, createdPostId, isPostHidden}: FeedOpti
   );
   const canFetchNextPage = hasNextPage && !isFetching && !query.isFetchNextPageError;
 
-  // When every loaded post is hidden there is no list whose end could request the next page.
+  // A page of hidden posts does not lengthen the list, so the list would not request the next one.
   useEffect(() => {
-    if (posts.length === 0 && canFetchNextPage) void fetchNextPage();
-  }, [posts, canFetchNextPage, fetchNextPage]);
+    if (canFetchNextPage && data?.pages.at(-1)?.every(isPostHidden)) void fetchNextPage();
+  }, [data, isPostHidden, canFetchNextPage, fetchNextPage]);
 
   async function refreshPosts(): Promise<void> {
     setIsRefreshing(true);
@@ -71,7 +71,8 @@ export function useGalleryFeed({lessonId, createdPostId, isPostHidden}: FeedOpti
       hasNextPage,
       nextPageError: query.isFetchNextPageError && !isFetching ? describeError(error) : null,
       onRefresh: refreshPosts,
-      onEndReached: () => canFetchNextPage && fetchNextPage(),
+      // The list can report its end twice between renders; the default would restart the request.
+      onEndReached: () => canFetchNextPage && fetchNextPage({cancelRefetch: false}),
       onRetryNextPage: () => fetchNextPage(),
     },
   };
