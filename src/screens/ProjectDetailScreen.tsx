@@ -13,6 +13,7 @@ import {CounterLayout} from '@components/counter/CounterLayout';
 import {CounterZones} from '@components/counter/CounterZones';
 import {CurrentRowCard} from '@components/counter/CurrentRowCard';
 import {DueReminders} from '@components/counter/DueReminders';
+import {NotesCard} from '@components/counter/NotesCard';
 import {PanelBar} from '@components/counter/PanelBar';
 import {LooksPanel} from '@components/counter/panels/LooksPanel';
 import {NotesPanel} from '@components/counter/panels/NotesPanel';
@@ -111,6 +112,7 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
           </CounterFace>
         }
         cards={cards}
+        notes={<NotesCard notes={project.notes} onPress={() => showOverlay('notes')} />}
         panelBar={<PanelBar hasNotes={project.notes !== ''} onSelect={showOverlay} />}
       />
 

@@ -8,10 +8,12 @@ interface CounterLayoutProps {
   zones: ReactNode;
   face: ReactNode;
   cards: ReactNode;
+  /** Shown only beside the counter, where it takes no space from the zones. */
+  notes: ReactNode;
   panelBar: ReactNode;
 }
 
-export function CounterLayout({zones, face, cards, panelBar}: CounterLayoutProps): ReactElement {
+export function CounterLayout({zones, face, cards, notes, panelBar}: CounterLayoutProps): ReactElement {
   const {left, right, bottom} = useSafeAreaInsets();
   const arrangement = getCounterArrangement(useWindowDimensions());
   const padding = {paddingLeft: left, paddingRight: right, paddingBottom: bottom};
@@ -21,7 +23,10 @@ export function CounterLayout({zones, face, cards, panelBar}: CounterLayoutProps
       <View className="flex-1 flex-row bg-surface" style={padding}>
         <View className="w-80 border-r border-border bg-page">
           <ScrollView>
-            <View className="gap-2 p-3">{cards}</View>
+            <View className="gap-2 p-3">
+              {cards}
+              {notes}
+            </View>
           </ScrollView>
           {panelBar}
         </View>

@@ -50,6 +50,13 @@ export function PhotoField({photoUri, isPicking, disabled, onPick}: PhotoFieldPr
             <AppText variant="label" color="muted" className="text-center">
               {t('post.photoTip')}
             </AppText>
+            {/* A shortcut for touch; screen readers use the tiles below. */}
+            <Pressable
+              aria-hidden
+              disabled={disabled}
+              className="absolute inset-0"
+              onPress={() => onPick('library')}
+            />
           </>
         )}
         {isPicking && (
