@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useIsScreenActive} from '@components/player/useIsScreenActive';
 import type {LessonId} from '@lessons/lessonIds';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
@@ -24,7 +24,7 @@ export function usePlaybackEffects(
     if (lessonId) dispatch(hasEnded ? lessonWatched(lessonId) : lessonStepReached({lessonId, stepIndex}));
   }, [dispatch, lessonId, stepIndex, hasEnded]);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(caption), [caption]);
+  useAnnouncement(caption);
 
   useEffect(() => {
     if (isPlaying && !isActive) playback.pause();

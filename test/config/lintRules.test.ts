@@ -38,6 +38,8 @@ test.each([
   '<Animated.View className="p-4" />;',
   '<Pressable style={() => style} />;',
   '<Text className="font-bold" />;',
+  '<View role="slider" />;',
+  '<Text aria-live="polite" />;',
   '<Path fill="#ff0000" />;',
 ])('lint rejects in a screen: %s', code => {
   expect(getRestrictionMessages('src/screens/a.tsx', code)).toHaveLength(1);

@@ -199,8 +199,10 @@ describe('looks', () => {
 describe('accessibility', () => {
   test('a screen reader moves the slider by whole steps', async () => {
     await openLesson('knit');
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({now: 2});
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({now: 2});
   });
 
   test('each caption is announced', async () => {

@@ -12,7 +12,7 @@ const THUMB_SIZE = 22;
 export async function layOutScene() {
   await advanceTime(20);
   fireEvent(screen.getByTestId('scene'), 'layout', {nativeEvent: {layout: {width: 390, height: 420}}});
-  for (const slider of screen.queryAllByRole('slider')) {
+  for (const slider of screen.queryAllByRole('adjustable')) {
     fireEvent(slider, 'layout', {nativeEvent: {layout: {width: TRACK_WIDTH + THUMB_SIZE}}});
   }
   await advanceTime(50);

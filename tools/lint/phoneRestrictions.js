@@ -32,6 +32,14 @@ const RESTRICTED_SYNTAX = [
     message: 'Hermes has no iterator helpers. Convert the iterator with Array.from.',
   },
   {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'iOS gives role="slider" no adjustable trait. Use accessibilityRole="adjustable".',
+  },
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS ignores aria-live. Use useAnnouncement.',
+  },
+  {
     selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
     message: 'Browser-only code belongs in dev/.',
   },

@@ -26,7 +26,11 @@ export function GestureHint({onDismiss}: {onDismiss: () => void}): ReactElement 
         {GESTURES.map(({name, Icon}) => (
           <View key={name} className="flex-1 items-center gap-1">
             {!isCompact && <Icon size={20} color={colors.onOverlay} />}
-            <AppText variant="caption" color="onOverlay" maxFontSizeMultiplier={1.3} className="text-center">
+            <AppText
+              variant="caption"
+              color="onOverlay"
+              maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}
+              className="text-center">
               {t(`hint.${name}`)}
             </AppText>
           </View>

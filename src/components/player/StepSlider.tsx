@@ -56,7 +56,7 @@ export function StepSlider({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('position')}
         aria-valuemin={1}
         aria-valuemax={playback.motion.stepCount}

@@ -10,6 +10,7 @@ import {RowReadout} from '@components/player/RowReadout';
 import {SceneLayout} from '@components/player/SceneLayout';
 import {SceneView} from '@components/player/SceneView';
 import {StepList} from '@components/player/StepList';
+import {useSceneLayout} from '@components/player/useSceneLayout';
 import {usePlayer} from '@hooks/usePlayer';
 import type {PlayerScene} from '@hooks/usePlayerLoader';
 import type {SceneContent} from '@hooks/useSceneContent';
@@ -30,6 +31,7 @@ export function LoadedPlayer({
 }: LoadedPlayerProps): ReactElement {
   const {t} = useTranslation('player');
   const player = usePlayer(playback, content, params);
+  const {isSplit} = useSceneLayout();
   const [areStepsVisible, setAreStepsVisible] = useState(false);
   const {stepIndex, rowIndex, completion} = player;
   const {rowStartIndices} = playback.motion;
@@ -60,7 +62,7 @@ export function LoadedPlayer({
             onOrbitChange={player.handleOrbitChange}
           />
         }
-        topOverlay={<RoleLegend />}
+        topOverlay={!(isSplit && player.isHintVisible) && <RoleLegend />}
         bottomOverlay={
           <>
             {rowIndex !== undefined && (
