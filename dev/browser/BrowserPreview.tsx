@@ -1,7 +1,8 @@
 import {useFonts} from 'expo-font';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {TextInput} from 'react-native';
 import {simulateFontScale} from './simulateFontScale';
+import {suppressClickAfterDrag} from './suppressClickAfterDrag';
 
 // Native builds embed the fonts through expo-font's config plugin; a browser has to load them.
 const fontFiles = require.context('../../src/assets/fonts', false, /\.ttf$/);
@@ -17,6 +18,7 @@ if (fontScale > 1) simulateFontScale(fontScale);
 
 export function BrowserPreview({children}: PropsWithChildren): ReactNode {
   const [areFontsLoaded, error] = useFonts(FONTS);
+  useEffect(() => suppressClickAfterDrag(), []);
   if (error) throw error;
   return areFontsLoaded ? children : null;
 }
