@@ -72,19 +72,20 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
           onWatchRow={detail.watchRow}
         />
       )}
-      {(project.hasTimer || project.hasStitchCounter) && (
-        <View className="flex-row justify-center gap-2">
-          {project.hasTimer && <TimerButton timer={project} onChange={detail.editProject} />}
-          {project.hasStitchCounter && (
-            <StitchCounter
-              stitchCount={project.stitchCount}
-              onAdd={counter.addStitches}
-              onRequestCount={() => showOverlay('stitches')}
-            />
-          )}
-        </View>
-      )}
     </>
+  );
+
+  const tools = (project.hasTimer || project.hasStitchCounter) && (
+    <View className="w-full max-w-2xl flex-row justify-center gap-2 self-center px-3 pb-2">
+      {project.hasTimer && <TimerButton timer={project} onChange={detail.editProject} />}
+      {project.hasStitchCounter && (
+        <StitchCounter
+          stitchCount={project.stitchCount}
+          onAdd={counter.addStitches}
+          onRequestCount={() => showOverlay('stitches')}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -112,6 +113,7 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
           </CounterFace>
         }
         cards={cards}
+        tools={tools}
         notes={<NotesCard notes={project.notes} onPress={() => showOverlay('notes')} />}
         panelBar={<PanelBar hasNotes={project.notes !== ''} onSelect={showOverlay} />}
       />

@@ -71,6 +71,9 @@ async function captureScene(browser: Browser, scene: Scene, variant: OpenAppOpti
   });
   await scene.arrange(app).catch((error: Error) => app.errors.push(error.message));
   await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+  // On a busy machine a sheet is still sliding in after that time.
+  for (const sheet of await app.page.locator('[data-testid=sheet]:not([aria-hidden=true])').elementHandles())
+    await sheet.waitForElementState('stable');
   await app.page.screenshot({animations: 'disabled', path: outputPath});
   await app.page.close();
   console.log([outputPath, ...app.errors].join('\n  '));

@@ -47,7 +47,7 @@ export function CounterFace({
       </View>
       <View
         accessible
-        // iOS derives the adjustable trait from this value, and not from role="slider".
+
         accessibilityRole="adjustable"
         aria-label={t('counter.label')}
         aria-valuetext={String(row)}

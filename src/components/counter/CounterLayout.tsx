@@ -8,12 +8,21 @@ interface CounterLayoutProps {
   zones: ReactNode;
   face: ReactNode;
   cards: ReactNode;
+  /** Stays in reach while `cards` scroll, unless the window is too short for both. */
+  tools: ReactNode;
   /** Shown only beside the counter, where it takes no space from the zones. */
   notes: ReactNode;
   panelBar: ReactNode;
 }
 
-export function CounterLayout({zones, face, cards, notes, panelBar}: CounterLayoutProps): ReactElement {
+export function CounterLayout({
+  zones,
+  face,
+  cards,
+  tools,
+  notes,
+  panelBar,
+}: CounterLayoutProps): ReactElement {
   const {left, right, bottom} = useSafeAreaInsets();
   const arrangement = getCounterArrangement(useWindowDimensions());
   const padding = {paddingLeft: left, paddingRight: right, paddingBottom: bottom};
@@ -28,6 +37,7 @@ export function CounterLayout({zones, face, cards, notes, panelBar}: CounterLayo
               {notes}
             </View>
           </ScrollView>
+          {tools}
           {panelBar}
         </View>
         <View className="flex-1">
@@ -44,8 +54,10 @@ export function CounterLayout({zones, face, cards, notes, panelBar}: CounterLayo
         {zones}
         {face}
         <ScrollView alwaysBounceVertical={false} style={{flexGrow: 0, maxHeight: '64%'}}>
-          <View className="w-full max-w-2xl gap-2 self-center px-3 pb-3">{cards}</View>
+          <View className="w-full max-w-2xl gap-2 self-center px-3 pb-2">{cards}</View>
+          {arrangement === 'compact' && tools}
         </ScrollView>
+        {arrangement === 'stacked' && tools}
       </View>
       {arrangement === 'stacked' && panelBar}
     </View>

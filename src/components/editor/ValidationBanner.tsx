@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Shirt from 'lucide-react-native/icons/shirt';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
@@ -96,12 +96,7 @@ export const ValidationBanner = memo(function ValidationBanner({
         )}
       </ScrollView>
       {!hasErrors && (
-        <FabricButton
-          icon={Rotate3d}
-          label={t('common:viewFabric')}
-          className="mr-2"
-          onPress={onOpenFabric}
-        />
+        <FabricButton icon={Shirt} label={t('common:viewFabric')} className="mr-2" onPress={onOpenFabric} />
       )}
     </View>
   );

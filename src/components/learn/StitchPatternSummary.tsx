@@ -1,4 +1,4 @@
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Shirt from 'lucide-react-native/icons/shirt';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -38,7 +38,7 @@ export function StitchPatternSummary({lessonId, onViewFabric}: StitchPatternSumm
         lessonId={lessonId}
         className="items-end justify-end px-3 py-2"
         style={{height: Math.min(width * 0.66, height * 0.4, MAX_HERO_HEIGHT)}}>
-        <Chip icon={Rotate3d} label={t('common:viewFabric')} onPress={onViewFabric} />
+        <Chip icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />
       </LessonThumbnail>
       <View className="gap-3 p-4">
         <AppText>{t(`lessons:${lessonId}.description`)}</AppText>

@@ -1,4 +1,4 @@
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Shirt from 'lucide-react-native/icons/shirt';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '@components/common/PillButton';
@@ -30,7 +30,7 @@ export function LooksPanel({
         <NeedleLookPicker value={project.needleLook} onChange={needleLook => onEdit({needleLook})} />
       </Section>
       {chart && chart.repeatBlocker !== 'chartErrors' && (
-        <PillButton tone="secondary" icon={Rotate3d} label={t('common:viewFabric')} onPress={onViewFabric} />
+        <PillButton tone="secondary" icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />
       )}
     </Sheet>
   );
