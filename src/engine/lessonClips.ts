@@ -21,4 +21,6 @@ export const LESSON_CLIP_LOADERS: Record<string, (() => Clip) | undefined> = {
   'crochet-decrease': () => require('./clips/crochet-decrease.json'),
   'back-loop-crochet': () => require('./clips/back-loop-crochet.json'),
   // Crochet in rounds
+  'magic-ring': () => require('./clips/magic-ring.json'),
+  'spiral-rounds': () => require('./clips/spiral-rounds.json'),
 };

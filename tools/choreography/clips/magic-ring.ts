@@ -1,0 +1,70 @@
+import type {View} from '@engine/types';
+
+import type {BuiltClip} from '../../solver/ClipBuilder';
+import {
+  getChainMovements,
+  getPullUp,
+  getSingleCrochetMovements,
+  type Movement,
+} from '../crochet/stitchMovements';
+import {WRAP_ANGLES} from '../rounds/fingerWrap';
+import {RingLesson} from '../rounds/RingLesson';
+import {getRingChain, getRingStitches, OPEN_RING} from '../rounds/ringShapes';
+
+const VIEWS = {
+  hand: {x: 0, y: -6, z: -22, radius: 46, yaw: -1.3, pitch: 0.2},
+  fingers: {x: 0, y: -8, z: -9, radius: 34, yaw: -1.15, pitch: 0.35},
+  crossing: {x: 0, y: -6, z: -3, radius: 24, yaw: -1.35, pitch: 0.2},
+  emptyRing: {x: 1, y: -2, z: 0, radius: 24, yaw: -0.35, pitch: 0.4},
+  strands: {x: -2, y: 4, z: 0, radius: 18, yaw: -0.9, pitch: 0.55},
+  openRound: {x: 3, y: -4, z: 0, radius: 28, yaw: 0.65, pitch: 0.1},
+  tail: {x: -4, y: -4, z: 0, radius: 29, yaw: -0.2, pitch: 0.2},
+  closedRound: {x: 0, y: 3, z: 0, radius: 21, yaw: -0.05, pitch: 0.15},
+} satisfies Record<string, View>;
+
+function prefixStepIds(prefix: string, movements: Movement[]): Movement[] {
+  return movements.map(({stepId, ...movement}) => ({
+    ...movement,
+    stepId: prefix + stepId[0].toUpperCase() + stepId.slice(1),
+  }));
+}
+
+export function buildClip(): BuiltClip {
+  const lesson = new RingLesson(VIEWS.hand);
+  const {builder} = lesson;
+  const chain = getRingChain(OPEN_RING);
+  const stitches = getRingStitches(OPEN_RING);
+  lesson.layOutYarn();
+
+  builder.beginStep('drapeYarn');
+  lesson.windYarn(WRAP_ANGLES.draped, VIEWS.fingers);
+  builder.beginStep('wrapFingers');
+  lesson.windYarn(WRAP_ANGLES.crossed, VIEWS.crossing);
+  builder.beginStep('slideOff');
+  lesson.slideRingOff(VIEWS.emptyRing);
+  lesson.teachStitch(chain, [
+    ...prefixStepIds('ring', getPullUp([])),
+    ...prefixStepIds('chain', getChainMovements()),
+  ]);
+
+  builder.beginStep('findStrands');
+  builder.yarn.setRole(lesson.ringStrand, 'oldLoop');
+  lesson.turnToStitch(0, chain);
+  builder.moveControls({view: VIEWS.strands}, {durationMs: 2600});
+  lesson.teachStitch(stitches[0], getSingleCrochetMovements([]));
+  lesson.beginWorkingStep('repeat', stitches[0]);
+  for (let stitchIndex = 1; stitchIndex < stitches.length; stitchIndex++) {
+    lesson.turnToStitch(stitchIndex, stitches[stitchIndex - 1]);
+    lesson.workStitch(stitches[stitchIndex], getSingleCrochetMovements([]));
+  }
+  builder.beginStep('countStitches');
+  lesson.countStitches(stitches, VIEWS.openRound);
+
+  builder.beginStep('pullTail');
+  lesson.clearCount(stitches);
+  builder.moveControls({ring: {pull: 1}, view: VIEWS.tail}, {durationMs: 1200});
+  const closedStitches = lesson.closeRing(stitches);
+  builder.yarn.setRole(lesson.ringStrand, null);
+  lesson.showResult(lesson.getTops(closedStitches), VIEWS.closedRound);
+  return builder.buildClip();
+}
