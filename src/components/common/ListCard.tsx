@@ -34,6 +34,11 @@ export function ListCard({
   const hasLargeText = useHasLargeText();
   const isComplete = progress >= 1;
   const textColor = isComplete ? 'onPrimary' : 'foreground';
+  const valueText = value ? (
+    <AppText variant="number" color={textColor}>
+      {value}
+    </AppText>
+  ) : null;
   return (
     <Card className="flex-row items-center p-0">
       <View
@@ -58,12 +63,9 @@ export function ListCard({
             {title}
           </AppText>
           {children}
+          {hasLargeText && valueText}
         </View>
-        {value ? (
-          <AppText variant="number" color={textColor}>
-            {value}
-          </AppText>
-        ) : null}
+        {!hasLargeText && valueText}
       </Pressable>
       {trailing}
     </Card>
