@@ -37,7 +37,7 @@ export function CounterLayout({
               {notes}
             </View>
           </ScrollView>
-          {tools}
+          {tools && <View className="border-t border-border pt-2">{tools}</View>}
           {panelBar}
         </View>
         <View className="flex-1">
