@@ -4,6 +4,7 @@ import {addVectors, normalizeVector, scaleVector, transformVector, type Vec3} fr
 
 import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
+import {aimTool} from '../poses';
 import {
   CHAIN_ROOT,
   KNOT_COLLAR,
@@ -17,7 +18,6 @@ import {
 } from './knittedShapes';
 import {
   catchWrap,
-  getPoseThrough,
   HEAD,
   HEAD_RADIUS,
   LOOP_PARTS,
@@ -164,7 +164,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
       {durationMs: 900},
     );
     this.moveControls({
-      right: getPoseThrough(this.getScenePoint([3, -7.5, 8.5]), 0.35, -0.15, 7),
+      right: aimTool(this.getScenePoint([3, -7.5, 8.5]), 7, {yaw: 0.35, pitch: -0.15}),
       left: {opacity: 1},
       wrap: {distance: 7, radius: HEAD_RADIUS},
     });
@@ -180,7 +180,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     this.shapeLoop(this.parentIndex, REST_LOOP);
     this.moveControls({
       ...this.getFeedChange(REST_FEED_DIRECTION),
-      right: getPoseThrough(this.getScenePoint([14, -3, 6]), 0.1, 0, 6),
+      right: aimTool(this.getScenePoint([14, -3, 6]), 6, {yaw: 0.1, pitch: 0}),
       left: {x: this.getScenePoint([TIP_OVERHANG - 3, 0, 0])[0]},
       wrap: {distance: 6, angle: 0.7},
       view: {x: this.getScenePoint([4, 0, 0])[0]},
@@ -188,7 +188,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     this.yarn.removePin(pin);
     this.shapeLoop(loopIndex, TRANSFER_LOOP, ['entryLeg', 'exitLeg']);
     this.moveControls({
-      right: getPoseThrough(getLoopPoint(loopIndex, TRANSFER_CENTRE), 0, 0, 6),
+      right: aimTool(getLoopPoint(loopIndex, TRANSFER_CENTRE), 6, {yaw: 0, pitch: 0}),
       wrap: {angle: 0},
       view: this.selectView({yaw: -0.4, y: -2}),
     });
@@ -229,7 +229,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   }
 
   private getInsertedPose(depth: number): Partial<ToolPose> {
-    return getPoseThrough(this.getScenePoint(OPENING_CENTRE), INSERTION_YAW, INSERTION_PITCH, depth);
+    return aimTool(this.getScenePoint(OPENING_CENTRE), depth, {yaw: INSERTION_YAW, pitch: INSERTION_PITCH});
   }
 
   private getFeedPoint(direction: Vec3): Vec3 {

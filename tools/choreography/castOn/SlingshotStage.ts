@@ -5,7 +5,8 @@ import {addVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
-import {getPoseThrough, HEAD_RADIUS, NEEDLE_LENGTH, type Wrap} from './needleLoop';
+import {aimTool} from '../poses';
+import {HEAD_RADIUS, NEEDLE_LENGTH, type Wrap} from './needleLoop';
 import {getDigitTransform, PinnedArc, type Arc} from './PinnedArc';
 import {REST_FORCE} from './restShape';
 import {
@@ -213,6 +214,9 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
 
   /** Returns the pose of a level needle whose row of stitches is centred on the origin. */
   private getDisplayPose(yaw: number): Partial<ToolPose> {
-    return {...getPoseThrough([0, 0, 0], yaw, 0, (this.controls.edge.depth + TIP_OVERHANG / 2) / 2), roll: 0};
+    return {
+      ...aimTool([0, 0, 0], (this.controls.edge.depth + TIP_OVERHANG / 2) / 2, {yaw, pitch: 0}),
+      roll: 0,
+    };
   }
 }

@@ -1,7 +1,6 @@
 // A loop on a needle, and the needle poses that both cast-ons use.
 import {MathUtils, type Matrix4} from 'three';
 
-import type {ToolPose} from '@engine/tools/pose';
 import {transformVector, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
@@ -30,23 +29,6 @@ export const HEAD: Vec3[] = [100, 50, 0, -50, -100].map(degrees => {
 /** Joins both legs to `head`. */
 export function createLoopShape(entryLeg: Vec3[], exitLeg: Vec3[], head: Vec3[] = HEAD): LoopShape {
   return {entryLeg: [...entryLeg, head[0]], head, exitLeg: [head[head.length - 1], ...exitLeg]};
-}
-
-/** Returns the pose of a needle whose axis passes through `point` and whose tip is `depth` beyond it. */
-export function getPoseThrough(
-  [x, y, z]: Vec3,
-  yaw: number,
-  pitch: number,
-  depth: number,
-): Omit<ToolPose, 'roll' | 'opacity'> {
-  const reach = depth * Math.cos(pitch);
-  return {
-    x: x - reach * Math.cos(yaw),
-    y: y - depth * Math.sin(pitch),
-    z: z - reach * Math.sin(yaw),
-    yaw,
-    pitch,
-  };
 }
 
 /** Maps a point of HEAD to the scene. */

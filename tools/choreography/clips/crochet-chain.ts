@@ -4,12 +4,13 @@ import type {Vec3} from '@engine/vec3';
 
 import {ClipBuilder, type BuiltClip} from '../../solver/ClipBuilder';
 import {tieSlipKnot} from '../castOn/slipKnot';
-import {convertToPosition, HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
+import {HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
 import {RAISED_FEED, SEAT_DEPTH} from '../crochet/Crocheter';
 import {CrochetLesson} from '../crochet/CrochetLesson';
 import {getChainMovements} from '../crochet/stitchMovements';
 import {getLastPoint, type Stitch, type StitchEnd} from '../crochet/stitchPaths';
 import {CHAIN} from '../crochet/stitchShapes';
+import {convertToPosition} from '../poses';
 
 const CHAIN_COUNT = 6;
 const CHAIN_SPACING = 8.5;

@@ -16,8 +16,8 @@ const VIEWS = {
   fingers: {x: 0, y: -8, z: -9, radius: 34, yaw: -1.15, pitch: 0.35},
   crossing: {x: 0, y: -6, z: -3, radius: 24, yaw: -1.35, pitch: 0.2},
   emptyRing: {x: 1, y: -2, z: 0, radius: 24, yaw: -0.35, pitch: 0.4},
-  strands: {x: -2, y: 4, z: 0, radius: 18, yaw: -0.9, pitch: 0.55},
-  openRound: {x: 3, y: -4, z: 0, radius: 28, yaw: 0.65, pitch: 0.1},
+  strands: {x: -2, y: 4, z: 0, radius: 22, yaw: -1.34, pitch: 0.55},
+  openRound: {x: 3, y: -4, z: 0, radius: 28, yaw: 1.05, pitch: 0.1},
   tail: {x: -4, y: -4, z: 0, radius: 29, yaw: -0.2, pitch: 0.2},
   closedRound: {x: 0, y: 3, z: 0, radius: 21, yaw: -0.05, pitch: 0.15},
 } satisfies Record<string, View>;

@@ -6,9 +6,9 @@ import {placeRound, ROUND_THREE, ROUND_TWO} from '../rounds/spiralShapes';
 
 const VIEWS = {
   opening: {x: 0, y: 3, z: 0, radius: 27, yaw: 0, pitch: 0.15},
-  roundOne: {x: 0, y: 3, z: 0, radius: 21, yaw: 0, pitch: 0.15},
+  roundOne: {x: 0, y: 3, z: 0, radius: 21, yaw: 0.35, pitch: 0.2},
   firstStitch: {x: 2, y: 10, z: 0, radius: 19, yaw: -0.45, pitch: 0.5},
-  roundTwo: {x: 0, y: 3, z: 0, radius: 30, yaw: 0.25, pitch: 0.1},
+  roundTwo: {x: 0, y: 3, z: 0, radius: 30, yaw: 0.45, pitch: 0.1},
   markedStitch: {x: 0, y: 21, z: 5, radius: 22, yaw: -0.8, pitch: 0.45},
   result: {x: 1, y: 7, z: 0, radius: 35, yaw: 0.3, pitch: 0.15},
 } satisfies Record<string, View>;

@@ -2,9 +2,10 @@ import type {View} from '@engine/types';
 import {addVectors, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
-import {convertToPosition, HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetBuilder} from './controls';
+import {aimTool, convertToPosition} from '../poses';
+import {HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetBuilder} from './controls';
 import {Crocheter, SEAT_DEPTH} from './Crocheter';
-import {aimHook, HOOK_DIRECTIONS} from './hookPoses';
+import {HOOK_DIRECTIONS} from './hookPoses';
 import {MIN_LOOP_DEPTH} from './HookRig';
 import type {Movement, Subject} from './stitchMovements';
 import type {Stitch} from './stitchPaths';
@@ -20,13 +21,14 @@ type ShotName = Subject | 'topEdge' | 'wholeStitch' | 'swatch' | 'result';
 
 const SHOTS: Record<ShotName, Shot> = {
   topEdge: {anchor: 'foot', offset: [2, 4, 0], radius: 19, yaw: -0.35, pitch: 1.02},
-  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.4},
+  insertion: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.79, pitch: 0.84},
+  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.75},
   behindWork: {anchor: 'foot', offset: [1, 2, -4], radius: 17, yaw: -0.75, pitch: 1},
   yarnOver: {anchor: 'hook', offset: [3, -2, 0], radius: 18, yaw: -0.35, pitch: 0.7},
   loops: {anchor: 'hook', offset: [4, 0, 2], radius: 19, yaw: -0.2, pitch: 0.45},
   wholeStitch: {anchor: 'post', offset: [2, 1, 0], radius: 24, yaw: -0.2, pitch: 0.5},
   swatch: {anchor: 'post', offset: [6, -3, 0], radius: 31, yaw: 0, pitch: 0.4},
-  result: {anchor: 'post', offset: [10, -1, 0], radius: 31, yaw: 0, pitch: 0.6},
+  result: {anchor: 'post', offset: [12, -1, 0], radius: 28, yaw: 0.35, pitch: 0.8},
 };
 
 /** Divides crochet movements into a lesson's steps and directs its view. */
@@ -115,7 +117,7 @@ export class CrochetLesson {
     this.builder.yarn.setRole(this.work.live.loop, null);
     strands.forEach(({section}) => this.builder.yarn.setRole(section, 'newLoop'));
     this.crocheter.queueChanges({
-      hook: aimHook(this.crocheter.rig.getPoint(SEAT_DEPTH), SEAT_DEPTH, HOOK_DIRECTIONS.reveal),
+      hook: aimTool(this.crocheter.rig.getPoint(SEAT_DEPTH), SEAT_DEPTH, HOOK_DIRECTIONS.reveal),
     });
     this.holdView(view);
   }

@@ -3,14 +3,9 @@ import {addVectors, lerpVectors, type Vec3} from '@engine/vec3';
 import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
-import {
-  blendChanges,
-  convertToPosition,
-  convertToVector,
-  type CrochetBuilder,
-  type CrochetChanges,
-} from './controls';
-import {aimHook, DRAW_ROLL, HOOK_DIRECTIONS, OPEN_ROLL, type HookDirection} from './hookPoses';
+import {aimTool, convertToPosition} from '../poses';
+import {blendChanges, convertToVector, type CrochetBuilder, type CrochetChanges} from './controls';
+import {DRAW_ROLL, HOOK_DIRECTIONS, OPEN_ROLL, type HookDirection} from './hookPoses';
 import {HookRig, LOOP_SPACING, MIN_LOOP_DEPTH, WRAP_DEPTH} from './HookRig';
 import {getLastPoint, type Stitch} from './stitchPaths';
 import {StitchYarn} from './StitchYarn';
@@ -105,19 +100,19 @@ export class Crocheter {
   /** Inserts the hook from front to back into the stitch's next hole, under `strands`. */
   insertHook(strands: RestingSection[], direction: HookDirection = HOOK_DIRECTIONS.insert): void {
     const entry = this.getEntryPoint();
-    const front = convertToVector(aimHook(entry, -6, direction));
+    const front = convertToVector(aimTool(entry, -6, direction));
     const clearPoint = addVectors(this.rig.getPoint(SEAT_DEPTH), [0, -1, 8]);
     this.archedStrands = strands;
     this.stitchYarn.archStrands(strands, ARCH_HEIGHT);
     this.stitchYarn.pinBoundaries();
     this.moveHook([
-      {hook: aimHook(clearPoint, 13, HOOK_DIRECTIONS.lower), guides: this.getLoopGuide(13)},
-      {hook: aimHook(front, 0, HOOK_DIRECTIONS.approach), guides: this.getLoopGuide(MIN_LOOP_DEPTH)},
+      {hook: aimTool(clearPoint, 13, HOOK_DIRECTIONS.lower), guides: this.getLoopGuide(13)},
+      {hook: aimTool(front, 0, HOOK_DIRECTIONS.approach), guides: this.getLoopGuide(MIN_LOOP_DEPTH)},
     ]);
     this.moveHook([
-      {hook: aimHook(entry, 3, direction)},
+      {hook: aimTool(entry, 3, direction)},
       {
-        hook: aimHook(entry, INSERTED_HOLE_DEPTH, {...direction, pitch: direction.pitch / 3}),
+        hook: aimTool(entry, INSERTED_HOLE_DEPTH, {...direction, pitch: direction.pitch / 3}),
         guides: this.getLoopGuide(INSERTED_LOOP_DEPTH),
       },
     ]);
@@ -134,7 +129,7 @@ export class Crocheter {
     });
     const sweep = [HOOK_DIRECTIONS.dip, HOOK_DIRECTIONS.draw];
     this.moveHook(
-      this.isInserted ? [{}] : sweep.map(direction => ({hook: aimHook(centre, SEAT_DEPTH, direction)})),
+      this.isInserted ? [{}] : sweep.map(direction => ({hook: aimTool(centre, SEAT_DEPTH, direction)})),
     );
   }
 
@@ -165,8 +160,8 @@ export class Crocheter {
     const {hook} = this.builder.controls;
     const entry = this.getEntryPoint();
     this.moveHook([
-      {hook: aimHook(entry, 4, hook), guides: this.getLoopGuide(MIN_LOOP_DEPTH + 1)},
-      {hook: aimHook(entry, -4.5, hook), guides: this.getLoopGuide(MIN_LOOP_DEPTH)},
+      {hook: aimTool(entry, 4, hook), guides: this.getLoopGuide(MIN_LOOP_DEPTH + 1)},
+      {hook: aimTool(entry, -4.5, hook), guides: this.getLoopGuide(MIN_LOOP_DEPTH)},
     ]);
     this.closeHole();
     this.seatPostLoop();
@@ -178,7 +173,7 @@ export class Crocheter {
     this.rig.keptLoopCount = this.rig.loopCount - loopCount;
     const keptLength = this.rig.keptLoopCount * LOOP_SPACING;
     const lastCentre = this.rig.getPoint(controls.guides.loopDepth - keptLength);
-    this.moveHook([{hook: aimHook(lastCentre, -1.5, controls.hook), guides: {loopDepth: keptLength - 1.5}}]);
+    this.moveHook([{hook: aimTool(lastCentre, -1.5, controls.hook), guides: {loopDepth: keptLength - 1.5}}]);
     this.closeHole();
     const sections = this.rig.releaseLoops(loopCount);
     this.stitchYarn.restLoops(sections);
@@ -219,7 +214,7 @@ export class Crocheter {
   /** Carries the caught yarn to `centre`. The head first turns up and rises, so that both legs hang under it. */
   private liftYarn(centre: Vec3): void {
     const legPins = this.rig.addLegPins(this.work.live.workingYarn, this.yarnPin.particle);
-    const target = aimHook(centre, 4.5, HOOK_DIRECTIONS.carry);
+    const target = aimTool(centre, 4.5, HOOK_DIRECTIONS.carry);
     const {y} = this.builder.controls.hook;
     this.moveHook([
       {hook: {y: y + 1, pitch: 0, roll: 0.2}},
@@ -245,7 +240,7 @@ export class Crocheter {
 
   private getSeatedPose(centre: Vec3, loopCount: number): CrochetChanges {
     return {
-      hook: {...aimHook(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry), opacity: 1},
+      hook: {...aimTool(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry), opacity: 1},
       guides: this.getLoopGuide(SEAT_DEPTH, loopCount),
       feed: convertToPosition(addVectors(centre, RAISED_FEED)),
     };

@@ -6,8 +6,7 @@ import type {View} from '@engine/types';
 import type {Vec3} from '@engine/vec3';
 
 import type {ClipBuilder, ControlChanges} from '../../solver/ClipBuilder';
-
-export type Position = {x: number; y: number; z: number};
+import {type Position} from '../poses';
 
 export type CrochetControls = {
   hook: ToolPose;
@@ -35,10 +34,6 @@ export const INITIAL_CONTROLS: CrochetControls = {
   feed: {x: 0, y: 0, z: 0},
   view: {x: 0, y: 0, z: 0, radius: 20, yaw: 0, pitch: 0},
 };
-
-export function convertToPosition([x, y, z]: Vec3): Position {
-  return {x, y, z};
-}
 
 export function convertToVector({x, y, z}: Position): Vec3 {
   return [x, y, z];

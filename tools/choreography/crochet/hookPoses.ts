@@ -1,7 +1,3 @@
-import type {Vec3} from '@engine/vec3';
-
-import type {Position} from './controls';
-
 export interface HookDirection {
   yaw: number;
   pitch: number;
@@ -28,19 +24,3 @@ export const OPEN_ROLL = 0.5;
 
 /** The throat faces down and slightly toward the crocheter. */
 export const DRAW_ROLL = 2.7;
-
-/** Returns the pose in which the hook's axis passes through `point` at `depth` from its tip. */
-export function aimHook(
-  [x, y, z]: Vec3,
-  depth: number,
-  {yaw, pitch}: HookDirection,
-): Position & HookDirection {
-  const reach = depth * Math.cos(pitch);
-  return {
-    x: x - reach * Math.cos(yaw),
-    y: y - depth * Math.sin(pitch),
-    z: z - reach * Math.sin(yaw),
-    yaw,
-    pitch,
-  };
-}

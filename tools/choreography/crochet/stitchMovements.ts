@@ -4,7 +4,7 @@ import type {HookDirection} from './hookPoses';
 import type {RestingSection} from './Work';
 
 /** What the viewer must see during a movement. */
-export type Subject = 'hole' | 'behindWork' | 'yarnOver' | 'loops';
+export type Subject = 'insertion' | 'hole' | 'behindWork' | 'yarnOver' | 'loops';
 
 export interface Movement {
   stepId: string;
@@ -17,7 +17,7 @@ const TRANSLUCENT = {hook: {opacity: 0.55}};
 function createInsertion(stepId: string, strands: RestingSection[], direction?: HookDirection): Movement {
   return {
     stepId,
-    subject: 'hole',
+    subject: 'insertion',
     run(crocheter) {
       strands.forEach(({section}) => crocheter.builder.yarn.setRole(section, 'oldLoop'));
       crocheter.insertHook(strands, direction);

@@ -14,7 +14,6 @@ export type EntrySide = 1 | -1;
 export const FROM_FRONT: EntrySide = 1;
 export const FROM_BACK: EntrySide = -1;
 
-export const LIFTED_LEFT_Y = 11;
 /** The distance between loops that lie side by side on a needle. */
 export const LOOP_PITCH = 2.2;
 

@@ -17,11 +17,10 @@ import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder, type ControlChanges, type MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
+import {aimTool, convertToPosition, type Direction, type Position} from '../poses';
 
 const NEEDLE_LENGTH = 110;
 const LOOP_HOLD_FORCE = 0.04;
-
-type Position = {x: number; y: number; z: number};
 
 export type StageControls = {
   left: ToolPose;
@@ -46,10 +45,6 @@ export interface StageLoop {
   ports: readonly [Vec3, Vec3];
 }
 
-export function toPosition([x, y, z]: Vec3): Position {
-  return {x, y, z};
-}
-
 export function createCapsuleChain(points: readonly Vec3[], radius: number): Capsule[] {
   return points
     .slice(1)
@@ -57,9 +52,8 @@ export function createCapsuleChain(points: readonly Vec3[], radius: number): Cap
 }
 
 /** Returns the pose of a level needle whose tip is `depth` beyond `point`. */
-export function aimNeedle([x, y, z]: Vec3, yawDegrees: number, depth: number): Position & {yaw: number} {
-  const yaw = MathUtils.degToRad(yawDegrees);
-  return {x: x - depth * Math.cos(yaw), y, z: z - depth * Math.sin(yaw), yaw};
+export function aimNeedle(point: Vec3, yawDegrees: number, depth: number): Position & Direction {
+  return aimTool(point, depth, {yaw: MathUtils.degToRad(yawDegrees), pitch: 0});
 }
 
 /** Two needles whose fabric bends as it does during playback. */
@@ -77,7 +71,7 @@ export class KnittingStage extends ClipBuilder<StageControls> {
       {
         left: LEFT_REST_POSE,
         right: RIGHT_REST_POSE,
-        feed: toPosition(getRestYarn(yarnSide)[1]),
+        feed: convertToPosition(getRestYarn(yarnSide)[1]),
         fabric: {gap: REST_GAP, yarnSide},
         wrap: {distance: 7, radius: 3, angle: 0},
         swatch: {workedCount: 0, extraGap: 0, slack: 0},

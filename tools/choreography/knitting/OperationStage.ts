@@ -12,7 +12,8 @@ import {addVectors, lerpVectors, transformVector, type Vec3} from '@engine/vec3'
 import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
-import {createCapsuleChain, KnittingStage, toPosition, type StageLoop} from './KnittingStage';
+import {convertToPosition} from '../poses';
+import {createCapsuleChain, KnittingStage, type StageLoop} from './KnittingStage';
 import {getLiveLoop} from '@engine/knitting/restShapes';
 import {sampleRange, shapeStitch, type NewLoop} from './stitchMovements';
 
@@ -66,7 +67,7 @@ export class OperationStage extends KnittingStage {
         sampleRange([...exitFoot, ...getTautYarn(anchor, feed)], 1, 4),
         {force},
       );
-      this.moveControls({right, left: {y: NEEDLE_HEIGHT}, feed: toPosition(feed)}, options);
+      this.moveControls({right, left: {y: NEEDLE_HEIGHT}, feed: convertToPosition(feed)}, options);
     };
     pullToRest(undefined, {durationMs: 900, minSampleCount: 90});
     pullToRest(FINAL_HOLD_FORCE, {durationMs: 80, minSampleCount: 40});

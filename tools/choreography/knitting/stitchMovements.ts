@@ -8,8 +8,9 @@ import {REST_GAP, TIP_OVERHANG} from '@engine/knitting/stage';
 import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
+import {convertToPosition} from '../poses';
 import {FROM_FRONT, type Insertion} from './Insertion';
-import {aimNeedle, toPosition, type KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
+import {aimNeedle, type KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
 import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
 
 export const WORKING_GAP = REST_GAP + 4.5;
@@ -28,7 +29,7 @@ export interface NewLoop {
 }
 
 function moveFeed({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
-  return {feed: toPosition(addVectors(centre, scaleVector([x, y * side, z * side], 1.4)))};
+  return {feed: convertToPosition(addVectors(centre, scaleVector([x, y * side, z * side], 1.4)))};
 }
 
 /** Brings the right needle round the left needle's tip and into the loops. */

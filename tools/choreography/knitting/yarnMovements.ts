@@ -1,6 +1,7 @@
 import {getRestYarn, RIGHT_REST_POSE, type YarnSide} from '@engine/knitting/stage';
 
-import {toPosition, type KnittingStage} from './KnittingStage';
+import {convertToPosition} from '../poses';
+import {type KnittingStage} from './KnittingStage';
 
 /** Parts the needles' tips and swings the taut working yarn between them to `side`. */
 export function passYarn(stage: KnittingStage, side: YarnSide): void {
@@ -15,7 +16,7 @@ export function passYarn(stage: KnittingStage, side: YarnSide): void {
       },
       {fabric: {yarnSide: 0}, feed: {x: 6, y: 33, z: 0}},
       {fabric: {yarnSide: side}, feed: {x: 7, y: 25, z: 18 * side}},
-      {left, right, fabric: {gap: fabric.gap}, feed: toPosition(getRestYarn(side)[1])},
+      {left, right, fabric: {gap: fabric.gap}, feed: convertToPosition(getRestYarn(side)[1])},
     ],
     {durationMs: 1100},
   );

@@ -3,9 +3,10 @@ import type {View} from '@engine/types';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import {checkRestShapes, REST_FORCE} from '../castOn/restShape';
-import {convertToPosition, HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
+import {HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
 import {HOOK_DIRECTIONS} from '../crochet/hookPoses';
 import type {Stitch} from '../crochet/stitchPaths';
+import {convertToPosition} from '../poses';
 import {holdOnPath} from './animatedHold';
 import {getUnwoundPath, getWoundPath, WITHDRAWN_HAND, WRAP_ANGLES, WRAPPING_HAND} from './fingerWrap';
 import {getCrossingEnd, getFootAngle, OPEN_RING} from './ringShapes';

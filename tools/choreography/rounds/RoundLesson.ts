@@ -7,12 +7,13 @@ import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3'
 import type {ClipBuilder, ControlChanges} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import {checkRestShapes} from '../castOn/restShape';
-import {convertToPosition, type CrochetChanges, type CrochetControls} from '../crochet/controls';
+import {type CrochetChanges, type CrochetControls} from '../crochet/controls';
 import {RAISED_FEED, SEAT_DEPTH} from '../crochet/Crocheter';
 import {CrochetLesson} from '../crochet/CrochetLesson';
-import {aimHook, HOOK_DIRECTIONS} from '../crochet/hookPoses';
+import {HOOK_DIRECTIONS} from '../crochet/hookPoses';
 import {getStitchEnd, type Stitch} from '../crochet/stitchPaths';
 import type {RestingSection} from '../crochet/Work';
+import {aimTool, convertToPosition} from '../poses';
 import {holdOnPath} from './animatedHold';
 import {CLOSED_RING, getRestPaths, getRingCentre, getRingStitches} from './ringShapes';
 import {getStrandPath, type RingPose} from './ringStrand';
@@ -58,7 +59,7 @@ export class RoundLesson extends CrochetLesson {
   getCarryPose(crown: Vec3, lift: number = 0): CrochetChanges {
     const centre = addVectors(crown, [0, LIVE_LOOP_HEIGHT + lift, 0]);
     return {
-      hook: aimHook(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry),
+      hook: aimTool(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry),
       feed: convertToPosition(addVectors(centre, RAISED_FEED)),
     };
   }
@@ -77,8 +78,9 @@ export class RoundLesson extends CrochetLesson {
     builder.yarn.setRole(work.live.workingYarn, null);
     this.setWorkFrozen(true);
     builder.moveControls({view}, {durationMs: 1200});
-    for (const stitch of stitches) {
-      work.setStitchRoles(stitch, 'newLoop', null);
+    for (const [stitchIndex, stitch] of stitches.entries()) {
+      // Adjacent Vs in one colour would merge.
+      work.setStitchRoles(stitch, stitchIndex % 2 === 0 ? 'newLoop' : 'oldLoop', null);
       builder.settleYarn({durationMs: 550, minSampleCount: 2 * ROLE_FADE_SAMPLE_COUNT});
     }
   }

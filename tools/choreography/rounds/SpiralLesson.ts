@@ -6,16 +6,11 @@ import type {View} from '@engine/types';
 import {addVectors, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
-import {
-  blendChanges,
-  convertToPosition,
-  HOOK_DEFINITION,
-  INITIAL_CONTROLS,
-  type CrochetChanges,
-} from '../crochet/controls';
+import {blendChanges, HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetChanges} from '../crochet/controls';
 import type {HookDirection} from '../crochet/hookPoses';
 import {getSingleCrochetMovements, type Movement} from '../crochet/stitchMovements';
 import type {Stitch} from '../crochet/stitchPaths';
+import {convertToPosition} from '../poses';
 import {getLockedOffset, getMarkerPose, MARKER_OFFSETS} from './markerPoses';
 import {getRingLayout, OPEN_RING} from './ringShapes';
 import {getStrandPath} from './ringStrand';

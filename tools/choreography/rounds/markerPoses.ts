@@ -3,8 +3,8 @@ import {Euler, MathUtils, Matrix4} from 'three';
 import type {ToolPose} from '@engine/tools/pose';
 import {transformVector} from '@engine/vec3';
 
-import {convertToPosition} from '../crochet/controls';
 import type {Stitch} from '../crochet/stitchPaths';
+import {convertToPosition} from '../poses';
 import {getPolarAngle, getPolarPoint, unwrapAngle} from './polar';
 import {getHolePoint} from './spiralShapes';
 

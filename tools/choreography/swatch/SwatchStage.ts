@@ -13,8 +13,9 @@ import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
-import {createCapsuleChain, KnittingStage, toPosition, type StageLoop} from '../knitting/KnittingStage';
+import {createCapsuleChain, KnittingStage, type StageLoop} from '../knitting/KnittingStage';
 import {sampleRange, type NewLoop} from '../knitting/stitchMovements';
+import {convertToPosition} from '../poses';
 
 const FOOT_HOLD_FORCE = 0.3;
 const REST_HOLD_FORCE = 0.09;
@@ -187,7 +188,7 @@ export class SwatchStage extends KnittingStage {
       {
         left: LEFT_REST_POSE,
         right: RIGHT_REST_POSE,
-        feed: toPosition(getRestYarn(BACK)[1]),
+        feed: convertToPosition(getRestYarn(BACK)[1]),
         fabric: {gap: REST_GAP},
         swatch: {workedCount: this.tipColumn + columnCount, extraGap},
       },
