@@ -54,6 +54,11 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
     return () => subscription.remove();
   }, [isVisible, onClose]);
 
+  // bottom-sheet can drop a dismiss() that arrives while the sheet is opening.
+  function handleChange(index: number): void {
+    if (index >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -72,6 +77,7 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2)}}
+      onChange={handleChange}
       onDismiss={handleDismiss}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
