@@ -147,6 +147,8 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
       {durationMs: 2100},
     );
     yarn.removePin(pin);
+    // Rounds off the corner that the pin leaves, which is too sharp for the clip's control points.
+    this.settleYarn({durationMs: 150, minSampleCount: 6});
   }
 
   drawLoop(): void {
