@@ -4,6 +4,8 @@ import {waitForScene} from '../../tools/browser/playerActions';
 import {installGlGuard, takeGlRecords} from '../support/gl/glGuard';
 
 const PLAYBACK_TIMEOUT_MS = 400_000;
+/** Chromium takes a finger that lifts while moving for a fling, and then discards the next tap. */
+const FINGER_REST_MS = 200;
 const BLANK_ROW = '.'.repeat(18);
 
 let browser;
@@ -51,6 +53,7 @@ async function dispatchTouches(frames) {
     const type = touchPoints.length > (frames[index - 1]?.length ?? 0) ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', {type, touchPoints});
   }
+  await app.page.waitForTimeout(FINGER_REST_MS);
   await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
 }
 
