@@ -3,7 +3,10 @@ import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {parseChartText} from '@chart/chartText';
+import type {ChartGrid} from '@chart/types';
 import type {NeedleLook, YarnLook} from '@constants/looks';
+import {getStitchPatternChart} from '@lessons/catalog';
+import {isStitchPatternId} from '@lessons/lessonIds';
 import type {Orbit} from '@renderer/types';
 
 import {launchBrowser} from '../browser/launchBrowser';
@@ -52,11 +55,15 @@ function parseNumbers(text: string, separator = ','): number[] {
   return numbers;
 }
 
+function createChartSubject(grid: ChartGrid): Subject {
+  return options.fabric ? {type: 'fabric', grid} : {type: 'motion', source: {grid}};
+}
+
 function parseSubject(name: string): Subject {
   if (name.endsWith('.ts')) return {type: 'module'};
-  if (!name.endsWith('.chart')) return {type: 'motion', source: {lessonId: name}};
-  const grid = parseChartText(readFileSync(name, 'utf8'));
-  return options.fabric ? {type: 'fabric', grid} : {type: 'motion', source: {grid}};
+  if (name.endsWith('.chart')) return createChartSubject(parseChartText(readFileSync(name, 'utf8')));
+  if (isStitchPatternId(name)) return createChartSubject(getStitchPatternChart(name));
+  return {type: 'motion', source: {lessonId: name}};
 }
 
 function parseOrbits(): Orbit[] {
