@@ -3,7 +3,7 @@ import {isRightSideRow, OPERATIONS_BY_CODE} from '../operations';
 import type {ChartGrid, Operation, StitchCode} from '../types';
 import {expandRow} from './expandRow';
 import {WrittenPatternError, type Location} from './problems';
-import type {Term} from './syntax';
+import type {AsTheyAppearTerm, Term} from './syntax';
 
 const [RIGHT_SIDE_CODES, WRONG_SIDE_CODES] = [0, 1].map(
   sideIndex =>
@@ -59,17 +59,20 @@ export class ChartBuilder {
       throw new WrittenPatternError({...location, kind: 'tooTall', expected: MAX_CHART_HEIGHT});
     }
     const codes =
-      terms[0]?.kind === 'asTheyAppear' ? this.getMatchingCodes(location) : this.getCodes(terms, location);
+      terms[0]?.kind === 'asTheyAppear'
+        ? this.getMatchingCodes(terms[0], location)
+        : this.getCodes(terms, location);
     this.codeRows.push(codes);
     this.writtenRows.push(row);
     this.stitchCount = codes.length;
   }
 
-  /** Continues each column as it looks from the right side; yarn overs and decreases look knit. */
-  private getMatchingCodes(location: Location): StitchCode[] {
+  /** Continues each column as it looks from the right side; decreases, and by default yarn overs, look knit. */
+  private getMatchingCodes({yarnOverOperation}: AsTheyAppearTerm, location: Location): StitchCode[] {
     if (this.codeRows.length === 0) throw new WrittenPatternError({...location, kind: 'unreadableText'});
+    const isPurlAboveYarnOver = yarnOverOperation === (this.getNextSide() === 'right' ? 'p' : 'k');
     return this.codeRows[this.codeRows.length - 1].map(code =>
-      code === 'P' || code === 'P2TOG' ? 'P' : 'K',
+      code === 'P' || code === 'P2TOG' || (code === 'YO' && isPurlAboveYarnOver) ? 'P' : 'K',
     );
   }
 

@@ -4,6 +4,8 @@ import {expandRow} from './expandRow';
 import {WrittenPatternError, type Location} from './problems';
 import type {
   NumberRange,
+  PlainOperation,
+  PlainRowsStatement,
   RowRepeatStatement,
   RowSource,
   RowStatement,
@@ -23,6 +25,7 @@ export class RowSequencer {
   private readonly setUpRowCount: number;
   private ruleStatements: RowStatement[] = [];
   private lastRowNumber = 0;
+  private sideNote?: Extract<Statement, {kind: 'sideNote'}>;
 
   constructor(builder: ChartBuilder) {
     this.builder = builder;
@@ -30,27 +33,40 @@ export class RowSequencer {
   }
 
   appendStatements(statements: Statement[]): void {
+    // A note that follows the rows also applies to them.
+    this.sideNote = statements.find(statement => statement.kind === 'sideNote');
     statements.forEach((statement, index) => {
       if (statement.kind === 'rowDefinition' || statement.kind === 'rowReference') {
-        const isSectionStart = statement.numbers[0]?.first === 1 && statements[index - 1]?.kind === 'prose';
-        if (isSectionStart) this.flushRows();
+        if (this.isSectionStart(statement, statements[index - 1])) this.flushRows();
         this.registerRows(statement);
       } else if (statement.kind === 'rowRepeat') {
-        const {source, range} = statement;
-        this.flushRows('numbers' in source ? listRowNumbers(source.numbers, {range}).pop() : undefined);
-        this.repeatRows(statement);
+        this.repeatRows(statement, statements[index + 1]);
       } else if (statement.kind === 'plainRows') {
-        this.flushRows();
-        const row = createPlainRow(statement.operation, statement.range);
-        for (let count = 0; count < statement.count; count++) this.builder.appendRow(row);
+        this.appendPlainRows(statement);
+      } else if (statement.kind === 'sideNote') {
+        this.sideNote = statement;
       }
     });
     this.flushRows();
   }
 
+  /** Numbering restarts after a heading, or after several rows that include a row 1. */
+  private isSectionStart({numbers}: RowStatement, previous: Statement | undefined): boolean {
+    const isRestart = this.pendingStatements.has(1) && this.pendingStatements.size > 1;
+    return numbers[0]?.first === 1 && (previous?.kind === 'prose' || isRestart);
+  }
+
+  private appendPlainRows({count, operations, range}: PlainRowsStatement): void {
+    this.flushRows();
+    const cycle = operations ?? (this.builder.getNextSide() === 'right' ? ['k', 'p'] : ['p', 'k']);
+    for (let index = 0; index < count; index++)
+      this.builder.appendRow(createPlainRow(cycle[index % cycle.length], range));
+  }
+
   private registerRows(statement: RowStatement): void {
     const {numbers, rule, range, rowCount = 1} = statement;
     if (rule) {
+      if (this.ruleStatements.some(earlier => isRuleReplaced(earlier, statement))) this.flushRows();
       this.ruleStatements.unshift(statement);
     } else if (numbers.length === 0) {
       this.flushRows();
@@ -115,6 +131,7 @@ export class RowSequencer {
       ({first, last}) => first < (rowNumber ?? 0) && (rowNumber ?? 0) <= last,
     );
     if (statement.side && !isInsideRange) this.builder.checkNextSide(statement.side, location);
+    if (rowNumber !== undefined) this.checkSideNote(rowNumber);
     const row = {
       ...location,
       terms: this.getTerms(statement, Math.max(index, 0), rowNumbers.length || 1, location),
@@ -124,6 +141,14 @@ export class RowSequencer {
     if (rowNumber === undefined) return;
     this.rowsByNumber.set(rowNumber, row);
     this.lastRowNumber = rowNumber;
+  }
+
+  /** A note is checked against one numbered row, because later rows alternate from that one. */
+  private checkSideNote(rowNumber: number): void {
+    if (!this.sideNote) return;
+    const {rightSideParity, range} = this.sideNote;
+    this.sideNote = undefined;
+    this.builder.checkNextSide(rowNumber % 2 === rightSideParity ? 'right' : 'wrong', {range});
   }
 
   /** Returns the terms of the row at `index` among the `rowCount` rows that `statement` covers. */
@@ -158,20 +183,39 @@ export class RowSequencer {
     return rows.slice(-rowCount);
   }
 
-  private repeatRows({source, extent, statedCount, range}: RowRepeatStatement): void {
+  private repeatRows(statement: RowRepeatStatement, nextStatement: Statement | undefined): void {
+    const {source, extent, statedCount, range} = statement;
+    const earlierRowCount = this.builder.writtenRows.length;
+    this.flushRows('numbers' in source ? listRowNumbers(source.numbers, {range}).pop() : undefined);
     const rows = this.getSourceRows(source, {range});
     if (extent.kind === 'untilStitchCount') {
       this.repeatUntilStitchCount(rows, extent.stitchCount, range);
     } else if (extent.kind === 'indefinite') {
       if (this.builder.writtenRows.length < MIN_CHART_HEIGHT) this.builder.appendRow(rows[0]);
-    } else if (extent.kind === 'times' && extent.count > 1) {
-      throw new WrittenPatternError({kind: 'ambiguousRowRepeat', range, expected: extent.count});
     } else {
-      const passCount = extent.kind === 'total' ? extent.count - 1 : 1;
+      const isJustDefined = this.builder.writtenRows.slice(earlierRowCount).pop() === rows[rows.length - 1];
+      const isTotal = extent.kind === 'total' || (statement.isVerbWork && isJustDefined);
+      const passCount = isTotal
+        ? extent.count - 1
+        : this.resolvePassCount(extent.count, rows.length, nextStatement, range);
       for (let passIndex = 0; passIndex < passCount; passIndex++)
         rows.forEach(row => this.builder.appendRow(row));
     }
     this.builder.checkStitchCount(statedCount, {range});
+  }
+
+  /** "Repeat rows 1-2 3 times" adds two passes or three; only the next row's number can decide. */
+  private resolvePassCount(
+    statedCount: number,
+    rowCount: number,
+    nextStatement: Statement | undefined,
+    range: TextRange,
+  ): number {
+    if (statedCount === 1) return 1;
+    const nextNumber = nextStatement && 'numbers' in nextStatement ? nextStatement.numbers[0]?.first : NaN;
+    const passCount = (nextNumber - 1 - this.lastRowNumber) / rowCount;
+    if (passCount === statedCount || passCount === statedCount - 1) return passCount;
+    throw new WrittenPatternError({kind: 'ambiguousRowRepeat', range, expected: statedCount});
   }
 
   /** The pass that reaches `targetCount` is completed as far as its rows keep that count. */
@@ -195,13 +239,23 @@ export class RowSequencer {
   }
 }
 
-export function createPlainRow(operation: 'k' | 'p', range: TextRange): WrittenRow {
+export function createPlainRow(operation: PlainOperation, range: TextRange): WrittenRow {
   return {
     range,
     terms: [
       {kind: 'repeat', terms: [{kind: 'stitch', operation, count: 1, range}], extent: {kind: 'fill'}, range},
     ],
   };
+}
+
+/** A second "All WS rows" would cover every row of the first, so it starts a new section. */
+function isRuleReplaced(earlier: RowStatement, later: RowStatement): boolean {
+  return (
+    later.numbers.length === 0 &&
+    earlier.side === later.side &&
+    earlier.rule?.step === later.rule?.step &&
+    earlier.rule?.parity === later.rule?.parity
+  );
 }
 
 function getStatedCount(statement: RowStatement): number | undefined {

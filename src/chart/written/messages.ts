@@ -1,7 +1,7 @@
 import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
-import type {Notice, Quote} from './parseWrittenPattern';
-import type {Problem} from './problems';
+import type {Quote} from './parseWrittenPattern';
+import type {Notice, Problem} from './problems';
 
 export function formatProblem(
   {kind, words, actual, expected, rowNumber, lineNumber}: Problem & Quote,

@@ -9,7 +9,8 @@ export function normalizeText(text: string): string {
       .replace(/[\u2018\u2019]/g, "'")
       .replace(/[\u2217\u204e]/g, '*')
       .replace(/\u00d7/g, 'x')
-      .replace(/[^\S\n]+/g, ' ')
+      // A copied table separates its cells with tabs or vertical bars.
+      .replace(/(?:[^\S\n]|\|)+/g, ' ')
       .replace(
         /^ ?(?:[\u2022\u00b7\u25e6\u25aa>#]+ ?|(?:[-*]|\d+[.)]) (?=\**(?:rows?|r\d|cast|bind|repeat rows?)\b))?| $/gim,
         '',

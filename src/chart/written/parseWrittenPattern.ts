@@ -2,9 +2,11 @@ import {MAX_CHART_WIDTH, MAX_WRITTEN_PATTERN_LENGTH, MIN_CHART_HEIGHT} from '../
 import type {ChartGrid} from '../types';
 import {ChartBuilder} from './ChartBuilder';
 import {getFixedConsumedCount} from './expandRow';
+import {getTitle} from './getTitle';
+import {listNotices} from './listNotices';
 import {normalizeText} from './normalizeText';
 import {parseStatements} from './parseStatements';
-import {WrittenPatternError, type Location, type NoticeKind, type Problem} from './problems';
+import {WrittenPatternError, type Location, type Notice, type Problem} from './problems';
 import {createPlainRow, RowSequencer} from './RowSequencer';
 import type {Statement} from './syntax';
 
@@ -21,8 +23,6 @@ export interface Quote {
   words?: string;
   lineNumber?: number;
 }
-
-export type Notice = {kind: NoticeKind} & Location;
 
 export interface ParsedChart {
   grid: ChartGrid;
@@ -71,7 +71,9 @@ export function parseWrittenPattern(rawText: string, options: ParseOptions = {})
   if (attempt.problem) return {problems: [locateProblem(attempt.problem, text)]};
 
   const title = getTitle(statements[0], text);
-  const notices = listNotices(title ? statements.slice(1) : statements, attempt);
+  const notices = listNotices(title ? statements.slice(1) : statements);
+  if (!attempt.builder.hasStatedSide) notices.unshift({kind: 'assumedRightSide'});
+  if (attempt.hasSetUpRow) notices.unshift({kind: 'addedSetUpRow'});
   return {
     grid: attempt.builder.buildGrid(),
     title,
@@ -104,8 +106,10 @@ function buildChart(statements: Statement[], castOnCount: number, hasSetUpRow: b
     if (error instanceof WrittenPatternError) return {...attempt, problem: error.problem};
     throw error;
   }
-  const isTooShort = builder.writtenRows.length < MIN_CHART_HEIGHT;
-  return isTooShort ? {...attempt, problem: {kind: 'tooShort', expected: MIN_CHART_HEIGHT}} : attempt;
+  if (builder.writtenRows.length < MIN_CHART_HEIGHT)
+    return {...attempt, problem: {kind: 'tooShort', expected: MIN_CHART_HEIGHT}};
+  const range = findConflictingMultiple(statements, castOnCount)?.range;
+  return range ? {...attempt, problem: {kind: 'multipleMismatch', range}} : attempt;
 }
 
 /** The count that fits the most rows is the likeliest; a repeat that does not fit suggests a wrong count. */
@@ -115,24 +119,19 @@ function findLongestAttempt(attempts: Attempt[]): Attempt {
   return attempts.reduce((longest, attempt) => (getScore(attempt) > getScore(longest) ? attempt : longest));
 }
 
-function getTitle({kind, range}: Statement, text: string): string | undefined {
-  const line = text.slice(range.start, range.end);
-  const isTitle =
-    kind === 'prose' && line.length <= MAX_QUOTE_LENGTH && !/^\W*(multiple|cast|co |work)|=/i.test(line);
-  return isTitle ? line.replace(/:$/, '') : undefined;
-}
-
-function listNotices(statements: Statement[], {builder, hasSetUpRow}: Attempt): Notice[] {
-  const notices: Notice[] = [];
-  if (hasSetUpRow) notices.push({kind: 'addedSetUpRow'});
-  if (!builder.hasStatedSide) notices.push({kind: 'assumedRightSide'});
+/**
+ * Returns a stated stitch multiple if `castOnCount` satisfies none. An exact cast-on takes precedence,
+ * because it often adds a border.
+ */
+export function findConflictingMultiple(statements: Statement[], castOnCount: number): Statement | undefined {
+  let conflict: Statement | undefined;
   for (const statement of statements) {
-    const {range} = statement;
-    if (statement.kind === 'prose') notices.push({kind: 'skippedText', range});
-    if (statement.kind === 'rowRepeat' && statement.extent.kind === 'indefinite')
-      notices.push({kind: 'chartedOnce', range});
+    if (statement.kind === 'castOn') return undefined;
+    if (statement.kind !== 'prose' || !statement.multiple) continue;
+    if ((castOnCount - statement.multiple.edgeCount) % statement.multiple.repeatCount === 0) return undefined;
+    conflict ??= statement;
   }
-  return notices;
+  return conflict;
 }
 
 function locateProblem(problem: Problem, text: string): Problem & Quote {

@@ -18,6 +18,7 @@ export type ProblemKind =
   | 'statedCountMismatch'
   | 'unreachableCount'
   | 'missingCastOn'
+  | 'multipleMismatch'
   | 'missingRow'
   | 'duplicateRow'
   | 'wrongSideStart'
@@ -27,7 +28,9 @@ export type ProblemKind =
   | 'tooShort';
 
 /** A decision that the preview reports, because the chart does not show it. */
-export type NoticeKind = 'skippedText' | 'chartedOnce' | 'assumedRightSide' | 'addedSetUpRow';
+export interface Notice extends Location {
+  kind: 'skippedText' | 'chartedOnce' | 'assumedRightSide' | 'addedSetUpRow';
+}
 
 export interface Location {
   range?: TextRange;

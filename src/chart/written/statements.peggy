@@ -1,18 +1,29 @@
 // The statements of an English written pattern. The input is the lower-case output of
 // normalizeText; syntax.ts declares the result types. Run `npm run grammar` after a change.
 
+{
+  let hasRows = false;
+}
+
 Pattern = Gap @(BelowProblemLimit @LocatedStatement Gap)|..{ return options.statementLimit; }| .*
 
 BelowProblemLimit = &{ return invalidRowCount < options.problemLimit; }
 
 Gap = [ \n.,;:!-]*
 
-LocatedStatement = statement:Statement { return {...statement, range: range()}; }
+LocatedStatement = statement:Statement {
+  hasRows = hasRows || statement.kind === 'rowDefinition' || statement.kind === 'plainRows';
+  return {...statement, range: range()};
+}
 
 Statement
-  = GlossaryEntry [^\n]* { return {kind: 'prose', isInstruction: false}; }
+  = GlossaryEntry [^\n]* { return {kind: 'prose', role: 'glossary'}; }
+  / SideNote
   / Connective|..4| @Instruction
-  / CastOn
+  / (Connective / "i " / "we ")? @CastOn
+  / MultipleSentence
+  / SectionLabel
+  / CastOnPrefix
   / Prose
 
 Instruction = BindOff / PatternSummary / RowRepeat / PlainRows / Round / RowReference / RowDefinition
@@ -23,15 +34,7 @@ Connective = ("then" / "and" / "now" / "you can" / "either" / "loosely") WordEnd
 StatementStart
   = Connective|..4| (BindOff / PatternSummary / RowRepeat / PlainRows / Round / RowHeader)
 
-// Cast-on and bind-off
-
-CastOn
-  = (!CastOnVerb [^\n.])|..80| CastOnVerb [ :]* ("a total of" _)? count:Count !SizeOptions (_ StitchWord)?
-    !(" "? ("+" / "plus")) { return {kind: 'castOn', count}; }
-
-CastOnVerb = WordStart ("cast" [ \n-]* "on" / "c/o" / "co") WordEnd
-
-SizeOptions = " "? [([/,-] " "? Integer !(" "? [a-z+] !"ts" !"titch")
+// Bind-off
 
 BindOff = RowHeader? (("bind" / "cast") [ \n-]* "off" / "bo") WordEnd !(" "? Integer) BindOffManner*
   { return {kind: 'bindOff'}; }
@@ -47,20 +50,34 @@ RowDefinition = header:RowHeader terms:(AsTheyAppear / SingleLetterRow / RowTerm
   { return {kind: 'rowDefinition', ...header, terms, ...trailer}; }
 
 RowReference
-  = header:RowHeader ((RepeatVerb / "work" / "same" / "as" / "like" / "for") WordEnd _)+ source:RowSource
+  = header:RowHeader (((RepeatVerb / "work" / "the same" / "same" / "as" / "like" / "for") WordEnd _)+ / !LineStart &RowWord)
+    source:RowSource
     extent:(_ @RowExtent)? trailer:RowTrailer
     { return {kind: 'rowReference', ...header, source, extent, ...trailer}; }
 
 PlainRows
-  = operation:KnitOrPurl _ ("for" _)? count:(Count / "a " { return 1; }) _ ("more" _)? RowWord !([ .#]* Count)
-    { return {kind: 'plainRows', operation, count}; }
+  = ("work" / KnitOrPurl) count:PlainRowCount " " ("in " / "of ")? fabric:PlainFabric
+    { return {kind: 'plainRows', count, ...fabric}; }
+  / ("work" / "knit") " " "in "? fabric:PlainFabric count:PlainRowCount { return {kind: 'plainRows', count, ...fabric}; }
+  / operation:KnitOrPurl count:PlainRowCount (" plain" / " even" / " straight")?
+    { return {kind: 'plainRows', count, operations: [operation]}; }
 
-RowHeader = label:RowLabel remarks:HeaderRemark* [ \n:.,=)-]* { return Object.assign(label, ...remarks); }
+PlainRowCount = _ ("for" _)? @(Count / "a " { return 1; }) _ (("more" / RowAdjective) _)? RowWord !([ .#]* Count)
+
+PlainFabric
+  = "garter" (" " StitchWord)? { return {operations: ['k']}; }
+  / (("stockinette" / "stocking") (" " StitchWord)? / "st" [ -]? "st" WordEnd)
+    first:([ ,]* ("starting" / "beginning" / "beg") " with " "a "? @KnitOrPurl " row")?
+    { return first ? {operations: first === 'k' ? ['k', 'p'] : ['p', 'k']} : {}; }
+
+RowHeader = label:RowLabel remarks:HeaderRemark* !(" " ("is" / "are") " ") [ \n:.,=)-]*
+  { return Object.assign(label, ...remarks); }
 
 RowLabel
   = numbers:RowNumbers { return {numbers}; }
   / number:LineNumber { return {numbers: [{first: number, last: number}]}; }
   / rule:RowRule &(" "? [:(-]) { return {numbers: [], ...rule}; }
+  / side:Side &(": " (Stitch / [*([])) { return {numbers: [], side, rule: {step: 2}}; }
   / "next" _ rowCount:Count _ RowWord &(" "? [:(.-]) { return {numbers: [], rowCount}; }
   / (RowAdjective _)|1..3| RowWord &(" "? [:(.-] / " " Stitch) { return {numbers: []}; }
   / ("decrease" / "increase") " as follows" { return {numbers: []}; }
@@ -68,10 +85,12 @@ RowLabel
 LineNumber = LineStart @Integer &([.:)] " "? (Stitch / [*([]))
 
 RowNumbers
-  = (RowWord / "r") [ \n.#]* @NumberRange|1..40, ListSeparator (!LineStart RowWord _)?|
+  = (RowAdjective _)? (RowWord / "r") [ \n.#]* @NumberRange|1..40, ListSeparator (!LineStart RowWord _)?|
   / @OrdinalRange|1..12, ListSeparator| _ RowWord
 
-NumberRange = first:Count last:(RangeSeparator (RowWord _ / "r")? @Count)? !(_ Times) { return {first, last: last ?? first}; }
+// "Row 6 - row 8" is a range, but "Row 8 - row 6" refers back.
+NumberRange = first:Count last:(RangeSeparator @(Count / (RowWord _ / "r") @number:Count &{ return number > first; }))? !(_ Times)
+  { return {first, last: last ?? first}; }
 
 OrdinalRange = first:Ordinal last:(RangeSeparator @Ordinal)? { return {first, last: last ?? first}; }
 
@@ -80,13 +99,14 @@ RangeSeparator = _ ("-" / "to" / "through" / "thru") _
 ListSeparator = _ ("," _ ("and" / "&")? / "and" / [&+/]) _
 
 HeaderRemark
-  = [ :.,-]* [([] remarks:(_ @Remark [ ,;-]*)+ [)\]] { return Object.assign({}, ...remarks); }
-  / [ \n,]* ("and" / "&") _ @RowRule
+  = [ :.,)-]* [([] remarks:(_ @Remark [ ,;-]*)+ [)\]] { return Object.assign({}, ...remarks); }
+  / [ \n,:]* ("and" / "&") _ @RowRule
   / [ :,-]* side:Side { return {side}; }
+  / ","? " unless " ("otherwise " ("stated" / "noted") / ("stated" / "noted") " otherwise") { return {}; }
 
 Remark
   = (("and" / "&") _)? @RowRule
-  / side:Side { return {side}; }
+  / ("on " The?)? side:Side { return {side}; }
   / (RowAdjective / RowWord) { return {}; }
 
 // "all even rows", "every alternate row", "all other wrong-side rows", "every row".
@@ -98,16 +118,18 @@ RowRule = qualifiers:(@RowQualifier _)|1..6| RowWord {
 RowQualifier
   = ("all" / "every" / "each" / "the" / "following" / "foll" / "subsequent") WordEnd { return {}; }
   / ("other" / "alternate" / "alt" "."?) WordEnd { return {step: 2}; }
-  / word:("even" / "odd") ([ \n-] "numbered")? WordEnd { return {step: 2, parity: word === 'odd' ? 1 : 0}; }
+  / parity:Parity { return {step: 2, parity}; }
   / "("? side:Side ")"? { return {step: 2, side}; }
+
+Parity = word:("even" / "odd") ([ \n-] "numbered")? WordEnd { return word === 'odd' ? 1 : 0; }
 
 RowAdjective
   = ("next" / "last" / "final" / "set" [ -]? "up" / "foundation" / "preparation" / "increase" / "inc" / "decrease"
-    / "dec" / "eyelet" / "lace" / "pattern") WordEnd
+    / "dec" / "eyelet" / "lace" / "border" / "pattern") WordEnd
 
 Side
-  = ("rs" / "right" [ \n-] "side") WordEnd " facing"? { return 'right'; }
-  / ("ws" / "wrong" [ \n-] "side") WordEnd " facing"? { return 'wrong'; }
+  = ("rs" "f"? / "right" [ \n-] "side") WordEnd " facing"? { return 'right'; }
+  / ("ws" "f"? / "wrong" [ \n-] "side") WordEnd " facing"? { return 'wrong'; }
 
 RowTrailer = parts:([ \n.,;:=-]* @TrailerPart)* { return Object.assign({}, ...parts); }
 
@@ -115,7 +137,7 @@ TrailerPart
   = ("and" _)? "turn" (" the"? " work")? WordEnd !([ ,;]* Stitch) { return {}; }
   / [([] _ parts:(@CountRemark [ ,;-]*)+ "."? [)\]] { return Object.assign({}, ...parts); }
   / [([] _ statedCount:Integer _ [)\]] { return {statedCount}; }
-  / [([] side:Side [)\]] { return {side}; }
+  / [([] "this is the "? side:Side [)\]] { return {side}; }
   / CountRemark
 
 CountRemark
@@ -128,48 +150,47 @@ CountSuffix
 
 // Repeats of whole rows
 
-RowRepeat = (RepeatVerb / "work") _ source:RowSource extent:([ \n,]* @RowExtent)? trailer:RowTrailer
-  { return {kind: 'rowRepeat', source, extent: extent ?? {kind: 'indefinite'}, ...trailer}; }
+RowRepeat = repeat:RowRepeatPhrase trailer:RowTrailer { return {kind: 'rowRepeat', ...repeat, ...trailer}; }
 
-PatternSummary = source:(RowSource / LastRows) _ ("form" / "make" / "complete" / "set") SentenceRest
+RowRepeatPhrase
+  = verb:$RowRepeatVerb _ source:RowSource extent:([ \n,]* @RowExtent)?
+    { return {source, extent: extent ?? {kind: 'indefinite'}, isVerbWork: verb === 'work' || verb === 'knit'}; }
+  // "Repeat them until the scarf is long enough".
+  / &{ return hasRows; } RepeatVerb " " (!IndefiniteExtent !Stitch ([a-z]+ / Integer) " ")|..4| !FillExtent IndefiniteExtent ClauseRest
+    { return {source: {lastRowCount: null}, extent: {kind: 'indefinite'}}; }
+  // The second half of "Repeat rows 1-4 twice more, then row 1 again".
+  / !LineStart source:RowSource " " extent:(CountedExtent / Again) { return {source, extent}; }
+
+RowRepeatVerb = RepeatVerb / "work" / "knit" &(" " RowWord " " Integer) / ("continue" / "keep") (" repeating" / " working" / " to repeat")?
+
+Again = "again" { return {kind: 'total', count: 2}; }
+
+PatternSummary = source:(RowSource / LastRows) _ ("form" / "make" / "complete" / "set" / "create") ClauseRest
   { return {kind: 'rowRepeat', source, extent: {kind: 'indefinite'}}; }
 
 RowSource
-  = The? numbers:RowNumbers !(HeaderRemark* ":") { return {numbers}; }
+  = The? numbers:RowNumbers !(HeaderRemark* ":") " above"? { return {numbers}; }
   / (("these" / "this" / "the" / "last" / "previous" / "above") WordEnd _)|1..3|
     @(LastRows / (RowAdjective _)? "row" WordEnd { return {lastRowCount: 1}; } / "rows" { return {lastRowCount: null}; })
 
-LastRows = lastRowCount:Count _ RowWord { return {lastRowCount}; }
+LastRows = lastRowCount:Count [ \n-]* "pattern "? RowWord (" pattern" / " repeat" / " sequence")? { return {lastRowCount}; }
 
 RowExtent
   = (("increasing" / "decreasing") (_ ("each" / "every") _ "row")? [ \n,]*)? "until" _
     UntilFiller*
     stitchCount:Count _ StitchWord CountSuffix* { return {kind: 'untilStitchCount', stitchCount}; }
-  / CountedExtent
-  / IndefiniteExtent SentenceRest { return {kind: 'indefinite'}; }
+  / (CountedExtent ","? " or ")? IndefiniteExtent !("ern" ","? " " CountedExtent) ClauseRest { return {kind: 'indefinite'}; }
+  / ("for " (The? "pattern" ","? " ")?)? @CountedExtent
+  / Again
 
 IndefiniteExtent
   = ("for" / "to" / "until" / "till" / "as") WordEnd (!IndefiniteWord [^.0-9])|..40| IndefiniteWord
+  / ("until" / "till") WordEnd !((!CountedUnit SentenceCharacter)|..60| CountedUnit)
+  / "for " [0-9./]+ " "? ("cm" / "in" / ["\u201d])
   / "throughout"
 
-IndefiniteWord = "patt" / "desired" / "required" / "needed" / "measures" / "length" / "long"
+IndefiniteWord = "patt" / "desired" / "required" / "needed" / "measures" / "length" / "long" / "like" / "wish" / "want"
 
-// Other text
+CountedUnit = Count _ (StitchWord / RowWord / "rep")
 
-GlossaryEntry
-  = LineStart !RowHeader !CastOnVerb [a-z] [a-z0-9]|..7| " "? ("=" / [:-] " " !("psso" / RepeatVerb _ "from")) " "? [a-z]|3..|
-  / LineStart ("k knit" / "p purl" / "yo yarn" / !"slip" Decrease " " ("slip" / "knit" / "purl")) WordEnd
-
-Prose = isInstruction:(&InstructionCue { return true; })? . SentenceRest
-  { return {kind: 'prose', isInstruction: isInstruction ?? false}; }
-
-InstructionCue
-  = Connective|..4| (Stitch / RepeatVerb / RowWord / CastOnVerb / "until" / "bind" / "bo " / [*[] / Count _ (Times / "more")
-    / ("work" / "continue" / "cont") WordEnd !((" in pattern")? " " IndefiniteExtent)
-    / ("slip" / "sl" / "turn" / "pick" / "end" "ing"? / "but" / "except") WordEnd
-    / ("increase" / "inc" / "decrease" / "dec" / "for") " " Count)
-  / (!CountedWork ([a-z]+ / [0-9]+ / [^\n.]))* CountedWork
-
-CountedWork = [kpm] [0-9] / "twice" / Integer " " ("more" / Times / RowWord) / RowWord " " Integer
-
-SentenceRest = ([^\n.] / "." [^ \n])*
+ClauseRest = (!(","? " and"? " then ") SentenceCharacter)*

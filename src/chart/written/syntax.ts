@@ -35,8 +35,18 @@ export interface InvalidTerm {
   range: TextRange;
 }
 
-/** `asTheyAppear` is a whole row: "knit the knits and purl the purls". */
-export type Term = StitchTerm | RepeatTerm | InvalidTerm | {kind: 'asTheyAppear'; range: TextRange};
+export type PlainOperation = 'k' | 'p';
+
+/** A whole row: "knit the knits and purl the purls". */
+export interface AsTheyAppearTerm {
+  kind: 'asTheyAppear';
+  yarnOverOperation: PlainOperation | null;
+  range: TextRange;
+}
+
+/** An `aside` is a remark in parentheses, which is not charted. */
+export type Term =
+  StitchTerm | RepeatTerm | InvalidTerm | AsTheyAppearTerm | {kind: 'aside'; range: TextRange};
 
 export interface NumberRange {
   first: number;
@@ -72,14 +82,38 @@ export interface RowRepeatStatement {
   kind: 'rowRepeat';
   source: RowSource;
   extent: RowExtent;
+  /** "Work rows 1-4 twice" counts the pass that defined them, which "Repeat" may or may not. */
+  isVerbWork?: boolean;
   statedCount?: number;
+  range: TextRange;
+}
+
+export interface PlainRowsStatement {
+  kind: 'plainRows';
+  count: number;
+  /** One per row, cyclically. Absent for stockinette, where the side decides. */
+  operations?: PlainOperation[];
+  range: TextRange;
+}
+
+export interface ProseStatement {
+  kind: 'prose';
+  /** An `instruction` would change the chart, a `remark` would not, and a `multiple` states only that. */
+  role: 'instruction' | 'remark' | 'glossary' | 'multiple' | 'unknown';
+  /** The cast-on is `repeatCount × n + edgeCount`. */
+  multiple?: {repeatCount: number; edgeCount: number};
   range: TextRange;
 }
 
 export type Statement =
   | RowStatement
   | RowRepeatStatement
-  | {kind: 'plainRows'; operation: 'k' | 'p'; count: number; range: TextRange}
+  | PlainRowsStatement
+  | ProseStatement
   | {kind: 'castOn'; count: number; range: TextRange}
-  | {kind: 'bindOff' | 'round'; range: TextRange}
-  | {kind: 'prose'; isInstruction: boolean; range: TextRange};
+  | {kind: 'sideNote'; rightSideParity: 0 | 1; range: TextRange}
+  | {kind: 'bindOff' | 'round'; range: TextRange};
+
+export function isIndefiniteRepeat(statement: Statement): boolean {
+  return statement.kind === 'rowRepeat' && statement.extent.kind === 'indefinite';
+}

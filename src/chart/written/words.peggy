@@ -8,7 +8,8 @@
 Count = Integer / word:Word &{ return CARDINAL_WORDS.includes(word); } { return CARDINAL_WORDS.indexOf(word) + 1; }
 
 Ordinal
-  = @Integer ("st" / "nd" / "rd" / "th") WordEnd
+  = @Integer ("st" / "nd" / "rd" / "th" / [o\u00b0]) WordEnd
+  / @Integer "." &"row"
   / word:Word &{ return ORDINAL_WORDS.includes(word); } { return ORDINAL_WORDS.indexOf(word) + 1; }
 
 Integer = digits:$([1-9] [0-9]|..8|) ![0-9] { return Number(digits); }
@@ -17,7 +18,9 @@ Word = $[a-z]|1..12|
 
 The = "the" _
 
-UntilFiller = ("there" / "are" / "is" / "you" / "have" / "reach" / "only" / "just" / "a total of") WordEnd _
+UntilFiller
+  = ("there" / "the" / "are" / "is" / "you" "'ve"? / "have" / "reach" "ed"? / "get" / "to" / "within" / "only" / "just" / "a total of")
+    WordEnd _
 
 RowWord = "row" "s"? WordEnd
 
@@ -33,6 +36,8 @@ WordEnd = ![a-wyz] !("x" ![0-9])
 WordStart = start:Offset !{ return /[a-z]/.test(input.charAt(start - 1)); }
 
 LineStart = start:Offset &{ return start === 0 || input[start - 1] === '\n'; }
+
+SentenceStart = start:Offset &{ return input.slice(start - 2, start) === '. '; }
 
 Offset = "" { return offset(); }
 
