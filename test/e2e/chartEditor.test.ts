@@ -1,16 +1,14 @@
+import {dispatchTouches} from '../../tools/browser/dispatchTouches';
 import {launchBrowser} from '../../tools/browser/launchBrowser';
 import {openApp} from '../../tools/browser/openApp';
 import {waitForScene} from '../../tools/browser/playerActions';
 import {installGlGuard, takeGlRecords} from '../support/gl/glGuard';
 
 const PLAYBACK_TIMEOUT_MS = 400_000;
-/** Chromium takes a finger that lifts while moving for a fling, and then discards the next tap. */
-const FINGER_REST_MS = 200;
 const BLANK_ROW = '.'.repeat(18);
 
 let browser;
 let app;
-let session;
 
 beforeAll(async () => {
   browser = await launchBrowser();
@@ -25,7 +23,6 @@ afterEach(async () => {
 
 async function createPattern(rowCount) {
   app = await openApp(browser, {size: 'small', preparePage: installGlGuard});
-  session = await app.page.context().newCDPSession(app.page);
   await app.openTab('Patterns');
   await app.pressButton('New pattern');
   for (const [name, text] of Object.entries({Name: 'Old Shale', Stitches: '18', Rows: `${rowCount}`})) {
@@ -47,23 +44,16 @@ async function getCellSize() {
   return ((await getCellPoint(1, 5)).x - (await getCellPoint(1, 10)).x) / 5;
 }
 
-/** `frames` lists the fingers that are down at each moment. All are lifted at the end. */
-async function dispatchTouches(frames) {
-  for (const [index, touchPoints] of frames.entries()) {
-    const type = touchPoints.length > (frames[index - 1]?.length ?? 0) ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', {type, touchPoints});
-  }
-  await app.page.waitForTimeout(FINGER_REST_MS);
-  await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
-}
-
 /** Each stroke lists the stitch numbers that the finger passes in row 1; a single number is a tap. */
 async function paintFirstRow(stitchName, strokes) {
   await app.page.getByRole('radio', {name: stitchName, exact: true}).tap();
   const cellSize = await getCellSize();
   const {x, y} = await getCellPoint(1, 1);
   for (const stitchNumbers of strokes) {
-    await dispatchTouches(stitchNumbers.map(stitchNumber => [{x: x - (stitchNumber - 1) * cellSize, y}]));
+    await dispatchTouches(
+      app.page,
+      stitchNumbers.map(stitchNumber => [{x: x - (stitchNumber - 1) * cellSize, y}]),
+    );
   }
 }
 
@@ -79,11 +69,11 @@ test('a pinch cancels the stroke and zooms, and the next tap paints the cell und
     {x: x - offset, y},
     {x: x + offset, y},
   ]);
-  await dispatchTouches([[{x, y}], [{x: x - 20, y}], ...pinchFrames]);
+  await dispatchTouches(app.page, [[{x, y}], [{x: x - 20, y}], ...pinchFrames]);
   await app.page.getByRole('button', {name: 'Zoom out', disabled: false}).waitFor();
   expect(await getCellSize()).toBeGreaterThan(1.5 * initialCellSize);
 
-  await dispatchTouches([[await getCellPoint(3, 10)]]);
+  await dispatchTouches(app.page, [[await getCellPoint(3, 10)]]);
   await app.page.getByRole('button', {name: 'Undo', disabled: false}).waitFor();
   expect(await getChartRows()).toEqual([BLANK_ROW, '........-.........', BLANK_ROW, BLANK_ROW]);
 });

@@ -1,3 +1,4 @@
+import {dispatchTouches} from '../../tools/browser/dispatchTouches';
 import {launchBrowser} from '../../tools/browser/launchBrowser';
 import {openApp} from '../../tools/browser/openApp';
 import {createProjectRecords, createStockinetteText, PROJECT_ID} from '../support/projects';
@@ -67,13 +68,10 @@ test('swiping a project left asks to delete it and stays on the list', async () 
   const {page, openTab} = await openApp(browser, {records: createProjectRecords()});
   await openTab('Projects');
   const {y} = await page.getByText('Winter scarf').boundingBox();
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    x: 300,
-    y,
-    xDistance: -220,
-    gestureSourceType: 'touch',
-  });
+  await dispatchTouches(
+    page,
+    [300, 260, 220, 180, 140, 100, 80].map(x => [{x, y}]),
+  );
   await page.getByText('Delete “Winter scarf”?').waitFor();
   expect(await page.getByRole('slider').count()).toBe(0);
 });

@@ -7,7 +7,10 @@ import type {RootStackParamList, TabParamList} from '@navigation/types';
 import type {RecordsByCollection} from '@storage/collections';
 import {recordsImported} from '@store/persistenceActions';
 import type {RootState} from '@store/store';
+import {waitForFrames} from './waitForFrames';
 
+/** Software WebGL on a busy machine can hold up a page for longer than Playwright's default of 30 s. */
+const ACTION_TIMEOUT_MS = 120_000;
 const LOAD_TIMEOUT_MS = 240_000;
 
 export const VIEWPORTS = {
@@ -69,6 +72,7 @@ export async function openApp(browser: Browser, options: OpenAppOptions = {}): P
     locale: language,
     hasTouch: true,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const app = createBrowserApp(page, language);
   // Disconnects Metro's Fast Refresh, so that editing a file does not reload the page during a run.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
@@ -88,12 +92,11 @@ function createBrowserApp(page: Page, language: Language): BrowserApp {
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => message.type() === 'error' && errors.push(message.text()));
 
-  const navigate = (name: string, params?: object): Promise<void> =>
-    page.evaluate(payload => purlscope.navigationRef.dispatch({type: 'NAVIGATE', payload}), {
-      name,
-      params,
-      pop: true,
-    });
+  async function navigate(name: string, params?: object): Promise<void> {
+    const action = {type: 'NAVIGATE', payload: {name, params, pop: true}};
+    await page.evaluate(pageAction => purlscope.navigationRef.dispatch(pageAction), action);
+    await waitForFrames(page);
+  }
 
   return {
     page,

@@ -1,14 +1,12 @@
 import type {BrowserApp} from './openApp';
 
-const SCENE_TIMEOUT_MS = 120_000;
-
 /** The slider's track is inset by the radius of its thumb. */
 const TRACK_INSET = 11;
 
 /** Waits until the open 3D screen has drawn its first frame. */
 export async function waitForScene({page, t}: BrowserApp): Promise<void> {
-  await page.locator('canvas:visible').last().waitFor({timeout: SCENE_TIMEOUT_MS});
-  await page.getByText(t('player:loading')).waitFor({state: 'hidden', timeout: SCENE_TIMEOUT_MS});
+  await page.locator('canvas:visible').last().waitFor();
+  await page.getByText(t('player:loading')).waitFor({state: 'hidden'});
 }
 
 /** Drags the Player's slider to `fraction` of its length. */
