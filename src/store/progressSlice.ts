@@ -5,7 +5,7 @@ import {prepareTimestamp, type Timestamped} from './timestamp';
 
 export type ProgressByLesson = Partial<Record<LessonId, LessonProgress>>;
 
-interface StepPosition {
+interface LessonStep {
   lessonId: LessonId;
   stepIndex: number;
 }
@@ -17,8 +17,8 @@ export const progressSlice = createSlice({
   initialState,
   reducers: {
     lessonStepReached: {
-      prepare: prepareTimestamp<StepPosition>,
-      reducer(progress, {payload: {lessonId, stepIndex, now}}: PayloadAction<Timestamped<StepPosition>>) {
+      prepare: prepareTimestamp<LessonStep>,
+      reducer(progress, {payload: {lessonId, stepIndex, now}}: PayloadAction<Timestamped<LessonStep>>) {
         const watched = progress[lessonId]?.watched ?? false;
         progress[lessonId] = {lessonId, watched, lastStep: stepIndex, updatedAt: new Date(now).toISOString()};
       },

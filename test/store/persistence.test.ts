@@ -58,6 +58,13 @@ test('the device defaults apply to the first launch only', () => {
   expect(createAppStore(storage, defaults).getState().settings).toEqual(store.getState().settings);
 });
 
+test('an unreadable installSecret replaces the installId too', () => {
+  storage.set('settings/installSecret', '{');
+  const credentials = {installId: getSampleId(9), installSecret: 'ff'.repeat(32)};
+  createAppStore(storage, {language: 'en', ...credentials});
+  expect(loadState().settings).toMatchObject(credentials);
+});
+
 test('loaded records are deeply frozen', () => {
   expect(Object.isFrozen(loadState().projects[id].reminders)).toBe(true);
 });
