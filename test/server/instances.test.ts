@@ -44,9 +44,14 @@ describe('two instances started concurrently on one empty database', () => {
   });
 
   it('give concurrent posts distinct timestamps', async () => {
-    const servers = Array.from({length: 20}, (_, index) => (index % 2 === 0 ? first : second));
-    const posts = await Promise.all(servers.map(({api}) => api.createPost(createCaller(), createNewPost())));
-    expect(new Set(posts.map(post => post.createdAt)).size).toBe(20);
+    const servers = [first, second, first, second, first, second];
+    const createPost = ({api}: TestServer) =>
+      api.createPost(createCaller(), createNewPost({lessonId: 'kfb'}));
+    // After a post in the future, the clock no longer separates the timestamps.
+    await createPost(first);
+    await storage.runQuery(`update posts set created_at = '2999-01-01' where lesson_id = 'kfb'`);
+    const posts = await Promise.all(servers.map(createPost));
+    expect(new Set(posts.map(post => post.createdAt)).size).toBe(servers.length);
   });
 
   it("share an author's secret", async () => {

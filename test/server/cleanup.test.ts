@@ -1,0 +1,22 @@
+import {randomUUID} from 'node:crypto';
+import {existsSync} from 'node:fs';
+import {mkdir} from 'node:fs/promises';
+import {runCleanup} from '../../server/src/cleanup';
+import {deletePosts} from '../../server/src/database/posts';
+import {getImagePath} from '../../server/src/images/imageFiles';
+import {createCaller, createNewPost} from '../gallery/fixtures';
+import {setUpTestServer} from './support/testServer';
+
+const server = setUpTestServer();
+
+it('removes the images scheduled after one that cannot be removed', async () => {
+  const {database, config} = server.app;
+  const blockedKey = randomUUID();
+  await mkdir(getImagePath(config.imageDirectory, blockedKey, 'full'), {recursive: true});
+  await server.storage.runQuery('insert into image_deletions values ($1)', [blockedKey]);
+  const post = await server.api.createPost(createCaller(), createNewPost());
+  await deletePosts(database, 'id', post.id);
+
+  await expect(runCleanup(database, config.imageDirectory)).rejects.toMatchObject({code: 'ERR_FS_EISDIR'});
+  expect(existsSync(getImagePath(config.imageDirectory, post.imageKey, 'full'))).toBe(false);
+});
