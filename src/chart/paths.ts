@@ -64,7 +64,6 @@ export function getPathBox(size: ChartSize, {rowIndex, columnIndex, width, heigh
   };
 }
 
-/** Every SVG element is a native view on a phone, so the cells of `region` share one path per colour. */
 /** The editor draws each band separately, so that painting a cell rebuilds only its band's paths. */
 export function splitIntoBands(region: CellRectangle): CellRectangle[] {
   return Array.from({length: Math.ceil(region.height / BAND_ROW_COUNT)}, (_, index) => ({
@@ -74,6 +73,7 @@ export function splitIntoBands(region: CellRectangle): CellRectangle[] {
   }));
 }
 
+/** Every SVG element is a native view on a phone, so the cells of `region` share one path per colour. */
 export function buildChartLayers(
   grid: ChartGrid,
   region: CellRectangle,

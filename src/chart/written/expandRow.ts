@@ -1,6 +1,6 @@
 import {MAX_CHART_WIDTH} from '../limits';
 import {CONSUMED_COUNTS} from '../operations';
-import type {Operation} from '../types';
+import {getConsumedCount} from '../validation';
 import {WrittenPatternError, type Location} from './problems';
 import type {FillExtent, RepeatTerm, StitchTerm, Term} from './syntax';
 
@@ -101,6 +101,6 @@ function appendRepeat(
   }
 }
 
-function sumConsumedCounts(stitches: {operation: Operation}[]): number {
-  return stitches.reduce((sum, {operation}) => sum + CONSUMED_COUNTS[operation], 0);
+function sumConsumedCounts(stitches: StitchTerm[]): number {
+  return getConsumedCount(stitches.map(({operation}) => operation));
 }

@@ -19,7 +19,7 @@ function listAsides(terms: Term[]): Notice[] {
 }
 
 /** Joins each run of glossary entries, so that a long glossary does not hide the other notices. */
-export function mergeGlossaryEntries(statements: Statement[]): Statement[] {
+function mergeGlossaryEntries(statements: Statement[]): Statement[] {
   const merged: Statement[] = [];
   for (const statement of statements) {
     const previous = merged[merged.length - 1];

@@ -123,7 +123,7 @@ function findLongestAttempt(attempts: Attempt[]): Attempt {
  * Returns a stated stitch multiple if `castOnCount` satisfies none. An exact cast-on takes precedence,
  * because it often adds a border.
  */
-export function findConflictingMultiple(statements: Statement[], castOnCount: number): Statement | undefined {
+function findConflictingMultiple(statements: Statement[], castOnCount: number): Statement | undefined {
   let conflict: Statement | undefined;
   for (const statement of statements) {
     if (statement.kind === 'castOn') return undefined;
