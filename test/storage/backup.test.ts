@@ -51,6 +51,7 @@ test.each([
   ['CRLF line endings', fixtureText.replaceAll('\n', '\r\n')],
   ['no whitespace', JSON.stringify(fixture)],
   ['UTC offsets', fixtureText.replaceAll('T19:30:00.000Z', 'T21:30:00+02:00')],
+  ['timestamps as SQL writes them', fixtureText.replaceAll('T19:30:00.000Z', ' 21:30:00+0200')],
   ['reversed keys', JSON.stringify(Object.fromEntries(Object.entries(fixture).reverse()))],
 ])('a file with %s gives the same records', (_, text) => {
   expect(parseBackup(text).backup.records).toEqual(parseBackup(fixtureText).backup.records);
@@ -96,6 +97,12 @@ test.each([
 ])('a record with %s is named as damaged', (_, name, id, fields) => {
   const result = parseEdited(collections => Object.assign(collections[name][id].data, fields));
   expect(result).toEqual({failure: {reason: 'damaged', path: `${name}/${id}`}});
+});
+
+test('a creation time that is not a date is named as damaged', () => {
+  expect(parseEdited((_, json) => (json.createdAt = 'yesterday'))).toEqual({
+    failure: {reason: 'damaged', path: 'createdAt'},
+  });
 });
 
 test('a missing collection is named as damaged', () => {
