@@ -12,6 +12,7 @@ export const UK_TERMS: Partial<Record<LessonId, string>> = {
   'crochet-decrease': 'dc2tog',
   stockinette: 'stocking stitch',
   seed: 'moss stitch',
+  'irish-moss': 'double moss stitch',
 };
 
 export function getUkSubtitle(id: LessonId, language: Language): string | undefined {

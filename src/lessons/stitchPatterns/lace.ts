@@ -17,6 +17,8 @@ export const LACE_REPEATS = {
     difficulty: 'easy',
     chartText: `
       .[...].
+      .[.o\\].
+      .[...].
       .[/o.].`,
   },
   'staggered-eyelets': {
