@@ -44,7 +44,10 @@ BindOffManner
 
 // Rows
 
-Round = ("rounds" / "round" / "rnds" / "rnd") [ .]* Integer [^\n]* { return {kind: 'round'}; }
+Round = (("rounds" / "round" / "rnds" / "rnd") [ .]* Integer [^\n]* / JoinInRound) { return {kind: 'round'}; }
+
+// Some patterns still number "rows" after this.
+JoinInRound = (Marker Joiner)? "join" (!"round" [^\n.])|..40| "round" SentenceRest
 
 RowDefinition = header:RowHeader terms:(AsTheyAppear / SingleLetterRow / RowTerms) trailer:RowTrailer
   { return {kind: 'rowDefinition', ...header, terms, ...trailer}; }

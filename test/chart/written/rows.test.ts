@@ -56,6 +56,7 @@ test.each([
   ['Row 1: k4\nRow 1: p4', {kind: 'duplicateRow', rowNumber: 1}],
   ['Rows 1-81: k4', {kind: 'tooTall', rowNumber: 81}],
   ['Round 1: k4\nRound 2: k4', {kind: 'unsupportedRound', lineNumber: 1}],
+  ['CO 8 and join in the round.\nRows 1-2: knit', {kind: 'unsupportedRound', lineNumber: 1}],
   ['Row 1 (RS): k4\nRow 2 (RS): k4', {kind: 'sideConflict', rowNumber: 2}],
   ['Rows 1-2: k4\nRows 3-5: repeat rows 1-2', {kind: 'rowRepeatMismatch', rowNumber: 3}],
   ['Rows 1-2: k4\nRepeat rows 1-2 3 times', {kind: 'ambiguousRowRepeat', lineNumber: 2}],
