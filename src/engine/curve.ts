@@ -40,3 +40,9 @@ export function sampleCurve(controlPoints: readonly Vec3[], spacing: number): Ve
   const spans = controlPoints.slice(1).flatMap((_, index) => sampleSpan(controlPoints, index, spacing));
   return [controlPoints[0], ...spans];
 }
+
+/** Returns the length of a polyline from its first point to each point. */
+export function getArcLengths(points: readonly Vec3[]): number[] {
+  let length = 0;
+  return points.map((point, index) => (index === 0 ? 0 : (length += getDistance(points[index - 1], point))));
+}

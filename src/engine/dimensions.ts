@@ -10,3 +10,9 @@ export const NEEDLE_HEIGHT = 9;
 
 /** The least distance between adjacent loops on a needle. */
 export const LOOP_SPACING = 7.5;
+
+/** The distance between the courses of plain fabric on the needles. */
+export const COURSE_HEIGHT = 6.4;
+
+/** The distance between adjacent control points of a clip's yarn. */
+export const CLIP_POINT_SPACING = 1.7;

@@ -1,5 +1,8 @@
 import type {Motion} from './types';
 
+/** How many times faster than teaching pace stitches are worked. */
+export const WORKING_SPEED = 2.4;
+
 export interface StepPosition {
   stepIndex: number;
   /** In [0, 1]. It equals 1 only at the end of the last step. */

@@ -1,9 +1,9 @@
+import {getArcLengths} from '@engine/curve';
 import {loadMotion} from '@engine/loadMotion';
 import {getBoneMatrices} from '@engine/tools/handRig';
 import {getCentroid, getDistance, subtractVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {STRAND_LENGTH} from '../../tools/choreography/rounds/ringStrand';
-import {getArcLengths} from '../../tools/solver/polyline';
 import {findPlaneCrossings, readCrochetScene} from '../support/yarn/crochetReading';
 import {
   findSpiralHeads,

@@ -1,5 +1,6 @@
 import {interpolateWaypoints} from '@engine/clip/interpolateWaypoints';
 import type {Clip, Controls, Script, ToolDefinition} from '@engine/clip/types';
+import {CLIP_POINT_SPACING} from '@engine/dimensions';
 import {getLocalCapsules, getToolCapsules} from '@engine/tools/capsules';
 import {applyToolPose, createTool} from '@engine/tools/pose';
 import type {Capsule, Tool} from '@engine/types';
@@ -7,7 +8,7 @@ import {getDistance, transformVector, type Vec3} from '@engine/vec3';
 
 import {Simulation} from './Simulation';
 import {YarnEditor, type Clock} from './YarnEditor';
-import {FINE_POINT_SPACING, POINT_SPACING, YarnRecorder} from './YarnRecorder';
+import {FINE_POINT_SPACING, YarnRecorder} from './YarnRecorder';
 
 const SUBSTEPS_PER_SAMPLE = 8;
 const TRAVEL_PER_SAMPLE = 0.25;
@@ -86,7 +87,7 @@ export class ClipBuilder<T extends Controls> {
     step?.moves.push({durationMs, sampleCount, waypoints: waypoints.slice(1)});
 
     const sections = this.yarn.getSections();
-    const spacing = options.isKinematic ? FINE_POINT_SPACING : POINT_SPACING;
+    const spacing = options.isKinematic ? FINE_POINT_SPACING : CLIP_POINT_SPACING;
     if (options.isKinematic) sections.forEach(section => this.recorder.closeTrack(section));
     for (let index = 0; index < sampleCount; index++) {
       if (step) this.recorder.openMissingTracks(sections, this.clock.sampleIndex++, spacing);

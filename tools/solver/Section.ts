@@ -1,10 +1,11 @@
 import {MathUtils} from 'three';
 
 import type {RoleChange} from '@engine/clip/types';
+import {getArcLengths} from '@engine/curve';
 import {getDistance, lerpVectors, type Vec3} from '@engine/vec3';
 
 import {Particle} from './Particle';
-import {getArcLengths, getPolylineLength, interpolatePolyline} from './polyline';
+import {getPolylineLength, interpolatePolyline} from './polyline';
 
 export const MAX_SEGMENT_LENGTH = 1.35;
 const MAX_MERGED_LENGTH = 1.25;

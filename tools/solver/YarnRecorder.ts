@@ -7,7 +7,6 @@ import {buildPoseBlocks} from './keyPoses';
 import {resamplePolyline} from './polyline';
 import type {Section} from './Section';
 
-export const POINT_SPACING = 1.7;
 /** For a pose that playback must match exactly. */
 export const FINE_POINT_SPACING = 0.9;
 /** A new track starts when the spacing of the control points has changed by more than this. */

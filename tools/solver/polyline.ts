@@ -1,11 +1,6 @@
+import {getArcLengths} from '@engine/curve';
 import {findFloorIndex} from '@engine/search';
 import {getDistance, lerpVectors, type Vec3} from '@engine/vec3';
-
-/** Returns the arc length from the first point to each point. */
-export function getArcLengths(points: readonly Vec3[]): number[] {
-  let length = 0;
-  return points.map((point, index) => (index === 0 ? 0 : (length += getDistance(points[index - 1], point))));
-}
 
 export function getPolylineLength(points: readonly Vec3[]): number {
   return getArcLengths(points)[points.length - 1];

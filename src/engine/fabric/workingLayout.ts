@@ -1,12 +1,9 @@
 // Positions the nodes of a piece that hangs from straight needles.
 import {MathUtils} from 'three';
 
-import {LOOP_SPACING} from '../dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {fitIsotonic} from './isotonicRegression';
 import {getCourseDirection, NO_LOOP, passesSinker, type LoopGraph} from './loopGraph';
-
-/** The distance between the courses of plain fabric. */
-export const COURSE_HEIGHT = 6.4;
 
 /** A loop's lean is the x distance from its node to its child's. Up to this lean it needs no extra height. */
 const FREE_LEAN = 2;

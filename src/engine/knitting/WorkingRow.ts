@@ -1,12 +1,11 @@
-import {LOOP_SPACING} from '../dimensions';
+import {getArcLengths} from '../curve';
+import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {getLoopStartIndex, SELVEDGE_POINT_COUNT} from '../fabric/fabricStrand';
 import {getCourseDirection} from '../fabric/loopGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from '../fabric/loopShape';
 import {writeLiveCourse, type WorkingFabric} from '../fabric/workingFabric';
-import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
-import {getDistance} from '../vec3';
 import {getLiveLoop} from './restShapes';
 import {REST_GAP} from './stage';
 
@@ -18,16 +17,10 @@ const BEYOND_EDGE_X = 1e4;
 
 const LIVE_SPAN = getLiveLoop([0, 0, 0], 1, 1).slice(ENTRY_PORT_INDEX, EXIT_PORT_INDEX + 1);
 
-/** Returns each point's share of the yarn between a live loop's ports. */
-function getSpanFractions(): number[] {
-  let length = 0;
-  const arcLengths = LIVE_SPAN.map(
-    (point, index) => (length += getDistance(point, LIVE_SPAN[index - 1] ?? point)),
-  );
-  return arcLengths.map(arcLength => arcLength / length);
-}
-
-const LIVE_SPAN_FRACTIONS = getSpanFractions();
+/** Each point's share of the yarn between a live loop's ports. */
+const LIVE_SPAN_FRACTIONS = getArcLengths(LIVE_SPAN).map(
+  (arcLength, _, arcLengths) => arcLength / arcLengths[arcLengths.length - 1],
+);
 
 /** The stage between two stitches. */
 export interface RestState {

@@ -2,11 +2,11 @@ import {MathUtils} from 'three';
 
 import {parseChartText} from '@chart/chartText';
 
+import {WORKING_SPEED} from '../playback';
 import type {Motion, View} from '../types';
 import {createChartMotion, type ChartMotion} from './createChartMotion';
 import {blendViews} from './lessonViews';
 import {sumDurations, type Phase} from './phases';
-import {WORKING_SPEED} from './stage';
 import {HALF_TURN_END} from './turnPhase';
 
 const VIEW_CHANGE_MS = 900;

@@ -3,13 +3,13 @@ import type {ChartGrid} from '@chart/types';
 import {listLoops} from '../fabric/fabricStrand';
 import {buildLoopGraph} from '../fabric/loopGraph';
 import {buildWorkingFabric} from '../fabric/workingFabric';
+import {WORKING_SPEED} from '../playback';
 import {findFloorIndex} from '../search';
 import type {Frame, Motion, MotionStep} from '../types';
 import {computeClipFrame} from './clipPhase';
 import {KnittingScene} from './KnittingScene';
 import {listPhases, sumDurations, type Phase} from './phases';
 import {computeSettleFrame} from './settlePhase';
-import {WORKING_SPEED} from './stage';
 import {computeTurnFrame} from './turnPhase';
 
 export interface ChartMotion extends Motion {

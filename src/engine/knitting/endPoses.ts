@@ -1,8 +1,7 @@
 import type {Operation} from '@chart/types';
 
-import {LOOP_SPACING} from '../dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {DRAW_DIRECTIONS, PARENT_LAYERS} from '../fabric/loopGraph';
-import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import {addVectors, subtractVectors, type Vec3} from '../vec3';
 import {getClosedHead, getLiveLoop} from './restShapes';
 import {getRestYarn, RIGHT_REST_NODE, YARN_SIDES} from './stage';

@@ -5,9 +5,8 @@ import type {Matrix4} from 'three';
 import type {Operation} from '@chart/types';
 
 import {getBendWeight} from '../deformation';
-import {LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
-import {COURSE_HEIGHT} from '../fabric/workingLayout';
 import type {ToolPose} from '../tools/pose';
 import type {View} from '../types';
 import type {Vec3} from '../vec3';
@@ -39,8 +38,6 @@ export const TIP_OVERHANG = 4.5;
 
 /** The depth below its node of a live loop's lowest point. Gaps must be sharp down to there. */
 export const FOOT_DEPTH = 3.4;
-/** How many times faster than teaching pace stitches are worked. */
-export const WORKING_SPEED = 2.4;
 
 export const STAGE_VIEW: View = {x: 1, y: 0, z: 0, radius: 27, yaw: -0.25, pitch: 0.55};
 

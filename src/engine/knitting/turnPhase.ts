@@ -2,8 +2,7 @@
 import {MathUtils, Matrix4} from 'three';
 
 import {sampleSpan} from '../curve';
-import {NEEDLE_HEIGHT} from '../dimensions';
-import {COURSE_HEIGHT} from '../fabric/workingLayout';
+import {COURSE_HEIGHT, NEEDLE_HEIGHT} from '../dimensions';
 import type {Frame} from '../types';
 import {addVectors, getDistance, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
 import type {KnittingScene} from './KnittingScene';

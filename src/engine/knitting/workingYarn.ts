@@ -1,5 +1,6 @@
 import {MathUtils} from 'three';
 
+import {CLIP_POINT_SPACING} from '../dimensions';
 import type {Strand} from '../types';
 import {getDistance, lerpVectors, type Vec3} from '../vec3';
 import {appendPoint, colourFrom, measureDistances, readPoint} from './strandWriting';
@@ -8,8 +9,6 @@ import {appendPoint, colourFrom, measureDistances, readPoint} from './strandWrit
 const LEAD_LENGTH = 45;
 /** The distance before the feed point over which its direction is measured. */
 const DIRECTION_BASELINE = 18;
-/** Equals the spacing of a clip's control points, so the yarn bends at its anchor as it does in a clip. */
-const ANCHOR_SPAN_LENGTH = 1.7;
 
 function getLeadEnd(baselineStart: Vec3, feed: Vec3): Vec3 {
   return lerpVectors(feed, baselineStart, -LEAD_LENGTH / DIRECTION_BASELINE);
@@ -25,11 +24,11 @@ export function appendLead(strand: Strand, {x, y, z}: Readonly<Record<string, nu
   appendWorkingYarn(strand, [getLeadEnd(lerpVectors(near, far, t), feed)]);
 }
 
-/** Returns the control points of straight working yarn. */
+/** Returns the control points of straight working yarn, which bends at `anchor` as a clip's yarn does. */
 export function getTautYarn(anchor: Vec3, feed: Vec3): Vec3[] {
   const length = getDistance(anchor, feed);
   const leadEnd = getLeadEnd(lerpVectors(feed, anchor, DIRECTION_BASELINE / length), feed);
-  return [anchor, lerpVectors(anchor, feed, ANCHOR_SPAN_LENGTH / length), feed, leadEnd];
+  return [anchor, lerpVectors(anchor, feed, CLIP_POINT_SPACING / length), feed, leadEnd];
 }
 
 export function appendWorkingYarn(strand: Strand, points: readonly Vec3[]): void {

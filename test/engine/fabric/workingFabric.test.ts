@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
-import {LOOP_SPACING, NEEDLE_HEIGHT, NEEDLE_RADIUS, YARN_RADIUS} from '@engine/dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, NEEDLE_RADIUS, YARN_RADIUS} from '@engine/dimensions';
 import {getLoopStartIndex, listLoops} from '@engine/fabric/fabricStrand';
 import {buildLoopGraph, getCourseDirection, NO_LOOP} from '@engine/fabric/loopGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {buildWorkingFabric, writeLiveCourse, type WorkingFabric} from '@engine/fabric/workingFabric';
-import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
 import {getControlPoints, sampleCentreline} from '@engine/strand';
 import {POINT_STRIDE} from '@engine/types';
 

@@ -1,3 +1,4 @@
+import {WORKING_SPEED} from '@engine/playback';
 import type {ToolPose} from '@engine/tools/pose';
 import type {View, YarnRole} from '@engine/types';
 import {addVectors, normalizeVector, scaleVector, transformVector, type Vec3} from '@engine/vec3';
@@ -28,7 +29,6 @@ import {
 } from './needleLoop';
 import {checkRestShapes, REST_FORCE} from './restShape';
 import {tieSlipKnot, type SlipKnot} from './slipKnot';
-import {WORKING_SPEED} from './stitchSteps';
 
 type KnittedControls = {
   left: ToolPose;

@@ -1,8 +1,7 @@
 import type {Controls} from '@engine/clip/types';
+import {WORKING_SPEED} from '@engine/playback';
 
 import type {ClipBuilder} from '../../solver/ClipBuilder';
-
-export const WORKING_SPEED = 2.5;
 
 const REPEAT_STEPS = [
   {stepId: 'repeatSlowly', stitchCount: 1, speed: 1.3},

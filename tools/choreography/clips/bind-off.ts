@@ -1,5 +1,4 @@
-import {LOOP_SPACING} from '@engine/dimensions';
-import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
+import {COURSE_HEIGHT, LOOP_SPACING} from '@engine/dimensions';
 import {FABRIC_VIEW} from '@engine/knitting/lessonViews';
 import type {View} from '@engine/types';
 import {addVectors, type Vec3} from '@engine/vec3';

@@ -1,7 +1,7 @@
 import {DROP_VIEW, FABRIC_VIEW, shiftView} from '@engine/knitting/lessonViews';
 import {getClosedHead} from '@engine/knitting/restShapes';
 import {computeRightMatrix, RIGHT_REST_POSE, TIP_OVERHANG} from '@engine/knitting/stage';
-import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
+import {COURSE_HEIGHT} from '@engine/dimensions';
 import type {View} from '@engine/types';
 import {transformVector, type Vec3} from '@engine/vec3';
 import {Matrix4} from 'three';

@@ -1,3 +1,4 @@
+import {WORKING_SPEED} from '@engine/playback';
 import type {View} from '@engine/types';
 import {addVectors, type Vec3} from '@engine/vec3';
 
@@ -12,7 +13,6 @@ import type {Stitch} from './stitchPaths';
 import type {RestingSection, Work, WorkLayout} from './Work';
 
 const TEACHING_SPEED = 0.8;
-const WORKING_SPEED = 2.6;
 
 /** A view of the point at `offset` from the hook's throat, the stitch's foot or the middle of its post. */
 type Shot = Pick<View, 'radius' | 'yaw' | 'pitch'> & {anchor: 'hook' | 'foot' | 'post'; offset: Vec3};

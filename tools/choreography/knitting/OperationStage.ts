@@ -1,8 +1,7 @@
 import type {Operation} from '@chart/types';
-import {LOOP_SPACING, NEEDLE_HEIGHT, YARN_RADIUS} from '@engine/dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, YARN_RADIUS} from '@engine/dimensions';
 import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/fabric/loopGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
-import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
 import {getLiveBendWeight, getRestYarn, isHeadPoint, REST_GAP, type YarnSide} from '@engine/knitting/stage';
 import {getEndPose} from '@engine/knitting/endPoses';
 import {getTautYarn} from '@engine/knitting/workingYarn';

@@ -1,9 +1,8 @@
 import {MathUtils} from 'three';
 
 import {applyGaps, getBendWeight} from '@engine/deformation';
-import {LOOP_SPACING, NEEDLE_HEIGHT} from '@engine/dimensions';
+import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT} from '@engine/dimensions';
 import {FEET} from '@engine/fabric/loopShape';
-import {COURSE_HEIGHT} from '@engine/fabric/workingLayout';
 import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
 import {BACK, getRestYarn, LEFT_REST_POSE, REST_GAP, RIGHT_REST_POSE} from '@engine/knitting/stage';
 import {SwatchPose} from '@engine/knitting/swatch';

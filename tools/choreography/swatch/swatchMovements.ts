@@ -1,4 +1,4 @@
-import {WORKING_SPEED} from '@engine/knitting/stage';
+import {WORKING_SPEED} from '@engine/playback';
 import type {View} from '@engine/types';
 
 import {FROM_FRONT, Insertion} from '../knitting/Insertion';
