@@ -52,3 +52,26 @@ test.each([
 ])('lint accepts in a screen: %s', code => {
   expect(getRestrictionMessages('src/screens/a.tsx', code)).toEqual([]);
 });
+
+test.each([
+  'Gesture.Pan().onEnd(() => orbit.resetView());',
+  'const create = dispatch => Gesture.Pan().onEnd(() => dispatch(action));',
+  'const create = onEnd => Gesture.Pan().onEnd(onEnd);',
+  'const create = onEnd => Gesture.Pan().runOnJS(false).onEnd(onEnd);',
+  "import {centerRow} from '@chart/viewport'; Gesture.Tap().onEnd(() => centerRow());",
+  'function getOpacity() {} useAnimatedStyle(() => ({opacity: getOpacity()}));',
+  "function saveOffset() {} function endDrag() { 'worklet'; saveOffset(); }",
+])('lint rejects an ordinary function on the UI thread: %s', code => {
+  expect(getRestrictionMessages('src/screens/a.tsx', code)).toMatchObject([{messageId: 'notWorklet'}]);
+});
+
+test.each([
+  'Gesture.Pan().runOnJS(true).onEnd(() => orbit.resetView());',
+  'Gesture.Pan().onEnd(() => orbit.resetView()).runOnJS(true);',
+  'Gesture.Pan().onEnd(() => offset.set(Math.abs(offset.get())));',
+  "const endDrag = () => { 'worklet'; }; Gesture.Pan().onEnd(endDrag);",
+  "import {clampViewport} from '@chart/viewport'; Gesture.Pan().onEnd(() => clampViewport());",
+  "import {scheduleOnRN} from 'react-native-worklets'; Gesture.Pan().onEnd(() => scheduleOnRN(onEnd));",
+])('lint accepts a gesture that runs on JS or calls only worklets: %s', code => {
+  expect(getRestrictionMessages('src/screens/a.tsx', code)).toEqual([]);
+});

@@ -1,4 +1,6 @@
 // Code that passes in Node or a browser and fails on a phone.
+const {workletCalls} = require('./workletCalls');
+
 const ABSENT_FROM_HERMES = 'Hermes does not implement it.';
 const ABSENT_GLOBALS = [
   'WebAssembly',
@@ -61,7 +63,9 @@ const COLOR_LITERAL = {
 exports.phoneRestrictions = [
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    plugins: {phone: {rules: {'no-restricted-worklet-calls': workletCalls}}},
     rules: {
+      'phone/no-restricted-worklet-calls': 'error',
       'no-restricted-globals': [
         'error',
         ...ABSENT_GLOBALS.map(name => ({name, message: ABSENT_FROM_HERMES})),
