@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
 import {useMemo, type ReactElement, type Ref} from 'react';
+import {SheetProvider} from '@components/common/SheetProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {useAppDispatch} from '@store/hooks';
 import {flushWrites} from '@store/persistenceActions';
@@ -40,9 +40,9 @@ export function AppNavigation({ref}: AppNavigationProps): ReactElement {
     // Leaving a screen saves its deferred changes.
     <NavigationContainer ref={ref} theme={navigationTheme} onStateChange={() => dispatch(flushWrites())}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -93,7 +93,7 @@ export function PatternsScreen(): ReactElement {
           />
         </EmptyState>
       )}
-      <Sheet isVisible={model.isCreating} title={t('new')} onClose={() => model.setIsCreating(false)}>
+      <Sheet isForm isVisible={model.isCreating} title={t('new')} onClose={() => model.setIsCreating(false)}>
         <NewPatternForm onSubmit={model.createBlankPattern} onPaste={model.openPasteScreen} />
       </Sheet>
       <PatternMenu {...menuProps} />

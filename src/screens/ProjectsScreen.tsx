@@ -60,7 +60,7 @@ export function ProjectsScreen(): ReactElement {
         </>
       )}
 
-      <Sheet isVisible={overlay === 'create'} title={t('form.newTitle')} onClose={closeOverlay}>
+      <Sheet isForm isVisible={overlay === 'create'} title={t('form.newTitle')} onClose={closeOverlay}>
         <NewProjectForm onSubmit={projects.startProject} />
       </Sheet>
       <ActionMenu

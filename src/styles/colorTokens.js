@@ -6,6 +6,7 @@ exports.COLOR_TOKENS = /** @type {const} */ ([
   'outline',
   'foreground',
   'muted',
+  'placeholder',
   'error',
   'errorSurface',
   'onError',

@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
-import {BackHandler, StyleSheet} from 'react-native';
+import {screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {RootStack} from '@navigation/RootStack';
+import {pressBackButton} from '../support/backButton';
 import {press, renderApp} from '../support/renderApp';
 
 const {insets} = initialWindowMetrics;
@@ -44,11 +45,16 @@ test('the controls of a sheet are separate accessibility elements', async () => 
   expect(getHostAncestors(screen.getByTestId('sheet')).filter(({props}) => props.accessible)).toHaveLength(0);
 });
 
-test('the hardware Back button closes a sheet', async () => {
-  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+test('a screen reader cannot reach the screen behind a sheet', async () => {
   await press(/Language/);
-  const [, handleBackPress] = addListenerSpy.mock.lastCall;
-  await act(async () => handleBackPress());
+  expect(screen.queryByRole('tab', {name: 'Learn'})).toBeNull();
+  await press('Close');
+  expect(screen.getByRole('tab', {name: 'Learn'})).toBeOnTheScreen();
+});
+
+test('the hardware Back button closes a sheet', async () => {
+  await press(/Language/);
+  await pressBackButton();
   expect(screen.queryByTestId('sheet')).toBeNull();
 });
 

@@ -1,8 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {configure, fireEvent, screen} from '@testing-library/react-native';
 import {createProjectPattern, indexById} from '../../dev/samples/projects';
 import {createStockinetteText} from '../support/projects';
 import {advanceTime, press, setAppState} from '../support/renderApp';
 import {getCounter, getProject, renderCounter} from '../support/renderCounter';
+
+// An open panel hides the counter from screen readers. The test renderer would also hide the panel's
+// dialogs, which on a phone are separate windows.
+configure({defaultIncludeHiddenElements: true});
 
 function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -68,6 +68,15 @@ test('a duplicate keeps the setup and starts from row 0', async () => {
   ]);
 });
 
+test('a double tap on "Duplicate" makes one copy', async () => {
+  const app = await renderProjects(createProjectRecords());
+  await press('Options for Winter scarf');
+  const button = screen.getByRole('button', {name: /Duplicate/});
+  fireEvent.press(button);
+  fireEvent.press(button);
+  expect(listProjects(app)).toHaveLength(2);
+});
+
 test('a name with interpolation syntax stays text', async () => {
   await renderProjects(createProjectRecords({name: '$t(common:save) {{name}}'}));
   await press(/^Options for/);

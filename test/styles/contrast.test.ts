@@ -5,6 +5,7 @@ import {getThemeColors} from '@styles/themeColors';
 const TEXT_BACKGROUNDS = {
   foreground: ['page', 'surface', 'border', 'errorSurface', 'tint50', 'tint100', 'tint200', 'tint300'],
   muted: ['page', 'surface', 'errorSurface', 'tint50', 'tint100', 'tint200'],
+  placeholder: ['surface'],
   onTint: ['surface', 'tint50', 'tint100', 'tint200', 'tint300'],
   onPrimary: ['primary'],
   accent: ['page', 'surface', 'tint50', 'tint100'],

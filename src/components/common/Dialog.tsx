@@ -1,9 +1,13 @@
-import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {createContext, useState, type ReactElement, type ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeVariables} from '@providers/ThemeProvider';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import {PillButton, type PillButtonProps} from './PillButton';
+
+/** False inside a dialog until its window is on screen. */
+export const IsWindowShownContext = createContext(true);
 
 export interface DialogProps {
   isVisible: boolean;
@@ -18,17 +22,20 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({
-  isVisible,
+export function Dialog({isVisible, ...dialogProps}: DialogProps): ReactElement | null {
+  return isVisible ? <VisibleDialog {...dialogProps} /> : null;
+}
+
+function VisibleDialog({
   title,
   message,
   hasUserText,
   buttons,
   onClose,
   children,
-}: DialogProps): ReactElement | null {
+}: Omit<DialogProps, 'isVisible'>): ReactElement {
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
@@ -36,6 +43,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}>
       <ThemeVariables>
         <View className="absolute inset-0 bg-backdrop" />
@@ -47,24 +55,22 @@ export function Dialog({
               testID="dialog"
               onAccessibilityEscape={onClose}
               className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl bg-surface">
-              <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-                <View className="gap-3 p-6">
-                  <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
-                    {title}
+              <FormScrollView bounces={false} className="gap-3 p-6">
+                <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
+                  {title}
+                </AppText>
+                {message ? (
+                  <AppText color="muted" isUserText={hasUserText}>
+                    {message}
                   </AppText>
-                  {message ? (
-                    <AppText color="muted" isUserText={hasUserText}>
-                      {message}
-                    </AppText>
-                  ) : null}
-                  {children}
-                  <View className="mt-3 flex-row flex-wrap-reverse gap-3">
-                    {buttons.map(button => (
-                      <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
-                    ))}
-                  </View>
+                ) : null}
+                <IsWindowShownContext.Provider value={isShown}>{children}</IsWindowShownContext.Provider>
+                <View className="mt-3 flex-row flex-wrap-reverse gap-3">
+                  {buttons.map(button => (
+                    <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
+                  ))}
                 </View>
-              </ScrollView>
+              </FormScrollView>
             </View>
           </View>
         </KeyboardAvoidingView>

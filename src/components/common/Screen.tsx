@@ -8,7 +8,7 @@ import {WriteFailureBanner} from './WriteFailureBanner';
 interface ScreenProps extends HeaderProps {
   /** A tab's screen has no back button, and the tab bar covers its bottom inset. */
   isTab?: boolean;
-  /** The children extend to the side and bottom edges and apply those insets themselves. */
+  /** The children extend to the side and bottom edges, apply those insets and ignore the keyboard. */
   isEdgeToEdge?: boolean;
   /** Content pinned below the children and above the keyboard. */
   footer?: ReactNode;
@@ -31,7 +31,12 @@ export function Screen({
   return (
     <View className="flex-1 bg-page">
       {/* Android is edge-to-edge and does not resize for the keyboard, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!isEdgeToEdge}
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-outerInsets.paddingBottom}
+        style={{flex: 1}}>
         <Header onBack={isTab ? undefined : () => navigation.goBack()} {...headerProps} />
         <WriteFailureBanner />
         <View className="flex-1" style={isEdgeToEdge ? undefined : contentInsets}>

@@ -6,13 +6,22 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {createContext, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
+import {Keyboard, Pressable, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '@providers/ThemeProvider';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useSheetRegistration} from './SheetProvider';
+import {useBackButton} from './useBackButton';
 
 const MAX_WIDTH = 560;
 
@@ -23,13 +32,22 @@ export interface SheetProps {
   title: string;
   /** True when the user typed `title`. */
   isUserTitle?: boolean;
+  /** Closing discards typed text, so neither a drag nor a tap on the backdrop closes the sheet. */
+  isForm?: boolean;
   /** Called when the user dismisses the sheet; not called when `isVisible` becomes false. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
-export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetProps): ReactElement {
+export function Sheet({
+  isVisible,
+  title,
+  isUserTitle,
+  isForm = false,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
@@ -44,15 +62,9 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
     else modalRef.current?.dismiss();
   }, [isVisible]);
 
-  useEffect(() => {
-    if (!isVisible) return;
-    // bottom-sheet does not handle Android's Back button.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useSheetRegistration(isVisible);
+  // bottom-sheet does not handle Android's Back button.
+  useBackButton(isVisible, onClose);
 
   // bottom-sheet can drop a dismiss() that arrives while the sheet is opening.
   function handleChange(index: number): void {
@@ -73,9 +85,10 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
       topInset={insets.top + 8}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!isForm}
+      backdropComponent={isForm ? FormBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={isForm ? null : SheetHandle}
       style={{marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2)}}
       onChange={handleChange}
       onDismiss={handleDismiss}>
@@ -84,8 +97,9 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
           testID="sheet"
           aria-hidden={!isVisible}
           onAccessibilityEscape={onClose}
-          className="gap-4 px-5"
-          style={{paddingBottom: insets.bottom + 20}}>
+          className={isForm ? 'gap-4 px-5 pt-4' : 'gap-4 px-5'}
+          // A closing sheet ignores touches, or a double tap would run its action twice.
+          style={{paddingBottom: insets.bottom + 20, pointerEvents: isVisible ? 'auto' : 'none'}}>
           <View className="-mb-2 -mr-2.5 flex-row items-center">
             <AppText
               role="heading"
@@ -105,7 +119,7 @@ export function Sheet({isVisible, title, isUserTitle, onClose, children}: SheetP
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   const {scheme} = useTheme();
   return (
     <BottomSheetBackdrop
@@ -115,6 +129,14 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       disappearsOnIndex={-1}
       opacity={scheme === 'dark' ? 0.6 : 0.3}
     />
+  );
+}
+
+function FormBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <SheetBackdrop {...props} pressBehavior="none">
+      <Pressable testID="form-backdrop" aria-hidden className="flex-1" onPress={() => Keyboard.dismiss()} />
+    </SheetBackdrop>
   );
 }
 

@@ -1,11 +1,12 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {LucideIcon} from 'lucide-react-native';
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {useContext, useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {getTextLength} from '@constants/textLength';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText} from './AppText';
+import {IsWindowShownContext} from './Dialog';
 import {IsInSheetContext} from './Sheet';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -30,6 +31,7 @@ export function TextField({
   hint,
   icon: Icon,
   trailing,
+  autoFocus,
   className,
   style,
   onFocus,
@@ -39,8 +41,17 @@ export function TextField({
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet avoids the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = useContext(IsInSheetContext)
+    ? (BottomSheetTextInput as unknown as typeof TextInput)
+    : TextInput;
+  const inputRef = useRef<TextInput>(null);
+  const isWindowShown = useContext(IsWindowShownContext);
   useAnnouncement(error && `${label}: ${error}`);
+
+  // The native autoFocus runs before Android lets a dialog's window take focus, so no keyboard would open.
+  useEffect(() => {
+    if (autoFocus && isWindowShown) inputRef.current?.focus();
+  }, [autoFocus, isWindowShown]);
 
   return (
     <View className={mergeClasses('gap-1', className)}>
@@ -64,8 +75,9 @@ export function TextField({
         )}>
         {Icon && <Icon size={20} color={colors.muted} />}
         <Input
+          ref={inputRef}
           aria-label={label}
-          placeholderTextColor={colors.muted}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           selectionColor={colors.primary}
           keyboardAppearance={scheme}

@@ -27,7 +27,18 @@ export function useCountField(initialCount: number | null, rule: CountRule): Fie
   const errorMessage = t('field.numberError', {min: rule.min, max: rule.max});
   const field = useField(String(initialCount ?? ''), text => parseCount(text, rule), errorMessage);
   const placeholder = rule.isOptional ? t('field.optional') : undefined;
-  return {...field, props: {...field.props, placeholder, inputMode: 'numeric', selectTextOnFocus: true}};
+  // The number pad of iOS has no return key unless `returnKeyType` adds a toolbar with one.
+  return {
+    ...field,
+    props: {
+      ...field.props,
+      placeholder,
+      inputMode: 'numeric',
+      returnKeyType: 'done',
+      inputAccessoryViewButtonLabel: t('ok'),
+      selectTextOnFocus: true,
+    },
+  };
 }
 
 function useField<Value>(

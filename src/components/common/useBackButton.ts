@@ -1,0 +1,15 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler} from 'react-native';
+
+/** While `isEnabled`, Android's Back button calls `onPress` instead of navigating. */
+export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
