@@ -1,7 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {formatChartText} from '@chart/chartText';
 import {getStitchPatternChart} from '@lessons/catalog';
 import {lessonStepReached, lessonWatched} from '@store/progressSlice';
+import {pressBackButton} from '../support/backButton';
 import {advanceTime, press, renderApp} from '../support/renderApp';
 
 async function searchFor(query) {
@@ -52,6 +54,57 @@ describe('Learn', () => {
     await renderApp();
     await searchFor('brioche');
     expect(screen.getByText('No lessons found')).toBeOnTheScreen();
+  });
+
+  test("Android's Back button closes the search", async () => {
+    await renderApp();
+    await searchFor('brioche');
+    await pressBackButton();
+    expect(screen.getByRole('button', {name: /Start here/})).toBeOnTheScreen();
+  });
+
+  test("Android's Back button returns from a search result to the search", async () => {
+    await renderApp();
+    await searchFor('Old Shale');
+    await press(/Old Shale/);
+    await pressBackButton();
+    expect(screen.getByLabelText('Search lessons')).toHaveDisplayValue('Old Shale');
+  });
+});
+
+describe('a section chip', () => {
+  function layOutCatalog() {
+    for (const [testId, height] of Object.entries({
+      'lesson-catalog': 600,
+      'section-knit': 1500,
+      'section-crochet': 1000,
+    }))
+      fireEvent(screen.getByTestId(testId), 'layout', {nativeEvent: {layout: {width: 390, height}}});
+  }
+
+  beforeEach(async () => {
+    ScrollView.prototype.scrollTo.mockClear();
+    await renderApp();
+  });
+
+  test('jumps to its section in one scroll', async () => {
+    layOutCatalog();
+    await press('Stitch Patterns');
+    expect(ScrollView.prototype.scrollTo.mock.calls).toMatchObject([[{y: 2500}]]);
+  });
+
+  test('pressed before layout jumps after it', async () => {
+    await press('Stitch Patterns');
+    layOutCatalog();
+    expect(ScrollView.prototype.scrollTo.mock.calls).toMatchObject([[{y: 2500}]]);
+  });
+
+  test('is selected when its section scrolls to the top', () => {
+    layOutCatalog();
+    fireEvent.scroll(screen.getByTestId('lesson-catalog'), {
+      nativeEvent: {contentOffset: {y: 1500}, contentSize: {height: 3100}, layoutMeasurement: {height: 600}},
+    });
+    expect(screen.getByRole('button', {name: 'Crochet'})).toBeSelected();
   });
 });
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useColumnCount} from '@components/common/useColumnCount';
 import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
 import {buildLessonList, type LessonListItem} from '@lessons/lessonList';
@@ -9,27 +9,21 @@ import type {RootNavigation} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectLanguage} from '@store/settingsSlice';
 
-interface LearnState {
+interface LessonListModel {
   items: LessonListItem[];
   columnCount: number;
-  /** null while the search field is closed. */
-  query: string | null;
-  setQuery(query: string | null): void;
-  group: StitchPatternGroup | null;
-  setGroup(group: StitchPatternGroup | null): void;
   openLesson(lessonId: LessonId): void;
   playLesson(lessonId: LessonId): void;
 }
 
-export function useLearn(): LearnState {
+/** Lists the lessons that match `query`. `group` filters only the stitch patterns. */
+export function useLessonList(query: string, group: StitchPatternGroup | null): LessonListModel {
   const navigation = useNavigation<RootNavigation>();
   const language = useAppSelector(selectLanguage);
   const columnCount = useColumnCount();
-  const [query, setQuery] = useState<string | null>(null);
-  const [group, setGroup] = useState<StitchPatternGroup | null>(null);
 
   const items = useMemo(
-    () => buildLessonList(searchLessons(query ?? '', language), query === null ? group : null, columnCount),
+    () => buildLessonList(searchLessons(query, language), group, columnCount),
     [query, language, group, columnCount],
   );
 
@@ -44,10 +38,6 @@ export function useLearn(): LearnState {
   return {
     items,
     columnCount,
-    query,
-    setQuery,
-    group,
-    setGroup,
     openLesson,
     playLesson: lessonId => navigation.navigate('Player', {source: {lessonId}}),
   };
