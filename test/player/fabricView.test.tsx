@@ -33,6 +33,12 @@ test('a pinch zooms', async () => {
   expect(app.getLastDraw().orbit.distance).toBeCloseTo(0.5);
 });
 
+test('a drag stops orbiting when a second finger lands', async () => {
+  const app = await openFabric();
+  await performGesture('orbit', {translationX: 0}, {translationX: 100, numberOfPointers: 2});
+  expect(app.getLastDraw().orbit.yaw).toBeCloseTo(0);
+});
+
 test('the fabric is redrawn in the chosen yarn and colour', async () => {
   const app = await openFabric();
   await press('Mohair', 'radio');

@@ -24,10 +24,12 @@ export function createOrbitGesture({
     Gesture.Pan()
       .withTestId('orbit')
       .runOnJS(true)
-      .maxPointers(1)
-      .onChange(({changeX, changeY}) =>
-        orbit.rotateView(-changeX * RADIANS_PER_POINT, changeY * RADIANS_PER_POINT),
-      )
+      .averageTouches(true)
+      // With maxPointers(1), iOS would ignore a second finger and keep orbiting during a pinch.
+      .onChange(({numberOfPointers, changeX, changeY}) => {
+        if (numberOfPointers > 1) orbit.panView(changeX / unit, -changeY / unit);
+        else orbit.rotateView(-changeX * RADIANS_PER_POINT, changeY * RADIANS_PER_POINT);
+      })
       .onEnd(onEnd),
     Gesture.Pinch()
       .withTestId('zoom')
@@ -36,11 +38,6 @@ export function createOrbitGesture({
         orbit.zoomView(scaleChange, (focalX - width / 2) / unit, (height / 2 - focalY) / unit),
       )
       .onEnd(onEnd),
-    Gesture.Pan()
-      .runOnJS(true)
-      .minPointers(2)
-      .averageTouches(true)
-      .onChange(({changeX, changeY}) => orbit.panView(changeX / unit, -changeY / unit)),
     Gesture.Tap().withTestId('resetView').runOnJS(true).numberOfTaps(2).maxDistance(24).onStart(onDoubleTap),
   );
 }
