@@ -1,5 +1,5 @@
 // One coordinate of every node, held by linear springs along the courses and the wales.
-import {NO_LOOP, type LoopGraph} from './loopGraph';
+import type {LoopGraph} from './loopGraph';
 
 /** Arrays are indexed by loopIndex. A course spring has weight 1. */
 export interface SpringField {
@@ -52,7 +52,7 @@ export function integrateCourses(graph: LoopGraph, field: SpringField): void {
  * pulls each value toward 0.
  */
 export function relaxCourse(
-  {courseStarts, children, firstParents, parentCounts}: LoopGraph,
+  {courseCount, courseStarts, children, parentCounts}: LoopGraph,
   {values, courseDeltas, waleDeltas, waleWeights}: SpringField,
   courseIndex: number,
   overRelaxation: number,
@@ -60,33 +60,33 @@ export function relaxCourse(
 ): void {
   const startIndex = courseStarts[courseIndex];
   const lastIndex = courseStarts[courseIndex + 1] - 1;
-  let previousTarget = 0;
+  const hasChildren = courseIndex < courseCount - 1;
+  let parentIndex = startIndex - 1;
+  let nextValue = values[startIndex];
+  // The weighted sum of the values at which a node's springs rest, starting with the spring from the previous node.
+  let sum = 0;
+  let weight = groundWeight;
   for (let loopIndex = startIndex; loopIndex <= lastIndex; loopIndex++) {
     const courseDelta = courseDeltas[loopIndex];
-    let sum = previousTarget;
-    let weight = loopIndex > startIndex ? groundWeight + 1 : groundWeight;
+    let value = nextValue;
     if (loopIndex < lastIndex) {
-      sum += values[loopIndex + 1] - courseDelta;
+      nextValue = values[loopIndex + 1];
+      sum += nextValue - courseDelta;
       weight++;
     }
-    const childIndex = children[loopIndex];
-    if (childIndex !== NO_LOOP) {
+    if (hasChildren) {
       const waleWeight = waleWeights[loopIndex];
-      sum += (values[childIndex] - waleDeltas[loopIndex]) * waleWeight;
+      sum += (values[children[loopIndex]] - waleDeltas[loopIndex]) * waleWeight;
       weight += waleWeight;
     }
-    let parentIndex = firstParents[loopIndex];
-    for (
-      let count = parentIndex === NO_LOOP ? 0 : parentCounts[loopIndex];
-      count > 0;
-      count--, parentIndex--
-    ) {
+    for (let count = courseIndex === 0 ? 0 : parentCounts[loopIndex]; count > 0; count--, parentIndex--) {
       const waleWeight = waleWeights[parentIndex];
       sum += (values[parentIndex] + waleDeltas[parentIndex]) * waleWeight;
       weight += waleWeight;
     }
-    const value = values[loopIndex] * (1 - overRelaxation) + (sum / weight) * overRelaxation;
+    value += (sum / weight - value) * overRelaxation;
     values[loopIndex] = value;
-    previousTarget = value + courseDelta;
+    sum = value + courseDelta;
+    weight = groundWeight + 1;
   }
 }

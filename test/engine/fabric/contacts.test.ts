@@ -2,7 +2,7 @@ import {sampleSpan} from '@engine/curve';
 import {completeStrand} from '@engine/fabric/fabricStrand';
 import {ContactSolver} from '@engine/fabric/finished/ContactSolver';
 import {SEGMENT_STRIDE} from '@engine/fabric/finished/segmentApproach';
-import {NO_GROUP} from '@engine/fabric/finished/spanGroups';
+import {writeSpanSegments} from '@engine/fabric/finished/spline';
 import {SplineSegments} from '@engine/fabric/finished/SplineSegments';
 import {createStrand, getControlPoints, sampleCentreline} from '@engine/strand';
 import type {Vec3} from '@engine/vec3';
@@ -24,9 +24,7 @@ function createCrossing(gap: number) {
 
 function solveCrossing(gap: number) {
   const strand = createCrossing(gap);
-  const groups = new Int32Array(strand.pointCount - 1).fill(NO_GROUP);
-  const spanGroups = {groupCount: 0, groups, isShielded: new Uint8Array(groups.length)};
-  new ContactSolver(strand.points, {min: [-10, -10, -10], max: [10, 10, 10]}).solve(spanGroups);
+  new ContactSolver(strand.points, {min: [-10, -10, -10], max: [10, 10, 10]}).solve();
   return strand;
 }
 
@@ -47,14 +45,14 @@ test('yarn that is clear does not move', () => {
   expect(solveCrossing(1.5).points).toEqual(createCrossing(1.5).points);
 });
 
-test('chords end on the spline that is drawn', () => {
+test('short segments end on the spline that is drawn', () => {
   const strand = createCrossing(1);
-  const samples = sampleSpan(getControlPoints(strand), 4, 1);
-  const chords = new Float32Array(samples.length * SEGMENT_STRIDE);
-  new SplineSegments(strand.points).writeChords(4, 0, 1 / samples.length, samples.length, chords, 0);
+  const samples = sampleSpan(getControlPoints(strand), 4, 0.01);
+  const segments = new Float32Array(samples.length * SEGMENT_STRIDE);
+  writeSpanSegments(new SplineSegments(strand.points), 4, 0, 1 / samples.length, samples.length, segments, 0);
   const errors = samples.flatMap((sample, index) =>
     sample.map((value, axis) =>
-      Math.abs(chords[index * SEGMENT_STRIDE + axis] + chords[index * SEGMENT_STRIDE + 3 + axis] - value),
+      Math.abs(segments[index * SEGMENT_STRIDE + axis] + segments[index * SEGMENT_STRIDE + 3 + axis] - value),
     ),
   );
   expect(Math.max(...errors)).toBeCloseTo(0, 4);

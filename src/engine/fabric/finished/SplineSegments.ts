@@ -1,158 +1,121 @@
-// The spline of curve.ts as short straight segments on flat arrays, kept current as control points move.
+// A whole spline as short straight segments, kept current as control points move.
 import {MAX_TANGENT_LENGTH} from '../../curve';
 import {POINT_STRIDE} from '../../types';
 import {SEGMENT_STRIDE} from './segmentApproach';
+import {writeSpanSegments, type Spline} from './spline';
 
-/** A longer span is divided. Its parameter runs fastest in the middle, so the parts are shorter on average. */
 const MAX_SEGMENT_LENGTH = 3;
-const MEAN_PART_LENGTH = 2.3;
+/** Stands in for a zero length, which would leave a chord's direction undefined. */
+const MIN_CHORD_LENGTH = 0.01;
+/** Half of a span's bulge, per unit of its length and of the turn from the previous chord to the next. */
+const HALF_BULGE_PER_TURN = 1 / 27;
 
-/** The share of a span's end point in the spline's position at t. */
-export function getEndWeight(t: number): number {
-  return t * t * (3 - 2 * t);
+/** Returns into how many equal steps of t to divide a long span. The steps in its middle are the longest. */
+function countSegments(chordLength: number): number {
+  const peakSpeed = 1.5 * chordLength - 0.5 * Math.min(chordLength, MAX_TANGENT_LENGTH);
+  return Math.ceil(peakSpeed / MAX_SEGMENT_LENGTH);
 }
 
-export class SplineSegments {
+export class SplineSegments implements Spline {
   readonly count: number;
+  readonly spanCount: number;
   /** SEGMENT_STRIDE floats per segment. */
   readonly geometry: Float32Array;
-  /** By segmentIndex. Span n runs from control point n to control point n + 1. */
+  /** By segmentIndex. */
   readonly spanIndices: Int32Array;
   /** Each span's first segmentIndex, followed by `count`. */
   readonly spanStarts: Int32Array;
+  readonly chordLengths: Float32Array;
 
-  /** Each control point's unit tangent, then the chord length of the span that it starts. */
-  private readonly tangents: Float32Array;
-
-  constructor(private readonly points: Float32Array) {
+  /** `points` must hold their distances along the yarn. */
+  constructor(readonly points: Float32Array) {
     const spanCount = points.length / POINT_STRIDE - 1;
-    const tangents = (this.tangents = new Float32Array(points.length));
-    const spanStarts = (this.spanStarts = new Int32Array(spanCount + 1));
-    this.updateTangents(0, spanCount);
+    const spanStarts = new Int32Array(spanCount + 1);
+    const chordLengths = new Float32Array(spanCount);
     let count = 0;
+    let distance = 0;
     for (let spanIndex = 0; spanIndex < spanCount; spanIndex++) {
-      const chordLength = tangents[spanIndex * POINT_STRIDE + 3];
-      count += chordLength > MAX_SEGMENT_LENGTH ? Math.ceil(chordLength / MEAN_PART_LENGTH) : 1;
+      const chordLength = points[(spanIndex + 1) * POINT_STRIDE + 3] - distance;
+      distance += chordLength;
+      count += chordLength > MAX_SEGMENT_LENGTH ? countSegments(chordLength) : 1;
+      chordLengths[spanIndex] = chordLength || MIN_CHORD_LENGTH;
       spanStarts[spanIndex + 1] = count;
     }
     this.count = count;
-    this.geometry = new Float32Array(count * SEGMENT_STRIDE);
+    this.spanCount = spanCount;
+    this.spanStarts = spanStarts;
+    this.chordLengths = chordLengths;
     this.spanIndices = new Int32Array(count);
-    this.updateGeometry(0, spanCount - 1);
+    this.geometry = new Float32Array(count * SEGMENT_STRIDE);
+    this.writeSegments(0, spanCount);
   }
 
-  getChordLength(spanIndex: number): number {
-    return this.tangents[spanIndex * POINT_STRIDE + 3];
-  }
-
-  /** Returns the distance along the yarn at parameter t of a span, as if the span were straight. */
-  getYarnDistance(spanIndex: number, t: number): number {
-    const chordLength = this.getChordLength(spanIndex);
-    const tangentTerm = Math.min(chordLength, MAX_TANGENT_LENGTH) * t * (1 - t) * (1 - 2 * t);
-    return this.points[spanIndex * POINT_STRIDE + 3] + chordLength * getEndWeight(t) + tangentTerm;
-  }
-
-  /** Writes chordCount consecutive chords of a span, from parameter startT in steps of stepT, as segments. */
-  writeChords(
-    spanIndex: number,
-    startT: number,
-    stepT: number,
-    chordCount: number,
-    target: Float32Array,
-    segmentIndex: number,
-  ): void {
-    const {points, tangents} = this;
-    const start = spanIndex * POINT_STRIDE;
-    const tangentLength = Math.min(tangents[start + 3], MAX_TANGENT_LENGTH);
-    const endOffset = (segmentIndex + chordCount) * SEGMENT_STRIDE;
-    for (let axis = 0; axis < 3; axis++) {
-      const origin = points[start + axis];
-      const chord = points[start + POINT_STRIDE + axis] - origin;
-      const linear = tangents[start + axis] * tangentLength;
-      const cubic = linear + tangents[start + POINT_STRIDE + axis] * tangentLength - 2 * chord;
-      const quadratic = chord - linear - cubic;
-      let t = startT;
-      let from = ((cubic * t + quadratic) * t + linear) * t;
-      for (let offset = segmentIndex * SEGMENT_STRIDE; offset < endOffset; offset += SEGMENT_STRIDE) {
-        t += stepT;
-        const to = ((cubic * t + quadratic) * t + linear) * t;
-        const half = (to - from) / 2;
-        target[offset + axis] = origin + from + half;
-        target[offset + 3 + axis] = half;
-        target[offset + 6] = axis === 0 ? half * half : target[offset + 6] + half * half;
-        from = to;
-      }
+  /** Follows a move of control points, for the spans from startSpan up to endSpan. */
+  update(startSpan: number, endSpan: number): void {
+    const {points, chordLengths} = this;
+    for (let spanIndex = startSpan; spanIndex < endSpan; spanIndex++) {
+      const start = spanIndex * POINT_STRIDE;
+      const end = start + POINT_STRIDE;
+      chordLengths[spanIndex] =
+        Math.hypot(
+          points[end] - points[start],
+          points[end + 1] - points[start + 1],
+          points[end + 2] - points[start + 2],
+        ) || MIN_CHORD_LENGTH;
     }
+    this.writeSegments(startSpan, endSpan);
   }
 
-  /** Follows a move of a span's two control points. Returns the range of the segments that changed. */
-  refreshSpan(spanIndex: number): [startIndex: number, endIndex: number] {
-    const spanCount = this.spanStarts.length - 1;
-    const firstIndex = Math.max(spanIndex - 2, 0);
-    const lastIndex = Math.min(spanIndex + 2, spanCount - 1);
-    this.updateTangents(Math.max(spanIndex - 1, 0), Math.min(spanIndex + 2, spanCount));
-    this.updateGeometry(firstIndex, lastIndex);
-    return [this.spanStarts[firstIndex], this.spanStarts[lastIndex + 1]];
-  }
-
-  private updateTangents(firstPointIndex: number, lastPointIndex: number): void {
-    const {points, tangents} = this;
-    const {sqrt} = Math;
-    const first = firstPointIndex * POINT_STRIDE;
-    const last = lastPointIndex * POINT_STRIDE;
-    const final = points.length - POINT_STRIDE;
+  /** A short span is its own chord, moved by half of the spline's bulge. Each control point is read once. */
+  private writeSegments(startSpan: number, endSpan: number): void {
+    const {points, chordLengths, geometry, spanIndices, spanStarts, spanCount} = this;
+    const firstSpan = Math.max(startSpan - 1, 0);
+    let segmentIndex = spanStarts[startSpan];
+    let x = points[firstSpan * POINT_STRIDE];
+    let y = points[firstSpan * POINT_STRIDE + 1];
+    let z = points[firstSpan * POINT_STRIDE + 2];
+    let length = 0;
     let directionX = 0;
     let directionY = 0;
     let directionZ = 0;
-    for (let offset = Math.max(first - POINT_STRIDE, 0); offset <= last; offset += POINT_STRIDE) {
-      const next = offset < final ? offset + POINT_STRIDE : offset;
-      const chordX = points[next] - points[offset];
-      const chordY = points[next + 1] - points[offset + 1];
-      const chordZ = points[next + 2] - points[offset + 2];
-      const chordLength = sqrt(chordX * chordX + chordY * chordY + chordZ * chordZ) || 1;
-      const sumX = directionX + chordX / chordLength;
-      const sumY = directionY + chordY / chordLength;
-      const sumZ = directionZ + chordZ / chordLength;
-      directionX = sumX - directionX;
-      directionY = sumY - directionY;
-      directionZ = sumZ - directionZ;
-      if (offset < first) continue;
-      const sumLength = sqrt(sumX * sumX + sumY * sumY + sumZ * sumZ) || 1;
-      tangents[offset] = sumX / sumLength;
-      tangents[offset + 1] = sumY / sumLength;
-      tangents[offset + 2] = sumZ / sumLength;
-      tangents[offset + 3] = chordLength;
-    }
-  }
-
-  private updateGeometry(firstSpanIndex: number, lastSpanIndex: number): void {
-    const {points, tangents, geometry, spanIndices, spanStarts} = this;
-    let segmentIndex = spanStarts[firstSpanIndex];
-    for (let spanIndex = firstSpanIndex; spanIndex <= lastSpanIndex; spanIndex++) {
-      const endIndex = spanStarts[spanIndex + 1];
-      const partCount = endIndex - segmentIndex;
-      if (partCount > 1) {
-        this.writeChords(spanIndex, 0, 1 / partCount, partCount, geometry, segmentIndex);
-        while (segmentIndex < endIndex) spanIndices[segmentIndex++] = spanIndex;
-        continue;
+    let previousX = 0;
+    let previousY = 0;
+    let previousZ = 0;
+    // (x, y, z) is the end of the span. The iterations before startSpan only load the chords' directions.
+    for (let spanIndex = firstSpan - 1; spanIndex < endSpan; spanIndex++) {
+      const nextSpan = spanIndex + 1 < spanCount ? spanIndex + 1 : spanIndex;
+      const nextEnd = (nextSpan + 1) * POINT_STRIDE;
+      const nextLength = chordLengths[nextSpan];
+      const nextX = (points[nextEnd] - x) / nextLength;
+      const nextY = (points[nextEnd + 1] - y) / nextLength;
+      const nextZ = (points[nextEnd + 2] - z) / nextLength;
+      const partCount = spanStarts[spanIndex + 1] - segmentIndex;
+      if (partCount === 1) {
+        const offset = segmentIndex * SEGMENT_STRIDE;
+        const halfLength = length / 2;
+        const bulge = length * HALF_BULGE_PER_TURN;
+        const halfX = (geometry[offset + 3] = directionX * halfLength);
+        const halfY = (geometry[offset + 4] = directionY * halfLength);
+        const halfZ = (geometry[offset + 5] = directionZ * halfLength);
+        geometry[offset] = x - halfX + (previousX - nextX) * bulge;
+        geometry[offset + 1] = y - halfY + (previousY - nextY) * bulge;
+        geometry[offset + 2] = z - halfZ + (previousZ - nextZ) * bulge;
+        geometry[offset + 6] = halfLength * halfLength;
+        spanIndices[segmentIndex++] = spanIndex;
+      } else if (partCount > 1) {
+        writeSpanSegments(this, spanIndex, 0, 1 / partCount, partCount, geometry, segmentIndex);
+        for (let count = 0; count < partCount; count++) spanIndices[segmentIndex++] = spanIndex;
       }
-      // A short span is its own chord, moved by half of the spline's bulge.
-      const start = spanIndex * POINT_STRIDE;
-      const end = start + POINT_STRIDE;
-      const offset = segmentIndex * SEGMENT_STRIDE;
-      const chordLength = tangents[start + 3];
-      const bulge = chordLength / 16;
-      const x = points[start];
-      const y = points[start + 1];
-      const z = points[start + 2];
-      const halfX = (geometry[offset + 3] = (points[end] - x) / 2);
-      const halfY = (geometry[offset + 4] = (points[end + 1] - y) / 2);
-      const halfZ = (geometry[offset + 5] = (points[end + 2] - z) / 2);
-      geometry[offset] = x + halfX + (tangents[start] - tangents[end]) * bulge;
-      geometry[offset + 1] = y + halfY + (tangents[start + 1] - tangents[end + 1]) * bulge;
-      geometry[offset + 2] = z + halfZ + (tangents[start + 2] - tangents[end + 2]) * bulge;
-      geometry[offset + 6] = (chordLength * chordLength) / 4;
-      spanIndices[segmentIndex++] = spanIndex;
+      previousX = directionX;
+      previousY = directionY;
+      previousZ = directionZ;
+      directionX = nextX;
+      directionY = nextY;
+      directionZ = nextZ;
+      length = nextLength;
+      x += nextX * nextLength;
+      y += nextY * nextLength;
+      z += nextZ * nextLength;
     }
   }
 }

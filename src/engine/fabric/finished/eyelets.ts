@@ -1,14 +1,15 @@
 // A yarn over has no parent to hold its feet, so off the needles it opens into an arch over its hole.
 import {POINT_STRIDE} from '../../types';
-import type {Vec3} from '../../vec3';
+import {addVectors, scaleVector} from '../../vec3';
 import type {LoopGraph} from '../loopGraph';
-import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from '../loopShape';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT, type Shape} from '../loopShape';
 import {FRAME_STRIDE, getLateralOffset, getNodeDistance, writeShape, type ShapeTarget} from '../nodeFrames';
 import {EYELET_DETOUR, EYELET_FEET} from './shapes';
 
 /** The detour grows as the yarn over's child comes from the first of these offsets from the neighbour to the second. */
 const DETOUR_START_OFFSET = 6;
 const DETOUR_END_OFFSET = 2;
+const DETOUR_STEP_COUNT = 8;
 
 /** How far a leg that runs outward pulls the base of the head open. */
 const HEAD_SPREAD = 0.65;
@@ -17,6 +18,16 @@ const HEAD_SPREAD = 0.65;
 const SAG = 0.7;
 const CROSSING_SAG = 2;
 const MAX_JOINED_LEAN_SINE = 0.4;
+
+function getDetouredFoot(foot: Shape, detour: number): Shape {
+  return foot.map((point, index) => addVectors(point, scaleVector(EYELET_DETOUR[index], detour)));
+}
+
+/** A yarn over's feet in yarn order, by the adjacent node's parent count - 1 and then by step of detour. */
+const ENTRY_FEET = EYELET_FEET.map(foot =>
+  Array.from({length: DETOUR_STEP_COUNT + 1}, (_, step) => getDetouredFoot(foot, step / DETOUR_STEP_COUNT)),
+);
+const EXIT_FEET = ENTRY_FEET.map(feet => feet.map(foot => [...foot].reverse()));
 
 /** Moves each foot of a yarn over behind the adjacent node, where that node is not a yarn over too. */
 export function writeEyeletFeet(
@@ -36,11 +47,6 @@ export function writeEyeletFeet(
       Math.max((DETOUR_START_OFFSET - childOffset) / (DETOUR_START_OFFSET - DETOUR_END_OFFSET), 0),
       1,
     );
-    const foot = EYELET_FEET[parentCounts[neighbourIndex] - 1].map((point, index): Vec3 => [
-      point[0] + EYELET_DETOUR[index][0] * detour,
-      point[1] + EYELET_DETOUR[index][1] * detour,
-      point[2] + EYELET_DETOUR[index][2] * detour,
-    ]);
     if (parentCounts[children[loopIndex]] === 1) {
       const headOffset =
         (startIndex + (side < 0 ? ENTRY_PORT_INDEX + 1 : EXIT_PORT_INDEX - 1)) * POINT_STRIDE;
@@ -48,15 +54,10 @@ export function writeEyeletFeet(
       target.points[headOffset] += target.frames[children[loopIndex] * FRAME_STRIDE + 3] * spread;
       target.points[headOffset + 1] += target.frames[children[loopIndex] * FRAME_STRIDE + 4] * spread;
     }
+    const feet = (side < 0 ? ENTRY_FEET : EXIT_FEET)[parentCounts[neighbourIndex] - 1];
+    const foot = feet[Math.round(detour * DETOUR_STEP_COUNT)];
     const pointIndex = side < 0 ? startIndex : startIndex + LOOP_POINT_COUNT - foot.length;
-    writeShape(
-      target,
-      pointIndex,
-      side < 0 ? foot : foot.reverse(),
-      neighbourIndex,
-      signX,
-      faces[neighbourIndex],
-    );
+    writeShape(target, pointIndex, foot, neighbourIndex, signX, faces[neighbourIndex]);
   }
 }
 

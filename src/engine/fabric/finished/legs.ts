@@ -48,13 +48,13 @@ function writePorts(
   loopIndex: number,
   startIndex: number,
   direction: number,
+  length: number,
   lean: number,
 ): void {
   const childIndex = children[loopIndex];
   const face = faces[loopIndex];
   const childFace = faces[childIndex];
   const shape = PORTS[parentCounts[childIndex] - 1][layers[loopIndex]];
-  const length = getNodeDistance(frames, loopIndex, childIndex);
   const acrossX = (frames[childIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1]) / length;
   const acrossY = (frames[loopIndex * FRAME_STRIDE] - frames[childIndex * FRAME_STRIDE]) / length;
   const width = face === 0 ? shape.width + EYELET_BOW : shape.width;
@@ -93,6 +93,6 @@ export function writeRelaxedLegs(
   bendMirroredShape(target, startIndex, endIndex, footBend, loopIndex, direction, face, footLean);
   bendMirroredShape(target, headStart, headEnd, headBend, childIndex, direction, faces[childIndex], headLean);
   if (face === 0) writeEyeletFeet(target, graph, loopIndex, startIndex, direction);
-  writePorts(target, graph, loopIndex, startIndex, direction, (footLean + headLean) / 2);
+  writePorts(target, graph, loopIndex, startIndex, direction, length, (footLean + headLean) / 2);
   if (face === 0) joinYarnOvers(target, graph, loopIndex, startIndex);
 }

@@ -1,5 +1,5 @@
 // Lays the nodes out in the plane by alternating between their rotations and their positions (Sorkine and
-// Alexa, "As-Rigid-As-Possible Surface Modeling", 2007). The iteration counts are fixed, so the cost is linear.
+// Alexa, "As-Rigid-As-Possible Surface Modeling", 2007). The iteration counts are bounded, so the cost is linear.
 import {fitIsotonic} from '../isotonicRegression';
 import {getCourseDirection} from '../loopGraph';
 import {alignCourses, integrateCourses, relaxCourse} from '../springField';
@@ -7,7 +7,12 @@ import {estimateRotations, fitRotations} from './rotations';
 import type {StitchMesh} from './stitchMesh';
 import {getMinHeight, getMinRise} from './waleGauge';
 
-const ROUND_COUNT = 3;
+/** A small piece is seen close up, so it gets more rounds: as many as visit this number of nodes in all. */
+const ROUND_NODE_BUDGET = 10_000;
+const MIN_ROUND_COUNT = 2;
+const MAX_ROUND_COUNT = 8;
+/** Relaxation ends early once the sines of the rotations change by less than this on average. */
+const SINE_TOLERANCE = 0.003;
 const SWEEPS_PER_ROUND = 3;
 const OVER_RELAXATION = 1.55;
 
@@ -24,7 +29,7 @@ const GAP_PER_SLOPE = 0.6;
 const GAP_PER_BEND = 1.6;
 
 /** How far a node may lie below its neighbour, across the course. A crossing sinker allows less. */
-const MAX_STAGGER = 1.1;
+const MAX_STAGGER = 0.75;
 const MAX_CROSSING_STAGGER = 0.6;
 
 /** Rotates the wale springs and makes them tall enough for `leans`. Returns the steepest lean at each node. */
@@ -136,25 +141,40 @@ function separateCourses(mesh: StitchMesh): void {
   }
 }
 
+function relaxPositions(mesh: StitchMesh, minOffsets: Float32Array): void {
+  const {graph, x, y} = mesh;
+  for (let visitIndex = 0; visitIndex < SWEEPS_PER_ROUND * graph.courseCount; visitIndex++) {
+    const courseIndex = visitIndex % graph.courseCount;
+    relaxCourse(graph, x, courseIndex, OVER_RELAXATION, 0);
+    relaxCourse(graph, y, courseIndex, OVER_RELAXATION, 0);
+    spreadCourse(mesh, courseIndex, minOffsets);
+  }
+}
+
+/** Fits the rotations to the positions. Returns the mean change of their sines. */
+function updateRotations(mesh: StitchMesh): number {
+  const {sines} = mesh;
+  const previousSines = sines.slice();
+  fitRotations(mesh);
+  return sines.reduce((sum, sine, index) => sum + Math.abs(sine - previousSines[index]), 0) / sines.length;
+}
+
 /** Sets the x, y and rotation of every node. */
 export function relaxMesh(mesh: StitchMesh): void {
   const {graph, waleGauge, x, y} = mesh;
   estimateRotations(mesh);
-  let minOffsets = setSprings(mesh, waleGauge.leans);
+  const firstMinOffsets = setSprings(mesh, waleGauge.leans);
   integrateCourses(graph, x);
   integrateCourses(graph, y);
-  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
-    if (roundIndex > 0) {
-      fitRotations(mesh);
-      minOffsets = setSprings(mesh, measureLeans(mesh));
-      alignCourses(graph, y);
-    }
-    for (let visitIndex = 0; visitIndex < SWEEPS_PER_ROUND * graph.courseCount; visitIndex++) {
-      const courseIndex = visitIndex % graph.courseCount;
-      relaxCourse(graph, x, courseIndex, OVER_RELAXATION, 0);
-      relaxCourse(graph, y, courseIndex, OVER_RELAXATION, 0);
-      spreadCourse(mesh, courseIndex, minOffsets);
-    }
+  relaxPositions(mesh, firstMinOffsets);
+
+  const affordableCount = Math.floor(ROUND_NODE_BUDGET / graph.loopCount);
+  const roundCount = Math.min(Math.max(affordableCount, MIN_ROUND_COUNT), MAX_ROUND_COUNT);
+  for (let roundIndex = 1; roundIndex < roundCount; roundIndex++) {
+    if (updateRotations(mesh) < SINE_TOLERANCE) break;
+    const minOffsets = setSprings(mesh, measureLeans(mesh));
+    alignCourses(graph, y);
+    relaxPositions(mesh, minOffsets);
   }
   separateCourses(mesh);
 }

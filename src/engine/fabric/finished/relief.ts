@@ -27,10 +27,13 @@ export interface Relief {
   /** The rate of change of z along the course in yarn order, and up the wale. */
   courseSlopes: Float32Array;
   waleSlopes: Float32Array;
+  /** How far a loop's legs run behind the face of its own node, and behind that of its child's. */
+  footDives: Float32Array;
+  headDives: Float32Array;
 }
 
 /** Returns z at the top of a loop's legs less z at their bottom, when its two nodes have equal depth. */
-export function getLegClimb({children, faces, layers, parentCounts}: LoopGraph, loopIndex: number): number {
+function getLegClimb({children, faces, layers, parentCounts}: LoopGraph, loopIndex: number): number {
   const childIndex = children[loopIndex];
   const top = RELAXED_HEADS[parentCounts[childIndex] - 1][layers[loopIndex]][0];
   const bottom = RELAXED_FEET[parentCounts[loopIndex]][2];
@@ -84,13 +87,21 @@ function solveDepths(graph: LoopGraph): Float32Array {
 }
 
 export function computeRelief(graph: LoopGraph): Relief {
-  const {loopCount, courseIndices, children, firstParents, parentCounts} = graph;
+  const {loopCount, courseIndices, children, faces, firstParents, parentCounts} = graph;
   const z = solveDepths(graph);
   const courseSlopes = new Float32Array(loopCount);
   const waleSlopes = new Float32Array(loopCount);
+  const footDives = new Float32Array(loopCount);
+  const headDives = new Float32Array(loopCount);
   for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) {
     const childIndex = children[loopIndex];
     const parentIndex = firstParents[loopIndex];
+    if (childIndex !== NO_LOOP) {
+      const climb = z[childIndex] - z[loopIndex] + getLegClimb(graph, loopIndex);
+      // The leg of a decrease reaches its layer by its port, so it dives twice as steeply.
+      footDives[loopIndex] = -climb * faces[loopIndex] * (parentCounts[childIndex] > 1 ? 2 : 1);
+      headDives[loopIndex] = climb * faces[childIndex];
+    }
     // The layers of a decrease are parallel to the xy plane, so neither it nor its parents tilt.
     if (parentCounts[loopIndex] !== 1 || parentCounts[childIndex] > 1) continue;
     if (courseIndices[loopIndex - 1] === courseIndices[loopIndex + 1]) {
@@ -100,5 +111,5 @@ export function computeRelief(graph: LoopGraph): Relief {
       waleSlopes[loopIndex] = (z[childIndex] - z[parentIndex]) * SLOPE_PER_DEPTH;
     }
   }
-  return {z, courseSlopes, waleSlopes};
+  return {z, courseSlopes, waleSlopes, footDives, headDives};
 }

@@ -15,10 +15,6 @@ export interface Approach {
   z: number;
 }
 
-function clampParameter(t: number): number {
-  return t > 1 ? 1 : t < -1 ? -1 : t;
-}
-
 /** Returns whether two segments come within maxDistance, and if so writes where to `result`. */
 export function findApproach(
   geometry: Float32Array,
@@ -43,11 +39,15 @@ export function findApproach(
   const product = firstX * secondX + firstY * secondY + firstZ * secondZ;
   const firstOffset = firstX * offsetX + firstY * offsetY + firstZ * offsetZ;
   const secondOffset = secondX * offsetX + secondY * offsetY + secondZ * offsetZ;
-  const lineT =
+  // Each parameter is fitted to the other and clamped in turn. A call per clamp would cost as much as the rest.
+  let firstT =
     (product * secondOffset - firstOffset * secondSquared) /
     (firstSquared * secondSquared - product * product);
-  const secondT = clampParameter((product * clampParameter(lineT) + secondOffset) / secondSquared);
-  const firstT = clampParameter((product * secondT - firstOffset) / firstSquared);
+  firstT = firstT > 1 ? 1 : firstT < -1 ? -1 : firstT;
+  let secondT = (product * firstT + secondOffset) / secondSquared;
+  secondT = secondT > 1 ? 1 : secondT < -1 ? -1 : secondT;
+  firstT = (product * secondT - firstOffset) / firstSquared;
+  firstT = firstT > 1 ? 1 : firstT < -1 ? -1 : firstT;
   const x = offsetX + firstX * firstT - secondX * secondT;
   const y = offsetY + firstY * firstT - secondY * secondT;
   const z = offsetZ + firstZ * firstT - secondZ * secondT;

@@ -1,7 +1,7 @@
 // Where a loop's child lies relative to the loop's own node: its rise along the wale and its lean across it.
 import {getCourseDirection, isBesideCrossing, type LoopGraph} from '../loopGraph';
 import {MIN_STITCH_WIDTH} from './courseGauge';
-import {getLegClimb, type Relief} from './relief';
+import type {Relief} from './relief';
 
 export const STITCH_HEIGHT = 4.7;
 /** Of a loop whose two nodes have opposite faces, as in garter stitch. */
@@ -80,7 +80,7 @@ export function getMinHeight(
   );
 }
 
-function measureLoop(graph: LoopGraph, {z}: Relief, gauge: WaleGauge, loopIndex: number): void {
+function measureLoop(graph: LoopGraph, relief: Relief, gauge: WaleGauge, loopIndex: number): void {
   const {courseIndices, children, faces, firstParents, layers, parentCounts} = graph;
   const childIndex = children[loopIndex];
   const face = faces[loopIndex];
@@ -91,9 +91,7 @@ function measureLoop(graph: LoopGraph, {z}: Relief, gauge: WaleGauge, loopIndex:
   const height = face === 0 ? EYELET_HEIGHT : isRidge ? RIDGE_HEIGHT : STITCH_HEIGHT;
   gauge.rises[loopIndex] = height + crossingCount * CROSSING_RISE + (headCount > 1 ? DECREASE_RISE : 0);
 
-  const climb = z[childIndex] - z[loopIndex] + getLegClimb(graph, loopIndex);
-  // The leg of a decrease reaches its layer by its port, so it dives twice as steeply.
-  const dive = Math.max(-climb * face * (headCount > 1 ? 2 : 1), climb * faces[childIndex], 0);
+  const dive = Math.max(relief.footDives[loopIndex], relief.headDives[loopIndex], 0);
   gauge.minRises[loopIndex] =
     (face === 0 ? MIN_EYELET_HEIGHT : isRidge ? MIN_RIDGE_HEIGHT : MIN_STITCH_HEIGHT) +
     (headCount + (parentCounts[loopIndex] || 1) - 2) * MIN_RISE_PER_LAYER +
