@@ -1,6 +1,7 @@
 import {getDistance} from '@engine/vec3';
 
 import {countLegCrossings, getLoopCurve, readCastOn} from '../support/yarn/castOnReading';
+import {getLessonFrame, getRoleCurves} from '../support/yarn/knittingReading';
 import {getLinkStrength, readStitch} from '../support/yarn/stitchReading';
 
 describe.each([
@@ -45,15 +46,21 @@ describe.each([
 describe('knitted-cast-on edge', () => {
   const {points, loopsByNeedle} = readCastOn('knitted-cast-on');
   const curves = loopsByNeedle[0].map(({headIndex}) => getLoopCurve(points, headIndex, 28, 20));
-  // readStitch expects a parent from a turned row, which runs against its child. This work is never turned.
-  const parents = curves.map(curve => ({
-    points: [...curve.points].reverse(),
-    headIndex: curve.points.length - 1 - curve.headIndex,
-  }));
+  // readStitch expects a parent that runs clockwise, as the turned loops do. The slip knot runs the other way.
+  const [slipKnot, ...turnedLoops] = curves;
+  const parents = [
+    {points: [...slipKnot.points].reverse(), headIndex: slipKnot.points.length - 1 - slipKnot.headIndex},
+    ...turnedLoops,
+  ];
 
   it('knits each loop through the one before it', () => {
     const readings = curves.slice(1).map((curve, index) => readStitch(curve, [parents[index]]));
     expect(readings).toEqual(Array(4).fill('knit 0'));
+  });
+
+  it('turns each new loop, so that the leg toward the ball lies in front', () => {
+    const sides = loopsByNeedle[0].slice(1).map(({exitIndex}) => Math.sign(points[exitIndex][2]));
+    expect(sides).toEqual([1, 1, 1, 1]);
   });
 
   it('links no loop to the one two before it', () => {
@@ -87,5 +94,18 @@ describe('long-tail-cast-on edge', () => {
   it('shows the heads of the thumb loops as bumps once the needle is turned', () => {
     const headDepths = thumbLoops.map(loop => loop.points[loop.headIndex][2]);
     expect(Math.min(...headDepths)).toBeGreaterThan(1);
+  });
+});
+
+describe('long-tail-cast-on colours', () => {
+  it('shows no old loop before the needle approaches the thumb loop', () => {
+    expect(getRoleCurves(getLessonFrame('long-tail-cast-on', 'openSlingshot'), 'oldLoop')).toEqual([]);
+  });
+
+  it('shows only the closed thumb loop as the old loop, and not the rest of the tail', () => {
+    const curves = getRoleCurves(getLessonFrame('long-tail-cast-on', 'tightenStitch'), 'oldLoop');
+    const points = curves.flatMap(curve => curve.points);
+    expect(curves).toHaveLength(1);
+    expect(Math.max(...points.map(point => getDistance(point, points[0])))).toBeLessThan(12);
   });
 });

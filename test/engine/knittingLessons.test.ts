@@ -82,6 +82,10 @@ it.each([
   expect(readNeedles(getLessonFrame('slip-stitch', stepId)).right[0]).toBe(expected);
 });
 
+it('slip-stitch keeps all three slipped stitches coloured', () => {
+  expect(getRoleCurves(getLessonFrame('slip-stitch', 'repeat'), 'oldLoop')).toHaveLength(3);
+});
+
 it('kfb leaves the old loop as a bar in front of the second new loop only', () => {
   const frame = getLessonFrame('kfb', 'drop');
   const [{points: newPoints}] = getRoleCurves(frame, 'newLoop');

@@ -68,7 +68,13 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
       {id: 'yarnForward', view: TIPS_VIEW},
       {id: 'over', view: TIPS_VIEW},
       {id: 'secure', view: {...DROP_VIEW, x: 6, radius: 23}, stitchCount: 2},
-      {id: 'repeat', view: {...FABRIC_VIEW, x: 19, radius: 28}, stitchCount: 2, endsInColour: true},
+      {
+        id: 'repeat',
+        view: FABRIC_VIEW,
+        endView: {...FABRIC_VIEW, x: 21, y: 2, radius: 27},
+        stitchCount: 2,
+        endsInColour: true,
+      },
     ],
   },
   k2tog: {

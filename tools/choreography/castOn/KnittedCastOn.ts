@@ -5,7 +5,17 @@ import {addVectors, normalizeVector, scaleVector, transformVector, type Vec3} fr
 
 import {ClipBuilder, type ControlChanges} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
-import {aimTool} from '../poses';
+import type {Pin} from '../../solver/Simulation';
+import {
+  catchWrap,
+  EXIT_LEG_LENGTH,
+  listSections,
+  LOOP_PARTS,
+  WRAP_RADIUS,
+  type LoopSections,
+  type Wrap,
+} from '../knitting/newLoop';
+import {aimTool, convertToPosition, type Position} from '../poses';
 import {
   CHAIN_ROOT,
   KNOT_COLLAR,
@@ -17,23 +27,14 @@ import {
   TRANSFER_CENTRE,
   TRANSFER_LOOP,
 } from './knittedShapes';
-import {
-  catchWrap,
-  HEAD,
-  HEAD_RADIUS,
-  LOOP_PARTS,
-  NEEDLE_LENGTH,
-  type LoopSections,
-  type LoopShape,
-  type Wrap,
-} from './needleLoop';
+import {HEAD, NEEDLE_LENGTH, reverseLoopShape, type LoopShape} from './needleLoop';
 import {checkRestShapes, REST_FORCE} from './restShape';
 import {tieSlipKnot, type SlipKnot} from './slipKnot';
 
 type KnittedControls = {
   left: ToolPose;
   right: ToolPose;
-  feed: {x: number; y: number; z: number};
+  feed: Position;
   wrap: Wrap;
   view: Record<keyof View, number>;
 };
@@ -47,7 +48,7 @@ const REST_FEED_DIRECTION: Vec3 = [1, -0.75, -0.45];
 const INSERTION_YAW = 0.95;
 const INSERTION_PITCH = -0.33;
 /** Under the right needle, far enough from the left one for the wrap to be seen. */
-const WRAP_START: Vec3 = [9.5, -HEAD_RADIUS, 0];
+const WRAP_START: Vec3 = [9.5, -WRAP_RADIUS, 0];
 const REST_VIEW = {y: -4, z: 0, radius: 20, yaw: 0, pitch: 0.2};
 const WORKING_VIEW = {...REST_VIEW, radius: 27, pitch: 0.6};
 
@@ -62,6 +63,8 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   private workingYarn: Section;
   /** The index of the loop that the right needle works into. */
   private parentIndex = 0;
+  /** Keeps the end of the new loop behind its parent while the loop is stretched and turned. */
+  private rootPin: Pin | null = null;
 
   /** Records the steps that tie the slip knot. */
   constructor() {
@@ -74,7 +77,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
         left: {x: -20, y: 10, z: 0, yaw: Math.PI, pitch: 0, roll: 0, opacity: 1},
         right: {x: 45, y: 12, z: 20, yaw: 0.4, pitch: 0, roll: 0, opacity: 0},
         feed: {x: 0, y: 0, z: 0},
-        wrap: {distance: 0, radius: HEAD_RADIUS, angle: 0},
+        wrap: {distance: 0, radius: WRAP_RADIUS, angle: 0},
         view: {x: 0, ...REST_VIEW},
       },
     );
@@ -97,12 +100,12 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     const {yarn, knot} = this;
     const {feed} = this.controls;
     const head = yarn.splitSection(knot.loop, HEAD[0]);
-    this.loops.push({entryLeg: knot.loop, head, exitLeg: yarn.splitSection(head, HEAD[HEAD.length - 1])});
+    this.loops.push({entryLeg: knot.loop, head, exitLeg: yarn.splitSection(head, HEAD.at(-1)!)});
     this.setLoopRole(0, 'oldLoop');
-    this.shapeLoop(0, REST_LOOP);
+    this.hangLoop(0, REST_LOOP);
     yarn.shapeSection(knot.collar, KNOT_COLLAR, {force: REST_FORCE});
     yarn.shapeSection(knot.tail, [[-18, -27, 2], [-16.5, -19, 3], [-13.5, -12.5, 4], KNOT_COLLAR[0]]);
-    const root = KNOT_ROOT.exit[KNOT_ROOT.exit.length - 1];
+    const root = KNOT_ROOT.exit.at(-1)!;
     yarn.shapeSection(this.workingYarn, [root, this.getFeedPoint(REST_FEED_DIRECTION)]);
     this.moveControls(this.getRestChanges(), {durationMs: 1800});
     yarn.setTaut(this.workingYarn);
@@ -112,9 +115,10 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
 
   insertNeedle(): void {
     this.loops.forEach((_, index) => this.setLoopRole(index, index === this.parentIndex ? 'oldLoop' : null));
-    this.shapeLoop(this.parentIndex, OPEN_LOOP);
-    this.moveControls({right: this.getInsertedPose(-3)});
-    this.moveControls({right: this.getInsertedPose(19), view: this.selectView({pitch: 0.6})});
+    this.moveControls([{right: this.getInsertedPose(-4)}, {right: this.getInsertedPose(0)}]);
+    this.hangLoop(this.parentIndex, OPEN_LOOP);
+    this.moveControls({right: this.getInsertedPose(7)}, {durationMs: 450});
+    this.moveControls({right: this.getInsertedPose(21), view: this.selectView({pitch: 0.6})});
   }
 
   /** Carries the working yarn under the right needle's tip, up its left side and over it. */
@@ -126,7 +130,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
       {
         ...this.getFeedChange([0.5, 0.15, -1]),
         left: {opacity: 0.45},
-        view: this.selectView({pitch: 0.9, yaw: -0.2}),
+        view: this.selectView({pitch: 1, yaw: -0.2}),
       },
       {durationMs: 700},
     );
@@ -134,11 +138,11 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
       [
         {
           ...this.getFeedChange([-0.35, 0.15, -1]),
-          wrap: {distance: 8, radius: HEAD_RADIUS, angle: 1.3},
+          wrap: {distance: 8, radius: WRAP_RADIUS, angle: 1.3},
         },
         {
           ...this.getFeedChange([-1, 0, -0.2]),
-          view: this.selectView({pitch: 1.05, z: -4}),
+          view: this.selectView({pitch: 1.25, z: -4}),
         },
         this.getFeedChange([-0.4, 1, -0.2]),
         this.getFeedChange([0.6, 0.8, -0.35]),
@@ -156,6 +160,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     const {workingYarn, ...loop} = catchWrap(yarn, this.workingYarn, tools.right.matrix, controls.wrap);
     this.workingYarn = workingYarn;
     this.loops.push(loop);
+    yarn.setLength(loop.exitLeg, EXIT_LEG_LENGTH);
     this.moveControls({
       right: this.getInsertedPose(6),
       wrap: {distance: 2.8, radius: 2.2, angle: 1.5},
@@ -168,46 +173,63 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     this.moveControls({
       right: aimTool(this.getScenePoint([3, -7.5, 8.5]), 7, {yaw: 0.35, pitch: -0.15}),
       left: {opacity: 1},
-      wrap: {distance: 7, radius: HEAD_RADIUS},
+      wrap: {distance: 7, radius: WRAP_RADIUS},
     });
   }
 
-  /** Lengthens the new loop and carries it round to the left needle's tip. */
   stretchLoop(): void {
     const loopIndex = this.parentIndex + 1;
     const {exitLeg} = this.loops[loopIndex];
-    const root = getLoopPoint(loopIndex, CHAIN_ROOT.exit[CHAIN_ROOT.exit.length - 1]);
-    const pin = this.yarn.addPin(exitLeg, exitLeg.getPoint(1), () => root);
+    const root = getLoopPoint(loopIndex, CHAIN_ROOT.exit.at(-1)!);
+    this.rootPin = this.yarn.addPin(exitLeg, exitLeg.getPoint(1), () => root);
     this.yarn.setTaut(exitLeg);
-    this.shapeLoop(this.parentIndex, REST_LOOP);
-    this.moveControls({
-      ...this.getFeedChange(REST_FEED_DIRECTION),
-      right: aimTool(this.getScenePoint([14, -3, 6]), 6, {yaw: 0.1, pitch: 0}),
-      left: {x: this.getScenePoint([TIP_OVERHANG - 3, 0, 0])[0]},
-      wrap: {distance: 6, angle: 0.7},
-      view: {x: this.getScenePoint([4, 0, 0])[0]},
-    });
-    this.yarn.removePin(pin);
-    this.shapeLoop(loopIndex, TRANSFER_LOOP, ['entryLeg', 'exitLeg']);
-    this.moveControls({
-      right: aimTool(getLoopPoint(loopIndex, TRANSFER_CENTRE), 6, {yaw: 0, pitch: 0}),
-      wrap: {angle: 0},
-      view: this.selectView({yaw: -0.4, y: -2}),
-    });
+    this.moveControls(
+      {
+        ...this.getFeedChange(REST_FEED_DIRECTION),
+        right: aimTool(this.getScenePoint([14, -1, 6]), 7, {yaw: 0.1, pitch: 0}),
+        left: {x: this.getScenePoint([TIP_OVERHANG - 2.5, 0, 0])[0]},
+        wrap: {angle: 0.5},
+        view: {x: this.getScenePoint([4, 0, 0])[0]},
+      },
+      {durationMs: 1200},
+    );
+  }
+
+  /** Turns the right needle's tip away from the knitter, so that the new loop faces the left needle's tip. */
+  turnLoop(): void {
+    const loopIndex = this.parentIndex + 1;
+    this.moveControls(
+      {
+        right: aimTool(this.getScenePoint([13, 3, 3]), 7, {yaw: 1.3, pitch: -0.1}),
+        wrap: {angle: -0.4},
+        view: this.selectView({yaw: -0.25, y: -2}),
+      },
+      {durationMs: 1100},
+    );
+    this.yarn.removePin(this.rootPin!);
+    this.shapeLoop(loopIndex, TRANSFER_LOOP);
+    this.moveControls(
+      {
+        right: this.getTransferPose(12),
+        view: this.selectView({yaw: -0.5, pitch: 0.27}),
+      },
+      {durationMs: 750, minSampleCount: 48},
+    );
+    checkRestShapes(this, this.loops[loopIndex]);
   }
 
   enterLoop(): void {
     this.moveControls(
-      {left: {x: this.getScenePoint([STITCH_SPACING + TIP_OVERHANG + 2, 0, 0])[0]}},
+      {left: {x: this.getScenePoint([STITCH_SPACING + TIP_OVERHANG + 7, 0, 0])[0]}},
       {durationMs: 1100},
     );
   }
 
   /** Withdraws the right needle and closes the new loop round the left one. */
   tightenLoop(): void {
-    this.yarn.holdSection(this.loops[this.parentIndex + 1].head);
-    this.moveControls({right: {x: this.controls.right.x + 10}});
-    this.shapeLoop(++this.parentIndex, REST_LOOP);
+    this.moveControls({right: this.getTransferPose(-6)});
+    this.hangLoop(this.parentIndex, REST_LOOP);
+    this.hangLoop(++this.parentIndex, REST_LOOP);
     this.moveControls(this.getRestChanges(), {durationMs: 1100});
     this.loops.slice(-2).forEach(loop => checkRestShapes(this, loop));
   }
@@ -226,12 +248,17 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
     return this.speed < WORKING_SPEED ? view : WORKING_VIEW;
   }
 
+  /** Maps a point from the parent loop's frame to the scene. */
   private getScenePoint(point: Vec3): Vec3 {
     return getLoopPoint(this.parentIndex, point);
   }
 
   private getInsertedPose(depth: number): Partial<ToolPose> {
     return aimTool(this.getScenePoint(OPENING_CENTRE), depth, {yaw: INSERTION_YAW, pitch: INSERTION_PITCH});
+  }
+
+  private getTransferPose(depth: number): Partial<ToolPose> {
+    return aimTool(getLoopPoint(this.parentIndex + 1, TRANSFER_CENTRE), depth, {yaw: 1.75, pitch: 0});
   }
 
   private getFeedPoint(direction: Vec3): Vec3 {
@@ -241,8 +268,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   }
 
   private getFeedChange(direction: Vec3): Changes {
-    const [x, y, z] = this.getFeedPoint(direction);
-    return {feed: {x, y, z}};
+    return {feed: convertToPosition(this.getFeedPoint(direction))};
   }
 
   private getRestChanges(): Changes {
@@ -256,14 +282,15 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   }
 
   private setLoopRole(loopIndex: number, role: YarnRole | null): void {
-    LOOP_PARTS.forEach(part => this.yarn.setRole(this.loops[loopIndex][part], role));
+    listSections(this.loops[loopIndex]).forEach(section => this.yarn.setRole(section, role));
   }
 
-  private shapeLoop(
-    loopIndex: number,
-    shape: LoopShape,
-    parts: readonly (keyof LoopShape)[] = LOOP_PARTS,
-  ): void {
+  /** Each loop after the slip knot has been turned, so its yarn runs through `shape` in reverse. */
+  private hangLoop(loopIndex: number, shape: LoopShape): void {
+    this.shapeLoop(loopIndex, loopIndex === 0 ? shape : reverseLoopShape(shape));
+  }
+
+  private shapeLoop(loopIndex: number, shape: LoopShape): void {
     const {entry, exit} = loopIndex === 0 ? KNOT_ROOT : CHAIN_ROOT;
     const parentExit = loopIndex === 0 ? [] : (loopIndex === 1 ? KNOT_ROOT : CHAIN_ROOT).exit.slice(-1);
     const paths: LoopShape = {
@@ -271,7 +298,7 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
       head: shape.head,
       exitLeg: [...shape.exitLeg, ...exit],
     };
-    for (const part of parts) {
+    for (const part of LOOP_PARTS) {
       const path = paths[part].map(point => getLoopPoint(loopIndex, point));
       this.yarn.shapeSection(this.loops[loopIndex][part], path, {force: REST_FORCE});
     }

@@ -1,22 +1,31 @@
-import {addVectors, getDistance, type Vec3} from '@engine/vec3';
+import {addVectors, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
-import {NODE, REST_COLLAR, REST_LOOP, STITCH_SPACING} from './longTailShapes';
-import {catchWrap, getWrapPoint, HEAD_RADIUS, LOOP_PARTS, type LoopSections} from './needleLoop';
+import {
+  catchWrap,
+  EXIT_LEG_LENGTH,
+  listSections,
+  LOOP_PARTS,
+  WRAP_RADIUS,
+  type LoopSections,
+} from '../knitting/newLoop';
+import {REST_COLLAR, REST_LOOP, SLACK_COLLAR, STITCH_SPACING} from './longTailShapes';
 import {getNeedleTransform, PinnedArc} from './PinnedArc';
 import {checkRestShapes} from './restShape';
 import {COLLAR_VIEW, getNeedlePose, getScenePoint, SPREAD_THUMB, STITCH_VIEW} from './slingshotPoses';
-import {THUMB_ARC, REST_NEEDLE_POSE, SlingshotStage, TIP_OVERHANG} from './SlingshotStage';
+import {REST_NEEDLE_POSE, SlingshotStage, THUMB_ARC, TIP_OVERHANG} from './SlingshotStage';
 import {TIGHT_KNOT} from './slipKnotShapes';
 
-const LOOSE_COLLAR_LENGTH = 52;
-/** The collar starts where the tail comes this close to the new loop. */
-const COLLAR_START_DISTANCE = 7;
+const HALF_CLOSED_COLLAR_LENGTH = 52;
+/** Where the needle lifts the thumb's loop, and where that loop starts, in the hand's coordinates. */
+const LIFT_POINT: Vec3 = [-24, 19, 23];
+const COLLAR_START: Vec3 = [-18, 23, 19];
 
 /** The movements of one stitch of the long-tail cast-on, in order. */
 export class LongTailCastOn extends SlingshotStage {
   private readonly loops: LoopSections[] = [];
+  /** Each is a thumb loop, which closes round the legs of its stitch. */
   private readonly collars: Section[] = [];
   private readonly tailWrap = new PinnedArc(
     this.yarn,
@@ -28,6 +37,10 @@ export class LongTailCastOn extends SlingshotStage {
   /** Takes the tip under the strand on the near side of the thumb and up through the thumb's loop. */
   enterThumbLoop(): void {
     this.clearRoles();
+    const collar = this.yarn.splitSection(this.tail, getScenePoint(COLLAR_START));
+    this.collars.push(collar);
+    this.yarn.setRole(collar, 'oldLoop');
+    // Only the first stitch ends in COLLAR_VIEW.
     if (this.loops.length === 1) this.moveControls({view: STITCH_VIEW}, {durationMs: 1000});
     this.moveControls([
       {needle: getNeedlePose([-24, 16, 30], 5, 28)},
@@ -37,10 +50,10 @@ export class LongTailCastOn extends SlingshotStage {
         tailArc: {distance: 2.5, radius: 2.2, startAngle: -1.6, endAngle: 0},
       },
     ]);
-    this.tailWrap.attachYarn(this.tail, getScenePoint([-24, 19, 23]));
+    this.tailWrap.attachYarn(collar, getScenePoint(LIFT_POINT));
     this.moveControls([
       {needle: getNeedlePose([-22, 26, 28], 35, 20), tailArc: {distance: 5, radius: 2.8}},
-      {needle: getNeedlePose([-24, 32, 35], 36, 0), tailArc: {distance: 13, radius: HEAD_RADIUS}},
+      {needle: getNeedlePose([-24, 32, 35], 36, 0), tailArc: {distance: 13, radius: WRAP_RADIUS}},
     ]);
   }
 
@@ -58,6 +71,7 @@ export class LongTailCastOn extends SlingshotStage {
     const {workingYarn, ...loop} = catchWrap(yarn, this.workingYarn, this.tools.needle.matrix, controls.wrap);
     this.workingYarn = workingYarn;
     this.loops.push(loop);
+    yarn.setLength(loop.exitLeg, EXIT_LEG_LENGTH);
   }
 
   /** Brings the caught strand back through the thumb's loop and seats it beside the previous stitch. */
@@ -81,7 +95,7 @@ export class LongTailCastOn extends SlingshotStage {
     this.tailWrap.releaseYarn();
     this.moveControls({
       needle: REST_NEEDLE_POSE,
-      wrap: {distance: TIP_OVERHANG - STITCH_SPACING, radius: HEAD_RADIUS},
+      wrap: {distance: TIP_OVERHANG - STITCH_SPACING, radius: WRAP_RADIUS},
     });
     const loop = this.loops.at(-1)!;
     const previousEnd =
@@ -95,13 +109,8 @@ export class LongTailCastOn extends SlingshotStage {
 
   /** Bends the thumb until its loop slips off. */
   releaseThumb(): void {
-    const {yarn, tail} = this;
-    const node = this.getEdgePoint(this.getStitchPoint(NODE));
-    const collar = yarn.splitSection(
-      tail,
-      tail.getPoints().find(point => getDistance(point, node) < COLLAR_START_DISTANCE)!,
-    );
-    this.collars.push(collar);
+    const {yarn} = this;
+    const collar = this.collars.at(-1)!;
     this.tailPin = yarn.addPin(collar, collar.getPoint(0), () =>
       this.getEdgePoint(this.getStitchPoint(REST_COLLAR[0])),
     );
@@ -110,8 +119,14 @@ export class LongTailCastOn extends SlingshotStage {
       {durationMs: 1300},
     );
     this.thumbWrap.releaseYarn();
-    yarn.holdSection(collar, {matrix: this.tools.needle.matrix});
-    this.moveControls({hand: {thumbSpread: 0.9, thumbLift: 0.15, thumbCurl: 0.4}});
+    this.shapeCollar(SLACK_COLLAR);
+    this.moveControls(
+      {
+        hand: {thumbSpread: 0.9, thumbLift: 0.15, thumbCurl: 0.4},
+        view: this.loops.length === 1 ? COLLAR_VIEW : {},
+      },
+      {durationMs: 1100, minSampleCount: 60},
+    );
   }
 
   /** Hooks the thumb under the tail again and spreads it, which closes the collar. */
@@ -120,20 +135,17 @@ export class LongTailCastOn extends SlingshotStage {
     const collar = this.collars.at(-1)!;
     this.moveControls({
       needle: getNeedlePose([-43, 48, 30], 15, 15, 20),
-      view: this.loops.length === 1 ? COLLAR_VIEW : {},
       hand: {thumbSpread: 0.55, thumbLift: 0.2, thumbCurl: 0.2},
       thumbArc: {distance: 5, startAngle: -1.9, endAngle: -1},
     });
     this.thumbWrap.attachYarn(this.tail);
-    yarn.setLength(collar, LOOSE_COLLAR_LENGTH);
+    yarn.setLength(collar, HALF_CLOSED_COLLAR_LENGTH);
     this.moveControls({
       hand: {thumbSpread: 0.7, thumbLift: 0.7},
       thumbArc: {distance: 3, startAngle: -1.5, endAngle: 0.2},
     });
     yarn.removePin(this.tailPin!);
-    const previousEnd =
-      this.loops.length === 1 ? TIGHT_KNOT.collar[0] : this.getStitchPoint(REST_COLLAR[0], 1);
-    this.shapeEdge(collar, [...REST_COLLAR.map(point => this.getStitchPoint(point)), previousEnd]);
+    this.shapeCollar(REST_COLLAR);
     this.moveControls({
       needle: REST_NEEDLE_POSE,
       hand: SPREAD_THUMB,
@@ -149,12 +161,20 @@ export class LongTailCastOn extends SlingshotStage {
   }
 
   private clearRoles(): void {
-    const sections = [...this.collars, ...this.loops.flatMap(loop => Object.values(loop))];
+    const sections = [...this.collars, ...this.loops.flatMap(listSections)];
     sections.forEach(section => this.yarn.setRole(section, null));
   }
 
+  /** Pulls the newest collar to `shape` and joins it to the previous stitch. */
+  private shapeCollar(shape: Vec3[]): void {
+    const previousEnd =
+      this.loops.length === 1 ? TIGHT_KNOT.collar[0] : this.getStitchPoint(REST_COLLAR[0], 1);
+    this.shapeEdge(this.collars.at(-1)!, [...shape.map(point => this.getStitchPoint(point)), previousEnd]);
+  }
+
   private getWrapTop(): Vec3 {
-    return getWrapPoint(this.tools.needle.matrix, this.controls.wrap, [0, HEAD_RADIUS, 0]);
+    const {distance, radius, angle} = this.controls.wrap;
+    return getNeedleTransform(this.tools.needle)(distance, radius, angle);
   }
 
   /** Maps a point of the newest stitch, or of the one `age` stitches before it, to the slip knot's frame. */

@@ -5,8 +5,9 @@ import {addVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
+import {WRAP_RADIUS, type Wrap} from '../knitting/newLoop';
 import {aimTool} from '../poses';
-import {HEAD_RADIUS, NEEDLE_LENGTH, type Wrap} from './needleLoop';
+import {NEEDLE_LENGTH} from './needleLoop';
 import {getDigitTransform, PinnedArc, type Arc} from './PinnedArc';
 import {REST_FORCE} from './restShape';
 import {
@@ -17,11 +18,12 @@ import {
   GRIPPED_TAIL,
   HAND_POSE,
   HAND_VIEW,
-  PARTED_BALL_YARN,
-  PARTED_TAIL,
+  LOOSE_BALL_YARN,
+  LOOSE_TAIL,
   PINCH_JOINTS,
   SLINGSHOT_JOINTS,
   STITCH_VIEW,
+  type StrandPath,
 } from './slingshotPoses';
 import {tieSlipKnot} from './slipKnot';
 import {TIGHT_KNOT} from './slipKnotShapes';
@@ -51,6 +53,7 @@ const HIDDEN_HAND = {x: -70, y: -110, z: -70, opacity: 0};
 const HAND_BEHIND_STRANDS = {...getScenePosition([0, 0, -40]), opacity: 1};
 const EDGE_VIEW: View = {x: 0, y: -7, z: 0, radius: 32, yaw: 0, pitch: 0.1};
 const FREE_STRAND_LENGTH = 45;
+const RELEASED_STRAND_LENGTH = 28;
 
 /** A needle with a slip knot, and the left hand that holds both of the knot's strands. */
 export class SlingshotStage extends ClipBuilder<SlingshotControls> {
@@ -73,8 +76,8 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
         needle: {x: 20, y: 10, z: 0, yaw: 0, pitch: 0, roll: 0, opacity: 1},
         hand: {...HAND_POSE, ...HIDDEN_HAND, ...PINCH_JOINTS, grip: 0},
         edge: {depth: TIP_OVERHANG},
-        tailArc: {distance: 0, radius: HEAD_RADIUS, startAngle: 0, endAngle: 0},
-        wrap: {distance: 0, radius: HEAD_RADIUS, angle: 0},
+        tailArc: {distance: 0, radius: WRAP_RADIUS, startAngle: 0, endAngle: 0},
+        wrap: {distance: 0, radius: WRAP_RADIUS, angle: 0},
         thumbArc: THUMB_ARC,
         indexArc: INDEX_ARC,
         view: HAND_VIEW,
@@ -124,23 +127,7 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
 
   /** Brings the pinched thumb and index finger up between the strands. */
   partStrands(): void {
-    const needle = createTool('needle', NEEDLE_LENGTH);
-    applyToolPose(needle, PARTING_NEEDLE_POSE);
-    const [tailRoot, ballRoot] = [TIGHT_KNOT.collar[0], TIGHT_KNOT.loop.at(-1)!].map(([x, y, z]) =>
-      transformVector(needle.matrix, [x + TIP_OVERHANG, y, z]),
-    );
-    const {yarn} = this;
-    yarn.shapeSection(this.grippedTail, GRIPPED_TAIL.map(getScenePoint).reverse(), {force: REST_FORCE});
-    yarn.shapeSection(
-      this.tail,
-      [tailRoot, ...[...PARTED_TAIL, GRIPPED_TAIL[0]].map(getScenePoint)].reverse(),
-    );
-    yarn.shapeSection(this.workingYarn, [
-      ballRoot,
-      ...[...PARTED_BALL_YARN, GRIPPED_BALL_YARN[0]].map(getScenePoint),
-    ]);
-    yarn.shapeSection(this.grippedBallYarn, GRIPPED_BALL_YARN.map(getScenePoint), {force: REST_FORCE});
-    for (const section of [this.grippedTail, this.tail]) yarn.setRole(section, 'oldLoop');
+    this.shapeStrands(LOOSE_TAIL, LOOSE_BALL_YARN);
     this.moveControls(
       {needle: PARTING_NEEDLE_POSE, hand: HAND_BEHIND_STRANDS, view: HAND_VIEW},
       {durationMs: 1600},
@@ -149,7 +136,9 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
   }
 
   gripStrands(): void {
-    this.moveControls({hand: {grip: 1}}, {durationMs: 1500});
+    this.shapeStrands(GRIPPED_TAIL, GRIPPED_BALL_YARN);
+    this.moveControls({hand: {grip: 0.7}}, {durationMs: 1190});
+    this.moveControls({hand: {grip: 1}}, {durationMs: 510});
   }
 
   openSlingshot(): void {
@@ -172,7 +161,7 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
     );
     this.thumbWrap.releaseYarn();
     this.indexWrap.releaseYarn();
-    for (const section of [this.tail, this.workingYarn]) this.yarn.holdSection(section);
+    for (const section of [this.tail, this.workingYarn]) this.yarn.setLength(section, RELEASED_STRAND_LENGTH);
     this.moveControls({hand: {...HAND_BEHIND_STRANDS, opacity: 0}}, {durationMs: 900});
 
     const hangStrand = (section: Section, root: Vec3, offsets: Vec3[]): void =>
@@ -198,7 +187,6 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
       [-12, -20, -2],
       [-42, -90, -4],
     ]);
-    for (const section of [this.grippedTail, this.tail]) this.yarn.setRole(section, null);
     this.moveControls({needle: this.getDisplayPose(0), view: EDGE_VIEW}, {durationMs: 1800});
     // The invisible hand still collides, so it leaves the space in which the needle turns.
     this.moveControls({hand: HIDDEN_HAND}, {durationMs: 1200});
@@ -210,6 +198,21 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
       needle: this.getDisplayPose((-index * Math.PI) / 6),
     }));
     this.moveControls(waypoints, {durationMs: 2800});
+  }
+
+  /** Over the next move, lays out both strands from the knot at PARTING_NEEDLE_POSE. */
+  private shapeStrands(tailPath: StrandPath, ballPath: StrandPath): void {
+    const {yarn} = this;
+    const needle = createTool('needle', NEEDLE_LENGTH);
+    applyToolPose(needle, PARTING_NEEDLE_POSE);
+    const getSpan = ([x, y, z]: Vec3, {span, end}: StrandPath): Vec3[] => [
+      transformVector(needle.matrix, [x + TIP_OVERHANG, y, z]),
+      ...[...span, end[0]].map(getScenePoint),
+    ];
+    yarn.shapeSection(this.grippedTail, tailPath.end.map(getScenePoint).reverse(), {force: REST_FORCE});
+    yarn.shapeSection(this.tail, getSpan(TIGHT_KNOT.collar[0], tailPath).reverse());
+    yarn.shapeSection(this.workingYarn, getSpan(TIGHT_KNOT.loop.at(-1)!, ballPath));
+    yarn.shapeSection(this.grippedBallYarn, ballPath.end.map(getScenePoint), {force: REST_FORCE});
   }
 
   /** Returns the pose of a level needle whose row of stitches is centred on the origin. */

@@ -6,7 +6,7 @@ import {addVectors, type Vec3} from '@engine/vec3';
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import type {StageLoop} from '../knitting/KnittingStage';
 import {liftLoopsOver, pickUpLoops, releaseLoops} from '../knitting/slipMovements';
-import {beginMovement, beginRepetition, knitStitch} from '../swatch/swatchMovements';
+import {beginMovement, beginRepetition, knitStitches} from '../swatch/swatchMovements';
 import {SwatchStage} from '../swatch/SwatchStage';
 
 const STITCH_COUNT = 5;
@@ -15,6 +15,7 @@ const PASS_GAP = 5;
 const MAX_CHAIN_RESIDUAL = 2;
 const PASS_VIEW: View = {x: 12, y: 7, z: -3, radius: 19, yaw: -0.1, pitch: 0.6};
 const EDGE_VIEW: View = {...FABRIC_VIEW, x: 12, y: 1, radius: 28, pitch: 0.8};
+const RESULT_VIEW: View = {...FABRIC_VIEW, x: 18, y: -8, radius: 33, pitch: 0.5};
 
 /** A bound-off loop, relative to its own node. It lies round the neck of the next stitch. */
 const CHAIN_LINK: Vec3[] = [
@@ -38,7 +39,8 @@ function pickUpFirstStitch(stage: SwatchStage): StageLoop {
   stage.moveControls({
     right: {x: 3 + PASS_GAP, y: 12.5, z: -6},
     fabric: {gap: PASS_GAP},
-    feed: {x: 0, y: 0, z: -42},
+    // Far enough to keep the yarn's cut end out of view.
+    feed: {x: -14, y: 14, z: -52},
   });
   const node: Vec3 = [2 * LOOP_SPACING + PASS_GAP, COURSE_HEIGHT, 0];
   const loop: StageLoop = {
@@ -66,7 +68,7 @@ function dropStitch(stage: SwatchStage, loop: StageLoop): void {
 /** Lifts the last loop until the cut end comes through the stitch below it. */
 function fastenOff(stage: SwatchStage): void {
   const {yarn, workingYarn} = stage;
-  const {head, exitLeg, x} = stage.rightLoops.at(-1)!;
+  const {entryLeg, head, exitLeg, x} = stage.rightLoops.at(-1)!;
   yarn.setTaut(head);
   yarn.setRole(stage.rightLoops.at(-2)!.head, null);
   stage.moveControls(
@@ -86,15 +88,15 @@ function fastenOff(stage: SwatchStage): void {
     tail.map(point => addVectors([x, COURSE_HEIGHT, 0], point)),
     'fabric',
   );
-  stage.settleYarn({durationMs: 900, minSampleCount: 120});
+  for (const section of [entryLeg, head, exitLeg, workingYarn]) yarn.setRole(section, null);
+  stage.moveControls({right: {opacity: 0}, view: RESULT_VIEW}, {durationMs: 1400, minSampleCount: 120});
 }
 
 export function buildClip(): BuiltClip {
   const stage = new SwatchStage(STITCH_COUNT, 0, {...EDGE_VIEW, x: 0});
   stage.isYarnCut = true;
   beginRepetition(stage, 'knitTwo', {...EDGE_VIEW, x: 2, radius: 24});
-  knitStitch(stage);
-  knitStitch(stage);
+  knitStitches(stage, 2);
   beginMovement(stage, 'pickUp', PASS_VIEW);
   const loop = pickUpFirstStitch(stage);
   beginMovement(stage, 'liftOver', {...PASS_VIEW, pitch: 0.9}, {...PASS_VIEW, pitch: 1.3});
@@ -103,7 +105,7 @@ export function buildClip(): BuiltClip {
   dropStitch(stage, loop);
   beginRepetition(stage, 'repeat', EDGE_VIEW);
   while (stage.tipColumn < STITCH_COUNT) {
-    knitStitch(stage);
+    knitStitches(stage, 1);
     const nextLoop = pickUpFirstStitch(stage);
     liftLoopsOver(stage, [nextLoop]);
     dropStitch(stage, nextLoop);

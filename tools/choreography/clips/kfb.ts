@@ -15,7 +15,14 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_FRONT, getNeedleArc, Insertion, WESTERN} from '../knitting/Insertion';
 import {insertNeedle, withdrawLeftNeedle, wrapYarn} from '../knitting/stitchMovements';
 import {BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
-import {beginMovement, beginRepetition, drawLoop, knitStitch, MAX_RESIDUAL} from '../swatch/swatchMovements';
+import {
+  beginMovement,
+  beginRepetition,
+  drawLoop,
+  knitStitches,
+  MAX_RESIDUAL,
+  showResult,
+} from '../swatch/swatchMovements';
 import {SwatchStage} from '../swatch/SwatchStage';
 
 /** The old loop at rest, relative to its column: round the second new loop, across it as the bar, then round the first. */
@@ -38,20 +45,19 @@ const PARENT_PATH: Vec3[] = [
 /** How far the two new loops lie to either side of their column. */
 const LOOP_OFFSET = 3.2;
 
-/** With `isTaught` each movement is a step of its own. */
-function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
-  const begin: typeof beginMovement = isTaught ? beginMovement : () => undefined;
+/** Calls `beginStep`, if given, before each movement. */
+function knitFrontAndBack(stage: SwatchStage, beginStep?: typeof beginMovement): void {
   stage.clearRoles();
   const loop = stage.takeTipLoop();
   const front = new Insertion([loop], FROM_FRONT);
-  begin(stage, 'insertFront', KNIT_ENTRY_VIEW, CROSSING_VIEW);
+  beginStep?.(stage, 'insertFront', KNIT_ENTRY_VIEW, CROSSING_VIEW);
   insertNeedle(stage, front);
-  begin(stage, 'wrapFront', KNIT_WRAP_VIEW);
+  beginStep?.(stage, 'wrapFront', KNIT_WRAP_VIEW);
   wrapYarn(stage, front, stage.workingYarn);
-  begin(stage, 'drawFront', KNIT_DRAW_VIEW);
+  beginStep?.(stage, 'drawFront', KNIT_DRAW_VIEW);
   const firstLoop = drawLoop(stage, front);
 
-  begin(stage, 'insertBack', BACK_LEG_VIEW);
+  beginStep?.(stage, 'insertBack', BACK_LEG_VIEW);
   const back = new BackLegInsertion(loop, 0);
   const holdFirstLoop = (x: number): void =>
     stage.yarn.shapeSection(firstLoop.head, getNeedleArc([x, RIGHT_REST_POSE.y, 0], WESTERN).reverse(), {
@@ -61,22 +67,17 @@ function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
   holdFirstLoop(9);
   stage.yarn.setLength(firstLoop.exitLeg, 15);
   // The tip must pass above both legs of the first new loop, so the yarn is held low.
-  stage.moveControls({right: {x: 2, y: 13, z: 6}, feed: {x: 6, y: -22, z: -30}}, {durationMs: 900});
+  stage.moveControls({right: {x: 2, y: 13, z: 6}, feed: {x: 6, y: -18, z: -42}}, {durationMs: 900});
   insertNeedle(stage, back);
-  begin(stage, 'wrapBack', BACK_LEG_VIEW);
+  beginStep?.(stage, 'wrapBack', BACK_LEG_VIEW);
   wrapYarn(stage, back, stage.workingYarn);
-  begin(stage, 'drawBack', BACK_LEG_VIEW);
+  beginStep?.(stage, 'drawBack', BACK_LEG_VIEW);
   const secondLoop = drawLoop(stage, back);
 
-  begin(stage, 'drop', shiftView(DROP_VIEW, 6));
+  beginStep?.(stage, 'drop', shiftView(DROP_VIEW, 6));
   withdrawLeftNeedle(stage, [loop]);
   const columnX = -stage.tipColumn * LOOP_SPACING;
-  const restParent = (path: Vec3[]): void =>
-    stage.restSection(
-      loop.section,
-      path.map(point => addVectors(point, [columnX, 0, 0])),
-      'rightNeedle',
-    );
+  const parentPath = PARENT_PATH.map(point => addVectors(point, [columnX, 0, 0]));
   stage.addRightLoop(firstLoop, null);
   stage.addRightLoop(secondLoop, null);
   // The old loop first twists round the second new loop, while the first one hangs freely from its leg.
@@ -86,7 +87,7 @@ function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
   holdFirstLoop(16);
   stage.yarn.setTaut(loop.section, 0.03);
   stage.advanceFabric(1, LOOP_OFFSET);
-  restParent(PARENT_PATH);
+  stage.restSection(loop.section, parentPath, 'rightNeedle');
   stage.restRightLoop(stage.rightLoops.length - 2);
   stage.settleYarn({minSampleCount: 90, durationMs: 700});
   stage.checkResiduals([loop.section, firstLoop.exitLeg, secondLoop.entryLeg, secondLoop.head], MAX_RESIDUAL);
@@ -94,11 +95,11 @@ function knitFrontAndBack(stage: SwatchStage, isTaught: boolean): void {
 
 export function buildClip(): BuiltClip {
   const stage = new SwatchStage(10, 3, KNIT_ENTRY_VIEW);
-  knitFrontAndBack(stage, true);
-  beginRepetition(stage, 'repeat', {...FABRIC_VIEW, x: 23, radius: 34});
-  knitStitch(stage);
-  knitStitch(stage);
-  knitStitch(stage);
-  knitFrontAndBack(stage, false);
+  knitFrontAndBack(stage, beginMovement);
+  stage.retainRoles();
+  beginRepetition(stage, 'repeat', FABRIC_VIEW);
+  knitStitches(stage, 3);
+  knitFrontAndBack(stage);
+  showResult(stage, {...FABRIC_VIEW, x: 26, y: 0});
   return stage.buildClip();
 }

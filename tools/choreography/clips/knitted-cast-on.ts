@@ -11,6 +11,7 @@ export function buildClip(): BuiltClip {
     wrapYarn: () => castOn.wrapYarn(),
     drawLoop: () => castOn.drawLoop(),
     stretchLoop: () => castOn.stretchLoop(),
+    turnLoop: () => castOn.turnLoop(),
     enterLoop: () => castOn.enterLoop(),
     tightenLoop: () => castOn.tightenLoop(),
   });

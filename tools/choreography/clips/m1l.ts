@@ -9,14 +9,22 @@ import type {View} from '@engine/types';
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {getNeedleArc, WESTERN} from '../knitting/Insertion';
 import type {StageLoop} from '../knitting/KnittingStage';
+import {listSections} from '../knitting/newLoop';
 import {insertNeedle, WORKING_GAP, wrapYarn} from '../knitting/stitchMovements';
 import {BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
-import {beginMovement, beginRepetition, drawLoop, knitStitch, MAX_RESIDUAL} from '../swatch/swatchMovements';
+import {
+  beginMovement,
+  beginRepetition,
+  drawLoop,
+  knitStitches,
+  MAX_RESIDUAL,
+  showResult,
+} from '../swatch/swatchMovements';
 import {SwatchStage} from '../swatch/SwatchStage';
 
 const BAR_VIEW: View = {x: 9, y: 7, z: 0, radius: 23, yaw: 0.1, pitch: 0.3};
-/** The bar's length once it lies twisted round the new loop. */
-const TWISTED_LENGTH = 33;
+/** Low enough for the twisted bar not to pinch the new loop. */
+const TWISTED_TENSION = 0.02;
 /** Where the lifted bar sits on the left needle. */
 const BAR_X = 5.5;
 const EXTRA_GAP = LOOP_SPACING / 2;
@@ -27,9 +35,8 @@ function tiltNeedle(tipX: number, y: number, degrees: number, handleDirection: n
   return {x: tipX, y: y + handleDirection * tipX * Math.tan(pitch), pitch};
 }
 
-/** With `isTaught` each movement is a step of its own. */
-function makeOneLeft(stage: SwatchStage, isTaught: boolean): void {
-  const begin: typeof beginMovement = isTaught ? beginMovement : () => undefined;
+/** Rests the new loop `lean` beyond the last worked column. Calls `beginStep`, if given, before each movement. */
+function makeOneLeft(stage: SwatchStage, lean: number, beginStep?: typeof beginMovement): void {
   stage.clearRoles();
   const [footX, footY, footZ] = FEET[1][0];
   const bar: StageLoop = {
@@ -39,14 +46,14 @@ function makeOneLeft(stage: SwatchStage, isTaught: boolean): void {
       [LOOP_SPACING - footX + WORKING_GAP + EXTRA_GAP, footY, footZ],
     ],
   };
-  begin(stage, 'findBar', BAR_VIEW);
+  beginStep?.(stage, 'findBar', BAR_VIEW);
   stage.yarn.setTaut(bar.section);
   stage.moveControls(
     {fabric: {gap: 9}, swatch: {extraGap: EXTRA_GAP}, right: {x: 15.5}, feed: {x: 26}},
     {durationMs: 1500},
   );
 
-  begin(stage, 'liftBar', BAR_VIEW);
+  beginStep?.(stage, 'liftBar', BAR_VIEW);
   stage.moveControls({left: tiltNeedle(4, 6.6, 28, -1), right: {...tiltNeedle(15.5, 14, 22, 1), z: -4}});
   stage.moveControls({left: tiltNeedle(13, 6.6, 28, -1)});
   stage.moveControls({right: {z: 6}});
@@ -59,29 +66,30 @@ function makeOneLeft(stage: SwatchStage, isTaught: boolean): void {
 
   const view = shiftView(BACK_LEG_VIEW, BAR_X);
   const back = new BackLegInsertion(bar, BAR_X);
-  begin(stage, 'insertBack', view);
+  beginStep?.(stage, 'insertBack', view);
   insertNeedle(stage, back);
-  begin(stage, 'wrap', view);
+  beginStep?.(stage, 'wrap', view);
   wrapYarn(stage, back, stage.workingYarn);
-  begin(stage, 'draw', view);
+  beginStep?.(stage, 'draw', view);
   const newLoop = drawLoop(stage, back);
 
-  begin(stage, 'drop', shiftView(DROP_VIEW, 6));
+  beginStep?.(stage, 'drop', shiftView(DROP_VIEW, 6));
   stage.moveControls({left: {x: 2.8}});
-  stage.yarn.setLength(bar.section, TWISTED_LENGTH);
+  stage.yarn.setTaut(bar.section, TWISTED_TENSION);
   stage.addRightLoop(newLoop, null);
-  stage.restRightLoops(stage.tipColumn - 1, -EXTRA_GAP);
-  stage.advanceFabric(0, EXTRA_GAP);
-  stage.checkResiduals([newLoop.entryLeg, newLoop.head, newLoop.exitLeg], MAX_RESIDUAL);
+  stage.restRightLoops(stage.tipColumn - 1, -lean);
+  stage.advanceFabric(0, lean);
+  stage.checkResiduals(listSections(newLoop), MAX_RESIDUAL);
 }
 
 export function buildClip(): BuiltClip {
   const stage = new SwatchStage(10, 3, BAR_VIEW);
-  makeOneLeft(stage, true);
-  beginRepetition(stage, 'repeat', {...FABRIC_VIEW, x: 19, radius: 32});
-  knitStitch(stage);
-  knitStitch(stage);
-  knitStitch(stage);
-  makeOneLeft(stage, false);
+  makeOneLeft(stage, EXTRA_GAP, beginMovement);
+  stage.retainRoles();
+  beginRepetition(stage, 'repeat', FABRIC_VIEW);
+  knitStitches(stage, 3);
+  // A smaller lean would push the first increase aside.
+  makeOneLeft(stage, 6.5);
+  showResult(stage, {...FABRIC_VIEW, x: 22, y: 2, radius: 27});
   return stage.buildClip();
 }

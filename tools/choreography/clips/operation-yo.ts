@@ -3,8 +3,8 @@ import {getEndPose} from '@engine/knitting/endPoses';
 import {FRONT, REST_GAP} from '@engine/knitting/stage';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
+import {splitNewLoop} from '../knitting/newLoop';
 import {OperationStage} from '../knitting/OperationStage';
-import {splitNewLoop} from '../knitting/stitchMovements';
 
 export function buildClip(): BuiltClip {
   const stage = new OperationStage(0, FRONT);
@@ -19,6 +19,6 @@ export function buildClip(): BuiltClip {
     {durationMs: 1400},
   );
   const restPoints = getEndPose('yo').newLoop;
-  stage.finishStitch(splitNewLoop(stage, stage.workingYarn, restPoints[4], restPoints[9]), 'yo');
+  stage.finishStitch(splitNewLoop(stage.yarn, stage.workingYarn, restPoints[4], restPoints[9]), 'yo');
   return stage.buildClip();
 }

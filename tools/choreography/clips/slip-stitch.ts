@@ -21,7 +21,13 @@ import {
   type EntrySide,
 } from '../knitting/Insertion';
 import {insertNeedle, withdrawLeftNeedle} from '../knitting/stitchMovements';
-import {beginMovement, beginRepetition, knitStitch, MAX_RESIDUAL} from '../swatch/swatchMovements';
+import {
+  beginMovement,
+  beginRepetition,
+  knitStitches,
+  MAX_RESIDUAL,
+  showResult,
+} from '../swatch/swatchMovements';
 import {SwatchStage} from '../swatch/SwatchStage';
 
 const INSERTION_DEPTH = 8;
@@ -47,6 +53,7 @@ function slipLoop(stage: SwatchStage, {loops, isCrosswise}: Insertion): void {
     'rightNeedle',
   );
   stage.advanceFabric(1);
+  stage.retainRoles();
   stage.checkResiduals([section], MAX_RESIDUAL);
 }
 
@@ -57,14 +64,16 @@ export function buildClip(): BuiltClip {
   beginMovement(stage, 'slipPurlwise', shiftView(DROP_VIEW, 3));
   slipLoop(stage, purlwise);
   beginRepetition(stage, 'knitNext', {...DROP_VIEW, x: 5, radius: 23});
-  knitStitch(stage);
+  knitStitches(stage, 1);
   beginMovement(stage, 'enterKnitwise', KNIT_ENTRY_VIEW, CROSSING_VIEW);
   const knitwise = enterLoop(stage, FROM_FRONT);
-  beginMovement(stage, 'slipKnitwise', {...DROP_VIEW, x: 5, yaw: 0.5});
+  beginMovement(stage, 'slipKnitwise', DROP_VIEW, {...DROP_VIEW, x: 5, yaw: 0.5});
   slipLoop(stage, knitwise);
   beginRepetition(stage, 'repeat', shiftView(FABRIC_VIEW, 8));
-  knitStitch(stage);
+  knitStitches(stage, 1);
   slipLoop(stage, enterLoop(stage, FROM_BACK));
-  knitStitch(stage);
+  knitStitches(stage, 1);
+  stage.clearRoles();
+  showResult(stage, {...FABRIC_VIEW, x: 30, y: 2, radius: 28});
   return stage.buildClip();
 }

@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 
 import {addVectors, scaleVector, type Vec3} from '@engine/vec3';
 
-import {aimNeedle, type KnittingStage, type StageLoop} from './KnittingStage';
+import {aimNeedle, type KnittingStage, type NeedlePose, type StageLoop} from './KnittingStage';
 
 /** The sign of z of a loop's right leg. A Western mount has it in front of the needle. */
 export type Mount = 1 | -1;
@@ -16,6 +16,10 @@ export const FROM_BACK: EntrySide = -1;
 
 /** The distance between loops that lie side by side on a needle. */
 export const LOOP_PITCH = 2.2;
+
+/** Half the distance between the legs of a loop that the right needle has not entered. */
+const CLOSED_WIDTH = 1.4;
+const CLOSED_FLARE = 0.45;
 
 /** Returns the waypoints of a loop over a needle that lies along x, from its left leg to its right leg. */
 export function getNeedleArc([x, y, z]: Vec3, mount: Mount, spread = 1, radius = 3.1): Vec3[] {
@@ -42,11 +46,8 @@ export class Insertion {
     this.mount = mount;
     this.isCrosswise = side === mount;
     const portSum = loops.reduce((sum, {ports}) => sum + ports[0][0] + ports[1][0], 0);
-    this.centre = [
-      portSum / (2 * loops.length),
-      4.8 + 1.1 * (loops.length - 1) ** 2 - (0.25 * portSum) / (2 * loops.length),
-      0,
-    ];
+    const x = portSum / (2 * loops.length);
+    this.centre = [x, 4.8 + 1.1 * (loops.length - 1) ** 2 - 0.25 * x, 0];
     this.yawDegrees = side * (this.isCrosswise ? 55 : 42);
   }
 
@@ -70,40 +71,26 @@ export class Insertion {
   }
 
   /** A pose on the right needle's way from rest to the loops, clear of the left needle. */
-  getApproachPose(): ReturnType<typeof aimNeedle> {
+  getApproachPose(): NeedlePose {
     return aimNeedle([this.centre[0] + 2.5, this.getLeftY() + 0.5, 6.8 * this.side], this.yawDegrees / 2, 0);
   }
 
-  getRightPose(depth: number): ReturnType<typeof aimNeedle> {
+  getRightPose(depth: number): NeedlePose {
     return aimNeedle(this.centre, this.yawDegrees, depth);
+  }
+
+  /** Over the next move, gathers the closed loops with one leg on either side of the right needle's path. */
+  alignLoops(stage: KnittingStage): void {
+    this.shapeLoops(stage, CLOSED_WIDTH, CLOSED_WIDTH, CLOSED_FLARE);
   }
 
   /** Over the next move, opens the loops by the given distances to the left and right of the needle's axis. */
   openLoops(stage: KnittingStage, leftWidth: number, rightWidth: number): void {
-    const {centre, side, isCrosswise} = this;
-    const yaw = MathUtils.degToRad(this.yawDegrees);
-    const axis: Vec3 = [Math.cos(yaw), 0, Math.sin(yaw)];
-    const lateral: Vec3 = [side * axis[2], 0, -side * axis[0]];
-    this.loops.forEach((loop, loopIndex) => {
-      const offset = this.getLoopOffset(loopIndex);
-      const x = centre[0] + offset;
-      const ringCentre = addVectors(centre, scaleVector(axis, isCrosswise ? -offset : offset));
-      const arc = getNeedleArc([x, this.getLeftY(), 0], this.mount, isCrosswise ? 2.6 : 1);
-      const crossing = (direction: number): Vec3[] =>
-        isCrosswise ? [[x + 3.9 * direction, centre[1] + 2.7, 0.2 * direction * side]] : [];
-      const waypoints = [
-        addVectors(ringCentre, scaleVector(lateral, -leftWidth)),
-        ...crossing(-1),
-        ...arc,
-        ...crossing(1),
-        addVectors(ringCentre, scaleVector(lateral, rightWidth)),
-      ];
-      stage.shapeLoop(loop, waypoints, this.getRightPose(0));
-    });
+    this.shapeLoops(stage, leftWidth, rightWidth, 1);
   }
 
   /** Over the next move, lets the loops hang side by side from the left needle alone. */
-  closeLoops(stage: KnittingStage, rightPose: ReturnType<typeof aimNeedle>, spread = 1): void {
+  closeLoops(stage: KnittingStage, rightPose: NeedlePose, spread = 1): void {
     this.loops.forEach((loop, loopIndex) => {
       const centre: Vec3 = [this.centre[0] + this.getLoopOffset(loopIndex), this.getLeftY(), 0];
       stage.shapeLoop(loop, getNeedleArc(centre, this.mount, spread), rightPose);
@@ -129,6 +116,30 @@ export class Insertion {
       ],
       {durationMs: 650},
     );
+  }
+
+  /** `flare` scales how far the legs of a figure eight spread along the left needle. */
+  protected shapeLoops(stage: KnittingStage, leftWidth: number, rightWidth: number, flare: number): void {
+    const {centre, side, isCrosswise} = this;
+    const yaw = MathUtils.degToRad(this.yawDegrees);
+    const axis: Vec3 = [Math.cos(yaw), 0, Math.sin(yaw)];
+    const lateral: Vec3 = [side * axis[2], 0, -side * axis[0]];
+    this.loops.forEach((loop, loopIndex) => {
+      const offset = this.getLoopOffset(loopIndex);
+      const x = centre[0] + offset;
+      const ringCentre = addVectors(centre, scaleVector(axis, isCrosswise ? -offset : offset));
+      const arc = getNeedleArc([x, this.getLeftY(), 0], this.mount, isCrosswise ? 2.6 * flare : 1);
+      const getCrossing = (direction: number): Vec3[] =>
+        isCrosswise ? [[x + 3.9 * flare * direction, centre[1] + 2.7, 0.2 * direction * side]] : [];
+      const waypoints = [
+        addVectors(ringCentre, scaleVector(lateral, -leftWidth)),
+        ...getCrossing(-1),
+        ...arc,
+        ...getCrossing(1),
+        addVectors(ringCentre, scaleVector(lateral, rightWidth)),
+      ];
+      stage.shapeLoop(loop, waypoints, this.getRightPose(0));
+    });
   }
 
   private getLoopOffset(loopIndex: number): number {

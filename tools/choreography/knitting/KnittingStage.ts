@@ -18,25 +18,27 @@ import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 import {ClipBuilder, type ControlChanges, type MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import {aimTool, convertToPosition, type Direction, type Position} from '../poses';
+import {WRAP_RADIUS, type Wrap} from './newLoop';
 
 const NEEDLE_LENGTH = 110;
 const LOOP_HOLD_FORCE = 0.04;
 
-export type StageControls = {
+type StageControls = {
   left: ToolPose;
   right: ToolPose;
   feed: Position;
   /** `gap` parts the fabric of the two needles. `yarnSide` moves the working yarn's root between them. */
   fabric: {gap: number; yarnSide: number};
-  /** The wrap on the right needle: its distance from the tip, its radius, and its angle from the top. */
-  wrap: {distance: number; radius: number; angle: number};
+  /** On the right needle. */
+  wrap: Wrap;
   /** For lessons on a swatch: the columns worked so far, the room that increases have added, and how much
    * lower than usual the fabric hangs under the right needle. */
   swatch: {workedCount: number; extraGap: number; slack: number};
-  view: Position & {radius: number; yaw: number; pitch: number};
+  view: Record<keyof View, number>;
 };
 
 export type StageChanges = ControlChanges<StageControls>;
+export type NeedlePose = Position & Direction;
 
 /** A loop that the needles work on. `section` runs from ports[0], on the left, to ports[1]. */
 export interface StageLoop {
@@ -52,7 +54,7 @@ export function createCapsuleChain(points: readonly Vec3[], radius: number): Cap
 }
 
 /** Returns the pose of a level needle whose tip is `depth` beyond `point`. */
-export function aimNeedle(point: Vec3, yawDegrees: number, depth: number): Position & Direction {
+export function aimNeedle(point: Vec3, yawDegrees: number, depth: number): NeedlePose {
   return aimTool(point, depth, {yaw: MathUtils.degToRad(yawDegrees), pitch: 0});
 }
 
@@ -73,7 +75,7 @@ export class KnittingStage extends ClipBuilder<StageControls> {
         right: RIGHT_REST_POSE,
         feed: convertToPosition(getRestYarn(yarnSide)[1]),
         fabric: {gap: REST_GAP, yarnSide},
-        wrap: {distance: 7, radius: 3, angle: 0},
+        wrap: {distance: 7, radius: WRAP_RADIUS, angle: 0},
         swatch: {workedCount: 0, extraGap: 0, slack: 0},
         view: STAGE_VIEW,
       },

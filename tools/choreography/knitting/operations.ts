@@ -5,6 +5,7 @@ import {BACK, FRONT, YARN_SIDES, type YarnSide} from '@engine/knitting/stage';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN} from './Insertion';
+import type {NewLoop} from './newLoop';
 import {OperationStage} from './OperationStage';
 import {
   insertLeftNeedle,
@@ -22,7 +23,6 @@ import {
   shapeStitch,
   withdrawLeftNeedle,
   wrapYarn,
-  type NewLoop,
 } from './stitchMovements';
 import {passYarn} from './yarnMovements';
 

@@ -18,7 +18,7 @@ export interface SlippedLoop extends StageLoop {
 }
 
 /** Over the next move, slides `loop` along the right needle to where the fabric's `x` hangs. */
-export function carryLoop(stage: KnittingStage, loop: StageLoop, x: number): SlippedLoop {
+function carryLoop(stage: KnittingStage, loop: StageLoop, x: number): SlippedLoop {
   const {section} = loop;
   stage.yarn.setLength(section, SLIPPED_LOOP_LENGTH);
   const getTarget = (): Vec3 => transformVector(stage.rightMatrix, [x, RIGHT_REST_POSE.y + 3, 0]);

@@ -1,34 +1,32 @@
 // The four movements of a stitch: in, around, through and off.
-import {MathUtils} from 'three';
-
 import {sampleSpan} from '@engine/curve';
 import {NEEDLE_HEIGHT} from '@engine/dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
+import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
 import {REST_GAP, TIP_OVERHANG} from '@engine/knitting/stage';
 import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
 import {convertToPosition} from '../poses';
 import {FROM_FRONT, type Insertion} from './Insertion';
-import {aimNeedle, type KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
-import {getClosedHead, getLiveLoop} from '@engine/knitting/restShapes';
+import {
+  aimNeedle,
+  type KnittingStage,
+  type NeedlePose,
+  type StageChanges,
+  type StageLoop,
+} from './KnittingStage';
+import {catchWrap, WRAP_HOLD_FORCE, WRAP_RADIUS, type LoopSections, type NewLoop} from './newLoop';
 
 export const WORKING_GAP = REST_GAP + 4.5;
-const LEG_LENGTH = 9;
+/** The loops open while the needle's tip advances to this depth. */
+const ENTRY_DEPTH = 1.5;
 const WRAP_DEPTH = 12;
 const WRAP_DISTANCE = 7;
-const WRAP_HOLD_FORCE = 0.14;
 const TRANSLUCENT_OPACITY = 0.5;
 
-/** The new loop in yarn order, and the working yarn that remains beyond it. */
-export interface NewLoop {
-  entryLeg: Section;
-  head: Section;
-  exitLeg: Section;
-  workingYarn: Section;
-}
-
-function moveFeed({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
+/** Moves the feed to an offset from the loops, given for an entry from the front. */
+function getFeedChange({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
   return {feed: convertToPosition(addVectors(centre, scaleVector([x, y * side, z * side], 1.4)))};
 }
 
@@ -38,17 +36,16 @@ export function insertNeedle(
   insertion: Insertion,
   depth: number = WRAP_DEPTH + insertion.loops.length,
 ): void {
-  insertion.openLoops(stage, 2.4, 2.4);
+  insertion.alignLoops(stage);
   stage.moveControls([
-    {
-      right: insertion.getApproachPose(),
-      fabric: {gap: WORKING_GAP},
-    },
+    {right: insertion.getApproachPose(), fabric: {gap: WORKING_GAP}},
     {
       right: insertion.getRightPose(insertion.getClearDepth() - 1),
       left: {x: insertion.getLeftTipX(), y: insertion.getLeftY()},
     },
   ]);
+  insertion.openLoops(stage, 2.4, 2.4);
+  stage.moveControls({right: insertion.getRightPose(ENTRY_DEPTH)}, {durationMs: 350});
   pushNeedle(stage, insertion, depth);
 }
 
@@ -59,13 +56,6 @@ export function pushNeedle(
 ): void {
   insertion.openLoops(stage, 3.1, 3.1);
   stage.moveControls({right: insertion.getRightPose(depth)});
-}
-
-function getWrapPoint(stage: KnittingStage, [x, y, z]: Vec3): Vec3 {
-  const {distance, radius, angle} = stage.controls.wrap;
-  const cos = (Math.cos(angle) * radius) / 3;
-  const sin = (Math.sin(angle) * radius) / 3;
-  return transformVector(stage.tools.right.matrix, [distance + x, y * cos - z * sin, y * sin + z * cos]);
 }
 
 /** Wraps the working yarn: under and then over the tip for a knit, over and then under it for a purl. */
@@ -79,53 +69,33 @@ export function wrapYarn(stage: KnittingStage, insertion: Insertion, workingYarn
   );
   stage.moveControls(
     [
-      {...moveFeed(insertion, [14, -4, -24]), left: {opacity: side === FROM_FRONT ? TRANSLUCENT_OPACITY : 1}},
-      moveFeed(insertion, [-6, -14, -24]),
-      {...moveFeed(insertion, [-24, -8, -15]), wrap: {distance: WRAP_DISTANCE, radius: 3, angle: finalAngle}},
+      {
+        ...getFeedChange(insertion, [14, -4, -24]),
+        left: {opacity: side === FROM_FRONT ? TRANSLUCENT_OPACITY : 1},
+      },
+      getFeedChange(insertion, [-6, -14, -24]),
+      {
+        ...getFeedChange(insertion, [-24, -8, -15]),
+        wrap: {distance: WRAP_DISTANCE, radius: WRAP_RADIUS, angle: finalAngle},
+      },
     ],
     {durationMs: 900},
   );
   stage.moveControls(
     [
-      moveFeed(insertion, [-25, 13, -11]),
-      moveFeed(insertion, [-6, 26, -13]),
-      moveFeed(insertion, [13, 19, -18]),
-      moveFeed(insertion, [22, 2, -18]),
+      getFeedChange(insertion, [-25, 13, -11]),
+      getFeedChange(insertion, [-6, 26, -13]),
+      getFeedChange(insertion, [13, 19, -18]),
+      getFeedChange(insertion, [22, 2, -18]),
     ],
     {durationMs: 1200},
   );
   stage.yarn.removePin(pin);
 }
 
-/** Divides the working yarn, which lies round the right needle from headStart to headEnd, into a new loop. */
-export function splitNewLoop(
-  {yarn}: KnittingStage,
-  entryLeg: Section,
-  headStart: Vec3,
-  headEnd: Vec3,
-): NewLoop {
-  const head = yarn.splitSection(entryLeg, headStart);
-  const exitLeg = yarn.splitSection(head, headEnd);
-  const workingYarn = yarn.splitSection(exitLeg, exitLeg.getPoint(LEG_LENGTH / exitLeg.getLength()));
-  for (const section of [entryLeg, head, exitLeg]) yarn.setRole(section, 'newLoop');
-  return {entryLeg, head, exitLeg, workingYarn};
-}
-
-/** Holds the wrap on the right needle, as friction would. */
-function catchWrap(stage: KnittingStage, workingYarn: Section): NewLoop {
-  const arc = [95, 50, 0, -50, -95].map((degrees): Vec3 => {
-    const angle = MathUtils.degToRad(degrees);
-    return [0, 3 * Math.cos(angle), 3 * Math.sin(angle)];
-  });
-  const transform = (point: Vec3): Vec3 => getWrapPoint(stage, point);
-  const newLoop = splitNewLoop(stage, workingYarn, transform(arc[0]), transform(arc[arc.length - 1]));
-  stage.yarn.shapeSection(newLoop.head, arc, {transform, force: WRAP_HOLD_FORCE});
-  return newLoop;
-}
-
 /** Draws the wrap back through the loops and seats it on the right needle. */
 export function drawThrough(stage: KnittingStage, insertion: Insertion, workingYarn: Section): NewLoop {
-  const newLoop = catchWrap(stage, workingYarn);
+  const newLoop = catchWrap(stage.yarn, workingYarn, stage.tools.right.matrix, stage.controls.wrap);
   insertion.openLoops(stage, 4.6, 3.4);
   stage.moveControls(
     {right: insertion.getRightPose(6 + insertion.loops.length), wrap: {distance: 2.8, radius: 2.2}},
@@ -151,7 +121,7 @@ export function sampleRange(points: readonly Vec3[], startIndex: number, endInde
 }
 
 export interface Stitch {
-  newLoop: NewLoop;
+  newLoop: LoopSections;
   /** The worked loops, from the stitch's knit face to its purl face. */
   parents: readonly StageLoop[];
   face: number;
@@ -165,7 +135,7 @@ export function shapeStitch(
   stage: KnittingStage,
   {newLoop, parents, face, node, entryPath = []}: Stitch,
   force?: number,
-): ReturnType<typeof aimNeedle> {
+): NeedlePose {
   const rightPose = aimNeedle(addVectors(node, [0, NEEDLE_HEIGHT, 0]), 0, TIP_OVERHANG);
   parents.forEach((parent, layer) => {
     const [leftPort, rightPort] = stage.getBentPorts(parent, rightPose);

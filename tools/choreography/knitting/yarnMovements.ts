@@ -1,7 +1,7 @@
 import {getRestYarn, RIGHT_REST_POSE, type YarnSide} from '@engine/knitting/stage';
 
 import {convertToPosition} from '../poses';
-import {type KnittingStage} from './KnittingStage';
+import type {KnittingStage} from './KnittingStage';
 
 /** Parts the needles' tips and swings the taut working yarn between them to `side`. */
 export function passYarn(stage: KnittingStage, side: YarnSide): void {

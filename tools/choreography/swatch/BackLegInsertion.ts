@@ -2,7 +2,7 @@ import type {View} from '@engine/types';
 import {addVectors, type Vec3} from '@engine/vec3';
 
 import {FROM_FRONT, getNeedleArc, Insertion, WESTERN} from '../knitting/Insertion';
-import {aimNeedle, type KnittingStage, type StageLoop} from '../knitting/KnittingStage';
+import {aimNeedle, type KnittingStage, type NeedlePose, type StageLoop} from '../knitting/KnittingStage';
 
 const HOLD_FORCE = 0.06;
 
@@ -26,12 +26,8 @@ export class BackLegInsertion extends Insertion {
     return this.centre[0] + 4;
   }
 
-  override getApproachPose(): ReturnType<typeof aimNeedle> {
+  override getApproachPose(): NeedlePose {
     return aimNeedle([this.getLeftTipX() + 1.8, 13.5, -1.5], 25, 0);
-  }
-
-  override openLoops(stage: KnittingStage, _leftWidth: number, backWidth: number): void {
-    stage.shapeLoop(this.loops[0], this.getOpenPath(backWidth), this.getRightPose(0), HOLD_FORCE);
   }
 
   override seatWrap(stage: KnittingStage): void {
@@ -43,6 +39,10 @@ export class BackLegInsertion extends Insertion {
       {right: aimNeedle([x + 3, 18, -2.5], 15, 0), wrap: {distance: 3.5, radius: 2.6}},
       {right: seatedPose, left: {opacity: 1}, wrap: {distance: 5, radius: 2.9, angle: 0.2}},
     ]);
+  }
+
+  protected override shapeLoops(stage: KnittingStage, _frontWidth: number, backWidth: number): void {
+    stage.shapeLoop(this.loops[0], this.getOpenPath(backWidth), this.getRightPose(0), HOLD_FORCE);
   }
 
   /** From under the right needle, up behind it and over the left needle. */

@@ -13,24 +13,25 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
 import {createCapsuleChain, KnittingStage, type StageLoop} from '../knitting/KnittingStage';
-import {sampleRange, type NewLoop} from '../knitting/stitchMovements';
+import type {LoopSections} from '../knitting/newLoop';
+import {sampleRange} from '../knitting/stitchMovements';
 import {convertToPosition} from '../poses';
 
 const FOOT_HOLD_FORCE = 0.3;
 const REST_HOLD_FORCE = 0.09;
 /** The indices of the control points at which a loop's legs leave its parent. */
-const ENTRY_INDEX = 2;
-const EXIT_INDEX = 11;
+export const ENTRY_INDEX = 2;
+export const EXIT_INDEX = 11;
 /** Loops crowd this close together to make room for an increase. */
 const MIN_NODE_SPACING = 6.4;
 /** From the previous row's last foot up the fabric's edge. */
 const ROW_START_PATH: Vec3[] = [FEET[1][0], [5, 0.6, -1.2]];
 
 /** What a resting section hangs from besides the fabric. */
-export type Support = 'fabric' | 'leftNeedle' | 'rightNeedle';
+type Support = 'fabric' | 'leftNeedle' | 'rightNeedle';
 
 /** A loop of the row being made. */
-export interface RightLoop extends Omit<NewLoop, 'workingYarn'> {
+export interface RightLoop extends LoopSections {
   /** The column whose loop it was knitted through in the plain way, if any. */
   columnIndex: number | null;
   /** Its node's x, in the swatch's coordinates. */
@@ -48,6 +49,7 @@ export class SwatchStage extends KnittingStage {
   readonly feedPin: Pin;
   isYarnCut = false;
   private readonly pose = new SwatchPose();
+  private readonly retainedSections = new Set<Section>();
 
   constructor(stitchCount: number, workedCount: number, view: View) {
     super(BACK);
@@ -64,12 +66,12 @@ export class SwatchStage extends KnittingStage {
       .map(columnIndex => getNewLoopPath(-columnIndex * LOOP_SPACING));
     const oldRow = [...oldPaths]
       .reverse()
-      .flatMap(path => path.map(point => this.placePoint(point, 'fabric')));
-    const newRow = [ROW_START_PATH[1], ...newPaths.flat()].map(point => this.placePoint(point, 'fabric'));
+      .flatMap(path => path.map(point => this.getScenePoint(point, 'fabric')));
+    const newRow = [ROW_START_PATH[1], ...newPaths.flat()].map(point => this.getScenePoint(point, 'fabric'));
     let remainder = this.yarn.addYarn([...oldRow, ...newRow, this.getFeed()]);
     const takeSection = (end: Vec3): Section => {
       const section = remainder;
-      remainder = this.yarn.splitSection(section, this.placePoint(end, 'fabric'));
+      remainder = this.yarn.splitSection(section, this.getScenePoint(end, 'fabric'));
       return section;
     };
 
@@ -105,7 +107,7 @@ export class SwatchStage extends KnittingStage {
     this.getObstacles = () =>
       heads.flatMap(head =>
         createCapsuleChain(
-          head.map(point => this.placePoint(point, 'fabric')),
+          head.map(point => this.getScenePoint(point, 'fabric')),
           0.7,
         ),
       );
@@ -131,14 +133,14 @@ export class SwatchStage extends KnittingStage {
       this.getOldLoopPath(this.tipColumn, null).at(-1)!,
       this.getOldLoopPath(this.tipColumn - 1, null)[0],
     ];
-    const bar = this.yarn.splitSection(this.sinkers[this.tipColumn], this.placePoint(start, 'fabric'));
-    this.yarn.splitSection(bar, this.placePoint(end, 'fabric'));
+    const bar = this.yarn.splitSection(this.sinkers[this.tipColumn], this.getScenePoint(start, 'fabric'));
+    this.yarn.splitSection(bar, this.getScenePoint(end, 'fabric'));
     this.yarn.setRole(bar, 'oldLoop');
     return bar;
   }
 
   /** Maps a point from the swatch's coordinates to the scene. */
-  placePoint(point: Vec3, support: Support): Vec3 {
+  private getScenePoint(point: Vec3, support: Support): Vec3 {
     const {matrix, deformation} = this.pose;
     const [x, y, z] = transformVector(matrix, point);
     const {gaps} = deformation;
@@ -156,7 +158,7 @@ export class SwatchStage extends KnittingStage {
 
   /** Over the next move, pulls `section` to `path`, in the swatch's coordinates, and keeps it there. */
   restSection(section: Section, path: readonly Vec3[], support: Support, force = REST_HOLD_FORCE): void {
-    this.yarn.shapeSection(section, path, {force, transform: point => this.placePoint(point, support)});
+    this.yarn.shapeSection(section, path, {force, transform: point => this.getScenePoint(point, support)});
   }
 
   restOnLeftNeedle(columnIndex: number): void {
@@ -164,7 +166,7 @@ export class SwatchStage extends KnittingStage {
     this.restSection(this.oldLoops[columnIndex], path, 'leftNeedle');
   }
 
-  addRightLoop({entryLeg, head, exitLeg}: Omit<NewLoop, 'workingYarn'>, columnIndex: number | null): void {
+  addRightLoop({entryLeg, head, exitLeg}: LoopSections, columnIndex: number | null): void {
     this.rightLoops.push({entryLeg, head, exitLeg, columnIndex, x: -Infinity});
   }
 
@@ -195,12 +197,14 @@ export class SwatchStage extends KnittingStage {
     );
   }
 
+  /** Exempts the loops that are coloured now from `clearRoles`. */
+  retainRoles(): void {
+    this.getColouredSections().forEach(section => this.retainedSections.add(section));
+  }
+
   clearRoles(): void {
-    const sections = this.yarn.getSections();
-    const hasRole = (section: Section): boolean => Boolean(section.roleChanges.at(-1)?.role);
-    sections
-      .slice(0, sections.indexOf(this.workingYarn))
-      .filter(hasRole)
+    this.getColouredSections()
+      .filter(section => !this.retainedSections.has(section))
       .forEach(section => this.yarn.setRole(section, null));
   }
 
@@ -230,6 +234,14 @@ export class SwatchStage extends KnittingStage {
       sampleRange(parentPath, ENTRY_INDEX, EXIT_INDEX),
       'rightNeedle',
     );
+  }
+
+  /** Excludes the working yarn. */
+  private getColouredSections(): Section[] {
+    const sections = this.yarn.getSections();
+    return sections
+      .slice(0, sections.indexOf(this.workingYarn))
+      .filter(({roleChanges}) => roleChanges.at(-1)?.role);
   }
 
   /** Returns a loop of the previous row from left to right: live if `lean` is null, else knitted. */

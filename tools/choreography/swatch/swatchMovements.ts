@@ -2,13 +2,8 @@ import {WORKING_SPEED} from '@engine/playback';
 import type {View} from '@engine/types';
 
 import {FROM_FRONT, Insertion} from '../knitting/Insertion';
-import {
-  drawThrough,
-  insertNeedle,
-  withdrawLeftNeedle,
-  wrapYarn,
-  type NewLoop,
-} from '../knitting/stitchMovements';
+import {listSections, type NewLoop} from '../knitting/newLoop';
+import {drawThrough, insertNeedle, withdrawLeftNeedle, wrapYarn} from '../knitting/stitchMovements';
 import type {SwatchStage} from './SwatchStage';
 
 export const MAX_RESIDUAL = 1.6;
@@ -28,13 +23,19 @@ export function beginRepetition(stage: SwatchStage, id: string, view: View): voi
   stage.speed = WORKING_SPEED;
 }
 
+/** Ends a repetition by moving the camera to the stitches that it made. */
+export function showResult(stage: SwatchStage, view: View): void {
+  stage.speed = 1;
+  stage.moveControls({view}, {durationMs: 1200, minSampleCount: 12});
+}
+
 export function drawLoop(stage: SwatchStage, insertion: Insertion): NewLoop {
   const newLoop = drawThrough(stage, insertion, stage.workingYarn);
   stage.workingYarn = newLoop.workingYarn;
   return newLoop;
 }
 
-export function knitStitch(stage: SwatchStage): void {
+function knitStitch(stage: SwatchStage): void {
   stage.clearRoles();
   const loop = stage.takeTipLoop();
   const insertion = new Insertion([loop], FROM_FRONT);
@@ -46,5 +47,9 @@ export function knitStitch(stage: SwatchStage): void {
   stage.addRightLoop(newLoop, stage.tipColumn);
   stage.restRightLoops(stage.tipColumn, -extraGap);
   stage.advanceFabric(1, extraGap);
-  stage.checkResiduals([loop.section, newLoop.entryLeg, newLoop.head, newLoop.exitLeg], MAX_RESIDUAL);
+  stage.checkResiduals([loop.section, ...listSections(newLoop)], MAX_RESIDUAL);
+}
+
+export function knitStitches(stage: SwatchStage, stitchCount: number): void {
+  for (let stitchIndex = 0; stitchIndex < stitchCount; stitchIndex++) knitStitch(stage);
 }
