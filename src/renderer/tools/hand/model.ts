@@ -8,7 +8,7 @@ import {BIND_JOINTS} from './cage';
 import {buildHandGeometry} from './geometry';
 
 /** Encloses the hand in any pose, measured from the wrist. */
-const BOUNDING_RADIUS = 80;
+const BOUNDING_RADIUS = 140;
 
 function getSkeletonMatrices(joints: Tool['joints']): Matrix4[] {
   return [new Matrix4(), ...DIGITS.flatMap((_, digitIndex) => getBoneMatrices(digitIndex, joints))];
