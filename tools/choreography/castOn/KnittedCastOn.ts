@@ -18,6 +18,8 @@ import {
 import {aimTool, convertToPosition, type Position} from '../poses';
 import {
   CHAIN_ROOT,
+  getLoopPaths,
+  getLoopPoint,
   KNOT_COLLAR,
   KNOT_ROOT,
   OPEN_LOOP,
@@ -51,10 +53,6 @@ const INSERTION_PITCH = -0.33;
 const WRAP_START: Vec3 = [9.5, -WRAP_RADIUS, 0];
 const REST_VIEW = {y: -4, z: 0, radius: 20, yaw: 0, pitch: 0.2};
 const WORKING_VIEW = {...REST_VIEW, radius: 27, pitch: 0.6};
-
-function getLoopPoint(loopIndex: number, point: Vec3): Vec3 {
-  return addVectors(point, [loopIndex * STITCH_SPACING, 0, 0]);
-}
 
 /** The movements of the knitted cast-on. The loops stay in place while the left needle and the view advance. */
 export class KnittedCastOn extends ClipBuilder<KnittedControls> {
@@ -291,16 +289,9 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   }
 
   private shapeLoop(loopIndex: number, shape: LoopShape): void {
-    const {entry, exit} = loopIndex === 0 ? KNOT_ROOT : CHAIN_ROOT;
-    const parentExit = loopIndex === 0 ? [] : (loopIndex === 1 ? KNOT_ROOT : CHAIN_ROOT).exit.slice(-1);
-    const paths: LoopShape = {
-      entryLeg: [...parentExit.map(point => getLoopPoint(-1, point)), ...entry, ...shape.entryLeg],
-      head: shape.head,
-      exitLeg: [...shape.exitLeg, ...exit],
-    };
+    const paths = getLoopPaths(loopIndex, shape);
     for (const part of LOOP_PARTS) {
-      const path = paths[part].map(point => getLoopPoint(loopIndex, point));
-      this.yarn.shapeSection(this.loops[loopIndex][part], path, {force: REST_FORCE});
+      this.yarn.shapeSection(this.loops[loopIndex][part], paths[part], {force: REST_FORCE});
     }
   }
 }

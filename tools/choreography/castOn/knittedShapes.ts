@@ -59,3 +59,20 @@ export const TRANSFER_LOOP: LoopShape = createLoopShape(
   [[5.4, -0.5, 2.9], [3.6, -6, 2.6], [-0.5, -9.6, 2.2], [-5, -10.2, 1.6]],
   [[-0.45, 6.2, -0.5], [0.4, 8.6, -0.4], [2.5, 9.5, 0], [4.6, 8.6, 0.4], [5.45, 6.2, 0.5]],
 );
+
+/** Maps a point from a loop's frame to the scene. */
+export function getLoopPoint(loopIndex: number, point: Vec3): Vec3 {
+  return addVectors(point, [loopIndex * STITCH_SPACING, 0, 0]);
+}
+
+/** Returns `shape` in the scene, with both legs continued through the loop's parent. */
+export function getLoopPaths(loopIndex: number, {entryLeg, head, exitLeg}: LoopShape): LoopShape {
+  const {entry, exit} = loopIndex === 0 ? KNOT_ROOT : CHAIN_ROOT;
+  const parentExit = loopIndex === 0 ? [] : (loopIndex === 1 ? KNOT_ROOT : CHAIN_ROOT).exit.slice(-1);
+  const getScenePath = (path: Vec3[]): Vec3[] => path.map(point => getLoopPoint(loopIndex, point));
+  return {
+    entryLeg: getScenePath([...parentExit.map(point => getLoopPoint(-1, point)), ...entry, ...entryLeg]),
+    head: getScenePath(head),
+    exitLeg: getScenePath([...exitLeg, ...exit]),
+  };
+}
