@@ -1,7 +1,9 @@
-// Writes the licences of the direct dependencies, of every package in the phone bundles, and of the fonts.
+// Writes the licences of everything in the app: bundled packages, native modules and libraries, and fonts.
+import {execFileSync} from 'node:child_process';
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {dependencies, devDependencies} from '../../package.json';
+import {NATIVE_LIBRARIES} from './nativeLibraries';
 import {readPhoneBundles} from './phoneBundles';
 
 interface LicenseEntry {
@@ -16,13 +18,32 @@ function buildLicenses(): void {
     .flatMap(sourcePath => /^(?:.*\/)?node_modules\/(?:@[^/]+\/)?[^/]+/.exec(sourcePath) ?? []);
   const directories = new Set([
     ...bundledDirectories,
+    ...['apple', 'android'].flatMap(listAutolinkedDirectories),
     ...Object.keys(dependencies).map(name => `node_modules/${name}`),
   ]);
   const fontPackages = Object.keys(devDependencies).filter(name => name.startsWith('@expo-google-fonts/'));
-  const entries = [...[...directories].map(readPackageLicense), ...fontPackages.map(readFontLicense)];
+  const entries = [
+    ...[...directories].map(readPackageLicense),
+    ...fontPackages.map(readFontLicense),
+    ...NATIVE_LIBRARIES.map(([name, license, repository]) => ({
+      name,
+      license,
+      text: `https://github.com/${repository}`,
+    })),
+  ];
   const uniqueEntries = [...new Map(entries.map(entry => [entry.name, entry])).values()];
   uniqueEntries.sort((first, second) => first.name.localeCompare(second.name, 'en'));
   writeFileSync('src/assets/licenses.json', `${JSON.stringify(uniqueEntries, null, 2)}\n`);
+}
+
+/** Includes the Expo modules that have no JavaScript and so appear in no bundle. */
+function listAutolinkedDirectories(platform: string): string[] {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'search', '--platform', platform, '--json'],
+    {encoding: 'utf8'},
+  );
+  return Object.values<{path: string}>(JSON.parse(output)).map(nativeModule => nativeModule.path);
 }
 
 function readPackageLicense(directory: string): LicenseEntry {
