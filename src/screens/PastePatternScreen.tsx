@@ -66,13 +66,11 @@ export function PastePatternScreen(): ReactElement {
         />
       </ScrollContent>
       <ConfirmDialog
-        isVisible={model.isConfirmingDiscard}
+        {...model.discardDialog}
         isDestructive
         title={t('discardTitle')}
         message={t('discardMessage')}
         confirmLabel={t('common:discard')}
-        onConfirm={model.confirmDiscard}
-        onCancel={model.cancelDiscard}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {BUTTON_TONES, type ButtonTone} from './buttonTones';
 
-export interface CircleButtonProps extends Omit<PressableProps, 'children' | 'style'> {
+interface CircleButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;

@@ -5,7 +5,6 @@ import {Dialog, type DialogProps} from './Dialog';
 interface ConfirmDialogProps extends Omit<DialogProps, 'buttons' | 'onClose'> {
   confirmLabel: string;
   isDestructive?: boolean;
-  isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -13,7 +12,6 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'buttons' | 'onClose'> {
 export function ConfirmDialog({
   confirmLabel,
   isDestructive = false,
-  isBusy,
   onConfirm,
   onCancel,
   ...dialogProps
@@ -25,7 +23,7 @@ export function ConfirmDialog({
       onClose={onCancel}
       buttons={[
         {label: t('cancel'), tone: isDestructive ? 'neutral' : 'secondary', onPress: onCancel},
-        {label: confirmLabel, tone: isDestructive ? 'destructive' : 'primary', isBusy, onPress: onConfirm},
+        {label: confirmLabel, tone: isDestructive ? 'destructive' : 'primary', onPress: onConfirm},
       ]}
     />
   );

@@ -21,7 +21,7 @@ export function getCounterFontSize(value: number, {width, height}: {width: numbe
 }
 
 /** `compact` is for split-screen windows and large text; its panels are in the header's menu. */
-export type CounterArrangement = 'stacked' | 'sideBySide' | 'compact';
+type CounterArrangement = 'stacked' | 'sideBySide' | 'compact';
 
 export function getCounterArrangement({
   width,

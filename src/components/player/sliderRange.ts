@@ -4,7 +4,7 @@ import type {Motion} from '@engine/types';
 /** How much of a chart the slider spans. A large chart has many stitches to each point of the whole slider. */
 export const SLIDER_SCOPES = ['all', 'row', 'stitch'] as const;
 
-export type SliderScope = (typeof SLIDER_SCOPES)[number];
+type SliderScope = (typeof SLIDER_SCOPES)[number];
 
 export interface SliderRange {
   start: number;

@@ -1,10 +1,11 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {getStringAsync} from 'expo-clipboard';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {parseWrittenPattern, type ParseOptions, type ParseResult} from '@chart/written/parseWrittenPattern';
 import {useToast} from '@components/common/ToastProvider';
+import {useDiscardDialog, type DiscardDialogProps} from '../useDiscardDialog';
 
 interface PastePatternModel {
   text: string;
@@ -14,9 +15,7 @@ interface PastePatternModel {
   /** `answers` adds to the answers given since the text last changed. */
   parseText: (answers?: ParseOptions) => void;
   closePreview: () => void;
-  isConfirmingDiscard: boolean;
-  confirmDiscard: () => void;
-  cancelDiscard: () => void;
+  discardDialog: DiscardDialogProps;
 }
 
 export function usePastePattern(): PastePatternModel {
@@ -26,7 +25,7 @@ export function usePastePattern(): PastePatternModel {
   const [text, setText] = useState('');
   const [options, setOptions] = useState<ParseOptions>({});
   const [result, setResult] = useState<ParseResult | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const {discardDialog, confirmAction} = useDiscardDialog();
 
   function changeText(newText: string): void {
     setText(newText);
@@ -42,7 +41,7 @@ export function usePastePattern(): PastePatternModel {
   usePreventRemove(text.trim() !== '', ({data: {action}}) => {
     if (action.type === 'REPLACE') navigation.dispatch(action);
     else if (result && 'grid' in result) closePreview();
-    else setBlockedAction(action);
+    else confirmAction(action);
   });
 
   return {
@@ -61,11 +60,6 @@ export function usePastePattern(): PastePatternModel {
       setResult(parseWrittenPattern(text, newOptions));
     },
     closePreview,
-    isConfirmingDiscard: blockedAction !== null,
-    confirmDiscard() {
-      setBlockedAction(null);
-      if (blockedAction) navigation.dispatch(blockedAction);
-    },
-    cancelDiscard: () => setBlockedAction(null),
+    discardDialog,
   };
 }

@@ -1,4 +1,4 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -11,6 +11,7 @@ import {getGalleryFailure} from '@services/gallery/GalleryError';
 import {captionSchema, nicknameSchema} from '@services/gallery/schemas';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {settingsChanged} from '@store/settingsSlice';
+import {useDiscardDialog, type DiscardDialogProps} from '../useDiscardDialog';
 import {useGalleryConnection} from './useGalleryConnection';
 import {usePhotoSelection, type PhotoSelection} from './usePhotoSelection';
 import {usePostUpload} from './usePostUpload';
@@ -21,7 +22,7 @@ interface PostPhotoModel {
   nicknameField: Omit<NicknameFieldProps, 'editable'>;
   errorMessage: string | null;
   isUploading: boolean;
-  discardDialog: {isVisible: boolean; onConfirm: () => void; onCancel: () => void};
+  discardDialog: DiscardDialogProps;
   submitPost: () => Promise<void>;
 }
 
@@ -37,7 +38,7 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
   const [caption, setCaption] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const {discardDialog, confirmAction} = useDiscardDialog();
   const selection = usePhotoSelection(setErrorMessage);
   const {isUploading, createdPost, uploadPost} = usePostUpload();
 
@@ -47,7 +48,7 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
 
   // An upload in progress cannot be withdrawn, so the screen stays until it ends or times out.
   usePreventRemove(hasDraft && createdPost === null, ({data}) => {
-    if (!isUploading) setPendingAction(data.action);
+    if (!isUploading) confirmAction(data.action);
   });
 
   useEffect(() => {
@@ -86,14 +87,7 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
     },
     errorMessage,
     isUploading,
-    discardDialog: {
-      isVisible: pendingAction !== null,
-      onConfirm() {
-        setPendingAction(null);
-        if (pendingAction) navigation.dispatch(pendingAction);
-      },
-      onCancel: () => setPendingAction(null),
-    },
+    discardDialog,
     submitPost,
   };
 }
