@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, ScrollView} from 'react-native';
 import {createProjectPattern, createSampleProject} from '../../dev/samples/projects';
 import {dragScene, dragSlider, getCaption, layOutScene, openLesson, openScene} from '../support/player';
 import {advanceTime, press, renderApp, setAppState} from '../support/renderApp';
@@ -123,6 +123,14 @@ describe('lessons', () => {
     await press('Written steps');
     fireEvent.press(screen.getByText(getCaption('knit', 3)));
     expect(app.getPlayer().stepIndex).toBe(3);
+  });
+
+  test("a chart's written rows open at the current row", async () => {
+    await openScene('Player', {source: {lessonId: 'seed'}, rowIndex: 9});
+    await press('Written steps');
+    fireEvent(screen.getByRole('button', {name: /Row 10/}), 'layout', {nativeEvent: {layout: {y: 620}}});
+    fireEvent(screen.getByTestId('sheet'), 'change', 0);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({y: 620});
   });
 
   test('a left-handed technique is mirrored, with its captions', async () => {

@@ -4,12 +4,14 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   useEffect,
   useRef,
+  useState,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
@@ -34,6 +36,8 @@ export interface SheetProps {
   isUserTitle?: boolean;
   /** Closing discards typed text, so neither a drag nor a tap on the backdrop closes the sheet. */
   isForm?: boolean;
+  /** The offset in dp to which the content scrolls once the sheet has opened. */
+  scrollOffset?: number;
   /** Called when the user dismisses the sheet; not called when `isVisible` becomes false. */
   onClose: () => void;
   children: ReactNode;
@@ -45,6 +49,7 @@ export function Sheet({
   title,
   isUserTitle,
   isForm = false,
+  scrollOffset = 0,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -52,7 +57,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const isPresentedRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) return;
@@ -66,8 +73,14 @@ export function Sheet({
   // bottom-sheet does not handle Android's Back button.
   useBackButton(isVisible, onClose);
 
+  // bottom-sheet resets any scrolling until the sheet has opened.
+  useEffect(() => {
+    if (hasOpened && scrollOffset > 0) scrollRef.current?.scrollTo({y: scrollOffset});
+  }, [hasOpened, scrollOffset]);
+
   // bottom-sheet can drop a dismiss() that arrives while the sheet is opening.
   function handleChange(index: number): void {
+    setHasOpened(index >= 0);
     if (index >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
   }
 
@@ -92,7 +105,7 @@ export function Sheet({
       style={{marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2)}}
       onChange={handleChange}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
           testID="sheet"
           aria-hidden={!isVisible}

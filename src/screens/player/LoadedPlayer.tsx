@@ -33,6 +33,7 @@ export function LoadedPlayer({
   const player = usePlayer(playback, content, params);
   const {isSplit} = useSceneLayout();
   const [areStepsVisible, setAreStepsVisible] = useState(false);
+  const [currentRowOffset, setCurrentRowOffset] = useState(0);
   const {stepIndex, rowIndex, completion} = player;
   const {rowStartIndices} = playback.motion;
 
@@ -82,9 +83,18 @@ export function LoadedPlayer({
           />
         }
       />
-      <Sheet isVisible={areStepsVisible} title={t('writtenSteps')} onClose={() => setAreStepsVisible(false)}>
+      <Sheet
+        isVisible={areStepsVisible}
+        title={t('writtenSteps')}
+        scrollOffset={currentRowOffset}
+        onClose={() => setAreStepsVisible(false)}>
         {content.grid ? (
-          <InstructionList grid={content.grid} highlightedRowIndex={rowIndex} onPressRow={selectRow} />
+          <InstructionList
+            grid={content.grid}
+            highlightedRowIndex={rowIndex}
+            onPressRow={selectRow}
+            onHighlightLayout={event => setCurrentRowOffset(event.nativeEvent.layout.y)}
+          />
         ) : (
           <StepList lessonId={content.techniqueId} currentStepIndex={stepIndex} onPressStep={selectStep} />
         )}

@@ -15,6 +15,8 @@ Rows 5-12: repeat rows 1-4`;
 async function openNewPattern(app: BrowserApp): Promise<void> {
   await app.openTab('Patterns');
   await app.pressButton(app.t('patterns:new'));
+  // Focusing a field while the sheet slides in would make the browser scroll the sheet's container.
+  await (await app.page.getByTestId('sheet').elementHandle())?.waitForElementState('stable');
 }
 
 async function openListMenu(app: BrowserApp): Promise<void> {

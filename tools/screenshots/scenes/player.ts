@@ -11,6 +11,12 @@ async function openPlayer(app: BrowserApp, lessonId: LessonId, fraction: number)
   await dragSlider(app, fraction);
 }
 
+async function openWrittenSteps(app: BrowserApp, lessonId: LessonId, fraction: number): Promise<void> {
+  await openPlayer(app, lessonId, fraction);
+  await app.pressButton(app.t('player:writtenSteps'));
+  await (await app.page.getByTestId('sheet').elementHandle())?.waitForElementState('stable');
+}
+
 export const scenes: Scene[] = [
   {name: 'lesson', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'knit', 0.52)},
   {name: 'chart', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'basketweave', 0.54)},
@@ -21,14 +27,8 @@ export const scenes: Scene[] = [
       await app.dispatch(settingsChanged({gestureHintSeen: false}));
     },
   },
-  {
-    name: 'steps',
-    async arrange(app) {
-      await openPlayer(app, 'knit', 0.2);
-      await app.pressButton(app.t('player:writtenSteps'));
-      await app.page.getByRole('button', {name: app.t('common:close')}).click({trial: true});
-    },
-  },
+  {name: 'steps', arrange: app => openWrittenSteps(app, 'knit', 0.2)},
+  {name: 'rows', arrange: app => openWrittenSteps(app, 'basketweave', 0.54)},
   {
     name: 'complete',
     async arrange(app) {
