@@ -2,7 +2,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {execFileSync} from 'node:child_process';
 import {Platform, StyleSheet} from 'react-native';
-import {getWarnings, registerCSS, setupAllComponents} from 'react-native-css-interop/test';
+import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
+import {registerCSS, setupAllComponents} from 'react-native-css-interop/test';
 import {getThemeColors} from '@styles/themeColors';
 import {inlineRem} from '../../nativewind.config';
 import {press, renderApp} from '../support/renderApp';
@@ -12,6 +13,9 @@ const css = execFileSync('npx', ['tailwindcss', '--input', 'src/styles/global.cs
   stdio: 'pipe',
   env: {...process.env, NATIVEWIND_OS: Platform.OS},
 });
+
+// Tailwind scans whole files, and takes these words of other code and of comments for classes.
+const NON_CLASS_WORDS = ['block', 'filter', 'grid', 'outline', 'resize', 'static', 'tabular-nums'];
 
 function getBackgroundColors() {
   const views = screen.root.findAll(({type}) => type === 'View');
@@ -47,7 +51,13 @@ test('a control shows that it is pressed', () => {
   expect(StyleSheet.flatten(screen.getByRole('tab', {name: 'Learn'}).props.style).opacity).toBeCloseTo(0.6);
 });
 
-test('the Settings screen uses no class that phones ignore', () => {
-  const warnings = [...getWarnings().values()].flat();
-  expect(warnings.filter(({property}) => !property.startsWith('-moz-'))).toEqual([]);
+test('no class in src/ has a property that phones ignore', () => {
+  const warnings = Object.entries(cssToReactNativeRuntime(css, {inlineRem}).rules).flatMap(
+    ([className, rule]) => (rule.warnings ?? []).map(warning => ({className, ...warning})),
+  );
+  expect(
+    warnings.filter(
+      ({className, property}) => !NON_CLASS_WORDS.includes(className) && !property.startsWith('-moz-'),
+    ),
+  ).toEqual([]);
 });

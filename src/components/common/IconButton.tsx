@@ -28,7 +28,7 @@ export function IconButton({
       aria-label={label}
       {...pressableProps}
       className={mergeClasses(
-        'h-11 w-11 items-center justify-center rounded-full active:opacity-50',
+        'min-h-11 w-11 items-center justify-center rounded-full active:opacity-50',
         pressableProps.disabled && 'opacity-30',
         className,
       )}>

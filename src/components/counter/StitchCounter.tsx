@@ -22,7 +22,7 @@ export function StitchCounter({stitchCount, onAdd, onRequestCount}: StitchCounte
         color="accent"
         label={t('stitches.decrement')}
         onPress={() => onAdd(-1)}
-        className="h-auto grow rounded-none"
+        className="grow rounded-none"
       />
       <Pressable
         role="button"
@@ -40,7 +40,7 @@ export function StitchCounter({stitchCount, onAdd, onRequestCount}: StitchCounte
         color="onTint"
         label={t('stitches.increment')}
         onPress={() => onAdd(1)}
-        className="h-auto grow rounded-none bg-tint200"
+        className="grow rounded-none bg-tint200"
       />
     </Card>
   );
