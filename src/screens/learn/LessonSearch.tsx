@@ -30,7 +30,7 @@ export function LessonSearch({onClose}: {onClose: () => void}): ReactElement {
         placeholder={t('search.label')}
         value={query}
         onChangeText={setQuery}
-        trailing={<IconButton icon={X} color="muted" label={t('search.clear')} onPress={onClose} />}
+        trailing={<IconButton icon={X} color="muted" label={t('search.close')} onPress={onClose} />}
         className="border-b border-border bg-surface px-4 py-2"
       />
       {items.length === 0 ? (
