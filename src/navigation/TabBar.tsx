@@ -2,25 +2,33 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Settings from 'lucide-react-native/icons/settings';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, useWindowDimensions, View, type ViewProps} from 'react-native';
 import {AppText} from '@components/common/AppText';
+import {YarnIcon} from '@components/common/YarnIcon';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import type {TabParamList} from './types';
 
+/** In a window this short and wide, such as a phone in landscape, each label is beside its icon. */
+const INLINE_LABELS = {maxHeight: 480, minWidth: 640};
+
+// iOS has no trait for `tablist` or `tab`, and Android rejects `tabbar`.
+const TAB_BAR_ROLE: ViewProps = Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
+
 const TABS = {
   Learn: {Icon: GraduationCap, labelKey: 'tabs.learn'},
   Patterns: {Icon: Grid3x3, labelKey: 'tabs.patterns'},
-  Projects: {Icon: Volleyball, labelKey: 'tabs.projects'},
+  Projects: {Icon: YarnIcon, labelKey: 'tabs.projects'},
   Settings: {Icon: Settings, labelKey: 'tabs.settings'},
 } as const;
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {width, height} = useWindowDimensions();
+  const hasInlineLabels = height <= INLINE_LABELS.maxHeight && width >= INLINE_LABELS.minWidth;
 
   function selectTab({key, name}: {key: string; name: string}): void {
     const event = navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
@@ -29,7 +37,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE}
       className="flex-row justify-center border-t border-border bg-surface"
       style={{paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right}}>
       {state.routes.map((route, index) => {
@@ -41,10 +49,14 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
-            className="max-w-40 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60">
+            className={mergeClasses(
+              'max-w-40 flex-1 items-center active:opacity-60',
+              hasInlineLabels ? 'min-h-11 flex-row justify-center gap-1.5' : 'gap-0.5 pb-1.5 pt-2',
+            )}>
             <View
               className={mergeClasses(
-                'h-8 w-14 items-center justify-center rounded-2xl',
+                'h-8 items-center justify-center rounded-2xl',
+                hasInlineLabels ? 'w-10' : 'w-14',
                 isSelected ? 'bg-tint200' : 'bg-surface',
               )}>
               <Icon size={22} color={isSelected ? colors.onTint : colors.muted} />

@@ -18,7 +18,7 @@ export function LicensesScreen(): ReactElement {
         renderItem={({item: {name, license, text}}) => {
           const isExpanded = name === expandedName;
           return (
-            <View className="border-b border-border bg-surface">
+            <View className="w-full max-w-2xl self-center border-b border-border bg-surface">
               <ListRow
                 label={name}
                 description={license}

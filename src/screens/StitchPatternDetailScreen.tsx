@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Images from 'lucide-react-native/icons/images';
 import Play from 'lucide-react-native/icons/play';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AbbreviationList} from '@components/chart/AbbreviationList';
@@ -13,6 +12,7 @@ import {RowGroup} from '@components/common/RowGroup';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {Section} from '@components/common/Section';
+import {YarnIcon} from '@components/common/YarnIcon';
 import {StitchPatternChart} from '@components/learn/StitchPatternChart';
 import {StitchPatternSummary} from '@components/learn/StitchPatternSummary';
 import {useStitchPatternDetail} from '@hooks/useStitchPatternDetail';
@@ -37,7 +37,7 @@ export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatter
           <ListRow hasChevron icon={Copy} label={t('detail.copy')} onPress={actions.copyPattern} />
           <ListRow
             hasChevron
-            icon={Volleyball}
+            icon={YarnIcon}
             label={t('common:startProject')}
             onPress={actions.startProject}
           />

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {RootStack} from '@navigation/RootStack';
 import {pressBackButton} from '../support/backButton';
@@ -33,6 +33,13 @@ test('the header clears the status bar', () => {
 
 test('the tab bar clears the home indicator', () => {
   expect(sumAncestorStyle(screen.getByRole('tab', {name: 'Learn'}), 'paddingBottom')).toBe(insets.bottom);
+});
+
+test("the tab bar has the role that the platform's screen reader knows", () => {
+  const ancestors = getHostAncestors(screen.getByRole('tab', {name: 'Learn'}));
+  expect(ancestors.map(({props}) => props.role ?? props.accessibilityRole)).toContain(
+    Platform.select({ios: 'tabbar', android: 'tablist'}),
+  );
 });
 
 test("a stack screen's content clears the home indicator", async () => {

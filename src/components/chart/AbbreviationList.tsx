@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {listAbbreviations} from '@chart/descriptions';
 import type {ChartGrid} from '@chart/types';
 import {AppText} from '@components/common/AppText';
@@ -10,12 +11,14 @@ export function AbbreviationList({grid}: {grid: ChartGrid}): ReactElement {
   return (
     <Card className="gap-2">
       {listAbbreviations(grid, language).map(({term, meaning}) => (
-        <AppText key={term} variant="label" color="muted">
-          <AppText variant="label" weight="bold">
-            {`${term}  `}
+        <View key={term} accessible className="flex-row flex-wrap gap-x-3">
+          <AppText variant="label" weight="bold" className="min-w-14 max-w-full">
+            {term}
           </AppText>
-          {meaning}
-        </AppText>
+          <AppText variant="label" color="muted" className="max-w-full">
+            {meaning}
+          </AppText>
+        </View>
       ))}
     </Card>
   );

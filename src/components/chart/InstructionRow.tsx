@@ -41,7 +41,7 @@ export function InstructionRow({
     <>
       <View className="flex-1 gap-1">
         <AppText aria-label={row.text}>
-          <AppText weight="bold" color={isRightSideRow(row.rowIndex) ? 'accent' : 'muted'}>
+          <AppText weight="bold" color={isRightSideRow(row.rowIndex) ? 'foreground' : 'muted'}>
             {row.label}
           </AppText>
           {preventBreaksInTerms(row.text.slice(row.label.length))}

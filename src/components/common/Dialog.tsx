@@ -54,7 +54,7 @@ function VisibleDialog({
             <View
               testID="dialog"
               onAccessibilityEscape={onClose}
-              className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl bg-surface">
+              className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl border border-border bg-surface">
               <FormScrollView bounces={false} className="gap-3 p-6">
                 <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
                   {title}

@@ -1,11 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View, type PressableProps} from 'react-native';
 import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {AppText, type AppTextProps} from './AppText';
+import {RadioIndicator} from './RadioIndicator';
 import {useHasLargeText} from './useHasLargeText';
 
 export interface ListRowProps
@@ -57,26 +57,25 @@ export function ListRow({
           <Icon size={18} color={isDestructive ? colors.error : colors.onTint} />
         </View>
       )}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className={mergeClasses('flex-1', !hasLargeText && 'flex-row items-center gap-3')}>
+        <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
           <AppText
             color={isDestructive ? 'error' : 'foreground'}
             weight={isSelected ? 'semibold' : 'regular'}
             isUserText={isUserText}
-            language={language}
-            className="shrink">
+            language={language}>
             {label}
           </AppText>
-          {value ? <AppText color="muted">{value}</AppText> : null}
+          {description ? (
+            <AppText variant="label" color="muted">
+              {description}
+            </AppText>
+          ) : null}
         </View>
-        {description ? (
-          <AppText variant="label" color="muted">
-            {description}
-          </AppText>
-        ) : null}
+        {value ? <AppText color="muted">{value}</AppText> : null}
       </View>
       {trailing}
-      {isSelected && <Check size={22} color={colors.accent} />}
+      {isSelected !== undefined && <RadioIndicator isSelected={isSelected} />}
       {hasChevron && <ChevronRight size={20} color={colors.outline} />}
     </Pressable>
   );

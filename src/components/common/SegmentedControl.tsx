@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 flex-1 p-1 active:opacity-60">
             <View
               className={mergeClasses(
-                'grow justify-center rounded-[20px] p-1',
+                'grow justify-center rounded-[20px] py-1',
                 isSelected ? 'bg-tint300' : 'bg-tint50',
               )}>
               <AppText

@@ -78,7 +78,15 @@ export function ChartCanvas({state, dispatch, errors, chartViewport}: ChartCanva
                     {splitIntoBands(getVisibleRegion(viewport, layout)).map((band, index) => (
                       <ChartCells key={index} grid={grid} cellSize={viewport.cellSize} {...band} />
                     ))}
-                    {errorPath !== '' && <Path d={errorPath} fill={colors.error} fillOpacity={0.2} />}
+                    {errorPath !== '' && (
+                      <Path
+                        d={errorPath}
+                        fill={colors.error}
+                        fillOpacity={0.09}
+                        stroke={colors.error}
+                        strokeWidth={unitsPerDp}
+                      />
+                    )}
                     {selection && (
                       <Rect
                         {...getPathBox(grid, selection)}

@@ -36,20 +36,23 @@ export function PostCard({
         <View className="aspect-square bg-tint50">
           <PostImage imageKey={post.imageKey} size="thumbnail" />
         </View>
-        <View className="grow justify-between gap-2 px-3 py-2.5">
+        <View className="grow gap-0.5 px-3 py-2.5">
+          <AppText variant="label" weight="semibold" isUserText numberOfLines={1}>
+            {nickname}
+          </AppText>
           {caption ? (
             <AppText variant="label" isUserText numberOfLines={2}>
               {caption}
             </AppText>
           ) : null}
-          <View className="mt-auto gap-0.5">
-            <AppText variant="label" weight="semibold" isUserText numberOfLines={1}>
-              {nickname}
-            </AppText>
-            <AppText variant="caption" color="muted" isUserText numberOfLines={1} className="pr-7">
-              {formatDate(post.createdAt, language)}
-            </AppText>
-          </View>
+          <AppText
+            variant="caption"
+            color="muted"
+            isUserText
+            numberOfLines={1}
+            className="mt-auto pr-7 pt-1.5">
+            {formatDate(post.createdAt, language)}
+          </AppText>
         </View>
       </Pressable>
       {post.authorId === ownAuthorId ? (

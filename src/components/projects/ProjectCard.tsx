@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,6 +7,7 @@ import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {ListCard} from '@components/common/ListCard';
 import {SwipeToDelete} from '@components/common/SwipeToDelete';
+import {useTheme} from '@providers/ThemeProvider';
 import type {ProjectSummary} from '@store/projects/summary';
 import {formatStatus} from './statusText';
 
@@ -29,6 +31,7 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
           caption={formatStatus(t, position)}
           value={String(project.currentRow)}
           progress={position.progress}
+          leading={position.isComplete && <CompletionBadge />}
           onPress={onOpen}
           trailing={
             <IconButton
@@ -46,6 +49,15 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
           )}
         </ListCard>
       </SwipeToDelete>
+    </View>
+  );
+}
+
+function CompletionBadge(): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View className="h-11 w-11 items-center justify-center rounded-full bg-surface">
+      <PartyPopper size={22} color={colors.accent} />
     </View>
   );
 }

@@ -2,12 +2,12 @@ import {randomUUID} from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
 import type {MenuAction} from '@components/common/ActionMenu';
 import {useToast} from '@components/common/ToastProvider';
+import {YarnIcon} from '@components/common/YarnIcon';
 import type {PatternMenuProps} from '@components/patterns/PatternMenu';
 import {useStartProject} from '@hooks/useStartProject';
 import type {Pattern} from '@storage/patternsCollection';
@@ -50,7 +50,7 @@ export function usePatternMenu(): PatternMenuModel {
     return [
       {
         label: t('common:startProject'),
-        icon: Volleyball,
+        icon: YarnIcon,
         onPress: () => startProject({patternId: pattern.id, name: pattern.name}),
       },
       {label: t('sharePdf'), icon: Share, onPress: () => sharePattern(pattern)},

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
+import {RadioIndicator} from '@components/common/RadioIndicator';
 import {useHasLargeText} from '@components/common/useHasLargeText';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Pattern} from '@storage/patternsCollection';
@@ -38,8 +38,11 @@ export function PatternRow({pattern, isSelected, onPress}: PatternRowProps): Rea
           {t('size', {width: grid.width, height: grid.height})}
         </AppText>
       </View>
-      {isSelected && <Check size={22} color={colors.accent} />}
-      {isLink && <ChevronRight size={20} color={colors.outline} />}
+      {isLink ? (
+        <ChevronRight size={20} color={colors.outline} />
+      ) : (
+        <RadioIndicator isSelected={isSelected} />
+      )}
     </Pressable>
   );
 }
