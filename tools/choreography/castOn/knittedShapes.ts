@@ -2,7 +2,7 @@
 // through its parent from the back at x = -STITCH_SPACING, so that the edge is a chain that runs toward +x.
 import {Matrix4} from 'three';
 
-import {transformVector, type Vec3} from '@engine/vec3';
+import {addVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {createLoopShape, type LoopShape} from './needleLoop';
 import {TIGHT_KNOT} from './slipKnotShapes';
