@@ -62,8 +62,9 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
     ],
   },
   'yarn-over': {
-    rows: ['.....o..o....', ...listPlainRows(6, 11).map(row => `x${row}x`)],
-    start: {rowIndex: 6, stitchIndex: 4},
+    // The decreases, which are out of view, make room for the yarn overs and keep their neighbours upright.
+    rows: ['./...o..o...\\.', ...listPlainRows(6, 14)],
+    start: {rowIndex: 6, stitchIndex: 5},
     steps: [
       {id: 'yarnForward', view: TIPS_VIEW},
       {id: 'over', view: TIPS_VIEW},
