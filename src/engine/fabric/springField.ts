@@ -63,7 +63,7 @@ export function relaxCourse(
   const hasChildren = courseIndex < courseCount - 1;
   let parentIndex = startIndex - 1;
   let nextValue = values[startIndex];
-  // The weighted sum of the values at which a node's springs rest, starting with the spring from the previous node.
+  // Over a node's springs, the weighted sum of their rest positions. It starts with the previous node's spring.
   let sum = 0;
   let weight = groundWeight;
   for (let loopIndex = startIndex; loopIndex <= lastIndex; loopIndex++) {

@@ -5,6 +5,7 @@ import {SEGMENT_STRIDE} from '@engine/fabric/finished/segmentApproach';
 import {writeSpanSegments} from '@engine/fabric/finished/spline';
 import {SplineSegments} from '@engine/fabric/finished/SplineSegments';
 import {createStrand, getControlPoints, sampleCentreline} from '@engine/strand';
+import {POINT_STRIDE} from '@engine/types';
 import type {Vec3} from '@engine/vec3';
 
 import {getYarnClearance} from '../../support/yarn/clearance';
@@ -56,4 +57,14 @@ test('short segments end on the spline that is drawn', () => {
     ),
   );
   expect(Math.max(...errors)).toBeCloseTo(0, 4);
+});
+
+test('segments follow a moved control point', () => {
+  const strand = createCrossing(1);
+  const segments = new SplineSegments(strand.points);
+  strand.points[5 * POINT_STRIDE + 2] += 0.4;
+  segments.update(3, 7);
+  completeStrand(strand);
+  const expected = [...new SplineSegments(strand.points).geometry].map(value => expect.closeTo(value, 4));
+  expect([...segments.geometry]).toEqual(expected);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {parseChartText} from '@chart/chartText';
+import {STITCH_CODES} from '@chart/types';
 import {getChainStartIndex} from '@engine/fabric/finished/bindOff';
 import {buildBoundOffGraph} from '@engine/fabric/finished/boundOffGraph';
 import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
@@ -46,8 +47,12 @@ describe.each([
   });
 });
 
-test('a random chart of the largest size is clear of itself', () => {
-  const {strand} = buildFinishedFabric(createRandomChart({seed: 5, width: 60, height: 80}));
+test.each([
+  ['every stitch', STITCH_CODES],
+  ['knits and purls', ['K', 'P']],
+  ['sparse lace', ['K', 'K', 'K', 'K', 'K', 'K', 'P', 'YO', 'YO', 'K2TOG', 'SSK']],
+] as const)('a random chart of the largest size with %s is clear of itself', (_, codes) => {
+  const {strand} = buildFinishedFabric(createRandomChart({seed: 5, width: 60, height: 80, codes}));
   expect(getYarnClearance(sampleCentreline([strand]).points)).toBeGreaterThan(MIN_CLEARANCE);
 });
 
@@ -87,13 +92,16 @@ describe.each([
   });
 });
 
-test('the bounds contain the yarn', () => {
-  const {strand, bounds} = buildFinishedFabric(getStitchPatternChart('old-shale'));
-  const outside = sampleCentreline([strand]).points.filter(point =>
-    point.some((value, axis) => value - 1 < bounds.min[axis] || value + 1 > bounds.max[axis]),
-  );
-  expect(outside).toEqual([]);
-});
+test.each([...SPECIAL_CHARTS, ['Old Shale', getStitchPatternChart('old-shale')] as const])(
+  'the bounds of %s contain the yarn',
+  (_, grid) => {
+    const {strand, bounds} = buildFinishedFabric(grid);
+    const outside = sampleCentreline([strand]).points.filter(point =>
+      point.some((value, axis) => value - 1 < bounds.min[axis] || value + 1 > bounds.max[axis]),
+    );
+    expect(outside).toEqual([]);
+  },
+);
 
 test('the same chart gives the same fabric', () => {
   const [grid] = randomCharts;

@@ -17,7 +17,7 @@ const TANGENT_INFLUENCE = 0.12;
 /** Bounds the work at a knot that does not converge. */
 const MAX_VISIT_COUNT = 40;
 
-/** Returns how far a point of the spline moves when its span's control points each move by their weight in it. */
+/** Returns how far a point of the spline moves per unit of push. */
 function getMobility({t}: SplinePoint): number {
   const endWeight = getEndWeight(t);
   return endWeight ** 2 + (1 - endWeight) ** 2;

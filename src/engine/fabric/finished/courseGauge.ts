@@ -9,7 +9,7 @@ export const MIN_STITCH_WIDTH = 5.8;
 const EYELET_GAP = 2;
 const MIN_EYELET_GAP = 1.2;
 /** Added between the nodes under a yarn over, and on each side of the node above it. */
-const BELOW_EYELET_GAP = 2.6;
+const BELOW_EYELET_GAP = 1.2;
 const ABOVE_EYELET_GAP = 1;
 /** This many yarn overs open fully in one course. Any more share the same total width. */
 const OPEN_EYELET_COUNT = 3;
@@ -20,7 +20,7 @@ const RIDGE_GAP = 0.3;
 /** Added where the sinker crosses from one face to the other. */
 const CROSSING_GAP = 0.5;
 /** Added for each extra head in the two nodes, and doubled at a crossing. */
-const GAP_PER_LAYER = 0.3;
+const GAP_PER_LAYER = 0.45;
 const GAP_PER_LEAN = 0.04;
 const CROSSING_GAP_PER_LEAN = 0.35;
 

@@ -12,7 +12,7 @@ const DETOUR_END_OFFSET = 2;
 const DETOUR_STEP_COUNT = 8;
 
 /** How far a leg that runs outward pulls the base of the head open. */
-const HEAD_SPREAD = 0.65;
+const HEAD_SPREAD = 0.35;
 
 /** How far the strand of a double yarn over hangs below its heads. It must pass under a crossing sinker. */
 const SAG = 0.7;

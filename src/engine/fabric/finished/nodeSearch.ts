@@ -59,21 +59,17 @@ function hasClearSinker({graph: {courseIndices, faces, parentCounts}}: Search, l
   );
 }
 
-/** Adds the heads in a node and their upper legs. Only the exit side of a head faces an earlier node. */
-function addHeads(search: Search, courseIndex: number, loopIndex: number): void {
-  const {graph, grid, visit} = search;
-  const firstParentIndex = graph.firstParents[loopIndex];
-  if (firstParentIndex === NO_LOOP) return;
-  const lastStart = getLoopStartIndex(graph, courseIndex - 1, firstParentIndex);
-  const firstStart = lastStart - (graph.parentCounts[loopIndex] - 1) * LOOP_POINT_COUNT;
-  if (firstStart === lastStart) {
-    const legSpanCount = hasClearUpperLegs(search, firstParentIndex) ? 1 : 0;
-    grid.search(firstStart + HEAD_START - legSpanCount, firstStart + HEAD_START, visit);
-    grid.search(firstStart + HEAD_EXIT_SIDE, firstStart + EXIT_UPPER_LEG + legSpanCount, visit);
-    grid.insert(firstStart + HEAD_START - legSpanCount, firstStart + EXIT_UPPER_LEG + legSpanCount);
-    return;
-  }
-  // The ports of a decrease hold its legs clear of the node at any lean, but not clear of each other.
+/** Adds the only head in a node. Its loop starts at span `start`. */
+function addSingleHead({grid, visit}: Search, start: number, includesLegs: boolean): void {
+  const startSpan = start + (includesLegs ? ENTRY_UPPER_LEG : HEAD_START);
+  const endSpan = start + (includesLegs ? EXIT_LOWER_LEG : EXIT_UPPER_LEG);
+  grid.search(startSpan, start + HEAD_START, visit);
+  grid.search(start + HEAD_EXIT_SIDE, endSpan, visit);
+  grid.insert(startSpan, endSpan);
+}
+
+/** The ports of a decrease hold its upper legs clear of the node at any lean, but not clear of each other. */
+function addDecreaseHeads({grid, visit}: Search, firstStart: number, lastStart: number): void {
   for (let start = firstStart; start <= lastStart; start += LOOP_POINT_COUNT) {
     grid.search(start + HEAD_EXIT_SIDE, start + EXIT_UPPER_LEG, visit);
   }
@@ -86,7 +82,18 @@ function addHeads(search: Search, courseIndex: number, loopIndex: number): void 
   }
 }
 
-/** A node's own spans are searched before its heads and inserted after them, so neither meets the other. */
+/** Adds the heads of a loop's parents, with their upper legs. Only a head's exit side faces an earlier node. */
+function addHeads(search: Search, courseIndex: number, loopIndex: number): void {
+  const {graph} = search;
+  const parentIndex = graph.firstParents[loopIndex];
+  if (parentIndex === NO_LOOP) return;
+  const parentCount = graph.parentCounts[loopIndex];
+  const start = getLoopStartIndex(graph, courseIndex - 1, parentIndex);
+  if (parentCount === 1) addSingleHead(search, start, hasClearUpperLegs(search, parentIndex));
+  else addDecreaseHeads(search, start - (parentCount - 1) * LOOP_POINT_COUNT, start);
+}
+
+/** The feet and lower legs are searched before the heads and inserted after them, so the two never meet. */
 function addNode(search: Search, courseIndex: number, loopIndex: number): void {
   const {graph, grid, visit} = search;
   const start = getLoopStartIndex(graph, courseIndex, loopIndex);

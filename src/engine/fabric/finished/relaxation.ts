@@ -7,7 +7,7 @@ import {estimateRotations, fitRotations} from './rotations';
 import type {StitchMesh} from './stitchMesh';
 import {getMinHeight, getMinRise} from './waleGauge';
 
-/** A small piece is seen close up, so it gets more rounds: as many as visit this number of nodes in all. */
+/** The round count is this divided by the node count, since a small piece is seen from closer. */
 const ROUND_NODE_BUDGET = 10_000;
 const MIN_ROUND_COUNT = 2;
 const MAX_ROUND_COUNT = 8;

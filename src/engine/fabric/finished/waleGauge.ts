@@ -23,7 +23,7 @@ const MIN_RISE_PER_DIVE = 0.35;
 /** Leaning legs lie closer together, so lean beyond each threshold adds to the least rise. */
 const FREE_LEAN = 1;
 const RISE_PER_LEAN = 0.38;
-const CROSSING_RISE_PER_LEAN = 0.7;
+const CROSSING_RISE_PER_LEAN = 0.6;
 const LONG_LEAN = MIN_STITCH_WIDTH;
 const RISE_PER_LONG_LEAN = 0.85;
 
