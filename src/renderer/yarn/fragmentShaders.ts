@@ -63,13 +63,19 @@ void main() {
   float fibreCount = 36.0 * RADIUS / PLY_COUNT;
   vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(2.2 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
   vec4 fibre = getNoise(fibreCell, 2.0 * fibreCount * pliesPerPixel);
+  // Bundles of fibres keep the yarn matte at a distance where single fibres have faded out.
+  vec4 bundle = getNoise(vec2(across * 5.0 - 2.0 * fibreCell.y, fibreCell.y), 7.0 * pliesPerPixel);
   vec4 tuft = getNoise(vec2(across * 2.0 - fibreCell.y, 2.0 * fibreCell.y), 4.0 * pliesPerPixel);
-  vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * fibre.x * 0.6));
+  vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * (fibre.x + bundle.x) * 0.6));
 
   float facing = max(dot(radial, eye), 0.0);
-  float exposure = getExposure(radial) * mix(0.58, 1.0, facing) * (1.0 - 0.25 * getFlatness());
+  float exposure = getExposure(radial) * mix(0.61, 0.97, facing) * (1.0 - 0.25 * getFlatness());
   exposure *= 1.0 - 0.52 * mix(0.2, groove * groove, detail);
-  exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 0.5 * tuft.z);
+  exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 1.1 * bundle.w + 0.5 * tuft.z);
+#ifdef FINISHED_FABRIC
+  // The tone varies along the yarn, so that no two stitches are alike.
+  exposure *= 1.0 + 0.45 * FIBRE_CONTRAST * getNoise(vec2(TURN_COUNT, 0.5), PIXEL_SIZE / PLY_PITCH).x;
+#endif
   vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
   float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
   gl_FragColor = vec4(encodeColor(applyFog(shaded + LUSTRE * highlight * exposure, viewPosition)), 1.0);
@@ -82,6 +88,22 @@ void main() {
  */
 export const HALO_FRAGMENT_SHADER = /* glsl */ `
 ${COMMON_GLSL}
+
+const float STRAY_FIBRE_WIDTH = 0.06;
+
+// Returns the coverage of the fibres that cross the yarn on random parabolas, one in each of cellsPerTurn cells.
+float getStrayFibre(float sideOffset, float cellsPerTurn) {
+  float cell = TURN_COUNT * cellsPerTurn;
+  vec4 shape = getNoise(vec2(floor(cell), cellsPerTurn) + 0.5, 0.0) * vec4(1.6, 5.0, 1.6, 0.6);
+  float cellOffset = fract(cell) - 0.5;
+  float along = cellOffset * PLY_PITCH / cellsPerTurn;
+  float slope = shape.y + 2.0 * shape.z * along;
+  float gap = abs(shape.x + (shape.y + shape.z * along) * along - sideOffset) * inversesqrt(1.0 + slope * slope);
+  // A fibre finer than a pixel is drawn a pixel wide and fainter.
+  float width = max(PIXEL_SIZE, STRAY_FIBRE_WIDTH);
+  float opacity = (0.7 + shape.w) * (1.0 - smoothstep(0.25, 0.5, abs(cellOffset)));
+  return opacity * max(1.0 - gap / width, 0.0) * STRAY_FIBRE_WIDTH / width;
+}
 
 void main() {
   float axisDistance = length(viewOffset);
@@ -107,13 +129,20 @@ void main() {
   // Fibres too fine to resolve leave their mean coverage.
   float blur = smoothstep(0.04, 0.16, PIXEL_SIZE);
   float fibres = mix(smoothstep(0.16, 0.42, max(forward, backward)), 0.25, blur);
-  float fuzz = FUZZ_OPACITY * density * (mix(0.4, 0.8, blur) * density * density + 0.65 * fibres);
+  float fuzz = FUZZ_OPACITY * density * (mix(0.55, 0.9, blur) * density * density + 0.65 * fibres);
   // A fringe about a pixel wide antialiases the yarn's outline where there is no multisampling.
   fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 
   vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
   float exposure = mix(0.66 * getExposure(direction), 1.1, smoothstep(0.2, 1.3, height));
   vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), exposure));
-  gl_FragColor = stability * mask * (1.0 - getFog(viewPosition)) * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
+  vec4 halo = mask * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
+#ifdef FINISHED_FABRIC
+  float sideOffset = axisDistance * sign(dot(radial, side));
+  float strayCoverage = max(getStrayFibre(sideOffset, 3.0), getStrayFibre(sideOffset, 5.0));
+  strayCoverage *= FUZZ_OPACITY * (1.0 - smoothstep(0.5, 1.0, abs(HALO_COORDINATE)));
+  halo = mix(halo, vec4(encodeColor(EXPOSURE * mix(albedo, vec3(1.0), 0.06)), 1.0), strayCoverage);
+#endif
+  gl_FragColor = stability * (1.0 - getFog(viewPosition)) * halo;
 }
 `;

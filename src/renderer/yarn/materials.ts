@@ -20,7 +20,7 @@ export function createYarnMaterials(
   const RIDGE_RADIUS = parameters.RADIUS / (1 - parameters.GROOVE_DEPTH / 3);
   const constants = declareFloats({...parameters, RIDGE_RADIUS, HALO_RADIUS, TAU: 2 * Math.PI});
   const vertexShader = constants + YARN_VERTEX_SHADER;
-  const defines = {RELIEF: 'reliefTexture' in uniforms};
+  const defines = {FINISHED_FABRIC: 'reliefTexture' in uniforms};
   return {
     core: new ShaderMaterial({
       uniforms,

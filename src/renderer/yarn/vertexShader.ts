@@ -158,7 +158,7 @@ out vec3 plyNormal;
 out vec4 surface;
 ${CENTRELINE_GLSL}
 ${ORIENTATION_GLSL}
-#ifdef RELIEF
+#ifdef FINISHED_FABRIC
 ${LIGHTING_GLSL}
 ${RELIEF_GLSL}
 #endif
@@ -221,10 +221,12 @@ void main() {
   plyNormal = viewRotation * rotateNormal(ringNormal, tangent, reduceTwist(twist, PLY_COUNT) * t);
   albedo = getAlbedo(spanIndex + t, getChord(span.start, span.end).w);
   vec3 eye = getDirection(-viewCentre) * viewRotation;
-#ifdef RELIEF
+#ifdef FINISHED_FABRIC
   float exposure = getReliefExposure(curve[0], eye, KEY_DIRECTION * viewRotation);
   // Fibres that lie across overhead light scatter more of it, which sets purl bumps off from knit legs.
   exposure *= 0.88 + 0.52 * viewTangent.x * viewTangent.x;
+  // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
+  exposure *= 1.0 - 0.2 * smoothstep(0.35, 0.75, albedo.g);
 #else
   // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
   float exposure = 1.02 - 0.52 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
