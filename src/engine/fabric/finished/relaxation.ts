@@ -7,10 +7,9 @@ import {estimateRotations, fitRotations} from './rotations';
 import type {StitchMesh} from './stitchMesh';
 import {getMinHeight, getMinRise} from './waleGauge';
 
-/** The round count is this divided by the node count, since a small piece is seen from closer. */
-const ROUND_NODE_BUDGET = 10_000;
-const MIN_ROUND_COUNT = 2;
-const MAX_ROUND_COUNT = 8;
+const ROUND_COUNT = 3;
+/** The last round shortens lace's loops by about 1%, which a piece of more loops than this does without. */
+const LARGE_LOOP_COUNT = 3000;
 /** Relaxation ends early once the sines of the rotations change by less than this on average. */
 const SINE_TOLERANCE = 0.003;
 const SWEEPS_PER_ROUND = 3;
@@ -168,8 +167,7 @@ export function relaxMesh(mesh: StitchMesh): void {
   integrateCourses(graph, y);
   relaxPositions(mesh, firstMinOffsets);
 
-  const affordableCount = Math.floor(ROUND_NODE_BUDGET / graph.loopCount);
-  const roundCount = Math.min(Math.max(affordableCount, MIN_ROUND_COUNT), MAX_ROUND_COUNT);
+  const roundCount = graph.loopCount > LARGE_LOOP_COUNT ? ROUND_COUNT - 1 : ROUND_COUNT;
   for (let roundIndex = 1; roundIndex < roundCount; roundIndex++) {
     if (updateRotations(mesh) < SINE_TOLERANCE) break;
     const minOffsets = setSprings(mesh, measureLeans(mesh));

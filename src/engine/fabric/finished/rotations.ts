@@ -5,7 +5,7 @@ import {STITCH_WIDTH} from './courseGauge';
 import type {StitchMesh} from './stitchMesh';
 import {STITCH_HEIGHT} from './waleGauge';
 
-const MAX_SINE = 0.5;
+const MAX_SINE = 0.56;
 /** The weight of each further course in the first estimate. */
 const WALE_DECAY = 0.93;
 /** A node whose links are stretched beyond this factor turns less, since its long legs bend instead. */
