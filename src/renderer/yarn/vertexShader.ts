@@ -226,7 +226,7 @@ void main() {
   // Fibres that lie across overhead light scatter more of it, which sets purl bumps off from knit legs.
   exposure *= 0.88 + 0.52 * viewTangent.x * viewTangent.x;
   // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
-  exposure *= 1.0 - 0.2 * smoothstep(0.35, 0.75, albedo.g);
+  exposure *= 1.0 - 0.14 * smoothstep(0.35, 0.75, albedo.g);
 #else
   // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
   float exposure = 1.02 - 0.52 * smoothstep(-0.08, 0.24, curvature.z * clamp(3.0 * eye.z, -1.0, 1.0));
