@@ -1,11 +1,16 @@
-import {loadMotion} from '@engine/loadMotion';
-import {HOOK_SHAFT_START} from '@engine/tools/hook';
+import {MathUtils} from 'three';
 
+import {loadMotion} from '@engine/loadMotion';
+import {HOOK_RADIUS, HOOK_SHAFT_START} from '@engine/tools/hook';
+
+import {getPolylineLength} from '../../tools/solver/polyline';
 import {
   findHookCrossings,
   findHookLoops,
+  getStepEnd,
   getThroatDistance,
   readCrochetScene,
+  type CrochetScene,
 } from '../support/yarn/crochetReading';
 
 const PULL_UP = {insertHook: 1, yarnOver: 1, turnHook: 1, pullUpLoop: 2};
@@ -78,7 +83,7 @@ describe.each(Object.entries(LOOP_COUNTS))('%s', (lessonId, expectedLoopCounts) 
       expect(sides).toContain(-1);
       expect(sides.at(-1)).toBe(1);
       // Passing under the hook between the same sides gives a negative angle.
-      expect(wrap.angle).toBeGreaterThan(Math.PI / 2);
+      expect(MathUtils.radToDeg(wrap.angle)).toBeGreaterThan(135);
     },
   );
 
@@ -98,4 +103,46 @@ describe.each(Object.entries(LOOP_COUNTS))('%s', (lessonId, expectedLoopCounts) 
       expect(readCrochetScene(motion, index + 1).throatY).toBeGreaterThan(0.8);
     },
   );
+});
+
+const INSERTING_LESSON_IDS = [...Object.keys(LOOP_COUNTS), 'magic-ring', 'spiral-rounds'].filter(
+  lessonId => lessonId !== 'crochet-chain',
+);
+
+describe.each(INSERTING_LESSON_IDS)('%s with the hook inserted', lessonId => {
+  const motion = loadMotion({lessonId});
+  const scene = readCrochetScene(motion, getStepEnd(motion, 'insertHook'));
+
+  function getLoopRanges(loopScene: CrochetScene) {
+    return findHookLoops(loopScene).map(loop => {
+      const headIndex = (loop.startIndex + loop.endIndex) / 2;
+      return loopScene.roles.find(
+        ({startIndex, endIndex}) => startIndex < headIndex && headIndex < endIndex,
+      )!;
+    });
+  }
+
+  function getOldestLoopLength(loopScene: CrochetScene) {
+    const [{startIndex, endIndex}] = getLoopRanges(loopScene);
+    return getPolylineLength(loopScene.points.slice(startIndex, endIndex + 1));
+  }
+
+  it('keeps the loop on the hook under 1.7 times as long as between stitches', () => {
+    const restLength = getOldestLoopLength(readCrochetScene(motion, getStepEnd(motion, 'finishStitch')));
+    expect(getOldestLoopLength(scene) / restLength).toBeLessThan(1.7);
+  });
+
+  it('colours every loop on the hook as a new loop', () => {
+    expect(new Set(getLoopRanges(scene).map(({role}) => role))).toEqual(new Set(['newLoop']));
+  });
+
+  it('colours only the yarn that it passes under as an old loop', () => {
+    const oldRanges = scene.roles.filter(({role}) => role === 'oldLoop');
+    const touchesHook = oldRanges.map(({startIndex, endIndex}) =>
+      scene.localPoints
+        .slice(startIndex, endIndex)
+        .some(([, y, z]) => y > 0 && Math.hypot(y, z) < HOOK_RADIUS + 2),
+    );
+    expect(touchesHook).toEqual([true]);
+  });
 });

@@ -1,6 +1,7 @@
-// In the row lessons the holes of the row below are at y = 0, z = 0 and x = -10 × columnIndex.
+// In the row lessons the holes of the row below are at y = 0, z = 0 and x = -STITCH_WIDTH × columnIndex.
 import {loadMotion} from '@engine/loadMotion';
 
+import {STITCH_WIDTH} from '../../tools/choreography/crochet/stitchShapes';
 import {
   findHookLoops,
   findPlaneCrossings,
@@ -9,7 +10,6 @@ import {
   type CrochetScene,
 } from '../support/yarn/crochetReading';
 
-const COLUMN_WIDTH = 10;
 const ROW_BELOW_TOP_Y = 3.5;
 
 function readLesson(lessonId: string) {
@@ -26,7 +26,7 @@ function countHoleStrands({points}: CrochetScene, columnCount: number) {
   return Array.from(
     {length: columnCount},
     (_, columnIndex) =>
-      crossings.filter(index => Math.abs(points[index][0] + columnIndex * COLUMN_WIDTH) < 2.6).length,
+      crossings.filter(index => Math.abs(points[index][0] + columnIndex * STITCH_WIDTH) < 2.6).length,
   );
 }
 

@@ -1,17 +1,12 @@
 import {getArcLengths} from '@engine/curve';
+import {YARN_RADIUS} from '@engine/dimensions';
 import {loadMotion} from '@engine/loadMotion';
-import {getBoneMatrices} from '@engine/tools/handRig';
+import {DIGITS, getBoneMatrices, INDEX_FINGER, THUMB} from '@engine/tools/handRig';
 import {getCentroid, getDistance, subtractVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import {STRAND_LENGTH} from '../../tools/choreography/rounds/ringStrand';
-import {findPlaneCrossings, readCrochetScene} from '../support/yarn/crochetReading';
-import {
-  findSpiralHeads,
-  getAxisDistance,
-  getSpiralAngles,
-  getStepEnd,
-  measureTurns,
-} from '../support/yarn/roundReading';
+import {findPlaneCrossings, getStepEnd, readCrochetScene} from '../support/yarn/crochetReading';
+import {findSpiralHeads, getAxisDistance, getSpiralAngles, measureTurns} from '../support/yarn/roundReading';
 
 const motion = loadMotion({lessonId: 'magic-ring'});
 
@@ -22,18 +17,37 @@ function readYarn(stepId: string) {
   return {strand: points.slice(0, strandEnd), stitches: points.slice(strandEnd)};
 }
 
+function readHand(stepId: string) {
+  return motion.computeFrame(getStepEnd(motion, stepId)).tools.find(({kind}) => kind === 'hand')!;
+}
+
 describe('the wrap', () => {
   it('encircles the index and middle fingers, and no other digit', () => {
     const {strand} = readYarn('wrapFingers');
-    const hand = motion
-      .computeFrame(getStepEnd(motion, 'wrapFingers'))
-      .tools.find(({kind}) => kind === 'hand')!;
+    const hand = readHand('wrapFingers');
     const turnCounts = [0, 1, 2, 3, 4].map(digitIndex => {
       const middleJoint = getBoneMatrices(digitIndex, hand.joints)[1].premultiply(hand.matrix);
       return Math.floor(measureTurns(strand, transformVector(middleJoint, [0, 0, 0])));
     });
     expect(turnCounts).toEqual([0, 1, 1, 0, 0]);
   });
+});
+
+describe('the hand', () => {
+  it.each(['slideOff', 'chainFinishStitch', 'finishStitch', 'repeat', 'pullTail'])(
+    'touches the strand with the tips of its thumb and index finger after %s',
+    stepId => {
+      const {strand} = readYarn(stepId);
+      const hand = readHand(stepId);
+      const gaps = [THUMB, INDEX_FINGER].map(digitIndex => {
+        const {boneLengths, radii} = DIGITS[digitIndex];
+        const tipBone = getBoneMatrices(digitIndex, hand.joints)[2].premultiply(hand.matrix);
+        const tip = transformVector(tipBone, [0, boneLengths[2], 0]);
+        return Math.min(...strand.map(point => getDistance(point, tip))) - radii[3] - YARN_RADIUS;
+      });
+      expect(Math.max(...gaps)).toBeLessThan(0.5);
+    },
+  );
 });
 
 describe('the open ring', () => {

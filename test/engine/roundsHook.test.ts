@@ -1,12 +1,7 @@
 import {loadMotion} from '@engine/loadMotion';
 import {HOOK_SHAFT_START} from '@engine/tools/hook';
 
-import {
-  findHookLoops,
-  getThroatDistance,
-  readCrochetScene,
-  type CrochetScene,
-} from '../support/yarn/crochetReading';
+import {findHookLoops, getThroatDistance, readCrochetScene} from '../support/yarn/crochetReading';
 import {findDrawThroughs} from '../support/yarn/roundReading';
 
 const SINGLE_CROCHET = {
@@ -54,15 +49,6 @@ const SPIRAL_ROUNDS = {
   result: 1,
 };
 
-/** More centreline points than one stitch and the working yarn have, and far fewer than a round has. */
-const LIVE_POINT_COUNT = 300;
-
-/** Leaves out the round below, whose tight first V curls as far around an inserted hook as a loop does. */
-function countLiveLoops(scene: CrochetScene) {
-  return findHookLoops(scene).filter(({startIndex}) => startIndex > scene.points.length - LIVE_POINT_COUNT)
-    .length;
-}
-
 describe.each([
   {lessonId: 'magic-ring', expectedLoopCounts: MAGIC_RING, stitchCount: 1 + 6},
   {lessonId: 'spiral-rounds', expectedLoopCounts: SPIRAL_ROUNDS, stitchCount: 12 + 3},
@@ -73,7 +59,7 @@ describe.each([
   it('has the expected number of loops on the hook after each step', () => {
     const loopCounts = Array.from({length: motion.stepCount}, (_, stepIndex) => [
       motion.getStep(stepIndex).id,
-      countLiveLoops(readCrochetScene(motion, stepIndex + 1)),
+      findHookLoops(readCrochetScene(motion, stepIndex + 1)).length,
     ]);
     expect(loopCounts).toEqual(Object.entries(expectedLoopCounts));
   });

@@ -1,12 +1,15 @@
-import {loadMotion} from '@engine/loadMotion';
+import {Vector3} from 'three';
 
-import {findPlaneCrossings, readCrochetScene} from '../support/yarn/crochetReading';
+import {loadMotion} from '@engine/loadMotion';
+import {getToolCapsules} from '@engine/tools/capsules';
+import {OrbitCamera} from '@renderer/OrbitCamera';
+
+import {findPlaneCrossings, getStepEnd, readCrochetScene} from '../support/yarn/crochetReading';
 import {
   findMarkerCrossings,
   findSpiralHeads,
   getAxisDistance,
   getSpiralAngles,
-  getStepEnd,
 } from '../support/yarn/roundReading';
 
 /** The centreline points from the head of a V to the end of either of its loops. */
@@ -72,6 +75,22 @@ describe('the marker', () => {
   it.each(['lockMarker', 'moveMarkerUp'])('is closed after %s', stepId => {
     const {tools} = motion.computeFrame(getStepEnd(motion, stepId));
     expect(tools.find(({kind}) => kind === 'marker')!.joints.opening).toBeCloseTo(0);
+  });
+
+  it('stays inside a square viewport for as long as it is closed', () => {
+    const camera = new OrbitCamera();
+    camera.setViewportSize(1, 1);
+    const positions = Array.from({length: 40 * motion.stepCount}, (_, index) => index / 40);
+    const extents = positions.flatMap(position => {
+      const {tools, view} = motion.computeFrame(position);
+      const marker = tools.find(({kind}) => kind === 'marker')!;
+      if (marker.joints.opening > 0) return [];
+      camera.setPose(view, {yaw: 0, pitch: 0, distance: 1}, false);
+      const points = getToolCapsules(marker).map(({end}) => new Vector3(...end).project(camera));
+      return [Math.max(...points.flatMap(({x, y}) => [Math.abs(x), Math.abs(y)]))];
+    });
+    expect(extents).not.toHaveLength(0);
+    expect(Math.max(...extents)).toBeLessThan(1);
   });
 
   it('holds no yarn while the marked stitch is worked', () => {

@@ -1,13 +1,15 @@
 // Reads a crochet scene back from its geometry. Lengths are in yarn radii.
 import {sampleCentreline} from '@engine/strand';
 import {HOOK_RADIUS, HOOK_SHAFT_START, HOOK_THROAT} from '@engine/tools/hook';
-import type {Motion} from '@engine/types';
+import type {Motion, RoleRange} from '@engine/types';
 import {getDistance, transformVector, type Vec3} from '@engine/vec3';
 
 /** Yarn farther than this from the hook's axis is not part of a loop's head. */
 const MAX_LOOP_RADIUS = HOOK_RADIUS + 3.3;
 /** A strand that only lies across the hook turns around it by less. */
 const MIN_LOOP_ANGLE = 1.25 * Math.PI;
+/** More centreline points than one stitch and the working yarn have, and far fewer than a round has. */
+const LIVE_POINT_COUNT = 300;
 
 export interface CrochetScene {
   points: Vec3[];
@@ -15,6 +17,8 @@ export interface CrochetScene {
   localPoints: Vec3[];
   /** The y component of the direction in which the throat opens. */
   throatY: number;
+  /** With indices into `points`. */
+  roles: RoleRange[];
 }
 
 /** A run of yarn that is close to the hook. */
@@ -27,15 +31,27 @@ export interface HookCrossing {
   angle: number;
 }
 
+export function getStepEnd(motion: Motion, stepId: string): number {
+  for (let stepIndex = 0; stepIndex < motion.stepCount; stepIndex++) {
+    if (motion.getStep(stepIndex).id === stepId) return stepIndex + 1;
+  }
+  throw new Error(`no step with stepId=${stepId}`);
+}
+
 export function readCrochetScene(motion: Motion, position: number): CrochetScene {
   const {strands, tools} = motion.computeFrame(position);
   const {matrix} = tools.find(tool => tool.kind === 'hook')!;
   const inverse = matrix.clone().invert();
-  const {points} = sampleCentreline(strands);
+  const {points, sampleIndices} = sampleCentreline(strands);
   return {
     points,
     localPoints: points.map(point => transformVector(inverse, point)),
     throatY: matrix.elements[5],
+    roles: strands[0].roles.map(range => ({
+      ...range,
+      startIndex: sampleIndices[range.startIndex],
+      endIndex: sampleIndices[range.endIndex],
+    })),
   };
 }
 
@@ -70,10 +86,16 @@ export function findHookCrossings({localPoints}: CrochetScene): HookCrossing[] {
   });
 }
 
-/** Finds the loops on the shaft that run from back to front, as crochet loops do. */
+/**
+ * Finds the loops on the shaft that run from back to front, as crochet loops do. It leaves out the round below,
+ * whose tight first V curls as far around an inserted hook as a loop does.
+ */
 export function findHookLoops(scene: CrochetScene): HookCrossing[] {
   return findHookCrossings(scene).filter(
-    ({depth, angle}) => depth > HOOK_SHAFT_START && angle > MIN_LOOP_ANGLE,
+    ({startIndex, depth, angle}) =>
+      startIndex > scene.points.length - LIVE_POINT_COUNT &&
+      depth > HOOK_SHAFT_START &&
+      angle > MIN_LOOP_ANGLE,
   );
 }
 

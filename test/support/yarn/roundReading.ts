@@ -21,13 +21,6 @@ export interface DrawThrough {
   travel: number;
 }
 
-export function getStepEnd(motion: Motion, stepId: string): number {
-  for (let stepIndex = 0; stepIndex < motion.stepCount; stepIndex++) {
-    if (motion.getStep(stepIndex).id === stepId) return stepIndex + 1;
-  }
-  throw new Error(`no step with stepId=${stepId}`);
-}
-
 export function getAxisDistance([x, y]: Vec3): number {
   return Math.hypot(x, y);
 }

@@ -22,6 +22,6 @@ export function buildClip(): BuiltClip {
   for (let index = STARTED_STITCH_COUNT + 1; index < STITCH_COUNT; index++) {
     lesson.workStitch(row[index], movements[index]);
   }
-  lesson.showResult(frontLoops, lesson.getView(row[STITCH_COUNT - 1], 'result'));
+  lesson.showResult(frontLoops);
   return lesson.builder.buildClip();
 }

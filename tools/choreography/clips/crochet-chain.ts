@@ -5,8 +5,8 @@ import type {Vec3} from '@engine/vec3';
 import {ClipBuilder, type BuiltClip} from '../../solver/ClipBuilder';
 import {tieSlipKnot} from '../castOn/slipKnot';
 import {HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
-import {RAISED_FEED, SEAT_DEPTH} from '../crochet/Crocheter';
 import {CrochetLesson} from '../crochet/CrochetLesson';
+import {FEED_OFFSETS, SEAT_DEPTH} from '../crochet/hookPoses';
 import {getChainMovements} from '../crochet/stitchMovements';
 import {getLastPoint, type Stitch, type StitchEnd} from '../crochet/stitchPaths';
 import {CHAIN} from '../crochet/stitchShapes';
@@ -42,7 +42,7 @@ function tieKnotOntoHook({builder, crocheter, work}: CrochetLesson): void {
     matrix: new Matrix4().makeScale(1, 1, -1),
     // prettier-ignore
     tailPath: [[-3.2, -11, -3.4], [-4, -18, -3], [-3, -30, -2]],
-    ballPath: [...KNOT_END.exit.slice(2), RAISED_FEED],
+    ballPath: [...KNOT_END.exit.slice(2), FEED_OFFSETS.raised],
     finalView: {x: -3, y: -3, z: 0, radius: 19, yaw: 0.3, pitch: 0.3},
   });
   const loop = builder.yarn.splitSection(knot.loop, KNOT_END.backLeg[0]);
@@ -58,7 +58,7 @@ export function buildClip(): BuiltClip {
   const builder = new ClipBuilder([HOOK_DEFINITION], {
     ...INITIAL_CONTROLS,
     guides: {...INITIAL_CONTROLS.guides, loopDepth: SEAT_DEPTH},
-    feed: convertToPosition(RAISED_FEED),
+    feed: convertToPosition(FEED_OFFSETS.raised),
   });
   const lesson = new CrochetLesson(builder);
   const chains = Array.from({length: CHAIN_COUNT}, (_, chainIndex) => placeChain(chainIndex));

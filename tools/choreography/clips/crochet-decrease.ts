@@ -18,6 +18,7 @@ export function buildClip(): BuiltClip {
   lesson.beginWorkingStep('repeat', plain);
   lesson.workStitch(plain, getSingleCrochetMovements([tops[4]]));
   lesson.workStitch(repeated, getDecreaseMovements([tops[5]], [tops[6]]));
-  lesson.showResult(lesson.getStrands([taught, repeated]), lesson.getView(repeated, 'result'));
+  lesson.markTargets([tops[2], tops[3], tops[5], tops[6]]);
+  lesson.showResult(lesson.getStrands([taught, repeated]));
   return lesson.builder.buildClip();
 }

@@ -15,10 +15,10 @@ const VIEWS = {
   hand: {x: 0, y: -6, z: -22, radius: 46, yaw: -1.3, pitch: 0.2},
   fingers: {x: 0, y: -8, z: -9, radius: 34, yaw: -1.15, pitch: 0.35},
   crossing: {x: 0, y: -6, z: -3, radius: 24, yaw: -1.35, pitch: 0.2},
-  emptyRing: {x: 1, y: -2, z: 0, radius: 24, yaw: -0.35, pitch: 0.4},
-  strands: {x: -2, y: 4, z: 0, radius: 22, yaw: -1.34, pitch: 0.55},
+  emptyRing: {x: -4, y: -5, z: 0, radius: 28, yaw: -0.1, pitch: 0.4},
+  strands: {x: -3, y: 4, z: 0, radius: 22, yaw: -1.05, pitch: 0.75},
   openRound: {x: 3, y: -4, z: 0, radius: 28, yaw: 1.05, pitch: 0.1},
-  tail: {x: -4, y: -4, z: 0, radius: 29, yaw: -0.2, pitch: 0.2},
+  tail: {x: -14, y: -8, z: 0, radius: 38, yaw: -0.1, pitch: 0.2},
   closedRound: {x: 0, y: 3, z: 0, radius: 21, yaw: -0.05, pitch: 0.15},
 } satisfies Record<string, View>;
 
@@ -48,7 +48,6 @@ export function buildClip(): BuiltClip {
   ]);
 
   builder.beginStep('findStrands');
-  builder.yarn.setRole(lesson.ringStrand, 'oldLoop');
   lesson.turnToStitch(0, chain);
   builder.moveControls({view: VIEWS.strands}, {durationMs: 2600});
   lesson.teachStitch(stitches[0], getSingleCrochetMovements([]));
@@ -62,9 +61,8 @@ export function buildClip(): BuiltClip {
 
   builder.beginStep('pullTail');
   lesson.clearCount(stitches);
-  builder.moveControls({ring: {pull: 1}, view: VIEWS.tail}, {durationMs: 1200});
-  const closedStitches = lesson.closeRing(stitches);
-  builder.yarn.setRole(lesson.ringStrand, null);
+  lesson.pinchTail(VIEWS.tail);
+  const closedStitches = lesson.pullTail(stitches);
   lesson.showResult(lesson.getTops(closedStitches), VIEWS.closedRound);
   return builder.buildClip();
 }

@@ -8,8 +8,11 @@ const VIEWS = {
   opening: {x: 0, y: 3, z: 0, radius: 27, yaw: 0, pitch: 0.15},
   roundOne: {x: 0, y: 3, z: 0, radius: 21, yaw: 0.35, pitch: 0.2},
   firstStitch: {x: 2, y: 10, z: 0, radius: 19, yaw: -0.45, pitch: 0.5},
+  /** Keeps the marker in view all the way around. */
+  turningRound: {x: 0, y: 3.5, z: 2, radius: 34, yaw: -0.1, pitch: 0.3},
   roundTwo: {x: 0, y: 3, z: 0, radius: 30, yaw: 0.45, pitch: 0.1},
   markedStitch: {x: 0, y: 21, z: 5, radius: 22, yaw: -0.8, pitch: 0.45},
+  roundThree: {x: 5, y: 25, z: 2, radius: 27, yaw: -0.15, pitch: 0.45},
   result: {x: 1, y: 7, z: 0, radius: 35, yaw: 0.3, pitch: 0.15},
 } satisfies Record<string, View>;
 
@@ -34,9 +37,9 @@ export function buildClip(): BuiltClip {
   lesson.beginWorkingStep('secondStitch', roundTwo[1]);
   lesson.workSingleCrochets(roundTwo.slice(1, 2));
   builder.beginStep('nextIncrease');
-  lesson.workSingleCrochets(roundTwo.slice(2, 4));
+  lesson.workSingleCrochets(roundTwo.slice(2, 4), VIEWS.turningRound);
   builder.beginStep('finishRound');
-  lesson.workSingleCrochets(roundTwo.slice(4));
+  lesson.workSingleCrochets(roundTwo.slice(4), VIEWS.turningRound);
   builder.beginStep('countRound');
   lesson.countStitches(roundTwo, VIEWS.roundTwo);
 
@@ -50,7 +53,7 @@ export function buildClip(): BuiltClip {
   lesson.threadMarker(roundThree[0]);
   lesson.lockMarker(roundThree[0]);
   lesson.beginWorkingStep('continueRound', roundThree[0]);
-  lesson.workSingleCrochets(roundThree.slice(1));
+  lesson.workSingleCrochets(roundThree.slice(1), VIEWS.roundThree);
   lesson.showResult(lesson.getTops(roundThree), VIEWS.result);
   return builder.buildClip();
 }

@@ -1,12 +1,12 @@
 import {WORKING_SPEED} from '@engine/playback';
 import type {View} from '@engine/types';
-import {addVectors, type Vec3} from '@engine/vec3';
+import {addVectors, getCentroid, getDistance, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import {aimTool, convertToPosition} from '../poses';
 import {HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetBuilder} from './controls';
-import {Crocheter, SEAT_DEPTH} from './Crocheter';
-import {HOOK_DIRECTIONS} from './hookPoses';
+import {Crocheter} from './Crocheter';
+import {HOOK_DIRECTIONS, SEAT_DEPTH} from './hookPoses';
 import {MIN_LOOP_DEPTH} from './HookRig';
 import type {Movement, Subject} from './stitchMovements';
 import type {Stitch} from './stitchPaths';
@@ -17,19 +17,32 @@ const TEACHING_SPEED = 0.8;
 /** A view of the point at `offset` from the hook's throat, the stitch's foot or the middle of its post. */
 type Shot = Pick<View, 'radius' | 'yaw' | 'pitch'> & {anchor: 'hook' | 'foot' | 'post'; offset: Vec3};
 
-type ShotName = Subject | 'topEdge' | 'wholeStitch' | 'swatch' | 'result';
+type ShotName = Subject | 'topEdge' | 'usedHole' | 'wholeStitch' | 'swatch';
 
 const SHOTS: Record<ShotName, Shot> = {
-  topEdge: {anchor: 'foot', offset: [2, 4, 0], radius: 19, yaw: -0.35, pitch: 1.02},
-  insertion: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.79, pitch: 0.84},
-  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.35, pitch: 0.75},
-  behindWork: {anchor: 'foot', offset: [1, 2, -4], radius: 17, yaw: -0.75, pitch: 1},
+  topEdge: {anchor: 'post', offset: [2, -1, 0], radius: 19, yaw: -0.3, pitch: 0.95},
+  usedHole: {anchor: 'post', offset: [4, 0, 0], radius: 18, yaw: -0.15, pitch: 0.4},
+  insertion: {anchor: 'foot', offset: [4, 4, 4], radius: 21, yaw: -0.8, pitch: 0.7},
+  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.5, pitch: 0.6},
+  behindWork: {anchor: 'foot', offset: [2, 3, 1], radius: 21, yaw: -1.2, pitch: 0.8},
   yarnOver: {anchor: 'hook', offset: [3, -2, 0], radius: 18, yaw: -0.35, pitch: 0.7},
   loops: {anchor: 'hook', offset: [4, 0, 2], radius: 19, yaw: -0.2, pitch: 0.45},
   wholeStitch: {anchor: 'post', offset: [2, 1, 0], radius: 24, yaw: -0.2, pitch: 0.5},
   swatch: {anchor: 'post', offset: [6, -3, 0], radius: 31, yaw: 0, pitch: 0.4},
-  result: {anchor: 'post', offset: [12, -1, 0], radius: 28, yaw: 0.35, pitch: 0.8},
 };
+
+/** High enough to show both loops of each V, and low enough to show the posts. */
+const RESULT_ANGLES = {yaw: 0.1, pitch: 0.62};
+const RESULT_MARGIN = 11;
+/** Toward the hook's tip and the fabric. */
+const RESULT_OFFSET: Vec3 = [-2, -4, 0];
+
+function frameStrands(strands: RestingSection[]): View {
+  const points = strands.flatMap(({section}) => section.getPoints());
+  const centre = getCentroid(points);
+  const radius = Math.max(...points.map(point => getDistance(point, centre))) + RESULT_MARGIN;
+  return {...convertToPosition(addVectors(centre, RESULT_OFFSET)), radius, ...RESULT_ANGLES};
+}
 
 /** Divides crochet movements into a lesson's steps and directs its view. */
 export class CrochetLesson {
@@ -62,6 +75,10 @@ export class CrochetLesson {
     return stitches.map(stitch => this.work.getSections(stitch)).flatMap(({top, post}) => [top, ...post]);
   }
 
+  markTargets(strands: RestingSection[]): void {
+    this.crocheter.colors.markTargets(strands.map(({section}) => section));
+  }
+
   /** Lays out the work and frames it around the first stitch that the lesson will make. */
   layOutWork(layout: WorkLayout, firstStitch: Stitch): void {
     this.crocheter.queueChanges({view: this.getView(firstStitch, 'swatch')});
@@ -78,14 +95,13 @@ export class CrochetLesson {
   ): void {
     this.builder.beginStep(stepId);
     this.builder.settleYarn({durationMs: 300});
-    strands.forEach(({section}) => this.builder.yarn.setRole(section, 'oldLoop'));
+    this.markTargets(strands);
     this.holdView(this.getView(stitch, shotName));
   }
 
   /** Makes `stitch` slowly, in one step for each movement. */
   teachStitch(stitch: Stitch, movements: Movement[]): void {
     this.builder.speed = TEACHING_SPEED;
-    this.work.freezeDistantStitches(stitch);
     this.crocheter.beginStitch(stitch);
     for (const {stepId, subject, run} of movements) {
       this.builder.beginStep(stepId);
@@ -102,17 +118,16 @@ export class CrochetLesson {
   }
 
   /** Makes `stitch` at working pace, within the current step. */
-  workStitch(stitch: Stitch, movements: Movement[]): void {
+  workStitch(stitch: Stitch, movements: Movement[], view: View = this.getView(stitch, 'wholeStitch')): void {
     this.builder.speed = WORKING_SPEED;
-    this.work.freezeDistantStitches(stitch);
     this.crocheter.beginStitch(stitch);
-    this.crocheter.queueChanges({view: this.getView(stitch, 'wholeStitch')});
+    this.crocheter.queueChanges({view});
     movements.forEach(({run}) => run(this.crocheter));
     this.builder.speed = 1;
   }
 
   /** The last step. It colours `strands` in place of the live loop. */
-  showResult(strands: RestingSection[], view: View): void {
+  showResult(strands: RestingSection[], view: View = frameStrands(strands)): void {
     this.builder.beginStep('result');
     this.builder.yarn.setRole(this.work.live.loop, null);
     strands.forEach(({section}) => this.builder.yarn.setRole(section, 'newLoop'));

@@ -18,7 +18,10 @@ const LOOP_SIDE_ANGLES = [-1.5, -0.75, 0.75, 1.5];
 const LOOP_PIN_FORCE = 0.14;
 export const WRAP_DEPTH = 8.2;
 const WRAP_RADIUS = 3.4;
-const WRAP_END_ANGLE = 2.35;
+const WRAP_END_ANGLE = 2.55;
+const WRAP_BACK_DEPTH = 10.5;
+const WRAP_BACK_ANGLE = -1.3;
+const BACK_PARTICLE_OFFSET = 2;
 /** The yarn nearest to the work stays there; a yarn over carries a particle beyond it. */
 const WRAP_MIN_PARTICLE_INDEX = 4;
 const LEG_PARTICLE_OFFSET = 4;
@@ -54,6 +57,11 @@ export class HookRig {
     return this.loops.length;
   }
 
+  /** Returns the loops from the oldest to the one nearest the tip. */
+  getSections(): Section[] {
+    return this.loops.map(({section}) => section);
+  }
+
   /** Returns the scene point at `depth` from the tip. `angle` runs from the top toward the front at any roll. */
   getPoint(depth: number, radius: number = 0, angle: number = 0): Vec3 {
     const localAngle = angle - this.builder.controls.hook.roll;
@@ -62,11 +70,19 @@ export class HookRig {
 
   /** Returns the point at `angle` from the head of loop `loopIndex`, which hangs from `base`. */
   getLoopPoint(loopIndex: number, base: Vec3, angle: number): Vec3 {
-    const {loopDepth, latch} = this.builder.controls.guides;
-    const guideDepth = loopDepth - loopIndex * LOOP_SPACING;
-    const depth = loopIndex < this.keptLoopCount ? Math.max(guideDepth, MIN_LOOP_DEPTH) : guideDepth;
-    const radius = LOOP_RADIUS + LOOP_OPENING * latch;
-    return this.getPoint(depth, radius, this.getAngle(base) + Math.PI + angle);
+    const {guides} = this.builder.controls;
+    const radius = LOOP_RADIUS + LOOP_OPENING * guides.latch;
+    return this.getPoint(this.getLoopDepth(loopIndex, guides), radius, this.getAngle(base) + Math.PI + angle);
+  }
+
+  /** Returns the guide that puts the loop nearest the tip at `depth`. */
+  getLoopGuide(depth: number): {loopDepth: number} {
+    return {loopDepth: depth + (this.loopCount - 1) * LOOP_SPACING};
+  }
+
+  getLoopDepth(loopIndex: number, {loopDepth}: {loopDepth: number}): number {
+    const depth = loopDepth - loopIndex * LOOP_SPACING;
+    return loopIndex < this.keptLoopCount ? Math.max(depth, MIN_LOOP_DEPTH) : depth;
   }
 
   /** Carries the yarn at `headPoint` to the head of the next free position on the shaft. */
@@ -114,6 +130,13 @@ export class HookRig {
       const path = [start, ...angles.map(pathAngle => this.getPoint(WRAP_DEPTH, WRAP_RADIUS, pathAngle))];
       return interpolatePolyline(resamplePolyline(path, 16), guides.wrapCount - startCount);
     });
+  }
+
+  /** Holds the yarn before `wrapPin` behind the hook, which yarn that arrives from above would not reach. */
+  addBackPin(section: Section, wrapPin: Pin): Pin {
+    const particle = section.particles[section.particles.indexOf(wrapPin.particle) - BACK_PARTICLE_OFFSET];
+    const getTarget = (): Vec3 => this.getPoint(WRAP_BACK_DEPTH, WRAP_RADIUS, WRAP_BACK_ANGLE);
+    return this.builder.yarn.addPin(section, particle.getPosition(), getTarget, LOOP_PIN_FORCE);
   }
 
   /** Holds the strand of `section` that lies across the hook under the lip. */

@@ -68,7 +68,7 @@ export class StitchYarn {
   pinBoundaries(): void {
     this.releaseBoundaries();
     this.boundaryPins = this.postLoops.map(({section, path}) =>
-      this.builder.yarn.addPin(section, section.getPoint(1), () => this.work.mapToScene(getLastPoint(path))),
+      this.builder.yarn.addPin(section, section.getPoint(1), () => this.work.mapWithLean(getLastPoint(path))),
     );
   }
 

@@ -1,14 +1,18 @@
 import {Matrix4} from 'three';
 
 import type {YarnRole} from '@engine/types';
-import {getDistance, transformVector, type Vec3} from '@engine/vec3';
+import {getDistance, lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 
 import type {Section} from '../../solver/Section';
 import type {YarnEditor} from '../../solver/YarnEditor';
 import {REST_FORCE} from '../castOn/restShape';
-import {getLastPoint, getStitchPaths, type Stitch, type StitchEnd} from './stitchPaths';
+import type {CrochetBuilder} from './controls';
+import {LeanRegion, NO_LEAN, type Lean} from './LeanRegion';
+import {getLastPoint, getSequencePaths, type Stitch, type StitchEnd} from './stitchPaths';
 
+/** Yarn is simulated within this distance of the stitch being made, or above this weight in the lean region. */
 const ACTIVE_RADIUS = 8.5;
+const MIN_ACTIVE_WEIGHT = 0.1;
 
 /** A finished section and its rest shape in work coordinates. */
 export interface RestingSection {
@@ -41,40 +45,53 @@ export class Work {
   /** Maps work coordinates to the scene. A control listener may change it to move the whole piece. */
   readonly matrix = new Matrix4();
   live!: LiveYarn;
+  /** Null until the current row or round has a stitch. */
+  private leanRegion: LeanRegion | null = null;
   private readonly stitches = new Map<Stitch, StitchSections>();
   private readonly yarn: YarnEditor;
+  private readonly lean: Lean;
 
-  constructor(yarn: YarnEditor) {
+  constructor({yarn, controls}: CrochetBuilder) {
     this.yarn = yarn;
+    this.lean = controls.lean;
   }
 
+  /** Maps a point of the upright work. */
   readonly mapToScene = (point: Vec3): Vec3 => transformVector(this.matrix, point);
 
+  /** Maps a point of the work as it leans now. */
+  readonly mapWithLean = (point: Vec3): Vec3 =>
+    this.mapToScene(this.leanRegion?.leanPoint(point, this.lean) ?? point);
+
+  /** Returns the lean that keeps the live loop snug around the scene point `loopCentre`. */
+  getLeanToward(loopCentre: Vec3): Lean {
+    return this.leanRegion?.getLeanToward(this.mapFromScene(loopCentre)) ?? NO_LEAN;
+  }
+
+  /** Makes the finished stitches the round below, which does not lean. */
+  beginRound(): void {
+    this.leanRegion = null;
+  }
+
+  /** Returns, in work coordinates, where the live loop leaves the work, or the working yarn if there is no loop. */
+  getLiveCrown(): Vec3 {
+    const {backLeg, frontLeg, exit} = this.live.end;
+    return backLeg.length === 0 ? getLastPoint(exit) : lerpVectors(backLeg[0], getLastPoint(frontLeg), 0.5);
+  }
+
   restSection({section, path}: RestingSection): void {
-    this.yarn.shapeSection(section, path, {transform: this.mapToScene, force: REST_FORCE});
+    this.yarn.shapeSection(section, path, {transform: this.mapWithLean, force: REST_FORCE});
   }
 
   /**
-   * Adds the yarn of `layout` and returns the sections of its lead paths. The live loop passes through
-   * `loopPoints` and the yarn ends at `feedPoint`, both in scene coordinates.
+   * Adds the yarn of `layout`. The live loop passes through `loopPoints` and the yarn ends at `feedPoint`, both
+   * in scene coordinates.
    */
-  addYarn({leadPaths, start, stitches}: WorkLayout, loopPoints: Vec3[], feedPoint: Vec3): RestingSection[] {
-    const inverse = this.matrix.clone().invert();
-    const paths = [...leadPaths];
-    let end = start;
-    const stitchPaths = stitches.map(stitch => {
-      const next = getStitchPaths(end, stitch);
-      paths.push(next.top, end.exit, ...next.postLoops, next.rise);
-      end = next.end;
-      return next;
-    });
-    const loopPath = [
-      end.backLeg[0],
-      ...loopPoints.map(point => transformVector(inverse, point)),
-      end.exit[0],
-    ];
-    const workingPath = [getLastPoint(end.exit), transformVector(inverse, feedPoint)];
-    paths.push(loopPath, end.exit, workingPath);
+  addYarn({leadPaths, start, stitches}: WorkLayout, loopPoints: Vec3[], feedPoint: Vec3): void {
+    const {stitchPaths, yarnPaths, end} = getSequencePaths(start, stitches);
+    const loopPath = [end.backLeg[0], ...loopPoints.map(point => this.mapFromScene(point)), end.exit[0]];
+    const workingPath = [getLastPoint(end.exit), this.mapFromScene(feedPoint)];
+    const paths = [...leadPaths, ...yarnPaths, loopPath, end.exit, workingPath];
 
     const sections = this.addSections(paths);
     const getSection = (path: Vec3[]): RestingSection => sections[paths.indexOf(path)];
@@ -85,22 +102,23 @@ export class Work {
       }),
     );
     this.live = {end, loop: getSection(loopPath).section, workingYarn: getSection(workingPath).section};
-    return leadPaths.map(getSection);
   }
 
-  /** Freezes the stitches that are far from `stitch`. `matrix` must not change afterwards. */
+  /** Freezes the stitches that do not move while `stitch` is made. `matrix` must not change afterwards. */
   freezeDistantStitches({shape, placePoint}: Stitch): void {
     const holes = shape.postLoops.flatMap(({hole}) => (hole ? [hole] : []));
-    const centres = [shape.crown, [0, 0, 0] as const, ...holes].map(placePoint).map(this.mapToScene);
+    const centres = [[0, 0, 0] as const, shape.crown, ...holes].map(placePoint);
+    const isActive = (point: Vec3): boolean =>
+      (this.leanRegion?.getWeight(point) ?? 0) > MIN_ACTIVE_WEIGHT ||
+      centres.some(centre => getDistance(point, centre) <= ACTIVE_RADIUS);
     for (const {section} of [...this.stitches.values()].flatMap(({top, post}) => [top, ...post])) {
-      section.isFrozen = section
-        .getPoints()
-        .every(point => centres.every(centre => getDistance(point, centre) > ACTIVE_RADIUS));
+      section.isFrozen = !section.getPoints().some(point => isActive(this.mapFromScene(point)));
     }
   }
 
   addStitch(stitch: Stitch, sections: StitchSections): void {
     this.stitches.set(stitch, sections);
+    this.leanRegion = new LeanRegion(stitch);
   }
 
   getSections(stitch: Stitch): StitchSections {
@@ -124,6 +142,10 @@ export class Work {
       {section, path: path.slice(0, headIndex + 1)},
       {section: remainder, path: path.slice(headIndex)},
     ];
+  }
+
+  private mapFromScene(point: Vec3): Vec3 {
+    return transformVector(this.matrix.clone().invert(), point);
   }
 
   private addSections(paths: Vec3[][]): RestingSection[] {

@@ -6,7 +6,8 @@ import type {View} from '@engine/types';
 import type {Vec3} from '@engine/vec3';
 
 import type {ClipBuilder, ControlChanges} from '../../solver/ClipBuilder';
-import {type Position} from '../poses';
+import type {Position} from '../poses';
+import {NO_LEAN, type Lean} from './LeanRegion';
 
 export type CrochetControls = {
   hook: ToolPose;
@@ -18,6 +19,8 @@ export type CrochetControls = {
     /** Rises by 1 during each yarn over. */
     wrapCount: number;
   };
+  /** Of the last stitches, toward the hook. */
+  lean: Lean;
   /** The far end of the working yarn. */
   feed: Position;
   view: Record<keyof View, number>;
@@ -31,6 +34,7 @@ export const HOOK_DEFINITION: ToolDefinition = {name: 'hook', kind: 'hook', leng
 export const INITIAL_CONTROLS: CrochetControls = {
   hook: {x: 0, y: 0, z: 0, yaw: 0, pitch: 0, roll: 0.5, opacity: 1},
   guides: {loopDepth: 0, latch: 0, wrapCount: 0},
+  lean: NO_LEAN,
   feed: {x: 0, y: 0, z: 0},
   view: {x: 0, y: 0, z: 0, radius: 20, yaw: 0, pitch: 0},
 };
@@ -43,7 +47,7 @@ export function convertToVector({x, y, z}: Position): Vec3 {
 export function blendChanges(
   controls: Controls,
   waypoints: ControlChanges<Controls>[],
-  changes: ControlChanges<Controls>,
+  changes: CrochetChanges,
 ): ControlChanges<Controls>[] {
   return waypoints.map((waypoint, index) => {
     const blended = {...waypoint};

@@ -50,6 +50,6 @@ export function buildRowLesson({
   for (let index = 1; index <= repeatCount; index++) {
     lesson.workStitch(stitches[index], getMovements([tops[index]]));
   }
-  lesson.showResult(lesson.getTops(stitches), lesson.getView(stitches[repeatCount], 'result'));
+  lesson.showResult(lesson.getTops(stitches));
   return lesson.builder.buildClip();
 }

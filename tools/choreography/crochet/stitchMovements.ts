@@ -1,6 +1,6 @@
 // Each stitch as a list of movements, so that a lesson can teach it one step at a time or work it in one go.
+import type {Direction} from '../poses';
 import type {Crocheter} from './Crocheter';
-import type {HookDirection} from './hookPoses';
 import type {RestingSection} from './Work';
 
 /** What the viewer must see during a movement. */
@@ -14,12 +14,13 @@ export interface Movement {
 
 const TRANSLUCENT = {hook: {opacity: 0.55}};
 
-function createInsertion(stepId: string, strands: RestingSection[], direction?: HookDirection): Movement {
+/** `strands` is empty for a magic ring, which needs no opening and is marked by its lesson. */
+function createInsertion(stepId: string, strands: RestingSection[], direction?: Direction): Movement {
   return {
     stepId,
     subject: 'insertion',
     run(crocheter) {
-      strands.forEach(({section}) => crocheter.builder.yarn.setRole(section, 'oldLoop'));
+      if (strands.length > 0) crocheter.colors.markTargets(strands.map(({section}) => section));
       crocheter.insertHook(strands, direction);
     },
   };
@@ -40,15 +41,19 @@ function createDrawThrough(stepId: string, loopCount: number, subject: Subject =
   };
 }
 
-/** Only a stitch's first turn of the hook is a step of its own. */
-function addCatch(movement: Movement): Movement {
+function prependAction(action: Movement['run'], movement: Movement): Movement {
   return {
     ...movement,
     run(crocheter) {
-      crocheter.catchYarn();
+      action(crocheter);
       movement.run(crocheter);
     },
   };
+}
+
+/** Only a stitch's first turn of the hook is a step of its own. */
+function addCatch(movement: Movement): Movement {
+  return prependAction(crocheter => crocheter.catchYarn(), movement);
 }
 
 function getFirstCatch(subject: Subject): Movement[] {
@@ -69,7 +74,7 @@ const YARN_OVER_FIRST: Movement = {
   },
 };
 
-export function getPullUp(strands: RestingSection[], direction?: HookDirection): Movement[] {
+export function getPullUp(strands: RestingSection[], direction?: Direction): Movement[] {
   return [createInsertion('insertHook', strands, direction), ...getFirstCatch('behindWork'), PULL_UP];
 }
 
@@ -81,7 +86,12 @@ function getFinish(loopCount: number): Movement[] {
 }
 
 export function getChainMovements(): Movement[] {
-  return [...getFirstCatch('yarnOver'), createDrawThrough('finishStitch', 1)];
+  const [yarnOver, turnHook] = getFirstCatch('yarnOver');
+  return [
+    prependAction(crocheter => crocheter.colors.markOldestLoop(), yarnOver),
+    turnHook,
+    createDrawThrough('finishStitch', 1),
+  ];
 }
 
 export function getSlipStitchMovements(strands: RestingSection[]): Movement[] {
@@ -92,7 +102,7 @@ export function getSlipStitchMovements(strands: RestingSection[]): Movement[] {
   ];
 }
 
-export function getSingleCrochetMovements(strands: RestingSection[], direction?: HookDirection): Movement[] {
+export function getSingleCrochetMovements(strands: RestingSection[], direction?: Direction): Movement[] {
   return [...getPullUp(strands, direction), ...getFinish(2)];
 }
 

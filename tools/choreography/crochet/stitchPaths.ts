@@ -38,7 +38,7 @@ const HEAD: Vec3[] = [
 ];
 
 /** From a crown to the hole under its top V. */
-const HOLE_OFFSET: Vec3 = [3.75, -1, 0];
+const HOLE_OFFSET: Vec3 = [3.4, -1, 0];
 
 /** Returns the hole that the next row is worked into, in the stitch's own coordinates. */
 export function getTopHole(shape: StitchShape): Vec3 {
@@ -69,4 +69,20 @@ export function getStitchPaths(previous: StitchEnd, stitch: Stitch): StitchPaths
     rise: [getLastPoint(path), ...shape.rise.map(placePoint), end.backLeg[0]],
     end,
   };
+}
+
+/** Joins `stitches` to `start`. `yarnPaths` lists their paths in yarn order, up to the loop that is left open. */
+export function getSequencePaths(
+  start: StitchEnd,
+  stitches: Stitch[],
+): {stitchPaths: StitchPaths[]; yarnPaths: Vec3[][]; end: StitchEnd} {
+  const yarnPaths: Vec3[][] = [];
+  let end = start;
+  const stitchPaths = stitches.map(stitch => {
+    const paths = getStitchPaths(end, stitch);
+    yarnPaths.push(paths.top, end.exit, ...paths.postLoops, paths.rise);
+    end = paths.end;
+    return paths;
+  });
+  return {stitchPaths, yarnPaths, end};
 }

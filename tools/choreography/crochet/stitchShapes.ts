@@ -4,7 +4,7 @@ import {MathUtils} from 'three';
 
 import {addVectors, type Vec3} from '@engine/vec3';
 
-export const STITCH_WIDTH = 10;
+export const STITCH_WIDTH = 9;
 
 /** A loop that is on the hook while its stitch is being made, and afterwards is part of the stitch's post. */
 export interface PostLoop {
@@ -36,7 +36,7 @@ export function translatePath(path: Vec3[], offset: Vec3): Vec3[] {
 
 /** From behind the row below, under its top V, to the front. */
 // prettier-ignore
-const FOOT_IN: Vec3[] = [[1.5, 1, -3.8], [1.05, 0, -1.8], [1.05, 0, 1.8], [1.1, 1.2, 3.7]];
+const FOOT_IN: Vec3[] = [[1.3, 0.8, -3.9], [1.05, 0, -1.8], [1.05, 0, 1.8], [1.1, 1.2, 3.7]];
 
 // prettier-ignore
 const FOOT_OUT: Vec3[] = [[-1.1, 1.1, 3.7], [-1.05, -0.1, 1.8], [-1.05, -0.1, -1.6], [-1.05, 0.5, -3.5]];
@@ -49,10 +49,10 @@ export const COLLAR: Vec3[] = [
 ];
 
 // prettier-ignore
-export const COLLAR_RISE: Vec3[] = [[-0.9, 4, -3.9], [-0.8, 5.1, -2.2], [-0.8, 6.2, -0.5], [-1.1, 7.9, -0.5]];
+const COLLAR_RISE: Vec3[] = [[-0.9, 4, -3.9], [-0.8, 5.1, -2.2], [-0.8, 6.2, -0.5], [-1.1, 7.9, -0.5]];
 
 // prettier-ignore
-export const COLLAR_EXIT: Vec3[] = [[-2.5, 7.8, 0.9], [-2.9, 6.1, -0.2], [-3.2, 5, -2.2], [-4.2, 4.6, -3.9]];
+const COLLAR_EXIT: Vec3[] = [[-2.5, 7.8, 0.9], [-2.9, 6.1, -0.2], [-3.2, 5, -2.2], [-4.2, 4.6, -3.9]];
 
 /** A yarn over: one turn around the legs that come up through COLLAR, then down across the post's front. */
 // prettier-ignore
@@ -72,7 +72,7 @@ function getPulledLoop(leadIn: Vec3, height: number): PostLoop {
   const legY = 3.3 + 0.4 * height;
   return {
     path: [leadIn, ...FOOT_IN, [1.2, legY, 3.9], ...raisePath(COLLAR, height), [-2.2, legY, 4], ...FOOT_OUT],
-    seat: {centre: [-1, 10 + height, 3.5], base: [0, 2, 3.8]},
+    seat: {centre: [-1, 10.5 + 1.6 * height, 3.5], base: [0, 2, 3.8]},
     hole: HOLE,
   };
 }
@@ -102,7 +102,7 @@ export const DOUBLE_CROCHET: StitchShape = {
         [-1.1, 3, -4.4], ...raisePath(COLLAR_RISE, 2.6), [-0.3, 12.8, 0.8], [0.6, 14.6, 2.4],
         ...raisePath(COLLAR, 11), [-3.1, 13.6, 2], ...raisePath(COLLAR_EXIT, 2.6).slice(0, -1), [-3.4, 8, -4.3],
       ],
-      seat: {centre: [-2, 18.5, 3], base: [-2, 12, 0.5]},
+      seat: {centre: [-2, 21, 3], base: [-2, 12, 0.5]},
     },
   ],
   rise: [[-2.8, 10.2, -5.1], [-1.7, 12.8, -4.9], ...raisePath(COLLAR_RISE, 11)],
@@ -128,7 +128,11 @@ function getIncreaseStitch(side: 1 | -1): StitchShape {
     crown: addVectors(SINGLE_CROCHET.crown, offset),
     holeStretch: 2,
     postLoops: [
-      {path, seat: {centre: [legX - 2, 11, 3.5], base: [1.8 * side, 2, 3.8]}, hole: [side - 0.9, 0.3, 0]},
+      {
+        path,
+        seat: {centre: [legX - 2, 11, 3.5], base: [1.8 * side, 2, 3.8]},
+        hole: [side - 0.9, 0.5 - 0.2 * side, 0],
+      },
     ],
     rise: [[legX - 1.1, 3.6, -4.3], ...translatePath(COLLAR_RISE, offset)],
     exit: translatePath(COLLAR_EXIT, offset),
@@ -138,34 +142,34 @@ function getIncreaseStitch(side: 1 | -1): StitchShape {
 export const FIRST_OF_INCREASE = getIncreaseStitch(1);
 export const SECOND_OF_INCREASE = getIncreaseStitch(-1);
 
-const DECREASE_COLLAR_OFFSET: Vec3 = [-5, -0.6, 0];
+const DECREASE_COLLAR_OFFSET: Vec3 = [-4.5, -0.6, 0];
 const SECOND_HOLE: Vec3 = [-STITCH_WIDTH, 0, 0];
 
 /** Two single crochets together. The loop from the first hole crosses in front of the loop from the second. */
 // prettier-ignore
 export const DECREASE: StitchShape = {
-  crown: [-7, 10.8, 0],
+  crown: [-6.5, 10.8, 0],
   postLoops: [
     {
       ...SINGLE_CROCHET.postLoops[0],
       path: [
-        [2.6, 2.9, -4.5], ...FOOT_IN, [0.6, 3.7, 3.8], [-1.4, 6.4, 2], [-3.3, 8.1, -1], [-5.1, 8.6, -2.7],
-        [-7.5, 8.6, -2.7], [-9.7, 7.9, -0.8], [-9.2, 7.7, 2.1], [-6.6, 7, 3.7], [-4, 5, 4.6], [-2, 2.9, 4.4],
+        [2.6, 2.9, -4.5], ...FOOT_IN, [0.6, 3.7, 3.8], [-1, 6.4, 2], [-2.8, 8.1, -1], [-4.6, 8.6, -2.7],
+        [-7, 8.6, -2.7], [-9.2, 7.9, -0.8], [-8.7, 7.7, 2.1], [-6.1, 7, 3.7], [-3.7, 5, 4.6], [-2, 2.9, 4.4],
         ...FOOT_OUT,
       ],
     },
     {
       path: [
-        [-2.6, 1.6, -4.9], [-6, 1.8, -4.8], ...translatePath(FOOT_IN, SECOND_HOLE), [-7.2, 3.2, 3.8],
-        ...translatePath(COLLAR, DECREASE_COLLAR_OFFSET).slice(0, -1), [-10.4, 4.8, 2.4], [-11, 3, 4],
+        [-2.6, 1.6, -4.9], [-5.4, 1.8, -4.8], ...translatePath(FOOT_IN, SECOND_HOLE), [-6.4, 3.2, 3.8],
+        ...translatePath(COLLAR, DECREASE_COLLAR_OFFSET).slice(0, -1), [-9.7, 4.8, 2.4], [-10.1, 3, 4],
         ...translatePath(FOOT_OUT, SECOND_HOLE),
       ],
-      seat: {centre: [-8.5, 10, 3], base: [-10, 2, 3.8]},
+      seat: {centre: [-7, 11, 3], base: [-STITCH_WIDTH, 2, 3.8]},
       hole: SECOND_HOLE,
     },
   ],
-  rise: [[-10.3, 2.3, -5], [-8, 3.6, -5], ...translatePath(COLLAR_RISE, DECREASE_COLLAR_OFFSET).slice(1), [-6.6, 9, -0.8]],
-  exit: [[-7.2, 9, 1.1], ...translatePath(COLLAR_EXIT, DECREASE_COLLAR_OFFSET).slice(0, -1), [-10.6, 4.5, -3.6]],
+  rise: [[-9.4, 2.3, -5], [-7.4, 3.6, -5], ...translatePath(COLLAR_RISE, DECREASE_COLLAR_OFFSET).slice(1), [-6.1, 9, -0.8]],
+  exit: [[-6.7, 9, 1.1], ...translatePath(COLLAR_EXIT, DECREASE_COLLAR_OFFSET).slice(0, -1), [-9.9, 4.5, -3.6]],
 };
 
 // prettier-ignore
@@ -173,7 +177,7 @@ export const SLIP_STITCH: StitchShape = {
   crown: [-0.5, 5.8, 2.5],
   liveLoopOffset: [0, 6.8, 0.5],
   postLoops: [],
-  rise: [[5.4, 0.7, -5.1], [3, 0.3, -4.7], [1.4, 0, -3.2], ...FOOT_IN.slice(1), [0.9, 3.2, 3.5], [0.1, 4.3, 1.9]],
+  rise: [[4.9, 0.7, -5.1], [2.8, 0.3, -4.7], [1.4, 0, -3.2], ...FOOT_IN.slice(1), [0.9, 3.2, 3.5], [0.1, 4.3, 1.9]],
   exit: [[-1, 3.4, 4], ...FOOT_OUT.slice(0, -1), [-1.5, 0.1, -3.6]],
 };
 

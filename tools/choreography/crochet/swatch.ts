@@ -11,7 +11,7 @@ import type {WorkLayout} from './Work';
 /** The first chain's bump starts around the edge of the row below. */
 // prettier-ignore
 const FIRST_TURNING_CHAIN: StitchShape = {...CHAIN, rise: [[7.8, 2.2, -1], [4.5, -1.2, -1.3], ...CHAIN.rise.slice(1)]};
-const FIRST_TURNING_CROWN: Vec3 = [8.2, 6.6, -0.4];
+const FIRST_TURNING_CROWN: Vec3 = [7.9, 6.6, -0.4];
 const TURNING_CHAIN_HEIGHT = 5.6;
 const TURNING_CHAIN_SCALE = 0.7;
 const TURNING_CHAIN_YAW = 0.25;

@@ -2,25 +2,21 @@ import {Matrix4} from 'three';
 
 import {ROLE_FADE_SAMPLE_COUNT} from '@engine/clip/YarnReader';
 import type {View} from '@engine/types';
-import {addVectors, scaleVector, transformVector, type Vec3} from '@engine/vec3';
+import {addVectors, scaleVector, transformVector} from '@engine/vec3';
 
 import type {ClipBuilder, ControlChanges} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import {checkRestShapes} from '../castOn/restShape';
-import {type CrochetChanges, type CrochetControls} from '../crochet/controls';
-import {RAISED_FEED, SEAT_DEPTH} from '../crochet/Crocheter';
+import type {CrochetControls} from '../crochet/controls';
 import {CrochetLesson} from '../crochet/CrochetLesson';
-import {HOOK_DIRECTIONS} from '../crochet/hookPoses';
+import {getCarryPose, LIVE_LOOP_OFFSET} from '../crochet/hookPoses';
 import {getStitchEnd, type Stitch} from '../crochet/stitchPaths';
 import type {RestingSection} from '../crochet/Work';
-import {aimTool, convertToPosition} from '../poses';
 import {holdOnPath} from './animatedHold';
 import {CLOSED_RING, getRestPaths, getRingCentre, getRingStitches} from './ringShapes';
 import {getStrandPath, type RingPose} from './ringStrand';
 
 export type RoundControls = CrochetControls & {ring: Record<keyof RingPose, number>};
-
-const LIVE_LOOP_HEIGHT = 6.4;
 
 /** Maps work coordinates to the scene by turning the work about its centre. */
 function getWorkMatrix(pose: RingPose): Matrix4 {
@@ -55,20 +51,11 @@ export class RoundLesson extends CrochetLesson {
     for (const section of [this.ringStrand, ...this.getStitchSections()]) section.isFrozen = isFrozen;
   }
 
-  /** Returns the pose that carries the live loop upright over the scene point `crown`, stretched by `lift`. */
-  getCarryPose(crown: Vec3, lift: number = 0): CrochetChanges {
-    const centre = addVectors(crown, [0, LIVE_LOOP_HEIGHT + lift, 0]);
-    return {
-      hook: aimTool(centre, SEAT_DEPTH, HOOK_DIRECTIONS.carry),
-      feed: convertToPosition(addVectors(centre, RAISED_FEED)),
-    };
-  }
-
-  /** Returns the waypoint at which the angle `turn` is at the top, with the hook over `lastStitch`. */
+  /** Returns the waypoint that has the angle `turn` at the top, and the hook over `lastStitch`, raised by `lift`. */
   getTurnWaypoint(turn: number, lastStitch: Stitch, lift: number = 0): ControlChanges<RoundControls> {
     const matrix = getWorkMatrix({...this.builder.controls.ring, turn});
     const crown = transformVector(matrix, lastStitch.placePoint(lastStitch.shape.crown));
-    return {...this.getCarryPose(crown, lift), ring: {turn}};
+    return {...getCarryPose(addVectors(crown, LIVE_LOOP_OFFSET, [0, lift, 0])), ring: {turn}};
   }
 
   /** Colours the V of each of `stitches` in turn, and no other yarn on the hook or beyond it. */
@@ -89,12 +76,19 @@ export class RoundLesson extends CrochetLesson {
     const {builder, work} = this;
     stitches.forEach(stitch => work.setStitchRoles(stitch, null));
     builder.settleYarn({durationMs: 400, minSampleCount: ROLE_FADE_SAMPLE_COUNT});
+    builder.yarn.setRole(work.live.loop, 'newLoop');
     builder.yarn.setRole(work.live.workingYarn, 'workingYarn');
     this.setWorkFrozen(false);
   }
 
-  /** Pulls the tail until `openStitches` form a disc, and returns them there. `ring.turn` must be 0. */
-  closeRing(openStitches: Stitch[]): Stitch[] {
+  /**
+   * Pulls the tail until `openStitches` form a disc, and returns them there. `ring.turn` must be 0, and
+   * `waypoints` must end at CLOSED_RING.
+   */
+  closeRing(
+    openStitches: Stitch[],
+    waypoints: ControlChanges<RoundControls>[] = [{ring: CLOSED_RING}],
+  ): Stitch[] {
     const {builder, work} = this;
     const {ring} = builder.controls;
     const sections = this.getStitchSections();
@@ -102,7 +96,7 @@ export class RoundLesson extends CrochetLesson {
     this.setWorkFrozen(false);
     sections.forEach((section, index) => holdOnPath(section, () => paths[index].map(work.mapToScene)));
     builder.controlListeners.push(() => (paths = getRestPaths(ring)));
-    builder.moveControls({ring: CLOSED_RING}, {durationMs: 4500});
+    builder.moveControls(waypoints, {durationMs: 4500});
     builder.controlListeners.pop();
     builder.settleYarn({durationMs: 400});
     checkRestShapes(builder, Object.fromEntries([this.ringStrand, ...sections].entries()));

@@ -7,10 +7,9 @@ import {addVectors, type Vec3} from '@engine/vec3';
 
 import {ClipBuilder} from '../../solver/ClipBuilder';
 import {blendChanges, HOOK_DEFINITION, INITIAL_CONTROLS, type CrochetChanges} from '../crochet/controls';
-import type {HookDirection} from '../crochet/hookPoses';
 import {getSingleCrochetMovements, type Movement} from '../crochet/stitchMovements';
 import type {Stitch} from '../crochet/stitchPaths';
-import {convertToPosition} from '../poses';
+import {convertToPosition, type Direction} from '../poses';
 import {getLockedOffset, getMarkerPose, MARKER_OFFSETS} from './markerPoses';
 import {getRingLayout, OPEN_RING} from './ringShapes';
 import {getStrandPath} from './ringStrand';
@@ -27,14 +26,14 @@ const MARKING_LIFT = 8;
 /** Keeps the end of the working yarn out of the marker's view, which looks along it. */
 const MARKING_FEED_LIFT = 30;
 /** Raises the hook over the step from one round to the next. */
-const ROUND_START_LIFT = 6;
+const ROUND_START_LIFT = 3;
 /** From a round's first hole. The yarn leaves the work below that hole, and the hook must pass under it. */
 const ROUND_START_FEED: Vec3 = [-16, 46, -28];
 /** The scene angle of the hole being worked. It puts the two crowns of an increase about level. */
 const HOLE_SCENE_ANGLE = -0.05;
 const TURN_WAYPOINT_COUNT = 6;
-/** A V in a round rises toward the back, so the hook's tip does too. */
-const INSERT_DIRECTION: HookDirection = {yaw: 1.35, pitch: -0.2};
+/** A V in a round rises toward the back, so a tip that pointed down as in a row would catch the post below. */
+const INSERT_DIRECTION: Direction = {yaw: 1.3, pitch: 0.05};
 
 /** A lesson that continues a closed magic ring in a spiral, with a marker. */
 export class SpiralLesson extends RoundLesson {
@@ -68,7 +67,8 @@ export class SpiralLesson extends RoundLesson {
 
   /** Colours the V that `stitch`, the first of its round, is worked into, and turns it to the top. */
   showRoundStart(stitch: SpiralStitch, view: View): void {
-    this.work.setStitchRoles(stitch.below, 'oldLoop', null);
+    this.work.beginRound();
+    this.markTargets(this.getTops([stitch.below]));
     const feed = addVectors([0, Math.hypot(...getHolePoint(stitch.below)), 0], ROUND_START_FEED);
     this.turnToStitch(stitch, ROUND_START_LIFT, {view, feed: convertToPosition(feed)});
     this.builder.settleYarn({durationMs: 1200});
@@ -79,11 +79,11 @@ export class SpiralLesson extends RoundLesson {
     this.lastStitch = stitch;
   }
 
-  /** Makes `stitches` at working pace, turning the work to each new hole. */
-  workSingleCrochets(stitches: SpiralStitch[]): void {
+  /** Makes `stitches` at working pace, turning the work to each new hole. By default the view follows them. */
+  workSingleCrochets(stitches: SpiralStitch[], view?: View): void {
     for (const stitch of stitches) {
-      if (stitch.below !== this.stitchBelow) this.turnToStitch(stitch);
-      this.workStitch(stitch, this.getMovements(stitch));
+      if (stitch.below !== this.stitchBelow) this.turnToStitch(stitch, 0, {view});
+      this.workStitch(stitch, this.getMovements(stitch), view);
       this.lastStitch = stitch;
     }
   }
@@ -112,6 +112,7 @@ export class SpiralLesson extends RoundLesson {
     this.markedStitch = stitch;
     builder.moveControls({marker: {opening: 0}}, {durationMs: 1200});
     this.work.setStitchRoles(stitch, null);
+    builder.yarn.setRole(this.work.live.loop, 'newLoop');
     builder.moveControls({hook, marker: this.poseMarker(stitch, 'behind')}, {durationMs: 1800});
     this.crocheter.queueChanges({feed});
   }

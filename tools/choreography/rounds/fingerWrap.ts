@@ -1,14 +1,13 @@
 // The start of a magic ring on the left hand. Its fingers point toward +z and its palm faces -x.
 import {MathUtils} from 'three';
 
-import type {HandJoints} from '@engine/tools/handRig';
-import type {ToolPose} from '@engine/tools/pose';
 import {addVectors, subtractVectors, type Vec3} from '@engine/vec3';
 
 import {getPolylineLength} from '../../solver/polyline';
+import type {HandPose} from './pinchPoses';
 import {extendPath, STRAND_LENGTH} from './ringStrand';
 
-export const WRAPPING_HAND: ToolPose & Required<HandJoints> = {
+export const WRAPPING_HAND: HandPose = {
   x: 1.6,
   y: -14.4,
   z: -58,

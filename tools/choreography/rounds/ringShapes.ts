@@ -4,7 +4,13 @@ import {MathUtils} from 'three';
 
 import {addVectors, type Vec3} from '@engine/vec3';
 
-import {getStitchPaths, type Placement, type Stitch, type StitchEnd} from '../crochet/stitchPaths';
+import {
+  getSequencePaths,
+  getStitchPaths,
+  type Placement,
+  type Stitch,
+  type StitchEnd,
+} from '../crochet/stitchPaths';
 import {COLLAR, SINGLE_CROCHET, type StitchShape} from '../crochet/stitchShapes';
 import type {WorkLayout} from '../crochet/Work';
 import {getPolarPoint} from './polar';
@@ -127,12 +133,6 @@ export function getRingLayout(state: RingState): WorkLayout {
 /** Returns the path of each finished section after the crossing, in yarn order. */
 export function getRestPaths(state: RingState): Vec3[][] {
   const {leadPaths, start, stitches} = getRingLayout(state);
-  let end = start;
-  const stitchPaths = stitches.flatMap(stitch => {
-    const {exit} = end;
-    const next = getStitchPaths(end, stitch);
-    end = next.end;
-    return [next.top, exit, ...next.postLoops, next.rise];
-  });
-  return [...leadPaths, ...stitchPaths, end.exit];
+  const {yarnPaths, end} = getSequencePaths(start, stitches);
+  return [...leadPaths, ...yarnPaths, end.exit];
 }

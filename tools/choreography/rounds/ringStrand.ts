@@ -17,20 +17,20 @@ import {getPolarPoint} from './polar';
 import {getCrossingEnd, getFootAngle, getRingCentre, STRAND_Z, type RingState} from './ringShapes';
 
 /** It is constant, so the tail gains what the ring loses. */
-export const STRAND_LENGTH = 172;
+export const STRAND_LENGTH = 178;
 const COIL_POINT_COUNT = 48;
 /** The scene angle at which the tail leaves the ring. */
-const OPEN_TAIL_ANGLE = 1.45;
+const OPEN_TAIL_ANGLE = 2.05;
 const CLOSED_TAIL_ANGLE = 0.3;
 /** The angle over which the strand moves from the back of the ring to its front. */
 const LANE_CHANGE_ANGLE = 0.6;
 
 /** In scene axes, from where the tail leaves the ring. */
 // prettier-ignore
-const TAIL_START: Vec3[] = [[-0.5, -3.5, -0.6], [-1, -8, -1.6], [-1.6, -13, -2.4]];
+const TAIL_START: Vec3[] = [[1.2, -3.5, -0.6], [1.6, -8, -1.6], [1.6, -13, -2.4]];
 // prettier-ignore
 const PULLED_TAIL_START: Vec3[] = [[-1, 0, -2.6], [-1.5, -0.6, -6.2], [-4.5, -3, -9]];
-const TAIL_DIRECTION: Vec3 = [-0.2, -1, 0];
+const TAIL_DIRECTION: Vec3 = [0, -1, 0];
 const PULLED_TAIL_DIRECTION: Vec3 = [-0.75, -0.65, 0];
 
 export interface RingPose extends RingState {
