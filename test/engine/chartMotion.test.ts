@@ -25,6 +25,7 @@ describe.each([
   {name: 'yarn overs at both edges', grid: parseChartText('o//o\no//o')},
   {name: 'every single decrease on both sides', grid: parseChartText('/o\\o%o\n/o\\o%o')},
   {name: 'every double decrease on both sides', grid: parseChartText('o<oo^o\no<oo^o')},
+  {name: 'double decreases that settle far to the side', grid: parseChartText('^^oooo.\n.......')},
   {
     name: 'a random chart of the base cells',
     grid: createRandomChart({seed: 101, width: 6, height: 4, codes: BASE_CODES}),

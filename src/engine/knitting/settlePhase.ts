@@ -69,11 +69,16 @@ function appendOldLoop(
     if (isHeadPoint(shapeIndex)) {
       writePoint(strand, strand.pointCount - 1, head[shapeIndex - ENTRY_PORT_INDEX - 1]);
       points[offset] += settling.advance;
+      settlePoint(scene, index, settling);
     } else if (shapeIndex === ENTRY_PORT_INDEX || shapeIndex === EXIT_PORT_INDEX) {
       points[offset + 2] = portZ;
+      settlePoint(scene, index, settling);
+      // Advancing under the raised right needle must not lift a port to its head, where the two legs would meet.
+      scene.bendPoint(offset, getBendWeight(points[offset] - settling.advance, points[offset + 1]));
+    } else {
+      settlePoint(scene, index, settling);
+      scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
     }
-    settlePoint(scene, index, settling);
-    if (!isHeadPoint(shapeIndex)) scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
   }
   scene.colourOldLoop(footIndex, settling.roleStrength * getOldLoopTint(parentIndex));
 }
