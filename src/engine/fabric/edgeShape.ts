@@ -14,15 +14,12 @@ export interface EdgeShapes {
   selvedgeEntry: Shape;
 }
 
-export const SELVEDGE_EXIT: Shape = [[5.28, 0.77, -1.44]];
-export const SELVEDGE_ENTRY: Shape = [[-4.47, -3.34, -1.42]];
-
 // prettier-ignore
 export const WORKING_EDGES: EdgeShapes = {
   tail: [[11, -19, 0], [10.5, -13, 0.6], [8, -7.8, 0.3], [3.8, -5.2, 0.2]],
   thumbLoopEntry: [[-0.32, -4, 0.37]],
   thumbLoopExit: [[0.3, -4.28, 2.41], [-3.82, -5.18, 1.11]],
   castOnTurn: [[-4.31, -3.6, -0.96]],
-  selvedgeExit: SELVEDGE_EXIT,
-  selvedgeEntry: SELVEDGE_ENTRY,
+  selvedgeExit: [[5.4, 0.5, -1.9]],
+  selvedgeEntry: [[-4.47, -3.34, -1.42]],
 };

@@ -5,12 +5,13 @@ import {WORKING_EDGES} from './edgeShape';
 import {completeStrand, getLoopStartIndex, writeClosedCourses, type YarnStyle} from './fabricStrand';
 import {getCourseDirection, type LoopGraph} from './loopGraph';
 import {FEET, HEADS, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
-import {FRAME_STRIDE} from './nodeFrames';
+import {FRAME_STRIDE, writeMirroredShape} from './nodeFrames';
 import {computeWorkingLayout, type WorkingLayout} from './workingLayout';
-import {writeWorkingLegs} from './workingLegs';
+import {lowerSinkers, writeWorkingLegs} from './workingLegs';
 
 export interface WorkingFabric extends WorkingLayout {
   graph: LoopGraph;
+  frames: Float32Array;
   /** The whole piece from the tail. Its last course is live and all others are closed. */
   strand: Strand;
 }
@@ -24,20 +25,39 @@ const WORKING_STYLE: YarnStyle = {
 
 const LIVE_LEG = [LIVE_PORT, ...LIVE_HEAD];
 
-function createFrames(
-  {loopCount, courseStarts}: LoopGraph,
-  {nodeX, nodeWidths, courseY}: WorkingLayout,
+/** A node slants by this share of its parents' mean slope, so a leaning wale runs on without a zigzag. */
+const SLANT_SHARE = 0.33;
+/** The slope of a node's x axis per unit of slant. At 0 the node is sheared, and at 1 it is rotated. */
+const TILT_PER_SLANT = 0.68;
+
+/** By loopIndex, the x component of each node's y axis. */
+function computeSlants(
+  {courseCount, courseStarts, courseIndices, children, parentCounts, loopCount}: LoopGraph,
+  {nodeX, courseY}: WorkingLayout,
 ): Float32Array {
-  const frames = new Float32Array(loopCount * FRAME_STRIDE);
-  courseY.forEach((y, courseIndex) => {
-    for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
-      const offset = loopIndex * FRAME_STRIDE;
-      frames[offset] = nodeX[loopIndex];
-      frames[offset + 1] = y;
-      frames[offset + 3] = nodeWidths[loopIndex];
-      frames[offset + 7] = frames[offset + 11] = 1;
-    }
-  });
+  const slants = new Float32Array(loopCount);
+  for (let loopIndex = 0; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
+    const childIndex = children[loopIndex];
+    const rise = courseY[courseIndices[childIndex]] - courseY[courseIndices[loopIndex]];
+    const slope = (nodeX[childIndex] - nodeX[loopIndex]) / rise;
+    slants[childIndex] += (SLANT_SHARE * slope) / parentCounts[childIndex];
+  }
+  return slants;
+}
+
+function createFrames(graph: LoopGraph, layout: WorkingLayout): Float32Array {
+  const {nodeX, nodeWidths, courseY} = layout;
+  const slants = computeSlants(graph, layout);
+  const frames = new Float32Array(graph.loopCount * FRAME_STRIDE);
+  for (let loopIndex = 0; loopIndex < graph.loopCount; loopIndex++) {
+    const offset = loopIndex * FRAME_STRIDE;
+    frames[offset] = nodeX[loopIndex];
+    frames[offset + 1] = courseY[graph.courseIndices[loopIndex]];
+    frames[offset + 3] = nodeWidths[loopIndex];
+    frames[offset + 4] = -slants[loopIndex] * TILT_PER_SLANT;
+    frames[offset + 6] = slants[loopIndex];
+    frames[offset + 7] = frames[offset + 11] = 1;
+  }
   return frames;
 }
 
@@ -51,30 +71,34 @@ export function writeLiveCourse(
   points: Float32Array,
   pointIndex: number,
 ): void {
-  const {graph, nodeX, nodeWidths, courseY, strand} = fabric;
+  const {graph, frames, nodeX, courseY, strand} = fabric;
   const {courseStarts, faces, parentCounts} = graph;
   const direction = getCourseDirection(courseIndex);
   const sourceShift =
     (getLoopStartIndex(graph, courseIndex, courseStarts[courseIndex]) - pointIndex) * POINT_STRIDE;
-  let startOffset = pointIndex * POINT_STRIDE;
+  const target = {points, frames};
+  let startIndex = pointIndex;
   for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
     const face = faces[loopIndex];
     const foot = face === 0 ? LIVE_YARN_OVER_FOOT : FEET[parentCounts[loopIndex]];
-    for (let shapeIndex = 0; shapeIndex < LOOP_POINT_COUNT / 2; shapeIndex++) {
-      const isFoot = shapeIndex < foot.length;
-      const point = isFoot ? foot[shapeIndex] : LIVE_LEG[shapeIndex - foot.length];
-      const entry = startOffset + shapeIndex * POINT_STRIDE;
-      const exit = startOffset + (LOOP_POINT_COUNT - 1 - shapeIndex) * POINT_STRIDE;
-      const halfWidth = point[0] * direction * (isFoot ? nodeWidths[loopIndex] : 1);
-      points[entry] = nodeX[loopIndex] - halfWidth;
-      points[exit] = nodeX[loopIndex] + halfWidth;
+    const endIndex = startIndex + LOOP_POINT_COUNT - 1;
+    writeMirroredShape(target, startIndex, endIndex, foot, loopIndex, direction, face);
+    lowerSinkers(points, graph, loopIndex, startIndex);
+    for (let legIndex = 0; legIndex < LIVE_LEG.length; legIndex++) {
+      const point = LIVE_LEG[legIndex];
+      const entry = (startIndex + foot.length + legIndex) * POINT_STRIDE;
+      const exit = (endIndex - foot.length - legIndex) * POINT_STRIDE;
+      points[entry] = nodeX[loopIndex] - point[0] * direction;
+      points[exit] = nodeX[loopIndex] + point[0] * direction;
       points[entry + 1] = points[exit + 1] = courseY[courseIndex] + point[1];
-      points[entry + 2] = point[2] * (isFoot ? face : -direction);
-      points[exit + 2] = point[2] * (isFoot ? face : direction);
-      points[entry + 3] = strand.points[entry + sourceShift + 3];
-      points[exit + 3] = strand.points[exit + sourceShift + 3];
+      points[entry + 2] = -point[2] * direction;
+      points[exit + 2] = point[2] * direction;
     }
-    startOffset += LOOP_POINT_COUNT * POINT_STRIDE;
+    for (let index = startIndex; index <= endIndex; index++) {
+      const distanceOffset = index * POINT_STRIDE + 3;
+      points[distanceOffset] = strand.points[distanceOffset + sourceShift];
+    }
+    startIndex += LOOP_POINT_COUNT;
   }
 }
 
@@ -82,8 +106,9 @@ export function buildWorkingFabric(graph: LoopGraph): WorkingFabric {
   const layout = computeWorkingLayout(graph);
   const lastCourseIndex = graph.courseCount - 1;
   const strand = createStrand(getLoopStartIndex(graph, lastCourseIndex, graph.loopCount));
-  const fabric = {...layout, graph, strand};
-  writeClosedCourses({points: strand.points, frames: createFrames(graph, layout)}, graph, WORKING_STYLE);
+  const frames = createFrames(graph, layout);
+  const fabric = {...layout, graph, frames, strand};
+  writeClosedCourses({points: strand.points, frames}, graph, WORKING_STYLE);
   const liveStartIndex = getLoopStartIndex(graph, lastCourseIndex, graph.courseStarts[lastCourseIndex]);
   writeLiveCourse(fabric, lastCourseIndex, strand.points, liveStartIndex);
   completeStrand(strand);

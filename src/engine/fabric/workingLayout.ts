@@ -3,26 +3,29 @@ import {MathUtils} from 'three';
 
 import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {fitIsotonic} from './isotonicRegression';
-import {getCourseDirection, NO_LOOP, passesSinker, type LoopGraph} from './loopGraph';
+import {getCourseDirection, NO_LOOP, type LoopGraph} from './loopGraph';
 
 /** A loop's lean is the x distance from its node to its child's. Up to this lean it needs no extra height. */
-const FREE_LEAN = 2;
-const HEIGHT_PER_LEAN = 0.75;
-/** Legs that pass a neighbouring node run side by side, so lean beyond LOOP_SPACING adds this much more. */
-const HEIGHT_PER_LONG_LEAN = 3;
-/** By the child's parent count. */
-const STACK_HEIGHTS = [0, 0, 1.2, 2.4];
-const KNEE_HEIGHT = 2;
+const FREE_LEAN = 2.1;
+const HEIGHT_PER_LEAN = 0.29;
+/** Legs that pass a neighbouring node run side by side, so lean beyond LONG_LEAN adds this much more. */
+const HEIGHT_PER_LONG_LEAN = 1.74;
+const LONG_LEAN = 7.9;
+/** Added for the crossing legs of a decrease. */
+const DECREASE_HEIGHT_PER_LEAN = 0.56;
+/** The least height for a leg that must pass under the low sinker of an adjacent yarn over. */
+const YARN_OVER_HEIGHT_PER_LEAN = 1.04;
+/** A leg that leaves a decrease for the other face must cross its stacked heads. */
+const HEIGHT_PER_CROSSED_LAYER = 1.87;
 
 const SPREAD_SWEEP_COUNT = 8;
-const OVER_RELAXATION = 1.6;
-/** A lean this small pulls on nothing in a course with decreases. Other courses tolerate FREE_LEAN. */
-const DECREASE_LEAN_TOLERANCE = 0.7;
+/** A lean this small pulls on nothing. */
+const LEAN_TOLERANCE = 1;
 /** A decrease's parents lean anyway, so its course resists further lean this many times more than others. */
-const DECREASE_COURSE_STIFFNESS = 6;
+const DECREASE_COURSE_STIFFNESS = 6.4;
 /** Lace that moves loops far sideways is spread wider on the needle, by up to this factor. */
-const MAX_WIDTH_FACTOR = 1.45;
-const WIDTH_FACTOR_PER_LEAN = 0.03;
+const MAX_WIDTH_FACTOR = 1.25;
+const WIDTH_FACTOR_PER_LEAN = 0.036;
 const MAX_NODE_WIDTH = 1.8;
 
 export interface WorkingLayout {
@@ -56,12 +59,8 @@ function packCourses(
   return nodeX;
 }
 
-function getLeanTolerance(stiffness: number): number {
-  return stiffness === DECREASE_COURSE_STIFFNESS ? DECREASE_LEAN_TOLERANCE : FREE_LEAN;
-}
-
-function getExcessLean(lean: number, tolerance: number): number {
-  return lean > tolerance ? lean - tolerance : lean < -tolerance ? lean + tolerance : 0;
+function getExcessLean(lean: number): number {
+  return lean > LEAN_TOLERANCE ? lean - LEAN_TOLERANCE : lean < -LEAN_TOLERANCE ? lean + LEAN_TOLERANCE : 0;
 }
 
 function getMaxLean({courseCount, courseStarts, children}: LoopGraph, nodeX: Float32Array): number {
@@ -96,25 +95,17 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
     const startIndex = courseStarts[courseIndex];
     const endIndex = courseStarts[courseIndex + 1];
     const direction = getCourseDirection(courseIndex);
-    const parentGain =
-      (OVER_RELAXATION * stiffnesses[courseIndex]) /
-      (stiffnesses[courseIndex] + stiffnesses[courseIndex + 1]);
-    const parentTolerance = getLeanTolerance(stiffnesses[courseIndex]);
-    const childTolerance = getLeanTolerance(stiffnesses[courseIndex + 1]);
-    const childGain = OVER_RELAXATION - parentGain;
+    const parentGain = stiffnesses[courseIndex] / (stiffnesses[courseIndex] + stiffnesses[courseIndex + 1]);
+    const childGain = 1 - parentGain;
     for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
       const x = nodeX[loopIndex];
       const childIndex = children[loopIndex];
       const parentIndex = firstParents[loopIndex];
-      let pull =
-        childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x, childTolerance);
+      let pull = childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x);
       if (parentIndex !== NO_LOOP) {
         pull +=
           parentGain *
-          getExcessLean(
-            (nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x,
-            parentTolerance,
-          );
+          getExcessLean((nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x);
       }
       offsets[loopIndex] = (x + pull) * direction - (loopIndex - startIndex) * LOOP_SPACING;
     }
@@ -154,11 +145,15 @@ function stackCourses(graph: LoopGraph, nodeX: Float32Array): Float32Array {
     for (let loopIndex = courseStarts[courseIndex - 1]; loopIndex < courseStarts[courseIndex]; loopIndex++) {
       const childIndex = children[loopIndex];
       const lean = Math.abs(nodeX[childIndex] - nodeX[loopIndex]);
-      let extraHeight = STACK_HEIGHTS[parentCounts[childIndex]] + (lean - FREE_LEAN) * HEIGHT_PER_LEAN;
-      if (lean > LOOP_SPACING) extraHeight += (lean - LOOP_SPACING) * HEIGHT_PER_LONG_LEAN;
-      if (faces[loopIndex] === -faces[childIndex]) extraHeight += STACK_HEIGHTS[parentCounts[loopIndex]];
-      if (passesSinker(graph, loopIndex, 1) || passesSinker(graph, loopIndex, -1))
-        extraHeight += Math.min(2 * lean, KNEE_HEIGHT);
+      let extraHeight = lean > FREE_LEAN ? (lean - FREE_LEAN) * HEIGHT_PER_LEAN : 0;
+      if (lean > LONG_LEAN) extraHeight += (lean - LONG_LEAN) * HEIGHT_PER_LONG_LEAN;
+      if (faces[loopIndex] === -faces[childIndex])
+        extraHeight += (parentCounts[loopIndex] - 1) * HEIGHT_PER_CROSSED_LAYER;
+      if (parentCounts[childIndex] > 1) {
+        extraHeight += lean * DECREASE_HEIGHT_PER_LEAN;
+      } else if (faces[childIndex - 1] === 0 || faces[childIndex + 1] === 0) {
+        extraHeight = Math.max(extraHeight, lean * YARN_OVER_HEIGHT_PER_LEAN);
+      }
       if (extraHeight > maxExtraHeight) maxExtraHeight = extraHeight;
     }
     courseY[courseIndex] = courseY[courseIndex - 1] + COURSE_HEIGHT + maxExtraHeight;
@@ -176,7 +171,7 @@ export function computeWorkingLayout(graph: LoopGraph): WorkingLayout {
   const nodeX = packCourses(graph, LOOP_SPACING * widthFactor);
   // A few increases lean their own course. Spreading them would open ladders in the courses below.
   const tolerance = graph.parentCounts.some(parentCount => parentCount > 1)
-    ? DECREASE_LEAN_TOLERANCE
+    ? LEAN_TOLERANCE
     : LOOP_SPACING + FREE_LEAN;
   if (maxLean > tolerance) spreadLean(graph, nodeX);
   return {nodeX, nodeWidths: widenNodes(graph, nodeX), courseY: stackCourses(graph, nodeX)};

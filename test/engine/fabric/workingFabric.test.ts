@@ -11,7 +11,7 @@ import {POINT_STRIDE} from '@engine/types';
 import {createRandomChart, getValidChartArbitrary} from '../../support/randomCharts';
 import {getYarnClearance} from '../../support/yarn/clearance';
 import {findMisreadStitches} from '../../support/yarn/stitchReading';
-import {SPECIAL_CHARTS} from './fixtures';
+import {SPECIAL_CHARTS, tileChart} from './fixtures';
 
 const texture = buildWorkingFabric(
   buildLoopGraph(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
@@ -95,6 +95,20 @@ test('knits and purls leave a margin for the deformation of playback', () => {
 test('knits and purls lie on a regular grid', () => {
   for (const {width} of listGaps(texture)) expect(width).toBeCloseTo(LOOP_SPACING);
   texture.courseY.forEach((y, courseIndex) => expect(y).toBeCloseTo(courseIndex * COURSE_HEIGHT));
+});
+
+describe('Old Shale, which moves loops three stitches sideways', () => {
+  const plainRow = '.'.repeat(18);
+  const grid = tileChart(`${'-'.repeat(18)} ///.o.o.o.o.o.o/// ${plainRow} ${plainRow}`, 2, 3);
+  const {nodeX, courseY} = buildWorkingFabric(buildLoopGraph(grid));
+
+  test('is less than 30% wider than stockinette', () => {
+    expect(Math.max(...nodeX) - Math.min(...nodeX)).toBeLessThan(1.3 * grid.width * LOOP_SPACING);
+  });
+
+  test('is less than 50% taller than stockinette', () => {
+    expect(courseY[grid.height]).toBeLessThan(1.5 * grid.height * COURSE_HEIGHT);
+  });
 });
 
 test('adjacent nodes are at least LOOP_SPACING apart', () => {
