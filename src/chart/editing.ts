@@ -24,6 +24,22 @@ export function getRowBounds({width}: ChartSize, rowIndex: number): CellRectangl
   return {rowIndex, columnIndex: 0, width, height: 1};
 }
 
+/** Returns the rectangle of at most `maxSize` that is as near to centred on `cell` as the chart's edges allow. */
+export function getCentredRegion(
+  chartSize: ChartSize,
+  cell: CellPosition,
+  maxSize: ChartSize,
+): CellRectangle {
+  const width = Math.min(maxSize.width, chartSize.width);
+  const height = Math.min(maxSize.height, chartSize.height);
+  return {
+    rowIndex: Math.min(Math.max(cell.rowIndex - Math.floor(height / 2), 0), chartSize.height - height),
+    columnIndex: Math.min(Math.max(cell.columnIndex - Math.floor(width / 2), 0), chartSize.width - width),
+    width,
+    height,
+  };
+}
+
 /** Compares the sizes, and the cells of the rows that `region` spans. */
 export function areChartsEqual(
   first: ChartGrid,

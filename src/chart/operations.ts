@@ -31,13 +31,20 @@ export function isRightSideRow(rowIndex: number): boolean {
   return rowIndex % 2 === 0;
 }
 
-/** Returns a row's operations in working order: right to left on the right side, else left to right. */
-export function getRowOperations({width, cells}: ChartGrid, rowIndex: number): Operation[] {
-  const isRightSide = isRightSideRow(rowIndex);
-  const operations: Operation[] = [];
-  for (let offset = 0; offset < width; offset++) {
-    const code = cells[rowIndex * width + (isRightSide ? width - 1 - offset : offset)];
-    if (code !== 'NONE') operations.push(OPERATIONS_BY_CODE[code][isRightSide ? 0 : 1]);
+/** Returns the columns of a row's stitches in working order: right to left on the right side, else left to right. */
+export function getWorkedColumns({width, cells}: ChartGrid, rowIndex: number): number[] {
+  const columnIndices: number[] = [];
+  for (let columnIndex = 0; columnIndex < width; columnIndex++) {
+    if (cells[rowIndex * width + columnIndex] !== 'NONE') columnIndices.push(columnIndex);
   }
-  return operations;
+  return isRightSideRow(rowIndex) ? columnIndices.reverse() : columnIndices;
+}
+
+/** Returns a row's operations in working order. */
+export function getRowOperations(grid: ChartGrid, rowIndex: number): Operation[] {
+  const sideIndex = isRightSideRow(rowIndex) ? 0 : 1;
+  return getWorkedColumns(grid, rowIndex).map(columnIndex => {
+    const code = grid.cells[rowIndex * grid.width + columnIndex] as Exclude<StitchCode, 'NONE'>;
+    return OPERATIONS_BY_CODE[code][sideIndex];
+  });
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CompletionCardProps} from '@components/player/CompletionCard';
+import type {MotionStep} from '@engine/types';
 import {getNextLessonId} from '@lessons/catalog';
 import {getStepText, type StepText} from '@lessons/stepText';
 import type {RootNavigation, RootStackParamList} from '@navigation/types';
@@ -19,8 +20,7 @@ type PlayerParams = RootStackParamList['Player'];
 
 interface Player extends StepText {
   stepIndex: number;
-  /** Undefined in a technique lesson. */
-  rowIndex: number | undefined;
+  stitch: MotionStep['stitch'];
   appearance: Appearance;
   /** Null until playback has ended. */
   completion: CompletionCardProps | null;
@@ -49,7 +49,7 @@ export function usePlayer(playback: PlaybackController, content: SceneContent, p
   return {
     ...text,
     stepIndex,
-    rowIndex: motion.getStep(stepIndex).stitch?.rowIndex,
+    stitch: motion.getStep(stepIndex).stitch,
     appearance: useMemo(
       () => ({...DEFAULT_APPEARANCE, yarnLook, needleLook, isMirrored}),
       [yarnLook, needleLook, isMirrored],

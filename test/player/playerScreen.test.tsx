@@ -162,6 +162,16 @@ describe('charts', () => {
     expect(screen.getByText(/^Stitch 1 of \d+ · p$/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['the right side starts at the last stitch cell', 0, {left: 3 * 18, bottom: 0}],
+    ['the wrong side starts at the first stitch cell', 1, {left: 18, bottom: 18}],
+  ])('in the inset, %s', async (_, rowIndex, expected) => {
+    const pattern = createProjectPattern(1, {chartText: 'x...x\nx...x'});
+    const records = {patterns: {[pattern.id]: pattern}};
+    await openScene('Player', {source: {patternId: pattern.id}, rowIndex}, {records});
+    expect(screen.getByTestId('current-cell', {includeHiddenElements: true})).toHaveStyle(expected);
+  });
+
   test('narrowed to a row, the slider ends at the last stitch of that row', async () => {
     await openLesson('stockinette');
     await press('Slider range: All');

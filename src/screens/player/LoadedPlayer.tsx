@@ -2,6 +2,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InstructionList} from '@components/chart/InstructionList';
 import {Sheet} from '@components/common/Sheet';
+import {ChartInset} from '@components/player/ChartInset';
 import {CompletionCard} from '@components/player/CompletionCard';
 import {GestureHint} from '@components/player/GestureHint';
 import {PlayerPanel} from '@components/player/PlayerPanel';
@@ -34,7 +35,7 @@ export function LoadedPlayer({
   const {isSplit} = useSceneLayout();
   const [areStepsVisible, setAreStepsVisible] = useState(false);
   const [currentRowOffset, setCurrentRowOffset] = useState(0);
-  const {stepIndex, rowIndex, completion} = player;
+  const {stepIndex, stitch, completion} = player;
   const {rowStartIndices} = playback.motion;
 
   const showSteps = useCallback(() => {
@@ -63,11 +64,20 @@ export function LoadedPlayer({
             onOrbitChange={player.handleOrbitChange}
           />
         }
-        topOverlay={!(isSplit && player.isHintVisible) && <RoleLegend />}
+        topOverlay={
+          <>
+            {!(isSplit && player.isHintVisible) && <RoleLegend />}
+            {content.grid && stitch && !isSplit && <ChartInset grid={content.grid} {...stitch} />}
+          </>
+        }
         bottomOverlay={
           <>
-            {rowIndex !== undefined && (
-              <RowReadout rowIndex={rowIndex} rowCount={rowStartIndices.length} onSelectRow={selectRow} />
+            {stitch && (
+              <RowReadout
+                rowIndex={stitch.rowIndex}
+                rowCount={rowStartIndices.length}
+                onSelectRow={selectRow}
+              />
             )}
             {player.isHintVisible && <GestureHint onDismiss={player.dismissHint} />}
             {completion && <CompletionCard {...completion} />}
@@ -91,7 +101,7 @@ export function LoadedPlayer({
         {content.grid ? (
           <InstructionList
             grid={content.grid}
-            highlightedRowIndex={rowIndex}
+            highlightedRowIndex={stitch?.rowIndex}
             onPressRow={selectRow}
             onHighlightLayout={event => setCurrentRowOffset(event.nativeEvent.layout.y)}
           />
