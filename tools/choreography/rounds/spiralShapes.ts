@@ -16,7 +16,7 @@ import {TOP_TILT} from './ringShapes';
 /** From a crown to the hole under its V, which is longer in a round than in a row. */
 const HOLE_OFFSET: Vec3 = [5, -0.6, 0];
 /** Stitches grow taller through a round, so that its edge is a spiral and not a circle with a step. */
-const FIRST_HEIGHT_SCALE = 0.88;
+const FIRST_HEIGHT_SCALE = 0.87;
 const HEIGHT_SCALE_PER_STITCH = 0.003;
 /** A round's first V climbs from the end of the round below at this slope. */
 const RAMP_SLOPE = 0.4;
