@@ -72,6 +72,8 @@ export interface View {
 export interface Frame {
   /** In yarn order, each starting where the previous non-empty one ends. The same objects in every frame. */
   strands: Strand[];
+  /** False if the yarn runs on to its ball beyond the last strand. Constant for the life of a motion. */
+  isYarnCut: boolean;
   tools: Tool[];
   view: View;
 }

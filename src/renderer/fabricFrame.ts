@@ -10,5 +10,11 @@ export function createFabricFrame({strand, bounds}: Fabric, aspect: number): Sce
   const [x, y, z] = lerpVectors(bounds.min, bounds.max, 0.5);
   const [width, height] = subtractVectors(bounds.max, bounds.min);
   const radius = (MARGIN_FACTOR * Math.max(width / Math.max(aspect, 1), height * Math.min(aspect, 1))) / 2;
-  return {strands: [strand], tools: [], view: {x, y, z, radius, yaw: 0, pitch: 0}, fabricBounds: bounds};
+  return {
+    strands: [strand],
+    isYarnCut: true,
+    tools: [],
+    view: {x, y, z, radius, yaw: 0, pitch: 0},
+    fabricBounds: bounds,
+  };
 }

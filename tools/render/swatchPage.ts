@@ -37,6 +37,7 @@ function createYarnFrame(): Frame {
 function createNeedleFrame(): Frame {
   return {
     strands: [],
+    isYarnCut: true,
     tools: [createTool('needle', -13, 8.5), createTool('hook', -6, 11.5), createTool('needle', -15, 2)],
     view: {x: 0, y: 2, z: 0, radius: 13, yaw: 0, pitch: 0},
   };

@@ -22,6 +22,7 @@ export function createClipMotion(clip: Clip, surroundings?: ClipSurroundings): M
   const strand = createStrand(yarnReader.getMaxPointCount() + (surroundings?.extraPointCount ?? 0));
   const frame: Frame = {
     strands: [...(surroundings?.strands ?? []), strand],
+    isYarnCut: clip.swatch?.isYarnCut ?? false,
     tools: clip.tools.map(({kind, length}) => createTool(kind, length)),
     view: {x: 0, y: 0, z: 0, radius: 1, yaw: 0, pitch: 0},
   };

@@ -53,6 +53,7 @@ export class KnittingScene {
     const needleLength = maxWidth + NEEDLE_SPARE_LENGTH;
     this.frame = {
       strands: [fabric.strand, leftStrand, this.leftTipStrand, rightStrand, this.rightTipStrand],
+      isYarnCut: false,
       tools: [createTool('needle', needleLength), createTool('needle', needleLength)],
       view: {...STAGE_VIEW},
     };

@@ -103,7 +103,7 @@ export class StrandMesh {
   }
 
   /** Prepares the selected chunks for drawing at `level`. */
-  update(level: DetailLevel): void {
+  update(level: DetailLevel, isEndFaded: boolean): void {
     this.core.visible = this.halo.visible = this.chunkCount > 0;
     if (this.chunkCount === 0) return;
     this.core.geometry = this.getGeometry(level.core);
@@ -115,7 +115,7 @@ export class StrandMesh {
       this.pointTexture.needsUpdate = true;
       this.uploadedVersion = this.strand.version;
     }
-    this.packState(level.core.sideCount);
+    this.packState(level.core.sideCount, isEndFaded);
   }
 
   dispose(): void {
@@ -135,13 +135,14 @@ export class StrandMesh {
     return geometry;
   }
 
-  private packState(sideCount: number): void {
+  private packState(sideCount: number, isEndFaded: boolean): void {
     const {matrix, deformation, pointCount, roles} = this.strand;
     const {gaps, gapApexY, rightMatrix} = deformation ?? NO_DEFORMATION;
     matrix.toArray(this.state, STATE_OFFSETS.matrix * 4);
     rightMatrix.toArray(this.state, STATE_OFFSETS.rightMatrix * 4);
     this.setVector(STATE_OFFSETS.gaps, gaps[0], gaps[1], gaps[2], gaps[3]);
     this.setVector(STATE_OFFSETS.scalars, pointCount - 1, roles.length, sideCount, gapApexY);
+    this.state[STATE_OFFSETS.fade * 4] = Number(isEndFaded);
     roles.forEach(({role, startIndex, endIndex, strength}, index) => {
       this.setVector(
         STATE_OFFSETS.roles + index,

@@ -18,17 +18,19 @@ function isDrawn({startIndex, endIndex}: Strand): boolean {
 /** Draws a motion's strands as one yarn. They share a detail level, so that their end rings coincide. */
 export class YarnLayer {
   private readonly strands: readonly Strand[];
+  private readonly isYarnCut: boolean;
   private readonly relief: ReliefMap | undefined;
   private readonly meshes: StrandMesh[];
   private readonly pixelAngle = {value: 0};
 
   constructor(
     private readonly parent: Object3D,
-    {strands, fabricBounds}: SceneFrame,
+    {strands, isYarnCut, fabricBounds}: SceneFrame,
     {yarnLook, yarnColor}: Appearance,
     sceneUniforms: Uniforms,
   ) {
     this.strands = strands;
+    this.isYarnCut = isYarnCut;
     this.relief = fabricBounds && createReliefMap(strands[0], fabricBounds);
     const colors = [yarnColor, ...ROLE_ORDER.map(role => ROLE_COLORS[role])];
     const uniforms = {
@@ -54,7 +56,7 @@ export class YarnLayer {
       0,
     );
     const level = selectDetailLevel(chunkCount, camera.pixelsPerUnit);
-    this.meshes.forEach(mesh => mesh.update(level));
+    this.meshes.forEach((mesh, index) => mesh.update(level, index === lastIndex && !this.isYarnCut));
     this.pixelAngle.value = camera.getPixelAngle();
   }
 

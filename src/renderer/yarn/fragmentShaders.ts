@@ -4,6 +4,7 @@ import {NOISE_GLSL} from '../noiseTexture';
 
 const COMMON_GLSL = /* glsl */ `
 in vec3 albedo;
+in float yarnOpacity;
 in vec3 viewPosition;
 in vec3 viewTangent;
 in vec3 viewOffset;
@@ -40,7 +41,13 @@ vec3 shadeFibre(vec3 irradiance, float exposure) {
 export const CORE_FRAGMENT_SHADER = /* glsl */ `
 ${COMMON_GLSL}
 
+// The core is opaque, so it fades by dithering, with the R2 low-discrepancy sequence as the threshold.
+float getDitherThreshold() {
+  return 0.99 * fract(dot(gl_FragCoord.xy, vec2(0.7548777, 0.5698403)));
+}
+
 void main() {
+  if (yarnOpacity < getDitherThreshold()) discard;
   vec3 eye = normalize(-viewPosition);
   vec3 tangent = normalize(viewTangent);
   vec3 side = cross(tangent, eye);
@@ -143,6 +150,6 @@ void main() {
   strayCoverage *= FUZZ_OPACITY * (1.0 - smoothstep(0.5, 1.0, abs(HALO_COORDINATE)));
   halo = mix(halo, vec4(encodeColor(EXPOSURE * mix(albedo, vec3(1.0), 0.06)), 1.0), strayCoverage);
 #endif
-  gl_FragColor = stability * (1.0 - getFog(viewPosition)) * halo;
+  gl_FragColor = yarnOpacity * stability * (1.0 - getFog(viewPosition)) * halo;
 }
 `;

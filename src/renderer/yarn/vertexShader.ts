@@ -122,8 +122,10 @@ export const STATE_OFFSETS = {
   spans: 9,
   /** The last valid point index, the role count, the side count and gapApexY. */
   scalars: 10,
+  /** 1 if the strand's end fades out, else 0. */
+  fade: 11,
   /** Per role: startIndex, endIndex, strength and the index of its colour. */
-  roles: 11,
+  roles: 12,
 } as const;
 
 export const STATE_VECTOR_COUNT = STATE_OFFSETS.roles + MAX_ROLE_COUNT;
@@ -146,9 +148,11 @@ uniform vec3 colors[4];
 #define ROLE_COUNT int(state[${STATE_OFFSETS.scalars}].y)
 #define SIDE_COUNT state[${STATE_OFFSETS.scalars}].z
 #define GAP_APEX_Y state[${STATE_OFFSETS.scalars}].w
+#define IS_END_FADED (state[${STATE_OFFSETS.fade}].x > 0.5)
 
 in float chunkIndex;
 out vec3 albedo;
+out float yarnOpacity;
 out vec3 viewPosition;
 out vec3 viewTangent;
 out vec3 viewOffset;
@@ -175,6 +179,15 @@ vec3 getAlbedo(float pointIndex, float chordLength) {
     blended = mix(blended, colors[int(role.w)], coverage * role.z);
   }
   return blended;
+}
+
+// The span count covers the length, and excludes earlier yarn that passes near the end.
+const float END_FADE_LENGTH = 24.0;
+const float END_FADE_SPAN_COUNT = 20.0;
+
+float getOpacity(float spanIndex, vec3 point) {
+  if (!IS_END_FADED || spanIndex < LAST_POINT_INDEX - END_FADE_SPAN_COUNT) return 1.0;
+  return min(distance(point, getControlPoint(LAST_POINT_INDEX).xyz) / END_FADE_LENGTH, 1.0);
 }
 
 void main() {
@@ -220,6 +233,7 @@ void main() {
   if (variant < 1.5) viewPosition -= 0.75 * RADIUS * getDirection(viewPosition);
   plyNormal = viewRotation * rotateNormal(ringNormal, tangent, reduceTwist(twist, PLY_COUNT) * t);
   albedo = getAlbedo(spanIndex + t, getChord(span.start, span.end).w);
+  yarnOpacity = getOpacity(spanIndex, curve[0]);
   vec3 eye = getDirection(-viewCentre) * viewRotation;
 #ifdef FINISHED_FABRIC
   float exposure = getReliefExposure(curve[0], eye, KEY_DIRECTION * viewRotation);
