@@ -64,7 +64,7 @@ async function postPhoto() {
 describe('two users of the real server', () => {
   it("shows one user's post to the other", async () => {
     await postPhoto();
-    expect(await loadGallery(reader)).toEqual([expect.stringContaining('初めての帽子 🧶\nfirst-author')]);
+    expect(await loadGallery(reader)).toEqual([expect.stringContaining('first-author\n初めての帽子 🧶')]);
   });
 
   it('shows the photo in the viewer at a long edge of 1600 pixels', async () => {

@@ -50,10 +50,10 @@ describe('states', () => {
   it('shows captions and nicknames, newest first', async () => {
     await openGallery([HAT, SCARF]);
     expect(screen.getAllByText(/^A (hat|scarf)$|-author$/).map(text => text.props.children)).toEqual([
-      'A scarf',
       'second-author',
-      'A hat',
+      'A scarf',
       'first-author',
+      'A hat',
     ]);
   });
 
