@@ -12,6 +12,7 @@ import {useAppDispatch, useAppSelector} from '@store/hooks';
 import type {PlaybackController} from '@store/PlaybackController';
 import {cameraCommitted, sceneLoaded, selectPlayer} from '@store/playerSlice';
 import {selectSettings, settingsChanged} from '@store/settingsSlice';
+import {useLessonTitle} from './useLessonTitle';
 import {usePlaybackEffects} from './usePlaybackEffects';
 import type {SceneContent} from './useSceneContent';
 import {useSceneLooks} from './useSceneLooks';
@@ -69,7 +70,8 @@ export function usePlayer(playback: PlaybackController, content: SceneContent, p
 }
 
 function useCompletion({techniqueId}: SceneContent, {source, projectId}: PlayerParams): CompletionCardProps {
-  const {t} = useTranslation(['player', 'lessons']);
+  const {t} = useTranslation('player');
+  const getTitle = useLessonTitle();
   const navigation = useNavigation<RootNavigation>();
   if (!techniqueId) {
     return {
@@ -89,7 +91,7 @@ function useCompletion({techniqueId}: SceneContent, {source, projectId}: PlayerP
   }
   return {
     message,
-    actionLabel: t('completion.nextLesson', {title: t(`lessons:${nextLessonId}.title`)}),
+    actionLabel: t('completion.nextLesson', {title: getTitle(nextLessonId)}),
     onPress: () => navigation.replace('Player', {source: {lessonId: nextLessonId}}),
   };
 }

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ChartGrid} from '@chart/types';
 import {isChartValid} from '@chart/validation';
 import {getStitchPatternChart} from '@lessons/catalog';
@@ -7,6 +6,7 @@ import {isStitchPatternId, type LessonId, type TechniqueLessonId} from '@lessons
 import type {SceneSource} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectPatternById, selectPatternGrid} from '@store/patternsSlice';
+import {useLessonTitle} from './useLessonTitle';
 
 export type SceneContent = {
   title: string;
@@ -16,7 +16,7 @@ export type SceneContent = {
 
 /** Resolves what a 3D screen shows. Returns null for a pattern that is missing or has row errors. */
 export function useSceneContent(source: SceneSource): SceneContent | null {
-  const {t} = useTranslation('lessons');
+  const getTitle = useLessonTitle();
   const patternId = 'patternId' in source ? source.patternId : null;
   const name = useAppSelector(state => (patternId ? selectPatternById(state, patternId)?.name : undefined));
   const grid = useAppSelector(state => (patternId ? selectPatternGrid(state, patternId) : undefined));
@@ -26,7 +26,7 @@ export function useSceneContent(source: SceneSource): SceneContent | null {
     return name && validGrid ? {title: name, lessonId: null, techniqueId: null, grid: validGrid} : null;
   }
   const {lessonId} = source;
-  const title = t(`${lessonId}.title`);
+  const title = getTitle(lessonId);
   return isStitchPatternId(lessonId)
     ? {title, lessonId, techniqueId: null, grid: getStitchPatternChart(lessonId)}
     : {title, lessonId, techniqueId: lessonId, grid: null};

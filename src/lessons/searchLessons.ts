@@ -2,6 +2,7 @@ import type {Language} from '@constants/languages';
 import {lessons as LESSON_TABLES} from '@i18n/namespaces/lessons';
 import {normalizeSearchText} from '@i18n/searchText';
 
+import {ABBREVIATIONS} from './abbreviations';
 import {LESSON_IDS, type LessonId} from './lessonIds';
 import {UK_TERMS} from './ukTerms';
 
@@ -13,6 +14,7 @@ export function searchLessons(query: string, language: Language): readonly Lesso
     const texts = [
       id,
       LESSON_TABLES.en[id].title,
+      ABBREVIATIONS[id],
       UK_TERMS[id],
       ...Object.values(LESSON_TABLES[language][id]),
     ];

@@ -11,10 +11,12 @@ import {PostGrid} from '@components/gallery/PostGrid';
 import {PostGridSkeleton} from '@components/gallery/PostGridSkeleton';
 import {PostMenu} from '@components/gallery/PostMenu';
 import {useGallery} from '@hooks/gallery/useGallery';
+import {useLessonTitle} from '@hooks/useLessonTitle';
 import type {RootScreenProps} from '@navigation/types';
 
 export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement {
-  const {t} = useTranslation(['gallery', 'lessons']);
+  const {t} = useTranslation('gallery');
+  const getTitle = useLessonTitle();
   const {feed, viewedPost, menu, ...gallery} = useGallery(route.params);
   const shareButton = {label: t('share'), icon: Camera, onPress: gallery.openPostPhoto};
   const postHandlers = {
@@ -28,7 +30,7 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
       <View collapsable={false} aria-hidden={viewedPost !== undefined} className="flex-1">
         <Screen
           title={t('title')}
-          subtitle={t(`lessons:${route.params.lessonId}.title`)}
+          subtitle={getTitle(route.params.lessonId)}
           footer={gallery.isAvailable && feed.status !== 'empty' && <PillButton {...shareButton} />}>
           {feed.status === 'loading' && <PostGridSkeleton />}
           {feed.status === 'failed' && <GalleryFailureState failure={feed.failure} onRetry={feed.retry} />}

@@ -7,7 +7,7 @@ import {Screen} from '@components/common/Screen';
 import {UnavailablePattern} from '@components/player/UnavailablePattern';
 import {usePlayerLoader} from '@hooks/usePlayerLoader';
 import {useSceneContent, type SceneContent} from '@hooks/useSceneContent';
-import {getUkSubtitle} from '@lessons/ukTerms';
+import {getTermsSubtitle} from '@lessons/abbreviations';
 import type {RootScreenProps} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectLanguage} from '@store/settingsSlice';
@@ -32,7 +32,7 @@ function AvailablePlayer({
   return (
     <Screen
       title={title}
-      subtitle={lessonId ? getUkSubtitle(lessonId, language) : undefined}
+      subtitle={lessonId ? getTermsSubtitle(lessonId, language) : undefined}
       isUserTitle={!lessonId}
       isEdgeToEdge={!loader.hasFailed}
       actions={

@@ -13,11 +13,13 @@ import {NicknameField} from '@components/gallery/NicknameField';
 import {PermissionNotice} from '@components/gallery/PermissionNotice';
 import {PhotoField} from '@components/gallery/PhotoField';
 import {usePostPhoto} from '@hooks/gallery/usePostPhoto';
+import {useLessonTitle} from '@hooks/useLessonTitle';
 import type {RootScreenProps} from '@navigation/types';
 import {MAX_CAPTION_LENGTH} from '@services/gallery/limits';
 
 export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactElement {
-  const {t} = useTranslation(['gallery', 'lessons', 'common']);
+  const {t} = useTranslation(['gallery', 'common']);
+  const getTitle = useLessonTitle();
   const {lessonId} = route.params;
   const scrollRef = useRef<ScrollView>(null);
   const {selection, isUploading, ...form} = usePostPhoto(lessonId, () => scrollRef.current?.scrollToEnd());
@@ -37,7 +39,7 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
   );
 
   return (
-    <Screen title={t('share')} subtitle={t(`lessons:${lessonId}.title`)} footer={footer}>
+    <Screen title={t('share')} subtitle={getTitle(lessonId)} footer={footer}>
       <ScrollContent ref={scrollRef}>
         <PermissionNotice
           deniedSources={selection.deniedSources}

@@ -4,6 +4,7 @@ test.each([
   ['words in any order and case', 'SHALE old', 'en', 'old-shale'],
   ['a word without its accent', 'anillo magico', 'es', 'magic-ring'],
   ['an abbreviation', 'k2tog', 'ja', 'k2tog'],
+  ['a crochet abbreviation', 'hdc', 'en', 'half-double-crochet'],
   ['an English title in another language', 'long-tail', 'ko', 'long-tail-cast-on'],
   ['a UK term', 'half treble', 'en', 'half-double-crochet'],
   ['a description', 'market bags', 'en', 'eyelet-mesh'],

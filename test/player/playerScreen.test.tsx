@@ -148,6 +148,18 @@ describe('lessons', () => {
   });
 });
 
+describe('the header', () => {
+  test('gives the abbreviation and the UK term', async () => {
+    await openLesson('single-crochet');
+    expect(screen.getByText('sc · UK: double crochet')).toBeOnTheScreen();
+  });
+
+  test('names the mirrored increase for a left-handed knitter', async () => {
+    await openLesson('m1l', {settings: {handedness: 'left'}});
+    expect(screen.getByRole('heading', {name: 'Make one right'})).toBeOnTheScreen();
+  });
+});
+
 describe('charts', () => {
   test('a chart opens at the requested row', async () => {
     await openScene('Player', {source: {lessonId: 'stockinette'}, rowIndex: 3});

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {useHasLargeText} from '@components/common/useHasLargeText';
+import {useLessonTitle} from '@hooks/useLessonTitle';
 import {getLesson} from '@lessons/catalog';
 import type {LessonId} from '@lessons/lessonIds';
 import {useTheme} from '@providers/ThemeProvider';
@@ -13,13 +14,14 @@ import {mergeClasses} from '@styles/mergeClasses';
 import {LessonThumbnail} from './LessonThumbnail';
 
 export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): ReactElement | null {
-  const {t} = useTranslation(['learn', 'lessons']);
+  const {t} = useTranslation('learn');
+  const getTitle = useLessonTitle();
   const {colors} = useTheme();
   const hasLargeText = useHasLargeText();
   const suggestion = useFocusedSelector(selectLessonSuggestion);
   if (!suggestion) return null;
   const {reason, lessonId, stepIndex} = suggestion;
-  const {kind, titleKey, stepIds} = getLesson(lessonId);
+  const {kind, stepIds} = getLesson(lessonId);
   const stepNumber = Math.min(stepIndex + 1, stepIds.length);
 
   return (
@@ -35,7 +37,7 @@ export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): 
           {t(`suggestion.${reason}`)}
         </AppText>
         <AppText variant="title" weight="bold" color="onTint" className="leading-6">
-          {t(titleKey)}
+          {getTitle(lessonId)}
         </AppText>
         <AppText variant="label" color="onTint" isTabular>
           {reason === 'resume'

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
+import {useLessonTitle} from '@hooks/useLessonTitle';
 import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
 import {buildThumbnailChart, getStitchPatternDifficulty} from '@lessons/stitchPatterns';
 import {getUkSubtitle} from '@lessons/ukTerms';
@@ -18,10 +19,11 @@ interface LessonCardProps {
 }
 
 export const LessonCard = memo(function LessonCard({lessonId, onOpen}: LessonCardProps): ReactElement {
-  const {t} = useTranslation(['learn', 'lessons']);
+  const {t} = useTranslation('learn');
+  const getTitle = useLessonTitle();
   const {colors, language} = useTheme();
   const isWatched = useAppSelector(state => selectLessonProgress(state, lessonId)?.watched ?? false);
-  const title = t(`lessons:${lessonId}.title`);
+  const title = getTitle(lessonId);
   const subtitle = isStitchPatternId(lessonId)
     ? t(`difficulty.${getStitchPatternDifficulty(lessonId)}`)
     : getUkSubtitle(lessonId, language);
