@@ -25,7 +25,10 @@ export function getInputHash(clipId: string): string {
     bundle: true,
     external: ['three'],
     format: 'esm',
-    minify: true,
+    // Minified names depend on the letter frequency of every imported file, its unused code included.
+    minifyIdentifiers: false,
+    minifySyntax: true,
+    minifyWhitespace: true,
     write: false,
   });
   return createHash('sha256').update(outputFiles[0].contents).digest('hex').slice(0, 16);

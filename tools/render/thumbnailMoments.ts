@@ -2,7 +2,7 @@ import type {TechniqueLessonId} from '@lessons/lessonIds';
 
 /** The moment that tells each technique from the others. */
 export const THUMBNAIL_MOMENTS: Record<TechniqueLessonId, [stepId: string, t: number]> = {
-  'knitted-cast-on': ['stretchLoop', 0.95],
+  'knitted-cast-on': ['enterLoop', 0.95],
   'long-tail-cast-on': ['catchIndexStrand', 0.5],
   knit: ['draw', 0.9],
   purl: ['wrap', 0.95],

@@ -1,3 +1,4 @@
+import type {View} from '../types';
 import type {ChartLesson, ChartLessonStep} from './createChartLessonMotion';
 import {
   CROSSING_VIEW,
@@ -14,11 +15,11 @@ import {
 } from './lessonViews';
 
 /** `x` is the middle of the worked loops. */
-function listKnitSteps(x: number): ChartLessonStep[] {
+function listKnitSteps(x: number, drawView: View = KNIT_DRAW_VIEW): ChartLessonStep[] {
   return [
     {id: 'insert', view: shiftView(KNIT_ENTRY_VIEW, x), endView: shiftView(CROSSING_VIEW, x)},
     {id: 'wrap', view: shiftView(KNIT_WRAP_VIEW, x)},
-    {id: 'draw', view: shiftView(KNIT_DRAW_VIEW, x)},
+    {id: 'draw', view: shiftView(drawView, x)},
     {id: 'drop', view: shiftView(DROP_VIEW, x)},
   ];
 }
@@ -36,9 +37,15 @@ function listPlainRows(rowCount: number, stitchCount: number): string[] {
   return new Array<string>(rowCount).fill('.'.repeat(stitchCount));
 }
 
+const EYELET_ROW = '....o/..o/...';
 const DECREASE_X = -3.5;
-const PLAIN_REPEAT: ChartLessonStep = {id: 'repeat', view: FABRIC_VIEW, stitchCount: 4, endsInColour: true};
-const DECREASE_REPEAT: ChartLessonStep = {...PLAIN_REPEAT, view: shiftView(FABRIC_VIEW, 5)};
+const PLAIN_REPEAT: ChartLessonStep = {
+  id: 'repeat',
+  view: shiftView(FABRIC_VIEW, 4),
+  stitchCount: 4,
+  endsInColour: true,
+};
+const DECREASE_REPEAT: ChartLessonStep = {...PLAIN_REPEAT, view: shiftView(FABRIC_VIEW, 11)};
 
 export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
   knit: {
@@ -62,9 +69,9 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
     ],
   },
   'yarn-over': {
-    // The decreases, which are out of view, make room for the yarn overs and keep their neighbours upright.
-    rows: ['./...o..o...\\.', ...listPlainRows(6, 14)],
-    start: {rowIndex: 6, stitchIndex: 5},
+    // A decrease makes room for each yarn over, and an earlier row shows the finished eyelets.
+    rows: [EYELET_ROW, ...listPlainRows(3, 13), EYELET_ROW, ...listPlainRows(2, 13)],
+    start: {rowIndex: 6, stitchIndex: 4},
     steps: [
       {id: 'yarnForward', view: TIPS_VIEW},
       {id: 'over', view: TIPS_VIEW},
@@ -72,9 +79,8 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
       {
         id: 'repeat',
         view: FABRIC_VIEW,
-        endView: {...FABRIC_VIEW, x: 21, y: 2, radius: 27},
-        stitchCount: 2,
-        endsInColour: true,
+        endView: {...FABRIC_VIEW, x: 31, y: -8},
+        stitchCount: 4,
       },
     ],
   },
@@ -89,13 +95,16 @@ export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
     steps: [
       {id: 'slipFirst', view: KNIT_ENTRY_VIEW},
       {id: 'slipSecond', view: shiftView(KNIT_ENTRY_VIEW, DECREASE_X)},
-      ...listKnitSteps(DECREASE_X),
+      ...listKnitSteps(DECREASE_X, {...KNIT_DRAW_VIEW, yaw: 0.48, pitch: 0.52}),
       DECREASE_REPEAT,
     ],
   },
   p2tog: {
     rows: ['x.../../...x', ...listPlainRows(7, 12)],
     start: {rowIndex: 7, stitchIndex: 3},
-    steps: [...listPurlSteps(DECREASE_X), DECREASE_REPEAT],
+    steps: [
+      ...listPurlSteps(DECREASE_X),
+      {...DECREASE_REPEAT, endView: {...DECREASE_REPEAT.view, yaw: Math.PI}},
+    ],
   },
 };

@@ -10,6 +10,8 @@ import {sumDurations, type Phase} from './phases';
 import {HALF_TURN_END} from './turnPhase';
 
 const VIEW_CHANGE_MS = 900;
+/** A whole position belongs to the next stitch, so a passage that ends in colour stops this far before it. */
+const END_MARGIN = 1e-6;
 
 export interface ChartLessonStep {
   id: string;
@@ -18,7 +20,7 @@ export interface ChartLessonStep {
   endView?: View;
   /** Plays at working pace until this many stitches have been finished. Without it, plays one movement. */
   stitchCount?: number;
-  /** Stops before the last stitch settles, while it still shows its colours. */
+  /** The last stitch keeps its colours as it settles. */
   endsInColour?: boolean;
 }
 
@@ -65,8 +67,8 @@ function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[
     const settleIndex = movements.findIndex(
       ({endPosition}) => endPosition === Math.floor(startPosition) + stitchCount,
     );
-    const played = movements.splice(0, endsInColour ? settleIndex : settleIndex + 1);
-    const {endPosition} = played[played.length - 1];
+    const played = movements.splice(0, settleIndex + 1);
+    const endPosition = played[settleIndex].endPosition - (endsInColour ? END_MARGIN : 0);
     return {startPosition, endPosition, durationMs: sumDurations(played) / WORKING_SPEED};
   });
 }
@@ -98,7 +100,9 @@ export function createChartLessonMotion(lesson: ChartLesson): Motion {
       const stepIndex = Math.min(Math.floor(position), steps.length - 1);
       const t = position - stepIndex;
       const {startPosition, endPosition, durationMs} = passages[stepIndex];
-      const frame = chart.computeFrame(MathUtils.lerp(startPosition, endPosition, t));
+      const chartPosition = MathUtils.lerp(startPosition, endPosition, t);
+      const isLastStitch = Math.floor(chartPosition) === Math.floor(endPosition);
+      const frame = chart.computeFrame(chartPosition, steps[stepIndex].endsInColour && isLastStitch);
       const previous = steps[stepIndex - 1] ?? {view: steps[0].view};
       Object.assign(
         frame.view,

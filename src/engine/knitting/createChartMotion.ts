@@ -14,16 +14,24 @@ import {computeTurnFrame} from './turnPhase';
 
 export interface ChartMotion extends Motion {
   getPhases(stepIndex: number): Phase[];
+  /** With keepsColours, a stitch's colours do not fade as it settles. */
+  computeFrame(position: number, keepsColours?: boolean): Frame;
 }
 
-function computePhaseFrame(scene: KnittingScene, stitchIndex: number, phase: Phase, timeMs: number): Frame {
+function computePhaseFrame(
+  scene: KnittingScene,
+  stitchIndex: number,
+  phase: Phase,
+  timeMs: number,
+  keepsColours: boolean,
+): Frame {
   switch (phase.kind) {
     case 'turn':
       return computeTurnFrame(scene, timeMs / phase.durationMs);
     case 'clip':
       return computeClipFrame(scene, stitchIndex, phase.clip, timeMs);
     case 'settle':
-      return computeSettleFrame(scene, stitchIndex, timeMs / phase.durationMs);
+      return computeSettleFrame(scene, stitchIndex, timeMs / phase.durationMs, keepsColours);
   }
 }
 
@@ -61,7 +69,7 @@ export function createChartMotion(grid: ChartGrid): ChartMotion {
       durationMs: sumDurations(getPhases(stepIndex)) / WORKING_SPEED,
       stitch: getStitch(stepIndex),
     }),
-    computeFrame(position) {
+    computeFrame(position, keepsColours = false) {
       const stepIndex = Math.min(Math.floor(position), operations.length - 1);
       const {rowIndex, stitchIndex} = getStitch(stepIndex);
       scene.row.selectCourse(rowIndex + 1);
@@ -71,7 +79,7 @@ export function createChartMotion(grid: ChartGrid): ChartMotion {
       while (phaseIndex < phases.length - 1 && timeMs > phases[phaseIndex].durationMs) {
         timeMs -= phases[phaseIndex++].durationMs;
       }
-      return computePhaseFrame(scene, stitchIndex, phases[phaseIndex], timeMs);
+      return computePhaseFrame(scene, stitchIndex, phases[phaseIndex], timeMs, keepsColours);
     },
   };
 }

@@ -109,7 +109,12 @@ function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settli
 }
 
 /** Computes the frame at `progress` in [0, 1] after the clip of the stitch at stitchIndex. */
-export function computeSettleFrame(scene: KnittingScene, stitchIndex: number, progress: number): Frame {
+export function computeSettleFrame(
+  scene: KnittingScene,
+  stitchIndex: number,
+  progress: number,
+  keepsColours: boolean,
+): Frame {
   const {row} = scene;
   const before = row.restStates[stitchIndex];
   const after = row.restStates[stitchIndex + 1];
@@ -124,7 +129,7 @@ export function computeSettleFrame(scene: KnittingScene, stitchIndex: number, pr
     advance: before.originX - originX,
     nextGapWidth: after.gapWidth,
     clipGap: fabric.gap,
-    roleStrength: 1 - MathUtils.smoothstep(progress, 0.6, 1),
+    roleStrength: keepsColours ? 1 : 1 - MathUtils.smoothstep(progress, 0.6, 1),
   };
 
   // The gap to the right of the stitch closes while the gap to its left opens.

@@ -99,7 +99,7 @@ export function buildClip(): BuiltClip {
   knitStitches(stage, 2);
   beginMovement(stage, 'pickUp', PASS_VIEW);
   const loop = pickUpFirstStitch(stage);
-  beginMovement(stage, 'liftOver', {...PASS_VIEW, pitch: 0.9}, {...PASS_VIEW, pitch: 1.3});
+  beginMovement(stage, 'liftOver', {...PASS_VIEW, pitch: 0.9}, {...PASS_VIEW, yaw: 0.68, pitch: 1.12});
   liftLoopsOver(stage, [loop]);
   beginMovement(stage, 'drop', PASS_VIEW);
   dropStitch(stage, loop);
@@ -110,7 +110,7 @@ export function buildClip(): BuiltClip {
     liftLoopsOver(stage, [nextLoop]);
     dropStitch(stage, nextLoop);
   }
-  beginMovement(stage, 'fastenOff', {...EDGE_VIEW, x: 16, y: 8, radius: 32});
+  beginMovement(stage, 'fastenOff', {...EDGE_VIEW, x: 16, y: 8, radius: 32, yaw: -0.7, pitch: 0.36});
   fastenOff(stage);
   return stage.buildClip();
 }

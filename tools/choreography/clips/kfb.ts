@@ -14,7 +14,7 @@ import {addVectors, transformVector, type Vec3} from '@engine/vec3';
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_FRONT, getNeedleArc, Insertion, WESTERN} from '../knitting/Insertion';
 import {insertNeedle, withdrawLeftNeedle, wrapYarn} from '../knitting/stitchMovements';
-import {BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
+import {BACK_LEG_DRAW_VIEW, BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
 import {
   beginMovement,
   beginRepetition,
@@ -71,7 +71,7 @@ function knitFrontAndBack(stage: SwatchStage, beginStep?: typeof beginMovement):
   insertNeedle(stage, back);
   beginStep?.(stage, 'wrapBack', BACK_LEG_VIEW);
   wrapYarn(stage, back, stage.workingYarn);
-  beginStep?.(stage, 'drawBack', BACK_LEG_VIEW);
+  beginStep?.(stage, 'drawBack', BACK_LEG_DRAW_VIEW, {...BACK_LEG_VIEW, pitch: 0.46});
   const secondLoop = drawLoop(stage, back);
 
   beginStep?.(stage, 'drop', shiftView(DROP_VIEW, 6));

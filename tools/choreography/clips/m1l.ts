@@ -11,7 +11,7 @@ import {getNeedleArc, WESTERN} from '../knitting/Insertion';
 import type {StageLoop} from '../knitting/KnittingStage';
 import {listSections} from '../knitting/newLoop';
 import {insertNeedle, WORKING_GAP, wrapYarn} from '../knitting/stitchMovements';
-import {BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
+import {BACK_LEG_DRAW_VIEW, BACK_LEG_VIEW, BackLegInsertion} from '../swatch/BackLegInsertion';
 import {
   beginMovement,
   beginRepetition,
@@ -70,7 +70,7 @@ function makeOneLeft(stage: SwatchStage, lean: number, beginStep?: typeof beginM
   insertNeedle(stage, back);
   beginStep?.(stage, 'wrap', view);
   wrapYarn(stage, back, stage.workingYarn);
-  beginStep?.(stage, 'draw', view);
+  beginStep?.(stage, 'draw', shiftView(BACK_LEG_DRAW_VIEW, BAR_X));
   const newLoop = drawLoop(stage, back);
 
   beginStep?.(stage, 'drop', shiftView(DROP_VIEW, 6));

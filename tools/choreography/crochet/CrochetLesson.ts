@@ -23,7 +23,7 @@ const SHOTS: Record<ShotName, Shot> = {
   topEdge: {anchor: 'post', offset: [2, -1, 0], radius: 19, yaw: -0.3, pitch: 0.95},
   usedHole: {anchor: 'post', offset: [4, 0, 0], radius: 18, yaw: -0.15, pitch: 0.4},
   insertion: {anchor: 'foot', offset: [4, 4, 4], radius: 21, yaw: -0.8, pitch: 0.7},
-  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.5, pitch: 0.6},
+  hole: {anchor: 'post', offset: [1.5, 1, 3], radius: 20, yaw: -0.5, pitch: 0.42},
   behindWork: {anchor: 'foot', offset: [2, 3, 1], radius: 21, yaw: -1.2, pitch: 0.8},
   yarnOver: {anchor: 'hook', offset: [3, -2, 0], radius: 18, yaw: -0.35, pitch: 0.7},
   loops: {anchor: 'hook', offset: [4, 0, 2], radius: 19, yaw: -0.2, pitch: 0.45},
@@ -32,7 +32,7 @@ const SHOTS: Record<ShotName, Shot> = {
 };
 
 /** High enough to show both loops of each V, and low enough to show the posts. */
-const RESULT_ANGLES = {yaw: 0.1, pitch: 0.62};
+const RESULT_ANGLES = {yaw: 0.1, pitch: 0.4};
 const RESULT_MARGIN = 11;
 /** Toward the hook's tip and the fabric. */
 const RESULT_OFFSET: Vec3 = [-2, -4, 0];

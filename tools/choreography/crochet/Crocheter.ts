@@ -187,7 +187,6 @@ export class Crocheter {
 
   private closeHole(): void {
     this.stitchYarn.archStrands(this.archedStrands, this.stitchYarn.stitch.shape.holeStretch ?? 0);
-    this.colors.clearTargets();
     this.archedStrands = [];
     this.isInserted = false;
   }
@@ -219,6 +218,7 @@ export class Crocheter {
     const legPins = this.rig.addLegPins(this.work.live.workingYarn, this.yarnPin.particle);
     this.moveHook(this.planner.planLift(centre));
     legPins.forEach(pin => this.builder.yarn.removePin(pin));
+    this.colors.clearTargets();
   }
 
   /** Pushes the hook forward until the loop whose head is at `head` is on the shaft, around `centre`. */

@@ -98,7 +98,10 @@ export function getSlipStitchMovements(strands: RestingSection[]): Movement[] {
   return [
     createInsertion('insertHook', strands),
     ...getFirstCatch('behindWork'),
-    createDrawThrough('finishStitch', 1, 'hole'),
+    prependAction(
+      crocheter => crocheter.colors.markOldestLoop(),
+      createDrawThrough('finishStitch', 1, 'hole'),
+    ),
   ];
 }
 

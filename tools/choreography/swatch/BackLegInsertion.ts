@@ -7,6 +7,8 @@ import {aimNeedle, type KnittingStage, type NeedlePose, type StageLoop} from '..
 const HOLD_FORCE = 0.06;
 
 export const BACK_LEG_VIEW: View = {x: 1, y: 8, z: -5, radius: 19, yaw: 0.1, pitch: 1.25};
+/** From above the loop is edge-on, and hides the yarn that comes through it. */
+export const BACK_LEG_DRAW_VIEW: View = {...BACK_LEG_VIEW, yaw: 0.75, pitch: 0.68};
 
 /** The right needle enters a loop behind the left needle, which twists the loop when it is knitted. */
 export class BackLegInsertion extends Insertion {
