@@ -31,7 +31,7 @@ export const ABBREVIATIONS: Partial<Record<LessonId, string>> = {
 
 /** Returns an English title's abbreviation and UK term. It is empty in other languages. */
 export function getTermsSubtitle(id: LessonId, language: Language): string {
-  return language === 'en'
-    ? [ABBREVIATIONS[id], getUkSubtitle(id, language)].filter(Boolean).join(' · ')
-    : '';
+  if (language !== 'en') return '';
+  const abbreviation = ABBREVIATIONS[id] && `Abbr. ${ABBREVIATIONS[id]}`;
+  return [abbreviation, getUkSubtitle(id, language)].filter(Boolean).join(' · ');
 }

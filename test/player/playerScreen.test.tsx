@@ -151,7 +151,7 @@ describe('lessons', () => {
 describe('the header', () => {
   test('gives the abbreviation and the UK term', async () => {
     await openLesson('single-crochet');
-    expect(screen.getByText('sc · UK: double crochet')).toBeOnTheScreen();
+    expect(screen.getByText('Abbr. sc · UK: double crochet')).toBeOnTheScreen();
   });
 
   test('names the mirrored increase for a left-handed knitter', async () => {
