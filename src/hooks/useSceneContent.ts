@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import type {ChartGrid} from '@chart/types';
 import {isChartValid} from '@chart/validation';
+import {useLessonTitle} from '@components/learn/useLessonTitle';
 import {getStitchPatternChart} from '@lessons/catalog';
 import {isStitchPatternId, type LessonId, type TechniqueLessonId} from '@lessons/lessonIds';
 import type {SceneSource} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectPatternById, selectPatternGrid} from '@store/patternsSlice';
-import {useLessonTitle} from './useLessonTitle';
 
 export type SceneContent = {
   title: string;

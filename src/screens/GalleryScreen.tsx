@@ -10,8 +10,8 @@ import {PhotoViewer} from '@components/gallery/PhotoViewer';
 import {PostGrid} from '@components/gallery/PostGrid';
 import {PostGridSkeleton} from '@components/gallery/PostGridSkeleton';
 import {PostMenu} from '@components/gallery/PostMenu';
+import {useLessonTitle} from '@components/learn/useLessonTitle';
 import {useGallery} from '@hooks/gallery/useGallery';
-import {useLessonTitle} from '@hooks/useLessonTitle';
 import type {RootScreenProps} from '@navigation/types';
 
 export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement {

@@ -12,8 +12,8 @@ import {FormMessage} from '@components/gallery/FormMessage';
 import {NicknameField} from '@components/gallery/NicknameField';
 import {PermissionNotice} from '@components/gallery/PermissionNotice';
 import {PhotoField} from '@components/gallery/PhotoField';
+import {useLessonTitle} from '@components/learn/useLessonTitle';
 import {usePostPhoto} from '@hooks/gallery/usePostPhoto';
-import {useLessonTitle} from '@hooks/useLessonTitle';
 import type {RootScreenProps} from '@navigation/types';
 import {MAX_CAPTION_LENGTH} from '@services/gallery/limits';
 

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {useHasLargeText} from '@components/common/useHasLargeText';
-import {useLessonTitle} from '@hooks/useLessonTitle';
 import {getLesson} from '@lessons/catalog';
 import type {LessonId} from '@lessons/lessonIds';
 import {useTheme} from '@providers/ThemeProvider';
@@ -12,6 +11,7 @@ import {useFocusedSelector} from '@store/useFocusedSelector';
 import {selectLessonSuggestion} from '@store/lessonSuggestion';
 import {mergeClasses} from '@styles/mergeClasses';
 import {LessonThumbnail} from './LessonThumbnail';
+import {useLessonTitle} from './useLessonTitle';
 
 export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): ReactElement | null {
   const {t} = useTranslation('learn');

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
-import {useLessonTitle} from '@hooks/useLessonTitle';
 import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
 import {buildThumbnailChart, getStitchPatternDifficulty} from '@lessons/stitchPatterns';
 import {getUkSubtitle} from '@lessons/ukTerms';
@@ -12,6 +11,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import {useAppSelector} from '@store/hooks';
 import {selectLessonProgress} from '@store/progressSlice';
 import {LessonThumbnail} from './LessonThumbnail';
+import {useLessonTitle} from './useLessonTitle';
 
 interface LessonCardProps {
   lessonId: LessonId;
