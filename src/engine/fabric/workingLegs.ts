@@ -15,10 +15,10 @@ const DECREASE_HEAD_LIFT = -0.18;
 const DECREASE_FOOT_LIFT = -0.12;
 
 /** In a tall course, a leg that leans under a crossing sinker first drops to this point below its head. */
-const KNEE: Shape = [[1.69, -2.81, 2.25]];
-const MIN_KNEE_RISE = 7.6;
+const DETOUR: Shape = [[1.69, -2.81, 2.25]];
+const MIN_DETOUR_RISE = 7.6;
 /** The other leg's port then lies this far below its head, so the fabric's bend moves both legs alike. */
-const PORT_DEPTH_BESIDE_KNEE = 5;
+const PORT_DEPTH_BESIDE_DETOUR = 5;
 
 /** A sinker that crosses from a double decrease runs almost along z, so it sags to pass under both nodes' heads. */
 const SINKER_SAG = 0.6;
@@ -37,7 +37,7 @@ export function lowerSinkers(
 }
 
 /** `side` is the sign of the leg's x. */
-function needsKnee(
+function needsDetour(
   graph: LoopGraph,
   loopIndex: number,
   direction: number,
@@ -63,15 +63,15 @@ export function writeWorkingLegs(
     getLateralOffset(frames, loopIndex, childIndex) / getNodeDistance(frames, loopIndex, childIndex);
   const rise = frames[childIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1];
   const fan = ((headCount - 1) / 2 - graph.layers[loopIndex]) * FAN_PER_LAYER;
-  const hasKnee =
-    rise > MIN_KNEE_RISE &&
-    (needsKnee(graph, loopIndex, direction, lean, -1) || needsKnee(graph, loopIndex, direction, lean, 1));
-  const footShare = hasKnee ? Math.min(PORT_DEPTH_BESIDE_KNEE / rise, 0.5) : 0.5;
+  const hasDetour =
+    rise > MIN_DETOUR_RISE &&
+    (needsDetour(graph, loopIndex, direction, lean, -1) || needsDetour(graph, loopIndex, direction, lean, 1));
+  const footShare = hasDetour ? Math.min(PORT_DEPTH_BESIDE_DETOUR / rise, 0.5) : 0.5;
   lowerSinkers(points, graph, loopIndex, startIndex);
   for (let side = -1; side <= 1; side += 2) {
     const pointIndex = startIndex + (side === direction ? EXIT_PORT_INDEX : ENTRY_PORT_INDEX);
-    if (hasKnee && needsKnee(graph, loopIndex, direction, lean, side)) {
-      writeShape(target, pointIndex, KNEE, childIndex, side, headFace);
+    if (hasDetour && needsDetour(graph, loopIndex, direction, lean, side)) {
+      writeShape(target, pointIndex, DETOUR, childIndex, side, headFace);
       continue;
     }
     const port = pointIndex * POINT_STRIDE;

@@ -101,8 +101,9 @@ export function createChartLessonMotion(lesson: ChartLesson): Motion {
       const t = position - stepIndex;
       const {startPosition, endPosition, durationMs} = passages[stepIndex];
       const chartPosition = MathUtils.lerp(startPosition, endPosition, t);
-      const isLastStitch = Math.floor(chartPosition) === Math.floor(endPosition);
-      const frame = chart.computeFrame(chartPosition, steps[stepIndex].endsInColour && isLastStitch);
+      const keepsColours =
+        steps[stepIndex].endsInColour && Math.floor(chartPosition) === Math.floor(endPosition);
+      const frame = chart.computeFrame(chartPosition, keepsColours);
       const previous = steps[stepIndex - 1] ?? {view: steps[0].view};
       Object.assign(
         frame.view,

@@ -2,6 +2,7 @@ import type {Controls} from '@engine/clip/types';
 
 import type {ClipBuilder} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
+import {reportResiduals} from '../reportResiduals';
 
 /** A strand caught on the wrong side of another stays at least a yarn diameter from its target. */
 const MAX_RESIDUAL = 1.5;
@@ -14,8 +15,5 @@ export function checkRestShapes<T extends Controls>(
   builder: ClipBuilder<T>,
   sections: Record<string, Section>,
 ): void {
-  for (const [name, section] of Object.entries(sections)) {
-    const residual = section.getResidual();
-    if (residual > MAX_RESIDUAL) builder.reportProblem(`section=${name} residual=${residual.toFixed(2)}`);
-  }
+  reportResiduals(builder, sections, MAX_RESIDUAL);
 }

@@ -18,6 +18,7 @@ import {lerpVectors, transformVector, type Vec3} from '@engine/vec3';
 import {ClipBuilder, type ControlChanges, type MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import {aimTool, convertToPosition, type Direction, type Position} from '../poses';
+import {reportResiduals} from '../reportResiduals';
 import {WRAP_RADIUS, type Wrap} from './newLoop';
 
 const NEEDLE_LENGTH = 110;
@@ -135,10 +136,6 @@ export class KnittingStage extends ClipBuilder<StageControls> {
 
   /** Reports each of `sections` that could not reach its shape, which means that the stitch came out wrong. */
   checkResiduals(sections: readonly Section[], maxResidual: number): void {
-    sections.forEach((section, sectionIndex) => {
-      const residual = section.getResidual();
-      if (residual > maxResidual)
-        this.reportProblem(`sectionIndex=${sectionIndex} residual=${residual.toFixed(2)}`);
-    });
+    reportResiduals(this, sections, maxResidual);
   }
 }

@@ -50,8 +50,8 @@ export class ContactFinder {
     // The two ends of one short segment are not a contact.
     const segmentDistance = firstIndex - secondIndex + (approach.firstT - approach.secondT) / 2;
     if (segmentDistance === 1 || segmentDistance === -1) return null;
-    this.placeProbe(this.first, firstIndex, approach.firstT);
-    this.placeProbe(this.second, secondIndex, approach.secondT);
+    this.initializeProbe(this.first, firstIndex, approach.firstT);
+    this.initializeProbe(this.second, secondIndex, approach.secondT);
     return this.refineContact();
   }
 
@@ -76,7 +76,7 @@ export class ContactFinder {
     return null;
   }
 
-  private placeProbe(probe: Probe, segmentIndex: number, segmentT: number): void {
+  private initializeProbe(probe: Probe, segmentIndex: number, segmentT: number): void {
     const {spanIndices, spanStarts, chordLengths} = this.segments;
     const spanIndex = spanIndices[segmentIndex];
     const startIndex = spanStarts[spanIndex];
