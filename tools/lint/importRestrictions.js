@@ -12,12 +12,13 @@ const LAYERS = [
   'lessons',
   'engine',
   'chart',
+  'pattern',
   'i18n',
   'styles',
   'constants',
   'assets',
 ];
-const PURE_LAYERS = ['storage', 'engine', 'chart', 'i18n', 'constants'];
+const PURE_LAYERS = ['storage', 'engine', 'chart', 'pattern', 'i18n', 'constants'];
 
 const RESTRICTED_PACKAGES = [
   {
