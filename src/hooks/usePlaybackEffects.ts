@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useAnnouncement} from '@components/common/useAnnouncement';
-import {useIsScreenActive} from '@components/player/useIsScreenActive';
+import {useScreenVisibility} from '@components/common/useScreenVisibility';
 import type {LessonId} from '@lessons/lessonIds';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import type {PlaybackController} from '@store/PlaybackController';
@@ -16,7 +16,7 @@ export function usePlaybackEffects(
 ): void {
   const dispatch = useAppDispatch();
   const {status, stepIndex} = useAppSelector(selectPlayer);
-  const isActive = useIsScreenActive();
+  const isActive = useScreenVisibility();
   const isPlaying = status === 'playing';
   const hasEnded = status === 'ended';
 

@@ -3,7 +3,7 @@ import {useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
 import {PixelRatio, StyleSheet} from 'react-native';
 import type {Viewport} from '@renderer/Viewport';
 import {SceneLoading} from './SceneLoading';
-import {useIsScreenActive} from './useIsScreenActive';
+import {useScreenVisibility} from '@components/common/useScreenVisibility';
 
 const LOAD_TIMEOUT_MS = 15_000;
 
@@ -18,7 +18,7 @@ interface SceneSurfaceProps {
 
 /** Connects `viewport` to a GL surface. */
 export function SceneSurface({viewport, width, height, onReady, onError}: SceneSurfaceProps): ReactElement {
-  const isActive = useIsScreenActive();
+  const isActive = useScreenVisibility();
   const [hasFrame, setHasFrame] = useState(false);
 
   // A layout effect's cleanup runs before a replacement surface can report its context.
