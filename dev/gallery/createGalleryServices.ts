@@ -13,7 +13,7 @@ declare global {
 
 export function createGalleryServices(
   isBrowser: boolean,
-): Pick<AppServices, 'galleryApi' | 'photoPicker' | 'networkMonitor'> {
+): Pick<AppServices, 'galleryApi' | 'photoPicker' | 'networkMonitor'> & {contactEmail: string} {
   // expo-file-system has no browser implementation.
   const openFile: OpenFile = isBrowser ? async uri => (await fetch(uri)).blob() : uri => new File(uri);
   const port = globalThis.galleryServerPort ?? process.env.EXPO_PUBLIC_DEV_GALLERY_PORT;
@@ -23,5 +23,6 @@ export function createGalleryServices(
     galleryApi: port ? createHttpGalleryApi(`http://${hostname}:${port}`) : createSampleGalleryApi(openFile),
     photoPicker: createDevicePhotoPicker(openFile),
     networkMonitor: createDeviceNetworkMonitor(),
+    contactEmail: 'gallery@example.com',
   };
 }

@@ -21,6 +21,7 @@ export function createGalleryTestServices() {
   return {
     galleryApi: createMemoryGalleryApi(randomUUID),
     networkMonitor: createTestNetworkMonitor(),
+    contactEmail: 'gallery@example.com',
     photoPicker: {
       getDeniedSources: jest.fn(async () => []),
       pickPhoto: jest.fn(async () => ({uri: 'file:///photo.jpg', file: createJpegBlob()})),
