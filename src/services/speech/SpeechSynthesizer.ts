@@ -54,8 +54,8 @@ export class SpeechSynthesizer {
 
   stopSpeaking(): void {
     if (!this.utterance) return;
-    void this.engine.stop();
     this.endUtterance(this.utterance);
+    void this.engine.stop();
   }
 
   /** True from a call of speakText until its promise resolves. */
