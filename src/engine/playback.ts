@@ -21,7 +21,7 @@ export function advancePosition(
   motion: Motion,
   start: StepPosition,
   elapsedMs: number,
-  isLooping: boolean,
+  isLooping = false,
 ): StepPosition {
   const {stepIndex} = start;
   const {durationMs} = motion.getStep(stepIndex);
