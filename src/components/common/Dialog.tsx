@@ -1,8 +1,9 @@
-import {createContext, useState, type ReactElement, type ReactNode} from 'react';
+import {createContext, useLayoutEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeVariables} from '@providers/ThemeProvider';
 import {AppText} from './AppText';
+import {DoubleTapGuardView, useIgnoreSecondTap} from './DoubleTapGuard';
 import {FormScrollView} from './FormScrollView';
 import {PillButton, type PillButtonProps} from './PillButton';
 
@@ -36,6 +37,13 @@ function VisibleDialog({
 }: Omit<DialogProps, 'isVisible'>): ReactElement {
   const insets = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(false);
+  const ignoreSecondTap = useIgnoreSecondTap();
+
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, [ignoreSecondTap, title]);
+
   return (
     <Modal
       transparent
@@ -46,34 +54,36 @@ function VisibleDialog({
       onShow={() => setIsShown(true)}
       onRequestClose={onClose}>
       <ThemeVariables>
-        <View className="absolute inset-0 bg-backdrop" />
-        <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
-          <View
-            className="flex-1 items-center justify-center p-3"
-            style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+        <DoubleTapGuardView>
+          <View className="absolute inset-0 bg-backdrop" />
+          <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
             <View
-              testID="dialog"
-              onAccessibilityEscape={onClose}
-              className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl border border-border bg-surface">
-              <FormScrollView bounces={false} className="gap-3 p-6">
-                <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
-                  {title}
-                </AppText>
-                {message ? (
-                  <AppText color="muted" isUserText={hasUserText}>
-                    {message}
+              className="flex-1 items-center justify-center p-3"
+              style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+              <View
+                testID="dialog"
+                onAccessibilityEscape={onClose}
+                className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl border border-border bg-surface">
+                <FormScrollView bounces={false} className="gap-3 p-6">
+                  <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
+                    {title}
                   </AppText>
-                ) : null}
-                <IsWindowShownContext.Provider value={isShown}>{children}</IsWindowShownContext.Provider>
-                <View className="mt-3 flex-row flex-wrap-reverse gap-3">
-                  {buttons.map(button => (
-                    <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
-                  ))}
-                </View>
-              </FormScrollView>
+                  {message ? (
+                    <AppText color="muted" isUserText={hasUserText}>
+                      {message}
+                    </AppText>
+                  ) : null}
+                  <IsWindowShownContext.Provider value={isShown}>{children}</IsWindowShownContext.Provider>
+                  <View className="mt-3 flex-row flex-wrap-reverse gap-3">
+                    {buttons.map(button => (
+                      <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
+                    ))}
+                  </View>
+                </FormScrollView>
+              </View>
             </View>
-          </View>
-        </KeyboardAvoidingView>
+          </KeyboardAvoidingView>
+        </DoubleTapGuardView>
       </ThemeVariables>
     </Modal>
   );

@@ -1,7 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIgnoreSecondTap} from './DoubleTapGuard';
 import {Header, type HeaderProps} from './Header';
 import {WriteFailureBanner} from './WriteFailureBanner';
 
@@ -27,6 +28,8 @@ export function Screen({
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   const outerInsets = {...sideInsets, paddingBottom: isTab ? 0 : insets.bottom};
   const contentInsets = footer ? sideInsets : outerInsets;
+
+  useFocusEffect(useIgnoreSecondTap());
 
   return (
     <View className="flex-1 bg-page">

@@ -10,6 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ComponentProps,
@@ -21,6 +22,7 @@ import {Keyboard, Pressable, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '@providers/ThemeProvider';
 import {AppText} from './AppText';
+import {useIgnoreSecondTap} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
 import {useSheetRegistration} from './SheetProvider';
 import {useBackButton} from './useBackButton';
@@ -60,6 +62,13 @@ export function Sheet({
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const isPresentedRef = useRef(false);
   const [hasOpened, setHasOpened] = useState(false);
+  const ignoreSecondTap = useIgnoreSecondTap();
+
+  useLayoutEffect(() => {
+    if (!isVisible) return;
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, [ignoreSecondTap, isVisible, title]);
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) return;
@@ -111,7 +120,7 @@ export function Sheet({
           aria-hidden={!isVisible}
           onAccessibilityEscape={onClose}
           className={isForm ? 'gap-4 px-5 pt-4' : 'gap-4 px-5'}
-          // A closing sheet ignores touches, or a double tap would run its action twice.
+          // A closing sheet ignores touches.
           style={{paddingBottom: insets.bottom + 20, pointerEvents: isVisible ? 'auto' : 'none'}}>
           <View className="-mb-2 -mr-2.5 flex-row items-center">
             <AppText

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {
   createContext,
   useCallback,
@@ -8,24 +6,14 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {AccessibilityInfo, View} from 'react-native';
-import Animated, {FadeInUp, FadeOut} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTheme} from '@providers/ThemeProvider';
+import {AccessibilityInfo} from 'react-native';
 import {useRequiredContext} from '@providers/useRequiredContext';
-import {AppText} from './AppText';
+import {DoubleTapGuardProvider, useIgnoreSecondTap} from './DoubleTapGuard';
+import {ActionToast, Toast, type ToastAction, type ToastProps} from './Toast';
 
-const TONES = {
-  success: {Icon: CircleCheck, background: 'overlay', foreground: 'onOverlay', durationMs: 3000},
-  error: {Icon: CircleAlert, background: 'error', foreground: 'onError', durationMs: 6000},
-} as const;
+const DURATIONS_MS = {success: 3000, error: 6000, withAction: 8000};
 
-interface ToastContent {
-  message: string;
-  tone: keyof typeof TONES;
-}
-
-type ShowToast = (message: string, tone?: ToastContent['tone']) => void;
+type ShowToast = (message: string, tone?: ToastProps['tone'], action?: ToastAction) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -34,44 +22,46 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
-  const [toast, setToast] = useState<ToastContent | null>(null);
-  const showToast = useCallback<ShowToast>((message, tone = 'success') => setToast({message, tone}), []);
+  return (
+    <DoubleTapGuardProvider>
+      <ToastHost>{children}</ToastHost>
+    </DoubleTapGuardProvider>
+  );
+}
+
+function ToastHost({children}: PropsWithChildren): ReactElement {
+  const ignoreSecondTap = useIgnoreSecondTap();
+  const [toast, setToast] = useState<(ToastProps & {action?: ToastAction}) | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, tone = 'success', action) => {
+      if (action) ignoreSecondTap();
+      setToast({message, tone, action});
+    },
+    [ignoreSecondTap],
+  );
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TONES[toast.tone].durationMs);
+    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.action ? 'withAction' : toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  function runAction(): void {
+    ignoreSecondTap();
+    setToast(null);
+    toast?.action?.onPress();
+  }
 
   return (
     <ToastContext.Provider value={showToast}>
       {children}
-      {toast && <Toast {...toast} />}
+      {toast &&
+        (toast.action ? (
+          <ActionToast {...toast} action={{label: toast.action.label, onPress: runAction}} />
+        ) : (
+          <Toast {...toast} />
+        ))}
     </ToastContext.Provider>
-  );
-}
-
-/** Appears below the header, where the keyboard cannot cover it. `message` may contain user text. */
-function Toast({message, tone}: ToastContent): ReactElement {
-  const {colors} = useTheme();
-  const insets = useSafeAreaInsets();
-  const {Icon, background, foreground} = TONES[tone];
-  return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
-      exiting={FadeOut}
-      style={{position: 'absolute', top: insets.top + 68, left: 16, right: 16, pointerEvents: 'none'}}>
-      <View
-        className="max-w-full flex-row items-center gap-2.5 self-center rounded-3xl py-3 pl-4 pr-5"
-        style={{backgroundColor: colors[background], boxShadow: `0 4px 14px ${colors.shadow}`}}>
-        <View>
-          <Icon size={20} color={colors[foreground]} />
-        </View>
-        <AppText variant="label" weight="semibold" color={foreground} isUserText className="shrink">
-          {message}
-        </AppText>
-      </View>
-    </Animated.View>
   );
 }
