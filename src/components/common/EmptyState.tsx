@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View, type ScrollViewProps} from 'react-native';
 import {AppText} from './AppText';
 import {Illustration, type IllustrationName} from './illustrations/Illustration';
 import {PillButton, type PillButtonProps} from './PillButton';
@@ -9,16 +9,25 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: PillButtonProps;
+  refreshControl?: ScrollViewProps['refreshControl'];
   /** Further controls below `action`. */
   children?: ReactNode;
 }
 
 /** Fills its parent. Also used for offline and error states. */
-export function EmptyState({illustration, title, message, action, children}: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  refreshControl,
+  children,
+}: EmptyStateProps): ReactElement {
   const {height, fontScale} = useWindowDimensions();
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      alwaysBounceVertical={refreshControl !== undefined}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{flexGrow: 1}}>
       <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center p-6">
