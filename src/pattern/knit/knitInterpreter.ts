@@ -1,0 +1,107 @@
+import type {Interpreter, RowContext, RowProblem, RowResult} from '../interpreter';
+import {MAX_ROW_STITCH_COUNT} from '../limits';
+import {getOperation, type Operation} from '../stitches';
+import type {AsItAppearsTerm, GroupTerm, Term} from '../terms';
+import {KNIT_LOOP, MARKER, orientEdge, UNKNOWN_LOOP, YARN_OVER_LOOP} from './edge';
+import {Needles} from './Needles';
+import {KNIT_STITCHES, type KnitStitchId} from './registry';
+
+/** Bounds nested repeats of terms that make no stitch. A real row makes a few passes per stitch at most. */
+const MAX_PASS_COUNT = 10 * MAX_ROW_STITCH_COUNT;
+
+export const knitInterpreter: Interpreter = {
+  createFoundationEdge({stitchCount, markerOffsets = []}, {side, isCircular}) {
+    const loops = [...markerOffsets, stitchCount]
+      .map((offset, index) => ''.padEnd(offset - (markerOffsets[index - 1] ?? 0), UNKNOWN_LOOP))
+      .join(MARKER);
+    // A round ends at a marker, whether or not the pattern mentions it.
+    return orientEdge(isCircular ? loops + MARKER : loops, side);
+  },
+  createCountedEdge: stitchCount => UNKNOWN_LOOP.repeat(stitchCount),
+  workRow: (terms, context) => new KnitRowEvaluator(context).evaluateRow(terms),
+};
+
+class KnitRowEvaluator {
+  private readonly needles: Needles;
+  private readonly operations: Operation[] = [];
+  private passCount = 0;
+  private isTurned = false;
+  /** Set when the row's stitches cannot be determined. It stops the evaluation. */
+  private failure: RowResult | null = null;
+
+  constructor(private readonly context: RowContext) {
+    this.needles = new Needles(context.edge, context.side);
+  }
+
+  evaluateRow(terms: readonly Term[]): RowResult {
+    this.workTerms(terms, Infinity);
+    if (this.failure) return this.failure;
+    const {operations, isTurned, needles} = this;
+    const problem = this.findCountProblem();
+    const {edge, stitchCount} = needles.finishRow(isTurned);
+    if (stitchCount > MAX_ROW_STITCH_COUNT) return {stitches: null, problem: {kind: 'tooManyStitches'}};
+    return {stitches: {operations, stitchCount, startOffset: needles.startOffset, edge, isTurned}, problem};
+  }
+
+  private findCountProblem(): RowProblem | null {
+    const {consumedCount, availableCount} = this.needles;
+    const isMiscounted = this.isTurned ? consumedCount > availableCount : consumedCount !== availableCount;
+    if (isMiscounted) return {kind: 'countMismatch', consumedCount, availableCount};
+    return consumedCount === 0 ? {kind: 'emptyRow'} : null;
+  }
+
+  /** Stops before the first stitch that would take a loop at or beyond `endOffset`. */
+  private workTerms(terms: readonly Term[], endOffset: number): void {
+    if (++this.passCount > MAX_PASS_COUNT) this.abortRow({kind: 'tooManyStitches'});
+    for (let index = 0; index < terms.length && !this.failure; index++) {
+      const term = terms[index];
+      if (term.kind === 'stitch') {
+        const isBounded = endOffset !== Infinity && KNIT_STITCHES[term.stitchId].consumedCount > 0;
+        for (let stitchIndex = 0; stitchIndex < term.count && !this.failure; stitchIndex++) {
+          if (isBounded && this.needles.consumedCount >= endOffset) return;
+          this.workStitch(term.stitchId, term.yarnIndex);
+        }
+      } else if (term.kind === 'group') {
+        this.workGroup(term, endOffset);
+      } else if (term.kind === 'asItAppears') {
+        this.workAsItAppears(term);
+      } else if (term.kind === 'turn') {
+        this.isTurned = true;
+      } else {
+        this.needles[term.kind]();
+      }
+    }
+  }
+
+  private workGroup({terms, extent}: GroupTerm, outerEndOffset: number): void {
+    const {needles} = this;
+    if (extent.kind === 'times') {
+      for (let pass = 0; pass < extent.count && !this.failure; pass++) this.workTerms(terms, outerEndOffset);
+      return;
+    }
+    const limitOffset = extent.kind === 'toEnd' ? needles.availableCount : needles.findMarkerOffset();
+    if (limitOffset === undefined) return this.abortRow({kind: 'missingMarker'});
+    const endOffset = limitOffset - extent.reservedCount;
+    while (needles.consumedCount < endOffset && !this.failure) {
+      this.workTerms(terms, extent.allowsPartialPass ? endOffset : outerEndOffset);
+    }
+  }
+
+  private workAsItAppears({yarnOverStitchId}: AsItAppearsTerm): void {
+    const loop = this.needles.getNextLoop();
+    if (loop === UNKNOWN_LOOP) return this.abortRow(null);
+    if (loop === YARN_OVER_LOOP && yarnOverStitchId) return this.workStitch(yarnOverStitchId);
+    const isKnitOnRightSide = loop === KNIT_LOOP || loop === YARN_OVER_LOOP;
+    this.workStitch(isKnitOnRightSide === (this.context.side === 'right') ? 'k' : 'p');
+  }
+
+  private workStitch(stitchId: KnitStitchId, yarnIndex = this.context.yarnIndex): void {
+    if (this.operations.length >= MAX_ROW_STITCH_COUNT) return this.abortRow({kind: 'tooManyStitches'});
+    this.operations.push(getOperation(stitchId, yarnIndex));
+    this.needles.workStitch(stitchId);
+  }
+
+  private abortRow(problem: RowProblem | null): void {
+    this.failure = {stitches: null, problem};
+  }
+}

@@ -1,0 +1,6 @@
+export const MAX_YARN_COUNT = 8;
+
+// A part beyond one of these three limits is followed as text, without a chart or a 3D piece.
+export const MAX_ROW_STITCH_COUNT = 400;
+export const MAX_PART_ROW_COUNT = 1_000;
+export const MAX_PART_STITCH_COUNT = 100_000;
