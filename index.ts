@@ -1,21 +1,25 @@
 import {registerRootComponent} from 'expo';
 import {File} from 'expo-file-system';
+import * as Speech from 'expo-speech';
 import {createElement} from 'react';
 import type {AppServices} from '@services/AppServices';
 import {deviceFileSharing} from '@services/fileSharing/deviceFileSharing';
-import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
+import {createDeviceGalleryApi} from '@services/gallery/deviceGalleryApi';
 import {createDeviceNetworkMonitor} from '@services/network/deviceNetworkMonitor';
 import {createDevicePhotoPicker} from '@services/photoPicker/devicePhotoPicker';
+import {SpeechSynthesizer} from '@services/speech/SpeechSynthesizer';
 import {openDeviceStore} from '@store/openDeviceStore';
 import {App} from './src/App';
 
 const galleryUrl = process.env.EXPO_PUBLIC_GALLERY_URL;
 
 const services: AppServices = {
+  contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL || null,
   fileSharing: deviceFileSharing,
-  galleryApi: galleryUrl ? createHttpGalleryApi(galleryUrl) : null,
+  galleryApi: galleryUrl ? createDeviceGalleryApi(galleryUrl) : null,
   networkMonitor: createDeviceNetworkMonitor(),
   photoPicker: createDevicePhotoPicker(uri => new File(uri)),
+  speechSynthesizer: new SpeechSynthesizer(Speech),
 };
 const store = openDeviceStore();
 

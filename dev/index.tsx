@@ -1,20 +1,24 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import {registerRootComponent} from 'expo';
+import * as Speech from 'expo-speech';
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 import type {RootStackParamList} from '@navigation/types';
 import type {AppServices} from '@services/AppServices';
 import {deviceFileSharing} from '@services/fileSharing/deviceFileSharing';
+import {SpeechSynthesizer} from '@services/speech/SpeechSynthesizer';
 import {openDeviceStore} from '@store/openDeviceStore';
 import {App} from '../src/App';
 import {browserFileSharing} from './browser/browserFileSharing';
 import {BrowserPreview} from './browser/BrowserPreview';
 import {createGalleryServices} from './gallery/createGalleryServices';
+import {SilentSpeechEngine} from './speech/SilentSpeechEngine';
 
 const isBrowser = Platform.OS === 'web';
 
 const services = {
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+  speechSynthesizer: new SpeechSynthesizer(isBrowser ? new SilentSpeechEngine() : Speech),
   ...createGalleryServices(isBrowser),
 } satisfies AppServices;
 

@@ -18,12 +18,14 @@ export type RootStackParamList = {
   PastePattern: undefined;
   StitchPatternDetail: {lessonId: StitchPatternId};
   ProjectDetail: {projectId: string};
-  Player: {source: SceneSource; rowIndex?: number; projectId?: string};
+  /** `stitchIndex` counts the stitches of row `rowIndex` in working order. */
+  Player: {source: SceneSource; rowIndex?: number; stitchIndex?: number; projectId?: string};
   FabricView: {source: SceneSource; projectId?: string};
   /** `createdPostId` is set on return from PostPhoto, and reloads the list. */
   Gallery: {lessonId: LessonId; createdPostId?: string};
   PostPhoto: {lessonId: LessonId};
   BlockedUsers: undefined;
+  GalleryPolicy: {topic: 'rules' | 'privacy'};
   About: undefined;
   Licenses: undefined;
 };

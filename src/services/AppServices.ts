@@ -2,12 +2,16 @@ import type {FileSharing} from './fileSharing/FileSharing';
 import type {GalleryApi} from './gallery/GalleryApi';
 import type {NetworkMonitor} from './network/NetworkMonitor';
 import type {PhotoPicker} from './photoPicker/PhotoPicker';
+import type {SpeechSynthesizer} from './speech/SpeechSynthesizer';
 
 /** The dependencies that have more than one implementation. The entry point constructs them. */
 export interface AppServices {
+  /** The gallery operator's e-mail address; null in a build without one. */
+  contactEmail: string | null;
   fileSharing: FileSharing;
   /** null in a build without a gallery address. */
   galleryApi: GalleryApi | null;
   networkMonitor: NetworkMonitor;
   photoPicker: PhotoPicker;
+  speechSynthesizer: SpeechSynthesizer;
 }

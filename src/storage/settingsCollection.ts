@@ -7,6 +7,7 @@ import {
 } from '@constants/appearance';
 import {LANGUAGES} from '@constants/languages';
 import {NEEDLE_LOOKS, YARN_LOOKS} from '@constants/looks';
+import {PATTERN_PAUSE_UNITS} from '@constants/playback';
 import {PROJECT_SORT_ORDERS} from '@constants/projects';
 import {MAX_NICKNAME_LENGTH} from '@services/gallery/limits';
 import type {Collection} from './collection';
@@ -28,6 +29,13 @@ const settingsSchema = z.object({
   groupRepeats: z.boolean(),
   projectSortOrder: z.enum(PROJECT_SORT_ORDERS),
   gestureHintSeen: z.boolean(),
+  /** null until the user has answered the Player's offer. */
+  stepByStepEnabled: z.boolean().nullable(),
+  patternPauseUnit: z.enum(PATTERN_PAUSE_UNITS),
+  captionSpeechEnabled: z.boolean(),
+  communityRulesAccepted: z.boolean(),
+  /** The cancelled or discarded uploads whose withdrawal the gallery has not yet confirmed. */
+  pendingWithdrawals: z.array(z.object({idempotencyKey: z.uuid(), revision: z.int().min(1)})),
   /** The storage keys of the unreadable records about which the user has been told. */
   reportedUnreadableKeys: z.array(z.string()),
 });

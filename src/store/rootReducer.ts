@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {blocksSlice} from './blocksSlice';
+import {fabricViewsSlice} from './fabricViewsSlice';
 import {patternsSlice} from './patternsSlice';
 import {playerSlice} from './playerSlice';
 import {progressSlice} from './progressSlice';
@@ -9,6 +10,7 @@ import {storageStatusSlice} from './storageStatusSlice';
 
 export const rootReducer = combineReducers({
   blocks: blocksSlice.reducer,
+  fabricViews: fabricViewsSlice.reducer,
   patterns: patternsSlice.reducer,
   player: playerSlice.reducer,
   progress: progressSlice.reducer,

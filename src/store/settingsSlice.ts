@@ -31,6 +31,11 @@ const initialState: Settings = {
   groupRepeats: false,
   projectSortOrder: 'updated',
   gestureHintSeen: false,
+  stepByStepEnabled: null,
+  patternPauseUnit: 'stitch',
+  captionSpeechEnabled: false,
+  communityRulesAccepted: false,
+  pendingWithdrawals: [],
   reportedUnreadableKeys: [],
 };
 
