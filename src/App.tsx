@@ -4,6 +4,7 @@ import type {ReactElement, Ref} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {DoubleTapGuardProvider} from '@components/common/DoubleTapGuard';
 import {ErrorBoundary} from '@components/common/ErrorBoundary';
 import {ToastProvider} from '@components/common/ToastProvider';
 import {UnreadableRecordsDialog} from '@components/settings/UnreadableRecordsDialog';
@@ -32,10 +33,12 @@ export function App({services, store, navigationRef}: AppProps): ReactElement {
             <LanguageProvider>
               <ThemeProvider>
                 <ErrorBoundary>
-                  <ToastProvider>
-                    <AppNavigation ref={navigationRef} />
-                    <UnreadableRecordsDialog />
-                  </ToastProvider>
+                  <DoubleTapGuardProvider>
+                    <ToastProvider>
+                      <AppNavigation ref={navigationRef} />
+                      <UnreadableRecordsDialog />
+                    </ToastProvider>
+                  </DoubleTapGuardProvider>
                 </ErrorBoundary>
               </ThemeProvider>
             </LanguageProvider>

@@ -1,6 +1,7 @@
 import {useFonts} from 'expo-font';
 import {useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {TextInput} from 'react-native';
+import {addFlushMethod} from '../gl/addFlushMethod';
 import {simulateFontScale} from './simulateFontScale';
 import {suppressClickAfterDrag} from './suppressClickAfterDrag';
 
@@ -19,6 +20,7 @@ if (fontScale > 1) simulateFontScale(fontScale);
 export function BrowserPreview({children}: PropsWithChildren): ReactNode {
   const [areFontsLoaded, error] = useFonts(FONTS);
   useEffect(() => suppressClickAfterDrag(), []);
+  useEffect(() => addFlushMethod(), []);
   if (error) throw error;
   return areFontsLoaded ? children : null;
 }
