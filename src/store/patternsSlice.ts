@@ -1,6 +1,8 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {getChartModel} from '@chart/chartModel';
 import {formatChartText, parseChartText} from '@chart/chartText';
 import type {ChartGrid} from '@chart/types';
+import type {PatternModel} from '@pattern/model';
 import type {RecordMap} from '@storage/collection';
 import type {Pattern} from '@storage/patternsCollection';
 import {prepareDeferredWrite} from './persistenceActions';
@@ -17,6 +19,11 @@ export function getPatternGrid(pattern: Pattern): ChartGrid {
   const grid = gridsByPattern.get(pattern) ?? parseChartText(pattern.chartText);
   gridsByPattern.set(pattern, grid);
   return grid;
+}
+
+/** Returns the same object for each version of a pattern. */
+export function getPatternModel(pattern: Pattern): PatternModel {
+  return getChartModel(getPatternGrid(pattern));
 }
 
 function applyChange(patterns: RecordMap<Pattern>, {payload}: PayloadAction<PatternChange>): void {
@@ -69,8 +76,11 @@ export const patternsSlice = createSlice({
     selectPatternById: (patterns, id: string): Pattern | undefined => patterns[id],
     selectPatternGrid: (patterns, id: string): ChartGrid | undefined =>
       patterns[id] && getPatternGrid(patterns[id]),
+    selectPatternModel: (patterns, id: string): PatternModel | undefined =>
+      patterns[id] && getPatternModel(patterns[id]),
   },
 });
 
 export const {patternCreated, patternRenamed, patternChartChanged, patternDeleted} = patternsSlice.actions;
-export const {selectPatterns, selectPatternById, selectPatternGrid} = patternsSlice.selectors;
+export const {selectPatterns, selectPatternById, selectPatternGrid, selectPatternModel} =
+  patternsSlice.selectors;
