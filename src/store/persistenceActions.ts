@@ -9,7 +9,7 @@ export const flushWrites = createAction('persistence/flushWrites');
 /** Adds validated records to the state, replacing those with the same id. */
 export const recordsImported = createAction<Partial<RecordsByCollection>>('persistence/recordsImported');
 
-/** A `prepare` callback for actions whose write is debounced by AUTOSAVE_DELAY_MS. */
+/** A `prepare` callback for actions that are written AUTOSAVE_DELAY_MS after the first unsaved one. */
 export function prepareDeferredWrite<Payload>(payload: Payload): {
   payload: Payload;
   meta: {deferWrite: true};

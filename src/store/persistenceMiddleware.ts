@@ -27,6 +27,7 @@ export function createPersistenceMiddleware(repository: RecordRepository): Middl
 
     function saveAllCollections(): void {
       clearTimeout(autosaveTimer);
+      autosaveTimer = undefined;
       saveCollections(COLLECTION_NAMES);
     }
 
@@ -37,8 +38,7 @@ export function createPersistenceMiddleware(repository: RecordRepository): Middl
       if (flushWrites.match(action)) {
         saveAllCollections();
       } else if (isDeferredWrite(action)) {
-        clearTimeout(autosaveTimer);
-        autosaveTimer = setTimeout(saveAllCollections, AUTOSAVE_DELAY_MS);
+        autosaveTimer ??= setTimeout(saveAllCollections, AUTOSAVE_DELAY_MS);
       } else {
         saveCollections(changedNames);
       }
