@@ -15,17 +15,21 @@ export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const APP_ID = 'purlscope';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+/** The `formatVersion` that introduced each collection absent from version 1. */
+const FIRST_FORMAT_VERSIONS: Partial<Record<CollectionName, number>> = {fabricViews: 2};
 /** Neither written to a backup nor read from one. */
 const DEVICE_ONLY_SETTINGS: readonly string[] = [
+  'communityRulesAccepted',
   'installId',
   'installSecret',
+  'pendingWithdrawals',
   'reportedUnreadableKeys',
 ] satisfies (keyof Settings)[];
 
 const headerSchema = z.object({app: z.literal(APP_ID), formatVersion: z.unknown().optional()});
 const bodySchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.int().min(1),
   createdAt: dateTimeSchema,
   collections: z.record(z.string(), z.record(z.string().regex(/^[\w-]+$/), z.unknown())),
 });
@@ -83,10 +87,11 @@ export function exceedsBackupLimit(text: string): boolean {
   return text.length > MAX_BACKUP_BYTE_COUNT || new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT;
 }
 
-function decodeBody({createdAt, collections}: z.infer<typeof bodySchema>): BackupResult {
+function decodeBody({formatVersion, createdAt, collections}: z.infer<typeof bodySchema>): BackupResult {
   if (!Object.keys(collections).every(isCollectionName)) return {failure: {reason: 'newer'}};
   const records = createEmptyRecords();
   for (const name of COLLECTION_NAMES) {
+    if (formatVersion < (FIRST_FORMAT_VERSIONS[name] ?? 1)) continue;
     if (!collections[name]) return createDamagedResult([name]);
     for (const [id, record] of getPortableEntries(name, collections[name])) {
       const result = decodeRecord(COLLECTIONS[name], id, record);

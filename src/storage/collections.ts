@@ -1,5 +1,6 @@
 import {blocksCollection} from './blocksCollection';
 import type {Collection, RecordMap} from './collection';
+import {fabricViewsCollection} from './fabricViewsCollection';
 import {patternsCollection} from './patternsCollection';
 import {progressCollection} from './progressCollection';
 import {projectsCollection} from './projectsCollection';
@@ -8,6 +9,7 @@ import {settingsCollection} from './settingsCollection';
 /** Every persisted slice, under its key in the Redux state. The key is also the storage key prefix. */
 export const COLLECTIONS = {
   blocks: blocksCollection,
+  fabricViews: fabricViewsCollection,
   patterns: patternsCollection,
   progress: progressCollection,
   projects: projectsCollection,

@@ -73,7 +73,7 @@ test('cancelling the picker shows no dialog', async () => {
 test.each([
   ['truncated', fixtureText.slice(0, 500), /incomplete or damaged/],
   ['foreign', '{"name": "other"}', /not a Purlscope backup/],
-  ['newer', JSON.stringify({...fixture, formatVersion: 2}), /newer version of Purlscope/],
+  ['newer', JSON.stringify({...fixture, formatVersion: 99}), /newer version of Purlscope/],
   ['damaged', fixtureText.replace('"currentRow":137', '"currentRow":-1'), /damaged entry \(projects\//],
 ])('a %s file gets a message that names the cause', async (_, text, message) => {
   await pickText(text);

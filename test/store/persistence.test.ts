@@ -127,7 +127,7 @@ describe.each([
   ['null', 'null', 'damaged'],
   ['no version', JSON.stringify(project), 'damaged'],
   ['an invalid field', JSON.stringify({version: 1, data: {...project, currentRow: 'ten'}}), 'damaged'],
-  ['a newer version', JSON.stringify({version: 2, data: project}), 'newer'],
+  ['a newer version', JSON.stringify({version: 99, data: project}), 'newer'],
 ])('a record with %s', (_, text, failure) => {
   beforeEach(() => {
     storage.set(key, text);
