@@ -1,0 +1,13 @@
+import {z} from 'zod';
+import type {Collection} from './collection';
+
+export const patternDraftSchema = z.object({
+  text: z.string(),
+  /** The chosen value by question id. */
+  answers: z.record(z.string(), z.string()),
+});
+
+export type PatternDraft = z.infer<typeof patternDraftSchema>;
+
+/** Written text that has not been saved yet, keyed by its pattern's id or by "new". */
+export const patternDraftsCollection: Collection = {getSchema: () => patternDraftSchema};
