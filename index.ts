@@ -5,6 +5,9 @@ import {createElement} from 'react';
 import type {AppServices} from '@services/AppServices';
 import {deviceFileSharing} from '@services/fileSharing/deviceFileSharing';
 import {createDeviceGalleryApi} from '@services/gallery/deviceGalleryApi';
+import {createDeviceClickPlayer} from '@services/handsFree/deviceClickPlayer';
+import {DeviceKeyListener} from '@services/handsFree/DeviceKeyListener';
+import {deviceVoiceRecognizer} from '@services/handsFree/deviceVoiceRecognizer';
 import {createDeviceNetworkMonitor} from '@services/network/deviceNetworkMonitor';
 import {createDevicePhotoPicker} from '@services/photoPicker/devicePhotoPicker';
 import {SpeechSynthesizer} from '@services/speech/SpeechSynthesizer';
@@ -14,12 +17,15 @@ import {App} from './src/App';
 const galleryUrl = process.env.EXPO_PUBLIC_GALLERY_URL;
 
 const services: AppServices = {
+  clickPlayer: createDeviceClickPlayer(),
   contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL || null,
   fileSharing: deviceFileSharing,
   galleryApi: galleryUrl ? createDeviceGalleryApi(galleryUrl) : null,
+  KeyListener: DeviceKeyListener,
   networkMonitor: createDeviceNetworkMonitor(),
   photoPicker: createDevicePhotoPicker(uri => new File(uri)),
   speechSynthesizer: new SpeechSynthesizer(Speech),
+  voiceRecognizer: deviceVoiceRecognizer,
 };
 const store = openDeviceStore();
 

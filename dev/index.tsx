@@ -12,6 +12,7 @@ import {App} from '../src/App';
 import {browserFileSharing} from './browser/browserFileSharing';
 import {BrowserPreview} from './browser/BrowserPreview';
 import {createGalleryServices} from './gallery/createGalleryServices';
+import {createHandsFreeServices} from './handsFree/createHandsFreeServices';
 import {SilentSpeechEngine} from './speech/SilentSpeechEngine';
 
 const isBrowser = Platform.OS === 'web';
@@ -20,6 +21,7 @@ const services = {
   fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
   speechSynthesizer: new SpeechSynthesizer(isBrowser ? new SilentSpeechEngine() : Speech),
   ...createGalleryServices(isBrowser),
+  ...createHandsFreeServices(isBrowser),
 } satisfies AppServices;
 
 const appProps = {

@@ -33,6 +33,9 @@ const settingsSchema = z.object({
   stepByStepEnabled: z.boolean().nullable(),
   patternPauseUnit: z.enum(PATTERN_PAUSE_UNITS),
   captionSpeechEnabled: z.boolean(),
+  rowSpeechEnabled: z.boolean(),
+  spokenInputEnabled: z.boolean(),
+  clickEnabled: z.boolean(),
   communityRulesAccepted: z.boolean(),
   /** The cancelled or discarded uploads whose withdrawal the gallery has not yet confirmed. */
   pendingWithdrawals: z.array(z.object({idempotencyKey: z.uuid(), revision: z.int().min(1)})),

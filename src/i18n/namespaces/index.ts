@@ -3,6 +3,7 @@ export {common} from './common';
 export {editor} from './editor';
 export {gallery} from './gallery';
 export {galleryErrors} from './galleryErrors';
+export {handsFree} from './handsFree';
 export {learn} from './learn';
 export {lessons} from './lessons';
 export {looks} from './looks';

@@ -1,0 +1,3 @@
+export interface ClickPlayer {
+  playClick(): void;
+}
