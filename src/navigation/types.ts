@@ -14,8 +14,11 @@ export type SceneSource = {lessonId: LessonId} | {patternId: string};
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ChartEditor: {patternId: string};
-  Instructions: {patternId: string; rowIndex?: number; projectId?: string};
-  PastePattern: undefined;
+  /** A drawn chart's rows, or a written pattern's page. `rowIndex` counts the charted rows of part `partIndex`. */
+  Instructions: {patternId: string; partIndex?: number; rowIndex?: number; projectId?: string};
+  /** With `patternId`, edits that written pattern, starting at its preview if `isPreview` is set. */
+  PastePattern: {patternId: string; isPreview?: boolean} | undefined;
+  PartChart: {patternId: string; partIndex: number; rowIndex?: number};
   StitchPatternDetail: {lessonId: StitchPatternId};
   ProjectDetail: {projectId: string};
   /** `stitchIndex` counts the stitches of row `rowIndex` in working order. */

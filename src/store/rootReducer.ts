@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {blocksSlice} from './blocksSlice';
 import {fabricViewsSlice} from './fabricViewsSlice';
+import {patternDraftsSlice} from './patternDraftsSlice';
 import {patternsSlice} from './patternsSlice';
 import {playerSlice} from './playerSlice';
 import {progressSlice} from './progressSlice';
@@ -11,6 +12,7 @@ import {storageStatusSlice} from './storageStatusSlice';
 export const rootReducer = combineReducers({
   blocks: blocksSlice.reducer,
   fabricViews: fabricViewsSlice.reducer,
+  patternDrafts: patternDraftsSlice.reducer,
   patterns: patternsSlice.reducer,
   player: playerSlice.reducer,
   progress: progressSlice.reducer,
