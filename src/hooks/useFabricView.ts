@@ -2,12 +2,18 @@ import {useCallback, useMemo, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {ChartGrid} from '@chart/types';
 import type {FabricPanelProps} from '@components/player/FabricPanel';
+import type {YarnLook} from '@constants/looks';
 import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {getSwatchColorName} from '@lessons/swatchColor';
+import type {RootStackParamList} from '@navigation/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
 import {createFabricFrame} from '@renderer/fabricFrame';
 import type {Appearance, Orbit} from '@renderer/types';
 import {Viewport} from '@renderer/Viewport';
-import {YARN_COLORS, type YarnColorName} from '@styles/sceneColors';
+import {fabricViewChanged, selectFabricViewOptions} from '@store/fabricViewsSlice';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {projectEdited} from '@store/projectsSlice';
+import {YARN_COLORS} from '@styles/sceneColors';
 import {useSceneLoader, type SceneLoader} from './useSceneLoader';
 import {useSceneLooks} from './useSceneLooks';
 
@@ -20,12 +26,17 @@ interface FabricView {
 
 export function useFabricView(
   grid: ChartGrid,
-  initialColorName: YarnColorName,
-  projectId: string | undefined,
+  {source, projectId}: RootStackParamList['FabricView'],
 ): FabricView {
   const isMotionReduced = useReducedMotion();
-  const [yarnLook, setYarnLook] = useState(useSceneLooks(projectId).yarnLook);
-  const [colorName, setColorName] = useState(initialColorName);
+  const dispatch = useAppDispatch();
+  const sourceId = 'lessonId' in source ? source.lessonId : source.patternId;
+  const options = useAppSelector(state => selectFabricViewOptions(state, sourceId));
+  const looks = useSceneLooks(projectId);
+  const yarnLook = projectId ? looks.yarnLook : (options.yarnLook ?? looks.yarnLook);
+  const yarnColor =
+    options.yarnColors?.[0] ??
+    YARN_COLORS['lessonId' in source ? getSwatchColorName(source.lessonId) : 'cream'];
   const [isRightSide, setIsRightSide] = useState(true);
 
   const loadScene = useCallback(() => {
@@ -39,19 +50,26 @@ export function useFabricView(
     setIsRightSide(isRightSideSelected);
   }
 
+  /** A project has a yarn look of its own, which all of its 3D views share. */
+  function setYarnLook(look: YarnLook): void {
+    const changes = {yarnLook: look};
+    dispatch(projectId ? projectEdited({id: projectId, changes}) : fabricViewChanged({sourceId, changes}));
+  }
+
+  function setYarnColor(color: string): void {
+    dispatch(fabricViewChanged({sourceId, changes: {yarnColors: {...options.yarnColors, 0: color}}}));
+  }
+
   return {
     loader,
-    appearance: useMemo(
-      () => ({...DEFAULT_APPEARANCE, yarnLook, yarnColor: YARN_COLORS[colorName]}),
-      [yarnLook, colorName],
-    ),
+    appearance: useMemo(() => ({...DEFAULT_APPEARANCE, yarnLook, yarnColor}), [yarnLook, yarnColor]),
     panel: {
       isRightSide,
       yarnLook,
-      colorName,
+      yarnColor,
       onSideChange: showSide,
       onYarnLookChange: setYarnLook,
-      onColorChange: setColorName,
+      onColorChange: setYarnColor,
     },
     handleOrbitChange: useCallback(({yaw}: Orbit) => setIsRightSide(Math.cos(yaw) >= 0), []),
   };

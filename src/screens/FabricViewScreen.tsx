@@ -7,32 +7,23 @@ import {SceneView} from '@components/player/SceneView';
 import {UnavailablePattern} from '@components/player/UnavailablePattern';
 import {useFabricView} from '@hooks/useFabricView';
 import {useSceneContent, type SceneContent} from '@hooks/useSceneContent';
-import {getSwatchColorName} from '@lessons/swatchColor';
-import type {RootScreenProps} from '@navigation/types';
+import type {RootScreenProps, RootStackParamList} from '@navigation/types';
 import {SceneStatus} from './player/SceneStatus';
 
 export function FabricViewScreen({route: {params}}: RootScreenProps<'FabricView'>): ReactElement {
   const content = useSceneContent(params.source);
-  return content?.grid ? (
-    <AvailableFabric content={content} projectId={params.projectId} />
-  ) : (
-    <UnavailablePattern />
-  );
+  return content?.grid ? <AvailableFabric content={content} params={params} /> : <UnavailablePattern />;
 }
 
 interface AvailableFabricProps {
   content: SceneContent & {techniqueId: null};
-  projectId: string | undefined;
+  params: RootStackParamList['FabricView'];
 }
 
-function AvailableFabric({content, projectId}: AvailableFabricProps): ReactElement {
+function AvailableFabric({content, params}: AvailableFabricProps): ReactElement {
   const {t} = useTranslation('player');
   const {title, lessonId, grid} = content;
-  const {loader, appearance, panel, handleOrbitChange} = useFabricView(
-    grid,
-    lessonId ? getSwatchColorName(lessonId) : 'cream',
-    projectId,
-  );
+  const {loader, appearance, panel, handleOrbitChange} = useFabricView(grid, params);
   return (
     <Screen
       title={title}

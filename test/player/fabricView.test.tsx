@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {patternDeleted} from '@store/patternsSlice';
 import {YARN_COLORS} from '@styles/sceneColors';
+import {createProjectPattern, createSampleProject} from '../../dev/samples/projects';
 import {dragScene, layOutScene, openLesson, openScene, performGesture} from '../support/player';
 import {advanceTime, press} from '../support/renderApp';
 
@@ -45,4 +47,45 @@ test('the fabric is redrawn in the chosen yarn and colour', async () => {
   await press('Cream', 'radio');
   await advanceTime(50);
   expect(app.getLastDraw().appearance).toMatchObject({yarnLook: 'mohair', yarnColor: YARN_COLORS.cream});
+});
+
+describe('the chosen yarn and color', () => {
+  const pattern = createProjectPattern(1);
+  const project = createSampleProject(2, {yarnLook: 'chunky'});
+  const records = {patterns: {[pattern.id]: pattern}, projects: {[project.id]: project}};
+  const source = {patternId: pattern.id};
+
+  async function reopenAfterChoosing(lessonId) {
+    const app = await openFabric();
+    await press('Mohair', 'radio');
+    await press('Cream', 'radio');
+    const relaunched = await app.relaunch();
+    await relaunched.navigate('FabricView', {source: {lessonId}});
+    await layOutScene();
+    return app.getLastDraw().appearance;
+  }
+
+  test('survive a relaunch', async () => {
+    expect(await reopenAfterChoosing('seed')).toMatchObject({
+      yarnLook: 'mohair',
+      yarnColor: YARN_COLORS.cream,
+    });
+  });
+
+  test('do not apply to another pattern', async () => {
+    expect((await reopenAfterChoosing('garter')).yarnLook).toBe('wool');
+  });
+
+  test('are deleted with their pattern', async () => {
+    const app = await openScene('FabricView', {source}, {records});
+    await press('Sage', 'radio');
+    await app.dispatch(patternDeleted(pattern.id));
+    expect(app.store.getState().fabricViews).toEqual({});
+  });
+
+  test("change the project's yarn when opened from a project", async () => {
+    const app = await openScene('FabricView', {source, projectId: project.id}, {records});
+    await press('Mohair', 'radio');
+    expect(app.store.getState().projects[project.id].yarnLook).toBe('mohair');
+  });
 });

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {SegmentedControl} from '@components/common/SegmentedControl';
 import {YarnLookPicker} from '@components/looks/YarnLookPicker';
 import type {YarnLook} from '@constants/looks';
-import type {YarnColorName} from '@styles/sceneColors';
 import {YarnColorPicker} from './YarnColorPicker';
 
 const SIDES = ['rightSide', 'wrongSide'] as const;
@@ -12,16 +11,16 @@ const SIDES = ['rightSide', 'wrongSide'] as const;
 export interface FabricPanelProps {
   isRightSide: boolean;
   yarnLook: YarnLook;
-  colorName: YarnColorName;
+  yarnColor: string;
   onSideChange: (isRightSide: boolean) => void;
   onYarnLookChange: (look: YarnLook) => void;
-  onColorChange: (name: YarnColorName) => void;
+  onColorChange: (color: string) => void;
 }
 
 export function FabricPanel({
   isRightSide,
   yarnLook,
-  colorName,
+  yarnColor,
   onSideChange,
   onYarnLookChange,
   onColorChange,
@@ -36,7 +35,7 @@ export function FabricPanel({
         onChange={side => onSideChange(side === 'rightSide')}
       />
       <YarnLookPicker value={yarnLook} onChange={onYarnLookChange} />
-      <YarnColorPicker value={colorName} onChange={onColorChange} />
+      <YarnColorPicker value={yarnColor} onChange={onColorChange} />
     </View>
   );
 }

@@ -5,8 +5,9 @@ import {mergeClasses} from '@styles/mergeClasses';
 import {YARN_COLORS, type YarnColorName} from '@styles/sceneColors';
 
 interface YarnColorPickerProps {
-  value: YarnColorName;
-  onChange: (name: YarnColorName) => void;
+  /** A CSS hex color. */
+  value: string;
+  onChange: (color: string) => void;
 }
 
 export function YarnColorPicker({value, onChange}: YarnColorPickerProps): ReactElement {
@@ -18,11 +19,11 @@ export function YarnColorPicker({value, onChange}: YarnColorPickerProps): ReactE
           key={name}
           role="radio"
           aria-label={t(`colors.${name}`)}
-          aria-checked={name === value}
-          onPress={() => onChange(name)}
+          aria-checked={YARN_COLORS[name] === value}
+          onPress={() => onChange(YARN_COLORS[name])}
           className={mergeClasses(
             'h-11 w-11 rounded-full border-2 p-[3px] active:opacity-70',
-            name === value ? 'border-accent' : 'border-transparent',
+            YARN_COLORS[name] === value ? 'border-accent' : 'border-transparent',
           )}>
           <View
             className="flex-1 rounded-full border border-shadow"
