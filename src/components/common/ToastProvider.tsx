@@ -8,7 +8,7 @@ import {
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useRequiredContext} from '@providers/useRequiredContext';
-import {DoubleTapGuardProvider, useIgnoreSecondTap} from './DoubleTapGuard';
+import {useIgnoreSecondTap} from './DoubleTapGuard';
 import {ActionToast, Toast, type ToastAction, type ToastProps} from './Toast';
 
 const DURATIONS_MS = {success: 3000, error: 6000, withAction: 8000};
@@ -22,14 +22,6 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
-  return (
-    <DoubleTapGuardProvider>
-      <ToastHost>{children}</ToastHost>
-    </DoubleTapGuardProvider>
-  );
-}
-
-function ToastHost({children}: PropsWithChildren): ReactElement {
   const ignoreSecondTap = useIgnoreSecondTap();
   const [toast, setToast] = useState<(ToastProps & {action?: ToastAction}) | null>(null);
   const showToast = useCallback<ShowToast>(
