@@ -1,8 +1,8 @@
+import {randomUUID} from 'expo-crypto';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '@components/common/ToastProvider';
 import type {BackupSectionProps} from '@components/settings/BackupSection';
-import type {RestorePrompt} from '@components/settings/RestoreDialog';
 import {useServices} from '@providers/ServicesProvider';
 import {
   exceedsBackupLimit,
@@ -14,9 +14,12 @@ import {
   type BackupResult,
 } from '@storage/backup';
 import {formatBackupFailure} from '@storage/formatBackupFailure';
-import {summarizeRestore} from '@storage/summarizeRestore';
 import {useAppStore} from '@store/hooks';
-import {restoreRecords} from '@store/restoreRecords';
+import {findConflicts, type Conflicts, type RestoreChoices} from '@store/restore/conflicts';
+import {findPatternDependents} from '@store/restore/patternDependents';
+import {restoreBackup} from '@store/restore/restoreBackup';
+
+type RestorePrompt = {backup: Backup; conflicts: Conflicts} | {error: string};
 
 export function useBackup(): BackupSectionProps {
   const {t} = useTranslation('settings');
@@ -25,12 +28,13 @@ export function useBackup(): BackupSectionProps {
   const showToast = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const [prompt, setPrompt] = useState<RestorePrompt | null>(null);
+  const [choices, setChoices] = useState<RestoreChoices>({});
 
   async function shareBackup(): Promise<void> {
     const now = new Date();
     const text = serializeBackup({createdAt: now.toISOString(), records: store.getState()});
     if (exceedsBackupLimit(text)) showToast(t('backup.tooLarge', {limit: MAX_BACKUP_MEGABYTES}), 'error');
-    else await fileSharing.shareJsonFile(getBackupFileName(now), text);
+    else await fileSharing.shareJsonFile(formatDatedFileName(now), text);
   }
 
   async function openBackup(): Promise<void> {
@@ -40,13 +44,14 @@ export function useBackup(): BackupSectionProps {
       file.byteCount > MAX_BACKUP_BYTE_COUNT
         ? {failure: {reason: 'tooLarge'}}
         : parseBackup(await file.readText());
+    setChoices({});
     if ('failure' in result) setPrompt({error: formatBackupFailure(result.failure, t)});
-    else setPrompt({...result, summary: summarizeRestore(result.backup.records, store.getState())});
+    else setPrompt({...result, conflicts: findConflicts(store.getState(), result.backup.records)});
   }
 
-  function restoreBackup(backup: Backup): void {
+  function confirmRestore(backup: Backup): void {
     try {
-      store.dispatch(restoreRecords(backup.records));
+      store.dispatch(restoreBackup(backup.records, randomUUID, choices));
       setPrompt(null);
       showToast(t('restore.done', {lng: store.getState().settings.language}));
     } catch {
@@ -63,15 +68,28 @@ export function useBackup(): BackupSectionProps {
 
   return {
     isBusy,
-    prompt,
+    prompt:
+      prompt && 'backup' in prompt
+        ? {
+            ...prompt,
+            choices,
+            dependentsByPatternId: findPatternDependents(
+              store.getState(),
+              prompt.backup.records,
+              prompt.conflicts,
+              choices,
+            ),
+            onChangeChoices: setChoices,
+          }
+        : prompt,
     onShare: () => runFileTask(shareBackup, t('backup.failed')),
     onOpen: () => runFileTask(openBackup, t('restore.readFailed')),
-    onRestore: restoreBackup,
+    onRestore: confirmRestore,
     onDismiss: () => setPrompt(null),
   };
 }
 
-function getBackupFileName(date: Date): string {
+function formatDatedFileName(date: Date): string {
   const localDateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   return `purlscope-backup-${localDateParts.map(part => String(part).padStart(2, '0')).join('-')}.json`;
 }

@@ -1,10 +1,4 @@
-import {
-  decodeRecord,
-  encodeRecord,
-  type DecodeResult,
-  type RecordFailure,
-  type RecordMap,
-} from './collection';
+import {decodeRecord, encodeRecord, type RecordFailure, type RecordMap} from './collection';
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
@@ -13,21 +7,28 @@ import {
   type CollectionName,
   type RecordsByCollection,
 } from './collections';
+import {readRecordName} from './readRecordName';
 import {TransactionalStorage, type KeyValueStorage} from './TransactionalStorage';
 
 export interface UnreadableRecord {
   key: string;
+  collectionName: CollectionName;
+  id: string;
   failure: RecordFailure;
+  /** The pattern's or project's name, if that much can be read. */
+  name: string | null;
 }
 
 // A record whose key holds unreadable text is written under that key plus this suffix.
 const SUCCESSOR_SUFFIX = '~';
+// Marks a damaged key whose successor was deleted, so that it is not reported again.
+const TOMBSTONE_PREFIX = 'deleted/';
 const KEY_PATTERN = /^([^/]+)\/([^~]+)~*$/;
 
 /** Stores each record as JSON under `<collection>/<id>`, and never modifies an unreadable one. */
 export class RecordRepository {
   private readonly storage: TransactionalStorage;
-  private readonly unreadableKeys = new Set<string>();
+  private readonly unreadableRecords = new Map<string, UnreadableRecord>();
   /** The data that storage holds, updated after each successful write. */
   private readonly savedRecords = new Map(COLLECTION_NAMES.map(name => [name, new Map<string, unknown>()]));
 
@@ -36,23 +37,36 @@ export class RecordRepository {
   }
 
   /** Must be called before any write, since it identifies the keys that writes have to avoid. */
-  loadRecords(): {records: RecordsByCollection; unreadableRecords: UnreadableRecord[]} {
+  loadRecords(): RecordsByCollection {
     const records = createEmptyRecords();
-    const unreadableRecords: UnreadableRecord[] = [];
     // Sorting puts a successor after the key that it supersedes.
     for (const key of this.storage.getAllKeys().sort()) {
       const [, name, id] = KEY_PATTERN.exec(key) ?? [];
       if (!isCollectionName(name)) continue;
-      const result = this.readRecord(key, name, id);
+      const json = this.readJson(key);
+      const result = decodeRecord(COLLECTIONS[name], id, json);
       if ('data' in result) {
         records[name][id] = result.data;
         this.savedRecords.get(name)!.set(id, result.data);
       } else {
-        unreadableRecords.push({key, failure: result.failure});
-        this.unreadableKeys.add(key);
+        this.unreadableRecords.set(key, {
+          ...result,
+          key,
+          collectionName: name,
+          id,
+          name: readRecordName(json),
+        });
       }
     }
-    return {records, unreadableRecords};
+    return records;
+  }
+
+  /** Omits a damaged record once a successor has replaced it. */
+  listUnreadableRecords(): UnreadableRecord[] {
+    return Array.from(this.unreadableRecords.values()).filter(
+      ({key, failure}) =>
+        failure === 'newer' || !(this.hasKey(key + SUCCESSOR_SUFFIX) || this.hasKey(TOMBSTONE_PREFIX + key)),
+    );
   }
 
   /**
@@ -70,7 +84,7 @@ export class RecordRepository {
     if (saved.size === ids.length) return;
     for (const id of saved.keys()) {
       if (id in records) continue;
-      for (const key of this.getWritableKeys(name, id)) this.storage.remove(key);
+      this.removeRecord(name, id);
       saved.delete(id);
     }
   }
@@ -85,26 +99,36 @@ export class RecordRepository {
   }
 
   private serializeRecord(name: CollectionName, id: string, data: unknown): [key: string, value: string] {
-    return [this.getWritableKeys(name, id)[0], JSON.stringify(encodeRecord(COLLECTIONS[name], data))];
+    return [this.listRecordKeys(name, id)[0], JSON.stringify(encodeRecord(COLLECTIONS[name], data))];
   }
 
-  private readRecord(key: string, name: CollectionName, id: string): DecodeResult {
-    try {
-      return decodeRecord(COLLECTIONS[name], id, JSON.parse(this.storage.getString(key) ?? ''));
-    } catch {
-      return {failure: 'damaged'};
+  private removeRecord(name: CollectionName, id: string): void {
+    for (const key of this.listRecordKeys(name, id)) {
+      const failure = this.unreadableRecords.get(key)?.failure;
+      if (!failure) this.storage.remove(key);
+      else if (failure === 'damaged') this.storage.set(TOMBSTONE_PREFIX + key, 'true');
     }
   }
 
-  /** Returns the record's current key, followed by any readable keys that it supersedes. */
-  private getWritableKeys(name: CollectionName, id: string): string[] {
+  /** Returns undefined for invalid JSON. */
+  private readJson(key: string): unknown {
+    try {
+      return JSON.parse(this.storage.getString(key) ?? '');
+    } catch {
+      return undefined;
+    }
+  }
+
+  private hasKey(key: string): boolean {
+    return this.storage.getString(key) !== undefined;
+  }
+
+  /** Returns the record's current key, followed by the keys that it supersedes. */
+  private listRecordKeys(name: CollectionName, id: string): string[] {
     const keys = [`${name}/${id}`];
-    while (
-      this.unreadableKeys.has(keys[0]) ||
-      this.storage.getString(keys[0] + SUCCESSOR_SUFFIX) !== undefined
-    ) {
+    while (this.unreadableRecords.has(keys[0]) || this.hasKey(keys[0] + SUCCESSOR_SUFFIX)) {
       keys.unshift(keys[0] + SUCCESSOR_SUFFIX);
     }
-    return keys.filter(key => !this.unreadableKeys.has(key));
+    return keys;
   }
 }

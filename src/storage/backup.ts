@@ -9,6 +9,7 @@ import {
   type RecordsByCollection,
 } from './collections';
 import {dateTimeSchema} from './dateTimeSchema';
+import {readRecordName} from './readRecordName';
 import type {Settings} from './settingsCollection';
 
 export const MAX_BACKUP_MEGABYTES = 50;
@@ -40,7 +41,9 @@ export interface Backup {
 }
 
 export type BackupFailure =
-  {reason: 'tooLarge' | 'incomplete' | 'foreign' | 'newer'} | {reason: 'damaged'; path: string};
+  | {reason: 'tooLarge' | 'incomplete' | 'foreign' | 'newer'}
+  | {reason: 'damaged'; path: string}
+  | {reason: 'damagedRecord'; collectionName: 'patterns' | 'projects'; name: string | null};
 export type BackupResult = {backup: Backup} | {failure: BackupFailure};
 
 export function serializeBackup({createdAt, records}: Backup): string {
@@ -96,10 +99,25 @@ function decodeBody({formatVersion, createdAt, collections}: z.infer<typeof body
     for (const [id, record] of getPortableEntries(name, collections[name])) {
       const result = decodeRecord(COLLECTIONS[name], id, record);
       if ('data' in result) records[name][id] = result.data;
-      else return result.failure === 'newer' ? {failure: {reason: 'newer'}} : createDamagedResult([name, id]);
+      else
+        return result.failure === 'newer'
+          ? {failure: {reason: 'newer'}}
+          : createDamagedRecordResult(name, id, record);
     }
   }
   return {backup: {createdAt, records}};
+}
+
+function createDamagedRecordResult(
+  collectionName: CollectionName,
+  id: string,
+  record: unknown,
+): BackupResult {
+  if (collectionName === 'patterns' || collectionName === 'projects') {
+    return {failure: {reason: 'damagedRecord', collectionName, name: readRecordName(record)}};
+  }
+  // Only the id of a setting means anything to the user.
+  return createDamagedResult(collectionName === 'settings' ? [collectionName, id] : [collectionName]);
 }
 
 function createDamagedResult(path: PropertyKey[]): BackupResult {

@@ -35,11 +35,14 @@ export function createAppStore(storage: KeyValueStorage, deviceDefaults: DeviceD
 }
 
 function loadState(repository: RecordRepository, deviceDefaults: DeviceDefaults): RootState {
-  const {records, unreadableRecords} = repository.loadRecords();
+  const records = repository.loadRecords();
   // The server binds an id to its first secret, so a new secret needs a new id.
   if (!records.settings.installSecret) delete records.settings.installId;
   const defaultState = reduceAppState(undefined, recordsImported({settings: deviceDefaults}));
-  const storageStatus = {...defaultState.storageStatus, unreadableRecords};
+  const storageStatus = {
+    ...defaultState.storageStatus,
+    unreadableRecords: repository.listUnreadableRecords(),
+  };
   // Immer and Redux's development checks skip frozen objects, and would otherwise visit every record.
   return freeze({...mergeRecords(defaultState, records), storageStatus}, true);
 }

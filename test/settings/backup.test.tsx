@@ -1,13 +1,17 @@
-import {screen} from '@testing-library/react-native';
-import {MAX_BACKUP_BYTE_COUNT, parseBackup} from '@storage/backup';
-import {createSampleProject, indexById} from '../../dev/samples/projects';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup} from '@storage/backup';
+import {createEmptyRecords} from '@storage/collections';
+import {recordsImported} from '@store/persistenceActions';
+import {getPartRows} from '@store/restore/projectAccessors';
+import {createProjectPattern, createSampleProject, getSampleId, indexById} from '../../dev/samples/projects';
 import fixture from '../fixtures/backup-v1.json';
 import {limitWrites} from '../support/limitWrites';
 import {press, renderApp} from '../support/renderApp';
 
 const fixtureText = JSON.stringify(fixture);
-// The fixture holds another version of this project.
-const projects = indexById([createSampleProject(21, {currentRow: 150})]);
+const NEWER_TIME = '2026-12-05T12:00:00.000Z';
+// The fixture holds an older version of this project.
+const projects = indexById([createSampleProject(21, {currentRow: 150, updatedAt: NEWER_TIME})]);
 
 let app;
 
@@ -23,6 +27,12 @@ function pickFile(file) {
 
 function pickText(text) {
   return pickFile({byteCount: text.length, readText: async () => text});
+}
+
+function listRows(namePrefix) {
+  return Object.values(app.store.getState().projects)
+    .filter(({name}) => name.startsWith(namePrefix))
+    .map(project => getPartRows(project)[0].currentRow);
 }
 
 test('backing up shares a file that holds the projects', async () => {
@@ -48,15 +58,93 @@ test('the summary counts the patterns and projects', async () => {
   expect(screen.getByTestId('dialog')).toHaveTextContent(/Patterns2Projects3/);
 });
 
-test('the summary warns about records that will be replaced', async () => {
+test('a project that differs is named with both rows and dates', async () => {
   await pickText(fixtureText);
-  expect(screen.getByText(/^1 pattern or project on this phone will be replaced/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Winter scarf')).toHaveTextContent(
+    /PhoneNewerRow 150Dec \d, 2026.*BackupRow 137Oct 1\d, 2026/,
+  );
 });
 
-test('confirming restores the records', async () => {
+test('confirming adds the records that the phone lacks and keeps its newer project', async () => {
   await pickText(fixtureText);
   await press('Restore');
-  expect(app.store.getState()).toMatchObject(parseBackup(fixtureText).backup.records);
+  const {records} = parseBackup(fixtureText).backup;
+  expect(app.store.getState()).toMatchObject({...records, projects: {...records.projects, ...projects}});
+});
+
+test.each([
+  ['Backup', [137]],
+  ['Both', [150, 137]],
+])('choosing "%s" leaves the rows %j', async (label, expectedRows) => {
+  await pickText(fixtureText);
+  await press(new RegExp(`^${label}`), 'radio');
+  await press('Restore');
+  expect(listRows('Winter scarf')).toEqual(expectedRows);
+});
+
+test('a cancelled choice does not apply to the next restore', async () => {
+  await pickText(fixtureText);
+  await press(/^Backup/, 'radio');
+  await press('Cancel');
+  await pickText(fixtureText);
+  await press('Restore');
+  expect(listRows('Winter scarf')).toEqual([150]);
+});
+
+test('a pattern that is kept for a project says so', async () => {
+  const pattern = createProjectPattern(11, {chartText: '....\n....', updatedAt: NEWER_TIME});
+  await app.dispatch(recordsImported({patterns: indexById([pattern])}));
+  await pickText(fixtureText);
+  fireEvent.press(within(screen.getByLabelText('Winter scarf')).getByText('Backup'));
+  expect(screen.getByLabelText('Basketweave')).toHaveTextContent(/kept too.*“Winter scarf”/);
+});
+
+describe('with 1,000 projects that differ', () => {
+  const createProjects = fields =>
+    indexById(
+      Array.from({length: 1000}, (_, index) => createSampleProject(1000 + index, {name: 'Sock', ...fields})),
+    );
+
+  beforeEach(async () => {
+    await app.dispatch(recordsImported({projects: createProjects({currentRow: 9, updatedAt: NEWER_TIME})}));
+    const records = {...createEmptyRecords(), projects: createProjects({currentRow: 3})};
+    await pickText(serializeBackup({createdAt: fixture.createdAt, records}));
+  });
+
+  test('only the first cards are rendered', () => {
+    expect(screen.getAllByLabelText('Sock').length).toBeLessThan(30);
+  });
+
+  test('one press chooses for all of them', async () => {
+    await press('Backup');
+    await press('Restore');
+    expect(listRows('Sock')).toEqual(Array(1000).fill(3));
+  });
+});
+
+async function relaunchWithRecord(record) {
+  app.storage.set(`projects/${getSampleId(21)}`, JSON.stringify(record));
+  app = await app.relaunch();
+  await press('OK');
+  await app.openTab('Settings');
+}
+
+test('the damaged-data card names the project', async () => {
+  await relaunchWithRecord({version: 1, data: {name: 'Winter scarf'}});
+  expect(screen.getByText(/This affects “Winter scarf”/)).toBeOnTheScreen();
+});
+
+test('the damaged-data card clears once the project is restored', async () => {
+  await relaunchWithRecord({version: 1, data: {name: 'Winter scarf'}});
+  await pickText(fixtureText);
+  await press('Restore');
+  expect(screen.queryByText("Some saved data can't be opened")).toBeNull();
+});
+
+test('a project that a newer release saved is announced', async () => {
+  await relaunchWithRecord({version: 99, data: {}});
+  await pickText(fixtureText);
+  expect(screen.getByLabelText('Winter scarf')).toHaveTextContent(/Saved by a newer version/);
 });
 
 test('cancelling the summary changes nothing', async () => {
@@ -74,7 +162,11 @@ test.each([
   ['truncated', fixtureText.slice(0, 500), /incomplete or damaged/],
   ['foreign', '{"name": "other"}', /not a Purlscope backup/],
   ['newer', JSON.stringify({...fixture, formatVersion: 99}), /newer version of Purlscope/],
-  ['damaged', fixtureText.replace('"currentRow":137', '"currentRow":-1'), /damaged entry \(projects\//],
+  [
+    'damaged',
+    fixtureText.replace('"currentRow":137', '"currentRow":-1'),
+    /project “Winter scarf” is damaged/,
+  ],
 ])('a %s file gets a message that names the cause', async (_, text, message) => {
   await pickText(text);
   expect(screen.getByText(message)).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import {createContext, useLayoutEffect, useState, type ReactElement, type ReactN
 import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeVariables} from '@providers/ThemeProvider';
+import {mergeClasses} from '@styles/mergeClasses';
 import {AppText} from './AppText';
 import {DoubleTapGuardView, useIgnoreSecondTap} from './DoubleTapGuard';
 import {FormScrollView} from './FormScrollView';
@@ -18,6 +19,8 @@ export interface DialogProps {
   hasUserText?: boolean;
   /** Pills in reading order. They stack when they do not fit side by side. */
   buttons: PillButtonProps[];
+  /** Renders a virtualized list whose `header` holds the title, message and children. The buttons stay pinned. */
+  renderList?: (header: ReactElement) => ReactElement;
   /** Called for Android's Back button. A tap on the backdrop does nothing, so typed text is not lost. */
   onClose: () => void;
   children?: ReactNode;
@@ -27,14 +30,7 @@ export function Dialog({isVisible, ...dialogProps}: DialogProps): ReactElement |
   return isVisible ? <VisibleDialog {...dialogProps} /> : null;
 }
 
-function VisibleDialog({
-  title,
-  message,
-  hasUserText,
-  buttons,
-  onClose,
-  children,
-}: Omit<DialogProps, 'isVisible'>): ReactElement {
+function VisibleDialog({onClose, ...contentProps}: Omit<DialogProps, 'isVisible'>): ReactElement {
   const insets = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(false);
   const ignoreSecondTap = useIgnoreSecondTap();
@@ -42,7 +38,7 @@ function VisibleDialog({
   useLayoutEffect(() => {
     ignoreSecondTap();
     return ignoreSecondTap;
-  }, [ignoreSecondTap, title]);
+  }, [ignoreSecondTap, contentProps.title]);
 
   return (
     <Modal
@@ -63,28 +59,56 @@ function VisibleDialog({
               <View
                 testID="dialog"
                 onAccessibilityEscape={onClose}
-                className="max-h-full w-80 max-w-full overflow-hidden rounded-2xl border border-border bg-surface">
-                <FormScrollView bounces={false} className="gap-3 p-6">
-                  <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
-                    {title}
-                  </AppText>
-                  {message ? (
-                    <AppText color="muted" isUserText={hasUserText}>
-                      {message}
-                    </AppText>
-                  ) : null}
-                  <IsWindowShownContext.Provider value={isShown}>{children}</IsWindowShownContext.Provider>
-                  <View className="mt-3 flex-row flex-wrap-reverse gap-3">
-                    {buttons.map(button => (
-                      <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
-                    ))}
-                  </View>
-                </FormScrollView>
+                className={mergeClasses(
+                  'max-h-full max-w-full overflow-hidden rounded-2xl border border-border bg-surface',
+                  contentProps.renderList ? 'w-[420px]' : 'w-80',
+                )}>
+                <IsWindowShownContext.Provider value={isShown}>
+                  <DialogContent {...contentProps} />
+                </IsWindowShownContext.Provider>
               </View>
             </View>
           </KeyboardAvoidingView>
         </DoubleTapGuardView>
       </ThemeVariables>
     </Modal>
+  );
+}
+
+function DialogContent({
+  title,
+  message,
+  hasUserText,
+  buttons,
+  renderList,
+  children,
+}: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactElement {
+  const body = (
+    <>
+      <AppText role="heading" variant="title" weight="bold" isUserText={hasUserText}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="muted" isUserText={hasUserText}>
+          {message}
+        </AppText>
+      ) : null}
+      {children}
+    </>
+  );
+  const pills = buttons.map(button => (
+    <PillButton key={button.label} {...button} className="min-w-28 max-w-full grow px-5" />
+  ));
+
+  return renderList ? (
+    <>
+      {renderList(body)}
+      <View className="flex-row flex-wrap-reverse gap-3 border-t border-border px-5 py-3">{pills}</View>
+    </>
+  ) : (
+    <FormScrollView bounces={false} className="gap-3 p-6">
+      {body}
+      <View className="mt-3 flex-row flex-wrap-reverse gap-3">{pills}</View>
+    </FormScrollView>
   );
 }

@@ -4,19 +4,17 @@ import {View} from 'react-native';
 import {formatDate} from '@i18n/formatDate';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Backup} from '@storage/backup';
-import type {RestoreSummary} from '@storage/summarizeRestore';
 import {AppText} from '../common/AppText';
 import {Dialog} from '../common/Dialog';
-
-export type RestorePrompt = {backup: Backup; summary: RestoreSummary} | {error: string};
+import {ConflictList, type ConflictListProps} from './ConflictList';
 
 export interface RestoreDialogProps {
-  prompt: RestorePrompt | null;
+  prompt: ({backup: Backup} & ConflictListProps) | {error: string} | null;
   onRestore: (backup: Backup) => void;
   onDismiss: () => void;
 }
 
-/** Both states render the same Dialog, because iOS cannot present a Modal while it dismisses another. */
+/** Every state renders the same Dialog, because iOS cannot present a Modal while it dismisses another. */
 export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps): ReactElement | null {
   const {t} = useTranslation(['settings', 'common']);
   const {language} = useTheme();
@@ -25,6 +23,7 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
     return (
       <Dialog
         isVisible
+        hasUserText
         title={t('restore.failedTitle')}
         message={prompt.error}
         buttons={[{label: t('common:ok'), onPress: onDismiss}]}
@@ -33,11 +32,13 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
     );
   }
 
-  const {backup, summary} = prompt;
+  const {backup, ...listProps} = prompt;
+  const hasConflicts = prompt.conflicts.patterns.size + prompt.conflicts.projects.size > 0;
   return (
     <Dialog
       isVisible
       title={t('restore.title')}
+      renderList={hasConflicts ? header => <ConflictList {...listProps} header={header} /> : undefined}
       onClose={onDismiss}
       buttons={[
         {label: t('common:cancel'), tone: 'secondary', onPress: onDismiss},
@@ -45,17 +46,12 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
       ]}>
       <View className="gap-1.5 rounded-xl bg-tint50 px-4 py-3">
         <SummaryRow label={t('restore.date')} value={formatDate(backup.createdAt, language)} />
-        <SummaryRow label={t('common:tabs.patterns')} value={summary.patternCount} />
-        <SummaryRow label={t('common:tabs.projects')} value={summary.projectCount} />
+        <SummaryRow label={t('common:tabs.patterns')} value={Object.keys(backup.records.patterns).length} />
+        <SummaryRow label={t('common:tabs.projects')} value={Object.keys(backup.records.projects).length} />
       </View>
       <AppText variant="label" color="muted">
         {t('restore.explanation')}
       </AppText>
-      {summary.replacedCount > 0 && (
-        <AppText variant="label" weight="semibold" color="error">
-          {t('restore.replaced', {count: summary.replacedCount})}
-        </AppText>
-      )}
     </Dialog>
   );
 }

@@ -15,7 +15,9 @@ export function UnreadableRecordsCard(): ReactElement | null {
       <AppText weight="semibold" color="error">
         {t('unreadable.title')}
       </AppText>
-      <AppText variant="label">{describeUnreadableRecords(records, t)}</AppText>
+      <AppText variant="label" isUserText>
+        {describeUnreadableRecords(records, t)}
+      </AppText>
     </Card>
   );
 }

@@ -22,6 +22,7 @@ export function UnreadableRecordsDialog(): ReactElement {
       isVisible={records.some(record => !reportedKeys.has(record.key))}
       title={t('unreadable.title')}
       message={describeUnreadableRecords(records, t)}
+      hasUserText
       buttons={[{label: t('ok', {ns: 'common'}), onPress: markReported}]}
       onClose={markReported}
     />
