@@ -19,6 +19,7 @@ const APP_ID = 'purlscope';
 const FORMAT_VERSION = 2;
 /** The `formatVersion` that introduced each collection absent from version 1. */
 const FIRST_FORMAT_VERSIONS: Partial<Record<CollectionName, number>> = {fabricViews: 2};
+const PORTABLE_COLLECTION_NAMES = COLLECTION_NAMES.filter(name => name !== 'patternDrafts');
 /** Neither written to a backup nor read from one. */
 const DEVICE_ONLY_SETTINGS: readonly string[] = [
   'communityRulesAccepted',
@@ -47,7 +48,7 @@ export type BackupFailure =
 export type BackupResult = {backup: Backup} | {failure: BackupFailure};
 
 export function serializeBackup({createdAt, records}: Backup): string {
-  const collections = COLLECTION_NAMES.map(name => {
+  const collections = PORTABLE_COLLECTION_NAMES.map(name => {
     const entries = getPortableEntries(name, records[name]);
     return [
       name,
@@ -93,16 +94,16 @@ export function exceedsBackupLimit(text: string): boolean {
 function decodeBody({formatVersion, createdAt, collections}: z.infer<typeof bodySchema>): BackupResult {
   if (!Object.keys(collections).every(isCollectionName)) return {failure: {reason: 'newer'}};
   const records = createEmptyRecords();
-  for (const name of COLLECTION_NAMES) {
+  for (const name of PORTABLE_COLLECTION_NAMES) {
     if (formatVersion < (FIRST_FORMAT_VERSIONS[name] ?? 1)) continue;
     if (!collections[name]) return createDamagedResult([name]);
     for (const [id, record] of getPortableEntries(name, collections[name])) {
       const result = decodeRecord(COLLECTIONS[name], id, record);
-      if ('data' in result) records[name][id] = result.data;
-      else
-        return result.failure === 'newer'
-          ? {failure: {reason: 'newer'}}
-          : createDamagedRecordResult(name, id, record);
+      if ('failure' in result && result.failure === 'newer') return {failure: {reason: 'newer'}};
+      if ('failure' in result || COLLECTIONS[name].isContentValid?.(result.data) === false) {
+        return createDamagedRecordResult(name, id, record);
+      }
+      records[name][id] = result.data;
     }
   }
   return {backup: {createdAt, records}};

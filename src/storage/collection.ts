@@ -8,6 +8,8 @@ export interface Collection {
   getSchema(id: string): ZodType | undefined;
   /** The field of a record that must equal its id. */
   idField?: string;
+  /** A further check of a decoded record from a backup, too slow to run on every record at launch. */
+  isContentValid?(data: unknown): boolean;
   /** `migrations[n]` converts data of version n + 1 to version n + 2. Append only. */
   migrations?: readonly ((data: unknown, id: string) => unknown)[];
 }

@@ -1,6 +1,7 @@
 import {blocksCollection} from './blocksCollection';
 import type {Collection, RecordMap} from './collection';
 import {fabricViewsCollection} from './fabricViewsCollection';
+import {patternDraftsCollection} from './patternDraftsCollection';
 import {patternsCollection} from './patternsCollection';
 import {progressCollection} from './progressCollection';
 import {projectsCollection} from './projectsCollection';
@@ -10,6 +11,7 @@ import {settingsCollection} from './settingsCollection';
 export const COLLECTIONS = {
   blocks: blocksCollection,
   fabricViews: fabricViewsCollection,
+  patternDrafts: patternDraftsCollection,
   patterns: patternsCollection,
   progress: progressCollection,
   projects: projectsCollection,

@@ -34,6 +34,11 @@ test('a backup holds the options of the fabric view', () => {
   );
 });
 
+test('a backup holds no unsaved pattern text', () => {
+  const records = {...createEmptyRecords(), patternDrafts: {new: {text: 'Row 1: k4', answers: {}}}};
+  expect(serializeBackup({createdAt: fixture.createdAt, records})).not.toContain('Row 1');
+});
+
 describe.each(['installId', 'installSecret', 'communityRulesAccepted', 'pendingWithdrawals'])('%s', field => {
   const state = createMemoryStore().getState();
 
