@@ -36,6 +36,8 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    // iOS 27 asserts at launch unless the app adopts the scene life cycle.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     ['expo-font', {fonts: listDirectory(FONT_DIRECTORY).map(name => `${FONT_DIRECTORY}/${name}`)}],
     [
       'expo-image-picker',

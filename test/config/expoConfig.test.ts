@@ -19,6 +19,13 @@ test('both platforms have the application identifier', () => {
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual(['app.purlscope', 'app.purlscope']);
 });
 
+test('iOS adopts the scene life cycle', () => {
+  const {UISceneConfigurations} = infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    {UISceneDelegateClassName: 'EXExpoAppSceneDelegate'},
+  ]);
+});
+
 test('Android requests only the permissions for the gallery, photos and haptics', () => {
   const requestedNames = manifest['uses-permission']
     .filter(({$}) => $['tools:node'] !== 'remove')
