@@ -1,3 +1,4 @@
+import {NavigationBar} from 'expo-navigation-bar';
 import {setBackgroundColorAsync} from 'expo-system-ui';
 import {colorScheme, vars} from 'nativewind';
 import {createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement} from 'react';
@@ -36,7 +37,7 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
     [paletteName, scheme, language],
   );
 
-  // Applies the preference to system surfaces: pickers, the share sheet and the navigation bar.
+  // Applies the preference to system surfaces: pickers and the share sheet.
   useEffect(() => colorScheme.set(schemePreference), [schemePreference]);
 
   useEffect(() => {
@@ -45,6 +46,8 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
 
   return (
     <ThemeContext.Provider value={theme}>
+      {/* Android styles its navigation bar only when the activity is created. `style` is the buttons' colour. */}
+      <NavigationBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ThemeVariables>{children}</ThemeVariables>
     </ThemeContext.Provider>
   );

@@ -24,7 +24,8 @@ export const deviceFileSharing: FileSharing = {
 
   async pickFile() {
     // No type filter: Android document providers often report JSON as application/octet-stream.
-    const {assets} = await getDocumentAsync();
+    // Android would copy a file of any size on the UI thread. iOS's picker returns a readable copy already.
+    const {assets} = await getDocumentAsync({copyToCacheDirectory: false});
     if (!assets) return null;
     const file = new File(assets[0].uri);
     return {byteCount: file.size, readText: () => file.text()};

@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import {Linking} from 'react-native';
@@ -47,8 +48,10 @@ export function createDevicePhotoPicker(openFile: OpenFile): PhotoPicker {
 
 /** Always re-encodes, because an original may be HEIC and may carry GPS tags. Returns the new file's URI. */
 async function convertToJpeg(sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  // The picker's own width and height can be 0 or ignore the EXIF orientation.
+  // Given a URI, the manipulator decodes at full size: 800 MB for 200 megapixels. expo-image downsamples.
+  const decoded = await Image.loadAsync(sourceUri, {maxWidth: IMAGE_LONG_EDGE, maxHeight: IMAGE_LONG_EDGE});
+  // On Android an animated image is not a bitmap, so the manipulator must decode its first frame itself.
+  const context = ImageManipulator.manipulate(decoded.isAnimated ? sourceUri : decoded);
   const original = await context.renderAsync();
   if (Math.max(original.width, original.height) > IMAGE_LONG_EDGE) {
     // `resize` keeps the aspect ratio only when it is given one side.
@@ -56,6 +59,6 @@ async function convertToJpeg(sourceUri: string): Promise<string> {
   }
   const resized = await context.renderAsync();
   const {uri} = await resized.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY});
-  [context, original, resized].forEach(sharedObject => sharedObject.release());
+  [decoded, context, original, resized].forEach(sharedObject => sharedObject.release());
   return uri;
 }
