@@ -37,15 +37,18 @@ export class FrameRenderer {
     this.camera.setViewportSize(width, height);
   }
 
-  /** Meshes are rebuilt when `frame` belongs to another motion or `appearance` is another object. */
-  renderFrame(frame: SceneFrame, orbit: Orbit, appearance: Appearance): void {
+  /**
+   * Meshes are rebuilt when `frame` belongs to another motion or `appearance` is another object.
+   * `detail` in (0, 1] scales the vertex budget and the resolution that the yarn is tessellated for.
+   */
+  renderFrame(frame: SceneFrame, orbit: Orbit, appearance: Appearance, detail = 1): void {
     const firstStrand = frame.strands[0];
     const previous = this.current;
     if (this.current?.appearance !== appearance || this.current.firstStrand !== firstStrand) {
       this.current = {scene: new FrameScene(frame, appearance), firstStrand, appearance};
     }
     this.camera.setPose(frame.view, orbit, appearance.isMirrored);
-    this.current.scene.update(frame, this.camera);
+    this.current.scene.update(frame, this.camera, detail);
     this.renderer.render(this.current.scene.root, this.camera);
     // Disposing after the draw keeps the programs that both scenes use compiled.
     if (previous !== this.current) previous?.scene.dispose();

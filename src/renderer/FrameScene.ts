@@ -26,9 +26,9 @@ export class FrameScene {
     this.root.add(this.background.mesh, ...this.tools.map(({root}) => root));
   }
 
-  update(frame: SceneFrame, camera: OrbitCamera): void {
+  update(frame: SceneFrame, camera: OrbitCamera, detail: number): void {
     this.background.update(camera);
-    this.yarn.update(camera);
+    this.yarn.update(camera, detail);
     this.tools.forEach((mesh, index) => mesh.update(frame.tools[index]));
   }
 

@@ -1,4 +1,4 @@
-const FRAME_INTERVAL_MS = 1000 / 60;
+export const FRAME_INTERVAL_MS = 1000 / 60;
 
 /** Display callbacks jitter, and one that is this early still counts as due. */
 const TOLERANCE_MS = 2;
@@ -6,7 +6,7 @@ const TOLERANCE_MS = 2;
 /** A longer stall slows the animation down instead of skipping a movement. */
 const MAX_ELAPSED_MS = 250;
 
-/** Runs `drawFrame` only on request and while active, at most 60 times a second: expo-gl has no backpressure. */
+/** Runs `drawFrame` only on request and while active, at most 60 times a second. */
 export class FrameScheduler {
   private requestId: number | null = null;
   private isRequested = false;

@@ -3,6 +3,7 @@ import type {ExpoWebGLRenderingContext} from 'expo-gl';
 import type {Fabric} from '@engine/types';
 
 import {DEFAULT_APPEARANCE} from './appearance';
+import {DetailGovernor} from './DetailGovernor';
 import {FrameRenderer} from './FrameRenderer';
 import {FrameScheduler} from './FrameScheduler';
 import {OrbitController} from './OrbitController';
@@ -22,6 +23,7 @@ export interface Surface {
 export class Viewport {
   readonly orbit: OrbitController;
   private readonly scheduler = new FrameScheduler(elapsedMs => this.drawFrame(elapsedMs));
+  private readonly governor = new DetailGovernor();
   private appearance = DEFAULT_APPEARANCE;
   private surface: Surface | null = null;
   private renderer: FrameRenderer | null = null;
@@ -59,17 +61,32 @@ export class Viewport {
     if (!surface) return;
     try {
       const isFirstFrame = !this.renderer;
+      if (isFirstFrame && isContextDestroyed(surface)) return;
+      this.waitForPreviousFrame(surface);
       this.renderer ??= createRenderer(surface);
       const frame = this.computeFrame(elapsedMs, surface.width / surface.height);
       const {view, orbit} = this.orbit.computeCamera(frame.view, elapsedMs);
-      this.renderer.renderFrame({...frame, view}, orbit, this.appearance);
+      this.renderer.renderFrame({...frame, view}, orbit, this.appearance, this.governor.detail);
       surface.context.endFrameEXP();
       if (isFirstFrame) surface.onFirstFrame();
     } catch (error) {
       this.surface = null;
-      surface.onError(error);
+      // three throws when a query returns undefined. The view reports a new context when it is shown again.
+      if (!isContextDestroyed(surface)) surface.onError(error);
     }
   }
+
+  /** expo-gl's queue is unbounded. flushEXP blocks until the GL thread has drained it. */
+  private waitForPreviousFrame({context}: Surface): void {
+    const startTime = performance.now();
+    context.flushEXP();
+    this.governor.recordWait(startTime, performance.now());
+  }
+}
+
+/** Android destroys a context without an event. Every method then returns undefined. */
+function isContextDestroyed({context}: Surface): boolean {
+  return context.getParameter(context.VERSION) === undefined;
 }
 
 function createRenderer({context, width, height}: Surface): FrameRenderer {

@@ -36,6 +36,25 @@ test('each frame is presented once', async () => {
   expect(endFrameEXP).toHaveBeenCalledTimes(app.renderFrame.mock.calls.length);
 });
 
+test('each frame waits for the previous one', async () => {
+  const calls = [];
+  overrideNextContext({flushEXP: () => calls.push('flush'), endFrameEXP: () => calls.push('end')});
+  await openLesson('knit');
+  await press('Play');
+  await advanceTime(100);
+  expect(calls.join(' ')).toMatch(/^flush end( flush end)+$/);
+});
+
+test('a context destroyed before its first frame is replaced without the fallback', async () => {
+  overrideNextContext({getParameter: () => undefined, getContextAttributes: () => undefined});
+  const app = await openLesson('knit');
+  expect(screen.queryByText(FALLBACK_TITLE)).toBeNull();
+
+  fireEvent(screen.getByTestId('glView'), 'contextCreate', createStubContext());
+  await advanceTime(50);
+  expect(app.getPlayer().status).toBe('paused');
+});
+
 test('a context recreated after the Gallery shows the same step from the same angle', async () => {
   const app = await openLesson('knit');
   await press('Next step');

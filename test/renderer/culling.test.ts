@@ -55,5 +55,5 @@ test('no control point in view is culled while playing through a turn', () => {
 
 test('between stitches, the default view of a large fabric has the finest detail', () => {
   const {keptChunks} = cullFrame(motion.stepCount - 20, DEFAULT_ORBIT);
-  expect(selectDetailLevel(keptChunks.size, 25)).toBe(selectDetailLevel(1, Infinity));
+  expect(selectDetailLevel(keptChunks.size, 25, 1)).toBe(selectDetailLevel(1, Infinity, 1));
 });

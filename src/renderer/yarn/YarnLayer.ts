@@ -47,7 +47,7 @@ export class YarnLayer {
     this.meshes.forEach(({core, halo}) => parent.add(core, halo));
   }
 
-  update(camera: OrbitCamera): void {
+  update(camera: OrbitCamera, detail: number): void {
     projection.multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse).scale(this.parent.scale);
     const firstIndex = this.strands.findIndex(isDrawn);
     const lastIndex = this.strands.findLastIndex(isDrawn);
@@ -55,7 +55,7 @@ export class YarnLayer {
       (sum, mesh, index) => sum + mesh.selectChunks(projection, index === firstIndex, index === lastIndex),
       0,
     );
-    const level = selectDetailLevel(chunkCount, camera.pixelsPerUnit);
+    const level = selectDetailLevel(chunkCount, camera.pixelsPerUnit, detail);
     this.meshes.forEach((mesh, index) => mesh.update(level, index === lastIndex && !this.isYarnCut));
     this.pixelAngle.value = camera.getPixelAngle();
   }

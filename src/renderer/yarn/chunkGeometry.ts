@@ -16,8 +16,8 @@ export function getChunkIndex(spanIndex: number): number {
   return Math.floor((spanIndex + 1) / SPANS_PER_CHUNK);
 }
 
-export function getChunkTriangleCount({segmentCount, sideCount}: Tessellation): number {
-  return 2 * SPANS_PER_CHUNK * segmentCount * sideCount;
+export function getChunkVertexCount({segmentCount, sideCount}: Tessellation): number {
+  return SPANS_PER_CHUNK * (segmentCount + 1) * (sideCount + 1);
 }
 
 interface ChunkArrays {

@@ -1,7 +1,7 @@
-import {getChunkTriangleCount, type Tessellation} from './chunkGeometry';
+import {getChunkVertexCount, type Tessellation} from './chunkGeometry';
 
-/** Leaves 20,000 of a frame's 600,000 triangles to the tools. */
-export const MAX_YARN_TRIANGLE_COUNT = 580_000;
+/** Leaves 20,000 of a frame's 250,000 vertices to the tools. */
+export const MAX_YARN_VERTEX_COUNT = 230_000;
 
 export interface DetailLevel {
   /** The least size of a yarn radius on screen at which this level is worth its cost. */
@@ -25,13 +25,14 @@ const DETAIL_LEVELS: readonly DetailLevel[] = [
 
 const COARSEST_LEVEL: DetailLevel = {minPixelsPerUnit: 0, core: COARSE_RIBBON, halo: COARSE_RIBBON};
 
-/** Returns the finest level that suits the zoom and draws `chunkCount` chunks within the triangle budget. */
-export function selectDetailLevel(chunkCount: number, pixelsPerUnit: number): DetailLevel {
+/** Returns the finest level that suits the zoom and draws `chunkCount` chunks within the vertex budget. */
+export function selectDetailLevel(chunkCount: number, pixelsPerUnit: number, detail: number): DetailLevel {
   return (
     DETAIL_LEVELS.find(
       ({minPixelsPerUnit, core, halo}) =>
-        pixelsPerUnit >= minPixelsPerUnit &&
-        chunkCount * (getChunkTriangleCount(core) + getChunkTriangleCount(halo)) <= MAX_YARN_TRIANGLE_COUNT,
+        pixelsPerUnit * detail >= minPixelsPerUnit &&
+        chunkCount * (getChunkVertexCount(core) + getChunkVertexCount(halo)) <=
+          MAX_YARN_VERTEX_COUNT * detail,
     ) ?? COARSEST_LEVEL
   );
 }

@@ -1,0 +1,37 @@
+import {parseChartText} from '@chart/chartText';
+import {launchBrowser} from '../../tools/browser/launchBrowser';
+import {openScriptPage} from '../../tools/render/openScriptPage';
+
+/** In yarn radii. */
+const TOLERANCE = 0.01;
+
+const grid = parseChartText('........ ..-./o.. ..-..... ..-..... ........');
+
+let browser;
+let page;
+
+beforeAll(async () => {
+  browser = await launchBrowser();
+  page = await openScriptPage(browser, {vertices: require.resolve('../support/gl/vertexPage')});
+});
+
+afterAll(() => browser.close());
+
+async function expectVerticesOnSpline(name, ...args) {
+  const {splineError, chordError} = await page.evaluate(
+    ([name, args]) => script.vertices[name](...args),
+    [name, args],
+  );
+  expect(splineError).toBeLessThan(TOLERANCE);
+  // Straight lines between the control points would fail.
+  expect(chordError).toBeGreaterThan(10 * TOLERANCE);
+}
+
+test.each([
+  ['in a lesson', {lessonId: 'single-crochet'}, 2.5, false],
+  ['mid-stitch', {grid}, 36.5, false],
+  ['during a turn', {grid}, 32.15, false],
+  ['mirrored', {grid}, 36.5, true],
+])("tube vertices are extruded from the engine's spline, %s", (_, ...args) =>
+  expectVerticesOnSpline('measureMotionError', ...args),
+);
