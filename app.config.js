@@ -12,6 +12,8 @@ const listDirectory = directory =>
 const getPermissionPrompts = language => require(`${LOCALE_DIRECTORY}/${language}/permissions.json`);
 
 const languages = listDirectory(LOCALE_DIRECTORY);
+const defaultPrompts = getPermissionPrompts('en');
+const microphonePermission = defaultPrompts.NSMicrophoneUsageDescription;
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -36,18 +38,23 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    ['expo-audio', {enableBackgroundPlayback: false, microphonePermission}],
     // iOS 27 asserts at launch unless the app adopts the scene life cycle.
     ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     ['expo-font', {fonts: listDirectory(FONT_DIRECTORY).map(name => `${FONT_DIRECTORY}/${name}`)}],
     [
       'expo-image-picker',
       {
-        cameraPermission: getPermissionPrompts('en').NSCameraUsageDescription,
-        photosPermission: getPermissionPrompts('en').NSPhotoLibraryUsageDescription,
-        microphonePermission: false,
+        cameraPermission: defaultPrompts.NSCameraUsageDescription,
+        photosPermission: defaultPrompts.NSPhotoLibraryUsageDescription,
+        microphonePermission,
       },
     ],
     ['expo-localization', {supportedLocales: languages}],
+    [
+      'expo-speech-recognition',
+      {microphonePermission, speechRecognitionPermission: defaultPrompts.NSSpeechRecognitionUsageDescription},
+    ],
     [
       'expo-splash-screen',
       {
