@@ -17,6 +17,8 @@ const rowSchema = z.object({
   yarnIndex: yarnIndexSchema,
   /** The stitch count that the author gives after the entry's last row, in a repeat's first pass. */
   printedCount: countSchema.optional(),
+  /** Replaces the count before the entry's first pass. null after text that was not understood. */
+  startCount: countSchema.nullable().optional(),
   /** The text between the previous row and this one that is not a row. */
   remarks: z.array(z.string()).optional(),
 });

@@ -1,6 +1,7 @@
 // A row's stitches as the author wrote them. "k to end" stays symbolic, so a repeated row can change its length.
 import {z} from 'zod';
 import {MAX_COUNT} from '@constants/projects';
+import {KNIT_STITCH_IDS} from './knit/registry';
 import {MAX_YARN_COUNT} from './limits';
 import {STITCH_IDS} from './stitches';
 
@@ -11,6 +12,8 @@ const stitchTermSchema = z.object({
   kind: z.literal('stitch'),
   stitchId: z.enum(STITCH_IDS),
   count: countSchema,
+  /** Replaces `stitchId` in a wrong-side row. */
+  wrongSideStitchId: z.enum(STITCH_IDS).optional(),
   /** Defaults to the row's. */
   yarnIndex: yarnIndexSchema.optional(),
 });
@@ -20,6 +23,15 @@ const asItAppearsTermSchema = z.object({
   kind: z.literal('asItAppears'),
   /** How to work a yarn over. By default it becomes a knit on the right side. */
   yarnOverStitchId: z.enum(['k', 'p']).optional(),
+  /** Purls the knits and knits the purls, as seed stitch does. */
+  isInverted: z.boolean().optional(),
+});
+
+/** Replaces the knits and purls that the row's other terms make at its two ends. It precedes those terms. */
+const selvedgeTermSchema = z.object({
+  kind: z.literal('selvedge'),
+  firstStitchIds: z.array(z.enum(KNIT_STITCH_IDS)),
+  lastStitchIds: z.array(z.enum(KNIT_STITCH_IDS)),
 });
 
 /** `turn` ends a short row where it stands, or turns a round. */
@@ -38,6 +50,7 @@ const extentSchema = z.discriminatedUnion('kind', [
 
 export type StitchTerm = z.infer<typeof stitchTermSchema>;
 export type AsItAppearsTerm = z.infer<typeof asItAppearsTermSchema>;
+export type SelvedgeTerm = z.infer<typeof selvedgeTermSchema>;
 export type Extent = z.infer<typeof extentSchema>;
 
 export interface GroupTerm {
@@ -46,11 +59,12 @@ export interface GroupTerm {
   extent: Extent;
 }
 
-export type Term = StitchTerm | AsItAppearsTerm | z.infer<typeof actionTermSchema> | GroupTerm;
+export type Term = StitchTerm | AsItAppearsTerm | SelvedgeTerm | z.infer<typeof actionTermSchema> | GroupTerm;
 
 export const termSchema: z.ZodType<Term> = z.discriminatedUnion('kind', [
   stitchTermSchema,
   asItAppearsTermSchema,
+  selvedgeTermSchema,
   actionTermSchema,
   z.object({kind: z.literal('group'), terms: z.array(z.lazy(() => termSchema)), extent: extentSchema}),
 ]);

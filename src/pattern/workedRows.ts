@@ -1,6 +1,6 @@
 import {MAX_COUNT} from '@constants/projects';
 import type {Interpreter, LiveEdge, RowContext, RowProblem, RowResult} from './interpreter';
-import {knitInterpreter} from './knit/knitInterpreter';
+import {getInterpreter} from './interpreters';
 import type {Part, Row, Section, Side} from './model';
 import {createEndCondition, getPassLength} from './repeats';
 
@@ -40,37 +40,76 @@ export function listWorkedRows(part: Part, getMinRowCount: OpenRepeatPolicy = ge
 
 /** Works a part's rows lazily, up to MAX_COUNT of them. */
 export function* iterateWorkedRows(part: Part, getMinRowCount: OpenRepeatPolicy): Generator<WorkedRow> {
-  const interpreter = knitInterpreter;
-  const [{firstSide = 'right', isCircular}] = part.sections;
-  let edge =
-    part.foundation && interpreter.createFoundationEdge(part.foundation, {side: firstSide, isCircular});
-  let previous: WorkedRow | undefined;
-  let totalRowCount = 0;
-
+  const state = createWorkState(part);
   for (const [sectionIndex, section] of part.sections.entries()) {
-    const hasEnded = createEndCondition(section, getMinRowCount(section, sectionIndex));
-    const startStitchCount = (previous ?? part.foundation)?.stitchCount ?? null;
-    for (const position of cycleRows(section)) {
-      if (totalRowCount++ === MAX_COUNT) return;
-      const side = (position.sectionOffset === 0 && section.firstSide) || getNextSide(previous, section);
-      const result = workRow(interpreter, position.row, edge, {side, isCircular: section.isCircular});
-      const printedCount = getPrintedCount(position);
-      const stitchCount = result.stitches?.stitchCount ?? printedCount ?? null;
-      previous = {
-        ...position,
-        sectionIndex,
-        side,
-        isCircular: section.isCircular,
-        stitchCount,
-        stitches: result.stitches,
-        problem: result.problem ?? checkPrintedCount(printedCount, stitchCount),
-      };
-      yield previous;
-      edge =
-        result.stitches?.edge ?? (stitchCount === null ? null : interpreter.createCountedEdge(stitchCount));
-      if (hasEnded({rowCount: position.sectionOffset + 1, side, startStitchCount, stitchCount})) break;
-    }
+    yield* iterateSectionRows(state, section, sectionIndex, getMinRowCount(section, sectionIndex));
   }
+}
+
+/** The work between two rows. */
+export interface WorkState extends Pick<Part, 'craft' | 'foundation'> {
+  previous: WorkedRow | null;
+  rowCount: number;
+}
+
+export function createWorkState({craft, foundation}: Pick<Part, 'craft' | 'foundation'>): WorkState {
+  return {craft, foundation, previous: null, rowCount: 0};
+}
+
+/** Returns the number of live stitches, or null if it is unknown. */
+export function getLiveStitchCount({previous, foundation}: WorkState): number | null {
+  return (previous ?? foundation)?.stitchCount ?? null;
+}
+
+/** Works one section, and advances `state` with each row. */
+export function* iterateSectionRows(
+  state: WorkState,
+  section: Section,
+  sectionIndex: number,
+  minOpenRowCount: number,
+): Generator<WorkedRow> {
+  const {isCircular} = section;
+  const interpreter = getInterpreter(state.craft);
+  const hasEnded = createEndCondition(section, minOpenRowCount);
+  const {startCount: startStitchCount = getLiveStitchCount(state)} = section.rows[0];
+  for (const position of cycleRows(section)) {
+    if (state.rowCount === MAX_COUNT) return;
+    const {row, sectionOffset, passIndex, rangeOffset, number} = position;
+    const side = (sectionOffset === 0 && section.firstSide) || getNextSide(state.previous, isCircular);
+    const context = {side, isCircular};
+    const {stitches, problem} = workRow(interpreter, row, getStartEdge(state, position, context), context);
+    const printedCount = getPrintedCount(position);
+    const stitchCount = stitches?.stitchCount ?? printedCount ?? null;
+    state.rowCount++;
+    state.previous = {
+      row,
+      sectionIndex,
+      sectionOffset,
+      passIndex,
+      rangeOffset,
+      number,
+      side,
+      isCircular,
+      stitchCount,
+      stitches,
+      problem: problem ?? checkPrintedCount(printedCount, stitchCount),
+    };
+    yield state.previous;
+    if (hasEnded({rowCount: sectionOffset + 1, side, startStitchCount, stitchCount})) return;
+  }
+}
+
+function getStartEdge(
+  {craft, foundation, previous}: WorkState,
+  {row, passIndex, rangeOffset}: RowPosition,
+  context: Pick<RowContext, 'side' | 'isCircular'>,
+): LiveEdge | null {
+  const interpreter = getInterpreter(craft);
+  const createEdge = (count: number | null): LiveEdge | null =>
+    count === null ? null : interpreter.createCountedEdge(count);
+  if (row.startCount !== undefined && passIndex === 0 && rangeOffset === 0) return createEdge(row.startCount);
+  if (previous) return previous.stitches?.edge ?? createEdge(previous.stitchCount);
+  return foundation && interpreter.createFoundationEdge(foundation, context);
 }
 
 type RowPosition = Pick<WorkedRow, 'row' | 'sectionOffset' | 'passIndex' | 'rangeOffset' | 'number'>;
@@ -86,8 +125,8 @@ function* cycleRows({rows}: Section): Generator<RowPosition> {
   }
 }
 
-function getNextSide(previous: WorkedRow | undefined, section: Section): Side {
-  if (!previous || (section.isCircular && !previous.isCircular)) return 'right';
+export function getNextSide(previous: WorkedRow | null, isCircular: boolean): Side {
+  if (!previous || (isCircular && !previous.isCircular)) return 'right';
   return previous.isCircular && !previous.stitches?.isTurned ? previous.side : OPPOSITE_SIDES[previous.side];
 }
 

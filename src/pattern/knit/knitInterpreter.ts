@@ -1,7 +1,7 @@
 import type {Interpreter, RowContext, RowProblem, RowResult} from '../interpreter';
 import {MAX_ROW_STITCH_COUNT} from '../limits';
 import {getOperation, type Operation} from '../stitches';
-import type {AsItAppearsTerm, GroupTerm, Term} from '../terms';
+import type {AsItAppearsTerm, GroupTerm, SelvedgeTerm, Term} from '../terms';
 import {KNIT_LOOP, MARKER, orientEdge, UNKNOWN_LOOP, YARN_OVER_LOOP} from './edge';
 import {Needles} from './Needles';
 import {KNIT_STITCHES, type KnitStitchId} from './registry';
@@ -26,6 +26,9 @@ class KnitRowEvaluator {
   private readonly operations: Operation[] = [];
   private passCount = 0;
   private isTurned = false;
+  private selvedge: SelvedgeTerm | null = null;
+  /** The number of loops that repeats took beyond their extents. */
+  private overrunCount = 0;
   /** Set when the row's stitches cannot be determined. It stops the evaluation. */
   private failure: RowResult | null = null;
 
@@ -47,6 +50,9 @@ class KnitRowEvaluator {
     const {consumedCount, availableCount} = this.needles;
     const isMiscounted = this.isTurned ? consumedCount > availableCount : consumedCount !== availableCount;
     if (isMiscounted) return {kind: 'countMismatch', consumedCount, availableCount};
+    if (this.overrunCount > 0) {
+      return {kind: 'countMismatch', consumedCount: consumedCount + this.overrunCount, availableCount};
+    }
     return consumedCount === 0 ? {kind: 'emptyRow'} : null;
   }
 
@@ -56,18 +62,22 @@ class KnitRowEvaluator {
     for (let index = 0; index < terms.length && !this.failure; index++) {
       const term = terms[index];
       if (term.kind === 'stitch') {
-        const isBounded = endOffset !== Infinity && KNIT_STITCHES[term.stitchId].consumedCount > 0;
+        const stitchId = ((this.context.side === 'wrong' && term.wrongSideStitchId) ||
+          term.stitchId) as KnitStitchId;
+        const isBounded = endOffset !== Infinity && KNIT_STITCHES[stitchId].consumedCount > 0;
         for (let stitchIndex = 0; stitchIndex < term.count && !this.failure; stitchIndex++) {
           if (isBounded && this.needles.consumedCount >= endOffset) return;
-          this.workStitch(term.stitchId, term.yarnIndex);
+          this.workStitch(stitchId, term.yarnIndex);
         }
+      } else if (term.kind === 'selvedge') {
+        this.selvedge = term;
       } else if (term.kind === 'group') {
         this.workGroup(term, endOffset);
       } else if (term.kind === 'asItAppears') {
         this.workAsItAppears(term);
       } else if (term.kind === 'turn') {
         this.isTurned = true;
-      } else {
+      } else if (term.kind === 'placeMarker' || term.kind === 'slipMarker' || term.kind === 'removeMarker') {
         this.needles[term.kind]();
       }
     }
@@ -83,22 +93,39 @@ class KnitRowEvaluator {
     if (limitOffset === undefined) return this.abortRow({kind: 'missingMarker'});
     const endOffset = limitOffset - extent.reservedCount;
     while (needles.consumedCount < endOffset && !this.failure) {
+      const startOffset = needles.consumedCount;
       this.workTerms(terms, extent.allowsPartialPass ? endOffset : outerEndOffset);
+      // A pass that takes no loop would repeat without end.
+      if (needles.consumedCount === startOffset && !this.failure) this.abortRow({kind: 'tooManyStitches'});
     }
+    this.overrunCount += needles.consumedCount - endOffset;
   }
 
-  private workAsItAppears({yarnOverStitchId}: AsItAppearsTerm): void {
+  private workAsItAppears({yarnOverStitchId, isInverted = false}: AsItAppearsTerm): void {
     const loop = this.needles.getNextLoop();
     if (loop === UNKNOWN_LOOP) return this.abortRow(null);
     if (loop === YARN_OVER_LOOP && yarnOverStitchId) return this.workStitch(yarnOverStitchId);
     const isKnitOnRightSide = loop === KNIT_LOOP || loop === YARN_OVER_LOOP;
-    this.workStitch(isKnitOnRightSide === (this.context.side === 'right') ? 'k' : 'p');
+    const appearsKnit = isKnitOnRightSide === (this.context.side === 'right');
+    this.workStitch(appearsKnit === isInverted ? 'p' : 'k');
   }
 
-  private workStitch(stitchId: KnitStitchId, yarnIndex = this.context.yarnIndex): void {
+  private workStitch(writtenId: KnitStitchId, yarnIndex = this.context.yarnIndex): void {
+    const stitchId = this.selvedge ? this.applySelvedge(writtenId, this.selvedge) : writtenId;
     if (this.operations.length >= MAX_ROW_STITCH_COUNT) return this.abortRow({kind: 'tooManyStitches'});
     this.operations.push(getOperation(stitchId, yarnIndex));
     this.needles.workStitch(stitchId);
+  }
+
+  /** A stitch other than a knit or a purl is the row's own exception to the rule. */
+  private applySelvedge(stitchId: KnitStitchId, {firstStitchIds, lastStitchIds}: SelvedgeTerm): KnitStitchId {
+    if (KNIT_STITCHES[stitchId].group !== 'plain') return stitchId;
+    const {consumedCount, availableCount} = this.needles;
+    return (
+      firstStitchIds[consumedCount] ??
+      lastStitchIds[consumedCount - availableCount + lastStitchIds.length] ??
+      stitchId
+    );
   }
 
   private abortRow(problem: RowProblem | null): void {

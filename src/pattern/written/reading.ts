@@ -33,6 +33,8 @@ export type QuestionKind =
   | 'castOn'
   /** How many times the rows are worked in total. */
   | 'passCount'
+  /** How many rows a repeat has in total. */
+  | 'rowCount'
   /** Which of the listed stitches the words mean. */
   | 'stitches'
   /** Which side a row is worked on: 'right' or 'wrong'. */
@@ -56,6 +58,12 @@ export interface Question {
 export type Problem = {range: TextRange} & (
   | RowProblem
   | {kind: 'notUnderstood' | 'tooManyYarns' | 'textTooLong'}
+  /** The stated side is not the one that the rows before it lead to. */
+  | {kind: 'sideConflict'}
+  /** A row is missing, or numbered twice. */
+  | {kind: 'unexpectedRowNumber'; expectedNumber: number}
+  /** A repeat never leaves exactly `stitchCount` stitches. */
+  | {kind: 'unreachableCount'; stitchCount: number}
   | {kind: 'partTooLarge'; partIndex: number; limit: PartLimit}
 );
 

@@ -1,0 +1,109 @@
+import type {TextRange} from '../reading';
+import {
+  ABBREVIATIONS,
+  CANONICAL_WORDS,
+  COMPOUND_STARTS,
+  COUNTED_ABBREVIATIONS,
+  TENS_WORDS,
+} from './vocabulary';
+
+/**
+ * A word, number or punctuation mark. "K2tog." is `k`, `2`, `tog` and `.`; "3rd" is `3` and `th`. Every kind of
+ * bracket is `[` or `]`.
+ */
+export interface Token extends TextRange {
+  /** In lower case and canonical spelling. */
+  word: string;
+}
+
+const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u1fff\\u3040-\\ud7af';
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    '(?:st|time|stitch)\\(e?s\\)',
+    '(?:[a-z]\\.)+(?:fwd|[a-z])(?![a-z0-9])', // "p.s.s.o"
+    `[${LETTER}]+(?:['’][a-z]+)?`,
+    '\\d+(?:\\.\\d+)?',
+    "\\*+|\\.+|-+|''|’’",
+    // Any other character, except invisible and decorative ones.
+    "[^\\s\\u00ad\\u200b-\\u200f\\u2060|#_>»•·◦▪●■`\\\\'‘’]",
+  ].join('|'),
+  'g',
+);
+
+const ORDINAL_SUFFIX = /^(?:1st|2nd|3rd|\dth)$/;
+const SUFFIX_LENGTH = 2;
+
+/** Splits one line into tokens. `offset` is the line's offset in the whole text. */
+export function tokenizeLine(line: string, offset: number): Token[] {
+  // "İ" is the only character whose lower case is longer, which would shift the offsets.
+  const lowerLine = line.replace(/İ/g, 'I').toLowerCase();
+  const tokens: Token[] = [];
+  const spellings = lowerLine.match(TOKEN_PATTERN) ?? [];
+  for (let index = 0, end = 0; index < spellings.length; index++) {
+    const spelling = spellings[index];
+    const previousSpelling = index > 0 ? spellings[index - 1] : '';
+    const start = lowerLine.indexOf(spelling, end);
+    const isAttached = start === end && index > 0;
+    end = start + spelling.length;
+    let word = CANONICAL_WORDS.get(spelling) ?? spelling;
+    if (spelling[0] === '.' || spelling[0] === '-') {
+      if (isAttached && isPartOfWord(spelling, previousSpelling, line.slice(end, end + 3))) {
+        tokens[tokens.length - 1].end = offset + end;
+        continue;
+      }
+      word = spelling[0];
+    } else if (isAttached && spelling.length === SUFFIX_LENGTH) {
+      if (ORDINAL_SUFFIX.test(lowerLine.slice(start - 1, end))) word = 'th';
+    } else if (spelling.length > SUFFIX_LENGTH) {
+      if (
+        isUnitsDigit(word) &&
+        TENS_WORDS.has(previousSpelling === '-' ? spellings[index - 2] : previousSpelling)
+      ) {
+        const tens = tokens[tokens.length - 1];
+        if (isInteger(tens.word)) {
+          tens.word = tens.word[0] + word;
+          tens.end = offset + end;
+          continue;
+        }
+      }
+      if (/[a-z][’.]/.test(spelling)) word = normalizePunctuation(spelling);
+    }
+    tokens.push({word, start: offset + start, end: offset + end});
+  }
+  return tokens;
+}
+
+/** True for an abbreviation's full stop and a compound's hyphen. */
+function isPartOfWord(mark: string, previousSpelling: string, nextCharacters: string): boolean {
+  if (mark === '-') return COMPOUND_STARTS.has(previousSpelling) && /^[a-z]/i.test(nextCharacters);
+  if (mark !== '.') return false;
+  if (COUNTED_ABBREVIATIONS.has(previousSpelling)) return /^ ?[a-z\d,;)\]]/.test(nextCharacters);
+  return (
+    /^ ?[,;]/.test(nextCharacters) ||
+    (ABBREVIATIONS.has(previousSpelling.replace(/\./g, '')) && /^ ?[a-z)\]]/.test(nextCharacters))
+  );
+}
+
+function isUnitsDigit(word: string): boolean {
+  return word.length === 1 && isInteger(word);
+}
+
+function normalizePunctuation(spelling: string): string {
+  const word = spelling.replace('’', "'").replace(/\./g, '');
+  return CANONICAL_WORDS.get(word) ?? word;
+}
+
+export function isInteger(word: string): boolean {
+  return word >= '0' && word < ':' && !word.includes('.');
+}
+
+/** Returns the form that phrases match: each word followed by one space. */
+export function joinWords(tokens: readonly Token[]): string {
+  return tokens.length === 0 ? '' : tokens.map(token => token.word).join(' ') + ' ';
+}
+
+/** `tokens` must not be empty. */
+export function getRange(tokens: readonly TextRange[]): TextRange {
+  return {start: tokens[0].start, end: tokens[tokens.length - 1].end};
+}
