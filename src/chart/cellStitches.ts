@@ -1,8 +1,10 @@
-import type {KnitStitchId} from '@pattern/knit/registry';
-import type {StitchCode} from './types';
+import {KNIT_STITCH_IDS, KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
+import type {Side} from '@pattern/model';
+import {isRightSideRow} from './operations';
+import {STITCH_CODES, type CellCode, type CellRectangle, type DisplayGrid} from './types';
 
-/** The stitch that a cell stands for in a right-side row. A wrong-side row works its counterpart. */
-export const STITCH_IDS_BY_CODE: Record<StitchCode, KnitStitchId | null> = {
+/** The stitch that a cell stands for in a right-side row, in legend order. */
+export const STITCH_IDS_BY_CODE = {
   K: 'k',
   P: 'p',
   YO: 'yo',
@@ -12,4 +14,35 @@ export const STITCH_IDS_BY_CODE: Record<StitchCode, KnitStitchId | null> = {
   P2TOG: 'p2tog',
   SK2P: 'sk2p',
   CDD: 'cdd',
-};
+  ...Object.fromEntries(KNIT_STITCH_IDS.map(stitchId => [stitchId, stitchId])),
+  SPAN: null,
+  UNKNOWN: null,
+} as Record<CellCode, KnitStitchId | null>;
+
+export const CELL_CODES = Object.keys(STITCH_IDS_BY_CODE) as CellCode[];
+
+const CODES_BY_STITCH_ID = new Map(STITCH_CODES.map(code => [STITCH_IDS_BY_CODE[code], code]));
+
+/** Returns the cell that shows `stitchId` worked on `side`. */
+export function getCellCode(stitchId: KnitStitchId, side: Side): CellCode {
+  const chartedId = side === 'right' ? stitchId : (KNIT_STITCHES[stitchId].counterpart ?? stitchId);
+  return CODES_BY_STITCH_ID.get(chartedId) ?? chartedId;
+}
+
+/** A symbol is as wide as the loops that its stitch leaves, and one cell wide if it leaves none. */
+export function getSymbolWidth(stitchId: KnitStitchId): number {
+  return Math.max(KNIT_STITCHES[stitchId].producedCount, 1);
+}
+
+export function getRowSide({rowSides}: Pick<DisplayGrid, 'height' | 'rowSides'>, rowIndex: number): Side {
+  return rowSides?.[rowIndex] ?? (isRightSideRow(rowIndex) ? 'right' : 'wrong');
+}
+
+/** Returns a row's cells without the no-stitch cells at its ends. An empty row keeps one cell. */
+export function getWorkedBounds({width, cells}: DisplayGrid, rowIndex: number): CellRectangle {
+  let startIndex = 0;
+  let lastIndex = width - 1;
+  while (startIndex < lastIndex && cells[rowIndex * width + startIndex] === 'NONE') startIndex++;
+  while (startIndex < lastIndex && cells[rowIndex * width + lastIndex] === 'NONE') lastIndex--;
+  return {rowIndex, columnIndex: startIndex, width: lastIndex - startIndex + 1, height: 1};
+}

@@ -1,6 +1,7 @@
 import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
 import type {PatternModel, Row} from '@pattern/model';
 import {STITCH_IDS_BY_CODE} from './cellStitches';
+import {getRowCells} from './editing';
 import {isRightSideRow} from './operations';
 import type {ChartGrid, StitchCode} from './types';
 
@@ -62,10 +63,6 @@ function buildRows(grid: ChartGrid): Row[] {
   }
   previousRowsByKey = rowsByKey;
   return Array.from(rowsByKey.values());
-}
-
-function getRowCells({width, cells}: ChartGrid, rowIndex: number): StitchCode[] {
-  return cells.slice(rowIndex * width, (rowIndex + 1) * width);
 }
 
 /** In working order: right to left on the right side, else left to right. */

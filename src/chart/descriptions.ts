@@ -1,56 +1,95 @@
 import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
-import {NOTATIONS} from './notation';
-import {getRowOperations, OPERATIONS_BY_CODE} from './operations';
-import {STITCH_CODES, type ChartGrid, type Operation, type StitchCode} from './types';
-import type {ChartError} from './validation';
+import {KNIT_STITCHES} from '@pattern/knit/registry';
+import type {PatternModel} from '@pattern/model';
+import {NOTATIONS} from '@pattern/notation';
+import {STITCH_IDS, STITCHES, type StitchId} from '@pattern/stitches';
+import {getStitchAbbreviation, getStitchMeaning} from '@pattern/stitchText';
+import {CELL_CODES, STITCH_IDS_BY_CODE} from './cellStitches';
+import {CELL_STYLES} from './cellStyles';
+import {getPartRows} from './part/partRows';
+import {STITCH_CODES, type CellCode, type DisplayGrid} from './types';
+
+export {formatChartError} from './problemText';
 
 export interface LegendEntry {
-  code: StitchCode;
+  /** One symbol or one yarn's color, as a chart of one row. */
+  sample: DisplayGrid;
   name: string;
   description: string;
+  isUserText?: boolean;
 }
 
 export interface Abbreviation {
   term: string;
   meaning: string;
+  lessonId?: string;
 }
 
-export function formatChartError(error: ChartError, language: Language): string {
-  const t = i18n.getFixedT(language, 'chart');
-  const row = error.rowIndex + 1;
-  return error.kind === 'emptyRow'
-    ? t('emptyRow', {row})
-    : t('countMismatch', {row, count: error.consumedCount, available: error.availableCount});
-}
-
-/** Describes the cells that `grid` uses, in palette order. */
-export function listLegendEntries(grid: ChartGrid, language: Language): LegendEntry[] {
-  const t = i18n.getFixedT(language, 'chart');
-  return STITCH_CODES.filter(code => grid.cells.includes(code)).map(code => {
-    const name = t(`stitches.${code}`);
-    if (code === 'NONE') return {code, name, description: t('skipCell')};
-    const [right, wrong] = OPERATIONS_BY_CODE[code].map(
-      operation => NOTATIONS[language].abbreviations[operation],
-    );
-    return {code, name, description: t('sides', {right, wrong})};
+/** Describes the cells that `grid` uses, in palette order, and then its yarns. */
+export function listLegendEntries(grid: DisplayGrid, language: Language): LegendEntry[] {
+  const usedCodes = new Set(grid.cells);
+  const hasWrongSide = grid.rowSides?.includes('wrong') ?? true;
+  const stitchEntries = CELL_CODES.filter(code => usedCodes.has(code) && code !== 'SPAN').map(code => {
+    const {width} = CELL_STYLES[code];
+    const cells = Array.from({length: width}, (_, index): CellCode => (index === 0 ? code : 'SPAN'));
+    return {sample: {width, height: 1, cells}, ...describeCell(code, hasWrongSide, language)};
   });
+  return [...stitchEntries, ...listYarnEntries(grid, language)];
 }
 
-/** Explains the terms in the written rows of `grid`. */
-export function listAbbreviations(grid: ChartGrid, language: Language): Abbreviation[] {
+function describeCell(
+  code: CellCode,
+  hasWrongSide: boolean,
+  language: Language,
+): Omit<LegendEntry, 'sample'> {
   const t = i18n.getFixedT(language, 'chart');
-  const notation = NOTATIONS[language];
-  const rows = Array.from({length: grid.height}, (_, rowIndex) => getRowOperations(grid, rowIndex));
-  const operations = (Object.keys(notation.abbreviations) as Operation[]).filter(operation =>
-    rows.some(row => row.includes(operation)),
-  );
-  return [
-    ...operations.map(operation => ({
-      term: notation.abbreviations[operation],
-      meaning: t(`operations.${operation}`),
-    })),
-    {term: `(${notation.rightSide})`, meaning: t('rightSide')},
-    {term: `(${notation.wrongSide})`, meaning: t('wrongSide')},
-  ];
+  const stitchId = STITCH_IDS_BY_CODE[code];
+  if (code === 'NONE') return {name: t('stitches.NONE'), description: t('skipCell')};
+  if (!stitchId) return {name: t('unknownStitch'), description: t('unknownStitchHint')};
+  const {counterpart} = KNIT_STITCHES[stitchId];
+  const stitchCode = STITCH_CODES.find(paletteCode => paletteCode === code);
+  const right = getStitchAbbreviation(stitchId, language);
+  const name = stitchCode ? t(`stitches.${stitchCode}`) : right;
+  if (!counterpart || !hasWrongSide)
+    return {name, description: stitchCode ? right : getStitchMeaning(stitchId, language)};
+  return {name, description: t('sides', {right, wrong: getStitchAbbreviation(counterpart, language)})};
+}
+
+function listYarnEntries({cells, yarnIndices, yarnNames}: DisplayGrid, language: Language): LegendEntry[] {
+  if (!yarnIndices) return [];
+  const t = i18n.getFixedT(language, 'chart');
+  const isUsed: boolean[] = [];
+  for (let index = 0; index < cells.length; index++) {
+    if (cells[index] !== 'NONE') isUsed[yarnIndices[index]] = true;
+  }
+  // flatMap skips the holes of the unused yarns.
+  return isUsed.flatMap((_, yarnIndex) => ({
+    sample: {width: 1, height: 1, cells: ['K' as const], yarnIndices: [yarnIndex], yarnNames},
+    name: yarnNames?.[yarnIndex] || t('yarnNumber', {number: yarnIndex + 1}),
+    description: t('yarnColor'),
+    isUserText: true,
+  }));
+}
+
+/** Explains the terms in a pattern's rows. An author's rows are English, whatever `language` is. */
+export function listAbbreviations({parts}: PatternModel, language: Language): Abbreviation[] {
+  const t = i18n.getFixedT(language, 'chart');
+  const rows = parts.flatMap(getPartRows);
+  const isDrawn = rows[0].row.text === null;
+  const usedIds = new Set<StitchId>();
+  // The passes of a repeat share their RowStitches, and equal operations are one object.
+  for (const stitches of new Set(rows.map(row => row.stitches))) {
+    for (const {stitchId} of new Set(stitches?.operations)) usedIds.add(stitchId);
+  }
+  const stitchEntries = STITCH_IDS.filter(stitchId => usedIds.has(stitchId)).map(stitchId => ({
+    term: getStitchAbbreviation(stitchId, isDrawn ? language : 'en'),
+    meaning: getStitchMeaning(stitchId, language),
+    lessonId: STITCHES[stitchId].lessonId,
+  }));
+  const sideEntries = (['rightSide', 'wrongSide'] as const).map(side => ({
+    term: `(${NOTATIONS[language][side]})`,
+    meaning: t(side),
+  }));
+  return isDrawn ? [...stitchEntries, ...sideEntries] : stitchEntries;
 }

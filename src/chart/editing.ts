@@ -1,4 +1,4 @@
-import type {CellPosition, CellRectangle, ChartGrid, ChartSize, StitchCode} from './types';
+import type {CellPosition, CellRectangle, ChartGrid, ChartSize, DisplayGrid, StitchCode} from './types';
 
 export function createChart(size: ChartSize): ChartGrid {
   return buildGrid(size, () => 'K');
@@ -6,6 +6,10 @@ export function createChart(size: ChartSize): ChartGrid {
 
 export function getCell({width, cells}: ChartGrid, rowIndex: number, columnIndex: number): StitchCode {
   return cells[rowIndex * width + columnIndex];
+}
+
+export function getRowCells({width, cells}: ChartGrid, rowIndex: number): StitchCode[] {
+  return cells.slice(rowIndex * width, (rowIndex + 1) * width);
 }
 
 export function containsCell(rectangle: CellRectangle, rowIndex: number, columnIndex: number): boolean {
@@ -42,13 +46,14 @@ export function getCentredRegion(
 
 /** Compares the sizes, and the cells of the rows that `region` spans. */
 export function areChartsEqual(
-  first: ChartGrid,
-  second: ChartGrid,
+  first: DisplayGrid,
+  second: DisplayGrid,
   region: CellRectangle = getChartBounds(first),
 ): boolean {
   const {width, height, cells} = first;
   const otherCells = second.cells;
-  if (width !== second.width || height !== second.height) return false;
+  if (width !== second.width || height !== second.height || first.yarnIndices !== second.yarnIndices)
+    return false;
   const endIndex = (region.rowIndex + region.height) * width;
   let index = region.rowIndex * width;
   while (index < endIndex && cells[index] === otherCells[index]) index++;

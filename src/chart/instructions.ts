@@ -1,37 +1,92 @@
 import type {Language} from '@constants/languages';
-import {groupRepeats, groupRuns, type StitchGroup} from './grouping';
-import {fillTemplate, NOTATIONS, type Notation} from './notation';
-import {getRowOperations, isRightSideRow} from './operations';
-import type {ChartGrid, Operation} from './types';
+import {i18n} from '@i18n/i18n';
+import type {Craft, Part} from '@pattern/model';
+import {fillTemplate, NOTATIONS} from '@pattern/notation';
+import {formatOperations, formatRowLabel, type RowTextOptions} from '@pattern/rowText';
+import type {StitchId} from '@pattern/stitches';
+import type {WorkedRow} from '@pattern/workedRows';
+import {getChartModel} from './chartModel';
+import {getPartRows} from './part/partRows';
+import {formatChartError, formatRowProblem} from './problemText';
+import type {ChartGrid} from './types';
 
-export interface InstructionOptions {
-  /** Writes "[yo, k2tog] 6 times" instead of every stitch. */
-  shouldGroupRepeats?: boolean;
-}
+export type InstructionOptions = Pick<RowTextOptions, 'shouldGroupRepeats'>;
 
+/** One row as written, which may stand for a range of rows and be worked in several passes. */
 export interface RowInstruction {
+  kind: 'row';
+  /** The index of its first pass in `getPartRows`. */
   rowIndex: number;
-  /** "Row 3 (RS)" */
+  /** "Row 3 (RS)". Empty for a line that is only followed as text. */
   label: string;
-  /** "k2, yo, k2tog, k4" */
+  /** The author's words, or "k2, yo, k2tog, k4" for a drawn row. */
   stitchText: string;
   /** "Row 3 (RS): k2, yo, k2tog, k4" */
   text: string;
-  /** In working order. */
-  operations: Operation[];
-  /** The number of stitches on the needle after the row. */
-  stitchCount: number;
+  isUserText: boolean;
+  isWrongSide: boolean;
+  /** In working order. null when the stitches are unknown. */
+  operations: StitchId[] | null;
+  /** After the first pass through the whole range. */
+  stitchCount: number | null;
+  /** The first problem of any pass. */
+  problemText: string | null;
 }
 
-const EMPTY_ROW_TEXT = '–';
+export interface TextInstruction {
+  kind: 'foundation' | 'heading' | 'remark' | 'repeat';
+  text: string;
+}
+
+export type Instruction = RowInstruction | TextInstruction;
+
+/** Lists everything that a part says, in order and with each repeat stated once. */
+export function listInstructions(part: Part, options: RowTextOptions): Instruction[] {
+  const t = i18n.getFixedT(options.language, 'chart');
+  const {foundation, openingTexts, sections} = part;
+  const instructions: Instruction[] = listRemarks(openingTexts);
+  if (openingTexts.length === 0 && foundation?.kind === 'castOn') {
+    instructions.push({kind: 'foundation', text: t('castOn', {total: foundation.stitchCount})});
+  }
+
+  const rows = getPartRows(part);
+  let rowIndex = 0;
+  sections.forEach(({name, repeat}, sectionIndex) => {
+    if (name && name !== sections[sectionIndex - 1]?.name) instructions.push({kind: 'heading', text: name});
+    /** By offset within the first pass. */
+    const passInstructions: RowInstruction[] = [];
+    for (; rows[rowIndex]?.sectionIndex === sectionIndex; rowIndex++) {
+      const row = rows[rowIndex];
+      if (row.passIndex === 0) {
+        if (row.rangeOffset === 0) {
+          instructions.push(
+            ...listRemarks(row.row.remarks),
+            createRowInstruction(row, rowIndex, part.craft, options),
+          );
+        }
+        passInstructions.push(instructions.at(-1) as RowInstruction);
+        passInstructions[row.sectionOffset].stitchCount = row.stitchCount;
+      }
+      const instruction = passInstructions[row.sectionOffset % passInstructions.length];
+      instruction.problemText ??= formatProblem(row, rowIndex, options.language);
+    }
+    if (repeat) {
+      const total =
+        repeat.kind === 'counted' ? repeat.rowCount : repeat.kind === 'open' ? 0 : repeat.stitchCount;
+      const text = repeat.text ?? t(`repeats.${repeat.kind}`, {count: passInstructions.length, total});
+      instructions.push({kind: 'repeat', text});
+    }
+  });
+  return [...instructions, ...listRemarks(part.closingTexts)];
+}
 
 export function getRowInstructions(
   grid: ChartGrid,
   language: Language,
   options?: InstructionOptions,
 ): RowInstruction[] {
-  return Array.from({length: grid.height}, (_, rowIndex) =>
-    getRowInstruction(grid, rowIndex, language, options),
+  return listInstructions(getChartModel(grid).parts[0], {...options, language}).filter(
+    instruction => instruction.kind === 'row',
   );
 }
 
@@ -39,38 +94,66 @@ export function getRowInstruction(
   grid: ChartGrid,
   rowIndex: number,
   language: Language,
-  {shouldGroupRepeats = false}: InstructionOptions = {},
+  options?: InstructionOptions,
 ): RowInstruction {
-  const notation = NOTATIONS[language];
-  const operations = getRowOperations(grid, rowIndex);
-  const groups = shouldGroupRepeats ? groupRepeats(operations) : groupRuns(operations);
-  const side = isRightSideRow(rowIndex) ? notation.rightSide : notation.wrongSide;
-  const label = fillTemplate(notation.rowLabel, {row: rowIndex + 1, side});
-  const stitchText = formatGroups(groups, notation, 0) || EMPTY_ROW_TEXT;
-  const text = fillTemplate(notation.row, {label, stitches: stitchText});
-  return {rowIndex, label, stitchText, text, operations, stitchCount: operations.length};
+  const rows = getPartRows(getChartModel(grid).parts[0]);
+  return createRowInstruction(rows[rowIndex], rowIndex, 'knit', {...options, language});
 }
 
-function formatGroups(groups: StitchGroup[], notation: Notation, depth: number): string {
-  return groups
-    .map(group =>
-      'operation' in group
-        ? formatRun(group.operation, group.count, notation, depth)
-        : formatRepeat(formatGroups(group.groups, notation, depth + 1), group.count, notation, depth),
-    )
-    .join(notation.separator);
+/** Returns the `rowIndex` of the instruction that describes row `rowIndex` of any pass. */
+export function findInstructionRowIndex(part: Part, rowIndex: number): number | undefined {
+  const rows = getPartRows(part);
+  const workedRow = rows[rowIndex];
+  return (
+    workedRow &&
+    rows.findIndex(({row, sectionIndex}) => row === workedRow.row && sectionIndex === workedRow.sectionIndex)
+  );
 }
 
-function formatRun(operation: Operation, count: number, notation: Notation, depth: number): string {
-  if (operation === 'k') return fillTemplate(notation.knitRun, {total: count});
-  if (operation === 'p') return fillTemplate(notation.purlRun, {total: count});
-  if (count === 1) return notation.abbreviations[operation];
-  if (operation === 'yo' && count === 2) return notation.doubleYarnOver;
-  return formatRepeat(notation.abbreviations[operation], count, notation, depth);
+function listRemarks(texts: string[] = []): TextInstruction[] {
+  return texts.map(text => ({kind: 'remark', text}));
 }
 
-/** Nested repeats alternate between the two kinds of bracket. */
-function formatRepeat(stitches: string, count: number, notation: Notation, depth: number): string {
-  const group = fillTemplate(depth % 2 === 0 ? notation.outerGroup : notation.innerGroup, {stitches});
-  return fillTemplate(count === 2 ? notation.twice : notation.times, {group, total: count});
+function createRowInstruction(
+  workedRow: WorkedRow,
+  rowIndex: number,
+  craft: Craft,
+  options: RowTextOptions,
+): RowInstruction {
+  const {row, stitches, stitchCount, side} = workedRow;
+  const label = formatLabel(workedRow, craft, options.language);
+  const stitchText = row.text ?? (formatOperations(stitches?.operations ?? [], options) || '–');
+  return {
+    kind: 'row',
+    rowIndex,
+    label,
+    stitchText,
+    // The author's words are appended, because a template would expand a "$&" in them.
+    text: (label && fillTemplate(NOTATIONS[options.language].row, {label, stitches: ''})) + stitchText,
+    isUserText: row.text !== null,
+    isWrongSide: craft === 'knit' && side === 'wrong',
+    operations: stitches?.operations.map(operation => operation.stitchId) ?? null,
+    stitchCount,
+    problemText: null,
+  };
+}
+
+function formatLabel(workedRow: WorkedRow, craft: Craft, language: Language): string {
+  const {number, isCircular, row} = workedRow;
+  if (number !== null && row.count === 1 && (isCircular || craft === 'knit')) {
+    return formatRowLabel(number, workedRow, language);
+  }
+  const t = i18n.getFixedT(language, 'chart');
+  const unit = isCircular ? 'round' : 'row';
+  if (number === null) return row.terms ? t(`labels.${unit}.next`, {count: row.count}) : '';
+  return row.count === 1
+    ? t('labels.row.single', {number})
+    : t(`labels.${unit}.range`, {first: number, last: number + row.count - 1});
+}
+
+function formatProblem({problem, row}: WorkedRow, rowIndex: number, language: Language): string | null {
+  if (!problem) return null;
+  return row.text === null
+    ? formatChartError({...problem, rowIndex}, language)
+    : formatRowProblem(problem, language);
 }

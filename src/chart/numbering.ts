@@ -1,9 +1,11 @@
-import {isRightSideRow} from './operations';
-import {CELL_UNITS} from './symbols';
-import type {ChartSize} from './types';
+import {CELL_UNITS} from '@pattern/knit/definition';
+import {getRowSide} from './cellStitches';
+import {getChartBounds} from './editing';
+import type {CellRectangle, DisplayGrid} from './types';
 
 const MIN_ROW_LABEL_SPACING = 13;
 const MIN_STITCH_LABEL_SPACING = 18;
+const DIGIT_WIDTH = 8;
 export const ROW_NUMBER_MARGIN = 20;
 const TOP_MARGIN = 4;
 const BOTTOM_MARGIN = 20;
@@ -17,18 +19,39 @@ interface NumberedLayout {
   labels: {number: number; x: number; y: number}[];
 }
 
+export type NumberedChart = Pick<DisplayGrid, 'width' | 'height' | 'rowSides'>;
+
 /** A row's number stands at the edge where the row starts. Rows are skipped when `cellSize` (dp) is small. */
-export function listLabelledRowIndices(height: number, cellSize: number, edge: 'left' | 'right'): number[] {
-  const interval = 2 * Math.ceil(MIN_ROW_LABEL_SPACING / (2 * cellSize));
-  return Array.from({length: height}, (_, rowIndex) => rowIndex).filter(
-    rowIndex => rowIndex % interval < 2 && isRightSideRow(rowIndex) === (edge === 'right'),
-  );
+export function listLabelledRowIndices(
+  chart: NumberedChart,
+  region: CellRectangle,
+  cellSize: number,
+  edge: 'left' | 'right',
+): number[] {
+  const rowIndices: number[] = [];
+  let previousIndex = -Infinity;
+  // Counting from row 1 keeps the same rows labelled wherever the region lies.
+  for (let rowIndex = 0; rowIndex < region.rowIndex + region.height; rowIndex++) {
+    const startsAtEdge = (getRowSide(chart, rowIndex) === 'right') === (edge === 'right');
+    if (!startsAtEdge || (rowIndex - previousIndex) * cellSize < MIN_ROW_LABEL_SPACING) continue;
+    previousIndex = rowIndex;
+    if (rowIndex >= region.rowIndex) rowIndices.push(rowIndex);
+  }
+  return rowIndices;
 }
 
-/** Stitch 1 is the rightmost column. Only it and every fifth stitch are labelled when `cellSize` is small. */
-export function listLabelledStitchNumbers(width: number, cellSize: number): number[] {
-  return Array.from({length: width}, (_, index) => index + 1).filter(
-    stitchNumber => cellSize >= MIN_STITCH_LABEL_SPACING || stitchNumber === 1 || stitchNumber % 5 === 0,
+/** Stitch 1 is the rightmost column. Only it and multiples of five are labelled when `cellSize` is small. */
+export function listLabelledStitchNumbers(
+  {width}: NumberedChart,
+  region: CellRectangle,
+  cellSize: number,
+): number[] {
+  const labelWidth = DIGIT_WIDTH * String(width).length;
+  const fitsEveryStitch = cellSize >= Math.max(labelWidth, MIN_STITCH_LABEL_SPACING);
+  const interval = fitsEveryStitch ? 1 : 5 * Math.ceil(labelWidth / (5 * cellSize));
+  const firstNumber = width - region.columnIndex - region.width + 1;
+  return Array.from({length: region.width}, (_, offset) => firstNumber + offset).filter(
+    stitchNumber => stitchNumber === 1 || stitchNumber % interval === 0,
   );
 }
 
@@ -36,26 +59,32 @@ export function getNumberedWidth(columnCount: number, cellSize: number): number 
   return columnCount * cellSize + 2 * ROW_NUMBER_MARGIN;
 }
 
-/** Positions a whole chart between its numbers, in dp. A label's `y` is its text baseline. */
-export function getNumberedLayout({width, height}: ChartSize, cellSize: number): NumberedLayout {
-  const rightX = ROW_NUMBER_MARGIN + width * cellSize;
-  const bottomY = TOP_MARGIN + height * cellSize;
+/** Positions `region` between its numbers, in dp. A label's `y` is its text baseline. */
+export function getNumberedLayout(
+  chart: NumberedChart,
+  cellSize: number,
+  region = getChartBounds(chart),
+): NumberedLayout {
+  const rightX = ROW_NUMBER_MARGIN + region.width * cellSize;
+  const bottomY = TOP_MARGIN + region.height * cellSize;
+  const originX = ROW_NUMBER_MARGIN - region.columnIndex * cellSize;
+  const originY = bottomY - (chart.height - region.rowIndex) * cellSize;
   const rowLabels = (['left', 'right'] as const).flatMap(edge =>
-    listLabelledRowIndices(height, cellSize, edge).map(rowIndex => ({
+    listLabelledRowIndices(chart, region, cellSize, edge).map(rowIndex => ({
       number: rowIndex + 1,
       x: (edge === 'left' ? 0 : rightX) + ROW_NUMBER_MARGIN / 2,
-      y: bottomY - (rowIndex + 0.5) * cellSize + BASELINE_OFFSET,
+      y: originY + (chart.height - rowIndex - 0.5) * cellSize + BASELINE_OFFSET,
     })),
   );
-  const stitchLabels = listLabelledStitchNumbers(width, cellSize).map(number => ({
+  const stitchLabels = listLabelledStitchNumbers(chart, region, cellSize).map(number => ({
     number,
-    x: rightX - (number - 0.5) * cellSize,
+    x: originX + (chart.width - number + 0.5) * cellSize,
     y: bottomY + BOTTOM_MARGIN / 2 + BASELINE_OFFSET,
   }));
   return {
-    width: getNumberedWidth(width, cellSize),
+    width: getNumberedWidth(region.width, cellSize),
     height: bottomY + BOTTOM_MARGIN,
-    cellTransform: `translate(${ROW_NUMBER_MARGIN} ${TOP_MARGIN}) scale(${cellSize / CELL_UNITS})`,
+    cellTransform: `translate(${originX} ${originY}) scale(${cellSize / CELL_UNITS})`,
     labels: [...rowLabels, ...stitchLabels],
   };
 }

@@ -1,27 +1,18 @@
 import type {ChartSymbolSet} from '@constants/appearance';
+import {CELL_UNITS} from '@pattern/knit/definition';
 import type {ChartColors} from '@styles/chartColors';
-import {CELL_UNITS, SYMBOL_PATHS, SYMBOL_STROKE_WIDTH} from './symbols';
-import {STITCH_CODES, type CellRectangle, type ChartGrid, type ChartSize, type StitchCode} from './types';
-
-const CELL_FILLS = ['purl', 'yarnOver', 'decrease', 'noStitch'] as const;
-
-type CellFill = (typeof CELL_FILLS)[number];
-
-export const FILLS_BY_CODE: Record<StitchCode, CellFill | null> = {
-  K: null,
-  P: 'purl',
-  YO: 'yarnOver',
-  K2TOG: 'decrease',
-  NONE: 'noStitch',
-  SSK: 'decrease',
-  P2TOG: 'decrease',
-  SK2P: 'decrease',
-  CDD: 'decrease',
-};
+import {getSymbolColor, listYarnColors} from '@styles/yarnColors';
+import {buildFillPaths, formatOutlinePath, formatSymbolPath, listCellBatches} from './cellPaths';
+import {CELL_CODES} from './cellStitches';
+import {CELL_STYLES, SYMBOL_STROKE_WIDTH} from './cellStyles';
+import type {CellCode, CellRectangle, ChartSize, DisplayGrid} from './types';
 
 const MAJOR_LINE_INTERVAL = 5;
-const BAND_ROW_COUNT = 20;
-const CELL_OUTLINE = `h${CELL_UNITS}v${CELL_UNITS}h-${CELL_UNITS}z`;
+const BAND_ROW_COUNT = 10;
+
+// A larger region has cells too small to read on a phone. It gets fills only, sampled above the second count.
+const MAX_SYMBOL_CELL_COUNT = 8_000;
+const MAX_FILLED_CELL_COUNT = 30_000;
 
 /** A rectangle in path coordinates, whose origin is the chart's top-left corner. */
 export interface PathBox {
@@ -40,7 +31,8 @@ interface ChartStyle {
 
 /** The attributes of one SVG path. */
 export interface ChartLayer {
-  name: keyof ChartColors;
+  /** Unique among a region's layers. */
+  name: string;
   d: string;
   fill: string;
   stroke: string;
@@ -66,6 +58,7 @@ export function getPathBox(size: ChartSize, {rowIndex, columnIndex, width, heigh
 
 /** The editor draws each band separately, so that painting a cell rebuilds only its band's paths. */
 export function splitIntoBands(region: CellRectangle): CellRectangle[] {
+  if (region.width * region.height > MAX_SYMBOL_CELL_COUNT) return [region];
   return Array.from({length: Math.ceil(region.height / BAND_ROW_COUNT)}, (_, index) => ({
     ...region,
     rowIndex: region.rowIndex + index * BAND_ROW_COUNT,
@@ -73,70 +66,74 @@ export function splitIntoBands(region: CellRectangle): CellRectangle[] {
   }));
 }
 
-/** Every SVG element is a native view on a phone, so the cells of `region` share one path per colour. */
-export function buildChartLayers(
-  grid: ChartGrid,
-  region: CellRectangle,
-  {symbolSet, cellSize, colors}: ChartStyle,
-): ChartLayer[] {
-  const box = getPathBox(grid, region);
-  const cellPaths = buildCellPaths(grid, region, symbolSet);
-  const linePaths = buildLinePaths(grid, region);
-  // Lines are 1 dp wide, and thinner where that would hide small cells.
-  const lineWidth = Math.min(CELL_UNITS / cellSize, 1.2);
-  const createFill = (name: keyof ChartColors, d: string): ChartLayer => ({
-    name,
-    d,
-    fill: colors[name],
-    stroke: 'none',
-    strokeWidth: 0,
-  });
-  const createStroke = (name: keyof ChartColors, d: string, strokeWidth: number): ChartLayer => ({
-    name,
-    d,
-    fill: 'none',
-    stroke: colors[name],
-    strokeWidth,
-  });
+/** Every SVG element is a native view on a phone, so the cells of `region` share one path per color. */
+export function buildChartLayers(grid: DisplayGrid, region: CellRectangle, style: ChartStyle): ChartLayer[] {
+  const {colors} = style;
+  const cellCount = region.width * region.height;
+  const yarnColors = grid.yarnIndices ? listYarnColors(grid.yarnNames) : [];
+  const stride = Math.max(Math.ceil(Math.sqrt(cellCount / MAX_FILLED_CELL_COUNT)), 1);
+  const fillPaths = buildFillPaths(
+    grid,
+    region,
+    {byCode: mapFillColors(colors), byYarnIndex: yarnColors},
+    stride,
+  );
   return [
-    createFill('knit', formatBoxPath(box)),
-    ...CELL_FILLS.map(name => createFill(name, cellPaths[name])),
-    createStroke('minorLine', linePaths.minor, lineWidth),
-    createStroke('majorLine', linePaths.major, 1.4 * lineWidth),
-    createStroke('symbol', cellPaths.symbols, SYMBOL_STROKE_WIDTH),
+    createFill('background', formatBoxPath(getPathBox(grid, region)), colors.knit),
+    ...Array.from(fillPaths, ([color, d]) => createFill(`fill${color}`, d, color)),
+    ...(cellCount <= MAX_SYMBOL_CELL_COUNT ? buildDetailLayers(grid, region, style, yarnColors) : []),
   ].filter(layer => layer.d !== '');
 }
 
-function buildCellPaths(
-  grid: ChartGrid,
-  region: CellRectangle,
-  symbolSet: ChartSymbolSet,
-): Record<CellFill | 'symbols', string> {
-  const symbolPaths = SYMBOL_PATHS[symbolSet];
-  const paths = {purl: '', yarnOver: '', decrease: '', noStitch: '', symbols: ''};
-  const columnMoves = Array.from(
-    {length: region.width},
-    (_, offset) => `M${(region.columnIndex + offset) * CELL_UNITS} `,
-  );
-  for (let rowIndex = region.rowIndex; rowIndex < region.rowIndex + region.height; rowIndex++) {
-    const y = (grid.height - 1 - rowIndex) * CELL_UNITS;
-    const outline = y + CELL_OUTLINE;
-    const startIndex = rowIndex * grid.width + region.columnIndex;
-    // One join per stitch code is faster on Hermes than one concatenation per cell.
-    const movesByCode = Object.fromEntries(STITCH_CODES.map(code => [code, [] as string[]]));
-    for (let offset = 0; offset < region.width; offset++) {
-      movesByCode[grid.cells[startIndex + offset]].push(columnMoves[offset]);
-    }
-    for (const code of STITCH_CODES) {
-      const moves = movesByCode[code];
-      if (moves.length === 0) continue;
-      const fill = FILLS_BY_CODE[code];
-      const symbol = y + symbolPaths[code];
-      if (fill) paths[fill] += moves.join(outline) + outline;
-      if (symbolPaths[code]) paths.symbols += moves.join(symbol) + symbol;
-    }
+/** Omits the cells that have the background's color. */
+function mapFillColors(colors: ChartColors): Partial<Record<CellCode, string>> {
+  const colorsByCode: Partial<Record<CellCode, string>> = {};
+  for (const code of CELL_CODES) {
+    const {fill, width} = CELL_STYLES[code];
+    if (fill !== 'knit' && width === 1) colorsByCode[code] = colors[fill];
   }
-  return paths;
+  return colorsByCode;
+}
+
+/** The grid lines, then the boxes of wide symbols, which cover the lines inside them, then all symbols. */
+function buildDetailLayers(
+  grid: DisplayGrid,
+  region: CellRectangle,
+  {symbolSet, cellSize, colors}: ChartStyle,
+  yarnColors: string[],
+): ChartLayer[] {
+  const boxPaths: Record<string, string> = {};
+  const symbolPaths: Record<string, string> = {};
+  for (const batch of listCellBatches(grid, region)) {
+    const {fill, width} = CELL_STYLES[batch.code];
+    const yarnColor = batch.yarnIndex === undefined ? undefined : yarnColors[batch.yarnIndex];
+    const symbolColor = yarnColor ? getSymbolColor(yarnColor) : colors.symbol;
+    const boxColor = yarnColor ?? colors[fill];
+    symbolPaths[symbolColor] = (symbolPaths[symbolColor] ?? '') + formatSymbolPath(batch, symbolSet);
+    if (width > 1) boxPaths[boxColor] = (boxPaths[boxColor] ?? '') + formatOutlinePath(batch);
+  }
+  const linePaths = buildLinePaths(grid, region);
+  // Lines are 1 dp wide, and thinner where that would hide small cells.
+  const lineWidth = Math.min(CELL_UNITS / cellSize, 1.2);
+  return [
+    createStroke('minorLine', linePaths.minor, colors.minorLine, lineWidth),
+    createStroke('majorLine', linePaths.major, colors.majorLine, 1.4 * lineWidth),
+    ...Object.entries(boxPaths).map(([fill, d]) => ({
+      ...createStroke(`box${fill}`, d, colors.majorLine, lineWidth),
+      fill,
+    })),
+    ...Object.entries(symbolPaths).map(([color, d]) =>
+      createStroke(`symbol${color}`, d, color, SYMBOL_STROKE_WIDTH),
+    ),
+  ];
+}
+
+export function createFill(name: string, d: string, fill: string): ChartLayer {
+  return {name, d, fill, stroke: 'none', strokeWidth: 0};
+}
+
+export function createStroke(name: string, d: string, stroke: string, strokeWidth: number): ChartLayer {
+  return {name, d, fill: 'none', stroke, strokeWidth};
 }
 
 /** The border and every fifth line, counted from row 1 and stitch 1, are major. */

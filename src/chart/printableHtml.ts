@@ -1,25 +1,24 @@
 import type {ChartSymbolSet} from '@constants/appearance';
 import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
-import {CHART_COLORS} from '@styles/chartColors';
-import {formatChartError, listAbbreviations, listLegendEntries} from './descriptions';
-import {getChartBounds} from './editing';
-import {getRowInstructions, type InstructionOptions} from './instructions';
-import {getNumberedLayout} from './numbering';
-import {buildChartLayers} from './paths';
-import {CELL_UNITS} from './symbols';
-import type {ChartGrid} from './types';
-import {validateChart} from './validation';
+import type {PatternModel} from '@pattern/model';
+import {listAbbreviations, listLegendEntries} from './descriptions';
+import {listInstructions, type Instruction, type InstructionOptions} from './instructions';
+import {formatPartName, formatPatternSummary, listDetails} from './patternSummary';
+import {renderChart, renderLegendSample} from './printableChart';
+import type {DisplayGrid} from './types';
+
+export interface PrintablePattern {
+  name: string;
+  model: PatternModel;
+  /** By part. null for a part without a chart. */
+  grids: (DisplayGrid | null)[];
+}
 
 interface PrintOptions extends InstructionOptions {
   language: Language;
   symbolSet: ChartSymbolSet;
 }
-
-// In CSS pixels. The largest chart fills an A4 page below the title with cells 2.9 mm wide.
-const MAX_CELLS_WIDTH = 654;
-const MAX_CELLS_HEIGHT = 872;
-const MAX_CELL_SIZE = 24;
 
 const STYLE_SHEET = `
   @page { margin: 36pt; }
@@ -35,19 +34,35 @@ const STYLE_SHEET = `
   table { width: 100%; border-collapse: collapse; }
   td { padding: 4px 0; border-bottom: 1px solid #ddd; vertical-align: top; }
   td + td { padding-left: 12px; color: #555; text-align: right; white-space: nowrap; }
+  td { overflow-wrap: anywhere; }
+  .part { margin-top: 24px; font-size: 18px; break-after: avoid; }
+  .foundation, .heading, .repeat { font-weight: bold; }
+  .heading { padding-top: 12px; }
+  .remark { font-style: italic; }
   .error { color: #b91c1c; }
 `;
 
-/** A self-contained document: title, numbered chart, legend, abbreviations and written rows. */
-export function buildPrintableHtml(name: string, grid: ChartGrid, options: PrintOptions): string {
-  const {language, symbolSet} = options;
+/** A self-contained document: title and details, each part's chart, legend and rows, and the abbreviations. */
+export function buildPrintableHtml({name, model, grids}: PrintablePattern, options: PrintOptions): string {
+  const {language} = options;
   const t = i18n.getFixedT(language, ['chart', 'patterns']);
-  const legend = listLegendEntries(grid, language).map(entry => {
-    const cell = renderCells({width: 1, height: 1, cells: [entry.code]}, MAX_CELL_SIZE, symbolSet);
-    const symbol = `<svg width="26" height="26" viewBox="-1 -1 ${CELL_UNITS + 2} ${CELL_UNITS + 2}">${cell}</svg>`;
-    return `<div>${symbol}<span><b>${entry.name}</b>\n${entry.description}</span></div>`;
+  const [firstGrid] = grids;
+  const summary =
+    firstGrid && grids.length === 1
+      ? t('size', {width: firstGrid.width, height: firstGrid.height})
+      : formatPatternSummary(model, language);
+  const details = listDetails(model, language).map(
+    ({label, value}) => `<br><b>${label}</b>&ensp;${escapeHtml(value)}`,
+  );
+  const parts = model.parts.map((part, partIndex) => {
+    const grid = grids[partIndex];
+    const hasHeading = model.parts.length > 1 || part.copyCount > 1;
+    const rows = listInstructions(part, options).map(instruction => renderInstruction(instruction, language));
+    return `${hasHeading ? `<h1 class="part">${escapeHtml(formatPartName(part, partIndex, language))}</h1>` : ''}
+${grid ? renderChart(grid, options.symbolSet) + renderLegend(grid, options) : ''}
+<h2>${t('patterns:instructions')}</h2><table>${rows.join('')}</table>`;
   });
-  const abbreviations = listAbbreviations(grid, language).map(
+  const abbreviations = listAbbreviations(model, language).map(
     ({term, meaning}) => `<div><b>${term}</b>&ensp;${meaning}</div>`,
   );
   return `<!doctype html>
@@ -55,11 +70,9 @@ export function buildPrintableHtml(name: string, grid: ChartGrid, options: Print
 <head><meta charset="utf-8"><title>${escapeHtml(name)}</title><style>${STYLE_SHEET}</style></head>
 <body>
 <h1>${escapeHtml(name)}</h1>
-<p>${t('size', {width: grid.width, height: grid.height})}</p>
-${renderChart(grid, symbolSet)}
-<h2>${t('legend')}</h2><div class="legend">${legend.join('')}</div>
-<h2>${t('abbreviations')}</h2><div class="abbreviations">${abbreviations.join('')}</div>
-<h2>${t('patterns:instructions')}</h2>${renderRows(grid, options)}
+<p>${summary}${details.join('')}</p>
+${parts.join('')}
+${abbreviations.length > 0 ? `<h2>${t('abbreviations')}</h2><div class="abbreviations">${abbreviations.join('')}</div>` : ''}
 </body>
 </html>`;
 }
@@ -70,38 +83,23 @@ export function getPdfFileName(name: string): string {
   return `${Array.from(safeName).slice(0, 60).join('') || 'Purlscope'}.pdf`;
 }
 
-function renderChart(grid: ChartGrid, symbolSet: ChartSymbolSet): string {
-  const cellSize = Math.min(MAX_CELL_SIZE, MAX_CELLS_WIDTH / grid.width, MAX_CELLS_HEIGHT / grid.height);
-  const {width, height, cellTransform, labels} = getNumberedLayout(grid, cellSize);
-  const numbers = labels.map(({number, x, y}) => `<text x="${x}" y="${y}">${number}</text>`);
-  return `<svg class="chart" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
-<g transform="${cellTransform}">${renderCells(grid, cellSize, symbolSet)}</g>
-<g font-size="10" text-anchor="middle">${numbers.join('')}</g></svg>`;
+function renderLegend(grid: DisplayGrid, {language, symbolSet}: PrintOptions): string {
+  const entries = listLegendEntries(grid, language).map(
+    ({sample, name, description}) =>
+      `<div>${renderLegendSample(sample, symbolSet)}<span><b>${escapeHtml(name)}</b>\n${description}</span></div>`,
+  );
+  return `<h2>${i18n.getFixedT(language, 'chart')('legend')}</h2><div class="legend">${entries.join('')}</div>`;
 }
 
-function renderCells(grid: ChartGrid, cellSize: number, symbolSet: ChartSymbolSet): string {
-  const paths = buildChartLayers(grid, getChartBounds(grid), {
-    symbolSet,
-    cellSize,
-    colors: CHART_COLORS.light,
-  }).map(
-    ({d, fill, stroke, strokeWidth}) =>
-      `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
-  );
-  return `<g stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</g>`;
-}
-
-function renderRows(grid: ChartGrid, {language, shouldGroupRepeats}: PrintOptions): string {
-  const t = i18n.getFixedT(language, 'chart');
-  const {castOnCount, errors} = validateChart(grid);
-  const rows = getRowInstructions(grid, language, {shouldGroupRepeats}).map(
-    ({rowIndex, label, text, stitchCount}) => {
-      const error = errors.find(candidate => candidate.rowIndex === rowIndex);
-      const errorLine = error ? `<div class="error">${formatChartError(error, language)}</div>` : '';
-      return `<tr><td><b>${label}</b>${text.slice(label.length)}${errorLine}</td><td>${t('stitchCount', {count: stitchCount})}</td></tr>`;
-    },
-  );
-  return `<table><tr><td colspan="2"><b>${t('castOn', {total: castOnCount})}</b></td></tr>${rows.join('')}</table>`;
+function renderInstruction(instruction: Instruction, language: Language): string {
+  if (instruction.kind !== 'row') {
+    return `<tr><td colspan="2" class="${instruction.kind}">${escapeHtml(instruction.text)}</td></tr>`;
+  }
+  const {label, text, stitchCount, problemText} = instruction;
+  const problem = problemText ? `<div class="error">${problemText}</div>` : '';
+  const count =
+    stitchCount === null ? '' : i18n.getFixedT(language, 'chart')('stitchCount', {count: stitchCount});
+  return `<tr><td><b>${label}</b>${escapeHtml(text.slice(label.length))}${problem}</td><td>${count}</td></tr>`;
 }
 
 function escapeHtml(text: string): string {

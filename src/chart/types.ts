@@ -1,3 +1,6 @@
+import type {KnitStitchId} from '@pattern/knit/registry';
+import type {Side} from '@pattern/model';
+
 /** Palette order: the five base cells, then the additional decreases. */
 export const STITCH_CODES = ['K', 'P', 'YO', 'K2TOG', 'NONE', 'SSK', 'P2TOG', 'SK2P', 'CDD'] as const;
 
@@ -11,6 +14,22 @@ export interface ChartSize {
 /** `cells` is row-major, with rowIndex 0 at the bottom and columnIndex 0 at the left. */
 export interface ChartGrid extends ChartSize {
   cells: readonly StitchCode[];
+}
+
+/**
+ * A stitch that has no StitchCode is charted under its id. SPAN continues the wide symbol to its left, and UNKNOWN
+ * is a stitch of a row that was not understood.
+ */
+export type CellCode = StitchCode | KnitStitchId | 'SPAN' | 'UNKNOWN';
+
+/** A chart that can be displayed, whether or not it can be edited. Every ChartGrid is one. */
+export interface DisplayGrid extends ChartSize {
+  cells: readonly CellCode[];
+  /** By default the rows alternate, starting on the right side. */
+  rowSides?: readonly Side[];
+  /** Parallel to `cells`. Absent when the chart has one yarn. */
+  yarnIndices?: ArrayLike<number>;
+  yarnNames?: readonly string[];
 }
 
 /** What the knitter does for one cell. It depends on the side from which the row is worked. */

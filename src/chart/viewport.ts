@@ -1,4 +1,5 @@
-import type {CellPosition, CellRectangle, ChartSize} from './types';
+import {getRowSide, getWorkedBounds} from './cellStitches';
+import type {CellPosition, CellRectangle, ChartSize, DisplayGrid} from './types';
 
 /** In dp. `x` and `y` locate the chart's top-left corner in the frame. */
 export interface Viewport {
@@ -62,6 +63,28 @@ export function zoomViewport(
 export function centerRow(viewport: Viewport, layout: ViewportLayout, rowIndex: number): Viewport {
   const y = layout.frame.height / 2 - (layout.chart.height - rowIndex - 0.5) * viewport.cellSize;
   return clampViewport({...viewport, y}, layout);
+}
+
+/** Brings a row's first stitch into view. Returns `viewport` itself if it already is, so nothing is redrawn. */
+export function revealRowStart(
+  viewport: Viewport,
+  layout: ViewportLayout,
+  grid: DisplayGrid,
+  rowIndex: number,
+): Viewport {
+  const {cellSize} = viewport;
+  const {columnIndex, width} = getWorkedBounds(grid, rowIndex);
+  const isRightSide = getRowSide(grid, rowIndex) === 'right';
+  const cellX = (isRightSide ? columnIndex + width - 1 : columnIndex) * cellSize;
+  const cellY = (grid.height - 1 - rowIndex) * cellSize;
+  const isVisible = (offset: number, frameLength: number): boolean =>
+    offset > -1 && offset + cellSize < frameLength + 1;
+  const startX = isRightSide ? layout.frame.width - cellSize - cellX : -cellX;
+  const x = isVisible(viewport.x + cellX, layout.frame.width) ? viewport.x : startX;
+  const y = isVisible(viewport.y + cellY, layout.frame.height)
+    ? viewport.y
+    : centerRow(viewport, layout, rowIndex).y;
+  return x === viewport.x && y === viewport.y ? viewport : clampViewport({x, y, cellSize}, layout);
 }
 
 /** The result lies outside the chart when the point does. */

@@ -13,7 +13,7 @@ import {ChartCanvas} from '@components/editor/ChartCanvas';
 import {EditorToolbar} from '@components/editor/EditorToolbar';
 import {SelectionCommands} from '@components/editor/SelectionCommands';
 import {StitchPalette} from '@components/editor/StitchPalette';
-import {useChartViewport} from '@components/editor/useChartViewport';
+import {useChartViewport} from '@components/chart/useChartViewport';
 import {ValidationBanner} from '@components/editor/ValidationBanner';
 import {MissingPattern} from '@components/patterns/MissingPattern';
 import {PatternMenu} from '@components/patterns/PatternMenu';

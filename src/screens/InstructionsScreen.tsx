@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent, ScrollView} from 'react-native';
+import {getChartModel} from '@chart/chartModel';
 import {AbbreviationList} from '@components/chart/AbbreviationList';
 import {GroupRepeatsSwitch} from '@components/chart/GroupRepeatsSwitch';
 import {InstructionList} from '@components/chart/InstructionList';
@@ -10,10 +11,10 @@ import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
-import {Section} from '@components/common/Section';
 import {MissingPattern} from '@components/patterns/MissingPattern';
 import {useInstructions} from '@hooks/chart/useInstructions';
 import {useSharePattern} from '@hooks/chart/useSharePattern';
+import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import type {RootScreenProps} from '@navigation/types';
 import type {Pattern} from '@storage/patternsCollection';
 import {useAppSelector} from '@store/hooks';
@@ -22,6 +23,7 @@ import {selectPatternById} from '@store/patternsSlice';
 export function InstructionsScreen({route, navigation}: RootScreenProps<'Instructions'>): ReactElement {
   const {patternId, rowIndex: currentRowIndex, projectId} = route.params;
   const pattern = useAppSelector(state => selectPatternById(state, patternId));
+  useKeepAwakeWhileFocused();
   if (!pattern) return <MissingPattern onBack={navigation.goBack} />;
   return (
     <Instructions
@@ -39,7 +41,7 @@ interface InstructionsProps {
 }
 
 function Instructions({pattern, currentRowIndex, onPressRow}: InstructionsProps): ReactElement {
-  const {t} = useTranslation(['patterns', 'chart']);
+  const {t} = useTranslation('patterns');
   const {grid, isValid, copyInstructions} = useInstructions(pattern);
   const sharePattern = useSharePattern();
   const scrollRef = useRef<ScrollView>(null);
@@ -75,9 +77,7 @@ function Instructions({pattern, currentRowIndex, onPressRow}: InstructionsProps)
           onPressRow={isValid ? onPressRow : undefined}
           onHighlightLayout={scrollToCurrentRow}
         />
-        <Section title={t('chart:abbreviations')}>
-          <AbbreviationList grid={grid} />
-        </Section>
+        <AbbreviationList model={getChartModel(grid)} />
       </ScrollContent>
     </Screen>
   );

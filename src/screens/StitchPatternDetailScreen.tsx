@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getChartModel} from '@chart/chartModel';
 import {AbbreviationList} from '@components/chart/AbbreviationList';
 import {GroupRepeatsSwitch} from '@components/chart/GroupRepeatsSwitch';
 import {InstructionList} from '@components/chart/InstructionList';
@@ -15,6 +16,7 @@ import {Section} from '@components/common/Section';
 import {YarnIcon} from '@components/common/YarnIcon';
 import {StitchPatternChart} from '@components/learn/StitchPatternChart';
 import {StitchPatternSummary} from '@components/learn/StitchPatternSummary';
+import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import {useStitchPatternDetail} from '@hooks/useStitchPatternDetail';
 import {getUkSubtitle} from '@lessons/ukTerms';
 import type {RootScreenProps} from '@navigation/types';
@@ -22,9 +24,10 @@ import {useTheme} from '@providers/ThemeProvider';
 
 export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatternDetail'>): ReactElement {
   const {lessonId} = route.params;
-  const {t} = useTranslation(['learn', 'chart', 'common']);
+  const {t} = useTranslation(['learn', 'common']);
   const {language} = useTheme();
   const {title, grid, ...actions} = useStitchPatternDetail(lessonId);
+  useKeepAwakeWhileFocused();
 
   return (
     <Screen
@@ -50,9 +53,7 @@ export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatter
           <GroupRepeatsSwitch />
           <InstructionList grid={grid} onPressRow={actions.watchPattern} />
         </Section>
-        <Section title={t('chart:abbreviations')}>
-          <AbbreviationList grid={grid} />
-        </Section>
+        <AbbreviationList model={getChartModel(grid)} />
       </ScrollContent>
     </Screen>
   );

@@ -3,8 +3,9 @@ import type {ColorScheme} from '@constants/appearance';
 const LIGHT_COLORS = {
   knit: '#ffffff',
   purl: '#e8dff8',
-  yarnOver: '#fcebb0',
+  increase: '#fcebb0',
   decrease: '#d0e2fb',
+  cable: '#dcefdc',
   noStitch: '#b4b7bd',
   symbol: '#1d2230',
   minorLine: '#cfd1d6',
@@ -19,8 +20,9 @@ export const CHART_COLORS: Record<ColorScheme, ChartColors> = {
   dark: {
     knit: '#24262b',
     purl: '#3b3450',
-    yarnOver: '#54471f',
+    increase: '#54471f',
     decrease: '#27405f',
+    cable: '#28432f',
     noStitch: '#5d6068',
     symbol: '#f4f4f5',
     minorLine: '#454850',

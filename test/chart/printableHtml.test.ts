@@ -1,8 +1,12 @@
+import {getChartModel} from '@chart/chartModel';
 import {parseChartText} from '@chart/chartText';
 import {buildPrintableHtml, getPdfFileName} from '@chart/printableHtml';
 
-const buildHtml = (name, text = '.... ./o.', language = 'en') =>
-  buildPrintableHtml(name, parseChartText(text), {language, symbolSet: 'cyc'});
+function buildHtml(name, text = '.... ./o.', language = 'en') {
+  const grid = parseChartText(text);
+  return buildPrintableHtml({name, model: getChartModel(grid), grids: [grid]}, {language, symbolSet: 'cyc'});
+}
+
 const stripTags = html => html.replace(/<[^>]+>/g, '');
 
 test.each([

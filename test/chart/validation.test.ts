@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {parseChartText} from '@chart/chartText';
-import {formatChartError} from '@chart/descriptions';
+import {formatChartError} from '@chart/problemText';
 import {validateChart} from '@chart/validation';
 import {getValidChartArbitrary} from '../support/randomCharts';
 

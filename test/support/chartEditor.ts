@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getChartTextSize} from '@chart/chartText';
-import {FRAME_INSETS} from '@components/editor/useChartViewport';
+import {FRAME_INSETS} from '@components/chart/useChartViewport';
 import {selectPatterns} from '@store/patternsSlice';
 import {advanceTime, press, renderApp} from './renderApp';
 

@@ -3,14 +3,14 @@ import {Path} from 'react-native-svg';
 import {shallowEqual} from 'react-redux';
 import {areChartsEqual} from '@chart/editing';
 import {buildChartLayers} from '@chart/paths';
-import type {CellRectangle, ChartGrid} from '@chart/types';
+import type {CellRectangle, DisplayGrid} from '@chart/types';
 import {useTheme} from '@providers/ThemeProvider';
 import {useAppSelector} from '@store/hooks';
 import {selectChartSymbols} from '@store/settingsSlice';
 import {CHART_COLORS} from '@styles/chartColors';
 
 interface ChartCellsProps extends CellRectangle {
-  grid: ChartGrid;
+  grid: DisplayGrid;
   /** The displayed size in dp, which sets the line widths. */
   cellSize: number;
 }

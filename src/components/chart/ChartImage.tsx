@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import Svg from 'react-native-svg';
 import {formatViewBox, getPathBox} from '@chart/paths';
-import type {CellRectangle, ChartGrid} from '@chart/types';
+import type {CellRectangle, DisplayGrid} from '@chart/types';
 import {ChartCells} from './ChartCells';
 
 interface ChartImageProps {
-  grid: ChartGrid;
+  grid: DisplayGrid;
   region: CellRectangle;
   /** In dp. */
   cellSize: number;

@@ -5,8 +5,8 @@ import Svg, {G, Rect, Text} from 'react-native-svg';
 import {getChartBounds} from '@chart/editing';
 import {getNumberedLayout, ROW_NUMBER_MARGIN} from '@chart/numbering';
 import {getPathBox} from '@chart/paths';
-import {CELL_UNITS} from '@chart/symbols';
-import type {CellRectangle, ChartGrid} from '@chart/types';
+import {CELL_UNITS} from '@pattern/knit/definition';
+import type {CellRectangle, DisplayGrid} from '@chart/types';
 import {useTheme} from '@providers/ThemeProvider';
 import {getFontFamily} from '@styles/fonts';
 import {ChartCells} from './ChartCells';
@@ -15,7 +15,7 @@ const MAX_CELL_SIZE = 30;
 const MIN_WIDTH = 200;
 
 /** A whole chart with its row and stitch numbers, scaled to the available width. `repeat` is outlined. */
-export function ChartView({grid, repeat}: {grid: ChartGrid; repeat?: CellRectangle}): ReactElement {
+export function ChartView({grid, repeat}: {grid: DisplayGrid; repeat?: CellRectangle}): ReactElement {
   const {t} = useTranslation('chart');
   const {colors, language} = useTheme();
   const [availableWidth, setAvailableWidth] = useState(MIN_WIDTH);

@@ -1,38 +1,30 @@
-import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View, type ViewProps} from 'react-native';
 import type {RowInstruction} from '@chart/instructions';
 import {preventBreaksInTerms} from '@chart/lineBreaks';
-import {isRightSideRow} from '@chart/operations';
 import {AppText} from '@components/common/AppText';
 import {useHasLargeText} from '@components/common/useHasLargeText';
-import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
+import {PlayBadge} from './PlayBadge';
 
-interface InstructionRowProps extends Pick<ViewProps, 'onLayout'> {
+export interface InstructionRowProps extends Pick<ViewProps, 'onLayout'> {
   row: RowInstruction;
-  error?: string;
   isHighlighted: boolean;
   onPress?: () => void;
 }
 
-export function InstructionRow({
-  row,
-  error,
-  isHighlighted,
-  onPress,
-  onLayout,
-}: InstructionRowProps): ReactElement {
+export function InstructionRow({row, isHighlighted, onPress, onLayout}: InstructionRowProps): ReactElement {
   const {t} = useTranslation('chart');
-  const {colors} = useTheme();
+  const {label, text, isUserText, problemText} = row;
+  const stitchText = text.slice(label.length);
   const hasLargeText = useHasLargeText();
   const className = mergeClasses(
     'min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-surface px-4 py-3',
     isHighlighted && 'border-primary bg-tint50',
-    error && 'border-error',
+    problemText && 'border-error',
   );
-  const stitchCount = (
+  const stitchCount = row.stitchCount !== null && (
     <AppText variant="caption" color="muted" isTabular>
       {t('stitchCount', {count: row.stitchCount})}
     </AppText>
@@ -40,15 +32,15 @@ export function InstructionRow({
   const content = (
     <>
       <View className="flex-1 gap-1">
-        <AppText aria-label={row.text}>
-          <AppText weight="bold" color={isRightSideRow(row.rowIndex) ? 'foreground' : 'muted'}>
-            {row.label}
+        <AppText aria-label={text} isUserText={isUserText}>
+          <AppText weight="bold" isUserText={isUserText} color={row.isWrongSide ? 'muted' : 'foreground'}>
+            {label}
           </AppText>
-          {preventBreaksInTerms(row.text.slice(row.label.length))}
+          {isUserText ? stitchText : preventBreaksInTerms(stitchText)}
         </AppText>
-        {error ? (
+        {problemText ? (
           <AppText variant="label" weight="semibold" color="error">
-            {error}
+            {problemText}
           </AppText>
         ) : null}
         {hasLargeText && stitchCount}
@@ -72,9 +64,7 @@ export function InstructionRow({
       onLayout={onLayout}
       onPress={onPress}>
       {content}
-      <View className="h-7 w-7 items-center justify-center rounded-full bg-tint100">
-        <Play size={12} color={colors.accent} fill={colors.accent} />
-      </View>
+      <PlayBadge />
     </Pressable>
   );
 }

@@ -3,17 +3,14 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Redo from 'lucide-react-native/icons/redo-2';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Undo from 'lucide-react-native/icons/undo-2';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {memo, type Dispatch, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {EditorAction, EditorTool} from '@chart/editorState';
-import {getMinCellSize, MAX_CELL_SIZE} from '@chart/viewport';
+import {ZoomButtons} from '@components/chart/ZoomButtons';
 import {IconButton} from '@components/common/IconButton';
-import type {ChartViewport} from './useChartViewport';
+import type {ChartViewport} from '@components/chart/useChartViewport';
 
-const ZOOM_FACTOR = 1.6;
 const TOOLS = [
   ['paint', Paintbrush],
   ['select', SquareDashed],
@@ -32,7 +29,7 @@ export const EditorToolbar = memo(function EditorToolbar({
   selectedTool,
   canUndo,
   canRedo,
-  chartViewport: {viewport, layout, zoomBy},
+  chartViewport,
   dispatch,
 }: EditorToolbarProps): ReactElement {
   const {t} = useTranslation(['editor', 'common']);
@@ -53,20 +50,7 @@ export const EditorToolbar = memo(function EditorToolbar({
           />
         ))}
       </View>
-      <View className="flex-row">
-        <IconButton
-          icon={ZoomOut}
-          label={t('zoomOut')}
-          disabled={viewport.cellSize <= getMinCellSize(layout)}
-          onPress={() => zoomBy(1 / ZOOM_FACTOR)}
-        />
-        <IconButton
-          icon={ZoomIn}
-          label={t('zoomIn')}
-          disabled={viewport.cellSize >= MAX_CELL_SIZE}
-          onPress={() => zoomBy(ZOOM_FACTOR)}
-        />
-      </View>
+      <ZoomButtons chartViewport={chartViewport} />
       <View className="flex-row">
         <IconButton
           icon={Undo}

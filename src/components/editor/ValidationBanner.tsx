@@ -4,7 +4,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, useWindowDimensions, View} from 'react-native';
-import {formatChartError} from '@chart/descriptions';
+import {formatChartError} from '@chart/problemText';
 import type {ChartValidation} from '@chart/validation';
 import {AppText} from '@components/common/AppText';
 import {Chip} from '@components/common/Chip';

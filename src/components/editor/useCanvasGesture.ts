@@ -1,59 +1,22 @@
-import {useMemo, useState, type Dispatch} from 'react';
+import {useMemo, type Dispatch} from 'react';
 import {Gesture, State, type ComposedGesture, type PanGesture} from 'react-native-gesture-handler';
-import {scheduleOnRN} from 'react-native-worklets';
 import type {EditorAction} from '@chart/editorState';
-import {
-  clampViewport,
-  getCellAtPoint,
-  getRulerPosition,
-  zoomViewport,
-  type Viewport,
-  type ViewportLayout,
-} from '@chart/viewport';
-import {FRAME_INSETS, type ChartViewport} from './useChartViewport';
+import {getCellAtPoint, getRulerPosition, type Viewport, type ViewportLayout} from '@chart/viewport';
+import {FRAME_INSETS, type ChartViewport} from '@components/chart/useChartViewport';
+import {useViewportGesture} from '@components/chart/useViewportGesture';
 
 /** One finger draws a stroke, or pans with the move tool; two fingers pan and zoom. */
 export function useCanvasGesture(
-  {layout, viewport, liveViewport, commitViewport}: ChartViewport,
+  chartViewport: ChartViewport,
   isMoveTool: boolean,
   dispatch: Dispatch<EditorAction>,
 ): {gesture: ComposedGesture; isMoving: boolean} {
-  const [isMoving, setIsMoving] = useState(false);
-
-  const gesture = useMemo(() => {
-    const startMoving = (): void => {
-      'worklet';
-      scheduleOnRN(setIsMoving, true);
-    };
-    const stopMoving = (): void => {
-      'worklet';
-      scheduleOnRN(commitViewport, liveViewport.get());
-      scheduleOnRN(setIsMoving, false);
-    };
-    const pan = Gesture.Pan()
-      .minPointers(isMoveTool ? 1 : 2)
-      .averageTouches(true)
-      .onStart(startMoving)
-      .onChange(({changeX, changeY}) => {
-        const {x, y, cellSize} = liveViewport.get();
-        liveViewport.set(clampViewport({x: x + changeX, y: y + changeY, cellSize}, layout));
-      })
-      .onEnd(stopMoving);
-    const pinch = Gesture.Pinch()
-      .onStart(startMoving)
-      .onChange(({scaleChange, focalX, focalY}) => {
-        const focus = {x: focalX - FRAME_INSETS.left, y: focalY - FRAME_INSETS.top};
-        liveViewport.set(zoomViewport(liveViewport.get(), layout, scaleChange, focus));
-      })
-      .onEnd(stopMoving);
-    return Gesture.Simultaneous(
-      createStrokeGesture(viewport, layout, dispatch).enabled(!isMoveTool),
-      pan,
-      pinch,
-    );
-  }, [commitViewport, dispatch, isMoveTool, layout, liveViewport, viewport]);
-
-  return {gesture, isMoving};
+  const {layout, viewport} = chartViewport;
+  const strokeGesture = useMemo(
+    () => createStrokeGesture(viewport, layout, dispatch).enabled(!isMoveTool),
+    [dispatch, isMoveTool, layout, viewport],
+  );
+  return useViewportGesture(chartViewport, isMoveTool ? 1 : 2, strokeGesture);
 }
 
 function createStrokeGesture(

@@ -3,7 +3,6 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {validateChart} from '@chart/validation';
-import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {ListCard} from '@components/common/ListCard';
@@ -12,6 +11,7 @@ import {formatTimeOrDate} from '@i18n/formatDate';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Pattern} from '@storage/patternsCollection';
 import {getPatternGrid} from '@store/patternsSlice';
+import {PatternThumbnail} from './PatternThumbnail';
 
 interface PatternCardProps {
   pattern: Pattern;
@@ -31,7 +31,7 @@ export function PatternCard({pattern, onOpen, onOpenMenu, onDelete}: PatternCard
         testID="pattern-card"
         title={pattern.name}
         caption={t('chart:size', {width: grid.width, height: grid.height})}
-        leading={<ChartThumbnail grid={grid} size={68} />}
+        leading={<PatternThumbnail pattern={pattern} size={76} />}
         trailing={
           <IconButton
             icon={EllipsisVertical}

@@ -5,7 +5,8 @@ import {useToast} from '@components/common/ToastProvider';
 import {useServices} from '@providers/ServicesProvider';
 import type {Pattern} from '@storage/patternsCollection';
 import {useAppStore} from '@store/hooks';
-import {getPatternGrid} from '@store/patternsSlice';
+import {getDisplayGrid} from '@store/patternGrids';
+import {getPatternModel} from '@store/patternsSlice';
 import {selectChartSymbols} from '@store/settingsSlice';
 
 export function useSharePattern(): (pattern: Pattern) => Promise<void> {
@@ -22,9 +23,11 @@ export function useSharePattern(): (pattern: Pattern) => Promise<void> {
     const {language, groupRepeats: shouldGroupRepeats} = state.settings;
     const options = {language, shouldGroupRepeats, symbolSet: selectChartSymbols(state)};
     try {
+      const model = getPatternModel(pattern);
+      const grids = model.parts.map((_, partIndex) => getDisplayGrid(pattern, partIndex));
       await fileSharing.sharePdfFile(
         getPdfFileName(pattern.name),
-        buildPrintableHtml(pattern.name, getPatternGrid(pattern), options),
+        buildPrintableHtml({name: pattern.name, model, grids}, options),
       );
     } catch {
       showToast(t('shareFailed'), 'error');

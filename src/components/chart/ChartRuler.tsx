@@ -1,8 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
-import {listLabelledRowIndices, listLabelledStitchNumbers} from '@chart/numbering';
-import type {ChartSize} from '@chart/types';
+import {getCentredRegion} from '@chart/editing';
+import {listLabelledRowIndices, listLabelledStitchNumbers, type NumberedChart} from '@chart/numbering';
+import type {CellRectangle} from '@chart/types';
 import type {ChartError} from '@chart/validation';
 import type {Viewport} from '@chart/viewport';
 import {AppText} from '@components/common/AppText';
@@ -13,33 +14,40 @@ const LABEL_HEIGHT = FRAME_INSETS.bottom;
 
 type Edge = 'left' | 'right' | 'bottom';
 
-interface ChartRulerProps {
-  chart: ChartSize;
+export interface ChartRulerProps extends NumberedChart {
+  visibleRegion: CellRectangle;
   cellSize: number;
   liveViewport: SharedValue<Viewport>;
-  errors: ChartError[];
+  errors?: ChartError[];
 }
 
 /** Row and stitch numbers. They follow the chart's edges, and stay at the frame's edges when it overflows. */
 export const ChartRuler = memo(function ChartRuler({
-  chart,
+  visibleRegion: {rowIndex, columnIndex, width, height},
   cellSize,
   liveViewport,
   errors,
+  ...chart
 }: ChartRulerProps): ReactElement {
+  // Each label is an animated view, so only those within half a frame of the visible cells exist.
+  const center = {
+    rowIndex: rowIndex + Math.floor(height / 2),
+    columnIndex: columnIndex + Math.floor(width / 2),
+  };
+  const region = getCentredRegion(chart, center, {width: 2 * width, height: 2 * height});
   return (
     <>
       <View
         className="absolute left-0 right-0 top-0 overflow-hidden"
         style={{bottom: FRAME_INSETS.bottom - 4}}>
         {(['left', 'right'] as const).flatMap(edge =>
-          listLabelledRowIndices(chart.height, cellSize, edge).map(rowIndex => (
+          listLabelledRowIndices(chart, region, cellSize, edge).map(rowIndex => (
             <RulerLabel
               key={rowIndex}
               edge={edge}
               number={rowIndex + 1}
               cellCount={chart.height}
-              isInvalid={errors.some(error => error.rowIndex === rowIndex)}
+              isInvalid={errors?.some(error => error.rowIndex === rowIndex)}
               liveViewport={liveViewport}
             />
           )),
@@ -48,7 +56,7 @@ export const ChartRuler = memo(function ChartRuler({
       <View
         className="absolute bottom-0 top-0 overflow-hidden"
         style={{left: LABEL_WIDTH / 2, right: LABEL_WIDTH / 2}}>
-        {listLabelledStitchNumbers(chart.width, cellSize).map(number => (
+        {listLabelledStitchNumbers(chart, region, cellSize).map(number => (
           <RulerLabel
             key={number}
             edge="bottom"
@@ -102,7 +110,7 @@ const RulerLabel = memo(function RulerLabel({
         color={isInvalid ? 'error' : 'muted'}
         isTabular
         allowFontScaling={false}
-        className="text-center text-[11px]">
+        className={number < 1000 ? 'text-center text-[11px]' : 'text-center text-[9px]'}>
         {number}
       </AppText>
     </Animated.View>

@@ -22,10 +22,14 @@ export interface ChartViewport {
   revealRow: (rowIndex: number) => void;
 }
 
-export function useChartViewport({width, height}: ChartSize): ChartViewport {
+/** Starts at the first stitch. An `initialCellSize` of 0 clamps to the size at which the whole chart fits. */
+export function useChartViewport({width, height}: ChartSize, initialCellSize = 0): ChartViewport {
   const [frame, setFrame] = useState<ViewportLayout['frame'] | null>(null);
-  // A cell size of 0 clamps to the size at which the whole chart fits.
-  const [requestedViewport, commitViewport] = useState<Viewport>({x: 0, y: 0, cellSize: 0});
+  const [requestedViewport, commitViewport] = useState<Viewport>({
+    x: -Infinity,
+    y: -Infinity,
+    cellSize: initialCellSize,
+  });
   const layout = useMemo(
     () => ({frame: frame ?? {width: MIN_FRAME_SIZE, height: MIN_FRAME_SIZE}, chart: {width, height}}),
     [frame, width, height],

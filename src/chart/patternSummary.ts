@@ -1,0 +1,63 @@
+import type {Language} from '@constants/languages';
+import {i18n} from '@i18n/i18n';
+import type {Part, PatternModel} from '@pattern/model';
+import {getPartRows, hasOpenRepeat} from './part/partRows';
+
+const DETAIL_KEYS = ['size', 'yarn', 'tool', 'gauge'] as const;
+
+/** False when every row is only followed as text, so that the part's craft is a guess. */
+export function hasUnderstoodRows(part: Part): boolean {
+  return part.sections.some(section => section.rows.some(row => row.terms));
+}
+
+/** Returns "Crochet · 3 parts" or "Knitting · In the round". It works no row. */
+export function formatPatternSummary({parts}: PatternModel, language: Language): string {
+  const t = i18n.getFixedT(language, 'patterns');
+  const part = parts.find(hasUnderstoodRows);
+  if (!part) return t('textOnly');
+  const structure =
+    parts.length > 1 ? t('partCount', {count: parts.length}) : formatConstruction(part, language);
+  return `${t(`crafts.${part.craft}`)} · ${structure}`;
+}
+
+/** Returns "Ear × 2", or "Part 3" for a part without a name. */
+export function formatPartName({name, copyCount}: Part, partIndex: number, language: Language): string {
+  const partName = name ?? i18n.getFixedT(language, 'patterns')('partNumber', {number: partIndex + 1});
+  return copyCount > 1 ? `${partName} × ${copyCount}` : partName;
+}
+
+/** Returns short facts such as "60 rounds", "Up to 96 sts" and "Make 2". */
+export function listPartFacts(part: Part, language: Language): string[] {
+  const t = i18n.getFixedT(language, ['patterns', 'chart']);
+  const rows = getPartRows(part);
+  if (!hasUnderstoodRows(part)) return [t('facts.lineCount', {count: rows.length})];
+  const stitchCounts = rows.flatMap(row => row.stitchCount ?? []);
+  const maxCount = Math.max(0, ...stitchCounts);
+  const width = t('chart:stitchCount', {count: maxCount});
+  const rowCountKey = rows.every(row => row.isCircular) ? 'facts.roundCount' : 'facts.rowCount';
+  return [
+    hasOpenRepeat(part) ? t('facts.openLength') : t(rowCountKey, {count: rows.length}),
+    ...(maxCount > 0
+      ? [stitchCounts.every(count => count === maxCount) ? width : t('facts.upTo', {width})]
+      : []),
+    ...(part.copyCount > 1 ? [t('facts.copyCount', {total: part.copyCount})] : []),
+  ];
+}
+
+export function listDetails(
+  {details, parts}: PatternModel,
+  language: Language,
+): {label: string; value: string}[] {
+  const t = i18n.getFixedT(language, 'patterns');
+  return DETAIL_KEYS.flatMap(key => {
+    const value = details[key];
+    return value ? {label: t(`details.${key === 'tool' ? parts[0].craft : key}`), value} : [];
+  });
+}
+
+function formatConstruction({sections}: Part, language: Language): string {
+  return i18n.getFixedT(
+    language,
+    'patterns',
+  )(sections.some(section => section.isCircular) ? 'circular' : 'flat');
+}

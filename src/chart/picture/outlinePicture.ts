@@ -1,0 +1,88 @@
+import type {WorkedRow} from '@pattern/workedRows';
+import {listYarnColors} from '@styles/yarnColors';
+import {PICTURE_UNITS, type PictureColors, type PictureLayer} from './picture';
+
+/** Each band is two native views. */
+const MAX_BAND_COUNT = 14;
+/** Rounds whose height is less than this fraction of their radius are shown from above. */
+const MAX_DISC_SLOPE = 0.6;
+const MIN_SIDE_RATIO = 0.4;
+
+/** In stitch widths. */
+interface Band {
+  halfWidth: number;
+  /** The height of the row's top above the foundation. */
+  top: number;
+  color: string;
+}
+
+/** Draws a piece from its stitch counts alone: rows as a flat shape, rounds as a disc or a solid's profile. */
+export function buildOutlinePicture(
+  rows: WorkedRow[],
+  yarnNames: string[],
+  colors: PictureColors,
+): PictureLayer[] {
+  const yarnColors = yarnNames.length > 0 ? listYarnColors(yarnNames) : [];
+  const bands: Band[] = [];
+  for (const {stitchCount, isCircular, row} of rows) {
+    if (!stitchCount) continue;
+    const previous = bands.at(-1);
+    const halfWidth = stitchCount / (isCircular ? 2 * Math.PI : 2);
+    // A round is one stitch long. What its change of radius leaves of that is height.
+    const radiusChange = isCircular ? halfWidth - (previous?.halfWidth ?? 0) : 0;
+    const top = (previous?.top ?? 0) + Math.sqrt(Math.max(1 - radiusChange ** 2, 0));
+    bands.push({halfWidth, top, color: yarnColors[row.yarnIndex] ?? colors.yarn});
+  }
+  const radius = Math.max(...bands.map(band => band.halfWidth));
+  const isDisc = rows[0].isCircular && bands.at(-1)!.top < MAX_DISC_SLOPE * radius;
+  return isDisc ? drawDisc(bands, colors) : drawProfile(bands, radius, colors);
+}
+
+function drawDisc(bands: Band[], colors: PictureColors): PictureLayer[] {
+  const ringCount = Math.min(bands.length, MAX_BAND_COUNT / 2);
+  const center = PICTURE_UNITS / 2;
+  const thickness = center / (ringCount + 0.2);
+  return Array.from({length: ringCount}, (_, index) => {
+    const radius = (index + 0.7) * thickness;
+    const arc = `a${radius} ${radius} 0 0 1`;
+    const d = `M${center - radius} ${center}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+    const {color} = bands[Math.floor((index * bands.length) / ringCount)];
+    return drawStitches({d, stroke: color}, 2 * Math.PI * radius, thickness, colors);
+  }).flat();
+}
+
+function drawProfile(bands: Band[], radius: number, colors: PictureColors): PictureLayer[] {
+  const totalHeight = bands.at(-1)!.top;
+  const longSide = Math.max(2 * radius, totalHeight);
+  const width = PICTURE_UNITS * Math.max((2 * radius) / longSide, MIN_SIDE_RATIO);
+  const height = PICTURE_UNITS * Math.max(totalHeight / longSide, MIN_SIDE_RATIO);
+  const bandCount = Math.min(Math.ceil(totalHeight), Math.round((MAX_BAND_COUNT * height) / PICTURE_UNITS));
+  const thickness = height / bandCount;
+  return Array.from({length: bandCount}, (_, index) => {
+    const {halfWidth, color} = bands.find(band => band.top >= ((index + 0.5) / bandCount) * totalHeight)!;
+    const length = Math.max((width * halfWidth) / radius - thickness, 0.1);
+    const y = (PICTURE_UNITS + height) / 2 - (index + 0.5) * thickness;
+    const d = `M${(PICTURE_UNITS - length) / 2} ${y}h${length + 0.1}`;
+    return drawStitches({d, stroke: color}, length, thickness, colors);
+  }).flat();
+}
+
+/** A band along a path of `length`, with evenly spaced dots for its stitches. */
+function drawStitches(
+  band: PictureLayer,
+  length: number,
+  thickness: number,
+  colors: PictureColors,
+): PictureLayer[] {
+  const pitch = length / Math.max(Math.round(length / thickness), 1);
+  return [
+    {...band, strokeWidth: 0.92 * thickness},
+    {
+      d: band.d,
+      stroke: colors.accent,
+      strokeWidth: 0.36 * thickness,
+      strokeDasharray: [0.001, pitch],
+      opacity: 0.35,
+    },
+  ];
+}

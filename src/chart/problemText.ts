@@ -1,0 +1,67 @@
+import type {Language} from '@constants/languages';
+import {i18n} from '@i18n/i18n';
+import type {RowProblem} from '@pattern/interpreter';
+import {
+  MAX_PART_ROW_COUNT,
+  MAX_PART_STITCH_COUNT,
+  MAX_ROW_STITCH_COUNT,
+  MAX_TEXT_LENGTH,
+  MAX_YARN_COUNT,
+} from '@pattern/limits';
+import type {PartLimit} from '@pattern/partLimits';
+import type {Problem} from '@pattern/written/reading';
+import type {ChartError} from './validation';
+
+const LIMITS = {
+  rowStitchCount: MAX_ROW_STITCH_COUNT,
+  rowCount: MAX_PART_ROW_COUNT,
+  stitchCount: MAX_PART_STITCH_COUNT,
+  textLength: MAX_TEXT_LENGTH,
+  yarnCount: MAX_YARN_COUNT,
+} satisfies Record<PartLimit, number> & Record<string, number>;
+
+/** Names the row, for a message that stands apart from it. */
+export function formatChartError(error: ChartError, language: Language): string {
+  const t = i18n.getFixedT(language, 'chart');
+  const row = error.rowIndex + 1;
+  if (error.kind === 'emptyRow') return t('emptyRow', {row});
+  if (error.kind !== 'countMismatch') return formatRowProblem(error, language);
+  return t('countMismatch', {row, count: error.consumedCount, available: error.availableCount});
+}
+
+/** For a message that stands beside its row. */
+export function formatRowProblem(problem: RowProblem, language: Language): string {
+  const t = i18n.getFixedT(language, 'chart');
+  switch (problem.kind) {
+    case 'countMismatch':
+      return t('problems.countMismatch', {count: problem.consumedCount, available: problem.availableCount});
+    case 'printedCountMismatch':
+      return t('problems.printedCountMismatch', {printed: problem.printedCount, actual: problem.stitchCount});
+    case 'tooManyStitches':
+      return formatExceededLimit('rowStitchCount', language);
+    case 'emptyRow':
+    case 'missingMarker':
+      return t(`problems.${problem.kind}`);
+    default:
+      return t('problems.misfit');
+  }
+}
+
+export function formatReadingProblem(problem: Problem, language: Language): string {
+  switch (problem.kind) {
+    case 'notUnderstood':
+      return i18n.getFixedT(language, 'chart')('problems.notUnderstood');
+    case 'partTooLarge':
+      return formatExceededLimit(problem.limit, language);
+    case 'textTooLong':
+      return formatExceededLimit('textLength', language);
+    case 'tooManyYarns':
+      return formatExceededLimit('yarnCount', language);
+    default:
+      return formatRowProblem(problem, language);
+  }
+}
+
+export function formatExceededLimit(limit: keyof typeof LIMITS, language: Language): string {
+  return i18n.getFixedT(language, 'chart')(`limits.${limit}`, {max: LIMITS[limit].toLocaleString(language)});
+}

@@ -1,0 +1,56 @@
+import {CHART_COLORS} from './chartColors';
+
+const COLORS_BY_WORD: Record<string, string> = {
+  white: '#f7f5f0',
+  cream: '#f1e6cf',
+  ivory: '#f4eedc',
+  beige: '#d9c5a3',
+  tan: '#c49a6c',
+  brown: '#7a5238',
+  black: '#26262b',
+  charcoal: '#45484f',
+  grey: '#a3a6ac',
+  gray: '#a3a6ac',
+  red: '#bf332f',
+  burgundy: '#7b2438',
+  rust: '#a84e28',
+  pink: '#f0a3b8',
+  orange: '#ee8c3a',
+  yellow: '#f3cf4e',
+  gold: '#d9a62e',
+  mustard: '#d1a12c',
+  green: '#42784a',
+  mint: '#a9dcc3',
+  teal: '#20767a',
+  blue: '#3c68b0',
+  navy: '#233560',
+  purple: '#7650a8',
+  lilac: '#c3addf',
+};
+
+const COLOR_WORD = new RegExp(`\\b(?:${Object.keys(COLORS_BY_WORD).join('|')})\\b`);
+
+/** Neighbors differ in lightness as well as in hue. */
+const DEFAULT_COLORS = ['cream', 'blue', 'orange', 'burgundy', 'mint', 'charcoal', 'pink', 'green'].map(
+  word => COLORS_BY_WORD[word],
+);
+
+/** The luma, from 0 to 255, above which dark symbols have the higher contrast. */
+const MIN_LIGHT_LUMA = 128;
+
+/** Returns eight distinct colors, by yarnIndex. A yarn whose name holds an English color word gets that color. */
+export function listYarnColors(yarnNames: readonly string[] = []): string[] {
+  const namedColors = yarnNames.map(name => COLORS_BY_WORD[COLOR_WORD.exec(name.toLowerCase())?.[0] ?? '']);
+  const unusedColors = DEFAULT_COLORS.filter(color => !namedColors.includes(color));
+  return DEFAULT_COLORS.map((_, yarnIndex) => {
+    const namedColor = namedColors[yarnIndex];
+    return namedColor && namedColors.indexOf(namedColor) === yarnIndex ? namedColor : unusedColors.shift()!;
+  });
+}
+
+/** Returns the symbol color that is readable on `yarnColor`, which is #rrggbb. */
+export function getSymbolColor(yarnColor: string): string {
+  const rgb = parseInt(yarnColor.slice(1), 16);
+  const luma = 0.299 * (rgb >> 16) + 0.587 * ((rgb >> 8) & 0xff) + 0.114 * (rgb & 0xff);
+  return CHART_COLORS[luma > MIN_LIGHT_LUMA ? 'light' : 'dark'].symbol;
+}
