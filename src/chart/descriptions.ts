@@ -10,8 +10,6 @@ import {CELL_STYLES} from './cellStyles';
 import {getPartRows} from './part/partRows';
 import {STITCH_CODES, type CellCode, type DisplayGrid} from './types';
 
-export {formatChartError} from './problemText';
-
 export interface LegendEntry {
   /** One symbol or one yarn's color, as a chart of one row. */
   sample: DisplayGrid;

@@ -1,4 +1,4 @@
-import {formatChartError} from '@chart/descriptions';
+import {formatChartError} from '@chart/problemText';
 import {getRowInstructions, type RowInstruction} from '@chart/instructions';
 import type {ChartGrid} from '@chart/types';
 import {validateChart} from '@chart/validation';

@@ -24,7 +24,7 @@ export function getPartGrid({parts, yarnNames}: PatternModel, partIndex: number)
 /** Returns null for crochet, for rows without any known stitch, and beyond a part's limits. */
 export function buildPartGrid(part: Part, rows: WorkedRow[], yarnNames: string[]): DisplayGrid | null {
   if (part.craft !== 'knit' || !rows.some(row => row.stitches) || findExceededLimit(rows)) return null;
-  const layout = new WaleLayout(part.foundation?.stitchCount ?? 0);
+  const layout = new WaleLayout();
   const columnsByRow = rows.map(row =>
     layout.addRow(row, row.stitches?.operations.map(({stitchId}) => stitchId as KnitStitchId) ?? null),
   );
