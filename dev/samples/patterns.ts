@@ -1,12 +1,12 @@
 import {formatChartText, parseChartText} from '@chart/chartText';
 import {createChart, getChartBounds, pasteCells, tileRectangle} from '@chart/editing';
 import type {ChartSize} from '@chart/types';
-import type {Pattern} from '@storage/patternsCollection';
+import type {DrawnPattern} from '@storage/patternsCollection';
 
 const HORSESHOE_REPEAT =
   '.......... ....o<o... .......... ...o.<.o.. .......... ..o..<..o. .......... .o...<...o';
 
-function createPattern(index: number, name: string, repeatText: string, size?: ChartSize): Pattern {
+function createPattern(index: number, name: string, repeatText: string, size?: ChartSize): DrawnPattern {
   const repeat = parseChartText(repeatText);
   const grid = pasteCells(createChart(size ?? repeat), repeat, getChartBounds(repeat));
   const updatedAt = new Date(Date.UTC(2026, 11, 28 - index, 12)).toISOString();

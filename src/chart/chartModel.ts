@@ -1,5 +1,6 @@
 import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
 import type {PatternModel, Row} from '@pattern/model';
+import {createSinglePartModel} from '@pattern/singlePartModel';
 import {STITCH_IDS_BY_CODE} from './cellStitches';
 import {getRowCells} from './editing';
 import {isRightSideRow} from './operations';
@@ -28,21 +29,7 @@ function buildChartModel(grid: ChartGrid): PatternModel {
     (sum, {stitchId, count}) => sum + count * KNIT_STITCHES[stitchId].consumedCount,
     0,
   );
-  return {
-    parts: [
-      {
-        name: null,
-        copyCount: 1,
-        craft: 'knit',
-        foundation: {kind: 'castOn', stitchCount, yarnIndex: 0},
-        openingTexts: [],
-        sections: [{name: null, isCircular: false, rows: buildRows(grid)}],
-        closingTexts: [],
-      },
-    ],
-    yarnNames: [],
-    details: {},
-  };
+  return createSinglePartModel({kind: 'castOn', stitchCount, yarnIndex: 0}, buildRows(grid));
 }
 
 function buildRows(grid: ChartGrid): Row[] {

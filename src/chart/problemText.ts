@@ -48,9 +48,15 @@ export function formatRowProblem(problem: RowProblem, language: Language): strin
 }
 
 export function formatReadingProblem(problem: Problem, language: Language): string {
+  const t = i18n.getFixedT(language, 'chart');
   switch (problem.kind) {
     case 'notUnderstood':
-      return i18n.getFixedT(language, 'chart')('problems.notUnderstood');
+    case 'sideConflict':
+      return t(`problems.${problem.kind}`);
+    case 'unexpectedRowNumber':
+      return t('problems.unexpectedRowNumber', {number: problem.expectedNumber});
+    case 'unreachableCount':
+      return t('problems.unreachableCount', {total: problem.stitchCount});
     case 'partTooLarge':
       return formatExceededLimit(problem.limit, language);
     case 'textTooLong':

@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {getRepeatBlocker} from '@chart/repeating';
 import type {LinkedChart, Panel} from '@components/counter/types';
 import type {RootNavigation} from '@navigation/types';
+import {isDrawnPattern} from '@storage/patternsCollection';
 import type {Project} from '@storage/projectsCollection';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {getPatternGrid} from '@store/patternsSlice';
@@ -44,7 +45,7 @@ export function useProjectDetail(project: Project): ProjectDetailState {
   const rowParams = {rowIndex: position.chartRow?.rowIndex, projectId: id};
 
   const chart = useMemo(() => {
-    if (!pattern) return null;
+    if (!pattern || !isDrawnPattern(pattern)) return null;
     const grid = getPatternGrid(pattern);
     return {pattern, grid, repeatBlocker: getRepeatBlocker(grid)};
   }, [pattern]);

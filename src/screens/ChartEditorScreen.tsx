@@ -21,7 +21,7 @@ import {ResizeDialog} from '@components/patterns/ResizeDialog';
 import {useChartEditor} from '@hooks/chart/useChartEditor';
 import {usePatternMenu} from '@hooks/chart/usePatternMenu';
 import type {RootNavigation, RootScreenProps} from '@navigation/types';
-import type {Pattern} from '@storage/patternsCollection';
+import {isDrawnPattern, type DrawnPattern} from '@storage/patternsCollection';
 import {useAppSelector} from '@store/hooks';
 import {selectPatternById} from '@store/patternsSlice';
 
@@ -31,14 +31,14 @@ const ACTION_BUTTON_PROPS = {className: 'max-w-full grow px-3', maxFontSizeMulti
 
 export function ChartEditorScreen({route, navigation}: RootScreenProps<'ChartEditor'>): ReactElement {
   const pattern = useAppSelector(state => selectPatternById(state, route.params.patternId));
-  return pattern ? (
+  return pattern && isDrawnPattern(pattern) ? (
     <ChartEditor key={pattern.id} pattern={pattern} />
   ) : (
     <MissingPattern onBack={navigation.goBack} />
   );
 }
 
-function ChartEditor({pattern}: {pattern: Pattern}): ReactElement {
+function ChartEditor({pattern}: {pattern: DrawnPattern}): ReactElement {
   const {t} = useTranslation(['patterns', 'chart', 'common']);
   const navigation = useNavigation<RootNavigation>();
   const insets = useSafeAreaInsets();

@@ -1,84 +1,25 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
-import {useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {LayoutChangeEvent, ScrollView} from 'react-native';
-import {getChartModel} from '@chart/chartModel';
-import {AbbreviationList} from '@components/chart/AbbreviationList';
-import {GroupRepeatsSwitch} from '@components/chart/GroupRepeatsSwitch';
-import {InstructionList} from '@components/chart/InstructionList';
-import {AppText} from '@components/common/AppText';
-import {IconButton} from '@components/common/IconButton';
-import {Screen} from '@components/common/Screen';
-import {ScrollContent} from '@components/common/ScrollContent';
+import type {ReactElement} from 'react';
 import {MissingPattern} from '@components/patterns/MissingPattern';
-import {useInstructions} from '@hooks/chart/useInstructions';
-import {useSharePattern} from '@hooks/chart/useSharePattern';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import type {RootScreenProps} from '@navigation/types';
-import type {Pattern} from '@storage/patternsCollection';
+import {isDrawnPattern} from '@storage/patternsCollection';
 import {useAppSelector} from '@store/hooks';
 import {selectPatternById} from '@store/patternsSlice';
+import {ChartInstructions} from './pattern/ChartInstructions';
+import {WrittenPatternPage} from './pattern/WrittenPatternPage';
 
 export function InstructionsScreen({route, navigation}: RootScreenProps<'Instructions'>): ReactElement {
   const {patternId, rowIndex: currentRowIndex, projectId} = route.params;
   const pattern = useAppSelector(state => selectPatternById(state, patternId));
   useKeepAwakeWhileFocused();
   if (!pattern) return <MissingPattern onBack={navigation.goBack} />;
+  if (!isDrawnPattern(pattern))
+    return <WrittenPatternPage key={patternId} pattern={pattern} params={route.params} />;
   return (
-    <Instructions
+    <ChartInstructions
       pattern={pattern}
       currentRowIndex={currentRowIndex}
       onPressRow={rowIndex => navigation.navigate('Player', {source: {patternId}, rowIndex, projectId})}
     />
-  );
-}
-
-interface InstructionsProps {
-  pattern: Pattern;
-  currentRowIndex: number | undefined;
-  onPressRow: (rowIndex: number) => void;
-}
-
-function Instructions({pattern, currentRowIndex, onPressRow}: InstructionsProps): ReactElement {
-  const {t} = useTranslation('patterns');
-  const {grid, isValid, copyInstructions} = useInstructions(pattern);
-  const sharePattern = useSharePattern();
-  const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
-
-  // `y` excludes the content above the list, which leaves the previous row in view.
-  function scrollToCurrentRow({nativeEvent: {layout}}: LayoutChangeEvent): void {
-    if (!hasScrolledRef.current) scrollRef.current?.scrollTo({y: layout.y, animated: false});
-    hasScrolledRef.current = true;
-  }
-
-  return (
-    <Screen
-      isUserTitle
-      title={pattern.name}
-      subtitle={t('instructions')}
-      actions={
-        <>
-          <IconButton icon={Copy} label={t('copy')} onPress={copyInstructions} />
-          <IconButton icon={Share} label={t('sharePdf')} onPress={() => sharePattern(pattern)} />
-        </>
-      }>
-      <ScrollContent ref={scrollRef}>
-        <GroupRepeatsSwitch />
-        {!isValid && (
-          <AppText variant="label" weight="semibold" color="error" className="px-1">
-            {t('fixFirst')}
-          </AppText>
-        )}
-        <InstructionList
-          grid={grid}
-          highlightedRowIndex={currentRowIndex}
-          onPressRow={isValid ? onPressRow : undefined}
-          onHighlightLayout={scrollToCurrentRow}
-        />
-        <AbbreviationList model={getChartModel(grid)} />
-      </ScrollContent>
-    </Screen>
   );
 }

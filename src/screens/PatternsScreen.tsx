@@ -1,48 +1,29 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {DeleteDialog} from '@components/common/DeleteDialog';
 import {EmptyState} from '@components/common/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/FloatingButton';
-import {IconButton} from '@components/common/IconButton';
 import {PillButton} from '@components/common/PillButton';
 import {Screen} from '@components/common/Screen';
 import {Sheet} from '@components/common/Sheet';
 import {TextField} from '@components/common/TextField';
+import {CreationTiles} from '@components/patterns/CreationTiles';
 import {NewPatternForm} from '@components/patterns/NewPatternForm';
 import {PatternCard} from '@components/patterns/PatternCard';
 import {PatternMenu} from '@components/patterns/PatternMenu';
 import {usePatternMenu} from '@hooks/chart/usePatternMenu';
 import {usePatterns} from '@hooks/chart/usePatterns';
-import type {Pattern} from '@storage/patternsCollection';
 
 export function PatternsScreen(): ReactElement {
   const {t} = useTranslation(['patterns', 'common']);
   const model = usePatterns();
-  const {openMenu, menuProps} = usePatternMenu();
-
-  function openPatternMenu(pattern: Pattern): void {
-    openMenu(pattern, {
-      label: t('common:delete'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => model.setPatternToDelete(pattern),
-    });
-  }
+  const {openMenu, confirmDeletion, menuProps} = usePatternMenu();
 
   return (
-    <Screen
-      isTab
-      title={t('common:tabs.patterns')}
-      actions={
-        model.hasPatterns && (
-          <IconButton icon={ClipboardPaste} label={t('paste')} onPress={model.openPasteScreen} />
-        )
-      }>
+    <Screen isTab title={t('common:tabs.patterns')}>
       {model.hasPatterns ? (
         <>
           {model.isSearchable && (
@@ -64,14 +45,19 @@ export function PatternsScreen(): ReactElement {
             keyboardDismissMode="on-drag"
             windowSize={5}
             contentContainerStyle={{paddingBottom: FLOATING_BUTTON_CLEARANCE}}
+            ListHeaderComponent={
+              model.query === '' ? (
+                <CreationTiles onDraw={() => model.setIsCreating(true)} onPaste={model.openPasteScreen} />
+              ) : null
+            }
             ListEmptyComponent={<EmptyState illustration="yarn" title={t('noMatches')} />}
             renderItem={({item}) => (
               <View className="w-full max-w-2xl self-center px-4 pt-4">
                 <PatternCard
                   pattern={item}
-                  onOpen={model.openEditor}
-                  onOpenMenu={openPatternMenu}
-                  onDelete={model.setPatternToDelete}
+                  onOpen={model.openPattern}
+                  onOpenMenu={openMenu}
+                  onDelete={confirmDeletion}
                 />
               </View>
             )}
@@ -97,14 +83,6 @@ export function PatternsScreen(): ReactElement {
         <NewPatternForm onSubmit={model.createBlankPattern} onPaste={model.openPasteScreen} />
       </Sheet>
       <PatternMenu {...menuProps} />
-      {model.patternToDelete && (
-        <DeleteDialog
-          name={model.patternToDelete.name}
-          message={t('deleteMessage')}
-          onDelete={model.confirmDeletion}
-          onClose={() => model.setPatternToDelete(null)}
-        />
-      )}
     </Screen>
   );
 }

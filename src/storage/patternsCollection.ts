@@ -1,23 +1,56 @@
 import {z} from 'zod';
 import {isStorableChartText} from '@chart/chartText';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
+import {patternModelSchema, type PatternModel} from '@pattern/model';
 import type {Collection} from './collection';
 import {dateTimeSchema} from './dateTimeSchema';
+import {patternDraftSchema} from './patternDraftsCollection';
 import {createTextSchema} from './textSchema';
 
-const patternSchema = z.object({
+const headerSchema = z.object({
   id: z.uuid(),
   name: createTextSchema(MAX_PATTERN_NAME_LENGTH).min(1),
-  /** The grid as `formatChartText` writes it. It is decoded only when a screen needs the cells. */
-  chartText: z.string().refine(isStorableChartText),
-  sourceLessonId: z.string().max(100).nullable(),
   createdAt: dateTimeSchema,
   updatedAt: dateTimeSchema,
 });
 
-export type Pattern = z.infer<typeof patternSchema>;
+const drawnPatternSchema = headerSchema.extend({
+  /** The grid as `formatChartText` writes it. It is decoded only when a screen needs the cells. */
+  chartText: z.string().refine(isStorableChartText),
+  sourceLessonId: z.string().max(100).nullable(),
+});
+
+const writtenPatternSchema = headerSchema.extend({
+  ...patternDraftSchema.shape,
+  /** The JSON of the model that `text` and `answers` gave when they were saved. Launch does not parse it. */
+  modelText: z.string(),
+  openQuestionCount: z.int().min(0),
+});
+
+export type DrawnPattern = z.infer<typeof drawnPatternSchema>;
+export type WrittenPattern = z.infer<typeof writtenPatternSchema>;
+export type Pattern = DrawnPattern | WrittenPattern;
+
+export function isDrawnPattern(pattern: Pattern): pattern is DrawnPattern {
+  return 'chartText' in pattern;
+}
+
+/** Returns null when `modelText` is not the JSON of a valid model. */
+export function parseModelText(modelText: string): PatternModel | null {
+  try {
+    return patternModelSchema.parse(JSON.parse(modelText));
+  } catch {
+    return null;
+  }
+}
 
 // Start-up validates every pattern, and a compiled schema is faster without a JIT.
-const compiledSchema = z.compile(patternSchema);
+const compiledSchema = z.compile(z.union([drawnPatternSchema, writtenPatternSchema]));
 
-export const patternsCollection: Collection = {getSchema: () => compiledSchema, idField: 'id'};
+export const patternsCollection: Collection = {
+  getSchema: () => compiledSchema,
+  idField: 'id',
+  // Version 2 adds written patterns and leaves drawn ones unchanged.
+  migrations: [pattern => pattern],
+  isContentValid: (pattern: Pattern) => isDrawnPattern(pattern) || parseModelText(pattern.modelText) !== null,
+};

@@ -2,14 +2,14 @@ import {buildEditableChart} from '@chart/part/editableGrid';
 import {getPartGrid} from '@chart/part/partGrid';
 import type {ChartGrid, DisplayGrid} from '@chart/types';
 import {isChartValid} from '@chart/validation';
-import type {Pattern} from '@storage/patternsCollection';
+import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternGrid, getPatternModel} from './patternsSlice';
 
 const knittableGridsByPattern = new WeakMap<Pattern, ChartGrid | null>();
 
 /** Returns a part's chart, whose rows are those of `getPartRows`, or null if it has none. */
 export function getDisplayGrid(pattern: Pattern, partIndex: number): DisplayGrid | null {
-  return 'chartText' in pattern ? getPatternGrid(pattern) : getPartGrid(getPatternModel(pattern), partIndex);
+  return isDrawnPattern(pattern) ? getPatternGrid(pattern) : getPartGrid(getPatternModel(pattern), partIndex);
 }
 
 /** Decides where 3D is offered. */
@@ -27,7 +27,7 @@ export function getKnittableGrid(pattern: Pattern): ChartGrid | null {
 }
 
 function buildWholeGrid(pattern: Pattern): ChartGrid | null {
-  if ('chartText' in pattern) return getPatternGrid(pattern);
+  if (isDrawnPattern(pattern)) return getPatternGrid(pattern);
   const model = getPatternModel(pattern);
   const chart = model.parts.length === 1 ? buildEditableChart(model, 0) : null;
   return chart && !chart.hasSetUpRow ? chart.grid : null;

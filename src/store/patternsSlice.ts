@@ -3,27 +3,52 @@ import {getChartModel} from '@chart/chartModel';
 import {formatChartText, parseChartText} from '@chart/chartText';
 import type {ChartGrid} from '@chart/types';
 import type {PatternModel} from '@pattern/model';
+import {createTextOnlyModel} from '@pattern/singlePartModel';
+import type {Reading} from '@pattern/written/reading';
 import type {RecordMap} from '@storage/collection';
-import type {Pattern} from '@storage/patternsCollection';
+import type {PatternDraft} from '@storage/patternDraftsCollection';
+import {
+  isDrawnPattern,
+  parseModelText,
+  type DrawnPattern,
+  type Pattern,
+  type WrittenPattern,
+} from '@storage/patternsCollection';
 import {prepareDeferredWrite} from './persistenceActions';
 
 export type PatternFields = Pick<Pattern, 'name'> &
-  Partial<Pick<Pattern, 'sourceLessonId'>> & {grid: ChartGrid};
+  Partial<Pick<DrawnPattern, 'sourceLessonId'>> & {grid: ChartGrid};
 
+type PatternIdentity = Pick<Pattern, 'id' | 'name'>;
 type PatternChange = Partial<Pattern> & Pick<Pattern, 'id' | 'updatedAt'>;
 
-const gridsByPattern = new WeakMap<Pattern, ChartGrid>();
+const gridsByPattern = new WeakMap<DrawnPattern, ChartGrid>();
+const modelsByPattern = new WeakMap<WrittenPattern, PatternModel>();
 
 /** Decodes each version of a pattern once. */
-export function getPatternGrid(pattern: Pattern): ChartGrid {
+export function getPatternGrid(pattern: DrawnPattern): ChartGrid {
   const grid = gridsByPattern.get(pattern) ?? parseChartText(pattern.chartText);
   gridsByPattern.set(pattern, grid);
   return grid;
 }
 
-/** Returns the same object for each version of a pattern. */
+/** Returns the same object for each version of a pattern. If a stored model is damaged, its text is followed. */
 export function getPatternModel(pattern: Pattern): PatternModel {
-  return getChartModel(getPatternGrid(pattern));
+  if (isDrawnPattern(pattern)) return getChartModel(getPatternGrid(pattern));
+  const model =
+    modelsByPattern.get(pattern) ?? parseModelText(pattern.modelText) ?? createTextOnlyModel(pattern.text);
+  modelsByPattern.set(pattern, model);
+  return model;
+}
+
+function createTimestamps(): Pick<Pattern, 'createdAt' | 'updatedAt'> {
+  const createdAt = new Date().toISOString();
+  return {createdAt, updatedAt: createdAt};
+}
+
+/** A pattern that replaces an earlier version keeps its `createdAt`. */
+function storePattern(patterns: RecordMap<Pattern>, {payload}: PayloadAction<Pattern>): void {
+  patterns[payload.id] = {...payload, createdAt: (patterns[payload.id] ?? payload).createdAt};
 }
 
 function applyChange(patterns: RecordMap<Pattern>, {payload}: PayloadAction<PatternChange>): void {
@@ -35,22 +60,35 @@ export const patternsSlice = createSlice({
   initialState: {} as RecordMap<Pattern>,
   reducers: {
     patternCreated: {
-      prepare({id, name, grid, sourceLessonId = null}: PatternFields & {id: string}) {
-        const createdAt = new Date().toISOString();
-        return {
-          payload: {
-            id,
-            name,
-            chartText: formatChartText(grid),
-            sourceLessonId,
-            createdAt,
-            updatedAt: createdAt,
-          },
-        };
-      },
-      reducer(patterns, {payload}: PayloadAction<Pattern>) {
-        patterns[payload.id] = payload;
-      },
+      prepare: ({id, name, grid, sourceLessonId = null}: PatternFields & PatternIdentity) => ({
+        payload: {id, name, chartText: formatChartText(grid), sourceLessonId, ...createTimestamps()},
+      }),
+      reducer: storePattern,
+    },
+    /** Creates or replaces a written pattern. `reading` must be that of `draft`. */
+    writtenPatternSaved: {
+      prepare: (
+        {id, name}: PatternIdentity,
+        {text, answers}: PatternDraft,
+        reading: Pick<Reading, 'model' | 'questions'>,
+      ) => ({
+        payload: {
+          id,
+          name,
+          text,
+          answers,
+          modelText: JSON.stringify(reading.model),
+          openQuestionCount: reading.questions.filter(question => question.answer === null).length,
+          ...createTimestamps(),
+        },
+      }),
+      reducer: storePattern,
+    },
+    patternDuplicated: {
+      prepare: (source: Pattern, identity: PatternIdentity) => ({
+        payload: {...source, ...identity, ...createTimestamps()},
+      }),
+      reducer: storePattern,
     },
     patternRenamed: {
       prepare: (id: string, name: string) => ({payload: {id, name, updatedAt: new Date().toISOString()}}),
@@ -74,13 +112,22 @@ export const patternsSlice = createSlice({
       ),
     ),
     selectPatternById: (patterns, id: string): Pattern | undefined => patterns[id],
-    selectPatternGrid: (patterns, id: string): ChartGrid | undefined =>
-      patterns[id] && getPatternGrid(patterns[id]),
+    selectPatternGrid(patterns, id: string): ChartGrid | undefined {
+      const pattern = patterns[id];
+      return pattern && isDrawnPattern(pattern) ? getPatternGrid(pattern) : undefined;
+    },
     selectPatternModel: (patterns, id: string): PatternModel | undefined =>
       patterns[id] && getPatternModel(patterns[id]),
   },
 });
 
-export const {patternCreated, patternRenamed, patternChartChanged, patternDeleted} = patternsSlice.actions;
+export const {
+  patternCreated,
+  writtenPatternSaved,
+  patternDuplicated,
+  patternRenamed,
+  patternChartChanged,
+  patternDeleted,
+} = patternsSlice.actions;
 export const {selectPatterns, selectPatternById, selectPatternGrid, selectPatternModel} =
   patternsSlice.selectors;

@@ -3,6 +3,7 @@ import {getRowInstruction} from '@chart/instructions';
 import {i18n} from '@i18n/i18n';
 import {parseBackup as parseBackupText} from '@storage/backup';
 import {formatBackupFailure} from '@storage/formatBackupFailure';
+import {isDrawnPattern} from '@storage/patternsCollection';
 import {getPatternGrid} from '@store/patternsSlice';
 import {summarizeProject} from '@store/projects/summary';
 import {restoreBackup} from '@store/restore/restoreBackup';
@@ -41,7 +42,9 @@ export function openStorage(entries: Record<string, string>, backupText?: string
       const {pattern, position} = summarizeProject(project, state.patterns);
       const {currentRow, chartRow} = position;
       const rowText =
-        pattern && chartRow ? getRowInstruction(getPatternGrid(pattern), chartRow.rowIndex, 'en').text : null;
+        pattern && isDrawnPattern(pattern) && chartRow
+          ? getRowInstruction(getPatternGrid(pattern), chartRow.rowIndex, 'en').text
+          : null;
       return {name: project.name, currentRow, notes: project.notes, rowText};
     }),
   };

@@ -14,12 +14,24 @@ import {ChartCells} from './ChartCells';
 const MAX_CELL_SIZE = 30;
 const MIN_WIDTH = 200;
 
-/** A whole chart with its row and stitch numbers, scaled to the available width. `repeat` is outlined. */
-export function ChartView({grid, repeat}: {grid: DisplayGrid; repeat?: CellRectangle}): ReactElement {
+interface ChartViewProps {
+  grid: DisplayGrid;
+  /** The cells to outline. */
+  repeat?: CellRectangle;
+  /** Of the cells, in dp. */
+  maxHeight?: number;
+}
+
+/** A whole chart with its row and stitch numbers, scaled to the available width. */
+export function ChartView({grid, repeat, maxHeight = Infinity}: ChartViewProps): ReactElement {
   const {t} = useTranslation('chart');
   const {colors, language} = useTheme();
   const [availableWidth, setAvailableWidth] = useState(MIN_WIDTH);
-  const cellSize = Math.min(MAX_CELL_SIZE, (availableWidth - 2 * ROW_NUMBER_MARGIN) / grid.width);
+  const cellSize = Math.min(
+    MAX_CELL_SIZE,
+    (availableWidth - 2 * ROW_NUMBER_MARGIN) / grid.width,
+    maxHeight / grid.height,
+  );
   const {width, height, cellTransform, labels} = getNumberedLayout(grid, cellSize);
   return (
     <View

@@ -5,6 +5,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {Card} from '@components/common/Card';
 import {Chip} from '@components/common/Chip';
+import {FactList} from '@components/patterns/FactList';
 import type {StitchPatternId} from '@lessons/lessonIds';
 import {getStitchPatternInfo} from '@lessons/stitchPatterns';
 import {LessonThumbnail} from './LessonThumbnail';
@@ -42,15 +43,7 @@ export function StitchPatternSummary({lessonId, onViewFabric}: StitchPatternSumm
       </LessonThumbnail>
       <View className="gap-3 p-4">
         <AppText>{t(`lessons:${lessonId}.description`)}</AppText>
-        <View className="flex-row flex-wrap gap-1.5">
-          {facts.map(fact => (
-            <View key={fact} className="max-w-full rounded-lg bg-tint50 px-2.5 py-1.5">
-              <AppText variant="caption" weight="semibold" color="onTint">
-                {fact}
-              </AppText>
-            </View>
-          ))}
-        </View>
+        <FactList facts={facts} />
       </View>
     </Card>
   );

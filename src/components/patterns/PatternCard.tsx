@@ -1,8 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {validateChart} from '@chart/validation';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {ListCard} from '@components/common/ListCard';
@@ -10,8 +9,9 @@ import {SwipeToDelete} from '@components/common/SwipeToDelete';
 import {formatTimeOrDate} from '@i18n/formatDate';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Pattern} from '@storage/patternsCollection';
-import {getPatternGrid} from '@store/patternsSlice';
+import {formatPatternCaption} from './patternCaption';
 import {PatternThumbnail} from './PatternThumbnail';
+import {usePatternWarning} from './usePatternWarning';
 
 interface PatternCardProps {
   pattern: Pattern;
@@ -21,16 +21,15 @@ interface PatternCardProps {
 }
 
 export function PatternCard({pattern, onOpen, onOpenMenu, onDelete}: PatternCardProps): ReactElement {
-  const {t} = useTranslation(['patterns', 'chart', 'common']);
+  const {t} = useTranslation(['patterns', 'common']);
   const {language} = useTheme();
-  const grid = getPatternGrid(pattern);
-  const errorCount = useMemo(() => validateChart(grid).errors.length, [grid]);
+  const warning = usePatternWarning(pattern);
   return (
     <SwipeToDelete onDelete={() => onDelete(pattern)}>
       <ListCard
         testID="pattern-card"
         title={pattern.name}
-        caption={t('chart:size', {width: grid.width, height: grid.height})}
+        caption={formatPatternCaption(pattern, language)}
         leading={<PatternThumbnail pattern={pattern} size={76} />}
         trailing={
           <IconButton
@@ -44,10 +43,10 @@ export function PatternCard({pattern, onOpen, onOpenMenu, onDelete}: PatternCard
         <AppText variant="caption" color="muted">
           {t('edited', {date: formatTimeOrDate(pattern.updatedAt, language)})}
         </AppText>
-        {errorCount > 0 && (
+        {warning !== null && (
           <View className="mt-1 self-start rounded-full bg-errorSurface px-2.5 py-0.5">
             <AppText variant="caption" weight="semibold" color="error">
-              {t('errorCount', {count: errorCount})}
+              {warning}
             </AppText>
           </View>
         )}

@@ -5,7 +5,7 @@ import {buildGridPicture} from '@chart/picture/gridPicture';
 import {buildPartPicture, findMainPartIndex} from '@chart/picture/partPicture';
 import {PICTURE_UNITS} from '@chart/picture/picture';
 import {useTheme} from '@providers/ThemeProvider';
-import type {Pattern} from '@storage/patternsCollection';
+import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternGrid, getPatternModel} from '@store/patternsSlice';
 
 /** The fraction of the tile that the picture fills. */
@@ -45,7 +45,7 @@ function Picture({pattern, size, partIndex}: PatternThumbnailProps): ReactElemen
       accent: palette[700],
       text: colors.tint300,
     };
-    if ('chartText' in pattern) return buildGridPicture(getPatternGrid(pattern), pictureColors);
+    if (isDrawnPattern(pattern)) return buildGridPicture(getPatternGrid(pattern), pictureColors);
     const model = getPatternModel(pattern);
     return buildPartPicture(model, partIndex ?? findMainPartIndex(model), pictureColors);
   }, [colors, palette, partIndex, pattern]);

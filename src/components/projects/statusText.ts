@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {NOTATIONS} from '@chart/notation';
+import {NOTATIONS} from '@pattern/notation';
 import type {Language} from '@constants/languages';
 import type {ProjectPosition} from '@store/projects/position';
 

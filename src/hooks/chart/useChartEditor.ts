@@ -1,7 +1,7 @@
 import {useLayoutEffect, useMemo, useReducer, useRef, type Dispatch} from 'react';
 import {createEditorState, reduceEditorState, type EditorAction, type EditorState} from '@chart/editorState';
 import {validateChart, type ChartValidation} from '@chart/validation';
-import type {Pattern} from '@storage/patternsCollection';
+import type {DrawnPattern} from '@storage/patternsCollection';
 import {useAppDispatch} from '@store/hooks';
 import {getPatternGrid, patternChartChanged} from '@store/patternsSlice';
 
@@ -12,7 +12,7 @@ interface ChartEditorModel {
   validation: ChartValidation;
 }
 
-export function useChartEditor(pattern: Pattern): ChartEditorModel {
+export function useChartEditor(pattern: DrawnPattern): ChartEditorModel {
   const dispatchToStore = useAppDispatch();
   const [state, dispatch] = useReducer(reduceEditorState, pattern, initialPattern =>
     createEditorState(getPatternGrid(initialPattern)),

@@ -5,7 +5,7 @@ import {getRowInstructions} from '@chart/instructions';
 import type {ChartGrid} from '@chart/types';
 import {getCastOnCount, isChartValid} from '@chart/validation';
 import {useToast} from '@components/common/ToastProvider';
-import type {Pattern} from '@storage/patternsCollection';
+import type {DrawnPattern} from '@storage/patternsCollection';
 import {useAppSelector} from '@store/hooks';
 import {getPatternGrid} from '@store/patternsSlice';
 import {selectSettings} from '@store/settingsSlice';
@@ -16,7 +16,7 @@ interface InstructionsModel {
   copyInstructions: () => Promise<void>;
 }
 
-export function useInstructions(pattern: Pattern): InstructionsModel {
+export function useInstructions(pattern: DrawnPattern): InstructionsModel {
   const {t} = useTranslation(['patterns', 'chart']);
   const showToast = useToast();
   const {language, groupRepeats: shouldGroupRepeats} = useAppSelector(selectSettings);

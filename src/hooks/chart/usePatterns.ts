@@ -5,9 +5,8 @@ import type {ChartSize} from '@chart/types';
 import {useCreatePattern} from '@hooks/useCreatePattern';
 import {filterByName} from '@i18n/searchText';
 import type {RootNavigation} from '@navigation/types';
-import type {Pattern} from '@storage/patternsCollection';
-import {useAppDispatch} from '@store/hooks';
-import {patternDeleted, selectPatterns} from '@store/patternsSlice';
+import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
+import {selectPatterns} from '@store/patternsSlice';
 import {useFocusedSelector} from '@store/useFocusedSelector';
 
 const MIN_SEARCHABLE_COUNT = 7;
@@ -21,21 +20,16 @@ interface PatternsModel {
   isCreating: boolean;
   setIsCreating: (isCreating: boolean) => void;
   createBlankPattern: (name: string, size: ChartSize) => void;
-  openEditor: (pattern: Pattern) => void;
+  openPattern: (pattern: Pattern) => void;
   openPasteScreen: () => void;
-  patternToDelete: Pattern | null;
-  setPatternToDelete: (pattern: Pattern | null) => void;
-  confirmDeletion: () => void;
 }
 
 export function usePatterns(): PatternsModel {
   const navigation = useNavigation<RootNavigation>();
-  const dispatch = useAppDispatch();
   const createPattern = useCreatePattern();
   const patterns = useFocusedSelector(selectPatterns);
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const [patternToDelete, setPatternToDelete] = useState<Pattern | null>(null);
 
   return {
     hasPatterns: patterns.length > 0,
@@ -50,16 +44,12 @@ export function usePatterns(): PatternsModel {
       setQuery('');
       createPattern({name, grid: createChart(size)});
     },
-    openEditor: pattern => navigation.navigate('ChartEditor', {patternId: pattern.id}),
+    openPattern: pattern =>
+      navigation.navigate(isDrawnPattern(pattern) ? 'ChartEditor' : 'Instructions', {patternId: pattern.id}),
     openPasteScreen() {
       setIsCreating(false);
       setQuery('');
       navigation.navigate('PastePattern');
-    },
-    patternToDelete,
-    setPatternToDelete,
-    confirmDeletion() {
-      if (patternToDelete) dispatch(patternDeleted(patternToDelete.id));
     },
   };
 }

@@ -1,6 +1,6 @@
 import {getChartTextSize} from '@chart/chartText';
 import type {ProjectSortOrder} from '@constants/projects';
-import type {Pattern} from '@storage/patternsCollection';
+import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import type {Project} from '@storage/projectsCollection';
 import {getProjectPosition, type ProjectPosition} from './position';
 
@@ -13,7 +13,8 @@ export interface ProjectSummary {
 
 export function summarizeProject(project: Project, patterns: Record<string, Pattern>): ProjectSummary {
   const pattern = project.patternId === null ? undefined : patterns[project.patternId];
-  const patternHeight = pattern ? getChartTextSize(pattern.chartText).height : null;
+  const patternHeight =
+    pattern && isDrawnPattern(pattern) ? getChartTextSize(pattern.chartText).height : null;
   return {project, pattern, position: getProjectPosition(project, patternHeight)};
 }
 

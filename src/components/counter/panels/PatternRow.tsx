@@ -1,14 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {ChartThumbnail} from '@components/chart/ChartThumbnail';
 import {AppText} from '@components/common/AppText';
 import {RadioIndicator} from '@components/common/RadioIndicator';
 import {useHasLargeText} from '@components/common/useHasLargeText';
+import {formatPatternCaption} from '@components/patterns/patternCaption';
+import {PatternThumbnail} from '@components/patterns/PatternThumbnail';
 import {useTheme} from '@providers/ThemeProvider';
 import type {Pattern} from '@storage/patternsCollection';
-import {getPatternGrid} from '@store/patternsSlice';
 
 interface PatternRowProps {
   pattern: Pattern;
@@ -18,10 +17,8 @@ interface PatternRowProps {
 }
 
 export function PatternRow({pattern, isSelected, onPress}: PatternRowProps): ReactElement {
-  const {t} = useTranslation('chart');
-  const {colors} = useTheme();
+  const {colors, language} = useTheme();
   const hasLargeText = useHasLargeText();
-  const grid = getPatternGrid(pattern);
   const isLink = isSelected === undefined;
   return (
     <Pressable
@@ -29,13 +26,13 @@ export function PatternRow({pattern, isSelected, onPress}: PatternRowProps): Rea
       aria-checked={isSelected}
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-2.5 active:bg-tint50">
-      {!hasLargeText && <ChartThumbnail grid={grid} size={52} />}
+      {!hasLargeText && <PatternThumbnail pattern={pattern} size={52} />}
       <View className="flex-1">
         <AppText weight="semibold" isUserText numberOfLines={2}>
           {pattern.name}
         </AppText>
         <AppText variant="label" color="muted">
-          {t('size', {width: grid.width, height: grid.height})}
+          {formatPatternCaption(pattern, language)}
         </AppText>
       </View>
       {isLink ? (

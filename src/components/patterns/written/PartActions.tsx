@@ -1,0 +1,83 @@
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Shirt from 'lucide-react-native/icons/shirt';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {buildEditableChart} from '@chart/part/editableGrid';
+import type {ChartGrid} from '@chart/types';
+import {ConfirmDialog} from '@components/common/ConfirmDialog';
+import {ListRow} from '@components/common/ListRow';
+import {RowGroup} from '@components/common/RowGroup';
+import type {WrittenPattern} from '@storage/patternsCollection';
+import {canShowIn3d} from '@store/patternGrids';
+import {getPatternModel} from '@store/patternsSlice';
+import {usePatternWarning} from '../usePatternWarning';
+
+export interface PartActionHandlers {
+  onEditText: (isPreview: boolean) => void;
+  onEditChart: (grid: ChartGrid) => void;
+  onWatch: (rowIndex?: number) => void;
+  onViewFabric: () => void;
+}
+
+interface PartActionsProps extends PartActionHandlers {
+  pattern: WrittenPattern;
+  partIndex: number;
+}
+
+export function PartActions({
+  pattern,
+  partIndex,
+  onEditText,
+  onEditChart,
+  onWatch,
+  onViewFabric,
+}: PartActionsProps): ReactElement {
+  const {t} = useTranslation(['patterns', 'paste', 'common']);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const warning = usePatternWarning(pattern);
+  const chart = useMemo(() => buildEditableChart(getPatternModel(pattern), partIndex), [partIndex, pattern]);
+  const has3d = canShowIn3d(pattern);
+  return (
+    <>
+      <RowGroup>
+        {warning !== null && (
+          <ListRow
+            hasChevron
+            isDestructive
+            icon={TriangleAlert}
+            label={warning}
+            onPress={() => onEditText(true)}
+          />
+        )}
+        <ListRow hasChevron icon={Pencil} label={t('paste:editText')} onPress={() => onEditText(false)} />
+        {chart && (
+          <ListRow
+            hasChevron
+            icon={Grid}
+            label={t('editAsChart')}
+            description={t('editAsChartHint')}
+            onPress={() => (chart.hasSetUpRow ? setIsConfirming(true) : onEditChart(chart.grid))}
+          />
+        )}
+        {has3d && <ListRow hasChevron icon={Play} label={t('knit')} onPress={() => onWatch()} />}
+        {has3d && <ListRow hasChevron icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />}
+      </RowGroup>
+      {chart && (
+        <ConfirmDialog
+          isVisible={isConfirming}
+          title={t('setUpRowTitle')}
+          message={t('setUpRowMessage')}
+          confirmLabel={t('addSetUpRow')}
+          onConfirm={() => {
+            setIsConfirming(false);
+            onEditChart(chart.grid);
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {getPartRows} from '@chart/part/partRows';
+import {formatPartName, listDetails, listPartFacts} from '@chart/patternSummary';
+import {formatExceededLimit} from '@chart/problemText';
+import {AppText} from '@components/common/AppText';
+import {Card} from '@components/common/Card';
+import {useHasLargeText} from '@components/common/useHasLargeText';
+import {findExceededLimit} from '@pattern/partLimits';
+import {useTheme} from '@providers/ThemeProvider';
+import type {WrittenPattern} from '@storage/patternsCollection';
+import {getPatternModel} from '@store/patternsSlice';
+import {FactList} from '../FactList';
+import {PatternThumbnail} from '../PatternThumbnail';
+
+const MAX_PICTURE_SIZE = 160;
+
+/** A part's picture and facts, and the pattern's details. */
+export function PartSummary({
+  pattern,
+  partIndex,
+}: {
+  pattern: WrittenPattern;
+  partIndex: number;
+}): ReactElement {
+  const {language} = useTheme();
+  const {width} = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const model = getPatternModel(pattern);
+  const part = model.parts[partIndex];
+  const details = listDetails(model, language);
+  const exceededLimit = findExceededLimit(getPartRows(part));
+  return (
+    <Card className="gap-3">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row items-center gap-4'}>
+        <PatternThumbnail
+          pattern={pattern}
+          partIndex={partIndex}
+          size={Math.min(Math.round(0.34 * width), MAX_PICTURE_SIZE)}
+        />
+        <View className={hasLargeText ? 'gap-2' : 'flex-1 gap-2'}>
+          <AppText variant="title" isUserText className="leading-6">
+            {model.parts.length > 1
+              ? formatPartName({...part, copyCount: 1}, partIndex, language)
+              : pattern.name}
+          </AppText>
+          <FactList facts={listPartFacts(part, language)} />
+        </View>
+      </View>
+      {details.length > 0 && (
+        <View className="gap-2 border-t border-border pt-3">
+          {details.map(({label, value}) => (
+            <View key={label} accessible className={hasLargeText ? '' : 'flex-row gap-3'}>
+              <AppText variant="label" color="muted" className="min-w-[72px]">
+                {label}
+              </AppText>
+              <AppText variant="label" isUserText className="shrink">
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {exceededLimit && (
+        <AppText variant="label" color="muted">
+          {formatExceededLimit(exceededLimit, language)}
+        </AppText>
+      )}
+    </Card>
+  );
+}

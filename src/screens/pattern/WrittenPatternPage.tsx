@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import type {Instruction} from '@chart/instructions';
+import {formatPatternSummary} from '@chart/patternSummary';
+import {AbbreviationList} from '@components/chart/AbbreviationList';
+import {InstructionItem} from '@components/chart/InstructionItem';
+import {IconButton} from '@components/common/IconButton';
+import {PillButton} from '@components/common/PillButton';
+import {Screen} from '@components/common/Screen';
+import {SectionHeading} from '@components/common/SectionHeading';
+import {YarnIcon} from '@components/common/YarnIcon';
+import {PatternMenu} from '@components/patterns/PatternMenu';
+import {PartActions} from '@components/patterns/written/PartActions';
+import {PartChartCard} from '@components/patterns/written/PartChartCard';
+import {PartSummary} from '@components/patterns/written/PartSummary';
+import {PartTabs} from '@components/patterns/written/PartTabs';
+import {useScrollToItem} from '@components/patterns/written/useScrollToItem';
+import {usePatternMenu} from '@hooks/chart/usePatternMenu';
+import {useWrittenPattern} from '@hooks/chart/useWrittenPattern';
+import type {RootStackParamList} from '@navigation/types';
+import {useTheme} from '@providers/ThemeProvider';
+import type {WrittenPattern} from '@storage/patternsCollection';
+import {canShowIn3d} from '@store/patternGrids';
+
+interface WrittenPatternPageProps {
+  pattern: WrittenPattern;
+  params: RootStackParamList['Instructions'];
+}
+
+export function WrittenPatternPage({pattern, params}: WrittenPatternPageProps): ReactElement {
+  const {t} = useTranslation(['patterns', 'common']);
+  const {language} = useTheme();
+  const navigation = useNavigation();
+  const {model, partIndex, grid, instructions, highlightedRowIndex, handlers, ...actions} = useWrittenPattern(
+    pattern,
+    params,
+  );
+  const {openMenu, menuProps} = usePatternMenu(navigation.goBack);
+  const {listProps, scrollToItem} = useScrollToItem<Instruction>();
+  const highlightedIndex = instructions.findIndex(
+    item => item.kind === 'row' && item.rowIndex === highlightedRowIndex,
+  );
+  useEffect(() => scrollToItem(highlightedIndex), [highlightedIndex, scrollToItem]);
+
+  return (
+    <Screen
+      isUserTitle
+      title={pattern.name}
+      subtitle={formatPatternSummary(model, language)}
+      actions={
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('common:optionsFor', {name: pattern.name})}
+          onPress={() => openMenu(pattern)}
+        />
+      }
+      footer={
+        params.projectId === undefined && (
+          <PillButton icon={YarnIcon} label={t('common:startProject')} onPress={actions.startProject} />
+        )
+      }>
+      {model.parts.length > 1 && (
+        <PartTabs parts={model.parts} selectedIndex={partIndex} onSelect={actions.selectPart} />
+      )}
+      <FlatList
+        key={partIndex}
+        {...listProps}
+        data={instructions}
+        windowSize={7}
+        ListHeaderComponent={
+          <View className="w-full max-w-2xl gap-4 self-center px-4 pb-2.5 pt-4">
+            <PartSummary pattern={pattern} partIndex={partIndex} />
+            <PartActions pattern={pattern} partIndex={partIndex} {...handlers} />
+            {grid && <PartChartCard grid={grid} onEnlarge={actions.enlargeChart} />}
+            <SectionHeading title={t('instructions')} />
+          </View>
+        }
+        renderItem={({item}) => (
+          <View className="w-full max-w-2xl self-center px-4 pb-2">
+            <InstructionItem
+              instruction={item}
+              highlightedRowIndex={highlightedRowIndex}
+              onPressRow={canShowIn3d(pattern) ? handlers.onWatch : undefined}
+            />
+          </View>
+        )}
+        ListFooterComponent={
+          <View className="w-full max-w-2xl self-center px-4 pb-4 pt-2">
+            <AbbreviationList model={model} />
+          </View>
+        }
+      />
+      <PatternMenu {...menuProps} />
+    </Screen>
+  );
+}
