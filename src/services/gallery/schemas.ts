@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {getTextLength} from '@constants/textLength';
 import {LESSON_IDS} from '@lessons/lessonIds';
-import {MAX_CAPTION_LENGTH, MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH} from './limits';
+import {MAX_CAPTION_LENGTH, MAX_CAPTION_LINE_COUNT, MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH} from './limits';
 
 /** Control characters, lone surrogates, line separators and bidirectional overrides. */
 const FORBIDDEN_IN_NICKNAME = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u;
-const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+/** U+2800, U+FFFC and U+1D159 are symbols whose glyphs are blank. */
+export const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800\ufffc\u{1d159}]/u;
 /** Control characters other than tab and line feed, and lone surrogates. */
 const FORBIDDEN_IN_CAPTION = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
@@ -30,7 +31,8 @@ export const captionSchema = z
   // Standard multipart encoders send every line feed as CRLF.
   .overwrite(text => text.replace(/\r\n?/g, '\n'))
   .trim()
-  .refine(text => hasLengthInRange(text, 0, MAX_CAPTION_LENGTH) && !FORBIDDEN_IN_CAPTION.test(text));
+  .refine(text => hasLengthInRange(text, 0, MAX_CAPTION_LENGTH) && !FORBIDDEN_IN_CAPTION.test(text))
+  .refine(text => text.split(/[\n\u2028\u2029]/).length <= MAX_CAPTION_LINE_COUNT);
 
 export const reportReasonSchema = z.enum(['spam', 'offensive', 'notKnitting']);
 export const imageSizeSchema = z.enum(['full', 'thumbnail']);
