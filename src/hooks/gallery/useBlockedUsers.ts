@@ -1,3 +1,4 @@
+import {useIgnoreSecondTap} from '@components/common/DoubleTapGuard';
 import type {Block} from '@storage/blocksCollection';
 import {authorUnblocked, selectBlocks} from '@store/blocksSlice';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
@@ -10,9 +11,14 @@ interface BlockedUsersModel {
 
 export function useBlockedUsers(): BlockedUsersModel {
   const dispatch = useAppDispatch();
+  const ignoreSecondTap = useIgnoreSecondTap();
   const blocks = Object.values(useAppSelector(selectBlocks));
   return {
     blocks: blocks.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
-    unblockAuthor: authorId => dispatch(authorUnblocked(authorId)),
+    unblockAuthor(authorId) {
+      // The next row's button moves to the same position.
+      ignoreSecondTap();
+      dispatch(authorUnblocked(authorId));
+    },
   };
 }
