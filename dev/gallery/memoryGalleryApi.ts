@@ -1,5 +1,5 @@
 import {getErrorMessage, parseInput, RequestError} from '@services/gallery/errorCodes';
-import type {GalleryApi, GalleryCaller} from '@services/gallery/GalleryApi';
+import type {DraftRevision, GalleryApi, GalleryCaller} from '@services/gallery/GalleryApi';
 import {GalleryError} from '@services/gallery/GalleryError';
 import {MAX_IMAGE_BYTES, PAGE_SIZE} from '@services/gallery/limits';
 import {parsePostFields} from '@services/gallery/postFields';
@@ -8,7 +8,7 @@ import {lessonIdSchema, type GalleryPost} from '@services/gallery/schemas';
 
 interface PostRecord {
   post: GalleryPost;
-  idempotencyKey: string;
+  draftId: string;
   reporterIds: Set<string>;
 }
 
@@ -16,6 +16,7 @@ interface PostRecord {
 export function createMemoryGalleryApi(createUuid: () => string): GalleryApi {
   const secretsByAuthorId = new Map<string, string>();
   const imageUrlsByKey = new Map<string, string>();
+  const revisionsByDraft = new Map<string, number>();
   /** Newest first. */
   let records: PostRecord[] = [];
   let lastTimestamp = 0;
@@ -48,6 +49,21 @@ export function createMemoryGalleryApi(createUuid: () => string): GalleryApi {
     });
   }
 
+  /** Returns false if the draft already has this revision or a later one. */
+  function claimRevision(draftId: string, revision: number): boolean {
+    const isLatest = revision > (revisionsByDraft.get(draftId) ?? 0);
+    if (isLatest) revisionsByDraft.set(draftId, revision);
+    return isLatest;
+  }
+
+  function getRecord(postId: string): PostRecord {
+    const record = records.find(({post}) => post.id === postId);
+    if (record === undefined) {
+      throw new RequestError('notFound');
+    }
+    return record;
+  }
+
   return {
     listPosts: (caller, lessonId, before) =>
       handleRead(caller, () => {
@@ -59,36 +75,56 @@ export function createMemoryGalleryApi(createUuid: () => string): GalleryApi {
           .slice(0, PAGE_SIZE);
       }),
 
-    createPost: (caller, {image, idempotencyKey, ...unparsedFields}) =>
+    listOwnHiddenPosts: (caller, lessonId) =>
+      handleRead(caller, () =>
+        records
+          .map(({post}) => post)
+          .filter(
+            post =>
+              post.status === 'hidden' && post.authorId === caller.authorId && post.lessonId === lessonId,
+          )
+          .slice(0, PAGE_SIZE),
+      ),
+
+    createPost: (caller, newPost) =>
       handleWrite(caller, async () => {
-        const fields = parsePostFields(unparsedFields);
-        const imageUrl = await readJpegAsDataUrl(image);
-        const existingRecord = records.find(
-          record => record.idempotencyKey === idempotencyKey && record.post.authorId === caller.authorId,
-        );
+        const {lessonId, ...text} = parsePostFields(newPost);
+        const content = {...text, imageKey: createUuid()};
+        imageUrlsByKey.set(content.imageKey, await readJpegAsDataUrl(newPost.image));
+        const draftId = getDraftId(caller, newPost);
+        const isLatest = claimRevision(draftId, newPost.revision);
+        const existingRecord = records.find(record => record.draftId === draftId);
         if (existingRecord !== undefined) {
+          if (isLatest) existingRecord.post = {...existingRecord.post, ...content};
           return existingRecord.post;
+        }
+        if (!isLatest) {
+          throw new RequestError('notFound');
         }
         lastTimestamp = Math.max(Date.now(), lastTimestamp + 1);
         const post: GalleryPost = {
-          ...fields,
+          ...content,
           id: createUuid(),
+          lessonId,
           authorId: caller.authorId,
-          imageKey: createUuid(),
           createdAt: new Date(lastTimestamp).toISOString(),
           status: 'visible',
         };
-        imageUrlsByKey.set(post.imageKey, imageUrl);
-        records.unshift({post, idempotencyKey, reporterIds: new Set()});
+        records.unshift({post, draftId, reporterIds: new Set()});
         return post;
+      }),
+
+    withdrawDraft: (caller, draft) =>
+      handleWrite(caller, () => {
+        const draftId = getDraftId(caller, draft);
+        if (claimRevision(draftId, draft.revision)) {
+          records = records.filter(record => record.draftId !== draftId);
+        }
       }),
 
     reportPost: (caller, postId) =>
       handleWrite(caller, () => {
-        const record = records.find(({post}) => post.id === postId);
-        if (record === undefined) {
-          throw new RequestError('notFound');
-        }
+        const record = getRecord(postId);
         if (record.post.authorId === caller.authorId) {
           throw new RequestError('ownPost');
         }
@@ -96,13 +132,27 @@ export function createMemoryGalleryApi(createUuid: () => string): GalleryApi {
         record.post = {...record.post, status: getReportedPostStatus(record.reporterIds.size)};
       }),
 
+    deletePost: (caller, postId) =>
+      handleWrite(caller, () => {
+        if (getRecord(postId).post.authorId !== caller.authorId) {
+          throw new RequestError('forbidden');
+        }
+        records = records.filter(({post}) => post.id !== postId);
+      }),
+
     deleteOwnPosts: caller =>
       handleWrite(caller, () => {
+        const previousCount = records.length;
         records = records.filter(({post}) => post.authorId !== caller.authorId);
+        return previousCount - records.length;
       }),
 
     getImageUrl: imageKey => imageUrlsByKey.get(imageKey) ?? '',
   };
+}
+
+function getDraftId(caller: GalleryCaller, draft: DraftRevision): string {
+  return `${caller.authorId}:${draft.idempotencyKey}`;
 }
 
 async function readJpegAsDataUrl(image: Blob): Promise<string> {

@@ -24,7 +24,14 @@ async function addSamplePosts(api: GalleryApi, openFile: OpenFile): Promise<void
     const image = await openFile(asset.localUri ?? asset.uri);
     const caller = {authorId, secret: '0'.repeat(64), language: 'en'};
     for (const lessonId of SAMPLE_GALLERY_LESSON_IDS) {
-      await api.createPost(caller, {lessonId, nickname, caption, image, idempotencyKey: randomUUID()});
+      await api.createPost(caller, {
+        lessonId,
+        nickname,
+        caption,
+        image,
+        idempotencyKey: randomUUID(),
+        revision: 1,
+      });
     }
   }
 }

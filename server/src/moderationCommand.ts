@@ -1,10 +1,23 @@
 import {uuidSchema} from '@services/gallery/schemas';
 import type {Database} from './database/connection';
+import {dismissReports, listReportedPosts, restorePost, setBanned} from './database/moderation';
 import {deletePosts} from './database/posts';
-import {listReportedPosts, restorePost} from './database/reports';
 import {deleteImageFiles, getImagePath} from './images/imageFiles';
 
-const USAGE = 'Usage: moderate list | restore <postId> | remove <postId>';
+const PARAMETER_BY_COMMAND = {
+  restore: 'postId',
+  remove: 'postId',
+  'undo-reports': 'reporterId',
+  ban: 'authorId',
+  unban: 'authorId',
+} as const;
+
+type Command = keyof typeof PARAMETER_BY_COMMAND;
+
+const USAGE = [
+  'Usage: moderate list',
+  ...Object.entries(PARAMETER_BY_COMMAND).map(([command, parameter]) => `${command} <${parameter}>`),
+].join(' | ');
 
 /** Runs the operator command in `args` and returns its output lines. */
 export async function runModerationCommand(
@@ -12,31 +25,55 @@ export async function runModerationCommand(
   imageDirectory: string,
   args: string[],
 ): Promise<string[]> {
-  const [command, postId] = args;
+  const [command, id] = args;
   if (command === 'list' && args.length === 1) {
     const posts = await listReportedPosts(database);
     return posts.map(post =>
       JSON.stringify({...post, imagePath: getImagePath(imageDirectory, post.imageKey, 'full')}),
     );
   }
-  if ((command !== 'restore' && command !== 'remove') || args.length !== 2) {
+  if (args.length !== 2 || !isCommand(command)) {
     throw new Error(USAGE);
   }
-  if (!uuidSchema.safeParse(postId).success) {
-    throw new Error(`postId must be a UUID, received ${JSON.stringify(postId)}`);
+  if (!uuidSchema.safeParse(id).success) {
+    throw new Error(`${PARAMETER_BY_COMMAND[command]} must be a UUID, received ${JSON.stringify(id)}`);
   }
-  const isFound =
-    command === 'restore'
-      ? await restorePost(database, postId)
-      : await removePost(database, imageDirectory, postId);
-  if (!isFound) {
-    throw new Error(`No post has id ${postId}`);
-  }
-  return [`${command === 'restore' ? 'Restored' : 'Removed'} post ${postId}`];
+  return [
+    command === 'remove'
+      ? await removePost(database, imageDirectory, id)
+      : await database.transaction().execute(transaction => runUpdate(transaction, command, id)),
+  ];
 }
 
-async function removePost(database: Database, imageDirectory: string, postId: string): Promise<boolean> {
-  const imageKeys = await deletePosts(database, 'id', postId);
+function isCommand(name: string): name is Command {
+  return Object.hasOwn(PARAMETER_BY_COMMAND, name);
+}
+
+async function runUpdate(
+  transaction: Database,
+  command: Exclude<Command, 'remove'>,
+  id: string,
+): Promise<string> {
+  switch (command) {
+    case 'restore':
+      await restorePost(transaction, id);
+      return `Restored post ${id}`;
+    case 'undo-reports':
+      return `Dismissed ${await dismissReports(transaction, id)} report(s) of reporter ${id}`;
+    case 'ban':
+      await setBanned(transaction, id, true);
+      return `Banned author ${id}`;
+    case 'unban':
+      await setBanned(transaction, id, false);
+      return `Unbanned author ${id}`;
+  }
+}
+
+async function removePost(database: Database, imageDirectory: string, postId: string): Promise<string> {
+  const imageKeys = await deletePosts(database, {id: postId});
+  if (imageKeys.length === 0) {
+    throw new Error(`No post has id ${postId}`);
+  }
   await deleteImageFiles(imageDirectory, imageKeys);
-  return imageKeys.length > 0;
+  return `Removed post ${postId}`;
 }

@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Globe from 'lucide-react-native/icons/globe';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
-import {PillButton} from '@components/common/PillButton';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {TextField} from '@components/common/TextField';
@@ -12,6 +10,8 @@ import {FormMessage} from '@components/gallery/FormMessage';
 import {NicknameField} from '@components/gallery/NicknameField';
 import {PermissionNotice} from '@components/gallery/PermissionNotice';
 import {PhotoField} from '@components/gallery/PhotoField';
+import {PostFooter} from '@components/gallery/PostFooter';
+import {RulesAgreement} from '@components/gallery/RulesAgreement';
 import {useLessonTitle} from '@components/learn/useLessonTitle';
 import {usePostPhoto} from '@hooks/gallery/usePostPhoto';
 import type {RootScreenProps} from '@navigation/types';
@@ -22,24 +22,15 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
   const getTitle = useLessonTitle();
   const {lessonId} = route.params;
   const scrollRef = useRef<ScrollView>(null);
-  const {selection, isUploading, ...form} = usePostPhoto(lessonId, () => scrollRef.current?.scrollToEnd());
-
-  const footer = (
-    <>
-      {form.errorMessage !== null && (
-        <FormMessage icon={CircleAlert} color="error" message={form.errorMessage} />
-      )}
-      <PillButton
-        label={t(isUploading ? 'post.submitting' : 'post.submit')}
-        isBusy={isUploading}
-        disabled={selection.isPicking}
-        onPress={form.submitPost}
-      />
-    </>
+  const textOffsetRef = useRef(0);
+  const {selection, fields, isUploading, ...form} = usePostPhoto(lessonId, section =>
+    section === 'text'
+      ? scrollRef.current?.scrollTo({y: textOffsetRef.current})
+      : scrollRef.current?.scrollToEnd(),
   );
 
   return (
-    <Screen title={t('share')} subtitle={getTitle(lessonId)} footer={footer}>
+    <Screen title={t('share')} subtitle={getTitle(lessonId)} footer={<PostFooter {...form.footer} />}>
       <ScrollContent ref={scrollRef}>
         <PermissionNotice
           deniedSources={selection.deniedSources}
@@ -51,16 +42,21 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
           disabled={selection.isPicking || isUploading}
           onPick={selection.pickPhoto}
         />
-        <TextField
-          {...form.captionField}
-          label={t('post.caption')}
-          placeholder={t('post.captionPlaceholder')}
-          lengthLimit={MAX_CAPTION_LENGTH}
-          multiline
-          editable={!isUploading}
-          style={{minHeight: 88}}
-        />
-        <NicknameField {...form.nicknameField} editable={!isUploading} />
+        <View
+          className="-mt-4 gap-4 pt-4"
+          onLayout={event => (textOffsetRef.current = event.nativeEvent.layout.y)}>
+          <TextField
+            {...fields.caption}
+            label={t('post.caption')}
+            placeholder={t('post.captionPlaceholder')}
+            lengthLimit={MAX_CAPTION_LENGTH}
+            multiline
+            editable={!isUploading}
+            style={{minHeight: 88}}
+          />
+          <NicknameField {...fields.nickname} editable={!isUploading} />
+        </View>
+        {fields.rules && <RulesAgreement {...fields.rules} disabled={isUploading} />}
         <FormMessage icon={Globe} color="muted" message={t('post.notice')} />
       </ScrollContent>
       <ConfirmDialog

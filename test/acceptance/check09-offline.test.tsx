@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
+import {createDeviceGalleryApi} from '@services/gallery/deviceGalleryApi';
 import {createTestNetworkMonitor} from '../gallery/testServices';
 import {paintStitches} from '../support/chartEditor';
 import {getCaption, openScene} from '../support/player';
@@ -12,7 +12,7 @@ function createOfflineOptions() {
     records: createProjectRecords({chartText: createStockinetteText(4), currentRow: 1}),
     services: {
       networkMonitor: createTestNetworkMonitor(false),
-      galleryApi: createHttpGalleryApi('http://localhost'),
+      galleryApi: createDeviceGalleryApi('http://localhost'),
     },
   };
 }

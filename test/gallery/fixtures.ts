@@ -28,6 +28,7 @@ export function createNewPost(overrides: Partial<NewPost> = {}): NewPost {
     caption: 'A swatch',
     image: createJpegBlob(),
     idempotencyKey: randomUUID(),
+    revision: 1,
     ...overrides,
   };
 }

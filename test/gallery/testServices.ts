@@ -4,15 +4,29 @@ import {createJpegBlob} from './fixtures';
 
 export function createTestNetworkMonitor(isOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();
+  let isStale = false;
+
+  function setOnline(value) {
+    isOnline = value;
+    isStale = false;
+    listeners.forEach(listener => listener(value));
+  }
+
   return {
     subscribe(listener) {
       listeners.add(listener);
       listener(isOnline);
       return () => void listeners.delete(listener);
     },
-    setOnline(value) {
+    async refresh() {
+      if (isStale) setOnline(isOnline);
+      return isOnline;
+    },
+    setOnline,
+    /** Simulates a change for which the system delivers no event. */
+    setOnlineWithoutEvent(value) {
       isOnline = value;
-      listeners.forEach(listener => listener(value));
+      isStale = true;
     },
   };
 }

@@ -21,3 +21,7 @@ it('omits the value of an invalid DATABASE_URL from the error', () => {
     expect.objectContaining({message: expect.not.stringContaining('test-password')}),
   );
 });
+
+it('closes an idle connection after 30 s and a query after 5 s by default', () => {
+  expect(parseConfig({DATABASE_URL})).toMatchObject({idleTimeoutMs: 30_000, queryTimeoutMs: 5000});
+});

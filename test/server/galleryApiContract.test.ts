@@ -49,6 +49,7 @@ describe.each([
       '初めての靴下🧦 첫 목도리 第一条围巾 ¡añil! وشاح 👩🏽‍🦱',
       'e\u0301 stays decomposed',
       'two\nlines',
+      `ten${'\n'.repeat(9)}lines`,
       `<b>"'); drop table posts; --</b> %00 \\n`,
       '🧶'.repeat(200),
     ])('returns the caption %j as typed', async caption => {
@@ -72,6 +73,10 @@ describe.each([
       ['a nickname of 21 code points', {nickname: 'a'.repeat(21)}, 'invalidNickname'],
       ['a nickname with a line break', {nickname: 'ab\ncd'}, 'invalidNickname'],
       ['a nickname of invisible characters', {nickname: '\u200b\u3164\u200b'}, 'invalidNickname'],
+      ['a nickname of blank Braille cells', {nickname: '\u2800'.repeat(3)}, 'invalidNickname'],
+      ['a nickname of combining marks', {nickname: '\u0301'.repeat(3)}, 'invalidNickname'],
+      ['a caption of 11 lines', {caption: `a${'\n'.repeat(10)}b`}, 'invalidCaption'],
+      ['a caption of 198 line separators', {caption: `a${'\u2028'.repeat(198)}b`}, 'invalidCaption'],
       ['a caption of 201 code points', {caption: '🧶'.repeat(201)}, 'invalidCaption'],
       ['a caption with a NUL character', {caption: 'a\0b'}, 'invalidCaption'],
       ['a file that is not a JPEG', {image: createJpegBlob(Buffer.from('GIF89a'))}, 'invalidImage'],
@@ -148,6 +153,13 @@ describe.each([
       expect([...(await listPosts()), ...(await listPosts(author))]).toEqual([]);
     });
 
+    it('lists a hidden post for its author only', async () => {
+      await createPost();
+      await createReportedPost([createCaller(), createCaller(), createCaller()]);
+      expect(await api.listOwnHiddenPosts(author, 'knit')).toMatchObject([{status: 'hidden'}]);
+      expect(await api.listOwnHiddenPosts(reader, 'knit')).toEqual([]);
+    });
+
     it('counts a repeated report once', async () => {
       const reporter = createCaller();
       await createReportedPost([reporter, reporter, reporter]);
@@ -163,12 +175,35 @@ describe.each([
     });
   });
 
+  describe('deletePost', () => {
+    it('deletes only that post', async () => {
+      const keptPost = await createPost();
+      await api.deletePost(author, (await createPost()).id);
+      expect(await listPosts()).toEqual([keptPost]);
+    });
+
+    it("rejects another author's post and keeps it", async () => {
+      const post = await createPost();
+      await expectRejection(api.deletePost(reader, post.id), 'forbidden');
+      expect(await listPosts()).toEqual([post]);
+    });
+
+    it('rejects an unknown post', async () => {
+      await expectRejection(api.deletePost(author, randomUUID()), 'notFound');
+    });
+  });
+
   describe('deleteOwnPosts', () => {
     it("deletes the caller's posts in every lesson", async () => {
       await createPost();
       await createPost({lessonId: 'purl'});
       await api.deleteOwnPosts(author);
       expect([...(await listPosts()), ...(await api.listPosts(reader, 'purl'))]).toEqual([]);
+    });
+
+    it.each([0, 2])('returns the count %d', async postCount => {
+      await Promise.all(Array.from({length: postCount}, () => createPost()));
+      expect(await api.deleteOwnPosts(author)).toBe(postCount);
     });
 
     it("keeps other authors' posts", async () => {
@@ -185,6 +220,7 @@ describe.each([
       ['posting', () => api.createPost(impersonator, createNewPost())],
       ['reporting', (postId: string) => api.reportPost(impersonator, postId, 'spam')],
       ['deleting', () => api.deleteOwnPosts(impersonator)],
+      ['listing hidden posts', () => api.listOwnHiddenPosts(impersonator, 'knit')],
       ['listing', () => listPosts(impersonator)],
     ])('rejects %s and changes nothing', async (_action, sendRequest) => {
       const authorPost = await createPost();

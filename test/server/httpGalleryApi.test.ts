@@ -3,8 +3,8 @@ import {createServer, type Server, type ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {GalleryApi} from '@services/gallery/GalleryApi';
 import {getGalleryFailure} from '@services/gallery/GalleryError';
-import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
 import {createCaller} from '../gallery/fixtures';
+import {createNodeGalleryApi} from './support/nodeGalleryApi';
 
 let server: Server;
 let api: GalleryApi;
@@ -12,7 +12,7 @@ let api: GalleryApi;
 beforeEach(async () => {
   server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  api = createHttpGalleryApi(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+  api = createNodeGalleryApi(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
 });
 
 afterEach(() => {
@@ -47,8 +47,8 @@ it("does not take a captive portal's 200 for a completed deletion", async () => 
   await expect(api.deleteOwnPosts(createCaller())).rejects.toMatchObject({failure: {kind: 'server'}});
 });
 
-it('reports a reset connection as offline', async () => {
-  expect(await getListFailure(response => response.destroy())).toEqual({kind: 'offline'});
+it('reports a reset connection as noResponse', async () => {
+  expect(await getListFailure(response => response.destroy())).toEqual({kind: 'noResponse'});
 });
 
 describe('timeout', () => {
@@ -64,14 +64,14 @@ describe('timeout', () => {
     expect(result).toEqual([]);
   });
 
-  it('reports no response within 10 s as offline', async () => {
-    expect(await getListFailure(() => jest.advanceTimersByTime(10_000))).toEqual({kind: 'offline'});
+  it('reports no response within 10 s as noResponse', async () => {
+    expect(await getListFailure(() => jest.advanceTimersByTime(10_000))).toEqual({kind: 'noResponse'});
   });
 
-  it('reports a body that is incomplete after 10 s as offline', async () => {
+  it('reports a body that is incomplete after 10 s as noResponse', async () => {
     const failure = await getListFailure(response =>
       response.write('[', () => jest.advanceTimersByTime(10_000)),
     );
-    expect(failure).toEqual({kind: 'offline'});
+    expect(failure).toEqual({kind: 'noResponse'});
   });
 });

@@ -24,6 +24,7 @@ describe('two instances started concurrently on one empty database', () => {
   it('apply each migration once', async () => {
     expect(await storage.runQuery('select name from kysely_migration')).toEqual([
       {name: '001-createGallery'},
+      {name: '002-addDraftsAndBans'},
     ]);
   });
 

@@ -1,10 +1,15 @@
 import {spawnSync} from 'node:child_process';
 import {on, once} from 'node:events';
+import {watch} from 'node:fs';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {request as createRequest} from 'node:http';
-import {createHttpGalleryApi} from '@services/gallery/httpGalleryApi';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {createInterface} from 'node:readline';
 import {createCaller, createNewPost} from '../gallery/fixtures';
+import {createNodeGalleryApi} from './support/nodeGalleryApi';
 import {buildServer, REPOSITORY_ROOT, startServerProcess} from './support/serverProcess';
-import {createUploadForm, getAuthHeaders} from './support/testServer';
+import {createUploadForm, getAuthHeaders, startStalledUpload} from './support/testServer';
 import {createTestStorage, type TestStorage} from './support/testStorage';
 
 jest.setTimeout(60_000);
@@ -36,21 +41,46 @@ describe('the running server', () => {
 
   beforeEach(async () => {
     server = await startServerProcess(['server/dist/main.js'], storage.environment);
+    await storage.runQuery('delete from posts');
   });
 
   afterEach(() => server.stop());
 
-  it('logs JSON lines without the secret', async () => {
-    let log = '';
-    server.child.stdout.on('data', chunk => (log += chunk));
-    await createHttpGalleryApi(server.url).createPost(author, createNewPost());
+  /** Stops the server after `sendRequests`, and returns the entries that it logged meanwhile. */
+  async function captureLog(sendRequests: () => Promise<unknown>) {
+    const entries = [];
+    createInterface({input: server.child.stdout}).on('line', line => entries.push(JSON.parse(line)));
+    await sendRequests();
     await server.stop();
-    const entries = log
-      .trim()
-      .split('\n')
-      .map(line => JSON.parse(line));
+    return entries;
+  }
+
+  it('logs JSON lines without the secret', async () => {
+    const entries = await captureLog(() =>
+      createNodeGalleryApi(server.url).createPost(author, createNewPost()),
+    );
     expect(entries).toContainEqual(expect.objectContaining({statusCode: 201}));
-    expect(log).not.toContain(author.secret);
+    expect(JSON.stringify(entries)).not.toContain(author.secret);
+  });
+
+  it('logs one warning for a report that is sent twice', async () => {
+    const api = createNodeGalleryApi(server.url);
+    const reporter = createCaller();
+    const post = await api.createPost(author, createNewPost());
+    const entries = await captureLog(async () => {
+      await api.reportPost(reporter, post.id, 'offensive');
+      await api.reportPost(reporter, post.id, 'offensive');
+    });
+    expect(entries.filter(entry => entry.level === 40)).toMatchObject([
+      {
+        msg: 'Post reported',
+        postId: post.id,
+        reporterId: reporter.authorId,
+        reason: 'offensive',
+        status: 'reported',
+        reporterCount: 1,
+      },
+    ]);
   });
 
   it('finishes an upload in progress on SIGTERM and exits with status 0', async () => {
@@ -74,11 +104,29 @@ describe('the running server', () => {
   });
 
   it('shares its data with the operator command', async () => {
-    const api = createHttpGalleryApi(server.url);
+    const api = createNodeGalleryApi(server.url);
     const post = await api.createPost(author, createNewPost());
     await api.reportPost(createCaller(), post.id, 'spam');
     expect(JSON.parse(runNode(['server/dist/moderate.js', 'list'], storage.environment).stdout).id).toBe(
       post.id,
     );
   });
+});
+
+it('leaves no upload in the temporary directory after SIGKILL', async () => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'purlscope-uploads-'));
+  const server = await startServerProcess(['server/dist/main.js'], {
+    ...storage.environment,
+    TMPDIR: directory,
+  });
+  const watcher = watch(directory);
+  const [upload] = await Promise.all([startStalledUpload(server.url), once(watcher, 'change')]);
+  watcher.close();
+  // A whole later upload gives the stalled one time to reach its file.
+  await createNodeGalleryApi(server.url).createPost(author, createNewPost());
+  server.child.kill('SIGKILL');
+  await upload.connectionError;
+  const fileNames = await readdir(directory);
+  await rm(directory, {recursive: true});
+  expect(fileNames).toEqual([]);
 });

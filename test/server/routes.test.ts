@@ -1,7 +1,7 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {rm} from 'node:fs/promises';
 import {createCaller, createNewPost} from '../gallery/fixtures';
-import {getAuthHeaders, setUpTestServer} from './support/testServer';
+import {getAuthHeaders, setUpTestServer, startTestServer} from './support/testServer';
 
 const server = setUpTestServer();
 const author = createCaller();
@@ -16,6 +16,9 @@ describe('authentication', () => {
     ['POST', '/posts'],
     ['POST', '/posts/:id/report'],
     ['DELETE', '/authors/:id/posts'],
+    ['DELETE', '/posts/:id'],
+    ['DELETE', '/drafts/:id'],
+    ['GET', '/lessons/knit/hidden-posts'],
   ] as const)('answers 401 to %s %s with an author id and no secret', async (method, route) => {
     const url = route.replace(':id', author.authorId);
     const response = await server.app.inject({method, url, headers: {'X-Author-Id': author.authorId}});
@@ -56,7 +59,7 @@ describe('authentication', () => {
     await server.api.createPost(author, createNewPost());
     const expectedHash = createHash('sha256').update(author.secret, 'hex').digest();
     expect(await server.storage.runQuery('select * from authors where id = $1', [author.authorId])).toEqual([
-      {id: author.authorId, secret_hash: expectedHash},
+      {id: author.authorId, secret_hash: expectedHash, is_banned: false},
     ]);
   });
 });
@@ -84,6 +87,12 @@ describe('errors', () => {
       headers,
       payload,
     });
+    expect(response.statusCode).toBe(400);
+  });
+
+  it.each(['', '0', '1.5', '2147483648'])('answers 400 to the Draft-Revision %j', async revision => {
+    const headers = {...getAuthHeaders(author), 'Draft-Revision': revision};
+    const response = await server.app.inject({method: 'DELETE', url: `/drafts/${randomUUID()}`, headers});
     expect(response.statusCode).toBe(400);
   });
 
@@ -115,6 +124,14 @@ describe('GET /lessons/:lessonId/posts', () => {
 describe('GET /health', () => {
   it('answers 200 when the database and the image directory are available', async () => {
     expect((await server.app.inject('/health')).statusCode).toBe(200);
+  });
+
+  it('answers 500 when no file can be created in the temporary directory', async () => {
+    // Permission bits would not stop a test that runs as root.
+    const {app} = await startTestServer(server.storage, {TMPDIR: __filename});
+    const {statusCode} = await app.inject('/health');
+    await app.close();
+    expect(statusCode).toBe(500);
   });
 
   it('answers 500 when the image directory is missing', async () => {

@@ -68,6 +68,8 @@ describe('a rejected upload', () => {
   it.each([
     ['an unknown lesson', 404, 'unknownLesson', async () => ({lessonId: 'macrame'})],
     ['no nickname', 400, 'invalidNickname', async () => ({nickname: undefined})],
+    ['an abusive nickname', 400, 'abusiveNickname', async () => ({nickname: 'gilipollas'})],
+    ['an abusive caption', 400, 'abusiveCaption', async () => ({caption: 'fuck this scarf'})],
     ['a long caption', 400, 'invalidCaption', async () => ({caption: 'a'.repeat(201)})],
     [
       'a caption over the field size',

@@ -1,3 +1,4 @@
+import {RequestError} from '@services/gallery/errorCodes';
 import type {Database} from './connection';
 
 export interface Credentials {
@@ -24,4 +25,17 @@ export async function insertAuthorIfAbsent(
     .values({id, secretHash})
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+/** The row lock makes a concurrent ban wait for `transaction`, so the ban also covers what it writes. */
+export async function assertNotBanned(transaction: Database, authorId: string): Promise<void> {
+  const {isBanned} = await transaction
+    .selectFrom('authors')
+    .select('isBanned')
+    .where('id', '=', authorId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  if (isBanned) {
+    throw new RequestError('banned');
+  }
 }

@@ -7,12 +7,16 @@ interface RateLimitCounter {
   remainingSeconds: number;
 }
 
-/** Counts one request in the one-hour window that started at the first request with `key`. */
-export function incrementCounter(database: Database, key: string): Promise<RateLimitCounter> {
+/** Counts one request in the window of `windowLength` that started at the first request with `key`. */
+export function incrementCounter(
+  database: Database,
+  key: string,
+  windowLength: '1 hour' | '24 hours',
+): Promise<RateLimitCounter> {
   const isExpired = sql`rate_limits.expires_at <= now()`;
   return database
     .insertInto('rateLimits')
-    .values({key, requestCount: 1, expiresAt: sql`now() + interval '1 hour'`})
+    .values({key, requestCount: 1, expiresAt: sql`now() + ${windowLength}::interval`})
     .onConflict(conflict =>
       conflict.column('key').doUpdateSet({
         requestCount: sql`case when ${isExpired} then 1 else rate_limits.request_count + 1 end`,

@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import {RequestError} from '@services/gallery/errorCodes';
 import {getReportedPostStatus} from '@services/gallery/postStatus';
-import type {GalleryPost, ReportReason} from '@services/gallery/schemas';
+import type {PostStatus, ReportReason} from '@services/gallery/schemas';
+import {assertNotBanned} from './authors';
 import type {Database} from './connection';
-import {POST_COLUMNS} from './posts';
+import {incrementCounter} from './rateLimits';
 
 interface NewReport {
   postId: string;
@@ -11,18 +12,34 @@ interface NewReport {
   reason: ReportReason;
 }
 
-export interface ReportedPost extends GalleryPost {
-  reasons: ReportReason[];
+/** The number of posts that reports from `address` may hide within 24 hours. */
+interface HidingQuota {
+  address: string;
+  postCount: number;
 }
 
-/** Records the report, once per reporter, and updates the post's status. */
-export function insertReport(database: Database, report: NewReport): Promise<void> {
+interface ReportOutcome {
+  status: PostStatus;
+  reporterCount: number;
+}
+
+/** In a query on `posts`: the number of the post's reports that are not dismissed. */
+export const OPEN_REPORT_COUNT = sql<number>`(
+  select count(*)::integer from reports where post_id = posts.id and not is_dismissed
+)`;
+
+/** Records the report and updates the post's status. Returns undefined if the reporter had already reported it. */
+export function insertReport(
+  database: Database,
+  report: NewReport,
+  quota: HidingQuota,
+): Promise<ReportOutcome | undefined> {
   return database.transaction().execute(async transaction => {
+    await assertNotBanned(transaction, report.reporterId);
+    const postQuery = transaction.selectFrom('posts').where('id', '=', report.postId);
     // The row lock serializes concurrent reports, so each one counts all earlier ones.
-    const post = await transaction
-      .selectFrom('posts')
-      .select('authorId')
-      .where('id', '=', report.postId)
+    const post = await postQuery
+      .select(['authorId', 'status', 'isRestored'])
       .forUpdate()
       .executeTakeFirstOrThrow(() => new RequestError('notFound'));
     if (post.authorId === report.reporterId) {
@@ -35,48 +52,21 @@ export function insertReport(database: Database, report: NewReport): Promise<voi
       .returning('id')
       .executeTakeFirst();
     if (insertedReport === undefined) {
-      return;
+      return undefined;
     }
-    const status = getReportedPostStatus(await countOpenReports(transaction, report.postId));
+    const {reporterCount} = await postQuery
+      .select(OPEN_REPORT_COUNT.as('reporterCount'))
+      .executeTakeFirstOrThrow();
+    const isEligible = getReportedPostStatus(reporterCount) === 'hidden' && !post.isRestored;
+    const isHidden = post.status === 'hidden' || (isEligible && (await consumeQuota(transaction, quota)));
+    const status = isHidden ? 'hidden' : 'reported';
     await transaction.updateTable('posts').set({status}).where('id', '=', report.postId).execute();
+    return {status, reporterCount};
   });
 }
 
-/** Returns the posts that have reports not yet dismissed, most recently reported first. */
-export function listReportedPosts(database: Database): Promise<ReportedPost[]> {
-  return database
-    .selectFrom('posts')
-    .innerJoin('reports', 'reports.postId', 'posts.id')
-    .select(POST_COLUMNS)
-    .select(sql<ReportReason[]>`array_agg(reason order by reports.created_at)`.as('reasons'))
-    .where('isDismissed', '=', false)
-    .groupBy('posts.id')
-    .orderBy(sql`max(reports.created_at)`, 'desc')
-    .execute();
-}
-
-/**
- * Makes the post visible. Its reports are dismissed and kept, so the same reporters neither see it
- * nor hide it again. Returns false if no post has `postId`.
- */
-export function restorePost(database: Database, postId: string): Promise<boolean> {
-  return database.transaction().execute(async transaction => {
-    const {numUpdatedRows} = await transaction
-      .updateTable('posts')
-      .set({status: 'visible'})
-      .where('id', '=', postId)
-      .executeTakeFirst();
-    await transaction.updateTable('reports').set({isDismissed: true}).where('postId', '=', postId).execute();
-    return numUpdatedRows > 0;
-  });
-}
-
-async function countOpenReports(database: Database, postId: string): Promise<number> {
-  const {reportCount} = await database
-    .selectFrom('reports')
-    .select(sql<number>`count(*)::integer`.as('reportCount'))
-    .where('postId', '=', postId)
-    .where('isDismissed', '=', false)
-    .executeTakeFirstOrThrow();
-  return reportCount;
+/** Returns false if the quota is exhausted. */
+async function consumeQuota(database: Database, {address, postCount}: HidingQuota): Promise<boolean> {
+  const {requestCount} = await incrementCounter(database, `hiddenPostsPerAddress:${address}`, '24 hours');
+  return requestCount <= postCount;
 }

@@ -1,14 +1,18 @@
 import {normalizeIP} from '@fastify/rate-limit';
-import type {FastifyReply} from 'fastify';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import {RequestError} from '@services/gallery/errorCodes';
 import type {Config} from '../config';
 import {incrementCounter} from '../database/rateLimits';
 
 type LimitName = keyof Config['hourlyLimits'];
 
-/** Counts the request against its client address; an IPv6 /64 counts as one address. */
+/** An IPv6 /64 counts as one address. */
+export function getClientAddress(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
 export function enforceAddressLimit(reply: FastifyReply, limitName: LimitName): Promise<void> {
-  return enforceLimit(reply, limitName, normalizeIP(reply.request.ip));
+  return enforceLimit(reply, limitName, getClientAddress(reply.request));
 }
 
 /** An author id passed as `subject` must be authenticated, or anyone could exhaust that author's limit. */
@@ -18,7 +22,11 @@ export async function enforceLimit(
   subject: string,
 ): Promise<void> {
   const {config, database} = reply.server;
-  const {requestCount, remainingSeconds} = await incrementCounter(database, `${limitName}:${subject}`);
+  const {requestCount, remainingSeconds} = await incrementCounter(
+    database,
+    `${limitName}:${subject}`,
+    '1 hour',
+  );
   if (requestCount > config.hourlyLimits[limitName]) {
     reply.header('Retry-After', remainingSeconds);
     throw new RequestError('rateLimited');

@@ -1,10 +1,10 @@
-import {createReadStream} from 'node:fs';
-import {buffer as readStream} from 'node:stream/consumers';
+import type {FileHandle} from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
 import {RequestError} from '@services/gallery/errorCodes';
 import {IMAGE_LONG_EDGE, JPEG_QUALITY} from '@services/gallery/limits';
 import type {ImageSize} from '@services/gallery/schemas';
+import {readWholeFile} from './temporaryFile';
 
 export type EncodedImage = Record<ImageSize, Buffer>;
 
@@ -19,21 +19,24 @@ const limitConcurrency = pLimit(2);
 sharp.cache(false);
 
 /** Re-encodes an uploaded JPEG upright, in sRGB and without metadata. Throws a `RequestError` for any other input. */
-export async function encodeImage(uploadPath: string): Promise<EncodedImage> {
+export function encodeImage(uploadFile: FileHandle): Promise<EncodedImage> {
+  return limitConcurrency(async () => {
+    const full = await encodeJpeg(await openJpeg(await readWholeFile(uploadFile)), IMAGE_LONG_EDGE, 'inside');
+    return {full, thumbnail: await encodeJpeg(sharp(full), THUMBNAIL_EDGE, 'cover')};
+  });
+}
+
+async function openJpeg(bytes: Buffer): Promise<Sharp> {
   // Checked first so that sharp's other decoders (SVG, TIFF, HEIF) never parse an upload.
-  const signature = await readStream(createReadStream(uploadPath, {end: JPEG_SIGNATURE.length - 1}));
-  if (!signature.equals(JPEG_SIGNATURE)) {
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     rejectImage();
   }
-  const source = sharp(uploadPath, {autoOrient: true, limitInputPixels: false});
+  const source = sharp(bytes, {autoOrient: true, limitInputPixels: false});
   const {width, height} = await source.metadata().catch(rejectImage);
   if (width * height > MAX_PIXEL_COUNT) {
     throw new RequestError('tooManyPixels');
   }
-  return limitConcurrency(async () => {
-    const full = await encodeJpeg(source, IMAGE_LONG_EDGE, 'inside');
-    return {full, thumbnail: await encodeJpeg(sharp(full), THUMBNAIL_EDGE, 'cover')};
-  });
+  return source;
 }
 
 function encodeJpeg(source: Sharp, edge: number, fit: 'inside' | 'cover'): Promise<Buffer> {

@@ -13,6 +13,7 @@ export async function handleDeleteAuthorPosts(
   const authorId = await authenticateWriter(request);
   assertSameAuthor(authorId, request.params.authorId);
 
-  await deleteImageFiles(config.imageDirectory, await deletePosts(database, 'authorId', authorId));
-  return reply.code(204).send();
+  const imageKeys = await deletePosts(database, {authorId});
+  await deleteImageFiles(config.imageDirectory, imageKeys);
+  return reply.code(204).header('Deleted-Count', imageKeys.length).send();
 }

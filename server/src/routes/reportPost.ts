@@ -4,7 +4,7 @@ import {parseInput} from '@services/gallery/errorCodes';
 import {reportReasonSchema, uuidSchema} from '@services/gallery/schemas';
 import {insertReport} from '../database/reports';
 import {authenticateWriter} from '../http/authentication';
-import {enforceAddressLimit, enforceLimit} from '../http/rateLimit';
+import {enforceAddressLimit, enforceLimit, getClientAddress} from '../http/rateLimit';
 
 const bodySchema = z.object({reason: reportReasonSchema});
 
@@ -12,12 +12,18 @@ export async function handleReportPost(
   request: FastifyRequest<{Params: {id: string}}>,
   reply: FastifyReply,
 ): Promise<FastifyReply> {
+  const {config, database} = request.server;
+  const quota = {address: getClientAddress(request), postCount: config.hiddenPostsPerAddressPerDay};
   await enforceAddressLimit(reply, 'reportsPerAddress');
   const reporterId = await authenticateWriter(request);
   await enforceLimit(reply, 'reportsPerAuthor', reporterId);
 
   const postId = parseInput(uuidSchema, request.params.id, 'notFound');
   const {reason} = parseInput(bodySchema, request.body, 'invalidRequest');
-  await insertReport(request.server.database, {postId, reporterId, reason});
+  const report = {postId, reporterId, reason};
+  const outcome = await insertReport(database, report, quota);
+  if (outcome !== undefined) {
+    request.log.warn({...report, ...outcome}, 'Post reported');
+  }
   return reply.code(204).send();
 }

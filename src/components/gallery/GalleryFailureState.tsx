@@ -3,8 +3,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {GalleryFailure} from '@services/gallery/GalleryError';
 import {EmptyState} from '../common/EmptyState';
+import {useFailureText} from './useFailureText';
 
-const ILLUSTRATIONS = {unavailable: 'photo', offline: 'offline', rejected: 'error', server: 'error'} as const;
+const ILLUSTRATIONS = {
+  unavailable: 'photo',
+  offline: 'offline',
+  noResponse: 'offline',
+  rejected: 'error',
+  server: 'error',
+} as const;
 
 interface GalleryFailureStateProps {
   failure: GalleryFailure;
@@ -13,11 +20,11 @@ interface GalleryFailureStateProps {
 
 export function GalleryFailureState({failure, onRetry}: GalleryFailureStateProps): ReactElement {
   const {t} = useTranslation(['gallery', 'common']);
+  const text = useFailureText(failure);
   return (
     <EmptyState
       illustration={ILLUSTRATIONS[failure.kind]}
-      title={t(`${failure.kind}.title`)}
-      message={failure.kind === 'rejected' ? failure.message : t(`${failure.kind}.message`)}
+      {...text}
       action={
         failure.kind === 'unavailable'
           ? undefined

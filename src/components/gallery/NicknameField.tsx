@@ -10,7 +10,7 @@ import {IconButton} from '../common/IconButton';
 import {TextField} from '../common/TextField';
 import {Avatar} from './Avatar';
 
-export interface NicknameFieldProps {
+interface NicknameFieldProps {
   value: string;
   error: string | null;
   editable: boolean;
@@ -22,6 +22,7 @@ export function NicknameField(fieldProps: NicknameFieldProps): ReactElement {
   const {t} = useTranslation('gallery');
   const {value, editable} = fieldProps;
   const [isEditing, setIsEditing] = useState(() => !nicknameSchema.safeParse(value).success);
+  if (fieldProps.error !== null && !isEditing) setIsEditing(true);
 
   if (isEditing) {
     return (

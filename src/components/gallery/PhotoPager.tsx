@@ -4,20 +4,46 @@ import {FlatList, View} from 'react-native';
 import type {GalleryPost} from '@services/gallery/schemas';
 import {PinchToZoom} from './PinchToZoom';
 import {PostImage} from './PostImage';
+import {useNextPage, type PagingProps} from './useNextPage';
 
 export interface PhotoPagerProps {
   posts: GalleryPost[];
-  /** The element of `posts` that is on screen. */
+  /** The post on screen. */
   post: GalleryPost;
-  /** The size of a page in dp. Remount the pager when `width` changes. */
+  /** The size of a page in dp. */
   size: {width: number; height: number};
+  paging: PagingProps;
+  imageRetryKey: string;
   onViewPost: (post: GalleryPost) => void;
-  onEndReached: () => void;
 }
 
-export function PhotoPager({posts, post, size, onViewPost, onEndReached}: PhotoPagerProps): ReactElement {
+/** The next page of posts is requested this many photos before the last one. */
+const PREFETCH_COUNT = 5;
+
+/** The pages only grow at their end, so a refresh of `posts` cannot put another photo at the scroll offset. */
+export function PhotoPager({posts, paging, ...listProps}: PhotoPagerProps): ReactElement {
+  const publicPosts = posts.filter(post => post.status !== 'hidden');
+  const [pages, setPages] = useState(() => [
+    ...publicPosts.filter(post => post.createdAt > listProps.post.createdAt),
+    listProps.post,
+  ]);
+  const olderPosts = publicPosts.filter(post => post.createdAt < pages[pages.length - 1].createdAt);
+  if (olderPosts.length > 0) setPages([...pages, ...olderPosts]);
+
+  const pageIndex = pages.findIndex(post => post.id === listProps.post.id);
+  useNextPage(paging, pageIndex + PREFETCH_COUNT >= pages.length);
+  return <PageList key={listProps.size.width} {...listProps} posts={pages} pageIndex={pageIndex} />;
+}
+
+function PageList({
+  posts,
+  pageIndex,
+  size,
+  imageRetryKey,
+  onViewPost,
+}: Omit<PhotoPagerProps, 'paging'> & {pageIndex: number}): ReactElement {
   const {t} = useTranslation('gallery');
-  const [initialIndex] = useState(posts.indexOf(post));
+  const [initialIndex] = useState(pageIndex);
   const {width, height} = size;
   return (
     <FlatList
@@ -33,9 +59,8 @@ export function PhotoPager({posts, post, size, onViewPost, onEndReached}: PhotoP
       scrollEventThrottle={32}
       onScroll={({nativeEvent}) => {
         const centeredPost = posts[Math.round(nativeEvent.contentOffset.x / width)];
-        if (centeredPost && centeredPost !== post) onViewPost(centeredPost);
+        if (centeredPost && centeredPost !== posts[pageIndex]) onViewPost(centeredPost);
       }}
-      onEndReached={onEndReached}
       renderItem={({item}) => (
         <View
           accessible
@@ -43,7 +68,7 @@ export function PhotoPager({posts, post, size, onViewPost, onEndReached}: PhotoP
           aria-label={t('photoLabel', {nickname: item.nickname})}
           style={{width, height}}>
           <PinchToZoom>
-            <PostImage imageKey={item.imageKey} size="full" />
+            <PostImage imageKey={item.imageKey} size="full" retryKey={imageRetryKey} />
           </PinchToZoom>
         </View>
       )}

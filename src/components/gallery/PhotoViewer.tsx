@@ -9,13 +9,13 @@ import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-contex
 import {PHOTO_VIEWER_BACKGROUND} from '@styles/photoViewer';
 import {CircleButton} from '../common/CircleButton';
 import {PhotoPager, type PhotoPagerProps} from './PhotoPager';
-import type {PostHandlers} from './PostCard';
+import type {SharedPostProps} from './PostCard';
 import {PostDetails} from './PostDetails';
 
 /** The photo's share of the screen's long side. The post's details take the rest. */
 const PHOTO_FRACTION = 0.72;
 
-type PhotoViewerProps = Omit<PhotoPagerProps, 'size'> & PostHandlers;
+type PhotoViewerProps = Omit<PhotoPagerProps, 'size'> & SharedPostProps;
 
 /** Covers the screen. It is not a native Modal, because the post's menu and toasts must appear above it. */
 export function PhotoViewer({
@@ -52,16 +52,16 @@ export function PhotoViewer({
         <View className="absolute top-3" style={{left: insets.left + 12}}>
           <CircleButton icon={X} tone="overlay" size={44} label={t('common:close')} onPress={onClose} />
         </View>
-        {post.authorId !== ownAuthorId && (
-          <CircleButton
-            icon={Ellipsis}
-            tone="overlay"
-            size={44}
-            label={t('menuLabel', {nickname: post.nickname})}
-            className="absolute right-3 top-3"
-            onPress={() => onOpenMenu(post)}
-          />
-        )}
+        <CircleButton
+          icon={Ellipsis}
+          tone="overlay"
+          size={44}
+          label={
+            post.authorId === ownAuthorId ? t('ownMenuLabel') : t('menuLabel', {nickname: post.nickname})
+          }
+          className="absolute right-3 top-3"
+          onPress={() => onOpenMenu(post)}
+        />
       </View>
       <View className="flex-1" style={{paddingBottom: insets.bottom, paddingRight: insets.right}}>
         <PostDetails key={post.id} post={post} />

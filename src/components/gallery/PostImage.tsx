@@ -6,27 +6,37 @@ import {useServices} from '@providers/ServicesProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import type {ImageSize} from '@services/gallery/schemas';
 
+interface PostImageProps {
+  imageKey: string;
+  size: ImageSize;
+  /** An image that failed is requested again when this changes. */
+  retryKey: string;
+}
+
 /** Fills its parent: a thumbnail covers it, and a full image fits inside it. */
-export function PostImage({imageKey, size}: {imageKey: string; size: ImageSize}): ReactElement {
+export function PostImage({imageKey, size, retryKey}: PostImageProps): ReactElement {
   const {galleryApi} = useServices();
   const {colors} = useTheme();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedRetryKey, setFailedRetryKey] = useState<string | null>(null);
+  if (failedRetryKey !== null && failedRetryKey !== retryKey) setFailedRetryKey(null);
 
   return (
     <View className="flex-1 items-center justify-center">
-      {status === 'loading' && size === 'full' && <ActivityIndicator color={colors.outline} />}
-      {status === 'failed' ? (
+      {failedRetryKey !== null ? (
         <ImageOff size={32} color={colors.outline} />
       ) : (
-        <Image
-          source={galleryApi?.getImageUrl(imageKey, size)}
-
-          contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
-          transition={150}
-          style={StyleSheet.absoluteFill}
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-        />
+        <>
+          {!isLoaded && size === 'full' && <ActivityIndicator color={colors.outline} />}
+          <Image
+            source={galleryApi?.getImageUrl(imageKey, size)}
+            contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
+            transition={150}
+            style={StyleSheet.absoluteFill}
+            onLoad={() => setIsLoaded(true)}
+            onError={() => setFailedRetryKey(retryKey)}
+          />
+        </>
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {PostMenuProps} from '@components/gallery/PostMenu';
 import type {RootNavigation, RootStackParamList} from '@navigation/types';
 import type {GalleryPost} from '@services/gallery/schemas';
@@ -11,7 +11,7 @@ interface GalleryModel {
   feed: GalleryFeed;
   ownAuthorId: string;
   isAvailable: boolean;
-  viewedPost: GalleryPost | undefined;
+  viewedPost: GalleryPost | null;
   menu: PostMenuProps | null;
   viewPost: (post: GalleryPost) => void;
   closeViewer: () => void;
@@ -22,15 +22,15 @@ interface GalleryModel {
 export function useGallery({lessonId, createdPostId}: RootStackParamList['Gallery']): GalleryModel {
   const navigation = useNavigation<RootNavigation>();
   const {authorId, isAvailable} = useGalleryConnection();
-  const {isPostHidden, reportPost, blockAuthor} = usePostModeration();
-  const feed = useGalleryFeed({lessonId, createdPostId, isPostHidden});
-  const [viewedPostId, setViewedPostId] = useState<string | null>(null);
+  const {isPostExcluded, reportPost, deletePost, blockAuthor} = usePostModeration();
+  const feed = useGalleryFeed({lessonId, createdPostId, isPostExcluded});
+  const [viewedPost, setViewedPost] = useState<GalleryPost | null>(null);
   // The post outlives `isVisible`, so the menu keeps its title while it slides out.
   const [menu, setMenu] = useState<{post: GalleryPost; isVisible: boolean} | null>(null);
 
-  const viewedPost = feed.status === 'ready' ? feed.posts.find(post => post.id === viewedPostId) : undefined;
-  const closeViewer = (): void => setViewedPostId(null);
-  usePreventRemove(viewedPost !== undefined, closeViewer);
+  if (viewedPost !== null && feed.status !== 'ready') setViewedPost(null);
+  const closeViewer = (): void => setViewedPost(null);
+  usePreventRemove(viewedPost !== null, closeViewer);
 
   return {
     feed,
@@ -39,6 +39,7 @@ export function useGallery({lessonId, createdPostId}: RootStackParamList['Galler
     viewedPost,
     menu: menu && {
       nickname: menu.post.nickname,
+      isOwn: menu.post.authorId === authorId,
       isVisible: menu.isVisible,
       onClose: () => setMenu({...menu, isVisible: false}),
       onReport(reason) {
@@ -49,10 +50,14 @@ export function useGallery({lessonId, createdPostId}: RootStackParamList['Galler
         closeViewer();
         blockAuthor(menu.post);
       },
+      onDelete() {
+        closeViewer();
+        void deletePost(menu.post);
+      },
     },
-    viewPost: post => setViewedPostId(post.id),
+    viewPost: setViewedPost,
     closeViewer,
-    openMenu: post => setMenu({post, isVisible: true}),
+    openMenu: useCallback(post => setMenu({post, isVisible: true}), []),
     openPostPhoto: () => navigation.navigate('PostPhoto', {lessonId}),
   };
 }

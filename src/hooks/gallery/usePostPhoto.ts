@@ -4,59 +4,53 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useToast} from '@components/common/ToastProvider';
 import {useAnnouncement} from '@components/common/useAnnouncement';
-import type {NicknameFieldProps} from '@components/gallery/NicknameField';
+import type {PostFooterProps} from '@components/gallery/PostFooter';
 import type {LessonId} from '@lessons/lessonIds';
 import type {RootNavigation} from '@navigation/types';
 import {getGalleryFailure} from '@services/gallery/GalleryError';
-import {captionSchema, nicknameSchema} from '@services/gallery/schemas';
-import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {useAppDispatch} from '@store/hooks';
 import {settingsChanged} from '@store/settingsSlice';
 import {useDiscardDialog, type DiscardDialogProps} from '../useDiscardDialog';
 import {useGalleryConnection} from './useGalleryConnection';
 import {usePhotoSelection, type PhotoSelection} from './usePhotoSelection';
+import {usePostFields, type FormSection, type PostFieldsModel} from './usePostFields';
 import {usePostUpload} from './usePostUpload';
 
 interface PostPhotoModel {
   selection: PhotoSelection;
-  captionField: {value: string; error: string | null; onChangeText: (text: string) => void};
-  nicknameField: Omit<NicknameFieldProps, 'editable'>;
-  errorMessage: string | null;
+  fields: PostFieldsModel;
   isUploading: boolean;
-  discardDialog: DiscardDialogProps;
-  submitPost: () => Promise<void>;
+  footer: PostFooterProps;
+  discardDialog: DiscardDialogProps & {message: string};
 }
 
-/** `revealFields` is called when a submitted text field is invalid. */
-export function usePostPhoto(lessonId: LessonId, revealFields: () => void): PostPhotoModel {
-  const {t} = useTranslation(['gallery', 'galleryErrors']);
+/** `revealSection` is called with the section of a submitted field that is invalid. */
+export function usePostPhoto(
+  lessonId: LessonId,
+  revealSection: (section: FormSection) => void,
+): PostPhotoModel {
+  const {t} = useTranslation('gallery');
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const {describeError} = useGalleryConnection();
-  const storedNickname = useAppSelector(state => state.settings.nickname);
-  const [nickname, setNickname] = useState(storedNickname ?? '');
-  const [caption, setCaption] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const {discardDialog, confirmAction} = useDiscardDialog();
   const selection = usePhotoSelection(setErrorMessage);
-  const {isUploading, createdPost, uploadPost} = usePostUpload();
+  const fields = usePostFields();
+  const {progress, createdPost, uncertainty, uploadPost, withdrawPost} = usePostUpload();
 
-  const isNicknameValid = nicknameSchema.safeParse(nickname).success;
-  const isCaptionValid = captionSchema.safeParse(caption).success;
-  const hasDraft = selection.photo !== null || caption.trim() !== '';
+  const isUploading = progress !== null;
+  const hasDraft = selection.photo !== null || fields.caption.value.trim() !== '';
+  usePreventRemove(hasDraft && createdPost === null, ({data}) => confirmAction(data.action));
 
-  // An upload in progress cannot be withdrawn, so the screen stays until it ends or times out.
-  usePreventRemove(hasDraft && createdPost === null, ({data}) => {
-    if (!isUploading) confirmAction(data.action);
-  });
-
+  // An upload that succeeds behind the discard dialog waits for the user's choice.
   useEffect(() => {
-    if (createdPost === null) return;
-    dispatch(settingsChanged({nickname: createdPost.nickname}));
+    if (createdPost === null || discardDialog.isVisible) return;
+    dispatch(settingsChanged({nickname: createdPost.nickname, communityRulesAccepted: true}));
     showToast(t('post.done'));
     navigation.popTo('Gallery', {lessonId, createdPostId: createdPost.id});
-  }, [createdPost, dispatch, lessonId, navigation, showToast, t]);
+  }, [createdPost, discardDialog.isVisible, dispatch, lessonId, navigation, showToast, t]);
 
   useAnnouncement(errorMessage);
 
@@ -64,30 +58,36 @@ export function usePostPhoto(lessonId: LessonId, revealFields: () => void): Post
     Keyboard.dismiss();
     if (selection.photo === null) return setErrorMessage(t('post.photoRequired'));
     setErrorMessage(null);
-    setWasSubmitted(true);
-    if (!isNicknameValid || !isCaptionValid) return revealFields();
+    const invalidSection = fields.validateFields();
+    if (invalidSection !== null) return revealSection(invalidSection);
+    const text = {nickname: fields.nickname.value, caption: fields.caption.value};
     try {
-      await uploadPost({lessonId, nickname, caption, image: selection.photo.file});
+      await uploadPost({...text, lessonId, image: selection.photo.file});
     } catch (error) {
+      if (fields.showRejection(error)) return revealSection('text');
       setErrorMessage(getGalleryFailure(error).kind === 'offline' ? t('post.offline') : describeError(error));
     }
   }
 
   return {
     selection,
-    captionField: {
-      value: caption,
-      error: isCaptionValid ? null : t('galleryErrors:invalidCaption'),
-      onChangeText: setCaption,
-    },
-    nicknameField: {
-      value: nickname,
-      error: wasSubmitted && !isNicknameValid ? t('galleryErrors:invalidNickname') : null,
-      onChangeText: setNickname,
-    },
-    errorMessage,
+    fields,
     isUploading,
-    discardDialog,
-    submitPost,
+    footer: {
+      progress,
+      errorMessage,
+      note: uncertainty === null || isUploading ? null : t(`post.${uncertainty}`),
+      disabled: selection.isPicking,
+      onSubmit: submitPost,
+      onCancel: withdrawPost,
+    },
+    discardDialog: {
+      ...discardDialog,
+      message: t(isUploading || uncertainty !== null ? 'discard.sentMessage' : 'discard.message'),
+      onConfirm() {
+        withdrawPost();
+        discardDialog.onConfirm();
+      },
+    },
   };
 }

@@ -1,45 +1,80 @@
 import {randomUUID} from 'expo-crypto';
 import {useRef, useState} from 'react';
-import {shallowEqual} from 'react-redux';
-import type {NewPost} from '@services/gallery/GalleryApi';
+import type {DraftRevision, NewPost} from '@services/gallery/GalleryApi';
+import {isOutcomeUnknown} from '@services/gallery/GalleryError';
 import type {GalleryPost} from '@services/gallery/schemas';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {settingsChanged} from '@store/settingsSlice';
 import {useGalleryConnection} from './useGalleryConnection';
 
-type PostDraft = Omit<NewPost, 'idempotencyKey'>;
+type PostContent = Omit<NewPost, keyof DraftRevision>;
 
 interface PostUpload {
-  /** Stays true after a success, while the screen closes. */
-  isUploading: boolean;
+  /** From 0 to 1 during and after a successful upload, otherwise null. */
+  progress: number | null;
   createdPost: GalleryPost | null;
-  /** Rejects with a `GalleryError`. Does nothing during or after a successful upload. */
-  uploadPost: (draft: PostDraft) => Promise<void>;
+  /** Not null while the photo may be public although no upload is known to have succeeded. */
+  uncertainty: 'unconfirmed' | 'withdrawing' | null;
+  /** Rejects with a `GalleryError`, unless withdrawn. Does nothing during or after a successful upload. */
+  uploadPost: (content: PostContent) => Promise<void>;
+  /** Aborts the upload in progress, and queues the deletion of any post that this form has created. */
+  withdrawPost: () => void;
 }
 
+/** The requests of one form, which yield at most one post. */
 export function usePostUpload(): PostUpload {
+  const dispatch = useAppDispatch();
   const {sendRequest} = useGalleryConnection();
-  const [isUploading, setIsUploading] = useState(false);
+  const withdrawals = useAppSelector(state => state.settings.pendingWithdrawals);
+  const [idempotencyKey] = useState(() => randomUUID());
+  const [progress, setProgress] = useState<number | null>(null);
   const [createdPost, setCreatedPost] = useState<GalleryPost | null>(null);
-  // A second tap can arrive before the render that disables the button.
-  const isUploadingRef = useRef(false);
-  const lastAttemptRef = useRef<{draft: PostDraft; idempotencyKey: string} | null>(null);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
+  const revisionRef = useRef(0);
+  // Also rejects a second tap that arrives before the render that disables the button.
+  const controllerRef = useRef<AbortController | null>(null);
 
-  async function uploadPost(draft: PostDraft): Promise<void> {
-    if (isUploadingRef.current) return;
-    isUploadingRef.current = true;
-    setIsUploading(true);
-    // A request that timed out may have succeeded, so the retry of an unchanged draft reuses its key.
-    if (lastAttemptRef.current === null || !shallowEqual(lastAttemptRef.current.draft, draft)) {
-      lastAttemptRef.current = {draft, idempotencyKey: randomUUID()};
-    }
-    const {idempotencyKey} = lastAttemptRef.current;
+  const createRevision = (): DraftRevision => ({idempotencyKey, revision: ++revisionRef.current});
+
+  function resetUpload(): void {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    setProgress(null);
+    setCreatedPost(null);
+  }
+
+  async function uploadPost(content: PostContent): Promise<void> {
+    if (controllerRef.current !== null) return;
+    controllerRef.current = new AbortController();
+    const {signal} = controllerRef.current;
+    const newPost = {...content, ...createRevision()};
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) setProgress(fraction);
+    };
+    setProgress(0);
     try {
-      setCreatedPost(await sendRequest((api, caller) => api.createPost(caller, {...draft, idempotencyKey})));
+      const post = await sendRequest((api, caller) => api.createPost(caller, newPost, {signal, onProgress}));
+      if (!signal.aborted) setCreatedPost(post);
     } catch (error) {
-      isUploadingRef.current = false;
-      setIsUploading(false);
+      if (signal.aborted) return;
+      resetUpload();
+      if (isOutcomeUnknown(error)) setIsUnconfirmed(true);
       throw error;
     }
   }
 
-  return {isUploading, createdPost, uploadPost};
+  function withdrawPost(): void {
+    if (controllerRef.current === null && !isUnconfirmed) return;
+    // Aborting is not enough: the system still sends what the socket has buffered.
+    dispatch(settingsChanged({pendingWithdrawals: [...withdrawals, createRevision()]}));
+    resetUpload();
+    setIsUnconfirmed(false);
+  }
+
+  function getUncertainty(): PostUpload['uncertainty'] {
+    if (isUnconfirmed) return 'unconfirmed';
+    return withdrawals.some(draft => draft.idempotencyKey === idempotencyKey) ? 'withdrawing' : null;
+  }
+
+  return {progress, createdPost, uncertainty: getUncertainty(), uploadPost, withdrawPost};
 }

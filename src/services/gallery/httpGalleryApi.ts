@@ -1,106 +1,112 @@
 import {z} from 'zod';
-import type {GalleryApi, GalleryCaller, NewPost} from './GalleryApi';
+import type {GalleryApi, GalleryCaller} from './GalleryApi';
 import {GalleryError} from './GalleryError';
-import {REQUEST_TIMEOUT_MS} from './limits';
-import {errorBodySchema, galleryPostSchema} from './schemas';
+import {errorBodySchema, galleryPostSchema, type GalleryPost} from './schemas';
+import {fetchWithTimeout, uploadWithTimeout, type HttpResponse, type SendUpload} from './transport';
 
-interface RequestOptions {
-  method: 'GET' | 'POST' | 'DELETE';
-  expectedStatus: number;
+interface WriteOptions {
+  method: 'POST' | 'DELETE';
   headers?: Record<string, string>;
-  body?: FormData | string;
+  body?: string;
 }
 
 const pageSchema = z.array(galleryPostSchema);
 
-export function createHttpGalleryApi(serverUrl: string): GalleryApi {
+export function createHttpGalleryApi(serverUrl: string, sendUpload: SendUpload): GalleryApi {
   const baseUrl = serverUrl.replace(/\/+$/, '');
+  const getUrl = (...segments: string[]): string => [baseUrl, ...segments.map(encodeURIComponent)].join('/');
   return {
-    async listPosts(caller, lessonId, before) {
+    listPosts(caller, lessonId, before) {
       const query = before === undefined ? '' : `?before=${encodeURIComponent(before)}`;
-      const url = `${baseUrl}/lessons/${encodeURIComponent(lessonId)}/posts${query}`;
-      return parseBody(pageSchema, await sendRequest(url, caller, {method: 'GET', expectedStatus: 200}));
+      return fetchPosts(getUrl('lessons', lessonId, 'posts') + query, caller);
     },
 
-    async createPost(caller, post) {
-      const body = await sendRequest(`${baseUrl}/posts`, caller, {
-        method: 'POST',
-        expectedStatus: 201,
-        headers: {'Idempotency-Key': post.idempotencyKey},
-        body: createPostForm(caller, post),
+    listOwnHiddenPosts: (caller, lessonId) => fetchPosts(getUrl('lessons', lessonId, 'hidden-posts'), caller),
+
+    async createPost(caller, {lessonId, nickname, caption, image, idempotencyKey, revision}, options = {}) {
+      const request = {
+        url: getUrl('posts'),
+        headers: {
+          ...getCallerHeaders(caller),
+          'Idempotency-Key': idempotencyKey,
+          'Draft-Revision': String(revision),
+        },
+        fields: {lessonId, authorId: caller.authorId, nickname, caption},
+        image,
+      };
+      const response = await uploadWithTimeout(sendUpload, request, options);
+      assertStatus(response, 201);
+      return parseJson(galleryPostSchema, response.body);
+    },
+
+    async withdrawDraft(caller, {idempotencyKey, revision}) {
+      await sendWrite(getUrl('drafts', idempotencyKey), caller, {
+        method: 'DELETE',
+        headers: {'Draft-Revision': String(revision)},
       });
-      return parseBody(galleryPostSchema, body);
     },
 
     async reportPost(caller, postId, reason) {
-      await sendRequest(`${baseUrl}/posts/${encodeURIComponent(postId)}/report`, caller, {
+      await sendWrite(getUrl('posts', postId, 'report'), caller, {
         method: 'POST',
-        expectedStatus: 204,
         headers: {'Content-Type': 'application/json'},
         body: JSON.stringify({reason}),
       });
     },
 
-    async deleteOwnPosts(caller) {
-      const url = `${baseUrl}/authors/${encodeURIComponent(caller.authorId)}/posts`;
-      await sendRequest(url, caller, {method: 'DELETE', expectedStatus: 204});
+    async deletePost(caller, postId) {
+      await sendWrite(getUrl('posts', postId), caller, {method: 'DELETE'});
     },
 
-    getImageUrl(imageKey, size) {
-      return `${baseUrl}/images/${encodeURIComponent(imageKey)}?size=${size}`;
+    async deleteOwnPosts(caller) {
+      const headers = await sendWrite(getUrl('authors', caller.authorId, 'posts'), caller, {
+        method: 'DELETE',
+      });
+      return parseJson(z.int(), headers.get('Deleted-Count') ?? '');
     },
+
+    getImageUrl: (imageKey, size) => `${getUrl('images', imageKey)}?size=${size}`,
   };
 }
 
-function createPostForm(caller: GalleryCaller, post: NewPost): FormData {
-  const form = new FormData();
-  form.append('lessonId', post.lessonId);
-  form.append('authorId', caller.authorId);
-  form.append('nickname', post.nickname);
-  form.append('caption', post.caption);
-  form.append('image', post.image, 'photo.jpg');
-  return form;
+function getCallerHeaders(caller: GalleryCaller): Record<string, string> {
+  return {
+    'Accept-Language': caller.language,
+    Authorization: `Bearer ${caller.secret}`,
+    'X-Author-Id': caller.authorId,
+  };
 }
 
-/** Returns the response body. Any other status than `expectedStatus` is a failure, a captive portal's 200 too. */
-async function sendRequest(url: string, caller: GalleryCaller, options: RequestOptions): Promise<string> {
-  const {status, body} = await fetchWithTimeout(url, {
-    method: options.method,
-    body: options.body,
+async function fetchPosts(url: string, caller: GalleryCaller): Promise<GalleryPost[]> {
+  const response = await fetchWithTimeout(url, {credentials: 'omit', headers: getCallerHeaders(caller)});
+  assertStatus(response, 200);
+  return parseJson(pageSchema, response.body);
+}
+
+/** Returns the headers of the 204 response. */
+async function sendWrite(url: string, caller: GalleryCaller, options: WriteOptions): Promise<Headers> {
+  const response = await fetchWithTimeout(url, {
+    ...options,
     credentials: 'omit',
-    headers: {
-      'Accept-Language': caller.language,
-      Authorization: `Bearer ${caller.secret}`,
-      'X-Author-Id': caller.authorId,
-      ...options.headers,
-    },
+    headers: {...getCallerHeaders(caller), ...options.headers},
   });
-  if (status === options.expectedStatus) {
-    return body;
-  }
+  assertStatus(response, 204);
+  return response.headers;
+}
+
+/** Any other status than `expectedStatus` is a failure, a captive portal's 200 too. */
+function assertStatus({status, body}: HttpResponse, expectedStatus: number): void {
   if (status >= 400 && status < 500) {
-    throw new GalleryError({kind: 'rejected', ...parseBody(errorBodySchema, body)});
+    throw new GalleryError({kind: 'rejected', ...parseJson(errorBodySchema, body)});
   }
-  throw new GalleryError({kind: 'server'}, `status ${status}`);
-}
-
-/** expo/fetch has no default timeout. This one covers the request and the response body. */
-async function fetchWithTimeout(url: string, init: RequestInit): Promise<{status: number; body: string}> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    const response = await fetch(url, {...init, signal: controller.signal});
-    return {status: response.status, body: await response.text()};
-  } catch (error) {
-    throw new GalleryError({kind: 'offline'}, error);
-  } finally {
-    clearTimeout(timer);
+  if (status !== expectedStatus) {
+    throw new GalleryError({kind: 'server'}, `status ${status}`);
   }
 }
 
-function parseBody<Body>(schema: z.ZodType<Body>, body: string): Body {
+function parseJson<Value>(schema: z.ZodType<Value>, json: string): Value {
   try {
-    return schema.parse(JSON.parse(body));
+    return schema.parse(JSON.parse(json));
   } catch (error) {
     throw new GalleryError({kind: 'server'}, error);
   }

@@ -4,7 +4,7 @@ import type {BrowserApp} from '../../browser/openApp';
 import type {Scene} from '../scene';
 
 const PHOTO_PATH = path.join(__dirname, '../../../dev/samples/photos/stripes.jpg');
-const NICKNAME_RECORDS = {settings: {nickname: 'sample-maker'}};
+const NICKNAME_RECORDS = {settings: {nickname: 'sample-maker', communityRulesAccepted: true}};
 const BLOCKS = Object.fromEntries(
   ['sample-moss', 'サンプル毛糸', 'sample-long-nickname'].map((nickname, index) => {
     const blockedAuthorId = `00000000-0000-4000-8000-00000000000${index}`;
@@ -52,7 +52,25 @@ async function submitPhoto(app: BrowserApp, override?: string): Promise<void> {
   await app.pressButton(app.t('gallery:post.submit'));
 }
 
-const OFFLINE = 'services.networkMonitor.subscribe = listener => (listener(false), () => {})';
+async function openOwnMenu(app: BrowserApp): Promise<void> {
+  await submitPhoto(app);
+  await app.pressButton(app.t('gallery:ownMenuLabel'));
+}
+
+async function openDeletionDialog(app: BrowserApp): Promise<void> {
+  await app.openTab('Settings');
+  await app.pressButton(app.t('gallery:deletion.action'));
+}
+
+const OFFLINE = `services.networkMonitor.subscribe = listener => (listener(false), () => {});
+  services.networkMonitor.refresh = async () => false`;
+const SLOW_UPLOAD = `services.galleryApi.withdrawDraft = () => new Promise(() => {});
+  services.galleryApi.createPost = (caller, post, options) => new Promise(() => options.onProgress(0.42))`;
+const FAILING_UPLOAD = 'services.galleryApi.createPost = () => Promise.reject(Error())';
+const HIDDEN_POST = `services.galleryApi.listOwnHiddenPosts = async caller => {
+  const [post] = await services.galleryApi.listPosts(caller, 'knit');
+  return [{...post, authorId: caller.authorId, nickname: 'sample-maker', status: 'hidden'}];
+}`;
 
 export const scenes: Scene[] = [
   {name: 'grid', extraSizes: ['tablet'], arrange: openGallery},
@@ -67,6 +85,37 @@ export const scenes: Scene[] = [
     arrange: app => openGalleryWith(app, 'services.galleryApi.listPosts = () => Promise.reject(Error())'),
   },
   {name: 'unavailable', arrange: app => openGalleryWith(app, 'services.galleryApi = null')},
+  {
+    name: 'grid-offline',
+    async arrange(app) {
+      await openGallery(app);
+      await app.page.context().setOffline(true);
+      await app.page.getByText(app.t('gallery:offline.title')).waitFor();
+    },
+  },
+  {
+    name: 'hidden',
+    async arrange(app) {
+      await openGalleryWith(app, HIDDEN_POST);
+      await app.page.getByText(app.t('gallery:hidden.label')).waitFor();
+    },
+  },
+  {
+    name: 'hidden-dialog',
+    async arrange(app) {
+      await openGalleryWith(app, HIDDEN_POST);
+      await app.pressButton(app.t('gallery:hidden.title'));
+    },
+  },
+  {name: 'own-menu', records: NICKNAME_RECORDS, arrange: openOwnMenu},
+  {
+    name: 'own-deletion',
+    records: NICKNAME_RECORDS,
+    async arrange(app) {
+      await openOwnMenu(app);
+      await app.pressButton(app.t('gallery:deletion.postAction'));
+    },
+  },
   {name: 'menu', arrange: openMenu},
   {
     name: 'report',
@@ -95,8 +144,18 @@ export const scenes: Scene[] = [
   {
     name: 'post-uploading',
     records: NICKNAME_RECORDS,
-    arrange: app => submitPhoto(app, 'services.galleryApi.createPost = () => new Promise(() => {})'),
+    arrange: app => submitPhoto(app, SLOW_UPLOAD),
   },
+  {
+    name: 'post-cancelled',
+    records: NICKNAME_RECORDS,
+    async arrange(app) {
+      await submitPhoto(app, SLOW_UPLOAD);
+      await app.pressButton(app.t('gallery:post.cancel'));
+    },
+  },
+  {name: 'post-unconfirmed', records: NICKNAME_RECORDS, arrange: app => submitPhoto(app, FAILING_UPLOAD)},
+  {name: 'post-rules', records: {settings: {nickname: 'sample-maker'}}, arrange: submitPhoto},
   {
     name: 'post-done',
     records: NICKNAME_RECORDS,
@@ -118,11 +177,15 @@ export const scenes: Scene[] = [
   },
   {name: 'blocked-empty', arrange: app => app.navigate('BlockedUsers')},
   {name: 'blocked-list', records: {blocks: BLOCKS}, arrange: app => app.navigate('BlockedUsers')},
+  {name: 'deletion', arrange: openDeletionDialog},
   {
-    name: 'deletion',
+    name: 'deletion-no-posts',
     async arrange(app) {
-      await app.openTab('Settings');
-      await app.pressButton(app.t('gallery:deletion.action'));
+      await openDeletionDialog(app);
+      await app.pressButton(app.t('common:delete'));
+      await app.page.getByText(app.t('gallery:deletion.noPosts')).scrollIntoViewIfNeeded();
     },
   },
+  {name: 'rules', arrange: app => app.navigate('GalleryPolicy', {topic: 'rules'})},
+  {name: 'privacy', arrange: app => app.navigate('GalleryPolicy', {topic: 'privacy'})},
 ];
