@@ -32,6 +32,11 @@ export function RootStack(): ReactElement {
         name="PastePattern"
         getComponent={() => require('@screens/PastePatternScreen').PastePatternScreen}
       />
+      <Stack.Screen
+        name="PartChart"
+        getComponent={() => require('@screens/PartChartScreen').PartChartScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
       <Stack.Screen name="Gallery" getComponent={() => require('@screens/GalleryScreen').GalleryScreen} />
       <Stack.Screen
         name="PostPhoto"
