@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useColumnCount} from '@components/common/useColumnCount';
-import {isStitchPatternId, type LessonId} from '@lessons/lessonIds';
+import type {LessonId} from '@lessons/lessonIds';
 import {buildLessonList, type LessonListItem} from '@lessons/lessonList';
 import {searchLessons} from '@lessons/searchLessons';
 import type {StitchPatternGroup} from '@lessons/stitchPatterns';
 import type {RootNavigation} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
 import {selectLanguage} from '@store/settingsSlice';
+import {useOpenLesson} from './useOpenLesson';
 
 interface LessonListModel {
   items: LessonListItem[];
@@ -21,18 +22,11 @@ export function useLessonList(query: string, group: StitchPatternGroup | null): 
   const navigation = useNavigation<RootNavigation>();
   const language = useAppSelector(selectLanguage);
   const columnCount = useColumnCount();
+  const openLesson = useOpenLesson();
 
   const items = useMemo(
     () => buildLessonList(searchLessons(query, language), group, columnCount),
     [query, language, group, columnCount],
-  );
-
-  const openLesson = useCallback(
-    (lessonId: LessonId) => {
-      if (isStitchPatternId(lessonId)) navigation.navigate('StitchPatternDetail', {lessonId});
-      else navigation.navigate('Player', {source: {lessonId}});
-    },
-    [navigation],
   );
 
   return {

@@ -1,24 +1,45 @@
+import type {Handedness} from '@constants/appearance';
 import type {Language} from '@constants/languages';
-import {lessons as LESSON_TABLES} from '@i18n/namespaces/lessons';
-import {normalizeSearchText} from '@i18n/searchText';
 
-import {ABBREVIATIONS} from './abbreviations';
 import {LESSON_IDS, type LessonId} from './lessonIds';
-import {UK_TERMS} from './ukTerms';
+import {LessonIndex} from './search/LessonIndex';
+import {rankLessons} from './search/rankLessons';
 
-/** Matches every word of `query`. English names also match, since they appear in patterns worldwide. */
-export function searchLessons(query: string, language: Language): readonly LessonId[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return LESSON_IDS;
-  return LESSON_IDS.filter(id => {
-    const texts = [
-      id,
-      LESSON_TABLES.en[id].title,
-      ABBREVIATIONS[id],
-      UK_TERMS[id],
-      ...Object.values(LESSON_TABLES[language][id]),
-    ];
-    const text = normalizeSearchText(texts.join(' '));
-    return words.every(word => text.includes(word));
-  });
+/** Bounds the cost of pasted text. */
+const MAX_QUERY_LENGTH = 80;
+const INDEXING_SLICE_MS = 6;
+
+let cachedIndex: LessonIndex | undefined;
+
+/** Returns the matching lessons, best first, or all of them for a blank `query`. */
+export function searchLessons(
+  query: string,
+  language: Language,
+  handedness: Handedness = 'right',
+): readonly LessonId[] {
+  if (query.trim() === '') return LESSON_IDS;
+  const index = getIndex(language, handedness);
+  while (!index.isComplete) index.addNextLesson();
+  return rankLessons(index, query.trim().slice(0, MAX_QUERY_LENGTH));
+}
+
+/** Builds the index in short timer tasks, ahead of the first query. Returns a function that cancels the rest. */
+export function prepareLessonSearch(language: Language, handedness: Handedness): () => void {
+  let timer = setTimeout(indexSlice, 0);
+
+  function indexSlice(): void {
+    const deadline = Date.now() + INDEXING_SLICE_MS;
+    const index = getIndex(language, handedness);
+    while (!index.isComplete && Date.now() < deadline) index.addNextLesson();
+    if (!index.isComplete) timer = setTimeout(indexSlice, 0);
+  }
+
+  return () => clearTimeout(timer);
+}
+
+function getIndex(language: Language, handedness: Handedness): LessonIndex {
+  if (cachedIndex?.language !== language || cachedIndex.handedness !== handedness) {
+    cachedIndex = new LessonIndex(language, handedness);
+  }
+  return cachedIndex;
 }

@@ -4,3 +4,5 @@ import {LESSON_IDS} from '@lessons/lessonIds';
 export function listLessons(): Pick<Lesson, 'id' | 'kind' | 'chart'>[] {
   return LESSON_IDS.map(getLesson).map(({id, kind, chart}) => ({id, kind, chart}));
 }
+
+export {searchLessons} from '@lessons/searchLessons';

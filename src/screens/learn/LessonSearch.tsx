@@ -1,21 +1,30 @@
 import {useIsFocused} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {EmptyState} from '@components/common/EmptyState';
 import {IconButton} from '@components/common/IconButton';
 import {TextField} from '@components/common/TextField';
 import {useBackButton} from '@components/common/useBackButton';
-import {LessonListEntry} from '@components/learn/LessonListEntry';
-import {useLessonList} from '@hooks/useLessonList';
+import {useColumnCount} from '@components/common/useColumnCount';
+import {SearchResult} from '@components/learn/SearchResult';
+import {useLessonSearch} from '@hooks/useLessonSearch';
+import {useOpenLesson} from '@hooks/useOpenLesson';
 
 export function LessonSearch({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useTranslation('learn');
   const [query, setQuery] = useState('');
-  const {items, columnCount, openLesson} = useLessonList(query, null);
+  const lessonIds = useLessonSearch(useDeferredValue(query));
+  const columnCount = useColumnCount();
+  const openLesson = useOpenLesson();
+  const listRef = useRef<FlatList>(null);
   useBackButton(useIsFocused(), onClose);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [lessonIds]);
 
   return (
     <>
@@ -33,7 +42,7 @@ export function LessonSearch({onClose}: {onClose: () => void}): ReactElement {
         trailing={<IconButton icon={X} color="muted" label={t('search.close')} onPress={onClose} />}
         className="border-b border-border bg-surface px-4 py-2"
       />
-      {items.length === 0 ? (
+      {lessonIds.length === 0 ? (
         <EmptyState
           illustration="needles"
           title={t('search.emptyTitle')}
@@ -41,10 +50,15 @@ export function LessonSearch({onClose}: {onClose: () => void}): ReactElement {
         />
       ) : (
         <FlatList
-          data={items}
+          key={columnCount}
+          data={lessonIds}
+          numColumns={columnCount}
+          keyExtractor={id => id}
           renderItem={({item}) => (
-            <LessonListEntry item={item} columnCount={columnCount} onOpen={openLesson} />
+            <SearchResult lessonId={item} columnCount={columnCount} onOpen={openLesson} />
           )}
+          contentContainerStyle={{padding: 10}}
+          ref={listRef}
           initialNumToRender={5}
           maxToRenderPerBatch={3}
           windowSize={5}

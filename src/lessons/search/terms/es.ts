@@ -1,0 +1,68 @@
+import type {SearchTerms} from './SearchTerms';
+
+export const es: SearchTerms = {
+  synonyms: {
+    'knitted-cast-on':
+      'montar puntos, montaje, montado, urdir, poner puntos, nudo corredizo, nudo deslizado, empezar, comenzar, iniciar',
+    'long-tail-cast-on':
+      'montar puntos, montaje, montado, urdir, montaje de cola larga, montaje continental, empezar, comenzar, iniciar',
+    knit: 'punto del derecho, der, pd, tejer al derecho',
+    purl: 'punto del revés, rev, pr, tejer al revés',
+    'turn-work': 'girar, dar la vuelta, voltear, cambiar de vuelta',
+    'yarn-over': 'laz, hebra, basta, echar hebra, aumento, aumentar',
+    'slip-stitch': 'desl, punto deslizado, pasar un punto sin hacer, punto sin tejer',
+    k2tog: '2pjd, dos puntos juntos, disminución, disminuir, menguar, menguado, reducir puntos',
+    ssk: 'ddd, ddt, menguado simple, surjete simple, disminución a la izquierda, disminución, disminuir, menguar, reducir puntos',
+    p2tog: '2pjr, disminución, disminuir, menguar',
+    kfb: 'aumento en el mismo punto, aumento de barra, aumento, aumentar, añadir puntos, agregar puntos',
+    m1l: 'a1i, aumento intercalado, aumento invisible, aumento, aumentar, añadir puntos, agregar puntos',
+    unknit: 'destejer, deshacer, desbaratar, corregir un error, me equivoqué, error',
+    'bind-off': 'cerrar, cierre, rematar, remate, terminar',
+    'crochet-chain':
+      'cad, cadeneta, cadenita, punto de cadena, punto al aire, nudo corredizo, nudo deslizado, empezar, comenzar, iniciar',
+    'crochet-slip-stitch': 'punto enano, punto deslizado, punto corrido, punto bajísimo, pe',
+    'single-crochet': 'pb, medio punto, mp',
+    'half-double-crochet': 'pma, media vareta, medio punto alto, mpa, punto medio, medio macizo',
+    'double-crochet': 'pa, vareta, punto vareta, macizo, pilar',
+    'magic-ring': 'am, aro mágico, círculo mágico, anilla mágica, anillo ajustable, amigurumi',
+    'crochet-increase': 'aum, aumentar, añadir puntos, agregar puntos',
+    'crochet-decrease': 'dism, disminuir, menguar, reducir puntos',
+    'spiral-rounds': 'espiral, tejer en redondo, tejer en círculo, amigurumi',
+    'back-loop-crochet': 'hebra trasera, hebra de atrás, hebra posterior',
+    garter: 'punto musgo, punto santa clara, punto espuma, punto correteado',
+    stockinette: 'punto liso, punto de media',
+    seed: 'arroz simple',
+    'irish-moss': 'doble arroz, punto de trigo',
+    'rib-1x1': 'canalé 1x1, resorte 1x1, elástico simple',
+    'rib-2x2': 'canalé 2x2, resorte 2x2, elástico doble',
+    'mistake-rib': 'falso punto inglés, punto inglés falso',
+    basketweave: 'punto canasta, punto cesto, punto esterilla',
+    checkerboard: 'punto ajedrez, cuadros',
+    chevron: 'zigzag',
+    'eyelet-mesh': 'punto red, rejilla',
+    'old-shale': 'pluma y abanico, cola de pavo real, ondas',
+    'vine-lace': 'hojas caladas',
+  },
+  groups: {
+    basics: 'básico',
+    ribs: 'elástico, canalé, resorte, acanalado',
+    textures: 'textura, relieve',
+    geometric: 'geométrico',
+    lace: 'calado, encaje, agujeros',
+  },
+  crafts: {
+    knit: 'dos agujas, palillos, palitos, tricot, calceta',
+    crochet: 'ganchillo, crochet, croché, gancho',
+  },
+  stopWords:
+    'punto, puntos, puntada, cómo, hacer, se, hace, tejer, qué, es, el, la, los, las, un, una, de, del, a, al, en, con, tutorial, para, aprender',
+  suffixes: 'es, s, ar, ando',
+  spellings: {
+    uno: '1',
+    dos: '2',
+    '1 por 1': '1x1',
+    '2 por 2': '2x2',
+    'uno por uno': '1x1',
+    'dos por dos': '2x2',
+  },
+};
