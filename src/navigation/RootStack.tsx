@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useWithdrawalSender} from '@hooks/gallery/useWithdrawalSender';
 import {MainTabs} from './MainTabs';
 import type {RootStackParamList} from './types';
 
@@ -7,6 +8,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** `getComponent` defers a screen's modules, such as three.js and the clips, until the screen opens. */
 export function RootStack(): ReactElement {
+  useWithdrawalSender();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
@@ -55,6 +57,10 @@ export function RootStack(): ReactElement {
         name="FabricView"
         getComponent={() => require('@screens/FabricViewScreen').FabricViewScreen}
         options={{fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen
+        name="GalleryPolicy"
+        getComponent={() => require('@screens/GalleryPolicyScreen').GalleryPolicyScreen}
       />
       <Stack.Screen name="About" getComponent={() => require('@screens/AboutScreen').AboutScreen} />
       <Stack.Screen name="Licenses" getComponent={() => require('@screens/LicensesScreen').LicensesScreen} />
