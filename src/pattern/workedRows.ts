@@ -28,7 +28,7 @@ export interface WorkedRow extends RowResult {
 export type OpenRepeatPolicy = (section: Section, sectionIndex: number) => number;
 
 const NO_RESULT: RowResult = {stitches: null, problem: null};
-const OPPOSITE_SIDES = {right: 'wrong', wrong: 'right'} as const;
+export const OPPOSITE_SIDES = {right: 'wrong', wrong: 'right'} as const;
 
 /** Rows are immutable, so a repeat works each one once per distinct edge, and an edit reworks only what it changes. */
 const resultsByRow = new WeakMap<Row, Map<string, RowResult>>();

@@ -66,6 +66,8 @@ export interface Ending {
 /** Each `read` method consumes the longest prefix that it understands, or nothing if it returns null or false. */
 export interface Grammar {
   craft: Craft;
+  /** The row of "work even": it continues the fabric without shaping. */
+  evenRow?: RowReading;
   /** Reads stitches, across sentences if they continue. It leaves the label and the printed count to the caller. */
   readRow(scanner: Scanner): RowReading | null;
   readFoundation(scanner: Scanner): FoundationReading | null;

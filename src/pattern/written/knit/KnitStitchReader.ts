@@ -1,0 +1,234 @@
+import {MAX_COUNT} from '@constants/projects';
+import {KNIT_STITCHES, type KnitStitch, type KnitStitchId} from '../../knit/registry';
+import type {Extent, StitchTerm, Term} from '../../terms';
+import {peekBracketed} from '../prose/asides';
+import type {Decisions} from '../row/Decisions';
+import {readFill} from '../row/fills';
+import {readMultiplier} from '../row/multipliers';
+import type {StitchReader} from '../row/SequenceParser';
+import {createStitch, isFill, mapStitches, repeatToEnd} from '../row/termBuilders';
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {isInteger} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+import type {Yarns} from '../Yarns';
+import {getStandardAbbreviations, type Abbreviations} from './Abbreviations';
+import {readCable} from './cableWords';
+import {readPatternRun} from './patternRuns';
+import {readUnnamedShaping} from './shaping';
+import {createSlip, readSlip, type SlipStyle} from './slips';
+import {COMPOUND_RULES, SPELLED_RULES} from './stitchWords';
+
+export interface KnitVocabulary {
+  definitions: Abbreviations;
+  slipStyle: SlipStyle;
+  yarns: Yarns;
+}
+
+const TERM_ENDS = createWordSet(', ; ] .');
+const COMPOUND_STARTS = createWordSet('sl s yfwd yf wfwd [ k p');
+
+const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|(plain|full|additional)? ${ROW}|inch|cm) more? st?
+  |(in|into)? the? (next|first|last|final|1 th|center) st|a st`;
+const ROWS_AHEAD = phrase`(for|the|next|a|an|another|additional|further)* N? more? ${ROW} !(N !(st))|every ${ROW}`;
+const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(the|this)? (whole|entire) (row|round)|the (row|round)`;
+const TARGET = phrase`(in|into) the? (next|first|last) #? st`;
+const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
+const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
+const YARN_CHANGE = phrase`with|using|in|(change|switch) to|join`;
+const YARN_MOVE = phrase`yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move) the? yarn to the? front &(,? and? p)`;
+
+export class KnitStitchReader implements StitchReader {
+  /** The yarn that "with B" has chosen for the rest of the row. */
+  yarnIndex: number | undefined;
+  /** The yarn of the previous stitch, which floats past a slipped one. */
+  private carriedYarnIndex: number | undefined;
+  private previousFace: string | undefined;
+  private stitchCount = 0;
+
+  constructor(
+    private readonly scanner: Scanner,
+    private readonly decisions: Decisions,
+    private readonly vocabulary: KnitVocabulary,
+  ) {}
+
+  readStitch(): Term[] | null {
+    const {scanner} = this;
+    const startIndex = scanner.index;
+    let terms = this.readBase();
+    if (terms && !TERM_ENDS.has(scanner.peek())) terms = this.readSuffixes(terms);
+    if (!terms || (terms[0]?.kind === 'stitch' && terms[0].count > MAX_COUNT)) {
+      scanner.index = startIndex;
+      return this.readYarnChange();
+    }
+    this.stitchCount++;
+    const {yarnIndex} = this;
+    return yarnIndex === undefined ? terms : mapStitches(terms, stitch => ({yarnIndex, ...stitch}));
+  }
+
+  countConsumed(terms: readonly Term[]): number | null {
+    let total = 0;
+    for (const term of terms) {
+      if (term.kind === 'stitch') total += term.count * getStitch(term).consumedCount;
+      if (term.kind === 'asItAppears') total++;
+      if (term.kind !== 'group') continue;
+      const count = this.countConsumed(term.terms);
+      if (count === null || term.extent.kind !== 'times') return null;
+      total += count * term.extent.count;
+    }
+    return total;
+  }
+
+  chooseRepeatStart(terms: readonly Term[], extent: Extent): number {
+    const firstIndex = terms.findLastIndex(term => term.kind === 'group') + 1;
+    const lastIndex = terms.length - 1;
+    const getGroup = (index: number): string | undefined =>
+      terms[index]?.kind === 'stitch' ? getStitch(terms[index]).group : undefined;
+    const isYarnOver = (index: number): boolean =>
+      terms[index]?.kind === 'stitch' && terms[index].stitchId === 'yo';
+    const key = `start ${this.scanner.index}`;
+    // A repeat of one counted knit or purl would have been written as a larger count.
+    const nearestIndex = getGroup(lastIndex) === 'plain' || !getGroup(lastIndex) ? lastIndex - 1 : lastIndex;
+    if (
+      nearestIndex <= firstIndex ||
+      (extent.kind === 'times' && isYarnOver(lastIndex) && extent.count <= 3)
+    ) {
+      return isYarnOver(lastIndex) && extent.kind === 'times' ? lastIndex : firstIndex;
+    }
+    const indices = Array.from({length: nearestIndex - firstIndex + 1}, (_, offset) => firstIndex + offset);
+    const followsYarnOver = isYarnOver(lastIndex - 1) && getGroup(lastIndex) === 'decrease';
+    if (extent.kind !== 'times')
+      return this.decisions.choose(key, followsYarnOver ? indices.slice(0, -1) : indices);
+    const isClear =
+      nearestIndex === lastIndex && !followsYarnOver && this.countConsumed(terms.slice(-1)) !== 0;
+    return this.decisions.choose(key, indices.reverse(), isClear ? 1 : indices.length);
+  }
+
+  private readBase(): Term[] | null {
+    const {scanner, decisions} = this;
+    const word = scanner.peek();
+    const isPlain = word === 'k' || word === 'p';
+    // Most terms of most rows are like "k3,", and need no phrase.
+    if (isPlain && TERM_ENDS.has(scanner.peek(2)) && isInteger(scanner.peek(1)) && scanner.peek(3) !== 'yo') {
+      this.previousFace = word;
+      scanner.index += 2;
+      return [createStitch(word, scanner.peek(-1))];
+    }
+    if (word === '' || word[0] === '*' || word === 'repeat' || word === ']') return null;
+    const compound = COMPOUND_STARTS.has(word) ? scanner.acceptRule(COMPOUND_RULES) : null;
+    if (compound) return compound;
+    const defined = this.vocabulary.definitions.read(scanner);
+    if (defined !== undefined) return defined;
+    const isSpelled = word === 'm' || word === 'yf' || word === 'yfwd';
+    const terms =
+      (isSpelled ? null : getStandardAbbreviations().read(scanner)) ??
+      scanner.acceptRule(SPELLED_RULES) ??
+      readPatternRun(scanner, decisions) ??
+      readUnnamedShaping(scanner, decisions, this.previousFace);
+    if (terms) return terms;
+    if (isPlain) return this.readPlain(word);
+    const cableId = readCable(scanner, decisions);
+    if (cableId) return [createStitch(cableId)];
+    return this.readSlip() ?? getStandardAbbreviations().read(scanner) ?? (scanner.accept(YARN_MOVE) && []);
+  }
+
+  private readPlain(face: 'k' | 'p'): Term[] | null {
+    const {scanner} = this;
+    const isSpelled = scanner.tokens[scanner.index].end - scanner.tokens[scanner.index++].start > 2;
+    this.previousFace = face;
+    const count = scanner.accept(COUNT);
+    if (count) return [createStitch(face, count[0] || 1)];
+    if (this.stitchCount > 0 && scanner.isAt(ROWS_AHEAD)) return null;
+    const terms = this.readSuffixes([createStitch(face)]);
+    if (!terms || isFill(terms[0])) return terms;
+    const fill = readFill(scanner);
+    if (fill) return [repeatToEnd(terms, fill)];
+    // A bare "k" in a list is one stitch, whereas "knit" at either end of a row is the rest of that row.
+    const isInList =
+      /^[,\]*]/.test(scanner.peek()) &&
+      (!isSpelled || /^[kp\]*]$/.test(scanner.peek() === ',' ? scanner.peek(1) : scanner.peek()));
+    return isInList || (this.stitchCount > 0 && !isSpelled) ? terms : [repeatToEnd(terms)];
+  }
+
+  private readSlip(): Term[] | null {
+    const slip = readSlip(this.scanner);
+    if (!slip) return null;
+    // Unless the pattern says otherwise, the yarn stays behind the work, or in front among wrong-side purls.
+    const nextWord = this.scanner.peek(this.scanner.peek() === ',' ? 1 : 0);
+    const face =
+      this.previousFace ?? (nextWord[0] === '*' || nextWord === '[' ? this.scanner.peek(2) : nextWord);
+    const term = createSlip(
+      {yarnSide: face === 'p' ? 'wrongSide' : 'back', ...this.vocabulary.slipStyle, ...slip},
+      slip.count,
+    );
+    return [this.carriedYarnIndex === undefined ? term : {...term, yarnIndex: this.carriedYarnIndex}];
+  }
+
+  /** Reads "tbl", "(a gloss)", "in each st" and a yarn. */
+  private readSuffixes(baseTerms: Term[]): Term[] | null {
+    const {scanner} = this;
+    let terms = baseTerms;
+    const [stitch] = terms;
+    if (terms.length === 1 && stitch.kind === 'stitch') {
+      const backLoop = scanner.accept(BACK_LOOP);
+      const twistedId = `${stitch.stitchId}${stitch.stitchId.length === 1 ? '1' : ''} tbl`;
+      if (backLoop && (!(twistedId in KNIT_STITCHES) || (backLoop[0] && !scanner.acceptWord(']'))))
+        return null;
+      const term = backLoop ? {...stitch, stitchId: twistedId as KnitStitchId} : {...stitch};
+      this.skipGloss(term);
+      const isCounted =
+        term.stitchId === 'yo' &&
+        isInteger(scanner.peek()) &&
+        (TERM_ENDS.has(scanner.peek(1)) || scanner.peek(1) === '');
+      if (isCounted) term.count = scanner.acceptInteger()!;
+      const takesTarget = term.count === 1 && getStitch(term).consumedCount > 0;
+      if (takesTarget && getStitch(term).consumedCount === 1)
+        term.count = Number(scanner.accept(TARGET)?.[0] || 1);
+      terms =
+        takesTarget && scanner.accept(ALL_STITCHES)
+          ? [repeatToEnd(this.readSuffixes([term]) ?? [], readFill(scanner) ?? {})]
+          : [term];
+    }
+    const yarnIndex = scanner.attempt(() => {
+      const isBracketed = scanner.accept(YARN_PREPOSITION)![0] !== '';
+      const index = this.vocabulary.yarns.readYarn(scanner);
+      return !isBracketed || scanner.acceptWord(']') ? index : null;
+    });
+    if (yarnIndex === null) return terms;
+    this.carriedYarnIndex = yarnIndex;
+    return mapStitches(terms, term => ({...term, yarnIndex}));
+  }
+
+  /** "k2tog (knit two together)" is one stitch, whereas "k2tog (k2tog) twice" is three. */
+  private skipGloss(term: StitchTerm): void {
+    const {scanner} = this;
+    const previous = scanner.tokens[scanner.index - 1];
+    const last = peekBracketed(scanner)?.at(-1);
+    if (!last) return;
+    scanner.attempt(() => {
+      scanner.index++;
+      const [gloss] = this.readBase() ?? [];
+      const isSame =
+        gloss?.kind === 'stitch' && gloss.stitchId === term.stitchId && gloss.count === term.count;
+      if (!isSame || !scanner.acceptWord(']')) return null;
+      const isSpelledAlike =
+        last.word === previous.word && last.end - last.start === previous.end - previous.start;
+      return isSpelledAlike && (readMultiplier(scanner) ?? readFill(scanner)) ? null : true;
+    });
+  }
+
+  private readYarnChange(): Term[] | null {
+    const {scanner} = this;
+    const yarnIndex = scanner.attempt(
+      () => scanner.accept(YARN_CHANGE) && this.vocabulary.yarns.readYarn(scanner),
+    );
+    if (yarnIndex === null) return null;
+    this.yarnIndex = this.carriedYarnIndex = yarnIndex;
+    return [];
+  }
+}
+
+function getStitch({stitchId}: StitchTerm): KnitStitch {
+  return KNIT_STITCHES[stitchId as KnitStitchId];
+}

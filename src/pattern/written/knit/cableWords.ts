@@ -1,0 +1,81 @@
+import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
+import type {Decisions} from '../row/Decisions';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+
+const HOLDER =
+  '((the|a|your)? (cn|cable (needle|holder|hook)|dpn|spare needle|double pointed needle) ([ cn ])?)';
+const LEFT_NEEDLE = '((from|on|off of?) (the|your)? (left|lh|main) hand? needle)';
+const JOINER = '(,|;|.|and|then|now)*';
+const DIRECTION = '{f|b|l|r|front|forward|back|left|right}';
+
+const SPELLED_CABLE = phrase`(sl|place|put|move|transfer) the? next? #? st? purlwise? (to|onto|on to?) ${HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|the? st|${HOLDER})?
+  (in|at|to)? the? {front|back|behind} (of? (the|your)? (work|knitting))? ${JOINER} {k|p} the? next? #? st? ${LEFT_NEEDLE}? ${JOINER} {k|p} the? #? (held|slipped)? st? (from|off of?|on) ${HOLDER}`;
+
+/** Each rule lists the meanings of an abbreviation, the usual one first. */
+const ABBREVIATION_RULES: Rule<string[]>[] = [
+  [phrase`(c|cable) # st? ${DIRECTION}`, ([count, direction]) => listKnitCrosses(Number(count), direction)],
+  [phrase`{cf|cb} #`, ([name, count]) => listKnitCrosses(Number(count), name[1])],
+  [phrase`# -? st {rc|lc}`, ([count, name]) => listKnitCrosses(Number(count), name).slice(0, 1)],
+  [
+    phrase`(t|tw|cr) {3|4} ${DIRECTION}`,
+    ([count, direction]) => [`2/${Number(count) - 2} ${getLean(direction)}PC`],
+  ],
+  [
+    phrase`(t|tw|cr) 2 ${DIRECTION}`,
+    ([direction]) => [`1/1 ${getLean(direction)}C`, `1/1 ${getLean(direction)}PC`],
+  ],
+  [phrase`{rt|lt|right twist|left twist}`, ([name]) => [`1/1 ${getLean(name)}C`]],
+  [
+    phrase`# / # {right|left} {p?} (cross|cable)`,
+    ([front, back, direction, purl]) => [`${front}/${back} ${getLean(direction)}${purl.toUpperCase()}C`],
+  ],
+];
+
+export function readCable(scanner: Scanner, decisions: Decisions): KnitStitchId | null {
+  return (
+    readSpelledCable(scanner) ??
+    scanner.attempt(() => {
+      const ids = scanner.acceptRule(ABBREVIATION_RULES)?.filter(isStitchId) ?? [];
+      // An even width has a usual meaning, and its other one is taken only if the counts demand it.
+      const hasUsualMeaning = ids.length > 1 && ids[0][0] === ids[0][2] && ids[0][0] !== ids[1][0];
+      return ids.length === 0
+        ? null
+        : ids[
+            decisions.choose(`cable ${ids[0].slice(0, 3)}`, [...ids.keys()], hasUsualMeaning ? 1 : ids.length)
+          ];
+    })
+  );
+}
+
+/** Reads "slip 2 sts to a cable needle and hold in front, k2, k2 from the cable needle". */
+export function readSpelledCable(scanner: Scanner): KnitStitchId | null {
+  return scanner.attempt(() => {
+    const captures = scanner.accept(SPELLED_CABLE);
+    if (!captures) return null;
+    const [heldCount, side, passingFace, passingCount, heldFace, releasedCount] = captures;
+    const [frontFace, backFace] = side === 'front' ? [heldFace, passingFace] : [passingFace, heldFace];
+    const counts =
+      side === 'front' ? [heldCount || 1, passingCount || 1] : [passingCount || 1, heldCount || 1];
+    const id = `${counts.join('/')} ${getLean(side)}${backFace === 'p' ? 'P' : ''}C`;
+    return frontFace === 'k' && (!releasedCount || releasedCount === (heldCount || '1')) && isStitchId(id)
+      ? id
+      : null;
+  });
+}
+
+/** "C4F" is 2/2 in most patterns and 4/4 in some. */
+function listKnitCrosses(count: number, direction: string): string[] {
+  return [`${Math.ceil(count / 2)}/${Math.floor(count / 2)}`, `${count}/${count}`].map(
+    counts => `${counts} ${getLean(direction)}C`,
+  );
+}
+
+/** Stitches that are held in front move left. */
+function getLean(direction: string): string {
+  return /^[fl]/.test(direction) ? 'L' : 'R';
+}
+
+function isStitchId(id: string): id is KnitStitchId {
+  return id in KNIT_STITCHES;
+}

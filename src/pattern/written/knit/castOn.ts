@@ -1,0 +1,64 @@
+// How a knitted part starts and ends.
+import {MAX_COUNT} from '@constants/projects';
+import type {Ending, FoundationReading} from '../grammar';
+import {readMultiple} from '../statements/multiples';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {CAST_ON_METHOD, KNITWISE, PURLWISE} from './stitchWords';
+
+const METHOD = `(,? [? (using|with|by|in|use) ${CAST_ON_METHOD} ]?)`;
+const STRANDS =
+  '((with|holding|using) (N strands (of the? yarn)? held? tog?|the? yarn held? (double|doubled)))';
+const VERB = '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o) loosely? :?';
+
+const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)* ${VERB}`;
+const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;
+const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|[|/) N !(st)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely?`;
+const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? ${VERB} (another)? &(N)`;
+const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with)`;
+const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
+
+const ENDING_RULES: Rule<Ending>[] = [
+  [
+    phrase`(very? loosely)? ((bind|cast|binding|casting) off|bo) ([ (bo|(bind|cast) off) ])? !(the? (next|first|last)? N|, (k|p) N)
+      (all|the|your|of|remaining|N|st|very|loosely|firmly|${KNITWISE}|${PURLWISE}|in (pattern|rib|ribbing|k|p|(seed|garter|moss) st)|on the? (rs|ws|(right|wrong) side|next (row|round)))*`,
+    () => ({}),
+  ],
+  [
+    phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|gather up? (the|remaining)* st`,
+    () => ({isGathered: true}),
+  ],
+  [phrase`fasten off|finish off`, () => ({})],
+];
+
+export function readCastOn(scanner: Scanner): FoundationReading | null {
+  return scanner.attempt(() => {
+    const pickUp = scanner.accept(PICK_UP);
+    if (pickUp) return createFoundation('pickUp', [Number(pickUp[0])]);
+    if (!scanner.accept(CAST_ON)) return null;
+    const counts: number[] = [];
+    do {
+      const count = scanner.accept(COUNT);
+      if (count) counts.push(Number(count[0]));
+    } while (counts.length > 0 && scanner.accept(MARKER));
+    if (counts.length === 0 && !readMultiple(scanner) && !scanner.accept(VAGUE_COUNT)) return null;
+    scanner.accept(TRAILING_METHOD);
+    return counts.length === 0 ? {kind: 'castOn', stitchCount: null} : createFoundation('castOn', counts);
+  });
+}
+
+export function readBindOff(scanner: Scanner): Ending | null {
+  return scanner.acceptRule(ENDING_RULES);
+}
+
+/** `counts` are the runs of stitches between markers. */
+function createFoundation(
+  kind: FoundationReading['kind'],
+  counts: readonly number[],
+): FoundationReading | null {
+  let stitchCount = 0;
+  const markerOffsets = counts.map(count => (stitchCount += count)).slice(0, -1);
+  return stitchCount > 0 && stitchCount <= MAX_COUNT
+    ? {kind, stitchCount, ...(counts.length > 1 && {markerOffsets})}
+    : null;
+}

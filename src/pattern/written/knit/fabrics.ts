@@ -1,0 +1,123 @@
+// The stitch patterns that every knitter knows by name.
+import type {Term} from '../../terms';
+import type {Fabric, RowReading} from '../grammar';
+import {peekBracketed} from '../prose/asides';
+import {createStitch, repeatToEnd} from '../row/termBuilders';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
+import {findEstablishedTerm, INVERTED, MATCHING} from './patternRuns';
+
+const RIB = '(rib|ribbing) (st|pattern)?';
+const PAIR = '(STAR|[)? {k|p} # (,|/|-|x|and)? {k|p} # ,? (STAR|])?';
+const FIRST_ROW = phrase`,? {[?} (starting|beginning|begin|start|commencing) (with|on) a? {k|p|rs|ws|right side|wrong side} row`;
+/** A gloss that only spells the fabric out has no count above 1. */
+const GLOSS = phrase`(k|p|knitting|purling|ie|1|a|on|all|every|each|the|st|row|rows|round|rounds|rs|ws|right|wrong|side|next|and|then|alternate|alternating|,|;|.|/|-)+`;
+
+const fillRow = (...terms: Term[]): Term[] => [repeatToEnd(terms, {allowsPartialPass: true})];
+
+function createRow(...alternatives: Term[][]): RowReading {
+  return {listCandidates: () => alternatives.map(terms => ({terms}))};
+}
+
+const KNIT_ROW = createRow(fillRow(createStitch('k')));
+const PURL_ROW = createRow(fillRow(createStitch('p')));
+const MATCHING_ROW = createRow(fillRow(MATCHING));
+const INVERTED_ROW = createRow(fillRow(INVERTED));
+const SINGLE_RIB = fillRow(createStitch('k'), createStitch('p'));
+const DOUBLE_RIB = fillRow(createStitch('k', 2), createStitch('p', 2));
+
+/** The row of "work even". */
+export const EVEN_ROW: RowReading = {
+  listCandidates(state) {
+    const term = findEstablishedTerm(state);
+    return term ? [{terms: fillRow(term)}] : [];
+  },
+};
+
+const RULES: Rule<Fabric>[] = [
+  [
+    phrase`plain? (garter st?|g -? st)`,
+    () => ({listRows: isCircular => (isCircular ? [KNIT_ROW, PURL_ROW] : [KNIT_ROW])}),
+  ],
+  [phrase`a? ${PAIR} ${RIB}`, createRib],
+  [
+    phrase`a? (N (x|by|/) N)? ${RIB} (,|:|-|of|as follows :?)? [? ${PAIR} (,|;)? (repeat (from STAR)? (across|around|to end)?)? ]? !(,? (k|p) N !(row|rows|round|rounds))`,
+    createRib,
+  ],
+  [phrase`a? # (x|by|/) # ${RIB}`, ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount])],
+  [
+    phrase`{single|double} ${RIB}`,
+    ([kind]) => createRibFabric(createRow(kind === 'single' ? SINGLE_RIB : DOUBLE_RIB)),
+  ],
+  [
+    phrase`(the|established)* ${RIB} !(N !(row|rows|round|rounds|more)|to (end|last))`,
+    () =>
+      createRibFabric({
+        listCandidates(state) {
+          const isStockinette = state.isEstablished(fillRow({...createStitch('k'), wrongSideStitchId: 'p'}));
+          const isRib =
+            !isStockinette &&
+            (state.isEstablished(fillRow(MATCHING)) || [SINGLE_RIB, DOUBLE_RIB].some(state.isEstablished));
+          return (isRib ? MATCHING_ROW : createRow(SINGLE_RIB, DOUBLE_RIB)).listCandidates(state);
+        },
+      }),
+  ],
+  [
+    phrase`seed st? pattern? !(N !(row|rows|round|rounds)|to (end|last))`,
+    () => ({listRows: () => [createRow(SINGLE_RIB), INVERTED_ROW]}),
+  ],
+];
+
+const STOCKINETTE = phrase`plain? {(reverse|rev .?)?} (stockinette st?|st -? st)`;
+
+export function readFabric(scanner: Scanner): Fabric | null {
+  const stockinette = scanner.accept(STOCKINETTE);
+  const fabric = stockinette ? null : scanner.acceptRule(RULES);
+  if (!stockinette && !fabric) return null;
+  const gloss = peekBracketed(scanner);
+  if (gloss && gloss.every(token => GLOSS.matchAt(joinWords([token])))) {
+    const glossWords = joinWords(gloss);
+    scanner.index += gloss.length + 2;
+    // "Garter stitch (purl every row)" and "(purl 1 round, knit 1 round)" start with a purl row.
+    if (fabric?.listRows(false)[0] === KNIT_ROW && /^p/.test(glossWords)) {
+      return {listRows: isCircular => (isCircular ? [PURL_ROW, KNIT_ROW] : [PURL_ROW])};
+    }
+  }
+  return fabric ?? readStockinette(scanner, stockinette![0] !== '');
+}
+
+function readStockinette(scanner: Scanner, isReverse: boolean): Fabric {
+  const firstRow = scanner.attempt(() => {
+    const captures = scanner.accept(FIRST_ROW);
+    return captures && (!captures[0] || scanner.acceptWord(']')) ? captures[1] : null;
+  });
+  if (firstRow) {
+    const startsWithKnit = firstRow.length === 1 ? firstRow === 'k' : firstRow.startsWith('r') !== isReverse;
+    return {
+      listRows: () => (startsWithKnit ? [KNIT_ROW, PURL_ROW] : [PURL_ROW, KNIT_ROW]),
+      firstSide: startsWithKnit === isReverse ? 'wrong' : 'right',
+    };
+  }
+  const row = createRow(
+    fillRow({...createStitch(isReverse ? 'p' : 'k'), wrongSideStitchId: isReverse ? 'k' : 'p'}),
+  );
+  return {listRows: isCircular => (isCircular ? [row] : [row, row]), firstSide: 'right'};
+}
+
+function createRib([firstFace, firstCount, secondFace, secondCount]: string[]): Fabric | null {
+  if (firstFace === secondFace || [firstCount, secondCount].some(count => !/^[1-9]\d?$/.test(count)))
+    return null;
+  return createRibFabric(
+    createRow(
+      fillRow(
+        createStitch(firstFace as 'k' | 'p', firstCount),
+        createStitch(secondFace as 'k' | 'p', secondCount),
+      ),
+    ),
+  );
+}
+
+function createRibFabric(firstRow: RowReading): Fabric {
+  return {listRows: isCircular => (isCircular ? [firstRow] : [firstRow, MATCHING_ROW])};
+}

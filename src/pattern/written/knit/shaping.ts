@@ -1,0 +1,103 @@
+// Increases and decreases for which the pattern names no stitch.
+import {MAX_ROW_STITCH_COUNT} from '../../limits';
+import type {Term} from '../../terms';
+import type {RowReading, RowState} from '../grammar';
+import type {Decisions} from '../row/Decisions';
+import {createStitch, repeatTimes, repeatToEnd} from '../row/termBuilders';
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {findEstablishedTerm} from './patternRuns';
+
+const THE_ROW = '((the|this)? next? (row|round))';
+const BASE = `({k|p} (1 (row|round)|across|around|to end)? ,? (and|while)?)?`;
+const CHANGE = '{inc|dec|increasing|decreasing}';
+
+const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|in|]|;|STAR|$)) (1 !(times) st?)? !(N !(times|x))`;
+const IN_STITCH = phrase`once? &((in|into) (the|next|first|last|each|every))`;
+const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
+const AT_EDGES = phrase`${BASE} ${CHANGE} (1|a) st? (at|on)? {each|both|either|the? beginning and end|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW}|the? needle))?`;
+
+/** Reads "inc" or "dec" within a row. */
+export function readUnnamedShaping(
+  scanner: Scanner,
+  decisions: Decisions,
+  previousFace = 'k',
+): Term[] | null {
+  const change = scanner.accept(SINGLE)?.[0];
+  if (!change) return null;
+  const isPurl = previousFace === 'p';
+  if (change === 'dec') return [createStitch(isPurl ? 'p2tog' : 'k2tog')];
+  const isInStitch = scanner.accept(IN_STITCH) !== null || decisions.choose('inc', [true, false]);
+  return [createStitch(isInStitch ? (isPurl ? 'pfb' : 'kfb') : isPurl ? 'm1p' : 'm1l')];
+}
+
+/** Reads "Knit, increasing 8 sts evenly" or "Dec 1 st at each end of the row". */
+export function readShapingRow(scanner: Scanner): RowReading | null {
+  const startIndex = scanner.index;
+  const edges = scanner.accept(AT_EDGES);
+  const spaced = edges ? null : scanner.accept(SPACED);
+  if (!edges && !scanner.sliceFrom(startIndex).some(({word}) => word === 'evenly')) {
+    scanner.index = startIndex;
+    return null;
+  }
+  const [face, change, qualifier, count] = (edges ?? spaced)!;
+  const isIncrease = change.startsWith('inc');
+  const listTerms = (state: RowState): Term[] | null => {
+    const plain = face ? createStitch(face as 'k' | 'p') : findEstablishedTerm(state);
+    if (!plain) return null;
+    const shaping = createShapingStitch(isIncrease, face, state);
+    if (edges) return listEdgeShaping(plain, shaping, qualifier, isIncrease);
+    if (state.stitchCount === null) return [];
+    const changeCount = qualifier === 'to' ? Math.abs(Number(count) - state.stitchCount) : Number(count);
+    return listSpacedShaping(
+      plain,
+      shaping,
+      changeCount,
+      state.stitchCount - (isIncrease ? 0 : 2 * changeCount),
+    );
+  };
+  return {
+    listCandidates(state) {
+      const terms = listTerms(state);
+      return terms ? [{terms}] : [];
+    },
+  };
+}
+
+function createShapingStitch(isIncrease: boolean, face: string, state: RowState): Term {
+  const [knitId, purlId] = isIncrease ? (['m1l', 'm1p'] as const) : (['k2tog', 'p2tog'] as const);
+  if (face || state.isEstablished([repeatToEnd([createStitch('k')])]))
+    return createStitch(face === 'p' ? purlId : knitId);
+  return {...createStitch(knitId), wrongSideStitchId: purlId};
+}
+
+/** An increase needs a stitch on each side, so it is made one stitch from the edge. */
+function listEdgeShaping(plain: Term, shaping: Term, edges: string, isIncrease: boolean): Term[] {
+  const edge = isIncrease ? [plain, shaping] : [shaping];
+  const first = /^(?:the )?end/.test(edges) ? [] : edge;
+  const last = edges.endsWith('beginning') ? [] : edge.toReversed();
+  return [
+    ...first,
+    repeatToEnd([plain], {reservedCount: last.length === 0 ? 0 : isIncrease ? 1 : 2}),
+    ...last,
+  ];
+}
+
+/** Centers each shaping stitch in its share of the `plainCount` other stitches. */
+function listSpacedShaping(
+  plain: Term,
+  shaping: Term,
+  changeCount: number,
+  plainCount: number,
+): Term[] | null {
+  if (changeCount === 0 || changeCount > MAX_ROW_STITCH_COUNT || plainCount < 0) return null;
+  const terms: Term[] = [];
+  let workedCount = 0;
+  for (let index = 0; index < changeCount; index++) {
+    const offset = Math.round(((index + 0.5) * plainCount) / changeCount);
+    terms.push(repeatTimes([plain], offset - workedCount), shaping);
+    workedCount = offset;
+  }
+  return [...terms, repeatToEnd([plain])];
+}

@@ -1,0 +1,96 @@
+// Stitches and actions that are written in words. The registry supplies the abbreviations.
+import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
+import type {Term} from '../../terms';
+import {createStitch} from '../row/termBuilders';
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Rule} from '../text/Scanner';
+
+export const JOINER = '(,|;|-|.|and|then)*';
+export const KNITWISE = '(knitwise|kwise|k wise|kw|knitways|k ways|as if (to k (2 tog)?|knitting))';
+export const PURLWISE = '(purlwise|pwise|p wise|pw|purlways|p ways|as if (to p|purling))';
+export const YARN_IN_FRONT =
+  '(wyif|wyf|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? front (of the? work)?|forward))';
+export const YARN_IN_BACK =
+  '(wyib|wyb|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? back (of the? work)?|behind))';
+export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
+
+const ONE_STITCH = '((in|into) the? (next|first|last|same|1) st?)';
+const SLIP_ONE = `((sl|s) 1? st? (${KNITWISE}|k &(,))?)`;
+const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
+const FRONT_AND_BACK =
+  '(in|into|through)? (the|both)* front (loop)? (and|,) then? (in|into)? the? back loop? (of (the|a)? (next|first|last|same|1)? st)?';
+
+const createRule = (source: string, stitchId: KnitStitchId): Rule<Term[]> => [
+  phrase`${source}`,
+  () => [createStitch(stitchId)],
+];
+
+function listStitch(id: string, count: string | number = 1): Term[] | null {
+  return id in KNIT_STITCHES ? [createStitch(id as KnitStitchId, count)] : null;
+}
+
+export const FRONT_AND_BACK_RULE: Rule<Term[]> = [
+  phrase`(inc 1? st? by)? {k|p|knitting|purling} 1? (${FRONT_AND_BACK}|f (and|/) b|twice ${ONE_STITCH})`,
+  ([face]) => listStitch(`${face[0]}fb`),
+];
+
+/** Tried before the abbreviations, since each starts with one. */
+export const COMPOUND_RULES: Rule<Term[]>[] = [
+  createRule(`${SLIP_ONE} ${JOINER} k 2 st? tog ${JOINER} ${PASS_OVER}`, 'sk2p'),
+  createRule(`${SLIP_ONE} ${JOINER} k 1? st? ${JOINER} ${PASS_OVER}`, 'ssk'),
+  createRule(`(sl|s) 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
+  [phrase`sl ${JOINER} sl ${JOINER} {k|p} !(N)`, ([face]) => listStitch(`ss${face}`)],
+  // Before a purl, bringing the yarn forward is part of the one yarn over.
+  createRule(`(yfwd|yf|wfwd) ${JOINER} (yrn|wrn) &(${JOINER} p)`, 'yo'),
+  createRule(`[? k 1? ,? yo ,? k 1? ]? all? ${ONE_STITCH}`, 'kyok'),
+  createRule(`[? p 1? ,? yo ,? p 1? ]? all? ${ONE_STITCH}`, 'pyop'),
+  // Each loop of a double yarn over is one stitch, so this is not an increase.
+  [
+    phrase`[ {k|p} 1 ,? {k|p} 1 ] (in|into) the? next? (double|dbl) (yo|yarn over)`,
+    faces => faces.flatMap(face => listStitch(face)!),
+  ],
+];
+
+export const SPELLED_RULES: Rule<Term[]>[] = [
+  [
+    phrase`{k|p} the? (next|first|last|remaining)? # st? -? tog`,
+    ([face, count]) => listStitch(`${face}${count}tog`),
+  ],
+  FRONT_AND_BACK_RULE,
+  createRule('(yarn (over|forward|round|around) (the? needle)?|y /? o|yfd) !(to)', 'yo'),
+  [phrase`(double|2) (yo|yarn over)|# (yarn (over|overs)|yo)`, ([count]) => listStitch('yo', count || 2)],
+  createRule('(centered|centred|central|center) double dec', 'cdd'),
+  [
+    phrase`(make|m) (1|a) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} st?`,
+    ([lean, purl]) => listStitch(lean[0] === 'r' ? (purl ? 'm1rp' : 'm1r') : purl ? 'm1p' : 'm1l'),
+  ],
+  [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
+  [
+    phrase`(pm|place (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|for|at)`,
+    () => [{kind: 'placeMarker'}],
+  ],
+  [phrase`sm|slm|sl the? st? (marker|m !(N))`, () => [{kind: 'slipMarker'}]],
+  [phrase`rm|remove the? st? (marker|m !(N))`, () => [{kind: 'removeMarker'}]],
+  [
+    phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work? !(WORD !(_))`,
+    () => [{kind: 'turn'}],
+  ],
+  [
+    phrase`(bo|(bind|cast) off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|&(,|]) !(, (leaving|then|and|cut|weave|break)))`,
+    ([count]) => listStitch('bo', count || 1),
+  ],
+  [
+    phrase`(co|cast on) (# (new|more)? st? ((using|with|by) ${CAST_ON_METHOD})?|&(,|]|$))`,
+    ([count]) => listStitch('co', count || 1),
+  ],
+  [phrase`(pu|puk|pick up and k) #? st?`, ([count]) => listStitch('pu', count || 1)],
+  [
+    phrase`hold &(,|]|$)|(place|put|sl|transfer|move) the? (next|these)? # WORD? st (on to?|onto|to) a? (st? holder|hold|(piece of)? (waste|scrap) yarn)`,
+    ([count]) => listStitch('hold', count || 1),
+  ],
+  createRule(
+    'drop (&(,|]|$)|the? (next|1)? (st|yo|yarn over) ((from|of) the? previous (row|round))?)',
+    'drop',
+  ),
+];

@@ -1,0 +1,182 @@
+import type {Fabric, RowReading} from '../grammar';
+import type {ReaderContext, Source, WorkStatement} from '../statements/statement';
+import {getSourceText} from '../text/sourceText';
+import {getLabelSpan} from './repeatLengths';
+import type {RowDefinition, RowLibrary} from './RowLibrary';
+import type {StepList} from './StepList';
+
+/** From this many rows on, a range such as "Rounds 1-10" is more likely a border than part of a repeat. */
+const MIN_BORDER_LENGTH = 3;
+const MAX_SHAPED_PASS_LENGTH = 8;
+
+/** Finds the rows that a statement works, and remembers them for later statements. */
+export class SourceResolver {
+  /** The rows that "these rows" refers to. */
+  run: RowDefinition[] = [];
+  /** The run has been repeated to a count or a condition. */
+  isRunClosed = false;
+  private isRunLabeled = false;
+  private readonly fabricRows = new Map<string, RowDefinition[]>();
+
+  constructor(
+    private readonly context: ReaderContext,
+    private readonly library: RowLibrary,
+    private readonly steps: StepList,
+    /** The stitch patterns that the text defines outside its parts. */
+    private readonly patterns: RowLibrary | null,
+  ) {}
+
+  startHeading(key: string): void {
+    this.library.startHeading(key);
+    this.isRunClosed = true;
+  }
+
+  /** Returns one pass, or null if the statement refers to no known rows. */
+  resolve(statement: WorkStatement, source: Source, isCircular: boolean): RowDefinition[] | null {
+    const rows = this.findRows(statement, source, isCircular);
+    const {interval} = statement;
+    if (!rows?.length) return null;
+    if (!interval) return rows;
+    const evenRow = rows.length === 1 && source.kind !== 'stitches' ? this.defineEvenRow(statement) : null;
+    return evenRow && [...Array<RowDefinition>(interval - 1).fill(evenRow[0]), rows[0]];
+  }
+
+  /** Defines the rows that a statement writes out, one per number of its label. */
+  define(statement: WorkStatement, reading: RowReading | null, rowCount = 1): RowDefinition[] {
+    const {tokens, labelLength, label, yarnIndex} = statement;
+    const text = getSourceText(this.context.text, tokens.slice(labelLength)).replace(/^[,;:] ?/, '');
+    const firstNumber = label?.numbers[0];
+    const isNumbered = firstNumber !== undefined && rowCount <= label!.numbers.length;
+    return Array.from({length: rowCount}, (_, offset) => ({
+      text,
+      number: isNumbered ? firstNumber + offset : null,
+      reading,
+      tokens,
+      yarnIndex,
+    }));
+  }
+
+  /** Records rows that are written out or have a label, in working order. */
+  addWrittenRows({label}: WorkStatement, rows: readonly RowDefinition[]): void {
+    const isRestart = label && (label.numbers[0] === 1 || !this.isRunLabeled);
+    if (this.isRunClosed || isRestart) this.run = [];
+    this.isRunClosed = false;
+    this.isRunLabeled = label !== null || (this.isRunLabeled && this.run.length > 0);
+    for (const [index, row] of rows.entries()) {
+      this.run.push(row);
+      this.library.add(row, label?.numbers[index] ?? null, label?.name);
+    }
+  }
+
+  setRepeatedRows(rows: RowDefinition[], isClosed: boolean): void {
+    this.run = rows.slice();
+    this.isRunClosed = isClosed;
+    this.isRunLabeled = false;
+  }
+
+  private findRows(statement: WorkStatement, source: Source, isCircular: boolean): RowDefinition[] | null {
+    switch (source.kind) {
+      case 'stitches':
+        return this.define(statement, source.reading);
+      case 'numbers':
+        return this.library.findNumbered(source.numbers, source.name);
+      case 'named': {
+        const defined = this.library.findNamed(source.name, source.fabric !== null);
+        return this.continuePass(
+          defined ?? (source.fabric && this.defineFabric(statement, source.name, source.fabric, isCircular)),
+        );
+      }
+      case 'previous':
+        if (source.rowCount === undefined) return this.chooseRun(statement);
+        if (source.rowCount === this.run.length) return this.run.slice();
+        return source.rowCount > 0 && source.rowCount <= this.steps.workedRows.length
+          ? this.steps.listLastDefinitions(source.rowCount)
+          : null;
+      case 'established':
+        return this.findEstablishedRows(statement);
+      case 'following':
+        return null;
+    }
+  }
+
+  private findEstablishedRows(statement: WorkStatement): RowDefinition[] | null {
+    const {run, steps} = this;
+    const pattern = this.patterns?.findOnly();
+    if (
+      pattern &&
+      statement.tokens.some(({word}) => word === 'pattern') &&
+      (this.isRunClosed || !this.isRunLabeled)
+    )
+      return this.continuePass(pattern);
+    const isShaped =
+      steps.stitchCount !== steps.getEarlierStitchCount(run.length) && steps.stitchCount !== null;
+    if (!isShaped || statement.targetStitchCount !== undefined) {
+      // One flat row does not establish a pattern by being repeated: the other side may differ.
+      const isHalfPattern =
+        run.length === 1 &&
+        !isShaped &&
+        !steps.last?.section.isCircular &&
+        !steps.last?.section.repeat &&
+        statement.isEven;
+      return isHalfPattern ? this.defineEvenRow(statement) : this.continuePass(this.chooseRun(statement));
+    }
+    if (statement.isEven || this.isRunClosed || run[0]?.number === null) return this.defineEvenRow(statement);
+    return run[0]?.number === 1 && run.length <= MAX_SHAPED_PASS_LENGTH ? this.chooseRun(statement) : null;
+  }
+
+  private defineEvenRow(statement: WorkStatement): RowDefinition[] | null {
+    const {evenRow} = this.context.grammar;
+    return evenRow ? this.define({...statement, label: null}, evenRow) : null;
+  }
+
+  /** After "Rounds 1-10: rib. Round 11: knit.", "repeat" may mean either all the rounds or the last. */
+  private chooseRun(statement: WorkStatement): RowDefinition[] {
+    const {run} = this;
+    const startIndex = run.findIndex(row => row.tokens !== run[0].tokens);
+    if (startIndex < MIN_BORDER_LENGTH || this.steps.last?.section.repeat) return run.slice();
+    const options = [run.slice(startIndex), run.slice()];
+    const choices = options.map((rows, index) => ({value: String(index), label: this.describeRows(rows)}));
+    return options[Number(this.context.questions.ask({kind: 'stitches', tokens: statement.tokens, choices}))];
+  }
+
+  private describeRows(rows: readonly RowDefinition[]): string {
+    const ends = new Set([rows[0].tokens, rows[rows.length - 1].tokens]);
+    return Array.from(ends, tokens => getSourceText(this.context.text, tokens)).join(' … ');
+  }
+
+  private defineFabric(
+    statement: WorkStatement,
+    name: string,
+    fabric: Fabric,
+    isCircular: boolean,
+  ): RowDefinition[] {
+    const key = `${name} ${isCircular}`;
+    const readings = fabric.listRows(isCircular);
+    const offset = (this.fabricRows.get(key) ?? []).indexOf(this.steps.listLastDefinitions(1)[0]) + 1;
+    const rows = readings.flatMap(reading =>
+      this.define({...statement, label: getLabelSpan(statement) === 1 ? statement.label : null}, reading),
+    );
+    this.fabricRows.set(key, rows);
+    return rotateRows(rows, offset);
+  }
+
+  /** Starts `rows` after the one that was worked last. Returns null if the maker may have stopped at several. */
+  private continuePass(rows: RowDefinition[] | null): RowDefinition[] | null {
+    const {last, workedRows} = this.steps;
+    if (!rows || !last) return rows;
+    const [lastDefinition] = this.steps.listLastDefinitions(1);
+    const passOffset = workedRows[workedRows.length - 1].sectionOffset % rows.length;
+    const offset =
+      last.section.repeat && rows[passOffset] === lastDefinition
+        ? passOffset
+        : rows.lastIndexOf(lastDefinition);
+    const {repeat} = last.section;
+    const isUncertain =
+      repeat?.kind === 'open' && repeat.lastSide && repeat.lastRowOffset === undefined && rows.length > 2;
+    return offset >= 0 && isUncertain ? null : rotateRows(rows, offset + 1);
+  }
+}
+
+function rotateRows(rows: readonly RowDefinition[], offset: number): RowDefinition[] {
+  return [...rows.slice(offset), ...rows.slice(0, offset)];
+}

@@ -1,0 +1,277 @@
+import {MAX_COUNT} from '@constants/projects';
+import type {Repeat, Section, Side} from '../../model';
+import {OPPOSITE_SIDES} from '../../workedRows';
+import {createNumberChoices} from '../Questions';
+import type {ReaderContext, Source, Statement, WorkStatement} from '../statements/statement';
+import {getSourceText} from '../text/sourceText';
+import type {Token} from '../text/tokens';
+import type {Findings} from './Findings';
+import {
+  createConditionalRepeat,
+  findLastRowOffset,
+  getLabelSpan,
+  listRowCounts,
+  type RepeatSituation,
+} from './repeatLengths';
+import type {RowDefinition} from './RowLibrary';
+import type {RowWriter} from './RowWriter';
+import type {SourceResolver} from './SourceResolver';
+import type {StepList} from './StepList';
+
+export interface PartState {
+  context: ReaderContext;
+  steps: StepList;
+  writer: RowWriter;
+  sources: SourceResolver;
+  findings: Findings;
+}
+
+/** Adds the rows of each work statement to a part. */
+export class WorkSequencer {
+  /** The last numbered row, and the number of rows worked up to it. */
+  private numbering: {number: number; rowCount: number} | null = null;
+
+  constructor(private readonly part: PartState) {}
+
+  /** `next` is the next statement that makes rows or ends the part. */
+  addWork(statement: WorkStatement, next: Statement | undefined): void {
+    const {writer, steps, findings} = this.part;
+    const {label, source, tokens} = statement;
+    const reading = source?.kind === 'stitches' ? source.reading : undefined;
+    const side = label?.side ?? statement.side;
+    writer.isCircular =
+      label?.isRound ??
+      statement.isCircular ??
+      reading?.isCircular ??
+      (writer.isCircular && side !== 'wrong');
+    this.checkNumber(statement);
+    const conventionalSide = source?.kind === 'named' ? source.fabric?.firstSide : undefined;
+    if (side) this.stateSide(tokens, side);
+    else if (!writer.isCircular && (conventionalSide || (label?.numbers[0] === 1 && !label.name)))
+      steps.alignSide(conventionalSide ?? 'right', 'conventional');
+
+    if (!source || !this.addSource(statement, source, next)) this.addTextRows(statement);
+    if (!findings.stitchCounts.has(tokens)) findings.stitchCounts.set(tokens, writer.stitchCount);
+    const number = label?.numbers[label.numbers.length - 1];
+    if (number !== undefined)
+      this.numbering =
+        steps.last?.section.repeat && getLabelSpan(statement) === 1
+          ? null
+          : {number, rowCount: steps.workedRows.length};
+  }
+
+  /** States the side of the next row, or of the rows whose number has `parity`. */
+  stateSide(tokens: readonly Token[], side: Side, parity?: number): void {
+    const {steps, writer, findings} = this.part;
+    const nextSide =
+      parity === undefined || (this.getNextNumber() ?? 1) % 2 === parity ? side : OPPOSITE_SIDES[side];
+    if (!writer.isCircular && !steps.alignSide(nextSide, 'stated'))
+      findings.addProblem(tokens, {kind: 'sideConflict'});
+  }
+
+  private getNextNumber(): number | null {
+    return (
+      this.numbering &&
+      this.numbering.number + this.part.steps.workedRows.length - this.numbering.rowCount + 1
+    );
+  }
+
+  private checkNumber({label, tokens}: WorkStatement): void {
+    const {steps, writer, findings} = this.part;
+    const number = label?.numbers[0] ?? 0;
+    if (number <= 1 || label?.isListItem || this.numbering?.rowCount !== steps.workedRows.length) return;
+    const expectedNumber = this.numbering.number + 1;
+    if (number === expectedNumber) return;
+    findings.addProblem(tokens, {kind: 'unexpectedRowNumber', expectedNumber});
+    if (number < expectedNumber) return;
+    writer.startCount = null;
+    steps.isSideLost = true;
+  }
+
+  private addTextRows(statement: WorkStatement): void {
+    const {sources, steps, findings} = this.part;
+    findings.notUnderstood.add(statement.tokens);
+    this.addWrittenRows(statement, sources.define(statement, null, getLabelSpan(statement) || 1));
+    if (!statement.label) steps.isSideLost = true;
+  }
+
+  private addWrittenRows(statement: WorkStatement, definitions: RowDefinition[]): void {
+    const {sources, steps, writer} = this.part;
+    const section = writer.createSection(statement, definitions, {
+      printedCount: statement.printedCount,
+      recentRowCount: sources.run.length,
+    });
+    steps.push({section, definitions});
+    sources.addWrittenRows(statement, definitions);
+  }
+
+  private addSource(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
+    const {sources, steps, writer, context} = this.part;
+    const definitions = sources.resolve(statement, source, writer.isCircular);
+    if (!definitions || (source.kind === 'stitches' && statement.passes)) return false;
+    if (statement.lastNumber !== undefined && findLastRowOffset(statement, definitions) < 0) return false;
+    const situation = {
+      definitions,
+      isAdjacent: this.isAdjacent(statement, definitions),
+      workedRowCount: steps.workedRows.length,
+    };
+    const text = getSourceText(context.text, statement.tokens).replace(/^[,;] ?/, '');
+    const isImplicit = isEndless(statement, source, next);
+    const repeat = createConditionalRepeat(
+      isImplicit ? {...statement, openness: 'implicit'} : statement,
+      situation,
+      text,
+    );
+    if (repeat) {
+      this.addRepeat(statement, situation, () => repeat);
+      return true;
+    }
+    const rowCounts = listRowCounts(statement, situation).filter(
+      count => count + steps.workedRows.length <= MAX_COUNT,
+    );
+    if (rowCounts.length === 0) return false;
+    if (source.kind === 'stitches' && rowCounts.length === 1) {
+      this.addWrittenRows(statement, sources.define(statement, source.reading, rowCounts[0]));
+    } else if (
+      rowCounts[0] === getLabelSpan(statement) &&
+      rowCounts[0] > 0 &&
+      source.kind !== 'named' &&
+      (definitions.length === 1 || definitions.length === rowCounts[0])
+    ) {
+      const numbers = statement.label!.numbers;
+      const stripeYarns = writer.listStripeYarns(definitions);
+      this.addWrittenRows(
+        statement,
+        Array.from({length: rowCounts[0]}, (_, index) => {
+          const definition = definitions[index % definitions.length];
+          return {
+            ...definition,
+            number: numbers[index] ?? null,
+            yarnIndex: statement.yarnIndex ?? definition.yarnIndex ?? stripeYarns[index],
+          };
+        }),
+      );
+    } else {
+      this.addRepeat(statement, situation, (section, writtenCount) => {
+        const rowCount = this.chooseRowCount(statement, next, {
+          section,
+          writtenCount,
+          rowCounts,
+          passLength: definitions.length,
+        });
+        return {kind: 'counted', text, rowCount};
+      });
+    }
+    if (statement.lastSide) this.stateSide(statement.tokens, OPPOSITE_SIDES[statement.lastSide]);
+    return true;
+  }
+
+  /** True if `definitions` are the rows just written, and are to be worked again in the same yarn. */
+  private isAdjacent(statement: WorkStatement, definitions: readonly RowDefinition[]): boolean {
+    const {steps, writer, sources} = this.part;
+    const lastRows = steps.listLastDefinitions(definitions.length);
+    const isRepeated =
+      sources.isRunClosed &&
+      steps.last?.section.repeat !== undefined &&
+      steps.last.definitions.length >= definitions.length;
+    const isSameYarn =
+      (statement.yarnIndex ?? writer.yarnIndex) ===
+      steps.workedRows[steps.workedRows.length - 1]?.row.yarnIndex;
+    return (
+      !isRepeated && isSameYarn && definitions.every((definition, index) => definition === lastRows[index])
+    );
+  }
+
+  /** Makes the rows just written the repeat's first pass where possible. `writtenCount` is then their number. */
+  private addRepeat(
+    statement: WorkStatement,
+    {definitions, isAdjacent, workedRowCount}: RepeatSituation,
+    createRepeat: (section: Section, writtenCount: number) => Repeat,
+  ): void {
+    const {steps, writer, sources, findings} = this.part;
+    const isSameWork =
+      writer.startCount === undefined &&
+      writer.isCircular === steps.last?.section.isCircular &&
+      writer.sectionName === steps.last.section.name;
+    const writtenPass = isAdjacent && isSameWork ? steps.popPass(definitions.length) : null;
+    const section =
+      writtenPass ?? writer.createSection(statement, definitions, {recentRowCount: sources.run.length});
+    const repeat = createRepeat(section, writtenPass ? definitions.length : 0);
+    const isImplicit = repeat.kind === 'open' && statement.openness !== 'conditional';
+    if (repeat.kind !== 'counted' || repeat.rowCount > 0)
+      steps.push({section: applyRepeat(section, repeat, definitions.length), definitions, isImplicit});
+
+    if (getLabelSpan(statement) > 1 && repeat.kind === 'counted') {
+      sources.addWrittenRows(statement, steps.listLastDefinitions(steps.workedRows.length - workedRowCount));
+    } else {
+      if (statement.source?.kind === 'stitches' || statement.label)
+        sources.addWrittenRows(statement, definitions.slice(0, 1));
+      sources.setRepeatedRows(definitions.slice(), !isImplicit);
+    }
+    if (repeat.kind === 'untilStitchCount' && writer.stitchCount !== repeat.stitchCount) {
+      if (writer.stitchCount !== null)
+        findings.addProblem(statement.tokens, {kind: 'unreachableCount', stitchCount: repeat.stitchCount});
+      writer.startCount = repeat.stitchCount;
+    }
+    if (statement.printedCount !== undefined) writer.applyCount(statement.tokens, statement.printedCount);
+  }
+
+  /** Returns the section's total of rows. The next row's number or a printed count decides before the user is asked. */
+  private chooseRowCount(
+    {tokens, printedCount}: WorkStatement,
+    next: Statement | undefined,
+    options: {section: Section; writtenCount: number; rowCounts: number[]; passLength: number},
+  ): number {
+    const {steps, context} = this.part;
+    const {section, writtenCount, passLength} = options;
+    const totals = options.rowCounts.map(count => count + writtenCount);
+    if (totals.length === 1) return totals[0];
+    const nextNumber = next?.kind === 'work' ? next.label?.numbers[0] : undefined;
+    const byNumber = totals.filter(total => this.numbering && this.getNextNumber()! + total === nextNumber);
+    const byCount = totals.filter(
+      rowCount =>
+        printedCount !== undefined &&
+        rowCount > 0 &&
+        steps.preview({...section, repeat: {kind: 'counted', rowCount}}).pop()?.stitchCount === printedCount,
+    );
+    const decided = [byNumber, byCount].find(list => list.length === 1);
+    if (decided) return decided[0];
+    const unit = passLength > 1 && totals.every(total => total % passLength === 0) ? passLength : 1;
+    const choices = createNumberChoices(totals.map(total => total / unit));
+    return (
+      Number(
+        context.questions.ask({kind: unit === 1 ? 'rowCount' : 'passCount', tokens, choices}) ??
+          choices[0].value,
+      ) * unit
+    );
+  }
+}
+
+/** A repeat without a count is worked once more, unless nothing follows it or the next sentence says how long. */
+function isEndless(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
+  if (statement.openness || statement.label || source.kind === 'stitches') return false;
+  if (
+    source.kind === 'established' ||
+    (source.kind === 'named' &&
+      !/^(?:row|round)$/.test(statement.tokens.findLast(({word}) => word !== '.')!.word))
+  )
+    return true;
+  const isContinued = next?.kind === 'work' && !next.label && next.source?.kind === 'established';
+  return (
+    isContinued ||
+    (!next && statement.isRepeatVerb === true) ||
+    statement.lastNumber !== undefined ||
+    statement.lastSide !== undefined
+  );
+}
+
+/** Needs no repeat for a single pass, or for one unnumbered row. */
+function applyRepeat(section: Section, repeat: Repeat, passLength: number): Section {
+  if (repeat.kind !== 'counted') return {...section, repeat};
+  const [row] = section.rows;
+  if (repeat.rowCount === passLength) return section;
+  const isPlainRange = section.rows.length === 1 && row.text === repeat.text;
+  return isPlainRange
+    ? {...section, rows: [Object.assign(row, {count: repeat.rowCount})]}
+    : {...section, repeat};
+}

@@ -1,0 +1,114 @@
+// Decides how a part starts: its stitch count, and whether it is worked in the round.
+import {MAX_ROW_STITCH_COUNT} from '../../limits';
+import type {Foundation, Part} from '../../model';
+import {getPassLength} from '../../repeats';
+import {iterateWorkedRows} from '../../workedRows';
+import type {FoundationReading} from '../grammar';
+import {createNumberChoices, Questions} from '../Questions';
+import {findMultiple} from '../statements/multiples';
+import type {ReaderContext, Statement} from '../statements/statement';
+import {phrase} from '../text/Phrase';
+import {joinWords} from '../text/tokens';
+import {buildPart, type PartOptions} from './buildPart';
+
+/** Counts up to this are tried one by one. A larger one is found only if a row uses exactly that many. */
+const MAX_TRIED_COUNT = 60;
+const MAX_TRIED_ROW_COUNT = 12;
+const MAX_CHOICE_COUNT = 6;
+
+const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)`;
+
+/** Returns null while the count is an unanswered question. */
+export function* chooseFoundation(
+  statements: readonly Statement[],
+  context: ReaderContext,
+  options: PartOptions,
+): Generator<void, Foundation | null> {
+  const opening = statements.slice(0, statements.findIndex(({kind}) => kind === 'work') + 1);
+  const stated = opening.filter(getFoundationReading);
+  const reading = stated.length > 0 ? getFoundationReading(stated[stated.length - 1]) : undefined;
+  const yarnChange = opening
+    .slice(0, opening.indexOf(stated[0]))
+    .findLast(statement => statement.kind === 'yarnChange');
+  const createFoundation = (stitchCount: number): Foundation => ({
+    kind: reading?.kind ?? (context.grammar.craft === 'knit' ? 'castOn' : 'chain'),
+    stitchCount,
+    yarnIndex: reading?.yarnIndex ?? yarnChange?.yarnIndex ?? 0,
+    ...(reading?.markerOffsets && {markerOffsets: reading.markerOffsets}),
+  });
+  const statedCounts = stated
+    .map(getFoundationReading)
+    .filter(other => other?.kind === reading?.kind)
+    .flatMap(other => other?.stitchCount ?? []);
+  let counts = Array.from(new Set(statedCounts));
+  if (counts.length === 1) return createFoundation(counts[0]);
+
+  if (counts.length === 0) {
+    const {part} = yield* buildPart(statements, {...context, questions: new Questions({})}, options);
+    if (!part.sections[0]?.rows[0].terms) return null;
+    const multiple = opening.map(({tokens}) => findMultiple(tokens)).findLast(Boolean);
+    const fitting = yield* listFittingCounts(count => ({...part, foundation: createFoundation(count)}));
+    counts = fitting.filter(
+      count =>
+        !multiple ||
+        (count >= multiple.edgeCount && (count - multiple.edgeCount) % multiple.repeatCount === 0),
+    );
+    if (counts.length === 1 && !reading) return createFoundation(counts[0]);
+  }
+  const stride = Math.ceil(counts.length / MAX_CHOICE_COUNT);
+  const choices = createNumberChoices(counts.filter((_, index) => (index + 1) % stride === 0));
+  const {tokens} = stated[0] ?? opening[opening.length - 1];
+  const answer = context.questions.ask({kind: 'castOn', tokens, choices, subject: ''});
+  return answer === null ? null : createFoundation(Number(answer));
+}
+
+/** Rows that are not called rounds are flat, unless a remark says that something is worked in the round. */
+export function chooseConstruction(statements: readonly Statement[], {questions}: ReaderContext): boolean {
+  const workIndex = statements.findIndex(({kind}) => kind === 'work');
+  const opening = statements.slice(0, workIndex + 1);
+  const reading = opening.map(getFoundationReading).findLast(Boolean);
+  if (reading?.isCircular ?? reading?.kind.endsWith('Ring')) return true;
+  const isStated = statements.some(
+    statement =>
+      statement.kind === 'construction' ||
+      (statement.kind === 'work' &&
+        (statement.label?.isRound ?? statement.label?.side ?? statement.isCircular) !== undefined),
+  );
+  const hint = isStated
+    ? undefined
+    : opening.find(({kind, tokens}) => kind !== 'detail' && IN_THE_ROUND.findIn(joinWords(tokens)));
+  const choices = [{value: 'flat'}, {value: 'circular'}];
+  return hint !== undefined && questions.ask({kind: 'construction', tokens: hint.tokens, choices}) !== 'flat';
+}
+
+function getFoundationReading(statement: Statement): FoundationReading | undefined {
+  if (statement.kind === 'foundation') return statement.foundation;
+  if (statement.kind !== 'work' || statement.source?.kind !== 'stitches') return undefined;
+  const {foundation} = statement.source.reading;
+  return foundation && {yarnIndex: statement.yarnIndex, ...foundation};
+}
+
+/** Returns the counts with which the most rows can be worked from the start. */
+function* listFittingCounts(createPart: (stitchCount: number) => Part): Generator<void, number[]> {
+  const counts = Array.from({length: MAX_TRIED_COUNT}, (_, index) => index + 1);
+  const rowCounts: number[] = [];
+  for (const count of counts) {
+    let rowCount = 0;
+    for (const {problem} of iterateWorkedRows(createPart(count), getPassLength)) {
+      const shortfall =
+        problem?.kind === 'countMismatch'
+          ? problem.consumedCount - problem.availableCount
+          : problem?.kind === 'printedCountMismatch'
+            ? problem.printedCount - problem.stitchCount
+            : 0;
+      const hasFit = rowCounts.filter(other => other > rowCount).length > 0;
+      if (count === MAX_TRIED_COUNT && !hasFit && shortfall > 0 && count + shortfall <= MAX_ROW_STITCH_COUNT)
+        counts.push(count + shortfall);
+      if (problem || ++rowCount === MAX_TRIED_ROW_COUNT) break;
+    }
+    rowCounts.push(rowCount);
+    yield;
+  }
+  const maxRowCount = Math.max(1, ...rowCounts);
+  return counts.filter((_, index) => rowCounts[index] === maxRowCount);
+}

@@ -1,0 +1,112 @@
+import {MAX_TEXT_LENGTH} from '../limits';
+import type {Part} from '../model';
+import {findExceededLimit} from '../partLimits';
+import {createTextOnlyModel} from '../singlePartModel';
+import {detectCraft} from './crafts';
+import type {BuiltPart} from './parts/buildPart';
+import {buildParts} from './parts/buildParts';
+import {classifyProse} from './prose/classifyProse';
+import {Questions} from './Questions';
+import type {Answers, Problem, Reading, RowSource} from './reading';
+import {listSpans} from './spans';
+import {readStatements} from './statements/readStatements';
+import {collectDetails, findTitle} from './summary';
+import {iterateLines, type Line} from './text/lines';
+import {selectSize} from './text/sizes';
+import {getRange} from './text/tokens';
+import {Yarns} from './Yarns';
+
+/** Reads an English knitting or crochet pattern. It accepts any text. */
+export function readPattern(text: string, answers: Answers = {}): Reading {
+  const steps = readPatternInSteps(text, answers);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Does the work of `readPattern` in steps of about one line, so that a caller can spread it over several frames. */
+export function* readPatternInSteps(text: string, answers: Answers = {}): Generator<void, Reading> {
+  if (text.length > MAX_TEXT_LENGTH) return createRefusal(text);
+  const allLines: Line[] = [];
+  for (const line of iterateLines(text)) {
+    allLines.push(line);
+    yield;
+  }
+  const questions = new Questions(answers);
+  const yarns = new Yarns(text);
+  const {lines, isUndecided} = yield* selectSize(text, allLines, questions);
+  const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
+  const grammar = detectCraft(grammarContext.lines).createGrammar(grammarContext);
+  const context = {...grammarContext, grammar};
+  const statements = yield* classifyProse(yield* readStatements(lines, context));
+  const builtParts = yield* buildParts(statements, context);
+
+  const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));
+  const sortedQuestions = sortByRange(questions.asked);
+  const notUnderstood = new Set(builtParts.flatMap(({findings}) => Array.from(findings.notUnderstood)));
+  const spans = listSpans(text, statements, notUnderstood, sortedQuestions);
+  const problems: Problem[] = [
+    ...spans
+      .filter(({state}) => state === 'notUnderstood')
+      .map(({start, end}) => ({kind: 'notUnderstood' as const, range: {start, end}})),
+    ...(isUndecided ? [] : builtParts.flatMap(listPartProblems)),
+    ...(yarns.overflowRange ? [{kind: 'tooManyYarns' as const, range: yarns.overflowRange}] : []),
+  ];
+  const rowSources = builtParts.flatMap(({findings}, partIndex) =>
+    Array.from(findings.stitchCounts, ([tokens, stitchCount]): RowSource => ({
+      ...getRange(tokens),
+      partIndex,
+      stitchCount: isUndecided ? null : stitchCount,
+    })),
+  );
+  return {
+    model: {
+      parts: parts.length > 0 ? parts : [{...createTextOnlyModel(text).parts[0], craft: grammar.craft}],
+      yarnNames: yarns.listNames(),
+      ...collectDetails(text, statements),
+      ...grammar.getModelFields?.(),
+    },
+    title: findTitle(statements),
+    spans,
+    questions: sortedQuestions,
+    problems: sortByRange(problems),
+    rowSources: rowSources
+      .sort((first, second) => first.start - second.start)
+      .filter((source, index, all) => source.start !== all[index - 1]?.start),
+  };
+}
+
+function createRefusal(text: string): Reading {
+  const range = {start: 0, end: text.length};
+  return {
+    model: createTextOnlyModel(text),
+    title: null,
+    spans: [{...range, state: 'notUnderstood'}],
+    questions: [],
+    problems: [{kind: 'textTooLong', range}],
+    rowSources: [],
+  };
+}
+
+function listPartProblems({findings, workedRows}: BuiltPart, partIndex: number): Problem[] {
+  const problems = Array.from(findings.problems.values()).filter(({kind}) => kind !== 'tooManyStitches');
+  const limit = findExceededLimit(workedRows);
+  const [firstTokens] = findings.stitchCounts.keys();
+  return limit
+    ? [...problems, {kind: 'partTooLarge', partIndex, limit, range: getRange(firstTokens)}]
+    : problems;
+}
+
+/** Until a size is chosen, the rows are those of the first size, and no count may be shown. */
+function removeStitches(part: Part): Part {
+  const sections = part.sections.map(section => ({
+    ...section,
+    rows: section.rows.map(({printedCount: _printed, startCount: _start, ...row}) => ({...row, terms: null})),
+  }));
+  return {...part, foundation: null, sections};
+}
+
+function sortByRange<Item extends Pick<Problem, 'range'>>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => first.range.start - second.range.start);
+}

@@ -1,0 +1,86 @@
+// A block is a line with its wrapped continuations, cut before each row label within it.
+import {ROW} from '../text/fragments';
+import type {Line} from '../text/lines';
+import {phrase} from '../text/Phrase';
+import {Scanner} from '../text/Scanner';
+import {joinWords, type Token} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+import {readLabel} from './labels';
+
+/** A shorter line was not wrapped by a page's margin. In characters. */
+const MIN_WRAPPED_LENGTH = 32;
+const PREVIEW_LENGTH = 24;
+
+const UNFINISHED_ENDS = createWordSet(
+  ', ; [ and then to from the of with until for or last next each into on at your',
+);
+const CONTINUATION_STARTS = createWordSet(', ; ] st times tog from of across around more');
+const STITCH_START = phrase`((k|p) N !(${ROW}|more)|yo|ssk) tog? (,|;|$)`;
+const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|total)? ]? $`;
+const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
+
+/** A row's number after one of these is a reference to it. */
+const REFERENCE_LEADS = createWordSet(
+  'repeat work as of from with to and through in after on for the like all every each - [ a following',
+);
+const INLINE_LABEL_STARTS = createWordSet('row rows round rounds r next');
+
+export function* iterateBlocks(text: string, lines: readonly Line[]): Generator<Scanner> {
+  let tokens: Token[] = [];
+  for (const [index, line] of lines.entries()) {
+    if (index > 0 && !isContinuation(text, lines[index - 1], line)) {
+      yield* splitAtLabels(tokens);
+      tokens = [];
+    }
+    for (const token of line.tokens) tokens.push(token);
+  }
+  if (tokens.length > 0) yield* splitAtLabels(tokens);
+}
+
+function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetached}: Line): boolean {
+  const scanner = new Scanner(tokens.slice(0, PREVIEW_LENGTH));
+  const last = previous[previous.length - 1];
+  const isLowerCase = /[a-z]/.test(text[tokens[0].start]);
+  const isUnfinished = UNFINISHED_ENDS.has(last.word);
+  const label = readLabel(scanner);
+  if (label && (scanner.peek(-1) === ':' || !isUnfinished || /[,;]/.test(last.word))) return false;
+  scanner.index = 0;
+  if (isBareLabel(previous) || scanner.isAt(REPEAT_START)) return true;
+  if (isDetached) return last.word === ',' && scanner.isAt(STITCH_START);
+  if (isUnfinished) return true;
+  if (last.word === '.' || scanner.isAt(GLOSSARY_START)) return false;
+  if (CONTINUATION_STARTS.has(tokens[0].word) && !/[A-Z]/.test(text[tokens[0].start])) return true;
+  if (scanner.isAt(STITCH_START))
+    return /, (?:[kp] \d+|yo|ssk) (?:tog )?$/.test(joinWords(previous.slice(-4)));
+  const startsInstruction = /^(?:k|p|repeat|cast|co|bind|bo|work|continue)$/.test(tokens[0].word);
+  return isLowerCase && !startsInstruction && last.end - previous[0].start >= MIN_WRAPPED_LENGTH;
+}
+
+function isBareLabel(tokens: readonly Token[]): boolean {
+  if (tokens.length > PREVIEW_LENGTH) return false;
+  const scanner = new Scanner(tokens);
+  return readLabel(scanner) !== null && scanner.isAtEnd;
+}
+
+/** Text copied from a web page may lose its line breaks: "Cast on 4 Row 1: k4 Row 2: p4". */
+function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
+  const scanner = new Scanner(tokens);
+  let startIndex = 0;
+  for (let index = readLabel(scanner) ? scanner.index + 1 : 1; index < tokens.length; index++) {
+    const previousWord = tokens[index - 1].word;
+    const isSentenceStart = previousWord === '.' || previousWord === ':';
+    if (
+      !isSentenceStart &&
+      (!INLINE_LABEL_STARTS.has(tokens[index].word) || REFERENCE_LEADS.has(previousWord))
+    )
+      continue;
+    scanner.index = index;
+    const reading = readLabel(scanner);
+    if (!reading || scanner.isAtEnd || !(isSentenceStart || scanner.peek(-1) === ':')) continue;
+    yield new Scanner(tokens.slice(startIndex, index));
+    startIndex = index;
+    index = scanner.index;
+  }
+  scanner.index = 0;
+  yield startIndex === 0 ? scanner : new Scanner(tokens.slice(startIndex));
+}

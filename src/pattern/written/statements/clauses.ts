@@ -1,0 +1,110 @@
+// The clauses that make no rows.
+import {ROW, SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {readPrintedCount} from './counts';
+import {readLeadingModifiers, TOOL} from './modifiers';
+import {readMultiple} from './multiples';
+import type {Content, ReaderContext} from './statement';
+
+const NOT_TWISTED = `(,? [? ((being|be|taking|take|making|make|ensuring) (very? careful|care|sure)? ~ (twist|twisted)|without twisting|careful not to twist|do not twist)
+  ((the|your|any|of)* (cast on)? (st|work|row|edge|round|them))? .? ]?)`;
+const IN_THE_ROUND = '((in|into) (the|a)? (round|rounds|circle|ring)|(the|a)? round|circularly)';
+const ROUND_START =
+  '((to (mark|indicate|denote|note|show)|for|at|marking) the? ((beginning|start|end) (of (the|your|each)? (round|rounds|row))?|bor|join))';
+const SIDE_TAIL = `${ROW}? (of (the|your)? (work|fabric|pattern|piece))? (/ WORD)?`;
+
+const NOTE: Content = {kind: 'note'};
+const createSide = (words: string, parity?: number): Content => ({
+  kind: 'side',
+  side: words.startsWith('r') ? 'right' : 'wrong',
+  parity,
+});
+
+const RULES: Rule<Content>[] = [
+  [
+    phrase`(join|joining|joined|connect) (the|your|work|st|ends|tog|to|for|and|begin|start|k|work|working|knitting|form)* ${IN_THE_ROUND} ${NOT_TWISTED}?
+      |join (the? (st|ends|work))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
+    () => ({kind: 'construction', isCircular: true}),
+  ],
+  [
+    phrase`(begin|start|continue)? (work|working|worked|knitting|knitted) ${IN_THE_ROUND} &($|,|:)`,
+    () => ({kind: 'construction', isCircular: true}),
+  ],
+  [
+    phrase`(begin|start|continue)? (work|working|worked|knitting|knitted) (flat|back and forth|in rows)+ &($|,|:)`,
+    () => ({kind: 'construction', isCircular: false}),
+  ],
+  [
+    phrase`(pm|(place|placing|add|put) (a|the|your)? (st|bor)? marker) (${ROUND_START}|&($|,? and? join|, being))|mark the? (beginning|start|end) of the? round`,
+    () => NOTE,
+  ],
+  [phrase`${NOT_TWISTED}|do not (join|turn)`, () => NOTE],
+  [
+    phrase`(divide|dividing|divided|distribute|distributing|distributed|arrange|split|spread) (the|your|these|st|them|evenly|equally)* (over|onto|on to?|between|among|across) ${TOOL} evenly?`,
+    () => NOTE,
+  ],
+  [
+    phrase`(the|all)? (row #|{first|second|odd|even} numbered? ${ROW}) (=|is|are|will be|create|form) (the|a|your|on the)? {${SIDE}} ${SIDE_TAIL}`,
+    ([number, word, side]) =>
+      createSide(side, number ? Number(number) % 2 : Number(word === 'first' || word === 'odd')),
+  ],
+  [phrase`(begin|start) (on|with) (the|a)? {${SIDE}} ${SIDE_TAIL}`, ([side]) => createSide(side)],
+  [
+    phrase`[? (make|work|crochet) # (pieces|alike|the same|identical pieces?|of (these|them))? ]? $`,
+    ([count]) =>
+      Number(count) > 1 && Number(count) < 1000 ? {kind: 'copies', copyCount: Number(count)} : null,
+  ],
+  [
+    phrase`(repeat (the? (pattern|instructions))? (for|to make)|make|k|work) (the|a|your)? (second|other|another|2 th) !(side|half|${ROW}) (WORD|1)? (exactly|in|the same|way|manner|to match|as the? first)* $`,
+    () => ({kind: 'copies', copyCount: 2}),
+  ],
+];
+
+const UNNAMED_YARN_CHANGE = phrase`(change|switch) (color|yarn|yarns) &($|,|and)|((change|switch) to|join) (the|a|your)? (next|new|second|another|different) (color|yarn)`;
+const BREAK_YARN = phrase`(break|cut|drop) off?`;
+
+export function readClause(scanner: Scanner, context: ReaderContext): Content | null {
+  const {grammar} = context;
+  if (grammar.readStandingRule(scanner)) return NOTE;
+  const content =
+    scanner.acceptRule(RULES) ??
+    scanner.attempt(() => readFoundation(scanner, context)) ??
+    scanner.attempt(() => readYarnClause(scanner, context));
+  if (content) return content;
+  const ending = grammar.readEnding(scanner);
+  if (ending) return {kind: 'ending', ending};
+  return readMultiple(scanner) ? NOTE : null;
+}
+
+/** Reads a clause that is only a count, a yarn, a side or a tool. Longer clauses start with the same words. */
+export function readModifierClause(scanner: Scanner, context: ReaderContext): Content | null {
+  const count = readPrintedCount(scanner, context.grammar);
+  if (count)
+    return count.printedCount === undefined ? NOTE : {kind: 'count', stitchCount: count.printedCount};
+  const startIndex = scanner.index;
+  const {yarnIndex, side} = readLeadingModifiers(scanner, context);
+  if (yarnIndex !== undefined) return {kind: 'yarnChange', yarnIndex};
+  if (side) return {kind: 'side', side};
+  if (scanner.index === startIndex) return null;
+  return scanner.tokens[startIndex].word === '[' ? {kind: 'remark'} : NOTE;
+}
+
+function readFoundation(scanner: Scanner, context: ReaderContext): Content | null {
+  const leading = readLeadingModifiers(scanner, context);
+  const foundation = context.grammar.readFoundation(scanner);
+  if (!foundation) return null;
+  const trailing = readLeadingModifiers(scanner, context);
+  return {
+    kind: 'foundation',
+    foundation: {...foundation, yarnIndex: foundation.yarnIndex ?? leading.yarnIndex ?? trailing.yarnIndex},
+  };
+}
+
+function readYarnClause(scanner: Scanner, {yarns}: ReaderContext): Content | null {
+  if (scanner.accept(UNNAMED_YARN_CHANGE)) {
+    const yarnIndex = yarns.addUnnamedYarn();
+    return yarnIndex === null ? null : {kind: 'yarnChange', yarnIndex};
+  }
+  return scanner.accept(BREAK_YARN) && yarns.readYarn(scanner) !== null ? NOTE : null;
+}

@@ -1,0 +1,106 @@
+// How long rows are worked: a number of rows, until a stitch count, or until the maker decides.
+import {readMultiplier, type Multiplier} from '../row/multipliers';
+import {AMOUNT, MEASUREMENT, ROW, SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
+import type {Modifiers} from './statement';
+
+const UNTIL =
+  "until (there|are|is|you|you've|we|i|have|had|reach|reached|get|got|down|back|up|to|only|just|a total of|left with)*";
+const ROWS = `(full|complete|plain|straight|even|total)? {${ROW}} !(N !(st))`;
+const DONE = '(worked|knitted|k|completed|done|made|crocheted)';
+
+const createRowRule = (source: string, basis: Multiplier['basis']): Rule<Modifiers> => [
+  phrase`${source}`,
+  ([count, rowWord]) => ({
+    rows: {count: Number(count || 1), basis},
+    ...(rowWord.startsWith('round') && {isCircular: true}),
+  }),
+];
+
+const ROW_COUNT_RULES = [
+  createRowRule(`for? a total of # ${ROWS}`, 'total'),
+  createRowRule(`for? # ${ROWS} (in? (total|all)|altogether)`, 'total'),
+  createRowRule(
+    `${UNTIL} ${DONE}? (a total of)? # ${ROWS} ((have been|are) ${DONE})? (in? (total|all))?`,
+    'total',
+  ),
+  createRowRule(`for? (another|a further|an additional|the? next) #? more? ${ROWS}`, 'additional'),
+  createRowRule(`for? # (more|additional|further) ${ROWS}`, 'additional'),
+  createRowRule(`for? # ${ROWS} more`, 'additional'),
+  createRowRule(`for? (the? (first|last) &(N))? (#|a) ${ROWS}`, 'unstated'),
+];
+
+const OTHER_RULES: Rule<Modifiers>[] = [
+  [
+    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again)*|to # st`,
+    counts => ({targetStitchCount: Number(counts.join(''))}),
+  ],
+  [phrase`again`, () => ({passes: {count: 1, basis: 'additional'}})],
+  [
+    phrase`(for|to (form|make|create)|in) the? WORD? pattern|throughout|over and over again?|continuously`,
+    () => ({openness: 'implicit'}),
+  ],
+  [
+    phrase`(on|for|in)? (every|each|all) {${ROW}}`,
+    ([rowWord]) => ({openness: 'implicit', ...(rowWord.startsWith('round') && {isCircular: true})}),
+  ],
+];
+
+const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to|for)? (the|your|a)? (desired|required|preferred|length)
+  |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
+const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|bind|bo|cast off|fasten)|and (k|p|work|change|switch|start|begin|finish|end)`;
+const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N`;
+const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
+const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;
+const FROM_START = phrase`from (the|your)? (cast|co|beginning|start|bottom)|(piece|work|it|scarf|hat|blanket|cowl|cloth|dishcloth|knitting) (measures|is|reaches) !(~ from)`;
+const FRACTIONS: Record<string, number> = {'¼': 0.25, '½': 0.5, '¾': 0.75};
+const MAX_CONDITION_LENGTH = 60;
+
+export function readRowCount(scanner: Scanner): Modifiers | null {
+  return scanner.acceptRule(ROW_COUNT_RULES);
+}
+
+export function readDuration(scanner: Scanner): Modifiers | null {
+  const passes = readMultiplier(scanner);
+  if (passes) return {passes};
+  return (
+    readRowCount(scanner) ?? scanner.acceptRule(OTHER_RULES) ?? scanner.attempt(() => readCondition(scanner))
+  );
+}
+
+/** Reads "until it measures 20 cm" or "to the desired length". */
+function readCondition(scanner: Scanner): Modifiers | null {
+  const startIndex = scanner.index;
+  if (!scanner.accept(CONDITION_START)) return null;
+  for (
+    let depth = 0;
+    depth > 0 ? !scanner.isAtEnd : !scanner.isAt(CONDITION_END) && scanner.peek() !== ']';
+    scanner.index++
+  ) {
+    if (scanner.index - startIndex > MAX_CONDITION_LENGTH) return null;
+    depth += Number(scanner.peek() === '[') - Number(scanner.peek() === ']');
+  }
+  const words = joinWords(scanner.sliceFrom(startIndex));
+  return COUNTED_UNIT.findIn(words.replace(/\[ (?:approximately|i|mine|for me|this|my) [^\]]*\]/g, ''))
+    ? null
+    : createCondition(words);
+}
+
+export function createCondition(words: string): Modifiers {
+  const match = RELATIVE_LENGTH.findIn(words)
+    ? null
+    : LENGTH.findIn(words.replace(/(^|[a-z] )(\d \/ )/, '$10 $2'));
+  if (!match) return {openness: 'conditional'};
+  const [whole, fraction, unit] = match.slice(1).map(capture => capture.replace('-', '').trim());
+  const value = parseAmount(whole) + parseAmount(fraction);
+  if (!(value > 0 && Number.isFinite(value))) return {openness: 'conditional'};
+  const origin = FROM_START.findIn(words) ? 'partStart' : 'sectionStart';
+  return {openness: 'conditional', length: {value, unit: unit === 'cm' ? 'cm' : 'in', origin}};
+}
+
+function parseAmount(words: string): number {
+  const [numerator, denominator = 1] = words.split('/').map(Number);
+  return FRACTIONS[words] ?? numerator / denominator;
+}

@@ -1,0 +1,54 @@
+import type {Grammar} from '../grammar';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {joinWords, type Token} from '../text/tokens';
+
+const MAX_NAME_LENGTH = 12;
+
+const HEADING = phrase`(special|st|pattern)? (abbreviations|abbreviation|glossary|key|terms|special st) used? (:|-)+`;
+const ENTRY_START = phrase`!(psso|[|then|and) (WORD|N) (WORD|N|/)? (WORD|N|/)? (WORD|N)? (WORD|N)? ([ ~ ])? (:|=|- WORD)`;
+/** Abbreviations of both crafts, which the tokenizer or the phrases know already. */
+const COMMON_ENTRY = phrase`(st|repeat|round|rs|ws|beginning|remaining|continue|pattern|alternate|approximately|following|tog|mc|cc|pm|sm|dpn|dpns|cn|lh|rh|bor|mm|cm|oz|co|bo|tbl|wyif|wyib|psso)
+  ([ s ])? (=|:|-)? (st|repeat|round|rounds|right|wrong|left|begin|beginning|remaining|continue|pattern|alternate|approximately|following|tog|main|contrast|contrasting|place|sl marker|double|cable needle|cast (on|off) $|bind off $|through|with yarn|pass) !(~ N)
+  |(STAR|[|]|-|.)+ =`;
+
+/** Offers the entries of a block to `grammar`. Returns true if the block is part of a glossary. */
+export function readGlossary(scanner: Scanner, grammar: Grammar): boolean {
+  const hasHeading = scanner.accept(HEADING) !== null;
+  const isCommon =
+    scanner.isAt(COMMON_ENTRY) &&
+    !(scanner.peek() === 'repeat' && /^[a-z]/.test(scanner.peek(1)) && scanner.peek(1) !== 'repeat');
+  let isGlossary = hasHeading || isCommon;
+  if (isGlossary || scanner.isAt(ENTRY_START)) {
+    for (const entry of splitEntries(scanner)) {
+      isGlossary = defineEntry(entry, grammar) || isGlossary;
+      if (!isGlossary) break;
+    }
+  }
+  scanner.index = 0;
+  return isGlossary;
+}
+
+function splitEntries(scanner: Scanner): Token[][] {
+  const entries: Token[][] = [[]];
+  for (; !scanner.isAtEnd; scanner.index++) {
+    if (/^[.;,]$/.test(scanner.peek(-1)) && scanner.isAt(ENTRY_START)) entries.push([]);
+    entries[entries.length - 1].push(scanner.tokens[scanner.index]);
+  }
+  return entries;
+}
+
+/** "C4F (cable 4 front): ..." defines both names. */
+function defineEntry(entry: readonly Token[], grammar: Grammar): boolean {
+  const head = entry.slice(0, MAX_NAME_LENGTH + 1);
+  const strongIndex = head.findIndex(({word}) => word === ':' || word === '=');
+  const separatorIndex = strongIndex > 0 ? strongIndex : head.findIndex(({word}) => word === '-');
+  const meaning = entry.slice(separatorIndex + 1);
+  if (separatorIndex < 1 || joinWords(meaning.slice(0, 1)) === '') return false;
+  const names: Token[][] = [[]];
+  for (const token of entry.slice(0, separatorIndex)) {
+    if (/^(?:[[\]-]|or)$/.test(token.word)) names.push([]);
+    else names[names.length - 1].push(token);
+  }
+  return names.filter(name => name.length > 0 && grammar.define(name, meaning)).length > 0;
+}

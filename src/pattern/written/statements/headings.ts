@@ -1,0 +1,48 @@
+import {NOTATION} from '../prose/cues';
+import {FINISHING_VERB} from '../prose/remarks';
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import {getSourceText} from '../text/sourceText';
+import {joinWords, type Token} from '../text/tokens';
+import {findMultiple} from './multiples';
+import {getNameKey} from './names';
+import type {Content} from './statement';
+
+const MAX_NAME_LENGTH = 7;
+
+const COPY_COUNT = phrase`(make|k|work|crochet|x) # !(st|${ROW})|[ # (x|pieces|times)? ]`;
+const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(:|.|-)+ $`;
+const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
+  |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
+/** A number of stitches or rows makes an instruction, and a size makes a condition. */
+const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|(for|all) ~ (size|sizes)|size _|same as|=|;|. _|STAR|,`;
+const COUNTED_WORK = phrase`(repeat|work|k|p|inc|dec) ~ (N|every|each)|only`;
+
+/** Reads all of `tokens` as a heading, such as "Crown:" or "Ears (make 2)". */
+export function readHeading(tokens: readonly Token[], text: string): Content | null {
+  if (tokens.length > 4 * MAX_NAME_LENGTH) return null;
+  const suffixIndex = tokens.findIndex(
+    (_, index) =>
+      SUFFIX_START.matchAt(joinWords(tokens.slice(index))) &&
+      !/^\d/.test(tokens[index].word === 'x' ? tokens[index - 1]?.word : ''),
+  );
+  const nameTokens = suffixIndex < 0 ? tokens : tokens.slice(0, suffixIndex);
+  const words = joinWords(nameTokens);
+  if (nameTokens.length > MAX_NAME_LENGTH || !/[^\d\s!-/:-@]/.test(words)) return null;
+  if (
+    SENTENCE_START.matchAt(words) ||
+    INSTRUCTION.findIn(words) ||
+    (NOTATION.findIn(words) && !/rib/.test(words))
+  )
+    return null;
+  const suffix = tokens.slice(nameTokens.length);
+  const copyCount = Number(COPY_COUNT.findIn(joinWords(suffix))?.slice(1).join(''));
+  const hasCopies = copyCount > 0 && copyCount < 1000;
+  if (!hasCopies && !findMultiple(suffix) && COUNTED_WORK.findIn(joinWords(suffix))) return null;
+  return {
+    kind: 'heading',
+    name: getSourceText(text, nameTokens),
+    key: getNameKey(words),
+    ...(hasCopies && {copyCount}),
+  };
+}

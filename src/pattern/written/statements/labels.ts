@@ -1,0 +1,174 @@
+import {ROW, SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
+import {getNameKey} from './names';
+import {readNumberList, readOrdinalList, readSide} from './rowNumbers';
+import type {RowLabel, RowRule} from './statement';
+
+const ADJECTIVE = `(next|last|final|following|set up|setup|foundation|base|preparation|preparatory|prep|inc|dec|eyelet|lace
+  |border|pattern|cable|turning|rib|ribbing|short|shaping|buttonhole|plain|starting|beginning)`;
+const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|join|${ROW})`;
+
+const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
+const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
+const NAMED_ROW = phrase`(for|on)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
+const SIDE_HEAD = phrase`${SIDE} (row|round)? (:|-)`;
+const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
+const ROW_WORD = phrase`${ROW}`;
+const ROUND_WORD = phrase`round|rounds`;
+const AND = phrase`(,|:)? and`;
+const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
+const QUALIFIER_START = phrase`(:|.|,|-)* [`;
+const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|${ADJECTIVE}|${ROW})+`;
+const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
+const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;
+const RULE_LIMIT = phrase`(through|to|until|up to) ${ROW}? #`;
+const RULE_END = phrase`:|-|[|,|=|are|. _`;
+
+const RULE_WORDS: Rule<Partial<RowRule>>[] = [
+  [phrase`all|every|each|the|following|subsequent|remaining|on|for`, () => ({})],
+  [phrase`other|alternate|second|2 th`, () => ({step: 2})],
+  [phrase`[? {even|odd} (numbered|number)? ]?`, ([word]) => ({step: 2, parity: word === 'odd' ? 1 : 0})],
+];
+
+/** "Row 2 - 4 knit, 4 purl" may be one row, or rows 2 to 4. */
+const DASHED_NUMBER = phrase`# - # WORD`;
+const RANGE_EVIDENCE = phrase`N - N (and|${ROW}|repeat|work|as|same|(k|p) N)`;
+const COUNT_EVIDENCE = phrase`N - N WORD+ (,|;) N|N - N WORD (in|into) !(each|every)`;
+
+export interface LabelReading {
+  label: RowLabel;
+  /** Punctuation separates the label from the row's words. */
+  isTerminated: boolean;
+}
+
+/** `nextNumber` is the first number of the next label in the text, if any. */
+export function readLabel(scanner: Scanner, nextNumber?: number): LabelReading | null {
+  const startIndex = scanner.index;
+  const label = scanner.attempt(() => readHead(scanner, nextNumber));
+  if (!label) return null;
+  while (!label.isListItem && readQualifier(scanner, label));
+  if (ROUND_WORD.findIn(joinWords(scanner.sliceFrom(startIndex)))) label.isRound = true;
+  return {label: applyRuleToRange(label), isTerminated: scanner.accept(TERMINATOR) !== null};
+}
+
+function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | null {
+  const numberedHead = scanner.accept(NUMBERED_HEAD);
+  if (numberedHead) {
+    const numbers = isDashTerminator(scanner, nextNumber)
+      ? [scanner.acceptInteger()!]
+      : readNumberList(scanner);
+    return numbers && {numbers, name: getNameKey(numberedHead[0]) || undefined};
+  }
+  const nextRows = scanner.accept(NEXT_ROWS);
+  if (nextRows) return {numbers: [], rowCount: Number(nextRows[0])};
+  if (scanner.isAt(SIDE_HEAD)) {
+    const side = readSide(scanner)!;
+    scanner.accept(ROW_WORD);
+    return {numbers: [], side};
+  }
+  const label = scanner.attempt(() => readOrdinalHead(scanner));
+  if (label) return label;
+  const namedRow = scanner.accept(NAMED_ROW);
+  if (namedRow && !/\b(odd|even|other|alternate)\b/.test(namedRow[1])) {
+    return {numbers: [], name: getNameKey(namedRow.join('')) || undefined};
+  }
+  if (namedRow) scanner.index -= namedRow[1].split(' ').length + 1;
+  if (scanner.index === 0 && scanner.accept(LIST_ITEM)) {
+    const numbers = readNumberList(scanner);
+    return numbers && {numbers, isListItem: true};
+  }
+  const ruleLabel = readRule(scanner);
+  if (!ruleLabel) return null;
+  const numbers = readNumberList(scanner) ?? [];
+  if (!scanner.isAt(RULE_END) && !['k', 'p'].includes(scanner.peek())) return null;
+  scanner.acceptWord('are');
+  return {...ruleLabel, numbers};
+}
+
+function isDashTerminator(scanner: Scanner, nextNumber: number | undefined): boolean {
+  if (scanner.peek(-1).endsWith('s') || !scanner.isAt(DASHED_NUMBER) || scanner.isAt(RANGE_EVIDENCE))
+    return false;
+  const number = Number(scanner.peek());
+  return (
+    number < 1000 &&
+    (nextNumber !== undefined && nextNumber > number
+      ? nextNumber === number + 1
+      : scanner.isAt(COUNT_EVIDENCE))
+  );
+}
+
+/** Reads "1st and 3rd rows" or "2nd and all alt rows". */
+function readOrdinalHead(scanner: Scanner): RowLabel | null {
+  const numbers = readOrdinalList(scanner);
+  if (!numbers) return null;
+  if (scanner.accept(ROW_WORD) || scanner.peek() === ':') return {numbers};
+  const ruleLabel = scanner.accept(AND) && readRule(scanner);
+  return ruleLabel && {...ruleLabel, numbers};
+}
+
+/** Reads "all even rows", "every other round" or "all WS rows". */
+function readRule(scanner: Scanner): Pick<RowLabel, 'rule' | 'side'> | null {
+  return scanner.attempt(() => {
+    const rule: RowRule = {step: 1};
+    const label: Pick<RowLabel, 'rule' | 'side'> = {rule};
+    const startIndex = scanner.index;
+    for (let count = 0; count < 8; count++) {
+      const side = readSide(scanner);
+      if (side) label.side = side;
+      const fields = side ? {step: 2} : scanner.acceptRule(RULE_WORDS);
+      if (!fields) break;
+      Object.assign(rule, fields);
+    }
+    const isQuantified =
+      rule.step === 2 || /all|every|each|subsequent/.test(joinWords(scanner.sliceFrom(startIndex)));
+    return isQuantified &&
+      (scanner.accept(ROW_WORD) || (rule.parity !== undefined && scanner.peek(-1) === ']'))
+      ? label
+      : null;
+  });
+}
+
+function readQualifier(scanner: Scanner, label: RowLabel): boolean {
+  const fields =
+    scanner.attempt(() => readBracketedQualifiers(scanner)) ??
+    scanner.attempt(() =>
+      scanner.accept(AND) || scanner.peek() === '[' || scanner.acceptWord(',') ? readRule(scanner) : null,
+    ) ??
+    (scanner.accept(BARE_SIDE) && {side: readSide(scanner)});
+  if (fields) Object.assign(label, fields);
+  const limit = label.rule && label.numbers.length > 0 && scanner.accept(RULE_LIMIT);
+  if (limit) {
+    const [first] = label.numbers;
+    label.numbers = Array.from(
+      {length: Math.min(Math.max(Number(limit[0]) - first, 0), 1000) + 1},
+      (_, offset) => first + offset,
+    );
+  }
+  return Boolean(
+    fields || limit || scanner.accept(EXCEPTION) || (label.side && scanner.acceptWord('facing')),
+  );
+}
+
+function readBracketedQualifiers(scanner: Scanner): Partial<RowLabel> | null {
+  if (!scanner.accept(QUALIFIER_START)) return null;
+  scanner.accept(QUALIFIER_FILLER);
+  const fields: Partial<RowLabel> = readRule(scanner) ?? {};
+  scanner.accept(QUALIFIER_FILLER);
+  const side = readSide(scanner);
+  scanner.accept(QUALIFIER_FILLER);
+  return scanner.acceptWord(']') ? {...fields, ...(side && {side})} : null;
+}
+
+/** "Rows 1-7 (odd rows)" are four rows. */
+function applyRuleToRange(label: RowLabel): RowLabel {
+  const {numbers, rule} = label;
+  if (!rule || numbers.length < 2 || numbers[1] !== numbers[0] + 1) return label;
+  const parity = rule.parity ?? numbers[0] % 2;
+  return {
+    ...label,
+    rule: undefined,
+    numbers: numbers.filter(number => rule.step === 1 || number % 2 === parity),
+  };
+}

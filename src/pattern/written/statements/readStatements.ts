@@ -1,0 +1,79 @@
+import type {Line} from '../text/lines';
+import type {Scanner} from '../text/Scanner';
+import {getSourceText} from '../text/sourceText';
+import {iterateBlocks} from './blocks';
+import {readDetailLabel} from './details';
+import {readGlossary} from './glossary';
+import {readLabel, type LabelReading} from './labels';
+import {iterateBlockStatements} from './sentences';
+import type {ReaderContext, Statement} from './statement';
+
+interface Block {
+  scanner: Scanner;
+  isGlossary: boolean;
+  /** The first number of the next numbered label. */
+  nextNumber?: number;
+}
+
+/** Reads the lines into statements in text order. It yields after each block and sentence. */
+export function* readStatements(
+  lines: readonly Line[],
+  context: ReaderContext,
+): Generator<void, Statement[]> {
+  const statements: Statement[] = [];
+  for (const {scanner, isGlossary, nextNumber} of yield* readBlocks(lines, context)) {
+    const startLength = statements.length;
+    const detail = isGlossary
+      ? {kind: 'detail' as const, tokens: scanner.tokens}
+      : readDetail(scanner, context);
+    if (detail) {
+      statements.push(detail);
+      continue;
+    }
+    for (const sentence of iterateBlockStatements(scanner, context, readRowLabel(scanner, nextNumber))) {
+      for (const statement of sentence) {
+        statement.isInline = statements.length > startLength;
+        statements.push(statement);
+      }
+      yield;
+    }
+  }
+  return statements;
+}
+
+/** A glossary may follow the rows that use it, so its entries are read first. */
+function* readBlocks(lines: readonly Line[], {text, grammar}: ReaderContext): Generator<void, Block[]> {
+  const blocks: Block[] = [];
+  let numberedIndex = 0;
+  for (const scanner of iterateBlocks(text, lines)) {
+    const number = readLabel(scanner)?.label.numbers[0];
+    scanner.index = 0;
+    if (number !== undefined) {
+      if (blocks.length > 0) blocks[numberedIndex].nextNumber = number;
+      numberedIndex = blocks.length;
+    }
+    blocks.push({scanner, isGlossary: number === undefined && readGlossary(scanner, grammar)});
+    yield;
+  }
+  return blocks;
+}
+
+/** In "2. Row 1: knit" the list's number is not the row's. */
+function readRowLabel(scanner: Scanner, nextNumber: number | undefined): LabelReading | null {
+  const reading = readLabel(scanner, nextNumber);
+  return (reading?.label.isListItem && readLabel(scanner)) || reading;
+}
+
+function readDetail(scanner: Scanner, {text, grammar}: ReaderContext): Statement | null {
+  const label = readDetailLabel(scanner);
+  if (!label) return null;
+  const {tokens} = scanner;
+  const value = getSourceText(text, tokens.slice(scanner.index));
+  // A paragraph may run on from its materials into its instructions.
+  let hasFoundation = false;
+  for (; !scanner.isAtEnd && !hasFoundation; scanner.index++) {
+    hasFoundation = scanner.peek(-1) === '.' && grammar.readFoundation(scanner) !== null;
+  }
+  scanner.index = 0;
+  return hasFoundation ? null : {kind: 'detail', ...label, value, tokens};
+}

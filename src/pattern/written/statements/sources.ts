@@ -1,0 +1,76 @@
+// References to rows and stitch patterns.
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
+import {getNameKey} from './names';
+import {readNumberList, readOrdinalList} from './rowNumbers';
+import type {ReaderContext, Source} from './statement';
+
+const NAME_WORD = `(!(${ROW}|until|for|to|as|in|of|on|at|and|then|with|once|twice|a|the|this|these|last|from|again|ending|every|over|across|around|repeat) WORD)`;
+const NAME = `${NAME_WORD} ${NAME_WORD}? ${NAME_WORD}? ${NAME_WORD}?`;
+
+const NUMBERS_HEAD = phrase`from? the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW}))`;
+const OF_NAME = phrase`(of|from) the? {${NAME}}`;
+const ROW_WORD = phrase`${ROW}`;
+const NAMED = phrase`(the|your|a)? {${NAME} (and ${NAME} &(pattern|st))? (pattern|st)?} (row|round)? !(N !(times|more|x))`;
+
+const createRun = (kind: 'previous' | 'following', rowCount?: string): Source => ({
+  kind,
+  rowCount: rowCount ? Number(rowCount) : undefined,
+});
+
+const RUN_RULES: Rule<Source>[] = [
+  [
+    phrase`(the|these)? (following|next) #? -? pattern? (rows|rounds|${ROW}? (pattern|sequence))|the following`,
+    ([count]) => createRun('following', count),
+  ],
+  [
+    phrase`(the|these|those|this|last|previous|above|same|all)+ # -? pattern? (${ROW}|steps) (pattern|repeat|sequence)?`,
+    ([count]) => createRun('previous', count),
+  ],
+  [
+    phrase`(the|this|that|last|previous|above|same)+ (row|round) !(N !(times|more))`,
+    () => createRun('previous', '1'),
+  ],
+  [
+    phrase`(the|these|those|above|same|all)+ pattern? (rows|rounds|steps) !(N !(times|more))`,
+    () => createRun('previous'),
+  ],
+];
+
+const ESTABLISHED = phrase`(the|this|that|your|same|established|set|above|entire|whole)* (st? pattern (st|repeat|rows|rounds)?|sequence|manner|way|fashion) !(N !(times|more|x))|like this`;
+
+/** Reads "rows 1-4", "border rows 1 and 2", "1st and 2nd rows" or "the last 2 rows". */
+export function readRowReference(scanner: Scanner): Source | null {
+  return scanner.acceptRule(RUN_RULES) ?? scanner.attempt(() => readNumberedRows(scanner));
+}
+
+/** Reads "garter stitch", "the pattern" or, if `allowsAnyName`, "Leaf Lace". */
+export function readPatternReference(
+  scanner: Scanner,
+  {grammar}: ReaderContext,
+  allowsAnyName: boolean,
+): Source | null {
+  const startIndex = scanner.index;
+  const fabric = grammar.readFabric(scanner);
+  if (fabric) return {kind: 'named', name: getNameKey(joinWords(scanner.sliceFrom(startIndex))), fabric};
+  if (scanner.accept(ESTABLISHED)) return {kind: 'established'};
+  const name = allowsAnyName && scanner.accept(NAMED);
+  return name ? {kind: 'named', name: getNameKey(name[0]), fabric: null} : null;
+}
+
+function readNumberedRows(scanner: Scanner): Source | null {
+  const ordinals = scanner.attempt(() => {
+    const list = readOrdinalList(scanner);
+    return list && scanner.accept(ROW_WORD) && list;
+  });
+  const head = ordinals ? null : scanner.accept(NUMBERS_HEAD);
+  const numbers = ordinals ?? (head && readNumberList(scanner));
+  if (!numbers) return null;
+  return {
+    kind: 'numbers',
+    numbers,
+    name: getNameKey(scanner.accept(OF_NAME)?.[0] ?? head?.[0] ?? '') || undefined,
+  };
+}

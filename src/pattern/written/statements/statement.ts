@@ -1,0 +1,110 @@
+import type {PatternModel, Repeat, Side} from '../../model';
+import type {Ending, Fabric, FoundationReading, Grammar, GrammarContext, RowReading} from '../grammar';
+import type {Multiplier} from '../row/multipliers';
+import type {Token} from '../text/tokens';
+
+export interface ReaderContext extends GrammarContext {
+  grammar: Grammar;
+}
+
+/** The rows that "all even rows" or "every row" stands for. */
+export interface RowRule {
+  step: 1 | 2;
+  parity?: number;
+}
+
+export interface RowLabel {
+  /** Empty for "Next row". */
+  numbers: number[];
+  rule?: RowRule;
+  side?: Side;
+  /** 2 for "Next 2 rows". */
+  rowCount?: number;
+  /** "dec" for "Decrease round". */
+  name?: string;
+  isRound?: boolean;
+  /** A bare number, which may count steps instead of rows. */
+  isListItem?: boolean;
+}
+
+/** What is worked. */
+export type Source =
+  | {kind: 'stitches'; reading: RowReading}
+  /** A stitch pattern. The text's own definition of `name` takes precedence over `fabric`. */
+  | {kind: 'named'; name: string; fabric: Fabric | null}
+  | {kind: 'numbers'; numbers: number[]; name?: string}
+  /** Without `rowCount`, the adjacent run of rows. */
+  | {kind: 'previous' | 'following'; rowCount?: number}
+  /** "In pattern", "as set" or "even". */
+  | {kind: 'established'};
+
+/** How long the source is worked, and the other words around it. */
+export interface Modifiers {
+  passes?: Multiplier;
+  rows?: Multiplier;
+  targetStitchCount?: number;
+  /** The maker decides when to stop. 'implicit' lets a later sentence give the condition. */
+  openness?: 'implicit' | 'conditional';
+  length?: Extract<Repeat, {kind: 'open'}>['length'];
+  /** 4 for "every 4th round". */
+  interval?: number;
+  lastNumber?: number;
+  /** "Ending the last repeat with row 3". */
+  shortensLastPass?: boolean;
+  lastSide?: Side;
+  /** "Even" or "straight": without shaping. */
+  isEven?: boolean;
+  side?: Side;
+  printedCount?: number;
+  yarnIndex?: number;
+  isCircular?: boolean;
+}
+
+export interface Work extends Modifiers {
+  kind: 'work';
+  label: RowLabel | null;
+  /** null when the words were not understood. */
+  source: Source | null;
+  /** "Work rows 1-4 twice" counts the pass just written, whereas "repeat" may not. */
+  isRepeatVerb?: boolean;
+}
+
+export interface Multiple {
+  repeatCount: number;
+  edgeCount: number;
+}
+
+export type Content =
+  | Work
+  | {kind: 'foundation'; foundation: FoundationReading}
+  | {kind: 'ending'; ending: Ending}
+  | {kind: 'construction'; isCircular: boolean}
+  | {kind: 'yarnChange'; yarnIndex: number}
+  /** The side of the rows whose number has `parity`, or of the next row. */
+  | {kind: 'side'; side: Side; parity?: number}
+  | {kind: 'count'; stitchCount: number}
+  | {kind: 'copies'; copyCount: number}
+  | {kind: 'heading'; name: string; key: string; copyCount?: number}
+  /** Materials, gauge or a glossary entry. */
+  | {kind: 'detail'; field?: keyof PatternModel['details']; value?: string}
+  /** An understood instruction that makes no row. */
+  | {kind: 'note'}
+  /** Words that no phrase matches. `classifyProse` makes each a remark or unknown. */
+  | {kind: 'prose'; label?: RowLabel}
+  | {kind: 'remark'}
+  /** `isWithinWork` is false before a foundation, which settles the count again. */
+  | {kind: 'unknown'; isWithinWork: boolean};
+
+export interface Located {
+  /** Never empty. Each token of the text is in exactly one statement. */
+  tokens: readonly Token[];
+  /** The statement is a later clause of its sentence. */
+  isClause?: boolean;
+  /** The statement is in the same block as the one before it. */
+  isInline?: boolean;
+  /** The number of leading tokens that are a label. */
+  labelLength?: number;
+}
+
+export type Statement = Content & Located;
+export type WorkStatement = Work & Located;

@@ -1,0 +1,127 @@
+// A clause that makes rows: stitches, a stitch pattern or a repeat of earlier rows.
+import {MAX_COUNT} from '@constants/projects';
+import {MEASUREMENT} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {createCondition, readRowCount} from './durations';
+import {readLeadingModifiers, readTrailingModifiers} from './modifiers';
+import {readPatternReference, readRowReference} from './sources';
+import type {Modifiers, ReaderContext, RowLabel, Source, Work} from './statement';
+
+const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting|crocheting|going|alternating|k &(in))?
+  |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting)?|repeat|repeating|alternate|work|working|do|complete|proceed`;
+const KNIT_VERB = phrase`(k|crochet|make) !(N (,|p|tog))`;
+const SAME_AS = phrase`(the? same)? (as for?|like)|same`;
+const PREPOSITION = phrase`(even|straight)? (in|of|with|as)`;
+const AS_FOLLOWS = phrase`,? (as follows|thus|like (so|this)|in the following (way|manner)|as below) (:|-|,|;)*|:`;
+const LEADING_LENGTH = phrase`approximately? {${MEASUREMENT}} ([ ${MEASUREMENT} ])? &(in|of)`;
+const LEADING_PASSES = phrase`# {more?} (full|complete)? (repeats|repeat) &(of)`;
+const FABRIC_GLOSS = phrase`,? (in|for|of) garter st?`;
+const EVEN = phrase`even|straight|as (set|established)`;
+
+type Body = Pick<Work, 'source' | 'isRepeatVerb'> & Modifiers;
+
+export function readWork(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Work | null {
+  return scanner.attempt(() => {
+    const leading = readLeadingModifiers(scanner, context);
+    const body =
+      scanner.attempt(() => readReferenceBody(scanner, context, label)) ??
+      readStitchBody(scanner, context, {});
+    if (!body) return null;
+    const counts = [
+      body.rows?.count,
+      body.passes?.count,
+      body.targetStitchCount,
+      body.interval,
+      label?.rowCount,
+    ];
+    const isInRange = counts.every(count => count === undefined || (count > 0 && count <= MAX_COUNT));
+    return isInRange ? {kind: 'work', label, ...leading, ...body} : null;
+  });
+}
+
+function readStitchBody(scanner: Scanner, context: ReaderContext, modifiers: Modifiers): Body | null {
+  const reading = context.grammar.readRow(scanner);
+  if (!reading) return null;
+  readTrailingModifiers(scanner, context, modifiers);
+  if ((modifiers.rows || modifiers.openness) && scanner.accept(FABRIC_GLOSS))
+    readTrailingModifiers(scanner, context, modifiers);
+  return {source: {kind: 'stitches', reading}, ...modifiers};
+}
+
+function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Body | null {
+  const startIndex = scanner.index;
+  const hasVerb = scanner.accept(VERB) !== null;
+  const verbWords = scanner
+    .sliceFrom(startIndex)
+    .map(({word}) => word)
+    .join();
+  const isRepeatVerb = /repeat|continue|keep/.test(verbWords);
+  // "Knit" is a verb in "knit 4 rows in rib", and a stitch in "knit 4 rows".
+  const isKnitVerb = !hasVerb && scanner.accept(KNIT_VERB) !== null;
+  const finishBody = (source: Source, modifiers: Modifiers): Body => {
+    readTrailingModifiers(scanner, context, modifiers);
+    const isIntroduction = scanner.attempt(
+      () => scanner.accept(AS_FOLLOWS) && (scanner.isAtSentenceEnd || null),
+    );
+    return {
+      source: isIntroduction && source.kind !== 'following' ? {kind: 'following'} : source,
+      isRepeatVerb,
+      ...modifiers,
+    };
+  };
+
+  const modifiers = readLeadingDuration(scanner) ?? {};
+  const hasDuration = Object.keys(modifiers).length > 0;
+  if (!hasVerb && !isKnitVerb && !hasDuration && !label) return readBareFabric(scanner, context);
+  const source = scanner.attempt(() => {
+    const hasPreposition = (scanner.accept(SAME_AS) ?? scanner.accept(PREPOSITION)) !== null;
+    const rows =
+      isKnitVerb && !hasPreposition && !/^r(ow|ound)/.test(scanner.peek()) ? null : readRowReference(scanner);
+    return rows ?? readPatternReference(scanner, context, false);
+  });
+  // "End with row 2" belongs to a repeat before it.
+  if (source)
+    return /^(end|finish|begin|start)/.test(verbWords) && source.kind === 'numbers'
+      ? null
+      : finishBody(source, modifiers);
+  if (!hasVerb && !hasDuration && !isKnitVerb) return null;
+
+  const stitchBody = scanner.attempt(() => {
+    const hasPreposition = (scanner.accept(AS_FOLLOWS) ?? scanner.accept(PREPOSITION)) !== null;
+    return isKnitVerb && !hasPreposition ? null : readStitchBody(scanner, context, {...modifiers});
+  });
+  if (stitchBody) return stitchBody;
+
+  const isEven = scanner.isAt(EVEN);
+  const modifierIndex = scanner.index;
+  readTrailingModifiers(scanner, context, modifiers);
+  const hasModifiers = scanner.index > modifierIndex;
+  const pattern = scanner.attempt(() => {
+    const hasPreposition = scanner.accept(PREPOSITION) !== null;
+    return hasPreposition || (hasVerb && !hasModifiers) ? readPatternReference(scanner, context, true) : null;
+  });
+  if (pattern && !(pattern.kind === 'named' && /^(them|these|this|it|that)$/.test(pattern.name)))
+    return finishBody(pattern, modifiers);
+  if (isKnitVerb || !hasVerb || /^(begin|start|finish|end|change|switch)/.test(verbWords)) return null;
+  const body = finishBody({kind: /repeat/.test(verbWords) ? 'previous' : 'established'}, modifiers);
+  return label || isEven || body.source?.kind !== 'established' || Object.keys(modifiers).length > 0
+    ? body
+    : null;
+}
+
+/** Reads the start of "4 rows in rib", "2 inches of rib" or "3 repeats of the pattern". */
+function readLeadingDuration(scanner: Scanner): Modifiers | null {
+  const length = scanner.accept(LEADING_LENGTH);
+  if (length) return createCondition(`${length[0]} `);
+  const passes = scanner.accept(LEADING_PASSES);
+  if (passes) return {passes: {count: Number(passes[0]), basis: passes[1] ? 'additional' : 'total'}};
+  return scanner.peek(-1) === 'repeat' ? null : readRowCount(scanner);
+}
+
+/** "Garter stitch for 10 rows" is an instruction, whereas "Garter stitch" is a heading. */
+function readBareFabric(scanner: Scanner, context: ReaderContext): Body | null {
+  const source = readPatternReference(scanner, context, false);
+  const modifiers = source?.kind === 'named' ? readTrailingModifiers(scanner, context, {}) : {};
+  return modifiers.rows || modifiers.openness ? {source, ...modifiers} : null;
+}
