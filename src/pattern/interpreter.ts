@@ -1,3 +1,4 @@
+import type {Placement} from './crochet/placement';
 import type {Foundation, Side} from './model';
 import type {Operation} from './stitches';
 import type {Term} from './terms';
@@ -8,7 +9,7 @@ export type LiveEdge = string;
 export type RowProblem =
   | {kind: 'countMismatch'; consumedCount: number; availableCount: number}
   | {kind: 'printedCountMismatch'; printedCount: number; stitchCount: number}
-  | {kind: 'emptyRow' | 'missingMarker' | 'tooManyStitches'};
+  | {kind: 'emptyRow' | 'missingMarker' | 'missingTarget' | 'tooManyStitches'};
 
 export interface RowContext {
   edge: LiveEdge;
@@ -28,6 +29,12 @@ export interface RowStitches {
   edge: LiveEdge;
   /** The row has a `turn` term. */
   isTurned: boolean;
+  /** In crochet, where each of `operations` is worked. */
+  placements?: Placement[];
+  /** The counts that other conventions give, such as chains included or only the chain spaces. */
+  otherCounts?: number[];
+  /** The row starts with a turn that the round before it did not make. */
+  startsWithTurn?: boolean;
 }
 
 /** A row with a problem keeps its stitches where they are definite, as a miscounted row of a chart does. */

@@ -51,7 +51,7 @@ function formatRun(
   depth: number,
 ): string {
   const notation = NOTATIONS[options.language];
-  const yarnSuffix = options.shouldNameYarns ? ` ${YARN_LETTERS[yarnIndex]}` : '';
+  const yarnSuffix = formatYarnSuffix(yarnIndex, options);
   if (stitchId === 'k') return fillTemplate(notation.knitRun, {total: count}) + yarnSuffix;
   if (stitchId === 'p') return fillTemplate(notation.purlRun, {total: count}) + yarnSuffix;
   if (stitchId === 'yo' && count === 2) return notation.doubleYarnOver + yarnSuffix;
@@ -60,8 +60,12 @@ function formatRun(
 }
 
 /** Nested repeats alternate between the two kinds of bracket. */
-function formatRepeat(stitches: string, count: number, language: Language, depth: number): string {
+export function formatRepeat(stitches: string, count: number, language: Language, depth: number): string {
   const notation = NOTATIONS[language];
   const group = fillTemplate(depth % 2 === 0 ? notation.outerGroup : notation.innerGroup, {stitches});
   return fillTemplate(count === 2 ? notation.twice : notation.times, {group, total: count});
+}
+
+export function formatYarnSuffix(yarnIndex: number, {shouldNameYarns}: RowTextOptions): string {
+  return shouldNameYarns ? ` ${YARN_LETTERS[yarnIndex]}` : '';
 }

@@ -1,11 +1,12 @@
+import {CROCHET_STITCH_IDS, CROCHET_STITCHES, type CrochetStitchId} from './crochet/registry';
 import {KNIT_STITCH_IDS, KNIT_STITCHES, type KnitStitchId} from './knit/registry';
 
-export type StitchId = KnitStitchId;
+export type StitchId = KnitStitchId | CrochetStitchId;
 
-export const STITCH_IDS: StitchId[] = KNIT_STITCH_IDS;
+export const STITCH_IDS: StitchId[] = [...KNIT_STITCH_IDS, ...CROCHET_STITCH_IDS];
 
 /** The stitch registry. */
-export const STITCHES = KNIT_STITCHES;
+export const STITCHES = {...KNIT_STITCHES, ...CROCHET_STITCHES};
 
 /** One stitch, or one cable, in one yarn. */
 export interface Operation {

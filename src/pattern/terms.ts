@@ -1,6 +1,7 @@
 // A row's stitches as the author wrote them. "k to end" stays symbolic, so a repeated row can change its length.
 import {z} from 'zod';
 import {MAX_COUNT} from '@constants/projects';
+import {CROCHET_TERM_SCHEMAS, type CrochetTerm} from './crochet/terms';
 import {KNIT_STITCH_IDS} from './knit/registry';
 import {MAX_YARN_COUNT} from './limits';
 import {STITCH_IDS} from './stitches';
@@ -40,7 +41,8 @@ const actionTermSchema = z.object({kind: z.enum(['placeMarker', 'slipMarker', 'r
 const extentSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('times'), count: countSchema}),
   z.object({
-    kind: z.enum(['toEnd', 'toMarker']),
+    /** Crochet's `toSpace` and `toCorner` stop before the next chain space and the next corner. */
+    kind: z.enum(['toEnd', 'toMarker', 'toSpace', 'toCorner']),
     /** The number of stitches to leave before the end or the marker. */
     reservedCount: countSchema,
     /** The last pass may stop between two stitches, as "k1, p1 across" does on an odd count. */
@@ -59,12 +61,14 @@ export interface GroupTerm {
   extent: Extent;
 }
 
-export type Term = StitchTerm | AsItAppearsTerm | SelvedgeTerm | z.infer<typeof actionTermSchema> | GroupTerm;
+export type Term =
+  StitchTerm | AsItAppearsTerm | SelvedgeTerm | z.infer<typeof actionTermSchema> | GroupTerm | CrochetTerm;
 
 export const termSchema: z.ZodType<Term> = z.discriminatedUnion('kind', [
   stitchTermSchema,
   asItAppearsTermSchema,
   selvedgeTermSchema,
   actionTermSchema,
+  ...CROCHET_TERM_SCHEMAS,
   z.object({kind: z.literal('group'), terms: z.array(z.lazy(() => termSchema)), extent: extentSchema}),
 ]);

@@ -1,6 +1,7 @@
 import {countTargets, joinPosts, type CrochetPrimitive, type Post} from './primitives';
 
 interface BasicStitch extends Post {
+  /** The abbreviation in UK terms. */
   ukName: string;
   /** The length of the turning chain that is as tall as the stitch. */
   chainHeight: number;

@@ -70,6 +70,15 @@ const turningChainTermSchema = z.object({
   yarnIndex: yarnIndexSchema,
 });
 
+/** Closes a round with a slip stitch in its first stitch. */
+const joinTermSchema = z.object({
+  kind: z.literal('join'),
+  /** Replaces the slip stitch, and completes the round's last chain space. */
+  stitchId: z.enum(BASIC_STITCH_IDS).optional(),
+  /** Joins in the top of the turning chain even if that does not count as a stitch. */
+  isInTurningChain: z.boolean().optional(),
+});
+
 export const CROCHET_TERM_SCHEMAS = [
   stitchTermSchema,
   turningChainTermSchema,
@@ -77,8 +86,7 @@ export const CROCHET_TERM_SCHEMAS = [
   z.object({kind: z.literal('skip'), count: countSchema, target: targetSchema}),
   /** Starts the row at `target`: with a slip stitch in each stitch up to it, or with newly attached yarn. */
   z.object({kind: z.enum(['slipTo', 'attachYarn']), target: targetSchema}),
-  /** Closes a round in its first stitch. With a `stitchId`, that stitch completes the round's last chain space. */
-  z.object({kind: z.literal('join'), stitchId: z.enum(BASIC_STITCH_IDS).optional()}),
+  joinTermSchema,
   /** Continues along the foundation chain's other side, from its end chain or from the one after it. */
   z.object({kind: z.literal('otherSide'), includesEndChain: z.boolean()}),
   /** `leaveRest` leaves the remaining stitches unworked. `lastPassEnd` ends the last pass of its repeat. */
@@ -90,4 +98,5 @@ export type Target = z.infer<typeof targetSchema>;
 export type Loop = z.infer<typeof loopSchema>;
 export type CrochetStitchTerm = z.infer<typeof stitchTermSchema>;
 export type TurningChainTerm = z.infer<typeof turningChainTermSchema>;
+export type JoinTerm = z.infer<typeof joinTermSchema>;
 export type CrochetTerm = z.infer<(typeof CROCHET_TERM_SCHEMAS)[number]>;

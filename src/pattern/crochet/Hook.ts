@@ -1,0 +1,205 @@
+import type {RowContext, RowStitches} from '../interpreter';
+import type {Term} from '../terms';
+import {decodeEdge, reverseSlots, type Edge, type EdgeKind, type Slot} from './edge';
+import type {Insertion} from './placement';
+import {CROCHET_STITCHES} from './registry';
+import {RowBuilder} from './RowBuilder';
+import {TargetCursor} from './TargetCursor';
+import {flattenTerms, isTargetedTerm} from './termQueries';
+import type {CrochetStitchTerm, JoinTerm, Target, TurningChainTerm} from './terms';
+
+/** The targets that continue along a branch's chain. Any other returns to the previous row. */
+const BRANCH_TARGETS: ReadonlySet<Target['kind']> = new Set([
+  'next',
+  'chain',
+  'stitch',
+  'last',
+  'chainFromHook',
+]);
+
+/** Makes one row's operations. A method that returns false found no target, and made nothing. */
+export class Hook {
+  readonly row = new RowBuilder();
+  readonly edge: Edge;
+  readonly rowCursor: TargetCursor;
+  /** Runs back along chains of this row. */
+  private branchCursor: TargetCursor | null = null;
+  private readonly startsWithTurn: boolean;
+  /** The row's first stitch goes into a chain that hangs from the hook. */
+  private readonly startsOnChain: boolean;
+  private readonly firstTarget: Target | undefined;
+  private lastInsertion: Insertion | null = null;
+  private hasStitches = false;
+  private isTurned = false;
+  private endKind: EdgeKind = 'open';
+
+  constructor(
+    terms: readonly Term[],
+    private readonly context: RowContext,
+  ) {
+    const edge = (this.edge = decodeEdge(context.edge));
+    const flatTerms = flattenTerms(terms);
+    const firstAction = flatTerms.find(term => term.kind === 'turn' || isTargetedTerm(term));
+    this.firstTarget = flatTerms.find(isTargetedTerm)?.target;
+    this.startsWithTurn = firstAction?.kind === 'turn' && !edge.isTurned && edge.kind !== 'counted';
+    this.startsOnChain =
+      this.firstTarget?.kind === 'chainFromHook' || (edge.slots.length === 0 && edge.kind === 'open');
+    const slots = edge.isTurned || this.startsWithTurn ? reverseSlots(edge) : edge.slots;
+    if (this.startsOnChain) slots.unshift(...[...edge.looseChains].reverse());
+    else this.row.turningChain = [...edge.looseChains];
+    this.rowCursor = new TargetCursor({...edge, slots, isCircular: context.isCircular});
+  }
+
+  /** The cursor that the next plain stitch uses. */
+  get cursor(): TargetCursor {
+    return this.branchCursor && !this.branchCursor.isExhausted ? this.branchCursor : this.rowCursor;
+  }
+
+  turnWork(): void {
+    this.isTurned = this.hasStitches;
+  }
+
+  workChain(yarnIndex = this.context.yarnIndex): void {
+    this.row.addAuxiliary('ch', yarnIndex, 'space');
+  }
+
+  workTurningChain(term: TurningChainTerm): void {
+    const {row, firstTarget} = this;
+    row.turningTerm = term;
+    for (let index = 0; index < term.count; index++) {
+      row.turningChain.push({rowOffset: 0, index: row.operations.length});
+      row.addAuxiliary('ch', term.yarnIndex ?? this.context.yarnIndex, 'turningChain');
+    }
+    if (!term.countsAs || this.startsOnChain) return;
+    const standsInFirstTarget = firstTarget?.kind === 'ring' || firstTarget?.kind === 'sameSpace';
+    this.lastInsertion = this.rowCursor.resolve(standsInFirstTarget ? firstTarget : {kind: 'same'});
+  }
+
+  /** `canWrap` lets a round continue on the foundation's other side, or end in the space in which it started. */
+  workStitch(
+    {stitchId, target, loop, yarnIndex = this.context.yarnIndex}: CrochetStitchTerm,
+    canWrap: boolean,
+  ): boolean {
+    if (this.endKind !== 'open') return false;
+    if (target.kind === 'chainFromHook') this.turnOnChain();
+    const cursor = this.branchCursor ? this.selectCursor(target) : this.rowCursor;
+    const insertions: Insertion[] = [];
+    let sharesTarget = false;
+    for (let index = 0; index < CROCHET_STITCHES[stitchId].targetCount; index++) {
+      const insertion =
+        cursor.resolve(index === 0 ? target : getLaterTarget(target)) ??
+        (canWrap ? this.wrapAround(target) : null);
+      if (!insertion) return false;
+      if (!this.hasStitches) this.startStitches();
+      if (index === 0) sharesTarget = insertion === this.lastInsertion;
+      this.lastInsertion = insertion;
+      insertions.push(loop && insertion.kind === 'stitch' ? {...insertion, loop} : insertion);
+    }
+    const role = cursor === this.rowCursor ? 'stitch' : 'branch';
+    this.row.add(stitchId, yarnIndex, {role, insertions, sharesTarget, skippedCount: cursor.skippedCount});
+    cursor.skippedCount = 0;
+    this.isTurned = false;
+    return true;
+  }
+
+  /** Moves the row's start to `target`. With `isSlipped`, it makes a slip stitch there and in each stitch on the way. */
+  moveStart(target: Target, isSlipped: boolean): boolean {
+    const {rowCursor: cursor, row, context} = this;
+    if (this.hasStitches) return false;
+    // The hook is already in the stitch in which the previous round was joined.
+    const isAhead = target.kind !== 'same' && target.kind !== 'sameSpace' && target.kind !== 'first';
+    if (isSlipped && isAhead && this.edge.kind === 'joined' && cursor.offset === 0) {
+      cursor.offset = Number(!cursor.sequence.isSpaceChain(0));
+    }
+    const start = cursor.offset;
+    const insertion = cursor.resolve(target);
+    if (!insertion) return false;
+    if (isSlipped) {
+      const length =
+        insertion.kind === 'space' ? insertion.chains.length : Number(insertion.kind === 'stitch');
+      for (const operation of cursor.sequence.listSlots({start, end: cursor.offset - length})) {
+        row.addAuxiliary('sl st', context.yarnIndex, 'travel', {kind: 'stitch', operation, loop: 'both'});
+      }
+      row.addAuxiliary('sl st', context.yarnIndex, 'travel', insertion);
+    }
+    cursor.restartRow();
+    return true;
+  }
+
+  joinRound({stitchId, isInTurningChain = false}: JoinTerm): boolean {
+    const operation = this.row.findJoinTarget(isInTurningChain);
+    if (!operation || this.endKind !== 'open') return false;
+    this.row.addAuxiliary(stitchId ?? 'sl st', this.context.yarnIndex, stitchId ? 'space' : 'join', {
+      kind: 'stitch',
+      operation,
+      loop: 'both',
+    });
+    this.endKind = stitchId ? 'joinedInSpace' : 'joined';
+    return true;
+  }
+
+  finishRow(): RowStitches {
+    const {first, current} = this.rowCursor;
+    const stitches = this.row.finishRow({
+      kind: this.endKind,
+      isCircular: this.context.isCircular,
+      isTurned: this.isTurned,
+      endsInFirstTarget: first === current && first?.kind === 'space',
+    });
+    return {...stitches, startsWithTurn: this.startsWithTurn};
+  }
+
+  /** Makes the chains at the hook the next targets: the row's own at its start, else a branch. */
+  private turnOnChain(): void {
+    const slots = this.row.claimLastChains('branch').reverse();
+    if (this.hasStitches) {
+      if (slots.length > 0)
+        this.branchCursor = new TargetCursor({slots, turningChain: [], kind: 'open', isCircular: false});
+    } else {
+      this.rowCursor.sequence.endOffset = this.rowCursor.sequence.slots.unshift(...slots);
+      this.row.turningChain = [];
+    }
+  }
+
+  /** The chains that the first stitch passes become the turning chain. */
+  private startStitches(): void {
+    const {rowCursor: cursor} = this;
+    this.hasStitches = true;
+    if (!this.startsOnChain) return;
+    const passedChains: Slot[] = cursor.sequence.slots.slice(0, cursor.offset - 1).reverse();
+    this.row.turningChain.unshift(...passedChains);
+    cursor.skippedCount = 0;
+  }
+
+  private selectCursor(target: Target): TargetCursor {
+    const isOnBranch =
+      target.kind === 'same'
+        ? this.isBranchLong()
+        : BRANCH_TARGETS.has(target.kind) && this.cursor !== this.rowCursor;
+    if (!isOnBranch) {
+      this.branchCursor = null;
+      this.lastInsertion = this.rowCursor.current;
+    }
+    return this.branchCursor ?? this.rowCursor;
+  }
+
+  /** After a picot's slip stitch, "the same stitch" is the one in the previous row. */
+  private isBranchLong(): boolean {
+    return this.row.operations.findLast(({stitchId}) => stitchId !== 'ch')?.stitchId !== 'sl st';
+  }
+
+  private wrapAround(target: Target): Insertion | null {
+    const {rowCursor: cursor} = this;
+    if (!this.context.isCircular) return null;
+    if (target.kind === 'space')
+      return cursor.first?.kind === 'stitch' || cursor.current === cursor.first
+        ? null
+        : cursor.returnToFirst();
+    return cursor.startOtherSide(false) ? cursor.resolve(target) : null;
+  }
+}
+
+/** Returns the target of a decrease's posts after the first. */
+function getLaterTarget(target: Target): Target {
+  return ['same', 'sameSpace', 'first', 'chainFromHook'].includes(target.kind) ? {kind: 'stitch'} : target;
+}

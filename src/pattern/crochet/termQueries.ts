@@ -1,0 +1,18 @@
+import type {Term} from '../terms';
+import type {CrochetStitchTerm, CrochetTerm} from './terms';
+
+/** A term that uses up the previous row. */
+export type TargetedTerm = Extract<CrochetTerm, {kind: 'crochetStitch' | 'skip'}>;
+
+/** Lists the terms of every depth in written order, without their groups. */
+export function flattenTerms(terms: readonly Term[]): Term[] {
+  return terms.flatMap(term => (term.kind === 'group' ? flattenTerms(term.terms) : term));
+}
+
+export function isStitchTerm(term: Term): term is CrochetStitchTerm {
+  return term.kind === 'crochetStitch';
+}
+
+export function isTargetedTerm(term: Term): term is TargetedTerm {
+  return term.kind === 'crochetStitch' || term.kind === 'skip';
+}
