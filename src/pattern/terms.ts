@@ -45,6 +45,8 @@ const extentSchema = z.discriminatedUnion('kind', [
     kind: z.enum(['toEnd', 'toMarker', 'toSpace', 'toCorner']),
     /** The number of stitches to leave before the end or the marker. */
     reservedCount: countSchema,
+    /** Passes every marker but the last. */
+    isLastMarker: z.boolean().optional(),
     /** The last pass may stop between two stitches, as "k1, p1 across" does on an odd count. */
     allowsPartialPass: z.boolean().optional(),
   }),

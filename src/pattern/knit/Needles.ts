@@ -48,8 +48,9 @@ export class Needles {
   }
 
   /** Skips a marker at the tip, since patterns often omit "slip marker". */
-  findMarkerOffset(): number | undefined {
-    return this.markerOffsets.find(offset => offset > this.consumedCount);
+  findMarkerOffset(isLast = false): number | undefined {
+    const offsets = this.markerOffsets.filter(offset => offset > this.consumedCount);
+    return offsets[isLast ? offsets.length - 1 : 0];
   }
 
   workStitch(stitchId: KnitStitchId): void {

@@ -76,7 +76,7 @@ export const DECREASES = {
   },
   sk2p: {
     group: 'decrease',
-    aliases: ['sk2po'],
+    aliases: ['sk2po', 'sk2togp'],
     counterpart: 'sssp',
     primitives: [drawLoop('knit', [0, 2, 1])],
     symbol: DOUBLE_LEFT_LEAN,

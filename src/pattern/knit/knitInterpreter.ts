@@ -10,12 +10,11 @@ import {KNIT_STITCHES, type KnitStitchId} from './registry';
 const MAX_PASS_COUNT = 10 * MAX_ROW_STITCH_COUNT;
 
 export const knitInterpreter: Interpreter = {
-  createFoundationEdge({stitchCount, markerOffsets = []}, {side, isCircular}) {
+  createFoundationEdge({stitchCount, markerOffsets = []}, {side}) {
     const loops = [...markerOffsets, stitchCount]
       .map((offset, index) => ''.padEnd(offset - (markerOffsets[index - 1] ?? 0), UNKNOWN_LOOP))
       .join(MARKER);
-    // A round ends at a marker, whether or not the pattern mentions it.
-    return orientEdge(isCircular ? loops + MARKER : loops, side);
+    return orientEdge(loops, side);
   },
   createCountedEdge: stitchCount => UNKNOWN_LOOP.repeat(stitchCount),
   workRow: (terms, context) => new KnitRowEvaluator(context).evaluateRow(terms),
@@ -89,7 +88,12 @@ class KnitRowEvaluator {
       for (let pass = 0; pass < extent.count && !this.failure; pass++) this.workTerms(terms, outerEndOffset);
       return;
     }
-    const limitOffset = extent.kind === 'toEnd' ? needles.availableCount : needles.findMarkerOffset();
+    // A round ends at a marker, whether or not the pattern mentions it.
+    const roundEndOffset = this.context.isCircular ? needles.availableCount : undefined;
+    const limitOffset =
+      extent.kind === 'toEnd'
+        ? needles.availableCount
+        : (needles.findMarkerOffset(extent.isLastMarker) ?? roundEndOffset);
     if (limitOffset === undefined) return this.abortRow({kind: 'missingMarker'});
     const endOffset = limitOffset - extent.reservedCount;
     while (needles.consumedCount < endOffset && !this.failure) {

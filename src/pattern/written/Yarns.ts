@@ -16,7 +16,7 @@ const NAME_RULES: Rule<string>[] = [
   ],
   [phrase`(color|yarn|shade) {${LETTER}}`, ([letter]) => letter.toUpperCase()],
   [phrase`(color|yarn|c) # !(f|b|l|r|st)`, ([number]) => `C${number}`],
-  [phrase`(the|your)? color? {(light|dark)? ${COLOR_NAME}} (yarn|color)?`, ([name]) => name],
+  [phrase`(the|your)? color? {(light|dark)? ${COLOR_NAME} ${COLOR_NAME}?} (yarn|color)?`, ([name]) => name],
 ];
 
 const BARE_LETTER = phrase`{${LETTER}} !(N (f|b|l|r))`;

@@ -57,6 +57,8 @@ export interface Fabric {
   listRows(isCircular: boolean): RowReading[];
   /** The side of the first row, if nothing else decides it. */
   firstSide?: Side;
+  /** The side on which a fabric of alternate knit and purl rows is purled. */
+  purlSide?: Side;
 }
 
 export interface Ending {

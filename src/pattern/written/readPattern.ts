@@ -39,7 +39,7 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
   const grammar = detectCraft(grammarContext.lines).createGrammar(grammarContext);
   const context = {...grammarContext, grammar};
-  const statements = yield* classifyProse(yield* readStatements(lines, context));
+  const statements = yield* classifyProse(yield* readStatements(lines, context), questions);
   const builtParts = yield* buildParts(statements, context);
 
   const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));

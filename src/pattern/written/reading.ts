@@ -41,6 +41,8 @@ export type QuestionKind =
   | 'side'
   /** How a part is worked: 'flat' or 'circular'. */
   | 'construction'
+  /** Whether prose that mentions stitches changes them: 'instruction' or 'remark'. */
+  | 'remark'
   /** Which crochet terms the text uses: 'us' or 'uk'. */
   | 'terminology';
 

@@ -34,7 +34,8 @@ export function listSpans(
 }
 
 function getState(statement: Statement, notUnderstood: ReadonlySet<readonly Token[]>): SpanState {
-  const isUnread = statement.kind === 'unknown' || (statement.kind === 'work' && !statement.source);
+  const isUnread =
+    (statement.kind === 'unknown' && !statement.isAsked) || (statement.kind === 'work' && !statement.source);
   if (isUnread || notUnderstood.has(statement.tokens)) return 'notUnderstood';
   return statement.kind === 'remark' ? 'remark' : 'understood';
 }

@@ -31,13 +31,14 @@ const COMPOUND_STARTS = createWordSet('sl s yfwd yf wfwd [ k p');
 
 const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|(plain|full|additional)? ${ROW}|inch|cm) more? st?
   |(in|into)? the? (next|first|last|final|1 th|center) st|a st`;
-const ROWS_AHEAD = phrase`(for|the|next|a|an|another|additional|further)* N? more? ${ROW} !(N !(st))|every ${ROW}`;
-const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(the|this)? (whole|entire) (row|round)|the (row|round)`;
+const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
+const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
 const TARGET = phrase`(in|into) the? (next|first|last) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
 const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
 const YARN_CHANGE = phrase`with|using|in|(change|switch) to|join`;
-const YARN_MOVE = phrase`yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move) the? yarn to the? front &(,? and? p)`;
+const WITHOUT_EFFECT = phrase`[? (slipping|sl) (all|the|other)* marker (as (you (come to them|go|pass them)|they (occur|come)))? ]?|to (create|make|form) (a|an)? (new st|eyelet|hole|buttonhole)
+  |at (neck|armhole) edge|yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move) the? yarn to the? front &(,? and? p)`;
 
 export class KnitStitchReader implements StitchReader {
   /** The yarn that "with B" has chosen for the rest of the row. */
@@ -127,10 +128,14 @@ export class KnitStitchReader implements StitchReader {
       readPatternRun(scanner, decisions) ??
       readUnnamedShaping(scanner, decisions, this.previousFace);
     if (terms) return terms;
-    if (isPlain) return this.readPlain(word);
+    if (isPlain || word === 'knitting' || word === 'purling') return this.readPlain(word[0] as 'k' | 'p');
     const cableId = readCable(scanner, decisions);
     if (cableId) return [createStitch(cableId)];
-    return this.readSlip() ?? getStandardAbbreviations().read(scanner) ?? (scanner.accept(YARN_MOVE) && []);
+    return (
+      this.readSlip() ??
+      getStandardAbbreviations().read(scanner) ??
+      (this.stitchCount > 0 && scanner.accept(WITHOUT_EFFECT) ? [] : null)
+    );
   }
 
   private readPlain(face: 'k' | 'p'): Term[] | null {

@@ -4,8 +4,8 @@ import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 
 const HOLDER =
-  '((the|a|your)? (cn|cable (needle|holder|hook)|dpn|spare needle|double pointed needle) ([ cn ])?)';
-const LEFT_NEEDLE = '((from|on|off of?) (the|your)? (left|lh|main) hand? needle)';
+  '((the|a|your)? (cn|cable (needle|holder|hook)|dpn|spare needle|double pointed needle) ([ ~ ])?)';
+const LEFT_NEEDLE = '((from|on|off of?) (the|your)? ((left|lh|main) hand? needle|ln))';
 const JOINER = '(,|;|.|and|then|now)*';
 const DIRECTION = '{f|b|l|r|front|forward|back|left|right}';
 

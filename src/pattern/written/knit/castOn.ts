@@ -21,14 +21,14 @@ const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
 const ENDING_RULES: Rule<Ending>[] = [
   [
     phrase`(very? loosely)? ((bind|cast|binding|casting) off|bo) ([ (bo|(bind|cast) off) ])? !(the? (next|first|last)? N|, (k|p) N)
-      (all|the|your|of|remaining|N|st|very|loosely|firmly|${KNITWISE}|${PURLWISE}|in (pattern|rib|ribbing|k|p|(seed|garter|moss) st)|on the? (rs|ws|(right|wrong) side|next (row|round)))*`,
+      (all|the|your|of|remaining|N|st|very|loosely|firmly|${KNITWISE}|${PURLWISE}|in (st? pattern|rib|ribbing|k|p|(seed|garter|moss) st)|(on|from) the? next? ((rs|ws|(right|wrong) side) row?|row|round))*`,
     () => ({}),
   ],
   [
     phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|gather up? (the|remaining)* st`,
     () => ({isGathered: true}),
   ],
-  [phrase`fasten off|finish off`, () => ({})],
+  [phrase`fasten off|finish off|(graft|kitchener st?) ~ (tog|closed|toe|st)`, () => ({})],
 ];
 
 export function readCastOn(scanner: Scanner): FoundationReading | null {
@@ -42,6 +42,7 @@ export function readCastOn(scanner: Scanner): FoundationReading | null {
       if (count) counts.push(Number(count[0]));
     } while (counts.length > 0 && scanner.accept(MARKER));
     if (counts.length === 0 && !readMultiple(scanner) && !scanner.accept(VAGUE_COUNT)) return null;
+    if (counts.length === 0) readMultiple(scanner);
     scanner.accept(TRAILING_METHOD);
     return counts.length === 0 ? {kind: 'castOn', stitchCount: null} : createFoundation('castOn', counts);
   });

@@ -10,12 +10,13 @@ import {joinWords, type Token} from '../text/tokens';
 import {getStandardAbbreviations} from './Abbreviations';
 import {readSpelledCable} from './cableWords';
 import {KnitStitchReader, type KnitVocabulary} from './KnitStitchReader';
-import {FRONT_AND_BACK_RULE} from './stitchWords';
+import {COMPOUND_RULES, FRONT_AND_BACK_RULE} from './stitchWords';
 
 const MAX_MEANING_LENGTH = 120;
 const MAX_TERM_COUNT = 20;
 
 const BASIC_ENTRY = phrase`(k|p|sl|s|co|bo) N? (wyif|wyib|k|p|st)? $`;
+const RESULT_NOTE = phrase`(.|,|-|[)+ N st? (have been)? (increased|decreased|inc|dec|inc'd|dec'd) .? ]?`;
 const TWIST = phrase`(rt|lt) $`;
 const VAGUE_SHAPING = phrase`(inc|dec) N? $`;
 const ROW_WORDS = phrase`across|around $|to (end|last)|(N|every) ${ROW}|until`;
@@ -56,17 +57,20 @@ function readWholeMeaning(scanner: Scanner, vocabulary: KnitVocabulary): Term[] 
     decisions,
     new KnitStitchReader(scanner, decisions, vocabulary),
   ).readRow();
+  scanner.accept(RESULT_NOTE);
   scanner.acceptWord('.');
   return terms && scanner.isAtEnd && terms.length <= MAX_TERM_COUNT && !terms.some(isFill) ? terms : null;
 }
 
-/** Finds a cable or a front-and-back increase after a name in words: "cable 4 front - slip 2 sts ...". */
+/** Finds a cable, a passed-over decrease or a front-and-back increase after a name in words: "cable 4 front - slip 2 sts ...". */
 function findDefiningStitch(scanner: Scanner): Term[] | null {
   for (let index = 0; index < scanner.tokens.length; index++) {
     scanner.index = index;
     if (index > 0 && !/^(?:[-:=[\].]|by)$/.test(scanner.peek(-1))) continue;
     const cableId = readSpelledCable(scanner);
-    const terms = cableId ? [createStitch(cableId)] : scanner.acceptRule([FRONT_AND_BACK_RULE]);
+    const terms = cableId
+      ? [createStitch(cableId)]
+      : scanner.acceptRule([FRONT_AND_BACK_RULE, ...COMPOUND_RULES]);
     if (terms)
       return scanner.isAtSentenceEnd || /^[[\]-]$/.test(scanner.peek()) || scanner.peek(1) === ''
         ? terms

@@ -67,9 +67,15 @@ const RULES: Rule<Fabric>[] = [
     phrase`seed st? pattern? !(N !(row|rows|round|rounds)|to (end|last))`,
     () => ({listRows: () => [createRow(SINGLE_RIB), INVERTED_ROW]}),
   ],
+  // British moss stitch is seed stitch. The American one shifts on every second row.
+  [
+    phrase`moss st pattern? !(N !(row|rows|round|rounds)|to (end|last))`,
+    () => createMoss(createRow(fillRow(INVERTED), fillRow(MATCHING))),
+  ],
+  [phrase`(irish|american) moss st?`, () => createMoss(MATCHING_ROW)],
 ];
 
-const STOCKINETTE = phrase`plain? {(reverse|rev .?)?} (stockinette st?|st -? st)`;
+const STOCKINETTE = phrase`plain? {(reverse|rev .?)?} (stockinette st?|st -? st) ([ st st ])?`;
 
 export function readFabric(scanner: Scanner): Fabric | null {
   const stockinette = scanner.accept(STOCKINETTE);
@@ -102,7 +108,11 @@ function readStockinette(scanner: Scanner, isReverse: boolean): Fabric {
   const row = createRow(
     fillRow({...createStitch(isReverse ? 'p' : 'k'), wrongSideStitchId: isReverse ? 'k' : 'p'}),
   );
-  return {listRows: isCircular => (isCircular ? [row] : [row, row]), firstSide: 'right'};
+  return {
+    listRows: isCircular => (isCircular ? [row] : [row, row]),
+    firstSide: 'right',
+    purlSide: isReverse ? 'right' : 'wrong',
+  };
 }
 
 function createRib([firstFace, firstCount, secondFace, secondCount]: string[]): Fabric | null {
@@ -120,4 +130,8 @@ function createRib([firstFace, firstCount, secondFace, secondCount]: string[]): 
 
 function createRibFabric(firstRow: RowReading): Fabric {
   return {listRows: isCircular => (isCircular ? [firstRow] : [firstRow, MATCHING_ROW])};
+}
+
+function createMoss(evenRow: RowReading): Fabric {
+  return {listRows: () => [createRow(SINGLE_RIB), evenRow, INVERTED_ROW, evenRow]};
 }

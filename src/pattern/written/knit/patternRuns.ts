@@ -16,7 +16,7 @@ const KNITS = '((over|all|the)+ (knits|k) st?|knits)';
 const PURLS = '((over|all|the)+ (purls|p) st?|purls)';
 const MATCHED = `(k ${KNITS} ${JOINER} p ${PURLS}|p ${PURLS} ${JOINER} k ${KNITS})`;
 
-const AS_THEY_APPEAR = phrase`${MATCHED} (as they (appear|face you))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ])?`;
+const AS_THEY_APPEAR = phrase`${MATCHED} (as they (appear|face you))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ]|(-|,|:) ${MATCHED})?`;
 const OPPOSITE = phrase`k ${PURLS} ${JOINER} p ${KNITS}|p ${KNITS} ${JOINER} k ${PURLS}`;
 const YARN_OVERS = phrase`(,|;)? and? {k|p|knitting|purling} (all|each|the)* (yo|yos|yo's|yarn (over|overs))`;
 const IN_PATTERN = phrase`(work|continue)? ((in|the|established)* {pattern|rib|ribbing|(seed|moss) st} (as (set|established))?|as (set|established)|even)`;

@@ -6,7 +6,7 @@ import type {Decisions} from '../row/Decisions';
 import {createStitch, repeatTimes, repeatToEnd} from '../row/termBuilders';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
-import type {Scanner} from '../text/Scanner';
+import type {Rule, Scanner} from '../text/Scanner';
 import {findEstablishedTerm} from './patternRuns';
 
 const THE_ROW = '((the|this)? next? (row|round))';
@@ -16,7 +16,23 @@ const CHANGE = '{inc|dec|increasing|decreasing}';
 const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|in|]|;|STAR|$)) (1 !(times) st?)? !(N !(times|x))`;
 const IN_STITCH = phrase`once? &((in|into) (the|next|first|last|each|every))`;
 const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
-const AT_EDGES = phrase`${BASE} ${CHANGE} (1|a) st? (at|on)? {each|both|either|the? beginning and end|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW}|the? needle))?`;
+const AT_EDGES = phrase`${BASE} ${CHANGE} (1|a) st? (at|on)? {each|both|either|the? beginning and end|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row))?`;
+
+const WHOLE_ROW_RULES: Rule<RowReading>[] = [
+  [
+    phrase`{bo|(bind|cast) off|co|cast on} # st? at the? (beginning|start) of (each of)? &(the? next)`,
+    ([verb, count]) =>
+      createReading(state => {
+        const plain = findEstablishedTerm(state);
+        return plain && [createStitch(/^co|on$/.test(verb) ? 'co' : 'bo', count), repeatToEnd([plain])];
+      }),
+  ],
+  [
+    phrase`{k|p} (1 (row|round)|across|around|to end)? ,? (placing|and place) a? st? marker (after)? every # th? st`,
+    ([face, count]) =>
+      createReading(() => [repeatToEnd([createStitch(face as 'k' | 'p', count), {kind: 'placeMarker'}])]),
+  ],
+];
 
 /** Reads "inc" or "dec" within a row. */
 export function readUnnamedShaping(
@@ -34,6 +50,8 @@ export function readUnnamedShaping(
 
 /** Reads "Knit, increasing 8 sts evenly" or "Dec 1 st at each end of the row". */
 export function readShapingRow(scanner: Scanner): RowReading | null {
+  const other = scanner.acceptRule(WHOLE_ROW_RULES);
+  if (other) return other;
   const startIndex = scanner.index;
   const edges = scanner.accept(AT_EDGES);
   const spaced = edges ? null : scanner.accept(SPACED);
@@ -43,7 +61,7 @@ export function readShapingRow(scanner: Scanner): RowReading | null {
   }
   const [face, change, qualifier, count] = (edges ?? spaced)!;
   const isIncrease = change.startsWith('inc');
-  const listTerms = (state: RowState): Term[] | null => {
+  return createReading(state => {
     const plain = face ? createStitch(face as 'k' | 'p') : findEstablishedTerm(state);
     if (!plain) return null;
     const shaping = createShapingStitch(isIncrease, face, state);
@@ -56,7 +74,10 @@ export function readShapingRow(scanner: Scanner): RowReading | null {
       changeCount,
       state.stitchCount - (isIncrease ? 0 : 2 * changeCount),
     );
-  };
+  });
+}
+
+function createReading(listTerms: (state: RowState) => Term[] | null): RowReading {
   return {
     listCandidates(state) {
       const terms = listTerms(state);

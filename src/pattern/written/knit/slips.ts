@@ -24,7 +24,7 @@ const STYLE_RULES: Rule<SlipStyle>[] = [
 const FORWARD = '(yf|yfwd|bring? the? yarn (forward|to the? front))';
 const BACK = '(yb|ybk|(bring|take)? the? yarn (to the?)? back)';
 const SLIP = phrase`{(${YARN_IN_FRONT} ,?|${FORWARD} ,? &(sl N? WORD? WORD? ,? ${BACK}))?} {((${YARN_IN_BACK}|${BACK}) ,?)?}
-  {sl|s &(N)|slyf|slyb} (the|a)? (next|first|last|1 th)? #? st? {((k|p) &(,|;|]|STAR|$|wyif|wyib))?} {(wyif|wyib)?}`;
+  {sl|s &(N)|slyf|slyb|slwyif|slwyib} (the|a)? (next|first|last|1 th)? #? st? {((k|p) &(,|;|]|STAR|$|wyif|wyib))?} {(wyif|wyib)?}`;
 const YARN_RETURN = phrase`,? ${BACK}`;
 
 /** Reads "sl1", "slip 2 purlwise with yarn in front" or "yf, sl1, yb". */
@@ -33,8 +33,8 @@ export function readSlip(scanner: Scanner): (SlipStyle & {count: number}) | null
   if (!captures) return null;
   const [front, back, name, count, direction, suffix] = captures;
   const style: SlipStyle = direction ? {isKnitwise: direction === 'k'} : {};
-  if (front || name === 'slyf' || suffix === 'wyif') style.yarnSide = 'front';
-  if (back || name === 'slyb' || suffix === 'wyib') style.yarnSide = 'back';
+  if (front || name.endsWith('f') || suffix === 'wyif') style.yarnSide = 'front';
+  if (back || name.endsWith('b') || suffix === 'wyib') style.yarnSide = 'back';
   Object.assign(style, readSlipStyle(scanner));
   if (front) scanner.accept(YARN_RETURN);
   return {...style, count: Number(count || 1)};
@@ -45,7 +45,8 @@ export function readSlipStyle(scanner: Scanner): SlipStyle {
   for (;;) {
     const fields = scanner.attempt(() => {
       const isBracketed = scanner.acceptWord('[');
-      if (!scanner.acceptWord(',')) scanner.acceptWord('and');
+      scanner.acceptWord(',');
+      scanner.acceptWord('and');
       const first = scanner.acceptRule(STYLE_RULES);
       const both = first && {...first, ...scanner.acceptRule(STYLE_RULES)};
       return !isBracketed || scanner.acceptWord(']') ? both : null;

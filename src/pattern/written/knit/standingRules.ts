@@ -13,7 +13,7 @@ const ALL_SLIPS = phrase`(always? sl (all|the)* (slipped|sl)? st|(all|the)* (sli
 const EXCEPTION = phrase`(,? (unless otherwise WORD|unless WORD otherwise|throughout))?`;
 const EDGE = phrase`${REMINDER} {always?} {sl|k|p|keep|work} the? {(first|1 th) N? st? and the? last|first|1 th|last} #? st`;
 const EDGE_PAIR = phrase`keep # st (at|on) (each|both|either) (end|ends|side|sides|edge|edges) in garter st?`;
-const EVERY_ROW = phrase`((of|on|in|for) (every|each|all) ${ROW}|throughout)+`;
+const EVERY_ROW = phrase`((at the? (beginning|start|end))? (of|on|in|for) (every|each|all) ${ROW}|throughout)+`;
 const IN_GARTER = phrase`in garter st?`;
 const AND = phrase`,? and|,`;
 

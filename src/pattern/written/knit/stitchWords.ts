@@ -16,7 +16,7 @@ export const YARN_IN_BACK =
 export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
 
 const ONE_STITCH = '((in|into) the? (next|first|last|same|1) st?)';
-const SLIP_ONE = `((sl|s) 1? st? (${KNITWISE}|k &(,))?)`;
+const SLIP_ONE = `(wyib? (sl|s) the? next? 1? st? ([? (${KNITWISE}|${PURLWISE}) ]?|k &(,))? wyib?)`;
 const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
 const FRONT_AND_BACK =
   '(in|into|through)? (the|both)* front (loop)? (and|,) then? (in|into)? the? back loop? (of (the|a)? (next|first|last|same|1)? st)?';
@@ -39,7 +39,7 @@ export const FRONT_AND_BACK_RULE: Rule<Term[]> = [
 export const COMPOUND_RULES: Rule<Term[]>[] = [
   createRule(`${SLIP_ONE} ${JOINER} k 2 st? tog ${JOINER} ${PASS_OVER}`, 'sk2p'),
   createRule(`${SLIP_ONE} ${JOINER} k 1? st? ${JOINER} ${PASS_OVER}`, 'ssk'),
-  createRule(`(sl|s) 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
+  createRule(`(sl|s) the? next? 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
   [phrase`sl ${JOINER} sl ${JOINER} {k|p} !(N)`, ([face]) => listStitch(`ss${face}`)],
   // Before a purl, bringing the yarn forward is part of the one yarn over.
   createRule(`(yfwd|yf|wfwd) ${JOINER} (yrn|wrn) &(${JOINER} p)`, 'yo'),
@@ -58,24 +58,25 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
     ([face, count]) => listStitch(`${face}${count}tog`),
   ],
   FRONT_AND_BACK_RULE,
-  createRule('(yarn (over|forward|round|around) (the? needle)?|y /? o|yfd) !(to)', 'yo'),
+  createRule(
+    '(yarn (over|forward|round|around) (the? needle)?|yarnover|y /? o|yfd) !(to (the|front|p))',
+    'yo',
+  ),
   [phrase`(double|2) (yo|yarn over)|# (yarn (over|overs)|yo)`, ([count]) => listStitch('yo', count || 2)],
-  createRule('(centered|centred|central|center) double dec', 'cdd'),
+  createRule('(centered|centred|central|center) (double|dbl) dec', 'cdd'),
   [
     phrase`(make|m) (1|a) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} st?`,
     ([lean, purl]) => listStitch(lean[0] === 'r' ? (purl ? 'm1rp' : 'm1r') : purl ? 'm1p' : 'm1l'),
   ],
   [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
+  [phrase`# (edge|selvedge|selvage) st in garter st?`, ([count]) => listStitch('k', count)],
   [
     phrase`(pm|place (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|for|at)`,
     () => [{kind: 'placeMarker'}],
   ],
   [phrase`sm|slm|sl the? st? (marker|m !(N))`, () => [{kind: 'slipMarker'}]],
   [phrase`rm|remove the? st? (marker|m !(N))`, () => [{kind: 'removeMarker'}]],
-  [
-    phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work? !(WORD !(_))`,
-    () => [{kind: 'turn'}],
-  ],
+  [phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work?`, () => [{kind: 'turn'}]],
   [
     phrase`(bo|(bind|cast) off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|&(,|]) !(, (leaving|then|and|cut|weave|break)))`,
     ([count]) => listStitch('bo', count || 1),

@@ -104,7 +104,7 @@ export class RowWriter {
     base: Row,
     recentRowCount: number,
   ): Row {
-    if (!reading) return base;
+    if (!reading || statement.isSuspended) return base;
     const {steps, isCircular, answers} = this;
     const stitchCount = base.startCount === undefined ? steps.stitchCount : base.startCount;
     const state: RowState = {

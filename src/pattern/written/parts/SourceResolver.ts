@@ -1,6 +1,7 @@
 import type {Fabric, RowReading} from '../grammar';
 import type {ReaderContext, Source, WorkStatement} from '../statements/statement';
 import {getSourceText} from '../text/sourceText';
+import {extendProgression} from './progressions';
 import {getLabelSpan} from './repeatLengths';
 import type {RowDefinition, RowLibrary} from './RowLibrary';
 import type {StepList} from './StepList';
@@ -37,8 +38,27 @@ export class SourceResolver {
     const {interval} = statement;
     if (!rows?.length) return null;
     if (!interval) return rows;
-    const evenRow = rows.length === 1 && source.kind !== 'stitches' ? this.defineEvenRow(statement) : null;
-    return evenRow && [...Array<RowDefinition>(interval - 1).fill(evenRow[0]), rows[0]];
+    const evenRow = rows.length === 1 ? this.defineEvenRow(statement) : null;
+    return (
+      evenRow &&
+      rotateRows(
+        [rows[0], ...Array<RowDefinition>(interval - 1).fill(evenRow[0])],
+        statement.startsInterval ? 0 : 1,
+      )
+    );
+  }
+
+  /** Returns the rows of "continue in this manner until 8 sts remain", if the counts change from pass to pass. */
+  findProgression(statement: WorkStatement, source: Source): RowDefinition[] | null {
+    const {targetStitchCount, isProgressive = false} = statement;
+    const isVague = source.kind === 'established' || (source.kind === 'previous' && !source.rowCount);
+    if (targetStitchCount === undefined || !(isVague || isProgressive)) return null;
+    return extendProgression(
+      this.steps,
+      this.define({...statement, label: null}, null)[0],
+      targetStitchCount,
+      isProgressive,
+    );
   }
 
   /** Defines the rows that a statement writes out, one per number of its label. */
@@ -50,7 +70,7 @@ export class SourceResolver {
     return Array.from({length: rowCount}, (_, offset) => ({
       text,
       number: isNumbered ? firstNumber + offset : null,
-      reading,
+      reading: statement.isSuspended ? null : reading,
       tokens,
       yarnIndex,
     }));
@@ -132,9 +152,13 @@ export class SourceResolver {
   /** After "Rounds 1-10: rib. Round 11: knit.", "repeat" may mean either all the rounds or the last. */
   private chooseRun(statement: WorkStatement): RowDefinition[] {
     const {run} = this;
-    const startIndex = run.findIndex(row => row.tokens !== run[0].tokens);
-    if (startIndex < MIN_BORDER_LENGTH || this.steps.last?.section.repeat) return run.slice();
-    const options = [run.slice(startIndex), run.slice()];
+    const startIndices = run.flatMap((row, index) => (row.tokens === run[index - 1]?.tokens ? [] : index));
+    const hasBorder = startIndices[1] >= MIN_BORDER_LENGTH;
+    const isUnbounded = run[0]?.number === null && startIndices.length > 2;
+    if (!(hasBorder || isUnbounded) || this.steps.last?.section.repeat) return run.slice();
+    const options = [...(isUnbounded ? startIndices.slice(-2).reverse() : [startIndices[1]]), 0].map(index =>
+      run.slice(index),
+    );
     const choices = options.map((rows, index) => ({value: String(index), label: this.describeRows(rows)}));
     return options[Number(this.context.questions.ask({kind: 'stitches', tokens: statement.tokens, choices}))];
   }

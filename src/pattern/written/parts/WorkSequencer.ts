@@ -13,6 +13,7 @@ import {
   listRowCounts,
   type RepeatSituation,
 } from './repeatLengths';
+import {applyRepeat, getFirstFaceSide, isEndless} from './workRules';
 import type {RowDefinition} from './RowLibrary';
 import type {RowWriter} from './RowWriter';
 import type {SourceResolver} from './SourceResolver';
@@ -38,7 +39,7 @@ export class WorkSequencer {
     const {writer, steps, findings} = this.part;
     const {label, source, tokens} = statement;
     const reading = source?.kind === 'stitches' ? source.reading : undefined;
-    const side = label?.side ?? statement.side;
+    const side = label?.side ?? statement.side ?? getFirstFaceSide(statement);
     writer.isCircular =
       label?.isRound ??
       statement.isCircular ??
@@ -50,7 +51,8 @@ export class WorkSequencer {
     else if (!writer.isCircular && (conventionalSide || (label?.numbers[0] === 1 && !label.name)))
       steps.alignSide(conventionalSide ?? 'right', 'conventional');
 
-    if (!source || !this.addSource(statement, source, next)) this.addTextRows(statement);
+    if (!source || (statement.firstFace && !side) || !this.addSource(statement, source, next))
+      this.addTextRows(statement);
     if (!findings.stitchCounts.has(tokens)) findings.stitchCounts.set(tokens, writer.stitchCount);
     const number = label?.numbers[label.numbers.length - 1];
     if (number !== undefined)
@@ -107,8 +109,15 @@ export class WorkSequencer {
 
   private addSource(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
     const {sources, steps, writer, context} = this.part;
+    const progression = sources.findProgression(statement, source);
+    if (progression) this.addWrittenRows(statement, progression);
+    if (progression || statement.isProgressive) return progression !== null;
     const definitions = sources.resolve(statement, source, writer.isCircular);
-    if (!definitions || (source.kind === 'stitches' && statement.passes)) return false;
+    if (
+      !definitions ||
+      (source.kind === 'stitches' && statement.passes && !statement.interval && !statement.openness)
+    )
+      return false;
     if (statement.lastNumber !== undefined && findLastRowOffset(statement, definitions) < 0) return false;
     const situation = {
       definitions,
@@ -130,7 +139,7 @@ export class WorkSequencer {
       count => count + steps.workedRows.length <= MAX_COUNT,
     );
     if (rowCounts.length === 0) return false;
-    if (source.kind === 'stitches' && rowCounts.length === 1) {
+    if (source.kind === 'stitches' && rowCounts.length === 1 && !statement.interval) {
       this.addWrittenRows(statement, sources.define(statement, source.reading, rowCounts[0]));
     } else if (
       rowCounts[0] === getLabelSpan(statement) &&
@@ -245,33 +254,4 @@ export class WorkSequencer {
       ) * unit
     );
   }
-}
-
-/** A repeat without a count is worked once more, unless nothing follows it or the next sentence says how long. */
-function isEndless(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
-  if (statement.openness || statement.label || source.kind === 'stitches') return false;
-  if (
-    source.kind === 'established' ||
-    (source.kind === 'named' &&
-      !/^(?:row|round)$/.test(statement.tokens.findLast(({word}) => word !== '.')!.word))
-  )
-    return true;
-  const isContinued = next?.kind === 'work' && !next.label && next.source?.kind === 'established';
-  return (
-    isContinued ||
-    (!next && statement.isRepeatVerb === true) ||
-    statement.lastNumber !== undefined ||
-    statement.lastSide !== undefined
-  );
-}
-
-/** Needs no repeat for a single pass, or for one unnumbered row. */
-function applyRepeat(section: Section, repeat: Repeat, passLength: number): Section {
-  if (repeat.kind !== 'counted') return {...section, repeat};
-  const [row] = section.rows;
-  if (repeat.rowCount === passLength) return section;
-  const isPlainRange = section.rows.length === 1 && row.text === repeat.text;
-  return isPlainRange
-    ? {...section, rows: [Object.assign(row, {count: repeat.rowCount})]}
-    : {...section, repeat};
 }

@@ -27,16 +27,16 @@ export function createConditionalRepeat(
   const ending = {text, ...(lastRowOffset >= 0 && {lastRowOffset}), ...(lastSide && {lastSide})};
   if (targetStitchCount !== undefined)
     return {kind: 'untilStitchCount', stitchCount: targetStitchCount, ...ending};
-  const isCounted = Boolean(passes ?? rows) || getLabelSpan(statement) > 1;
+  const isCounted = Boolean(passes ?? rows ?? statement.finalNumber) || getLabelSpan(statement) > 1;
   const isOpen = openness === 'conditional' || (!isCounted && Boolean(openness ?? label?.rule));
   return isOpen ? {kind: 'open', ...ending, ...(length && {length})} : null;
 }
 
 export function findLastRowOffset(
-  {lastNumber}: WorkStatement,
+  {lastNumber, startsInterval, passes}: WorkStatement,
   definitions: readonly RowDefinition[],
 ): number {
-  return definitions.findIndex(({number}) => number === lastNumber);
+  return startsInterval && !passes ? 0 : definitions.findIndex(({number}) => number === lastNumber);
 }
 
 /** Lists the numbers of further rows that a counted statement may mean. */
@@ -69,6 +69,9 @@ function listWholeCounts(
   const namesRows = source?.kind === 'numbers' || source?.kind === 'previous';
   if (span > 1)
     return source?.kind === 'numbers' && span % passLength !== 0 && span < 2 * passLength ? [] : [span];
+  const lastNumber = definitions[passLength - 1].number;
+  if (statement.finalNumber)
+    return isAdjacent && lastNumber !== null ? [statement.finalNumber - lastNumber] : [];
   if (passes) {
     const count = passes.count * passLength;
     if (passes.basis === 'additional' || (passes.basis === 'unstated' && isRepeatVerb && passes.count === 1))

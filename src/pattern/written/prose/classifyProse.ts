@@ -1,49 +1,63 @@
+import type {Questions} from '../Questions';
 import type {Statement} from '../statements/statement';
-import {isRemark, isWorkInstruction} from './remarks';
+import {judgeProse, type Phase, type Verdict} from './remarks';
+
+const MAX_INTRODUCTION_LENGTH = 12;
+const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 
 /** Replaces each 'prose' statement, and each heading that introduces no work. It yields after each one. */
-export function* classifyProse(parsed: readonly Statement[]): Generator<void, Statement[]> {
-  const statements = demotePreamble(parsed);
+export function* classifyProse(
+  parsed: readonly Statement[],
+  questions: Questions,
+): Generator<void, Statement[]> {
+  const statements = demoteDescriptions(parsed);
   const lastWorkIndex = statements.findLastIndex(({kind}) => kind === 'work' || kind === 'ending');
-  const hasEnding = statements[lastWorkIndex]?.kind === 'ending';
   const result: Statement[] = [];
-  let isWithinWork = false;
-  let inlineRowIndex = -1;
+  let phase: Phase = 'outside';
+  let rowIndex = -1;
   for (const [index, statement] of statements.entries()) {
-    const {kind, tokens, isInline} = statement;
-    if (!isInline) inlineRowIndex = -1;
-    if (kind === 'foundation' || kind === 'work') isWithinWork = true;
+    const {kind, tokens, isInline, isClause} = statement;
+    if (!isInline) rowIndex = -1;
+    if (kind === 'foundation') phase = 'opening';
+    if (kind === 'work') phase = 'rows';
     // Without a bind-off, the work is taken to end at the first heading after the last row.
-    if (kind === 'ending' || (!hasEnding && index > lastWorkIndex && kind === 'heading'))
-      isWithinWork = false;
-    if (kind === 'work')
-      inlineRowIndex = statement.label && statement.source?.kind === 'stitches' ? index : -1;
-
+    if (kind === 'ending' || (index > lastWorkIndex && kind === 'heading')) phase = 'outside';
+    if (kind === 'work' || kind === 'ending')
+      rowIndex = kind === 'work' && statement.label && statement.source?.kind === 'stitches' ? index : -1;
     if (kind !== 'prose' && (kind !== 'heading' || index === 0 || introducesWork(statements, index))) {
       result.push(statement);
-    } else if (
-      isRemark(tokens, isWithinWork && !(kind === 'heading' && statements[index + 1]?.kind === 'heading'))
-    ) {
-      result.push({...statement, kind: 'remark'});
-    } else if (inlineRowIndex >= 0) {
-      // A later sentence of a row's paragraph may change that row.
-      result[inlineRowIndex] = {...result[inlineRowIndex], source: null} as Statement;
-      result.push({...statement, kind: 'unknown', isWithinWork});
-    } else {
-      const label = kind === 'prose' ? (statement.label ?? null) : null;
-      const isRow = label !== null || (isWithinWork && isWorkInstruction(tokens));
-      result.push(
-        isRow
-          ? {...statement, kind: 'work', label, source: null}
-          : {...statement, kind: 'unknown', isWithinWork},
-      );
+      continue;
     }
-    if (kind === 'prose') yield;
+
+    const isRowTail = isClause && statements[index - 1].kind === 'work';
+    const label = kind === 'prose' ? (statement.label ?? null) : null;
+    let verdict: Verdict = judgeProse(tokens, isRowTail ? 'rowTail' : phase);
+    if (verdict === 'doubtful')
+      verdict = (questions.ask({kind: 'remark', tokens, choices: CHOICES}) as Verdict | null) ?? verdict;
+    // A later clause of a sentence, or a later sentence of a row's paragraph, may change that row.
+    const affectedIndex = isRowTail ? index - 1 : rowIndex;
+    if (verdict === 'remark') {
+      result.push({...statement, kind: 'remark'});
+    } else if (
+      affectedIndex < 0 &&
+      phase !== 'outside' &&
+      (verdict === 'work' || (label && verdict === 'instruction'))
+    ) {
+      result.push({...statement, kind: 'work', label, source: null});
+    } else {
+      if (affectedIndex >= 0)
+        result[affectedIndex] = {...result[affectedIndex], isSuspended: true} as Statement;
+      result.push({
+        ...statement,
+        kind: 'unknown',
+        isWithinWork: phase !== 'outside',
+        isAsked: verdict === 'doubtful',
+      });
+    }
+    yield;
   }
   return result;
 }
-
-const MAX_INTRODUCTION_LENGTH = 12;
 
 function introducesWork(statements: readonly Statement[], headingIndex: number): boolean {
   const heading = statements[headingIndex];
@@ -51,21 +65,37 @@ function introducesWork(statements: readonly Statement[], headingIndex: number):
   const next = statements
     .slice(headingIndex + 1, headingIndex + MAX_INTRODUCTION_LENGTH)
     .find(({kind}) => kind === 'heading' || kind === 'work' || kind === 'foundation' || kind === 'ending');
-  return next?.kind === 'work' || next?.kind === 'foundation';
+  return next?.kind === 'work' || next?.kind === 'foundation' || (next?.kind === 'ending' && !next.isInline);
 }
 
-/** Before the first foundation or labeled row, words such as "knit" and "bind off" describe the pattern. */
-function demotePreamble(statements: readonly Statement[]): Statement[] {
-  const foundationIndex = statements.findIndex(
-    statement => statement.kind === 'foundation' && statement.foundation.stitchCount !== null,
+/**
+ * Before the first foundation or labeled row, and after the last bind-off, words such as "knit" and "cast on"
+ * describe the pattern. So does a foundation that no row follows.
+ */
+function demoteDescriptions(statements: readonly Statement[]): Statement[] {
+  const isStart = (statement: Statement): boolean =>
+    (statement.kind === 'foundation' && statement.foundation.stitchCount !== null) ||
+    (statement.kind === 'work' && statement.label !== null);
+  const hasFoundation = statements.some(statement => statement.kind === 'foundation' && isStart(statement));
+  const startIndex = hasFoundation ? statements.findIndex(isStart) : 0;
+  const lastWorkIndex = statements.findLastIndex(({kind}) => kind === 'work');
+  const lastStartIndex = statements.slice(0, lastWorkIndex + 1).findLastIndex(isStart);
+  const endIndex = statements.findIndex(
+    ({kind}, index) => kind === 'ending' && lastStartIndex >= 0 && index > lastStartIndex,
   );
-  const labelIndex = statements.findIndex(statement => statement.kind === 'work' && statement.label !== null);
-  const endIndex = labelIndex < 0 ? foundationIndex : Math.min(foundationIndex, labelIndex);
   return statements.map((statement, index) => {
     const {kind, tokens, isClause, isInline} = statement;
-    if (index >= endIndex || !/^(?:work|ending|foundation|count)$/.test(kind)) return statement;
+    const isOutside =
+      index < startIndex ||
+      (kind === 'work' && endIndex >= 0 && index > endIndex) ||
+      (kind === 'foundation' && index > lastWorkIndex && lastWorkIndex >= 0);
+    if (!isOutside || !/^(?:work|ending|foundation|count)$/.test(kind)) return statement;
     // "Garter stitch: knit every row" is a definition.
-    const isDefinition = isInline && statements[index - 1].kind === 'heading';
-    return isDefinition && kind === 'work' ? statement : {kind: 'prose', tokens, isClause, isInline};
+    const isDefinition =
+      isInline &&
+      statements[index - 1].kind === 'heading' &&
+      kind === 'work' &&
+      statement.openness === 'implicit';
+    return isDefinition ? {kind: 'detail', tokens, isInline} : {kind: 'prose', tokens, isClause, isInline};
   });
 }

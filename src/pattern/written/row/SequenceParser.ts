@@ -37,7 +37,7 @@ const OTHER_REFERENCE = phrase`${REFERENCE_WORDS} (parentheses|parenthesis|brack
 const STAR_REPEAT_AHEAD = phrase`(,|;|.|-|[)* repeat`;
 const LAST_PASS = phrase`but? (end|ending) (the? (last|final) repeat (,|:)? with?|with? &(~ instead of))`;
 const INSTEAD_OF = phrase`,? {[?} instead of`;
-const ROW_ENDING = phrase`(end|ending|finish|finishing) (the? (row|round))? (with|by|in)? :? !(a|on|${ROW})`;
+const ROW_ENDING = phrase`(end|ending|finish|finishing) (the? (row|round))? (with|by|in)? (:|,)? !(a|on|${ROW})`;
 
 /** The terms of one bracket level, and where its repeats may start. */
 interface Level {

@@ -9,7 +9,7 @@ const THE_ROW = '((the|this|each|every|your)? (entire|whole|full)? (row|round|ne
 const OF_ROW = `((of|in|on) (${THE_ROW}|the? (left|lh) hand? needle))?`;
 const ACROSS = `((all (the? way)?)? (across|around|along) (${THE_ROW}|(all|the)* remaining? st|the? rest of ${THE_ROW})?|all (the way)? round)`;
 const UNTIL = `(${ACROSS}? up? (to|until) (there|the|are|is|you|you've|you're|have|reach|reached|get|come|to|within|only|just|at)*)`;
-const MARKER = '((the|a)? (next|first|second)? st? (marker|m !(N)))';
+const MARKER = '((the|a)? (next|first)? st? (marker|m !(N)))';
 const END = `(the? (end ${OF_ROW} marker?|eor|bor (marker|m)?|(beginning|start) of ${THE_ROW} marker?))`;
 const BEFORE = '((remaining|left)? (before|from|of|prior to))';
 
@@ -26,6 +26,10 @@ const RULES: Rule<Fill>[] = [
     ([count]) => createFill('toEnd', count || 1),
   ],
   [phrase`${UNTIL} # st? (are|is)? (remaining|left) ${OF_ROW}`, ([count]) => createFill('toEnd', count)],
+  [
+    phrase`${UNTIL} (# st ${BEFORE} the?)? (last|final) marker`,
+    ([count]) => ({...createFill('toMarker', count), isLastMarker: true}),
+  ],
   [phrase`${UNTIL} ${MARKER}`, () => createFill('toMarker', 0)],
   [
     phrase`${UNTIL} ${END}|${ACROSS}|(for|to)? the? (rest|remainder) of (${THE_ROW}|the st)|(for|throughout) ${THE_ROW}|throughout`,

@@ -14,9 +14,10 @@ const PREVIEW_LENGTH = 24;
 const UNFINISHED_ENDS = createWordSet(
   ', ; [ and then to from the of with until for or last next each into on at your',
 );
-const CONTINUATION_STARTS = createWordSet(', ; ] st times tog from of across around more');
+const CONTINUATION_STARTS = createWordSet(', ; ] st times tog from of across around more inch cm ½ ¼ ¾');
 const STITCH_START = phrase`((k|p) N !(${ROW}|more)|yo|ssk) tog? (,|;|$)`;
 const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|total)? ]? $`;
+const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
 const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
 
 /** A row's number after one of these is a reference to it. */
@@ -46,6 +47,8 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   if (label && (scanner.peek(-1) === ':' || !isUnfinished || /[,;]/.test(last.word))) return false;
   scanner.index = 0;
   if (isBareLabel(previous) || scanner.isAt(REPEAT_START)) return true;
+  if (last.word === ':' && ABBREVIATION_HEAD.matchAt(joinWords(previous.slice(0, PREVIEW_LENGTH))))
+    return true;
   if (isDetached) return last.word === ',' && scanner.isAt(STITCH_START);
   if (isUnfinished) return true;
   if (last.word === '.' || scanner.isAt(GLOSSARY_START)) return false;

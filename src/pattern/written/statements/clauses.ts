@@ -24,7 +24,7 @@ const createSide = (words: string, parity?: number): Content => ({
 const RULES: Rule<Content>[] = [
   [
     phrase`(join|joining|joined|connect) (the|your|work|st|ends|tog|to|for|and|begin|start|k|work|working|knitting|form)* ${IN_THE_ROUND} ${NOT_TWISTED}?
-      |join (the? (st|ends|work))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
+      |(join|connect) (the? (st|ends|work|circular row))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
     () => ({kind: 'construction', isCircular: true}),
   ],
   [
@@ -40,8 +40,9 @@ const RULES: Rule<Content>[] = [
     () => NOTE,
   ],
   [phrase`${NOT_TWISTED}|do not (join|turn)`, () => NOTE],
+  [phrase`the? next ${ROW} is (a|an|the) (inc|dec|cable|eyelet) ${ROW} $`, () => NOTE],
   [
-    phrase`(divide|dividing|divided|distribute|distributing|distributed|arrange|split|spread) (the|your|these|st|them|evenly|equally)* (over|onto|on to?|between|among|across) ${TOOL} evenly?`,
+    phrase`(divide|dividing|divided|distribute|distributing|distributed|arrange|split|spread) (the|your|these|st|them|evenly|equally)* (over|onto|on to?|between|among|across) ${TOOL} evenly? ([ N ~ ])?`,
     () => NOTE,
   ],
   [

@@ -11,8 +11,8 @@ const TAIL = phrase`(remaining|left|in? (total|all)|now|altogether|that are|on (
 const CHANGED = "(inc|dec|increased|decreased|increases|decreases|inc'd|dec'd|added|fewer|less)";
 /** A count that is not the row's total. */
 const PARTIAL_COUNT = phrase`N st? (have been|are)? ${CHANGED} ((per|each|every) ${ROW})?|${CHANGED} (of|by)? N st &(]|,|;)|(plus|-) N st? &(]|,|;)
-  |N st? (remaining|left)? (per|on each|each|in each) (needle|dpn|section|side)`;
-const BARE_COUNT = phrase`[ # total? ] !(times|x|st)|= # $`;
+  |N st? (remaining|left|total|unworked)* (per|(on|in|at)? each|on the? (first|second|third)) (needle|dpn|section|side|end)`;
+const BARE_COUNT = phrase`[ # (total|remaining|left)? ] !(times|x|st)|= # $`;
 const SEPARATOR = phrase`(,|;|-|.|=|/|:)+`;
 
 /** Reads "(21 sts)", "[21]", "2 sts increased; 21 sts" or "You will have 21 sts". */

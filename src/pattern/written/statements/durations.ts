@@ -29,17 +29,18 @@ const ROW_COUNT_RULES = [
   createRowRule(`for? (another|a further|an additional|the? next) #? more? ${ROWS}`, 'additional'),
   createRowRule(`for? # (more|additional|further) ${ROWS}`, 'additional'),
   createRowRule(`for? # ${ROWS} more`, 'additional'),
-  createRowRule(`for? (the? (first|last) &(N))? (#|a) ${ROWS}`, 'unstated'),
+  createRowRule(`for? ((the? (first|last)|all) &(N))? (#|a) ${ROWS}`, 'unstated'),
 ];
 
 const OTHER_RULES: Rule<Modifiers>[] = [
+  [phrase`(${UNTIL}|through) ${DONE}? (row|round) # &($|,)`, ([number]) => ({finalNumber: Number(number)})],
   [
-    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again)*|to # st`,
+    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*|to # st`,
     counts => ({targetStitchCount: Number(counts.join(''))}),
   ],
   [phrase`again`, () => ({passes: {count: 1, basis: 'additional'}})],
   [
-    phrase`(for|to (form|make|create)|in) the? WORD? pattern|throughout|over and over again?|continuously`,
+    phrase`(for|to (form|make|create)|in) the? WORD? pattern st?|throughout|over and over again?|continuously`,
     () => ({openness: 'implicit'}),
   ],
   [
@@ -50,8 +51,8 @@ const OTHER_RULES: Rule<Modifiers>[] = [
 
 const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
-const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|bind|bo|cast off|fasten)|and (k|p|work|change|switch|start|begin|finish|end)`;
-const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N`;
+const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|of course|bind|bo|cast off|fasten)|and (k|p|work|change|switch|start|begin|finish|end)`;
+const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
 const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
 const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;
 const FROM_START = phrase`from (the|your)? (cast|co|beginning|start|bottom)|(piece|work|it|scarf|hat|blanket|cowl|cloth|dishcloth|knitting) (measures|is|reaches) !(~ from)`;

@@ -1,31 +1,44 @@
 import type {Grammar} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {joinWords, type Token} from '../text/tokens';
+import type {Token} from '../text/tokens';
+import type {ReaderContext} from './statement';
 
 const MAX_NAME_LENGTH = 12;
+const MAX_TABULATED_NAME_LENGTH = 5;
 
-const HEADING = phrase`(special|st|pattern)? (abbreviations|abbreviation|glossary|key|terms|special st) used? (:|-)+`;
-const ENTRY_START = phrase`!(psso|[|then|and) (WORD|N) (WORD|N|/)? (WORD|N|/)? (WORD|N)? (WORD|N)? ([ ~ ])? (:|=|- WORD)`;
+const HEADING = phrase`(special|st|pattern)? (abbreviations|abbreviation|notations|notation|glossary|key|terms|special st|st guide) used? ((:|-)+|$)`;
+const ENTRY_START = phrase`!(psso|[|then|and|row|rows|round|rounds|next) (WORD|N) (WORD|N|/)? (WORD|N|/)? (WORD|N)? (WORD|N)? ([ ~ ])? (:|=|- WORD)`;
 /** Abbreviations of both crafts, which the tokenizer or the phrases know already. */
 const COMMON_ENTRY = phrase`(st|repeat|round|rs|ws|beginning|remaining|continue|pattern|alternate|approximately|following|tog|mc|cc|pm|sm|dpn|dpns|cn|lh|rh|bor|mm|cm|oz|co|bo|tbl|wyif|wyib|psso)
   ([ s ])? (=|:|-)? (st|repeat|round|rounds|right|wrong|left|begin|beginning|remaining|continue|pattern|alternate|approximately|following|tog|main|contrast|contrasting|place|sl marker|double|cable needle|cast (on|off) $|bind off $|through|with yarn|pass) !(~ N)
   |(STAR|[|]|-|.)+ =`;
 
-/** Offers the entries of a block to `grammar`. Returns true if the block is part of a glossary. */
-export function readGlossary(scanner: Scanner, grammar: Grammar): boolean {
+/** Offers the entries of a block to `grammar`. If the block is part of a glossary, consumes it and returns true. */
+export function readGlossary(
+  scanner: Scanner,
+  {text, grammar}: ReaderContext,
+  followsGlossary: boolean,
+): boolean {
   const hasHeading = scanner.accept(HEADING) !== null;
   const isCommon =
     scanner.isAt(COMMON_ENTRY) &&
     !(scanner.peek() === 'repeat' && /^[a-z]/.test(scanner.peek(1)) && scanner.peek(1) !== 'repeat');
-  let isGlossary = hasHeading || isCommon;
+  // A table separates a name from its meaning with a tab.
+  const tabIndex = scanner.tokens
+    .slice(0, MAX_TABULATED_NAME_LENGTH)
+    .findIndex(({end}) => text[end] === '\t');
+  if (followsGlossary && tabIndex >= 0 && tabIndex < scanner.tokens.length - 1) {
+    grammar.define(scanner.tokens.slice(0, tabIndex + 1), scanner.tokens.slice(tabIndex + 1));
+  }
+  let isGlossary = hasHeading || isCommon || (followsGlossary && tabIndex >= 0);
   if (isGlossary || scanner.isAt(ENTRY_START)) {
     for (const entry of splitEntries(scanner)) {
       isGlossary = defineEntry(entry, grammar) || isGlossary;
       if (!isGlossary) break;
     }
   }
-  scanner.index = 0;
+  scanner.index = isGlossary ? scanner.tokens.length : 0;
   return isGlossary;
 }
 
@@ -44,7 +57,7 @@ function defineEntry(entry: readonly Token[], grammar: Grammar): boolean {
   const strongIndex = head.findIndex(({word}) => word === ':' || word === '=');
   const separatorIndex = strongIndex > 0 ? strongIndex : head.findIndex(({word}) => word === '-');
   const meaning = entry.slice(separatorIndex + 1);
-  if (separatorIndex < 1 || joinWords(meaning.slice(0, 1)) === '') return false;
+  if (separatorIndex < 1 || meaning.length === 0) return false;
   const names: Token[][] = [[]];
   for (const token of entry.slice(0, separatorIndex)) {
     if (/^(?:[[\]-]|or)$/.test(token.word)) names.push([]);

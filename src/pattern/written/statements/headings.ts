@@ -1,5 +1,5 @@
 import {NOTATION} from '../prose/cues';
-import {FINISHING_VERB} from '../prose/remarks';
+import {FINISHING_VERB} from '../prose/remarkPhrases';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {getSourceText} from '../text/sourceText';
@@ -10,12 +10,12 @@ import type {Content} from './statement';
 
 const MAX_NAME_LENGTH = 7;
 
-const COPY_COUNT = phrase`(make|k|work|crochet|x) # !(st|${ROW})|[ # (x|pieces|times)? ]`;
-const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(:|.|-)+ $`;
+const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]`;
+const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as follows)? (:|.|-)+ $`;
 const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
   |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
 /** A number of stitches or rows makes an instruction, and a size makes a condition. */
-const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|(for|all) ~ (size|sizes)|size _|same as|=|;|. _|STAR|,`;
+const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|(for|all) ~ (size|sizes)|size _|(cast on|co) N|same as|=|;|. _|STAR|,`;
 const COUNTED_WORK = phrase`(repeat|work|k|p|inc|dec) ~ (N|every|each)|only`;
 
 /** Reads all of `tokens` as a heading, such as "Crown:" or "Ears (make 2)". */

@@ -13,6 +13,7 @@ const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|a
 const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
 const NAMED_ROW = phrase`(for|on)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
+const SET_UP = phrase`(set up|setup) &(: _)`;
 const SIDE_HEAD = phrase`${SIDE} (row|round)? (:|-)`;
 const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
 const ROW_WORD = phrase`${ROW}`;
@@ -70,6 +71,7 @@ function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | 
   }
   const label = scanner.attempt(() => readOrdinalHead(scanner));
   if (label) return label;
+  if (scanner.accept(SET_UP)) return {numbers: [], name: 'set up'};
   const namedRow = scanner.accept(NAMED_ROW);
   if (namedRow && !/\b(odd|even|other|alternate)\b/.test(namedRow[1])) {
     return {numbers: [], name: getNameKey(namedRow.join('')) || undefined};

@@ -9,7 +9,7 @@ import {readOrdinal, readSide} from './rowNumbers';
 import type {Modifiers, ReaderContext} from './statement';
 
 const TOOL_WORD = `(DECIMAL|/|-|[|]|, &(N)|the|your|a|set|pair|of|size|sized|us|uk|no|mm|cm|inch|in|larger|smaller|large|small|bigger|main|same|longer
-  |shorter|straight|circular|double|pointed|point|dp|knitting|crochet|or|either)`;
+  |shorter|straight|circular|double|pointed|point|dp|knitting|crochet|or|either|another)`;
 export const TOOL = `(${TOOL_WORD}* ${TOOL_WORD}* (needle|dpn|dpns|dpn's|circulars|circular|circ|hook|magic loop method?) ([ ${TOOL_WORD}+ ])?)`;
 
 const WITH_TOOL = phrase`(with|using|on|and|(change|switch|changing|switching) to) ${TOOL} ((when|as|if) (necessary|needed|required))?`;
@@ -19,22 +19,36 @@ const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row
 const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
 const SIDE_NOTE = phrase`[ (this is (the|a|your))? &(${SIDE} row? ])`;
 const ENDING = phrase`{[?} (and|but)? (making sure to|being sure to|always)? (end|ending|ended|finish|finishing|stopping) {(the? (last|final) repeat)?} (with|on|after|at|by) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
-const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern|repeat))?`;
+const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern st?|repeat))?`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
+const RESTATEMENT_LEAD = phrase`so that? you have|making|giving|ie|k &(all)|approximately`;
 const SEPARATOR = phrase`(,|;|:|-)*`;
 const SENTENCE_BREAK = phrase`.+`;
 const TURN = phrase`and? turn (the|your)? work? &($|[|,|-|;)`;
 
+const FIRST_FACE_RULE: Rule<Modifiers> = [
+  phrase`(starting|beginning|begin|start|commencing) (with|on) a? {k|p} row`,
+  ([firstFace]) => ({firstFace}),
+];
+
 const SIMPLE_RULES: Rule<Modifiers>[] = [
+  FIRST_FACE_RULE,
   [phrase`in the round|in rounds|circularly`, () => ({isCircular: true})],
   [phrase`even|straight|without further? (shaping|increasing|decreasing)`, () => ({isEven: true})],
   [phrase`back and forth (in rows)?|flat`, () => ({isCircular: false})],
-  [phrase`on? every (other|alternate|second) ${ROW}`, () => ({interval: 2})],
-  [phrase`on? every following? # th? ${ROW}`, ([interval]) => ({interval: Number(interval)})],
+  [
+    phrase`(on|of|in)? {(the? next (row|round)? (and|, then) then? on?)?} (every|each) following? (other|alternate|second|${SIDE}|# th?) following? ${ROW}`,
+    ([next, interval]) => ({interval: Number(interval || 2), startsInterval: next !== ''}),
+  ],
+  [
+    phrase`[? (with|knitting|working|having|k)? 1 ((less|fewer) k? st?|k? st (less|fewer)) ((before|between) (each|the|every)? (dec|decreases|k 2 tog))? ((on|in)? (each|every) (other|dec)? (${ROW}|times))? ]?`,
+    () => ({isProgressive: true}),
+  ],
+  [phrase`(over|on|across) (these|all|the|remaining)+ #? st`, () => ({})],
   [
     phrase`evenly|plain|only|loosely|inclusive|above|as (set|established|before|above|written)
-      |in (order|sequence)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
+      |in (order|sequence)|(in)? (this|the same) (manner|way|fashion)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
     () => ({}),
   ],
 ];
@@ -43,7 +57,11 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
 export function readLeadingModifiers(scanner: Scanner, context: ReaderContext): Modifiers {
   const modifiers: Modifiers = {};
   for (;;) {
-    const fields = (scanner.accept(WITH_TOOL) && {}) ?? readYarn(scanner, context) ?? readFacing(scanner);
+    const fields =
+      (scanner.accept(WITH_TOOL) && {}) ??
+      scanner.acceptRule([FIRST_FACE_RULE]) ??
+      readYarn(scanner, context) ??
+      readFacing(scanner);
     if (!fields && !skipAside(scanner)) return modifiers;
     Object.assign(modifiers, fields);
     scanner.accept(SEPARATOR);
@@ -66,7 +84,9 @@ export function readTrailingModifiers(
         readEnding(scanner) ??
         (scanner.accept(TURN) && {}) ??
         (scanner.accept(SIDE_NOTE) && readSideToEnd(scanner)) ??
-        (isNewSentence ? null : readClauseModifier(scanner, context));
+        (isNewSentence
+          ? null
+          : (readRestatement(scanner, modifiers) ?? readClauseModifier(scanner, context)));
       // A second count belongs to another clause: "knit 2 rows, 4 rows in rib".
       const isRepeated =
         next && (['rows', 'passes', 'yarnIndex'] as const).some(key => key in next && key in modifiers);
@@ -87,6 +107,20 @@ function readClauseModifier(scanner: Scanner, context: ReaderContext): Modifiers
     (/^(?:with|using|in|\[)$/.test(scanner.peek()) ? readYarn(scanner, context) : null) ??
     (skipAside(scanner) ? {} : null)
   );
+}
+
+/** Reads "(10 rows in total)" or ", for a total of 5 repeats", which restate a duration. Only a total of rows can decide it. */
+function readRestatement(scanner: Scanner, {passes, rows, openness}: Modifiers): Modifiers | null {
+  if (!passes && !rows && !openness) return null;
+  return scanner.attempt(() => {
+    const isBracketed = scanner.acceptWord('[');
+    const hasLead = scanner.accept(RESTATEMENT_LEAD) !== null;
+    const duration = readDuration(scanner);
+    const isTotal = (duration?.passes ?? duration?.rows)?.basis === 'total';
+    if (!duration || (isBracketed ? !scanner.acceptWord(']') : !hasLead && !isTotal)) return null;
+    if (passes?.basis === 'unstated' && isTotal) Object.assign(passes, duration.passes);
+    return duration.rows && passes && !rows ? {rows: duration.rows} : {};
+  });
 }
 
 function readYarn(scanner: Scanner, {yarns}: ReaderContext): Modifiers | null {

@@ -1,3 +1,4 @@
+import {skipSentence} from './clauseLists';
 import type {Line} from '../text/lines';
 import type {Scanner} from '../text/Scanner';
 import {getSourceText} from '../text/sourceText';
@@ -26,11 +27,12 @@ export function* readStatements(
     const detail = isGlossary
       ? {kind: 'detail' as const, tokens: scanner.tokens}
       : readDetail(scanner, context);
-    if (detail) {
-      statements.push(detail);
-      continue;
-    }
-    for (const sentence of iterateBlockStatements(scanner, context, readRowLabel(scanner, nextNumber))) {
+    if (detail) statements.push(detail);
+    for (const sentence of iterateBlockStatements(
+      scanner,
+      context,
+      detail ? null : readRowLabel(scanner, nextNumber),
+    )) {
       for (const statement of sentence) {
         statement.isInline = statements.length > startLength;
         statements.push(statement);
@@ -42,17 +44,21 @@ export function* readStatements(
 }
 
 /** A glossary may follow the rows that use it, so its entries are read first. */
-function* readBlocks(lines: readonly Line[], {text, grammar}: ReaderContext): Generator<void, Block[]> {
+function* readBlocks(lines: readonly Line[], context: ReaderContext): Generator<void, Block[]> {
   const blocks: Block[] = [];
   let numberedIndex = 0;
-  for (const scanner of iterateBlocks(text, lines)) {
+  for (const scanner of iterateBlocks(context.text, lines)) {
     const number = readLabel(scanner)?.label.numbers[0];
     scanner.index = 0;
     if (number !== undefined) {
       if (blocks.length > 0) blocks[numberedIndex].nextNumber = number;
       numberedIndex = blocks.length;
     }
-    blocks.push({scanner, isGlossary: number === undefined && readGlossary(scanner, grammar)});
+    const followsGlossary = blocks[blocks.length - 1]?.isGlossary ?? false;
+    blocks.push({
+      scanner,
+      isGlossary: number === undefined && readGlossary(scanner, context, followsGlossary),
+    });
     yield;
   }
   return blocks;
@@ -64,16 +70,22 @@ function readRowLabel(scanner: Scanner, nextNumber: number | undefined): LabelRe
   return (reading?.label.isListItem && readLabel(scanner)) || reading;
 }
 
+/** A paragraph may run on from a detail into instructions, so a detail is one sentence. */
 function readDetail(scanner: Scanner, {text, grammar}: ReaderContext): Statement | null {
   const label = readDetailLabel(scanner);
   if (!label) return null;
-  const {tokens} = scanner;
-  const value = getSourceText(text, tokens.slice(scanner.index));
-  // A paragraph may run on from its materials into its instructions.
-  let hasFoundation = false;
-  for (; !scanner.isAtEnd && !hasFoundation; scanner.index++) {
-    hasFoundation = scanner.peek(-1) === '.' && grammar.readFoundation(scanner) !== null;
+  const valueIndex = scanner.index;
+  skipSentence(scanner);
+  let endIndex = scanner.index;
+  for (let index = valueIndex + 1; index < endIndex; index++) {
+    scanner.index = index;
+    if (grammar.readFoundation(scanner)?.stitchCount) endIndex = index;
   }
-  scanner.index = 0;
-  return hasFoundation ? null : {kind: 'detail', ...label, value, tokens};
+  scanner.index = endIndex;
+  return {
+    kind: 'detail',
+    ...label,
+    value: getSourceText(text, scanner.sliceFrom(valueIndex)),
+    tokens: scanner.sliceFrom(0),
+  };
 }

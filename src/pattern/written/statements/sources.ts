@@ -26,7 +26,7 @@ const RUN_RULES: Rule<Source>[] = [
     ([count]) => createRun('following', count),
   ],
   [
-    phrase`(the|these|those|this|last|previous|above|same|all)+ # -? pattern? (${ROW}|steps) (pattern|repeat|sequence)?`,
+    phrase`(the|these|those|this|last|previous|above|same|all)+ # -? pattern? (${ROW}|steps|&(until|for)) (pattern|repeat|sequence)?`,
     ([count]) => createRun('previous', count),
   ],
   [
@@ -34,7 +34,7 @@ const RUN_RULES: Rule<Source>[] = [
     () => createRun('previous', '1'),
   ],
   [
-    phrase`(the|these|those|above|same|all)+ pattern? (rows|rounds|steps) !(N !(times|more))`,
+    phrase`(the|these|those|above|same|all)* pattern? (rows|rounds|steps) !(N !(times|more))`,
     () => createRun('previous'),
   ],
 ];

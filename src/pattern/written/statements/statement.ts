@@ -48,6 +48,15 @@ export interface Modifiers {
   length?: Extract<Repeat, {kind: 'open'}>['length'];
   /** 4 for "every 4th round". */
   interval?: number;
+  /** "The next and every 4th row". */
+  startsInterval?: boolean;
+  /** "With one stitch fewer between decreases". */
+  isProgressive?: boolean;
+  /** "Starting with a purl row". */
+  firstFace?: string;
+  /** 92 for "until row 92". */
+  finalNumber?: number;
+  /** The row of the pass to end with. */
   lastNumber?: number;
   /** "Ending the last repeat with row 3". */
   shortensLastPass?: boolean;
@@ -67,6 +76,8 @@ export interface Work extends Modifiers {
   source: Source | null;
   /** "Work rows 1-4 twice" counts the pass just written, whereas "repeat" may not. */
   isRepeatVerb?: boolean;
+  /** Words beside the statement may change its rows, so they get no stitches. */
+  isSuspended?: boolean;
 }
 
 export interface Multiple {
@@ -93,7 +104,7 @@ export type Content =
   | {kind: 'prose'; label?: RowLabel}
   | {kind: 'remark'}
   /** `isWithinWork` is false before a foundation, which settles the count again. */
-  | {kind: 'unknown'; isWithinWork: boolean};
+  | {kind: 'unknown'; isWithinWork: boolean; isAsked?: boolean};
 
 export interface Located {
   /** Never empty. Each token of the text is in exactly one statement. */

@@ -1,6 +1,6 @@
 // A clause that makes rows: stitches, a stitch pattern or a repeat of earlier rows.
 import {MAX_COUNT} from '@constants/projects';
-import {MEASUREMENT} from '../text/fragments';
+import {MEASUREMENT, ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createCondition, readRowCount} from './durations';
@@ -8,11 +8,12 @@ import {readLeadingModifiers, readTrailingModifiers} from './modifiers';
 import {readPatternReference, readRowReference} from './sources';
 import type {Modifiers, ReaderContext, RowLabel, Source, Work} from './statement';
 
-const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting|crocheting|going|alternating|k &(in))?
-  |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting)?|repeat|repeating|alternate|work|working|do|complete|proceed`;
+const PLAIN_ROWS = `(N|every|each|all) (${ROW}|st)`;
+const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting !(${PLAIN_ROWS})|crocheting|going|alternating|k &(in)|the? (decreasing|increasing|decreases|increases|dec|inc) !(N|${ROW}))?
+  |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting !(${PLAIN_ROWS}))?|repeat|repeating|alternate|work|working|do|complete|proceed`;
 const KNIT_VERB = phrase`(k|crochet|make) !(N (,|p|tog))`;
 const SAME_AS = phrase`(the? same)? (as for?|like)|same`;
-const PREPOSITION = phrase`(even|straight)? (in|of|with|as)`;
+const PREPOSITION = phrase`(even|straight)? (in|of|with|as) (plain &(k))?`;
 const AS_FOLLOWS = phrase`,? (as follows|thus|like (so|this)|in the following (way|manner)|as below) (:|-|,|;)*|:`;
 const LEADING_LENGTH = phrase`approximately? {${MEASUREMENT}} ([ ${MEASUREMENT} ])? &(in|of)`;
 const LEADING_PASSES = phrase`# {more?} (full|complete)? (repeats|repeat) &(of)`;

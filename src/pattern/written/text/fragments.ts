@@ -16,4 +16,4 @@ export const UNIT =
 export const MEASUREMENT = `(${AMOUNT} -? ${UNIT})`;
 
 export const COLOR_NAME = `(white|black|red|blue|green|yellow|orange|purple|pink|brown|grey|gray|cream|beige|gold
-  |navy|teal|tan|silver|turquoise|lilac|ivory|ecru)`;
+  |navy|teal|tan|silver|turquoise|lilac|ivory|ecru|mustard|coral|aqua|charcoal|burgundy|maroon|violet|lavender|mint|peach|olive)`;

@@ -1,0 +1,38 @@
+import type {Repeat, Section, Side} from '../../model';
+import {OPPOSITE_SIDES} from '../../workedRows';
+import type {Source, Statement, WorkStatement} from '../statements/statement';
+
+/** Returns the side that "starting with a purl row" implies. */
+export function getFirstFaceSide({firstFace, source}: WorkStatement): Side | undefined {
+  const purlSide = source?.kind === 'named' ? source.fabric?.purlSide : undefined;
+  return firstFace && purlSide ? (firstFace === 'p' ? purlSide : OPPOSITE_SIDES[purlSide]) : undefined;
+}
+
+/** A repeat without a count is worked once more, unless nothing follows it or the next sentence says how long. */
+export function isEndless(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
+  if (statement.openness || statement.label || source.kind === 'stitches') return false;
+  if (
+    source.kind === 'established' ||
+    (source.kind === 'named' &&
+      !/^(?:row|round)$/.test(statement.tokens.findLast(({word}) => word !== '.')!.word))
+  )
+    return true;
+  const isContinued = next?.kind === 'work' && !next.label && next.source?.kind === 'established';
+  return (
+    isContinued ||
+    (!next && statement.isRepeatVerb === true) ||
+    statement.lastNumber !== undefined ||
+    statement.lastSide !== undefined
+  );
+}
+
+/** Needs no repeat for a single pass, or for one unnumbered row. */
+export function applyRepeat(section: Section, repeat: Repeat, passLength: number): Section {
+  if (repeat.kind !== 'counted') return {...section, repeat};
+  const [row] = section.rows;
+  if (repeat.rowCount === passLength) return section;
+  const isPlainRange = section.rows.length === 1 && row.text === repeat.text;
+  return isPlainRange
+    ? {...section, rows: [Object.assign(row, {count: repeat.rowCount})]}
+    : {...section, repeat};
+}

@@ -1,0 +1,36 @@
+// The evidence that prose leaves the stitches unchanged.
+import {ROW, SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+
+export const LEAD = `([|,|;|-|STAR|and|then|now|next|finally|also|just|simply|so|but|please|lightly|gently|firmly|carefully|wet|preferably
+  |(note|nb) (:|-|,|that)?|N (.|]))*`;
+
+export const FINISHING_VERB = `(sew|sewing|seam|weave|weaving|darn|block|wash|soak|steam|press|pin|stuff|stuffing|fill|embroider|glue|trim
+  |(insert|place|attach|add|put) (the|your|in|N|mm)* (safety|eyes)|fold|tie|knot|secure|hide|enjoy|wear|lay|let|thread|pull|draw|cinch|tighten
+  |leave (a|enough)|leaving (a|an|enough|approximately|long)|(begin|start|continue|finish) (to stuff|stuffing)|set aside|(cut|break) off? (the|your)? working? (yarn|thread)
+  |(add|attach|make) (a|the|some|N)? WORD? (fringe|tassel|tassels|pompom|pompoms|pom|button|buttons|ribbon))`;
+
+const NEEDLES =
+  "(dpn|dpns|dpn's|circulars|(double|dp|circular|larger|smaller|size|N) ~ needle|double (points|pointed)|magic loop)";
+
+export const HARMLESS_ACTION = phrase`${LEAD} (
+  ((with|using|use) ~ (needle|yarn|tail|st|tog|facing|like) (,|to|and)?)? (${FINISHING_VERB}|join ~ (seam|seams|edges)|turn ~ (out|inside)|graft|st ~ (tog|closed|place))
+  |(mark|(place|put|use|attach) a WORD? WORD? (marker|pin)) ~ (${SIDE}|(beginning|start|end) of|this ${ROW}|keep track)
+  |remove (the|all)* st? marker $
+  |((when|once|as|if|at some point|remember to|you will need to|you'll need to) ~)? (change|switch|changing|switching|transfer|transferring|move|use|using|divide|distribute) ~ ${NEEDLES}
+  |(being|be|taking|take|making|make|ensure|ensuring|check) ~ (twist|twisted|twisting|twists)
+  |(carry|carrying) ~ (up|along) the? (side|edge|inside)|do not (cut|break))`;
+
+export const ADVICE = phrase`${LEAD} (if ~ (want|wanted|like|prefer|wish|desired|desire|need|needed|necessary|too|choose|rather|new|don't|find)
+  |you (can|could|may|might)|feel free|tip|hint|optional|optionally|alternatively|or (more|less|longer|shorter|use|any|whatever)
+  |(for|to make|to get) (a|an|it|the WORD) WORD? (larger|smaller|longer|shorter|wider|narrower|bigger|different)|to (alter|adjust|change|modify) the (size|length|width)
+  |(i|we) (highly|also|usually)? (recommend|suggest|like|love|prefer|find|found|think|hope|used|use|chose|made|got|ended up|wanted|had)|ie i
+  |don't (worry|be)|see|check|watch|click)`;
+
+export const OBSERVATION = phrase`${LEAD} (
+  (this|that|these|it|which|they) (WORD|N)? WORD? (will|should)? (creates|create|makes|make|forms|form|gives|give|helps|help|keeps|keep|prevents|prevent|produces|looks|look|curl|curls|roll|ensures|completes)
+  |(you|you'll) (will|should)? (now|soon)? (see|notice|start to see|be able)
+  |(your|the)? WORD (should|will) now? (measure|look|be approximately)|(mine|my WORD) (is|was|measured|measures|took)
+  |to (make|form|create) (a|the)? WORD? WORD? (for WORD)? $)`;
+
+export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method`;

@@ -1,0 +1,157 @@
+// Reads one sentence as a list of clauses.
+import {NOTATION} from '../prose/cues';
+import {HARMLESS_ACTION, OBSERVATION} from '../prose/remarkPhrases';
+import {phrase} from '../text/Phrase';
+import {Scanner} from '../text/Scanner';
+import {joinWords, type Token} from '../text/tokens';
+import {readClause, readModifierClause} from './clauses';
+import {readRowReference} from './sources';
+import type {Content, ReaderContext, RowLabel, Statement} from './statement';
+import {readWork} from './work';
+
+const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finish)|(start|begin) by|,|;|:|-|and|then|now|next &(,)|first &(,)|finally|just|simply|either|please|of course|from here on?|at this point|after (that|this)|lastly|followed by
+  |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|need to)*`;
+export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
+const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
+  (,? and (are|is) repeated throughout?)? $`;
+const TAIL_START = phrase`,|;|:|-|[|and|then|but|so|while|making sure|being|if|which`;
+const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
+const MIN_TAIL_WORD_COUNT = 3;
+
+/** A full stop within brackets ends no sentence. */
+export function skipSentence(scanner: Scanner): void {
+  const startsWithBracket = scanner.peek() === '[';
+  for (let depth = 0; !scanner.isAtEnd;) {
+    const {word} = scanner.tokens[scanner.index++];
+    depth = Math.max(0, depth + Number(word === '[') - Number(word === ']'));
+    if (depth === 0 && (word === '.' || (startsWithBracket && word === ']' && scanner.peek(-2) === '.')))
+      break;
+  }
+  while (scanner.acceptWord('.'));
+}
+
+/** Stitches may run on into sentences that are not part of the row, so a failure is retried without those. */
+export function readClauses(
+  scanner: Scanner,
+  context: ReaderContext,
+  label: RowLabel | null,
+): Statement[] | null {
+  const startIndex = scanner.index;
+  const statements = readClauseList(scanner, context, label);
+  if (statements) return statements;
+  const failureIndex = scanner.index;
+  scanner.index = startIndex;
+  skipSentence(scanner);
+  const firstEndIndex = scanner.index;
+  const lastEndIndex =
+    startIndex + 1 + scanner.tokens.slice(startIndex, failureIndex).findLastIndex(({word}) => word === '.');
+  scanner.index = startIndex;
+  for (const endIndex of lastEndIndex > firstEndIndex ? [lastEndIndex, firstEndIndex] : [firstEndIndex]) {
+    if (endIndex === scanner.tokens.length) continue;
+    const shorter = new Scanner(scanner.tokens.slice(startIndex, endIndex));
+    const retried = readClauseList(shorter, context, label);
+    if (!retried) continue;
+    scanner.index = startIndex + shorter.index;
+    return retried;
+  }
+  return null;
+}
+
+/** On failure the cursor stays where reading stopped. */
+function readClauseList(
+  scanner: Scanner,
+  context: ReaderContext,
+  rowLabel: RowLabel | null,
+): Statement[] | null {
+  const statements: Statement[] = [];
+  let label = rowLabel;
+  const isBracketed = scanner.peek() === '[' && scanner.peek(1) === 'repeat';
+  for (;;) {
+    const startIndex = scanner.index;
+    const isClause = statements.length > 0;
+    if (isBracketed && !isClause) scanner.index++;
+    scanner.accept(CONNECTIVES);
+    const previous = statements.at(-1);
+    const isSequenced = scanner.peek(-1) === 'then' || scanner.peek(-1) === 'and';
+    const content = readContent(scanner, context, label);
+    if (!content || (previous?.kind === 'work' && isRowFragment(previous, content, isSequenced))) {
+      scanner.index = startIndex;
+      const tokens = previous && scanner.attempt(() => readProseTail(scanner, previous));
+      return tokens ? [...statements, {kind: 'prose', tokens, isClause}] : null;
+    }
+    if (content.kind === 'work') label = null;
+    if (isBracketed) scanner.acceptWord(']');
+    const isLast = scanner.accept(SENTENCE_END) !== null;
+    statements.push({...content, tokens: scanner.sliceFrom(startIndex), isClause});
+    if (
+      content.kind === 'foundation'
+        ? content.foundation.stitchCount !== null
+        : content.kind === 'work' && content.label
+    )
+      context.yarns.reserveFirstYarn();
+    if (isLast) return statements;
+  }
+}
+
+/** Stitches that the row grammar left behind belong to the same row, which is then not understood. */
+function isRowFragment(previous: Content, content: Content, isSequenced: boolean): boolean {
+  const isOneRow = (work: Content): boolean =>
+    work.kind === 'work' &&
+    !work.rows &&
+    !work.openness &&
+    !work.passes &&
+    work.source?.kind !== 'numbers' &&
+    work.source?.kind !== 'previous';
+  const isBareRepeat =
+    content.kind === 'work' &&
+    content.source?.kind === 'previous' &&
+    !('rowCount' in content.source) &&
+    !content.rows &&
+    !content.openness &&
+    !content.targetStitchCount;
+  if (!isSequenced && isOneRow(content) && content.kind === 'work' && content.source?.kind === 'stitches')
+    return true;
+  return isOneRow(previous) && (isOneRow(content) || isBareRepeat || content.kind === 'foundation');
+}
+
+function readContent(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Content | null {
+  if (label && !label.isListItem) {
+    return (
+      readWork(scanner, context, label) ??
+      readClause(scanner, context) ??
+      readModifierClause(scanner, context)
+    );
+  }
+  const startIndex = scanner.index;
+  const clause = readClause(scanner, context) ?? scanner.attempt(() => readSummary(scanner));
+  if (clause && !label) return clause;
+  const clauseEndIndex = scanner.index;
+  scanner.index = startIndex;
+  const work = readWork(scanner, context, label);
+  if (work && scanner.index > clauseEndIndex) return work;
+  scanner.index = clauseEndIndex;
+  return clause ?? readModifierClause(scanner, context);
+}
+
+/** Reads "These 4 rows form the pattern". */
+function readSummary(scanner: Scanner): Content | null {
+  const source = readRowReference(scanner);
+  return source && scanner.accept(SUMMARY) && {kind: 'work', label: null, source, openness: 'implicit'};
+}
+
+/** Reads the rest of a sentence if it is a separate thought in words, which leaves `previous` complete. */
+function readProseTail(scanner: Scanner, previous: Content): Token[] | null {
+  const startIndex = scanner.index;
+  const isHarmless = scanner.isAt(HARMLESS_ACTION) || scanner.isAt(OBSERVATION);
+  const isSeparate = scanner.isAt(TAIL_START);
+  const changesCount = scanner.isAt(COUNT_QUALIFIER);
+  skipSentence(scanner);
+  const tokens = scanner.sliceFrom(startIndex);
+  if (isHarmless) return tokens;
+  if (previous.kind === 'foundation' || previous.kind === 'ending') return changesCount ? null : tokens;
+  if (previous.kind !== 'work') return isSeparate || previous.kind === 'construction' ? tokens : null;
+  const wordCount = tokens.filter(({word}) => word.length > 2).length;
+  return isSeparate && wordCount >= MIN_TAIL_WORD_COUNT && !NOTATION.findIn(joinWords(tokens))
+    ? tokens
+    : null;
+}
