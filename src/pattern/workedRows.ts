@@ -75,10 +75,12 @@ export function* iterateSectionRows(
   for (const position of cycleRows(section)) {
     if (state.rowCount === MAX_COUNT) return;
     const {row, sectionOffset, passIndex, rangeOffset, number} = position;
-    const side = (sectionOffset === 0 && section.firstSide) || getNextSide(state.previous, isCircular);
-    const context = {side, isCircular};
+    const startSide = (sectionOffset === 0 && section.firstSide) || getNextSide(state.previous, isCircular);
+    const context = {side: startSide, isCircular};
     const {stitches, problem} = workRow(interpreter, row, getStartEdge(state, position, context), context);
+    const side = stitches?.startsWithTurn ? OPPOSITE_SIDES[startSide] : startSide;
     const printedCount = getPrintedCount(position);
+    const isOtherCount = printedCount !== undefined && stitches?.otherCounts?.includes(printedCount);
     const stitchCount = stitches?.stitchCount ?? printedCount ?? null;
     state.rowCount++;
     state.previous = {
@@ -92,7 +94,7 @@ export function* iterateSectionRows(
       isCircular,
       stitchCount,
       stitches,
-      problem: problem ?? checkPrintedCount(printedCount, stitchCount),
+      problem: problem ?? (isOtherCount ? null : checkPrintedCount(printedCount, stitchCount)),
     };
     yield state.previous;
     if (hasEnded({rowCount: sectionOffset + 1, side, startStitchCount, stitchCount})) return;

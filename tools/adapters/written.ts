@@ -1,6 +1,6 @@
 import {formatReadingProblem} from '@chart/problemText';
 import type {Craft} from '@pattern/model';
-import {formatOperations} from '@pattern/rowText';
+import {formatRowStitches} from '@pattern/rowNotation';
 import {listWorkedRows} from '@pattern/workedRows';
 import type {TextRange} from '@pattern/written/reading';
 import {readPattern as readWrittenPattern} from '@pattern/written/readPattern';
@@ -24,6 +24,7 @@ export function readPattern(text: string): InspectedPattern {
   const quoteRange = ({start, end}: TextRange): string => JSON.stringify(text.slice(start, end));
   const options = {
     language: 'en',
+    hasUkTerms: model.hasUkTerms,
     shouldGroupRepeats: true,
     shouldNameYarns: model.yarnNames.length > 1,
   } as const;
@@ -38,7 +39,7 @@ export function readPattern(text: string): InspectedPattern {
       isCircular: part.sections.some(section => section.isCircular),
       rows: listWorkedRows(part).map(({row, stitches, stitchCount}) => ({
         text: row.text ?? '',
-        notation: stitches && formatOperations(stitches.operations, options),
+        notation: stitches && formatRowStitches(stitches, options),
         stitchCount,
         operations: stitches && stitches.operations.map(({stitchId}) => stitchId),
       })),

@@ -1,4 +1,5 @@
 import type {Row, Section} from '../../model';
+import type {WorkedRow} from '../../workedRows';
 import type {RowState} from '../grammar';
 import type {ReaderContext, Statement, WorkStatement} from '../statements/statement';
 import {getSourceText} from '../text/sourceText';
@@ -48,7 +49,10 @@ export class RowWriter {
   applyCount(tokens: readonly Token[], printedCount: number): void {
     const {stitchCount} = this;
     if (stitchCount === null) this.startCount = printedCount;
-    else if (stitchCount !== printedCount)
+    else if (
+      stitchCount !== printedCount &&
+      !this.steps.workedRows.at(-1)?.stitches?.otherCounts?.includes(printedCount)
+    )
       this.findings.addProblem(tokens, {kind: 'printedCountMismatch', printedCount, stitchCount});
   }
 
@@ -107,16 +111,21 @@ export class RowWriter {
     if (!reading || statement.isSuspended) return base;
     const {steps, isCircular, answers} = this;
     const stitchCount = base.startCount === undefined ? steps.stitchCount : base.startCount;
+    const preview = (row: Row): WorkedRow[] => steps.preview({name: null, isCircular, rows: [row]});
     const state: RowState = {
       stitchCount,
+      printedCount: base.printedCount ?? null,
       isCircular,
+      fits: terms => preview({...base, terms}).every(({problem}) => !problem),
       isEstablished: terms => steps.isEstablished(terms, recentRowCount),
     };
     const candidates = reading.listCandidates(state);
+    if (!candidates) return base;
     // Without live stitches, the text that lost them is the one to mark.
     if (candidates.length === 0 && stitchCount !== null) this.findings.notUnderstood.add(statement.tokens);
     return chooseCandidate(base, candidates, {
-      preview: row => steps.preview({name: null, isCircular, rows: [row]}),
+      ...this.context.grammar.getModelFields?.(),
+      preview,
       ask: choices => {
         if (!answers.has(tokens))
           answers.set(tokens, this.context.questions.ask({kind: 'stitches', tokens, choices}));

@@ -1,10 +1,11 @@
 import type {Row} from '../../model';
-import {formatOperations} from '../../rowText';
+import {formatRowStitches} from '../../rowNotation';
 import type {WorkedRow} from '../../workedRows';
 import type {Candidate} from '../grammar';
 import type {Choice} from '../reading';
 
 export interface CandidateJudge {
+  hasUkTerms?: boolean;
   /** Works a row where the candidates would be worked. */
   preview(row: Row): WorkedRow[];
   /** Returns the value that the user chose, or null. */
@@ -40,7 +41,11 @@ export function chooseCandidate(base: Row, candidates: readonly Candidate[], jud
   if (fitting.length === 1 || !fitting.every(({worked}) => worked[0]?.stitches)) return fitting[0].row;
 
   const labels = fitting.map(({worked}) =>
-    formatOperations(worked[0].stitches!.operations, {language: 'en', shouldGroupRepeats: true}),
+    formatRowStitches(worked[0].stitches!, {
+      language: 'en',
+      shouldGroupRepeats: true,
+      hasUkTerms: judge.hasUkTerms,
+    }),
   );
   const choices = fitting
     .map(({index}, position) => ({value: String(index), label: labels[position]}))

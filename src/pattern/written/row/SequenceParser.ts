@@ -6,7 +6,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {Decisions} from './Decisions';
-import {readFill} from './fills';
+import {readFill, type Fill} from './fills';
 import {readMultiplier} from './multipliers';
 import {isFill, reachesEnd, repeatTimes, repeatToEnd} from './termBuilders';
 
@@ -14,6 +14,8 @@ import {isFill, reachesEnd, repeatTimes, repeatToEnd} from './termBuilders';
 export interface StitchReader {
   /** Reads one stitch or action with its count and modifiers. It may return no terms for words without effect. */
   readStitch(): Term[] | null;
+  /** Reads an extent that only this craft has. */
+  readFill?(): Fill | null;
   /** Returns the number of live stitches that `terms` use, or null if that is not fixed. */
   countConsumed(terms: readonly Term[]): number | null;
   /**
@@ -234,7 +236,7 @@ export class SequenceParser {
     return scanner.attempt(() => {
       const isBracketed = scanner.acceptWord('[');
       const multiplier = readMultiplier(scanner);
-      const fill = readFill(scanner);
+      const fill = this.stitches.readFill?.() ?? readFill(scanner);
       if (isBracketed && !scanner.acceptWord(']')) return null;
       if (!multiplier) return fill;
       const {count, basis} = multiplier;
