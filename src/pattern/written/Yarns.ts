@@ -17,6 +17,7 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`(color|yarn|shade) {${LETTER}}`, ([letter]) => letter.toUpperCase()],
   [phrase`(color|yarn|c) # !(f|b|l|r|st)`, ([number]) => `C${number}`],
   [phrase`(the|your)? color? {(light|dark)? ${COLOR_NAME} ${COLOR_NAME}?} (yarn|color)?`, ([name]) => name],
+  [phrase`the? {light|dark|lighter|darker} (yarn|color)`, ([name]) => name.replace(/er$/, '')],
 ];
 
 const BARE_LETTER = phrase`{${LETTER}} !(N (f|b|l|r))`;

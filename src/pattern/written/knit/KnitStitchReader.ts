@@ -27,13 +27,13 @@ export interface KnitVocabulary {
 }
 
 const TERM_ENDS = createWordSet(', ; ] .');
-const COMPOUND_STARTS = createWordSet('sl s yfwd yf wfwd [ k p');
+const COMPOUND_STARTS = createWordSet('sl s wyib yfwd yf wfwd [ k p');
 
 const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|(plain|full|additional)? ${ROW}|inch|cm) more? st?
-  |(in|into)? the? (next|first|last|final|1 th|center) st|a st`;
+  |(in|into)? the? (next|first|last remaining?|final|1 th|center|middle) st|a st`;
 const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
 const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
-const TARGET = phrase`(in|into) the? (next|first|last) #? st`;
+const TARGET = phrase`(in|into) the? (next|first|last|same|1 &(st)) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
 const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
 const YARN_CHANGE = phrase`with|using|in|(change|switch) to|join`;

@@ -15,7 +15,7 @@ import {COMPOUND_RULES, FRONT_AND_BACK_RULE} from './stitchWords';
 const MAX_MEANING_LENGTH = 120;
 const MAX_TERM_COUNT = 20;
 
-const BASIC_ENTRY = phrase`(k|p|sl|s|co|bo) N? (wyif|wyib|k|p|st)? $`;
+const BASIC_ENTRY = phrase`(k|p|sl|s|co|bo|slwyif|slwyib) N? (wyif|wyib|k|p|st)? $`;
 const RESULT_NOTE = phrase`(.|,|-|[)+ N st? (have been)? (increased|decreased|inc|dec|inc'd|dec'd) .? ]?`;
 const TWIST = phrase`(rt|lt) $`;
 const VAGUE_SHAPING = phrase`(inc|dec) N? $`;

@@ -40,7 +40,7 @@ const RULES: Rule<Fabric>[] = [
     phrase`plain? (garter st?|g -? st)`,
     () => ({listRows: isCircular => (isCircular ? [KNIT_ROW, PURL_ROW] : [KNIT_ROW])}),
   ],
-  [phrase`a? ${PAIR} ${RIB}`, createRib],
+  [phrase`a? ${PAIR} in? ${RIB}`, createRib],
   [
     phrase`a? (N (x|by|/) N)? ${RIB} (,|:|-|of|as follows :?)? [? ${PAIR} (,|;)? (repeat (from STAR)? (across|around|to end)?)? ]? !(,? (k|p) N !(row|rows|round|rounds))`,
     createRib,

@@ -50,18 +50,17 @@ class KnitGrammar implements Grammar {
         nextYarnIndex = stitches.yarnIndex;
         return terms?.some(term => term.kind === 'stitch' || term.kind === 'group') ? terms : null;
       });
-    return (
-      reading && {
-        nextYarnIndex,
-        listCandidates: state =>
-          reading
-            .listCandidates(state)
-            .flatMap(addImplicitRepeat)
-            .flatMap(candidate =>
-              selvedge && !state.isCircular ? applySelvedge(candidate, selvedge) : candidate,
-            ),
-      }
-    );
+    if (!reading) return null;
+    return {
+      nextYarnIndex,
+      listCandidates: state =>
+        reading
+          .listCandidates(state)
+          ?.flatMap(addImplicitRepeat)
+          .flatMap(candidate =>
+            selvedge && !state.isCircular ? applySelvedge(candidate, selvedge) : candidate,
+          ) ?? null,
+    };
   }
 
   readStandingRule(scanner: Scanner): boolean {

@@ -14,9 +14,10 @@ const BASE = `({k|p} (1 (row|round)|across|around|to end)? ,? (and|while)?)?`;
 const CHANGE = '{inc|dec|increasing|decreasing}';
 
 const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|in|]|;|STAR|$)) (1 !(times) st?)? !(N !(times|x))`;
+const DOUBLE_DECREASE = phrase`dd|(dbl|double) dec`;
 const IN_STITCH = phrase`once? &((in|into) (the|next|first|last|each|every))`;
-const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
-const AT_EDGES = phrase`${BASE} ${CHANGE} (1|a) st? (at|on)? {each|both|either|the? beginning and end|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row))?`;
+const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed|at (even|regular) intervals)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
+const AT_EDGES = phrase`${BASE} {inc|dec|increasing|decreasing|k 2 tog} (1|a|once)? st? (at|on|in|into)? {(each|both|either) &(end|ends|side|sides|edge|edges)|the? (beginning|start) and at? the? end|the? first and the? last st|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row))?`;
 
 const WHOLE_ROW_RULES: Rule<RowReading>[] = [
   [
@@ -40,6 +41,8 @@ export function readUnnamedShaping(
   decisions: Decisions,
   previousFace = 'k',
 ): Term[] | null {
+  if (scanner.accept(DOUBLE_DECREASE))
+    return [createStitch(decisions.choose('double dec', ['cdd', 'sk2p', 'k3tog']))];
   const change = scanner.accept(SINGLE)?.[0];
   if (!change) return null;
   const isPurl = previousFace === 'p';
@@ -55,11 +58,12 @@ export function readShapingRow(scanner: Scanner): RowReading | null {
   const startIndex = scanner.index;
   const edges = scanner.accept(AT_EDGES);
   const spaced = edges ? null : scanner.accept(SPACED);
-  if (!edges && !scanner.sliceFrom(startIndex).some(({word}) => word === 'evenly')) {
+  if (!edges && !scanner.sliceFrom(startIndex).some(({word}) => word === 'evenly' || word === 'intervals')) {
     scanner.index = startIndex;
     return null;
   }
-  const [face, change, qualifier, count] = (edges ?? spaced)!;
+  const [baseFace, change, qualifier, count] = (edges ?? spaced)!;
+  const face = baseFace || (change.startsWith('k') ? 'k' : '');
   const isIncrease = change.startsWith('inc');
   return createReading(state => {
     const plain = face ? createStitch(face as 'k' | 'p') : findEstablishedTerm(state);

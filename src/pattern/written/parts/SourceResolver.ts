@@ -1,4 +1,5 @@
 import type {Fabric, RowReading} from '../grammar';
+import {isFill} from '../row/termBuilders';
 import type {ReaderContext, Source, WorkStatement} from '../statements/statement';
 import {getSourceText} from '../text/sourceText';
 import {extendProgression} from './progressions';
@@ -151,7 +152,7 @@ export class SourceResolver {
 
   /** After "Rounds 1-10: rib. Round 11: knit.", "repeat" may mean either all the rounds or the last. */
   private chooseRun(statement: WorkStatement): RowDefinition[] {
-    const {run} = this;
+    const run = this.listRepeatableRun();
     const startIndices = run.flatMap((row, index) => (row.tokens === run[index - 1]?.tokens ? [] : index));
     const hasBorder = startIndices[1] >= MIN_BORDER_LENGTH;
     const isUnbounded = run[0]?.number === null && startIndices.length > 2;
@@ -161,6 +162,16 @@ export class SourceResolver {
     );
     const choices = options.map((rows, index) => ({value: String(index), label: this.describeRows(rows)}));
     return options[Number(this.context.questions.ask({kind: 'stitches', tokens: statement.tokens, choices}))];
+  }
+
+  /** In a run that changes the stitch count, a row that counts out every stitch fits only once. */
+  private listRepeatableRun(): RowDefinition[] {
+    const {run, steps} = this;
+    if (steps.last?.section.repeat || steps.stitchCount === steps.getEarlierStitchCount(run.length))
+      return run;
+    return run.slice(
+      steps.workedRows.slice(-run.length).findLastIndex(({row}) => row.terms && !row.terms.some(isFill)) + 1,
+    );
   }
 
   private describeRows(rows: readonly RowDefinition[]): string {

@@ -134,24 +134,26 @@ export class StepList {
 
   /** True if `terms` give the same stitches as each unshaped row among the last `rowCount`, or the one before them. */
   isEstablished(terms: Term[], rowCount: number): boolean {
-    const {workedRows} = this;
+    const history = this.listRecentRows();
+    const rows = [{text: null, number: null, count: 1, terms, yarnIndex: 0}];
     let matchCount = 0;
     for (
       let age = 1;
-      age <= Math.min(workedRows.length, MAX_ESTABLISHED_ROW_COUNT) && (age <= rowCount || matchCount === 0);
+      age <= Math.min(history.length, MAX_ESTABLISHED_ROW_COUNT) && (age <= rowCount || matchCount === 0);
       age++
     ) {
-      const {stitches, side, isCircular} = workedRows[workedRows.length - age];
+      const {stitches, side, isCircular} = history[history.length - age];
+      const state = {...this.getState(0), previous: history[history.length - age - 1] ?? null};
       if (!stitches) return false;
-      if (stitches.stitchCount !== this.getEarlierStitchCount(age)) continue;
-      const rows = [{text: null, number: null, count: 1, terms, yarnIndex: 0}];
-      const operations = this.preview(
-        {name: null, isCircular, firstSide: side, rows},
-        workedRows.length - age,
-      )[0].stitches?.operations;
-      if (operations?.some(({stitchId}, index) => stitchId !== stitches.operations[index]?.stitchId))
+      if (stitches.stitchCount !== getLiveStitchCount(state)) continue;
+      const [trial] = iterateSectionRows(state, {name: null, isCircular, firstSide: side, rows}, 0, 1);
+      if (
+        trial.stitches?.operations.some(
+          ({stitchId}, index) => stitchId !== stitches.operations[index]?.stitchId,
+        )
+      )
         return false;
-      if (operations) matchCount++;
+      if (trial.stitches) matchCount++;
     }
     return matchCount > 0;
   }
@@ -172,6 +174,15 @@ export class StepList {
       else sections.push({...section, rows: [...section.rows]});
     }
     return sections;
+  }
+
+  /** An open repeat gets a second pass, since its first one lies on another fabric. */
+  private listRecentRows(): WorkedRow[] {
+    const {last, workedRows} = this;
+    if (last?.section.repeat?.kind !== 'open') return workedRows.slice(-MAX_ESTABLISHED_ROW_COUNT - 1);
+    const sectionRowCount = workedRows[workedRows.length - 1].sectionOffset + 1;
+    const repeat = {kind: 'counted', rowCount: sectionRowCount + getPassLength(last.section)} as const;
+    return this.preview({...last.section, repeat}, workedRows.length - sectionRowCount);
   }
 
   private getState(rowCount = this.workedRows.length): WorkState {

@@ -109,6 +109,8 @@ export class WorkSequencer {
 
   private addSource(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
     const {sources, steps, writer, context} = this.part;
+    if (statement.isRetrospective && steps.last?.section.repeat?.kind === 'open' && !steps.last.isImplicit)
+      return true;
     const progression = sources.findProgression(statement, source);
     if (progression) this.addWrittenRows(statement, progression);
     if (progression || statement.isProgressive) return progression !== null;

@@ -22,7 +22,8 @@ export function orderRows(statements: readonly Statement[]): Statement[] {
   let pending: Statement[] = [];
   const flushRun = (next: Statement | undefined): void => {
     rules = [...run.rules, ...rules].slice(0, 2);
-    const ordered = run.rowsByNumber.size > 0 ? listNumberedRows(run, rules, next) : listRuleRows(run.rules);
+    const ordered =
+      run.rowsByNumber.size > 0 ? listNumberedRows(run, rules, next) : listRuleRows(run.rules, next);
     for (const statement of ordered) result.push(statement);
     run = createRun();
   };
@@ -109,7 +110,12 @@ function listNumberedRows(run: Run, rules: readonly LabeledWork[], next: Stateme
   ) {
     addRow(trailingNumber, trailingRule);
   }
-  return result.concat(listRuleRows(run.rules.filter(rule => !usedRows.has(rule))));
+  return result.concat(
+    listRuleRows(
+      run.rules.filter(rule => !usedRows.has(rule)),
+      next,
+    ),
+  );
 }
 
 /** Returns 1 if the rule is for the odd rows, and 0 if for the even ones. */
@@ -132,10 +138,12 @@ function excludesRow(next: Statement | undefined, number: number, {side}: RowLab
 }
 
 /** "Odd rows: knit. Even rows: purl." is a repeat of two rows. */
-function listRuleRows(rules: readonly LabeledWork[]): Statement[] {
+function listRuleRows(rules: readonly LabeledWork[], next: Statement | undefined): Statement[] {
   const ordered = rules[0]?.label.rule?.parity === 0 && rules.length === 2 ? rules.toReversed() : rules;
   const rows = ordered.map(row => ({...row, label: {...row.label, rule: undefined}}));
-  if (rows.length !== 2) return rows;
+  // One rule alone also stands for rows between the unnumbered ones after it.
+  const hasHiddenRows = next?.kind === 'work' && next.source?.kind === 'stitches';
+  if (rows.length !== 2) return hasHiddenRows ? rows.map(row => ({...row, source: null})) : rows;
   return [
     ...rows,
     {

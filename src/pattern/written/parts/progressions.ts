@@ -77,13 +77,11 @@ function takeUntilCount(
   const worked = steps.preview(section);
   const lastIndex = worked.findIndex(({problem, stitchCount}) => problem || stitchCount === targetCount);
   if (lastIndex < 0 || worked[lastIndex].problem) return null;
-  return rows
-    .slice(0, lastIndex + 1)
-    .map(({text, terms}) => ({
-      ...base,
-      text: text ?? base.text,
-      reading: {listCandidates: () => [{terms: terms!}]},
-    }));
+  return rows.slice(0, lastIndex + 1).map(({text, terms}) => ({
+    ...base,
+    text: text ?? base.text,
+    reading: {listCandidates: () => [{terms: terms!}]},
+  }));
 }
 
 /** Returns the row of the pass before `row`, if `row` has exactly one run of knits. */

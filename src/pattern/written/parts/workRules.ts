@@ -1,6 +1,7 @@
 import type {Repeat, Section, Side} from '../../model';
 import {OPPOSITE_SIDES} from '../../workedRows';
 import type {Source, Statement, WorkStatement} from '../statements/statement';
+import {joinWords} from '../text/tokens';
 
 /** Returns the side that "starting with a purl row" implies. */
 export function getFirstFaceSide({firstFace, source}: WorkStatement): Side | undefined {
@@ -18,8 +19,11 @@ export function isEndless(statement: WorkStatement, source: Source, next: Statem
   )
     return true;
   const isContinued = next?.kind === 'work' && !next.label && next.source?.kind === 'established';
+  // "Bind off after row 4" ends a repeat that has gone on for as long as the maker likes.
+  const endsOnRow = next?.kind === 'ending' && /(?:row|round) \d/.test(joinWords(next.tokens));
   return (
     isContinued ||
+    endsOnRow ||
     (!next && statement.isRepeatVerb === true) ||
     statement.lastNumber !== undefined ||
     statement.lastSide !== undefined

@@ -33,4 +33,8 @@ export const OBSERVATION = phrase`${LEAD} (
   |(your|the)? WORD (should|will) now? (measure|look|be approximately)|(mine|my WORD) (is|was|measured|measures|took)
   |to (make|form|create) (a|the)? WORD? WORD? (for WORD)? $)`;
 
-export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method`;
+/** Announces the rows that follow, without a count of its own. */
+export const ANNOUNCEMENT = phrase`${LEAD} ((!(repeat|until|every|times) WORD)+ ,? (as follows|like (so|this)|thus)|(to|begin|start) the? (crown|top|toe)? (dec|inc|decreasing|increasing|decreases|increases|shaping)
+  (${ROW}|for? the? (crown|top|toe) (of the? hat)?)?) (:|-|;)* $`;
+
+export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method|join|twist|twisted`;

@@ -3,7 +3,7 @@ import {MEASUREMENT, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {joinWords, type Token} from '../text/tokens';
 import {hasCue, NOTATION} from './cues';
-import {ADVICE, FOUNDATION_TALK, HARMLESS_ACTION, LEAD, OBSERVATION} from './remarkPhrases';
+import {ADVICE, ANNOUNCEMENT, FOUNDATION_TALK, HARMLESS_ACTION, LEAD, OBSERVATION} from './remarkPhrases';
 
 /** Where the words stand: outside a part, before its first row, among its rows, or in the sentence of one. */
 export type Phase = 'outside' | 'opening' | 'rows' | 'rowTail';
@@ -32,7 +32,8 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   const isImperative = isLeadingImperative || hasLaterImperative;
   if (ADVICE.matchAt(words)) return phase !== 'outside' && hasNotation ? 'doubtful' : 'remark';
   if (!hasNotation && !hasLaterImperative && HARMLESS_ACTION.matchAt(words)) return 'remark';
-  if (isStandingRule(tokens)) return isLeadingImperative ? 'instruction' : 'doubtful';
+  if (!hasNotation && ANNOUNCEMENT.matchAt(words)) return 'remark';
+  if (isStandingRule(tokens)) return isLeadingImperative || phase === 'rowTail' ? 'instruction' : 'doubtful';
   if (!isImperative && OBSERVATION.matchAt(words)) return 'remark';
   if (phase === 'outside') {
     if (!isImperative || !(QUANTITY.findIn(words) ?? OTHER_PIECE.findIn(words))) return 'remark';

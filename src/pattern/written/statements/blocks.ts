@@ -79,7 +79,16 @@ function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
       continue;
     scanner.index = index;
     const reading = readLabel(scanner);
-    if (!reading || scanner.isAtEnd || !(isSentenceStart || scanner.peek(-1) === ':')) continue;
+    if (
+      !reading ||
+      scanner.isAtEnd ||
+      !(
+        isSentenceStart ||
+        scanner.peek(-1) === ':' ||
+        (scanner.peek(-1) === '-' && /^[kp*]/.test(scanner.peek()))
+      )
+    )
+      continue;
     yield new Scanner(tokens.slice(startIndex, index));
     startIndex = index;
     index = scanner.index;

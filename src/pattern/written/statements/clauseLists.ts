@@ -2,7 +2,7 @@
 import {NOTATION} from '../prose/cues';
 import {HARMLESS_ACTION, OBSERVATION} from '../prose/remarkPhrases';
 import {phrase} from '../text/Phrase';
-import {Scanner} from '../text/Scanner';
+import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import {readClause, readModifierClause} from './clauses';
 import {readRowReference} from './sources';
@@ -10,7 +10,7 @@ import type {Content, ReaderContext, RowLabel, Statement} from './statement';
 import {readWork} from './work';
 
 const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finish)|(start|begin) by|,|;|:|-|and|then|now|next &(,)|first &(,)|finally|just|simply|either|please|of course|from here on?|at this point|after (that|this)|lastly|followed by
-  |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|need to)*`;
+  |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|(you are|you're|we are|we're) going to|(you|we) will? (want|have) to|want to|go ahead and|(next|first) &(you|we|k|p|work|cast)|(you|we|i) (will|then|now)* &(start|begin)|need to)*`;
 export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
 const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
   (,? and (are|is) repeated throughout?)? $`;
@@ -30,35 +30,8 @@ export function skipSentence(scanner: Scanner): void {
   while (scanner.acceptWord('.'));
 }
 
-/** Stitches may run on into sentences that are not part of the row, so a failure is retried without those. */
-export function readClauses(
-  scanner: Scanner,
-  context: ReaderContext,
-  label: RowLabel | null,
-): Statement[] | null {
-  const startIndex = scanner.index;
-  const statements = readClauseList(scanner, context, label);
-  if (statements) return statements;
-  const failureIndex = scanner.index;
-  scanner.index = startIndex;
-  skipSentence(scanner);
-  const firstEndIndex = scanner.index;
-  const lastEndIndex =
-    startIndex + 1 + scanner.tokens.slice(startIndex, failureIndex).findLastIndex(({word}) => word === '.');
-  scanner.index = startIndex;
-  for (const endIndex of lastEndIndex > firstEndIndex ? [lastEndIndex, firstEndIndex] : [firstEndIndex]) {
-    if (endIndex === scanner.tokens.length) continue;
-    const shorter = new Scanner(scanner.tokens.slice(startIndex, endIndex));
-    const retried = readClauseList(shorter, context, label);
-    if (!retried) continue;
-    scanner.index = startIndex + shorter.index;
-    return retried;
-  }
-  return null;
-}
-
 /** On failure the cursor stays where reading stopped. */
-function readClauseList(
+export function readClauseList(
   scanner: Scanner,
   context: ReaderContext,
   rowLabel: RowLabel | null,

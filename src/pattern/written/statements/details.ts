@@ -30,7 +30,7 @@ const LABEL_RULES: Rule<{field?: Field}>[] = [
 const GAUGE_STITCHES = phrase`{DECIMAL} (st|sc|hdc|dc|tr)`;
 const GAUGE_ROWS = phrase`{DECIMAL} ${ROW}`;
 const GAUGE_WIDTH = phrase`{DECIMAL} -? {inch|in|cm}|(per|/|to the|to an|an) {inch|in|cm}`;
-const GAUGE_SENTENCE = phrase`approximately? DECIMAL (st|sc|hdc|dc) ((and|x|,|/|by) DECIMAL ${ROW})? (=|per|to|/|in|over|equals) (DECIMAL -?)? (inch|in|cm)`;
+const GAUGE_SENTENCE = phrase`approximately? DECIMAL (st|sc|hdc|dc) ((and|x|,|/|by) DECIMAL ${ROW})? (=|per|to|/|in|over|equals) (DECIMAL (x DECIMAL)? -?)? (inch|in|cm)`;
 
 const CENTIMETERS_PER_INCH = 2.54;
 const GAUGE_WIDTH_CM = 10;

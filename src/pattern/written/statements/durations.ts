@@ -9,6 +9,7 @@ import type {Modifiers} from './statement';
 const UNTIL =
   "until (there|are|is|you|you've|we|i|have|had|reach|reached|get|got|down|back|up|to|only|just|a total of|left with)*";
 const ROWS = `(full|complete|plain|straight|even|total)? {${ROW}} !(N !(st))`;
+const CHANGE = '(added|increased|decreased|wrapped|worked|more|fewer|less|bound)';
 const DONE = '(worked|knitted|k|completed|done|made|crocheted)';
 
 const createRowRule = (source: string, basis: Multiplier['basis']): Rule<Modifiers> => [
@@ -38,6 +39,15 @@ const OTHER_RULES: Rule<Modifiers>[] = [
     phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*|to # st`,
     counts => ({targetStitchCount: Number(counts.join(''))}),
   ],
+  [
+    phrase`until (!(${ROW} N|${CHANGE}|last|within|each|every) WORD)+ # total? st !(~ (${CHANGE}|per|each|between|before|after|on (needle|n) N|for))
+      (are|is|remaining|left|in? (total|all)|(on|in) (the|your|a)? (needle|${ROW})|again|across|wide)*`,
+    ([count]) => ({targetStitchCount: Number(count)}),
+  ],
+  [
+    phrase`for? (approximately N|N (-|or|to) N|several|a few|a couple of?) more? (${ROW}|times)`,
+    () => ({openness: 'conditional'}),
+  ],
   [phrase`again`, () => ({passes: {count: 1, basis: 'additional'}})],
   [
     phrase`(for|to (form|make|create)|in) the? WORD? pattern st?|throughout|over and over again?|continuously`,
@@ -49,7 +59,7 @@ const OTHER_RULES: Rule<Modifiers>[] = [
   ],
 ];
 
-const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to|for)? (the|your|a)? (desired|required|preferred|length)
+const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
 const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|of course|bind|bo|cast off|fasten)|and (k|p|work|change|switch|start|begin|finish|end)`;
 const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N|until (the|next|last|first|second|you|reach)* marker|all ~ st`;

@@ -14,7 +14,7 @@ const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
 const NAMED_ROW = phrase`(for|on)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
 const SET_UP = phrase`(set up|setup) &(: _)`;
-const SIDE_HEAD = phrase`${SIDE} (row|round)? (:|-)`;
+const SIDE_HEAD = phrase`[? ${SIDE} (row|round)? ]? (:|-)`;
 const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
 const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
@@ -65,6 +65,7 @@ function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | 
   const nextRows = scanner.accept(NEXT_ROWS);
   if (nextRows) return {numbers: [], rowCount: Number(nextRows[0])};
   if (scanner.isAt(SIDE_HEAD)) {
+    scanner.acceptWord('[');
     const side = readSide(scanner)!;
     scanner.accept(ROW_WORD);
     return {numbers: [], side};

@@ -13,7 +13,7 @@ const TOOL_WORD = `(DECIMAL|/|-|[|]|, &(N)|the|your|a|set|pair|of|size|sized|us|
 export const TOOL = `(${TOOL_WORD}* ${TOOL_WORD}* (needle|dpn|dpns|dpn's|circulars|circular|circ|hook|magic loop method?) ([ ${TOOL_WORD}+ ])?)`;
 
 const WITH_TOOL = phrase`(with|using|on|and|(change|switch|changing|switching) to) ${TOOL} ((when|as|if) (necessary|needed|required))?`;
-const WITH_YARN = phrase`{[?} (still|continuing|starting|continue|working)? {with|using|in|use|and|(change|switch|changing|switching) back? (color|yarn)? to|join in?|attach|} (N strands? of)?`;
+const WITH_YARN = phrase`{[?} (still|continuing|starting|continue|working)? {with|using|in|of|use|and|(change|switch|changing|switching) back? (color|yarn)? to|join in?|attach|} (N strands? of)?`;
 const YARN_END = phrase`only? &(,|:|;|-|.|and|STAR|[|]|WORD|N|$)`;
 const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row ]))`;
 const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
@@ -45,7 +45,10 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
     phrase`[? (with|knitting|working|having|k)? 1 ((less|fewer) k? st?|k? st (less|fewer)) ((before|between) (each|the|every)? (dec|decreases|k 2 tog))? ((on|in)? (each|every) (other|dec)? (${ROW}|times))? ]?`,
     () => ({isProgressive: true}),
   ],
-  [phrase`(over|on|across) (these|all|the|remaining)+ #? st`, () => ({})],
+  [
+    phrase`(over|on|across) (these|all|the|remaining)+ #? st`,
+    ([count]) => (count ? {printedCount: Number(count)} : {}),
+  ],
   [
     phrase`evenly|plain|only|loosely|inclusive|above|as (set|established|before|above|written)
       |in (order|sequence)|(in)? (this|the same) (manner|way|fashion)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
@@ -104,7 +107,7 @@ function readClauseModifier(scanner: Scanner, context: ReaderContext): Modifiers
     scanner.acceptRule(SIMPLE_RULES) ??
     readDuration(scanner) ??
     (scanner.accept(WITH_TOOL) && {}) ??
-    (/^(?:with|using|in|\[)$/.test(scanner.peek()) ? readYarn(scanner, context) : null) ??
+    (/^(?:with|using|in|of|mc|cc|\[)$/.test(scanner.peek()) ? readYarn(scanner, context) : null) ??
     (skipAside(scanner) ? {} : null)
   );
 }

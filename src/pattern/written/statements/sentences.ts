@@ -4,7 +4,8 @@ import {ADVICE} from '../prose/remarkPhrases';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
-import {readClauses, SENTENCE_END, skipSentence} from './clauseLists';
+import {SENTENCE_END, skipSentence} from './clauseLists';
+import {readClauses} from './retries';
 import {readModifierClause} from './clauses';
 import {readHeading} from './headings';
 import type {LabelReading} from './labels';
@@ -23,7 +24,7 @@ export function* iterateBlockStatements(
 ): Generator<Statement[]> {
   const isDescription = reading && !reading.isTerminated && scanner.isAt(DESCRIPTION);
   if (reading && !isDescription) yield readLabeledRow(scanner, context, reading.label);
-  else scanner.index = 0;
+  else if (reading) scanner.index = 0;
   while (!scanner.isAtEnd) yield readSentence(scanner, context);
 }
 

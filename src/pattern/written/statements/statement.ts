@@ -52,6 +52,8 @@ export interface Modifiers {
   startsInterval?: boolean;
   /** "With one stitch fewer between decreases". */
   isProgressive?: boolean;
+  /** "When it measures 6 in," which may only restate the repeat before it. */
+  isRetrospective?: boolean;
   /** "Starting with a purl row". */
   firstFace?: string;
   /** 92 for "until row 92". */

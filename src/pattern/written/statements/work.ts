@@ -1,6 +1,6 @@
 // A clause that makes rows: stitches, a stitch pattern or a repeat of earlier rows.
 import {MAX_COUNT} from '@constants/projects';
-import {MEASUREMENT, ROW} from '../text/fragments';
+import {MEASUREMENT, PURPOSE, ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createCondition, readRowCount} from './durations';
@@ -18,6 +18,8 @@ const AS_FOLLOWS = phrase`,? (as follows|thus|like (so|this)|in the following (w
 const LEADING_LENGTH = phrase`approximately? {${MEASUREMENT}} ([ ${MEASUREMENT} ])? &(in|of)`;
 const LEADING_PASSES = phrase`# {more?} (full|complete)? (repeats|repeat) &(of)`;
 const FABRIC_GLOSS = phrase`,? (in|for|of) garter st?`;
+const FOR_PURPOSE = phrase`${PURPOSE}`;
+const WHEN_MEASURED = phrase`(when|once|after) {~ (measures|is|reaches|reached|reach|have) ~ (${MEASUREMENT}|length|long enough|size) ~} &(,)`;
 const EVEN = phrase`even|straight|as (set|established)`;
 
 type Body = Pick<Work, 'source' | 'isRepeatVerb'> & Modifiers;
@@ -51,6 +53,13 @@ function readStitchBody(scanner: Scanner, context: ReaderContext, modifiers: Mod
 }
 
 function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Body | null {
+  const measured = scanner.accept(WHEN_MEASURED);
+  if (measured)
+    return {
+      source: {kind: 'established'},
+      isRetrospective: true,
+      ...readTrailingModifiers(scanner, context, createCondition(`${measured[0]} `)),
+    };
   const startIndex = scanner.index;
   const hasVerb = scanner.accept(VERB) !== null;
   const verbWords = scanner
@@ -62,6 +71,11 @@ function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowL
   const isKnitVerb = !hasVerb && scanner.accept(KNIT_VERB) !== null;
   const finishBody = (source: Source, modifiers: Modifiers): Body => {
     readTrailingModifiers(scanner, context, modifiers);
+    // "Repeat rows 1-6 for the cable" has no end, like "for pattern".
+    if (isRepeatVerb && (source.kind === 'numbers' || 'rowCount' in source) && scanner.accept(FOR_PURPOSE)) {
+      modifiers.openness ??= 'implicit';
+      readTrailingModifiers(scanner, context, modifiers);
+    }
     const isIntroduction = scanner.attempt(
       () => scanner.accept(AS_FOLLOWS) && (scanner.isAtSentenceEnd || null),
     );

@@ -17,3 +17,11 @@ export const MEASUREMENT = `(${AMOUNT} -? ${UNIT})`;
 
 export const COLOR_NAME = `(white|black|red|blue|green|yellow|orange|purple|pink|brown|grey|gray|cream|beige|gold
   |navy|teal|tan|silver|turquoise|lilac|ivory|ecru|mustard|coral|aqua|charcoal|burgundy|maroon|violet|lavender|mint|peach|olive)`;
+
+/** Words that make "for ..." a duration, a size or another piece instead of a purpose. */
+const NOT_A_PURPOSE = `(${ROW}|until|then|and|times|twice|once|every|each|other|second|another|rest|remainder|remaining|next|last|first|few|several|couple|while|bit
+  |inch|cm|feet|length|long|size|sizes|small|medium|large|smaller|larger|adult|child|baby|man|woman|ending|with|in|using|as|k|p|${COLOR_NAME})`;
+
+/** "For the border" or "to make the brim". */
+export const PURPOSE = `((for|to (make|form|create|complete|finish|shape|start|begin|get|obtain|set|establish|close)) (!(${NOT_A_PURPOSE}) WORD)+
+  &($|,|;|:|[|]|and|then|until))`;

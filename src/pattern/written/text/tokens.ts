@@ -78,6 +78,7 @@ export function tokenizeLine(line: string, offset: number): Token[] {
 function isPartOfWord(mark: string, previousSpelling: string, nextCharacters: string): boolean {
   if (mark === '-') return COMPOUND_STARTS.has(previousSpelling) && /^[a-z]/i.test(nextCharacters);
   if (mark !== '.') return false;
+  if (/^(?:i\.?e|e\.?g|incl|vs)$/.test(previousSpelling)) return true;
   if (COUNTED_ABBREVIATIONS.has(previousSpelling)) return /^ ?[a-z\d,;)\]]/.test(nextCharacters);
   return (
     /^ ?[,;]/.test(nextCharacters) ||

@@ -68,7 +68,7 @@ export const TENS_WORDS = createWordSet(TENS);
 /** Spellings after which a full stop ends a sentence only before a capital letter or a digit. */
 export const ABBREVIATIONS =
   createWordSet(`st sts tog rep rpt beg in ins cm mm oz yd yds pr patt pat alt rem foll
-  cont tbl psso ssk yo yfwd yrn yon wrn sp lp rnd rnds etc eg ie`);
+  cont tbl psso ssk yo yfwd yrn yon wrn sp lp rnd rnds etc`);
 
 /** Spellings after which a full stop ends a sentence only before a capital letter. */
 export const COUNTED_ABBREVIATIONS = createWordSet(
