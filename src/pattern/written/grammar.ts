@@ -100,5 +100,7 @@ export interface Grammar {
 export interface CraftReader {
   /** The canonical words that are evidence for the craft. The craft with the most occurrences reads the text. */
   cueWords: ReadonlySet<string>;
+  /** Respells one line's tokens before any phrase sees them. The result covers the same text. */
+  normalizeLine?(tokens: readonly Token[]): Token[];
   createGrammar(context: GrammarContext): Grammar;
 }

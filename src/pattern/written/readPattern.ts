@@ -33,11 +33,16 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
     allLines.push(line);
     yield;
   }
+  const craftReader = detectCraft(allLines.map(line => line.tokens));
+  for (const line of craftReader.normalizeLine ? allLines : []) {
+    line.tokens = craftReader.normalizeLine!(line.tokens);
+    yield;
+  }
   const questions = new Questions(answers);
   const yarns = new Yarns(text);
   const {lines, isUndecided} = yield* selectSize(text, allLines, questions);
   const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
-  const grammar = detectCraft(grammarContext.lines).createGrammar(grammarContext);
+  const grammar = craftReader.createGrammar(grammarContext);
   const context = {...grammarContext, grammar};
   const statements = yield* classifyProse(yield* readStatements(lines, context), questions);
   const builtParts = yield* buildParts(statements, context);

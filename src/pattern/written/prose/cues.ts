@@ -11,7 +11,8 @@ const CUE_WORDS =
   inc dec increases decreases increasing decreasing increased decreased cast casting co bind binding bo pick
   rib ribbing garter stockinette seed moss cable cables twist twisted chart continue continuing work working turn
   rs ws side reverse reversed reversing shape shaping alternate alternating color mc cc stripe stripes until established
-  ch chain chains sc dc hdc tr htr dtr blo flo skip miss bobble popcorn nupp picot cluster double below backwards opposite omit except instead ${COLOR_NAME.replace(/\W+/g, ' ')}`);
+  ch chain chains slst mr fpdc bpdc sc dc hdc tr htr dtr blo flo skip miss bobble popcorn nupp picot cluster
+  backwards opposite omit except instead ${COLOR_NAME.replace(/\W+/g, ' ')}`);
 
 export function hasCue(tokens: readonly Token[]): boolean {
   return tokens.some(({word}) => CUE_WORDS.has(word));

@@ -12,7 +12,7 @@ export type Phase = 'outside' | 'opening' | 'rows' | 'rowTail';
 export type Verdict = 'remark' | 'doubtful' | 'instruction' | 'work';
 
 const WORK_VERB = `(k|p|work|repeat|continue|keep (going|knitting|working|repeating)|inc|dec|sl|cast|co|bind|bo|pick up|alternate|rib|do|proceed|shape|reverse
-  |ch|chain|sc|dc|hdc|crochet|follow)`;
+  |ch|chain|sc|dc|hdc|tr|htr|slst|skip|crochet|follow)`;
 const IMPERATIVE = phrase`${LEAD} ${WORK_VERB} !(not|you|should|will|measures|hook)`;
 const LATER_IMPERATIVE = phrase`(,|;|:|and|then) ${WORK_VERB} !(not|you|hook|(on|off) (edge|edges|tail|end))`;
 

@@ -18,6 +18,8 @@ const CONTINUATION_STARTS = createWordSet(', ; ] st times tog from of across aro
 const STITCH_START = phrase`((k|p) N !(${ROW}|more)|yo|ssk) tog? (,|;|$)`;
 const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|total)? ]? $`;
 const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
+/** A stitch's definition may stand on the line after its name. */
+const SPELLED_STITCH = phrase`~ insert (the|your)? hook`;
 const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
 
 /** A row's number after one of these is a reference to it. */
@@ -49,6 +51,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   if (isBareLabel(previous) || scanner.isAt(REPEAT_START)) return true;
   if (last.word === ':' && ABBREVIATION_HEAD.matchAt(joinWords(previous.slice(0, PREVIEW_LENGTH))))
     return true;
+  if (last.word === ':' && previous.length <= PREVIEW_LENGTH && scanner.isAt(SPELLED_STITCH)) return true;
   if (isDetached) return last.word === ',' && scanner.isAt(STITCH_START);
   if (isUnfinished) return true;
   if (last.word === '.' || scanner.isAt(GLOSSARY_START)) return false;

@@ -20,7 +20,7 @@ const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
 const AND = phrase`(,|:)? and`;
 const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
-const QUALIFIER_START = phrase`(:|.|,|-)* [`;
+const QUALIFIER_START = phrase`(:|.|,|-)* [ !((inc|dec) ] (,? (x|STAR|N (times|x)|repeat|around|twice|in)|$))`;
 const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|${ADJECTIVE}|${ROW})+`;
 const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
 const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;

@@ -49,7 +49,7 @@ function readStitchBody(scanner: Scanner, context: ReaderContext, modifiers: Mod
   readTrailingModifiers(scanner, context, modifiers);
   if ((modifiers.rows || modifiers.openness) && scanner.accept(FABRIC_GLOSS))
     readTrailingModifiers(scanner, context, modifiers);
-  return {source: {kind: 'stitches', reading}, ...modifiers};
+  return {source: {kind: 'stitches', reading}, printedCount: reading.printedCount, ...modifiers};
 }
 
 function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Body | null {
