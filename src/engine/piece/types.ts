@@ -13,6 +13,7 @@ export interface Bounds {
  * The cross product of width and height points to the right side.
  */
 export const CELL_STRIDE = 12;
+export const CELL_OFFSETS = {kind: 3, width: 4, yarnIndex: 7, height: 8, rowIndex: 11} as const;
 
 /** A cell's kind, as seen from the right side. */
 export const CELL_KINDS = {knit: 0, purl: 1, eyelet: 2} as const;
@@ -36,6 +37,8 @@ export interface YarnRun {
 export interface TileYarn {
   /** Control points of the spline of curve.ts, POINT_STRIDE floats each. */
   points: Float32Array;
+  /** For each control point, the cell that it lies in or passes. */
+  cellIndices: Int32Array;
   runs: YarnRun[];
 }
 
@@ -53,6 +56,12 @@ export interface Piece {
   stitchCount: number;
   /** In working order. */
   cells: Float32Array;
+  /** By cell: xyz of the smooth surface's unit normal, toward the right side. */
+  normals: Float32Array;
+  /** By cell: the relief of its lower edge along that normal. */
+  depths: Float32Array;
+  /** By cell: the cell above it, or -1. */
+  upperIndices: Int32Array;
   tiles: Tile[];
   /**
    * Tiles may be built in any order, and a tile that is built again returns the same yarn at little cost.

@@ -1,0 +1,249 @@
+// Works the registry's primitives on a virtual left needle and records which loop is drawn through which.
+import type {DrawLoop, KnitPrimitive} from '@pattern/knit/primitives';
+import {KNIT_STITCHES} from '@pattern/knit/registry';
+
+import type {DrawableRow} from './drawableRows';
+import {
+  BACK_FLOAT_SLIP,
+  BAR_STITCH,
+  BIND_OFF,
+  CAST_ON,
+  FRONT_FLOAT_SLIP,
+  GATHER,
+  isSlip,
+  NO_NODE,
+  YARN_OVER,
+  type StitchGraph,
+} from './stitchGraph';
+
+export interface KnitEdges {
+  castOnYarnIndex: number;
+  /** 'live' leaves the last row on the needle. The other endings add a course. */
+  ending: 'bindOff' | 'gather' | 'live';
+}
+
+/** `rows` must not be empty, and each must consume the stitches of the one before, as selectDrawableRows ensures. */
+export function buildKnitGraph(
+  rows: readonly DrawableRow[],
+  {castOnYarnIndex, ending}: KnitEdges,
+): StitchGraph {
+  const graph = allocateGraph(rows, ending !== 'live');
+  const builder = new CourseBuilder(graph);
+  rows.forEach((row, rowIndex) => builder.workRow(row, rowIndex + 1));
+  if (ending !== 'live') builder.workEnding(ending === 'gather' ? GATHER : BIND_OFF);
+  // Casting on in pattern lets a rib pull in down to its edge.
+  for (let nodeIndex = 0; nodeIndex < graph.courseStarts[1]; nodeIndex++) {
+    graph.kinds[nodeIndex] = CAST_ON;
+    graph.faces[nodeIndex] = graph.faces[graph.firstChildren[nodeIndex]] || 1;
+    graph.yarnIndices[nodeIndex] = castOnYarnIndex;
+  }
+  graph.yarnCount = Math.max(graph.yarnCount, castOnYarnIndex + 1);
+  return graph;
+}
+
+function allocateGraph(rows: readonly DrawableRow[], hasEnding: boolean): StitchGraph {
+  const [firstRow, lastRow] = [rows[0], rows[rows.length - 1]];
+  const getDirection = ({side}: DrawableRow): number => (side === 'right' ? -1 : 1);
+  const getAdjacentDirection = (row: DrawableRow): number => getDirection(row) * (row.isCircular ? 1 : -1);
+  const castOnCount = firstRow.operations.reduce(
+    (sum, {stitchId}) => sum + KNIT_STITCHES[stitchId].consumedCount,
+    0,
+  );
+  const counts = [
+    castOnCount,
+    ...rows.map(row => row.stitchCount),
+    ...(hasEnding ? [lastRow.stitchCount] : []),
+  ];
+  const directions = [
+    getAdjacentDirection(firstRow),
+    ...rows.map(getDirection),
+    getAdjacentDirection(lastRow),
+  ];
+  let nodeCount = 0;
+  const courseStarts = Int32Array.from([0, ...counts], count => (nodeCount += count));
+  return {
+    nodeCount,
+    courseCount: counts.length,
+    rowCount: rows.length,
+    yarnCount: 1,
+    isCircular: rows.some(row => row.isCircular),
+    courseStarts,
+    courseDirections: Int8Array.from(directions.slice(0, counts.length)),
+    kinds: new Uint8Array(nodeCount),
+    faces: new Int8Array(nodeCount),
+    twists: new Int8Array(nodeCount),
+    yarnIndices: new Uint8Array(nodeCount),
+    parentStarts: new Int32Array(nodeCount + 1),
+    // A node is listed once for its first child, and a further child lists one parent.
+    parents: new Int32Array(2 * nodeCount),
+    layers: new Uint8Array(nodeCount),
+    firstChildren: new Int32Array(nodeCount).fill(NO_NODE),
+    lastChildren: new Int32Array(nodeCount).fill(NO_NODE),
+    crossings: [],
+    barStitches: new Map(),
+  };
+}
+
+class CourseBuilder {
+  private courseIndex = 0;
+  private nodeIndex = 0;
+  private parentOffset = 0;
+  /** +1 while the right side faces the knitter. */
+  private knitterSide = 1;
+  private yarnIndex = 0;
+  /** The node at the left needle's tip, and the index step to the one after it. */
+  private tipIndex = 0;
+  private tipStep = 1;
+  private held = {tipIndex: 0, count: 0, nodeIndex: 0, side: 1};
+  /** When the tip reaches releaseEndIndex, the released loops are used up and it moves on to resumeIndex. */
+  private releaseEndIndex = NaN;
+  private resumeIndex = 0;
+  /** The twist of the bar on the left needle, or 0 if there is none. */
+  private barTwist = 0;
+
+  constructor(private readonly graph: StitchGraph) {}
+
+  workRow({operations}: DrawableRow, courseIndex: number): void {
+    this.startCourse(courseIndex);
+    // A slip carries the yarn of the stitch before it, or at the start of a row that of the first stitch after it.
+    const firstWorked = operations.find(({stitchId}) => KNIT_STITCHES[stitchId].group !== 'slipped');
+    this.yarnIndex = (firstWorked ?? operations[0]).yarnIndex;
+    for (let index = 0, count = operations.length; index < count; index++) {
+      const {stitchId, yarnIndex} = operations[index];
+      const {primitives, group} = KNIT_STITCHES[stitchId];
+      if (group !== 'slipped') this.yarnIndex = yarnIndex;
+      if (yarnIndex >= this.graph.yarnCount) this.graph.yarnCount = yarnIndex + 1;
+      for (let offset = 0; offset < primitives.length; offset++) {
+        const primitive = primitives[offset];
+        if (primitive.type === 'drawLoop') this.drawLoop(primitive);
+        else this.moveYarn(primitive);
+      }
+    }
+  }
+
+  /** Adds one node above each live loop. A bind-off follows the pattern of the last row. */
+  workEnding(kind: number): void {
+    const {courseCount, nodeCount, kinds, faces} = this.graph;
+    this.startCourse(courseCount - 1);
+    while (this.nodeIndex < nodeCount) {
+      const {nodeIndex, tipIndex} = this;
+      this.linkParent(this.takeLoop(), 0);
+      kinds[nodeIndex] = kind;
+      faces[nodeIndex] = faces[tipIndex] || 1;
+      this.finishNode(1);
+    }
+  }
+
+  private startCourse(courseIndex: number): void {
+    const {courseStarts, courseDirections} = this.graph;
+    this.courseIndex = courseIndex;
+    this.nodeIndex = courseStarts[courseIndex];
+    this.knitterSide = -courseDirections[courseIndex];
+    this.tipStep = courseDirections[courseIndex] * courseDirections[courseIndex - 1];
+    this.tipIndex = this.tipStep > 0 ? courseStarts[courseIndex - 1] : this.nodeIndex - 1;
+  }
+
+  private drawLoop({face, parentOrder, isTwisted, keepsParents}: DrawLoop): void {
+    const {graph, nodeIndex, tipIndex, tipStep} = this;
+    const isKnit = face === 'knit';
+    graph.faces[nodeIndex] = isKnit ? this.knitterSide : -this.knitterSide;
+    if (this.barTwist !== 0) return this.drawThroughBar();
+    if (isTwisted) graph.twists[nodeIndex] = 1;
+    const count = parentOrder.length;
+    for (let depth = 0; depth < count; depth++) {
+      this.linkParent(tipIndex + parentOrder[depth] * tipStep, isKnit ? depth : count - 1 - depth);
+      if (!keepsParents) this.takeLoop();
+    }
+    this.finishNode(count);
+  }
+
+  /** At either end of a row there is no bar, and the new loop is only laid over the needle. */
+  private drawThroughBar(): void {
+    const {courseStarts, kinds, faces, twists, parents, parentStarts, barStitches} = this.graph;
+    const {nodeIndex, courseIndex} = this;
+    let beforeIndex = Math.min(this.tipIndex, this.tipIndex - this.tipStep);
+    if (beforeIndex < courseStarts[courseIndex - 1] || beforeIndex + 1 >= courseStarts[courseIndex]) {
+      kinds[nodeIndex] = YARN_OVER;
+      faces[nodeIndex] = 0;
+    } else {
+      // The bar between two slipped loops lies in the course that made them.
+      while (isSlip(kinds[beforeIndex]) && isSlip(kinds[beforeIndex + 1])) {
+        beforeIndex = Math.min(parents[parentStarts[beforeIndex]], parents[parentStarts[beforeIndex + 1]]);
+      }
+      kinds[nodeIndex] = BAR_STITCH;
+      twists[nodeIndex] = this.barTwist;
+      barStitches.set(beforeIndex, [...(barStitches.get(beforeIndex) ?? []), nodeIndex]);
+    }
+    this.barTwist = 0;
+    this.finishNode(0);
+  }
+
+  private moveYarn(primitive: Exclude<KnitPrimitive, DrawLoop>): void {
+    const {graph, nodeIndex, tipIndex} = this;
+    switch (primitive.type) {
+      case 'yarnOver':
+        graph.kinds[nodeIndex] = YARN_OVER;
+        return this.finishNode(0);
+      case 'slipLoop':
+        graph.kinds[nodeIndex] = this.getSide(primitive.yarnSide) > 0 ? FRONT_FLOAT_SLIP : BACK_FLOAT_SLIP;
+        if (primitive.isKnitwise) graph.twists[nodeIndex] = -1;
+        this.linkParent(this.takeLoop(), 0);
+        return this.finishNode(1);
+      case 'liftBar':
+        this.barTwist = primitive.lean === 'left' ? 1 : -1;
+        return;
+      case 'holdLoops':
+        this.held = {tipIndex, count: primitive.count, nodeIndex, side: this.getSide(primitive.side)};
+        this.tipIndex += primitive.count * this.tipStep;
+        return;
+      case 'releaseLoops':
+        return this.releaseLoops();
+      default:
+        throw new RangeError(
+          `rowIndex=${this.courseIndex - 1} has the undrawable primitive ${primitive.type}`,
+        );
+    }
+  }
+
+  private releaseLoops(): void {
+    const {held, nodeIndex, courseIndex} = this;
+    this.graph.crossings.push({
+      courseIndex,
+      startIndex: held.nodeIndex,
+      middleIndex: nodeIndex,
+      endIndex: nodeIndex + held.count,
+      firstGroupSide: -held.side,
+    });
+    this.resumeIndex = this.tipIndex;
+    this.tipIndex = held.tipIndex;
+    this.releaseEndIndex = held.tipIndex + held.count * this.tipStep;
+  }
+
+  /** Returns +1 for the fabric's right side and -1 for its wrong side. */
+  private getSide(depthSide: 'front' | 'back'): number {
+    return depthSide === 'front' ? this.knitterSide : -this.knitterSide;
+  }
+
+  private takeLoop(): number {
+    const {tipIndex} = this;
+    this.tipIndex += this.tipStep;
+    if (this.tipIndex === this.releaseEndIndex) {
+      this.tipIndex = this.resumeIndex;
+      this.releaseEndIndex = NaN;
+    }
+    return tipIndex;
+  }
+
+  private linkParent(parentIndex: number, layer: number): void {
+    const {graph, nodeIndex} = this;
+    graph.parents[this.parentOffset + layer] = parentIndex;
+    if (layer > 0) graph.layers[parentIndex] = layer;
+    if (graph.firstChildren[parentIndex] === NO_NODE) graph.firstChildren[parentIndex] = nodeIndex;
+    graph.lastChildren[parentIndex] = nodeIndex;
+  }
+
+  private finishNode(parentCount: number): void {
+    this.graph.yarnIndices[this.nodeIndex] = this.yarnIndex;
+    this.graph.parentStarts[++this.nodeIndex] = this.parentOffset += parentCount;
+  }
+}

@@ -1,0 +1,21 @@
+// Blocking pins the piece out. Most of the gain is at the eyelets, whose yarn is slack.
+import {YARN_OVER, type StitchGraph} from '../graph/stitchGraph';
+import type {RestShape} from './restShape';
+
+export const BLOCKED_FOLD_SHARE = 0.45;
+export const BLOCKED_DEPTH_SCALE = 0.6;
+
+const STRETCH = 1.06;
+const EYELET_GAP = 1.3;
+const EYELET_RISE = 1.2;
+
+export function stretchRestShape({nodeCount, kinds}: StitchGraph, {gaps, rises}: RestShape): void {
+  for (let nodeIndex = 0; nodeIndex < nodeCount; nodeIndex++) {
+    gaps[nodeIndex] *= STRETCH;
+    rises[nodeIndex] *= STRETCH;
+    if (kinds[nodeIndex] !== YARN_OVER) continue;
+    gaps[nodeIndex - 1] += EYELET_GAP;
+    gaps[nodeIndex] += EYELET_GAP;
+    rises[nodeIndex] += EYELET_RISE;
+  }
+}

@@ -1,0 +1,82 @@
+// Gives every node of a stitch graph its pose in space. The cost is linear in the number of nodes.
+import type {StitchGraph} from '../graph/stitchGraph';
+import {clamp} from '../scalars';
+import {createPlane, createSurfaceOfRevolution} from './baseSurface';
+import {BLOCKED_DEPTH_SCALE, BLOCKED_FOLD_SHARE, stretchRestShape} from './blocking';
+import {applyCrossings} from './crossings';
+import {relaxNodes, type NodeShifts} from './nodeRelaxation';
+import {computeRelief} from './relief';
+import {measureRestShape} from './restShape';
+import {foldRibs} from './ribFolds';
+import {addRuffles} from './ruffles';
+import {measureSheet, type Sheet} from './sheet';
+import {SIZE_TERMS, type SizeTerms} from './stitchSizes';
+import {createSurfaceGrids} from './surfaceGrid';
+import {relaxSurface} from './surfaceRelaxation';
+import {BITANGENT_OFFSET, POSE_STRIDE, sampleSurface, TANGENT_OFFSET} from './surfaceSampling';
+
+/** A piece gets as many sweeps over its nodes as fit in this many node visits, within the two limits. */
+const SWEEP_BUDGET = 20_000;
+const MIN_SWEEP_COUNT = 2;
+const MAX_SWEEP_COUNT = 8;
+
+export interface LayoutOptions {
+  isBlocked?: boolean;
+  terms?: SizeTerms;
+}
+
+export interface Layout {
+  graph: StitchGraph;
+  sheet: Sheet;
+  /** POSE_STRIDE floats per node. Positions include the relief, and axes follow the smooth surface. */
+  poses: Float32Array;
+  /** By node: xyz of the smooth surface's normal, and the relief along it. */
+  normals: Float32Array;
+  depths: Float32Array;
+  /** By node, how far the middles of the legs above it bow toward the right side. */
+  legBows: Float32Array;
+}
+
+export function computeLayout(
+  graph: StitchGraph,
+  {isBlocked = false, terms = SIZE_TERMS}: LayoutOptions = {},
+): Layout {
+  const sweepCount = clamp(Math.round(SWEEP_BUDGET / graph.nodeCount), MIN_SWEEP_COUNT, MAX_SWEEP_COUNT);
+  const shape = measureRestShape(graph, terms);
+  const foldShares = foldRibs(graph, shape, isBlocked ? BLOCKED_FOLD_SHARE : 1);
+  const depths = computeRelief(graph, shape, foldShares, sweepCount);
+  if (isBlocked) for (let index = 0; index < depths.length; index++) depths[index] *= BLOCKED_DEPTH_SCALE;
+  const legBows = applyCrossings(graph, terms, shape, depths);
+  if (isBlocked) stretchRestShape(graph, shape);
+
+  const sheet = measureSheet(graph, shape);
+  const base = graph.isCircular ? createSurfaceOfRevolution(sheet) : createPlane(sheet);
+  const poses = sampleSurface(graph, sheet, relaxSurface(createSurfaceGrids(graph, sheet), sheet, base));
+  const shifts = relaxNodes(graph, shape, sheet, poses, sweepCount);
+  addRuffles(graph, sheet, shifts.courseStretches, poses);
+  const layout = {graph, sheet, poses, normals: new Float32Array(3 * graph.nodeCount), depths, legBows};
+  moveNodes(layout, shifts);
+  return layout;
+}
+
+/** Applies the shifts and the relief, and writes the normals. */
+function moveNodes({poses, normals, depths}: Layout, shifts: NodeShifts): void {
+  for (let nodeIndex = 0, count = depths.length; nodeIndex < count; nodeIndex++) {
+    const own = nodeIndex * POSE_STRIDE;
+    const x = shifts.x[nodeIndex];
+    const y = shifts.y[nodeIndex];
+    const z = depths[nodeIndex];
+    const tangentX = poses[own + TANGENT_OFFSET];
+    const tangentY = poses[own + TANGENT_OFFSET + 1];
+    const tangentZ = poses[own + TANGENT_OFFSET + 2];
+    const bitangentX = poses[own + BITANGENT_OFFSET];
+    const bitangentY = poses[own + BITANGENT_OFFSET + 1];
+    const bitangentZ = poses[own + BITANGENT_OFFSET + 2];
+    const normalX = (normals[3 * nodeIndex] = tangentY * bitangentZ - tangentZ * bitangentY);
+    const normalY = (normals[3 * nodeIndex + 1] = tangentZ * bitangentX - tangentX * bitangentZ);
+    const normalZ = (normals[3 * nodeIndex + 2] = tangentX * bitangentY - tangentY * bitangentX);
+    poses[own] += tangentX * x + bitangentX * y + normalX * z;
+    poses[own + 1] += tangentY * x + bitangentY * y + normalY * z;
+    poses[own + 2] += tangentZ * x + bitangentZ * y + normalZ * z;
+  }
+}

@@ -1,0 +1,149 @@
+// Slides nodes along the surface toward their rest shape. It adds the detail that is finer than the grid: leaning
+// decreases, open eyelets and crossing cables.
+import {NO_NODE, type StitchGraph} from '../graph/stitchGraph';
+import {getLinkedEndIndex, type RestShape} from './restShape';
+import type {Sheet} from './sheet';
+import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from './surfaceSampling';
+
+/** The stiffness of a spring across its own direction, relative to that along it. */
+const SHEAR_WEIGHT = 0.7;
+const OVER_RELAXATION = 1.3;
+
+export interface NodeShifts {
+  /** By node, the distance to move along the tangent and along the bitangent. */
+  x: Float32Array;
+  y: Float32Array;
+  /** By course, its length on the surface relative to its rest length. */
+  courseStretches: Float32Array;
+}
+
+interface SpringSystem extends NodeShifts {
+  graph: StitchGraph;
+  shape: RestShape;
+  /** By node, the pull of its springs before any node has moved. */
+  forcesX: Float32Array;
+  forcesY: Float32Array;
+}
+
+export function relaxNodes(
+  graph: StitchGraph,
+  shape: RestShape,
+  {widths, restLengths}: Sheet,
+  poses: Float32Array,
+  sweepCount: number,
+): NodeShifts {
+  const {nodeCount, courseCount} = graph;
+  const system = {
+    graph,
+    shape,
+    x: new Float32Array(nodeCount),
+    y: new Float32Array(nodeCount),
+    courseStretches: new Float32Array(courseCount),
+    forcesX: new Float32Array(nodeCount),
+    forcesY: new Float32Array(nodeCount),
+  };
+  widths.forEach((width, index) => addForces(system, poses, index, Math.min(width / restLengths[index], 1)));
+  for (let visitIndex = 0; visitIndex < sweepCount * courseCount; visitIndex++)
+    relaxCourse(system, visitIndex % courseCount);
+  return system;
+}
+
+function addForces(system: SpringSystem, poses: Float32Array, courseIndex: number, gapScale: number): void {
+  const {graph, forcesX, forcesY} = system;
+  const {gaps, gapWeights, rises, leans, waleWeights} = system.shape;
+  const {courseStarts, firstChildren} = graph;
+  const direction = graph.courseDirections[courseIndex];
+  const linkedEndIndex = getLinkedEndIndex(graph, courseIndex);
+  let length = 0;
+  let restLength = 0;
+  for (
+    let nodeIndex = courseStarts[courseIndex], end = courseStarts[courseIndex + 1];
+    nodeIndex < end;
+    nodeIndex++
+  ) {
+    const own = nodeIndex * POSE_STRIDE;
+    const x = poses[own];
+    const y = poses[own + 1];
+    const z = poses[own + 2];
+    const tangentX = poses[own + TANGENT_OFFSET];
+    const tangentY = poses[own + TANGENT_OFFSET + 1];
+    const tangentZ = poses[own + TANGENT_OFFSET + 2];
+    const bitangentX = poses[own + BITANGENT_OFFSET];
+    const bitangentY = poses[own + BITANGENT_OFFSET + 1];
+    const bitangentZ = poses[own + BITANGENT_OFFSET + 2];
+    let forceX = 0;
+    let forceY = 0;
+    if (nodeIndex < linkedEndIndex) {
+      const deltaX = poses[own + POSE_STRIDE] - x;
+      const deltaY = poses[own + POSE_STRIDE + 1] - y;
+      const deltaZ = poses[own + POSE_STRIDE + 2] - z;
+      const gap = deltaX * tangentX + deltaY * tangentY + deltaZ * tangentZ;
+      const restGap = direction * gaps[nodeIndex];
+      length += gap;
+      restLength += restGap;
+      forcesX[nodeIndex + 1] -= forceX = gapWeights[nodeIndex] * (gap - restGap * gapScale);
+      forcesY[nodeIndex + 1] -= forceY =
+        SHEAR_WEIGHT * (deltaX * bitangentX + deltaY * bitangentY + deltaZ * bitangentZ);
+    }
+    const childIndex = firstChildren[nodeIndex];
+    if (childIndex !== NO_NODE) {
+      const child = childIndex * POSE_STRIDE;
+      const deltaX = poses[child] - x;
+      const deltaY = poses[child + 1] - y;
+      const deltaZ = poses[child + 2] - z;
+      const weight = waleWeights[nodeIndex];
+      const lean = deltaX * tangentX + deltaY * tangentY + deltaZ * tangentZ;
+      const rise = deltaX * bitangentX + deltaY * bitangentY + deltaZ * bitangentZ;
+      const pullX = weight * SHEAR_WEIGHT * (lean - leans[nodeIndex]);
+      const pullY = weight * (rise - rises[nodeIndex]);
+      forcesX[childIndex] -= pullX;
+      forcesY[childIndex] -= pullY;
+      forceX += pullX;
+      forceY += pullY;
+    }
+    forcesX[nodeIndex] += forceX;
+    forcesY[nodeIndex] += forceY;
+  }
+  system.courseStretches[courseIndex] = restLength === 0 ? 1 : length / restLength;
+}
+
+function relaxCourse({graph, shape, x, y, forcesX, forcesY}: SpringSystem, courseIndex: number): void {
+  const {courseStarts, parentStarts, parents, firstChildren} = graph;
+  const {gapWeights, waleWeights} = shape;
+  const startIndex = courseStarts[courseIndex];
+  const linkedEndIndex = getLinkedEndIndex(graph, courseIndex);
+  const isLinked = courseIndex > 0 && getLinkedEndIndex(graph, courseIndex - 1) === startIndex;
+  let previousWeight = isLinked ? gapWeights[startIndex - 1] : 0;
+  let previousX = isLinked ? x[startIndex - 1] : 0;
+  let previousY = isLinked ? y[startIndex - 1] : 0;
+  let parentOffset = parentStarts[startIndex];
+  for (
+    let nodeIndex = startIndex, endIndex = courseStarts[courseIndex + 1];
+    nodeIndex < endIndex;
+    nodeIndex++
+  ) {
+    const childIndex = firstChildren[nodeIndex];
+    let waleWeight = childIndex === NO_NODE ? 0 : waleWeights[nodeIndex];
+    let waleX = waleWeight && waleWeight * x[childIndex];
+    let waleY = waleWeight && waleWeight * y[childIndex];
+    for (const parentEnd = parentStarts[nodeIndex + 1]; parentOffset < parentEnd; parentOffset++) {
+      const parentIndex = parents[parentOffset];
+      const weight = waleWeights[parentIndex];
+      waleX += weight * x[parentIndex];
+      waleY += weight * y[parentIndex];
+      waleWeight += weight;
+    }
+    const nextWeight = nodeIndex < linkedEndIndex ? gapWeights[nodeIndex] : 0;
+    const courseX = previousWeight * previousX + (nextWeight && nextWeight * x[nodeIndex + 1]);
+    const courseY = previousY + (nextWeight && y[nodeIndex + 1]);
+    const neighborCount = (previousWeight && 1) + (nextWeight && 1);
+    const targetX =
+      (forcesX[nodeIndex] + courseX + SHEAR_WEIGHT * waleX) /
+      (previousWeight + nextWeight + SHEAR_WEIGHT * waleWeight);
+    const targetY =
+      (forcesY[nodeIndex] + SHEAR_WEIGHT * courseY + waleY) / (SHEAR_WEIGHT * neighborCount + waleWeight);
+    x[nodeIndex] = previousX = OVER_RELAXATION * targetX + (1 - OVER_RELAXATION) * x[nodeIndex];
+    y[nodeIndex] = previousY = OVER_RELAXATION * targetY + (1 - OVER_RELAXATION) * y[nodeIndex];
+    previousWeight = nextWeight;
+  }
+}

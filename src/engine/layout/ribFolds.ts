@@ -1,0 +1,34 @@
+// A rib folds as far as the courses around it allow, so it flares toward wider fabric.
+import type {StitchGraph} from '../graph/stitchGraph';
+import type {RestShape} from './restShape';
+import {limitSlope} from './sequences';
+import {STITCH_HEIGHT} from './stitchSizes';
+
+/** The greatest change in a rib's width per course. */
+const FLAT_FLARE = 1.2 * STITCH_HEIGHT;
+const CIRCULAR_FLARE = 2.4 * STITCH_HEIGHT;
+const MIN_FOLD_SHARE = 0.2;
+
+/** Narrows `gaps` by their folds. Returns each course's share of its folds, at most `maxFoldShare`. */
+export function foldRibs(graph: StitchGraph, {gaps, folds}: RestShape, maxFoldShare: number): Float32Array {
+  const {courseCount, courseStarts, isCircular} = graph;
+  const flare = isCircular ? CIRCULAR_FLARE : FLAT_FLARE;
+  const totals = new Float32Array(courseCount);
+  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
+    let total = 0;
+    for (let index = courseStarts[courseIndex], end = courseStarts[courseIndex + 1]; index < end; index++)
+      total += folds[index];
+    totals[courseIndex] = total;
+  }
+  const limits = limitSlope(totals.slice(), flare);
+  const shares = new Float32Array(courseCount).fill(1);
+  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
+    if (totals[courseIndex] === 0) continue;
+    const share =
+      maxFoldShare * (MIN_FOLD_SHARE + ((1 - MIN_FOLD_SHARE) * limits[courseIndex]) / totals[courseIndex]);
+    shares[courseIndex] = share;
+    for (let index = courseStarts[courseIndex], end = courseStarts[courseIndex + 1]; index < end; index++)
+      gaps[index] -= share * folds[index];
+  }
+  return shares;
+}

@@ -1,0 +1,96 @@
+// The piece's own coordinates: a node lies at a fraction of its course, from the -x end.
+import type {StitchGraph} from '../graph/stitchGraph';
+import type {RestShape} from './restShape';
+import {limitSlope, smoothInterior} from './sequences';
+import {STITCH_HEIGHT} from './stitchSizes';
+
+/** The most that a smooth surface's width can grow per unit of height. Courses that grow faster ruffle. */
+const MAX_FLAT_GROWTH = 5;
+const MAX_CIRCULAR_GROWTH = 2.2 * Math.PI;
+/** A tube cannot be narrower than its fabric is thick. */
+const MIN_CIRCUMFERENCE = 24;
+
+export interface Sheet {
+  /** By node. Rounds are turned so that wales follow a fraction on average, so theirs may lie outside [0, 1]. */
+  fractions: Float32Array;
+  /** By node, how far toward +x the next course's point at the same fraction lies at rest. */
+  shears: Float32Array;
+  /** The rest are by course. A width is the course's length on the smooth surface, before ruffles. */
+  restLengths: Float32Array;
+  widths: Float32Array;
+  /** The distance up the wales from the cast-on. */
+  heights: Float32Array;
+  /** The x of a flat course's middle. */
+  centers: Float32Array;
+}
+
+export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
+  const {nodeCount, courseCount, isCircular} = graph;
+  const fractions = new Float32Array(nodeCount);
+  const restLengths = new Float32Array(courseCount).map((_, index) =>
+    writeFractions(graph, shape, fractions, index),
+  );
+  const widths = smoothInterior(smoothInterior(restLengths.slice()));
+  limitSlope(widths, (isCircular ? MAX_CIRCULAR_GROWTH : MAX_FLAT_GROWTH) * STITCH_HEIGHT);
+  const sheet = {
+    fractions,
+    shears: new Float32Array(nodeCount),
+    restLengths,
+    widths: isCircular ? widths.map(width => Math.max(width, MIN_CIRCUMFERENCE)) : widths,
+    heights: new Float32Array(courseCount),
+    centers: new Float32Array(courseCount),
+  };
+  for (let courseIndex = 0; courseIndex < courseCount - 1; courseIndex++)
+    alignNextCourse(graph, shape, sheet, courseIndex);
+  return sheet;
+}
+
+/** Returns the course's length. Its last gap is divided between its two ends. */
+function writeFractions(
+  graph: StitchGraph,
+  {gaps}: RestShape,
+  fractions: Float32Array,
+  courseIndex: number,
+): number {
+  const startIndex = graph.courseStarts[courseIndex];
+  const endIndex = graph.courseStarts[courseIndex + 1];
+  let length = 0;
+  for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) length += gaps[nodeIndex];
+  const scale = graph.courseDirections[courseIndex] / length;
+  let fraction = (scale > 0 ? 0 : 1) + (gaps[endIndex - 1] / 2) * scale;
+  for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) {
+    fractions[nodeIndex] = fraction;
+    fraction += gaps[nodeIndex] * scale;
+  }
+  return length;
+}
+
+function alignNextCourse(
+  graph: StitchGraph,
+  {leans, rises}: RestShape,
+  sheet: Sheet,
+  courseIndex: number,
+): void {
+  const {courseStarts, firstChildren} = graph;
+  const {fractions, shears, widths, heights, centers} = sheet;
+  const startIndex = courseStarts[courseIndex];
+  const endIndex = courseStarts[courseIndex + 1];
+  const width = widths[courseIndex + 1];
+  let shearSum = 0;
+  let riseSum = 0;
+  for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) {
+    shearSum += shears[nodeIndex] =
+      leans[nodeIndex] + (fractions[nodeIndex] - fractions[firstChildren[nodeIndex]]) * width;
+    riseSum += rises[nodeIndex];
+  }
+  const meanShear = shearSum / (endIndex - startIndex);
+  heights[courseIndex + 1] = heights[courseIndex] + riseSum / (endIndex - startIndex);
+  if (!graph.isCircular) {
+    centers[courseIndex + 1] = centers[courseIndex] + meanShear;
+    return;
+  }
+  const turn = meanShear / width;
+  for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) shears[nodeIndex] -= meanShear;
+  for (let index = endIndex, end = courseStarts[courseIndex + 2]; index < end; index++)
+    fractions[index] += turn;
+}

@@ -1,0 +1,66 @@
+import {NO_NODE} from '../graph/stitchGraph';
+import type {Layout} from '../layout/layout';
+import {POSE_STRIDE} from '../layout/surfaceSampling';
+import type {Bounds, Tile} from './types';
+
+const TILE_SIZE = 16;
+/** How far yarn reaches beyond the nodes that hold it. The yarn's ends reach farthest. */
+export const YARN_REACH = 10;
+
+export interface Tiling {
+  tiles: Tile[];
+  /** By node. */
+  tileIndices: Uint16Array;
+}
+
+/** Divides the courses into bands, and each course of a band into the same number of equal parts. */
+export function createTiling(layout: Layout): Tiling {
+  const {nodeCount, courseCount, courseStarts} = layout.graph;
+  const tiles: Tile[] = [];
+  const tileIndices = new Uint16Array(nodeCount);
+  const sortedNodes = new Int32Array(nodeCount);
+  const bandCount = Math.max(Math.round(courseCount / TILE_SIZE), 1);
+  for (let band = 0, count = 0; band < bandCount; band++) {
+    const startCourse = Math.floor((band * courseCount) / bandCount);
+    const endCourse = Math.floor(((band + 1) * courseCount) / bandCount);
+    const partCount =
+      Math.ceil((courseStarts[endCourse] - courseStarts[startCourse]) / (TILE_SIZE * TILE_SIZE) - 0.2) || 1;
+    for (let part = 0; part < partCount; part++) {
+      const tileStart = count;
+      for (let courseIndex = startCourse; courseIndex < endCourse; courseIndex++) {
+        const length = courseStarts[courseIndex + 1] - courseStarts[courseIndex];
+        const workedPart = layout.graph.courseDirections[courseIndex] > 0 ? part : partCount - 1 - part;
+        const startIndex = courseStarts[courseIndex] + Math.round((workedPart * length) / partCount);
+        const endIndex = courseStarts[courseIndex] + Math.round(((workedPart + 1) * length) / partCount);
+        tileIndices.fill(tiles.length, startIndex, endIndex);
+        for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) sortedNodes[count++] = nodeIndex;
+      }
+      const stitchIndices = sortedNodes.subarray(tileStart, count);
+      tiles.push({bounds: measureBounds(layout, stitchIndices), stitchIndices});
+    }
+  }
+  return {tiles, tileIndices};
+}
+
+/** A node's loop reaches its child, so the box holds both. */
+function measureBounds({graph: {firstChildren}, poses}: Layout, nodeIndices: Int32Array): Bounds {
+  let [minX, minY, minZ, maxX, maxY, maxZ] = [Infinity, Infinity, Infinity, -Infinity, -Infinity, -Infinity];
+  for (let index = 0, count = 2 * nodeIndices.length; index < count; index++) {
+    const nodeIndex = index & 1 ? firstChildren[nodeIndices[index >> 1]] : nodeIndices[index >> 1];
+    if (nodeIndex === NO_NODE) continue;
+    const offset = nodeIndex * POSE_STRIDE;
+    const x = poses[offset];
+    const y = poses[offset + 1];
+    const z = poses[offset + 2];
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+    if (z < minZ) minZ = z;
+    if (z > maxZ) maxZ = z;
+  }
+  return {
+    min: [minX - YARN_REACH, minY - YARN_REACH, minZ - YARN_REACH],
+    max: [maxX + YARN_REACH, maxY + YARN_REACH, maxZ + YARN_REACH],
+  };
+}

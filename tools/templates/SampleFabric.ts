@@ -1,0 +1,118 @@
+import {createPiece} from '@engine/piece/createPiece';
+import {finishTask} from '@engine/piece/slicedTask';
+import {clamp} from '@engine/scalars';
+import {
+  CONTROL_STRIDE,
+  getTemplateEnd,
+  placePath,
+  writeArc,
+  writeConnector,
+  type PlacedPath,
+} from '@engine/yarn/arcPlacement';
+import {traceKnitPath} from '@engine/yarn/knitPath';
+import {FRAME_STRIDE} from '@engine/yarn/nodeFrames';
+import {COEFFICIENT_STRIDE, TEMPLATES, TERM_COUNT} from '@engine/yarn/templates';
+import {countYarnLengths} from '@engine/yarn/yarnLengths';
+import {
+  ARC_FLAGS,
+  ARC_NODE,
+  ARC_STRIDE,
+  ARC_TEMPLATE,
+  MIRROR_X,
+  MIRROR_Z,
+  REVERSED,
+} from '@engine/yarn/YarnPath';
+
+import type {Sample} from './samples';
+import {YarnEnergy} from './yarnEnergy';
+
+/** Tension per unit of strain, and its limits. */
+const STRETCH_STIFFNESS = 14;
+const MIN_TENSION = -0.3;
+const MAX_TENSION = 1.5;
+const RANDOM_TENSION = 0.2;
+const RANDOM_WEIGHT = 0.5;
+
+/** One sample's yarn as a function of the template coefficients. */
+export class SampleFabric {
+  readonly energy: YarnEnergy;
+  readonly restLength: number;
+  private readonly placed: PlacedPath;
+  /** TERM_COUNT values per arc. They do not depend on the coefficients. */
+  private readonly terms: Float64Array;
+
+  constructor(private readonly sample: Sample) {
+    const {layout} = createPiece(sample.part, sample).piece!;
+    const placed = finishTask(placePath(layout, finishTask(traceKnitPath(layout.graph))));
+    const strandStarts = placed.path.listStrandStarts().map(arcIndex => placed.pointStarts[arcIndex]);
+    this.placed = placed;
+    this.terms = new Float64Array(placed.path.arcCount * TERM_COUNT);
+    this.restLength = countYarnLengths(layout.graph).reduce((sum, length) => sum + length);
+    this.energy = new YarnEnergy(
+      new Float32Array(strandStarts.at(-1)! * CONTROL_STRIDE),
+      strandStarts.slice(1).map((end, index) => [strandStarts[index] + 1, end - 2]),
+    );
+  }
+
+  writeYarn(coefficients: Float32Array): void {
+    const {placed, energy} = this;
+    for (let arcIndex = 0; arcIndex < placed.path.arcCount; arcIndex++) {
+      writeArc(placed, coefficients, arcIndex, energy.spheres);
+      this.terms.set(placed.terms, arcIndex * TERM_COUNT);
+      if (arcIndex > 0) writeConnector(placed, arcIndex - 1, energy.spheres);
+    }
+  }
+
+  /** Adds the gradient of the sample's energy at `coefficients` to `target`. */
+  addGradient(coefficients: Float32Array, shouldSearchPairs: boolean, target: Float64Array): void {
+    const {energy, placed, sample} = this;
+    const strain = energy.length && energy.length / this.restLength - 1;
+    this.writeYarn(coefficients);
+    energy.evaluate(
+      sample.isRandom ? RANDOM_TENSION : clamp(STRETCH_STIFFNESS * strain, MIN_TENSION, MAX_TENSION),
+      shouldSearchPairs,
+    );
+    for (let arcIndex = 0; arcIndex < placed.path.arcCount; arcIndex++) {
+      this.foldConnectorGradients(arcIndex);
+      this.addArcGradient(arcIndex, sample.isRandom ? RANDOM_WEIGHT : 1, target);
+    }
+  }
+
+  /** A connector's points interpolate its ends. */
+  private foldConnectorGradients(arcIndex: number): void {
+    const {gradients} = this.energy;
+    const start = getTemplateEnd(this.placed, arcIndex) * CONTROL_STRIDE;
+    const end = this.placed.pointStarts[arcIndex + 1] * CONTROL_STRIDE;
+    for (let offset = start + CONTROL_STRIDE; offset < end; offset += CONTROL_STRIDE) {
+      const t = (offset - start) / (end - start);
+      for (let axis = 0; axis < 3; axis++) {
+        gradients[start + axis] += (1 - t) * gradients[offset + axis];
+        gradients[end + axis] += t * gradients[offset + axis];
+      }
+    }
+  }
+
+  private addArcGradient(arcIndex: number, weight: number, target: Float64Array): void {
+    const {path, frames, pointStarts} = this.placed;
+    const {gradients} = this.energy;
+    const {points, coefficientOffset, isFixed} = TEMPLATES[path.arcs[arcIndex * ARC_STRIDE + ARC_TEMPLATE]];
+    if (isFixed) return;
+    const flags = path.arcs[arcIndex * ARC_STRIDE + ARC_FLAGS];
+    for (let axis = 0; axis < 3; axis++) {
+      const frameAxis = path.arcs[arcIndex * ARC_STRIDE + ARC_NODE] * FRAME_STRIDE + 3 * (axis + 1);
+      const isMirrored = (axis === 0 && flags & MIRROR_X) || (axis === 2 && flags & MIRROR_Z);
+      for (let index = 0; index < points.length; index++) {
+        const point =
+          (pointStarts[arcIndex] + (flags & REVERSED ? points.length - 1 - index : index)) * CONTROL_STRIDE;
+        const gradient =
+          (isMirrored ? -weight : weight) *
+          (gradients[point] * frames[frameAxis] +
+            gradients[point + 1] * frames[frameAxis + 1] +
+            gradients[point + 2] * frames[frameAxis + 2]);
+        const offset = coefficientOffset + index * COEFFICIENT_STRIDE + axis * TERM_COUNT;
+        for (let term = 0; term < TERM_COUNT; term++)
+          target[offset + term] += gradient * this.terms[arcIndex * TERM_COUNT + term];
+      }
+    }
+  }
+}
