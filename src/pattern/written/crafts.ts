@@ -1,9 +1,10 @@
+import {crochetReader} from './crochet/crochetReader';
 import type {CraftReader} from './grammar';
 import {knitReader} from './knit/knitReader';
 import type {Token} from './text/tokens';
 
 /** The first one wins a tie. */
-const CRAFT_READERS: CraftReader[] = [knitReader];
+const CRAFT_READERS: CraftReader[] = [knitReader, crochetReader];
 
 const MAX_SAMPLE_LENGTH = 5000;
 

@@ -1,0 +1,151 @@
+import {CROCHET_STITCHES} from '../../crochet/registry';
+import {isStitchTerm} from '../../crochet/termQueries';
+import type {Term} from '../../terms';
+import type {Decisions} from '../row/Decisions';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {createWordSet} from '../text/vocabulary';
+import {readChainCount} from './actions';
+import type {Vocabulary} from './CrochetStitchReader';
+import {BASIC, CHAIN, IN} from './fragments';
+import {readLoop} from './loops';
+import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
+import {readTarget, type TargetPhrase} from './targets';
+import {createChain, createStitch, gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, SAME_TARGET, setLoop, setTarget} from './termBuilders';
+
+type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
+
+const VERB = phrase`(work|working|make|making|do|crochet|place|put)? (a|an|another)?`;
+const LEADING_COUNT = phrase`# (x|more)?`;
+const TRAILING_COUNT = phrase`{once|twice} &(${IN})|x? # (times|x)? &(${IN} !(total|all))|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|${CHAIN} !(N)) st?`;
+const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec)`;
+const EVENLY = phrase`evenly &(${BASIC})`;
+const ALL_IN = phrase`all &(${IN})`;
+const ELIDED_START = phrase`${IN}|each`;
+const ACROSS = phrase`(across|around|to the? end)`;
+const BUNDLE_SEPARATORS = createWordSet(', ; and plus then -');
+const LEAD_PUNCTUATION = createWordSet(', :');
+const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};
+
+/** Reads one stitch or bracketed motif with its count and its target: "2 dc in next st", "(dc, ch 1, dc) in sp". */
+export class MotifReader {
+  hasMagicRing = false;
+  /** A name's question is unanswered, so the terms are incomplete. */
+  isPending = false;
+  lastTermCount = 0;
+  private lastMotif: CountedMotif | null = null;
+
+  constructor(
+    private readonly scanner: Scanner,
+    private readonly decisions: Decisions,
+    private readonly vocabulary: Vocabulary,
+  ) {}
+
+  readStitches(): Term[] | null {
+    const {scanner} = this;
+    const terms = scanner.attempt(() => this.readMotifFirst()) ?? scanner.attempt(() => this.readTargetFirst());
+    if (terms) this.lastTermCount = terms.length;
+    return terms;
+  }
+
+  private readMotifFirst(): Term[] | null {
+    const {scanner} = this;
+    scanner.accept(VERB);
+    const isEven = scanner.accept(EVENLY) !== null;
+    const isBundle = scanner.peek() === '[';
+    const counted = isBundle ? this.readBundle() : this.readCountedMotif();
+    if (!counted) return null;
+    scanner.accept(ALL_IN);
+    const where = /^[a-z[]/.test(scanner.peek()) ? readTarget(scanner, this.vocabulary.names) : null;
+    if (isEven) return this.buildTerms(counted, {target: {kind: 'fabricEdge'}, count: 1});
+    if (where) return this.buildTerms(counted, where);
+    return isBundle ? null : setLoop(this.buildUntargetedTerms(counted), readLoop(scanner));
+  }
+
+  /** Reads "in next sp work 3 dc", or the second half of "sc in 2nd ch from hook and in each ch across". */
+  private readTargetFirst(): Term[] | null {
+    const {scanner, lastMotif} = this;
+    const followsAnd = /^(?:and|then)$/.test(scanner.peek(-1));
+    if (followsAnd && lastMotif && scanner.isAt(ACROSS)) return this.buildTerms(lastMotif, EACH_STITCH);
+    const where = scanner.isAt(ELIDED_START) ? readTarget(scanner, this.vocabulary.names) : null;
+    if (!where) return null;
+    const counted = scanner.attempt(() => {
+      if (!followsAnd || !lastMotif) scanner.skipWords(LEAD_PUNCTUATION);
+      scanner.accept(VERB);
+      if (scanner.peek() === '[') return followsAnd && lastMotif ? null : this.readBundle();
+      return this.readCountedMotif();
+    });
+    const motif = counted ?? (followsAnd ? lastMotif : null);
+    return motif && this.buildTerms(motif, where);
+  }
+
+  private buildTerms(counted: CountedMotif, where: TargetPhrase): Term[] | null {
+    const {scanner} = this;
+    this.lastMotif = counted;
+    this.hasMagicRing ||= where.isMagicRing === true;
+    const terms = buildStitchTerms({...counted, where}, scanner, this.decisions);
+    if (!terms) return null;
+    const continuesAcross = where.target.kind === 'chainFromHook' && scanner.isAt(ACROSS);
+    const rest = continuesAcross ? this.buildTerms(counted, EACH_STITCH)! : [];
+    return setLoop([...terms, ...rest], where.loop ?? readLoop(scanner));
+  }
+
+  /** "2 sc" is two stitches in some patterns and an increase in others. */
+  private buildUntargetedTerms({motif, count}: CountedMotif): Term[] {
+    const isPlain = motif.length === 1 && isStitchTerm(motif[0]) && CROCHET_STITCHES[motif[0].stitchId].baseId === motif[0].stitchId;
+    const isAlone = this.lastTermCount === 0 && this.scanner.isAt(ACROSS);
+    if (!isPlain || count !== 2) return repeatMotif(motif, count);
+    const isIncrease = isAlone || this.decisions.choose('bare 2', [false, true], this.vocabulary.namesIncreases ? 1 : 2);
+    return isIncrease ? repeatInTarget(motif, count) : repeatMotif(motif, count);
+  }
+
+  /** Reads a bracketed list of stitches and chains as one motif. */
+  private readBundle(): CountedMotif | null {
+    this.scanner.index++;
+    const motif = this.readList();
+    return motif && this.scanner.acceptWord(']') ? {motif, count: 1} : null;
+  }
+
+  /** Reads "2 dc, ch 2, 2 dc" as stitches that share a target. */
+  readList(): Term[] | null {
+    const {scanner} = this;
+    const motif: Term[] = [];
+    for (let hasStitch = false; ; scanner.skipWords(BUNDLE_SEPARATORS)) {
+      const chainCount = readChainCount(scanner);
+      const part = chainCount === null ? scanner.attempt(() => this.readCountedMotif()) : null;
+      if (chainCount !== null) motif.push(createChain(chainCount));
+      else if (!part) return hasStitch ? motif : null;
+      else {
+        const terms = gatherPosts(part.motif, SAME_TARGET);
+        motif.push(...repeatInTarget(hasStitch ? setTarget(terms, SAME_TARGET) : terms, part.count));
+        hasStitch = true;
+      }
+    }
+  }
+
+  private readCountedMotif(): CountedMotif | null {
+    const {scanner} = this;
+    let loop = readLoop(scanner);
+    // A name may start with a number, as "3-dc cluster" does.
+    let motif = this.readName();
+    let count = motif ? undefined : scanner.accept(LEADING_COUNT)?.[0];
+    if (count) {
+      loop ??= readLoop(scanner);
+      motif = this.readName();
+    }
+    if (!motif) return null;
+    count ??= scanner.accept(TRAILING_COUNT)?.join('').replace('once', '1').replace('twice', '2');
+    this.isPending ||= motif.length === 0;
+    return Number(count) === 0 ? null : {motif: setLoop(motif, loop), count: Number(count ?? 1)};
+  }
+
+  /** "sc inc" is an increase, or a stitch and an increase without their comma. */
+  private readName(): Term[] | null {
+    const {scanner} = this;
+    const {names} = this.vocabulary;
+    const isListed = scanner.peek(-1) === ',';
+    if (!scanner.isAt(STITCH_THEN_SHAPING) || !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)) return names.readMotif(scanner);
+    const baseId = names.readBasic(scanner);
+    return baseId && [createStitch(baseId)];
+  }
+}

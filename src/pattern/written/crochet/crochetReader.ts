@@ -1,0 +1,72 @@
+import type {CraftReader, Ending, Grammar, GrammarContext} from '../grammar';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+import {NO_EFFECT} from './actions';
+import {readChainNote} from './chainNotes';
+import type {Vocabulary} from './CrochetStitchReader';
+import {defineStitch} from './definitions';
+import {readChain, readRing} from './foundations';
+import {BASIC, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {readStitchCount} from './printedCounts';
+import {RowReader} from './RowReader';
+import {StitchNames} from './StitchNames';
+import {detectUkTerms} from './terminology';
+import {TurningChains} from './TurningChains';
+
+const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
+const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
+const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break) -? off (the? yarn)?|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
+const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
+
+export const crochetReader: CraftReader = {
+  cueWords: createWordSet('sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo'),
+  createGrammar,
+};
+
+function createGrammar(context: GrammarContext): Grammar {
+  const {lines, yarns, questions} = context;
+  const words = lines.map(joinWords).join('. ');
+  const hasUkTerms = detectUkTerms(words, context);
+  const yarnsByOffset = new Map<number, number | null>();
+  const vocabulary: Vocabulary = {
+    names: new StitchNames(hasUkTerms ?? false, questions),
+    yarns,
+    namesIncreases: INCREASE_WORDS.findIn(words) !== null,
+    getUnnamedYarn(offset) {
+      if (!yarnsByOffset.has(offset)) yarnsByOffset.set(offset, yarns.addUnnamedYarn());
+      return yarnsByOffset.get(offset) ?? null;
+    },
+  };
+  const turningChains = new TurningChains(questions, STITCH_IN_TURNING_CHAIN.findIn(words) !== null);
+  const rows = new RowReader(vocabulary, turningChains);
+  const readBoundary = <Result>(scanner: Scanner, read: () => Result | null): Result | null => {
+    const startIndex = scanner.index;
+    const result = read();
+    if (result) rows.endRows(scanner.sliceFrom(startIndex));
+    return result;
+  };
+  return {
+    craft: 'crochet',
+    readRow(scanner) {
+      const reading = rows.readRow(scanner);
+      return reading && hasUkTerms === null ? {...reading, listCandidates: () => null} : reading;
+    },
+    readFoundation: scanner => readBoundary(scanner, () => readRing(scanner) ?? readChain(scanner)),
+    readEnding: scanner => readBoundary(scanner, () => readEnding(scanner)),
+    readFabric: () => null,
+    readStandingRule(scanner) {
+      const note = readChainNote(scanner, vocabulary.names);
+      if (note) turningChains.addNote(note);
+      return note !== null || rows.readDetachedOpening(scanner) || scanner.accept(NO_EFFECT) !== null;
+    },
+    readStitchCount,
+    define: (name, meaning) => defineStitch(name, meaning, vocabulary),
+    getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
+  };
+}
+
+function readEnding(scanner: Scanner): Ending | null {
+  return scanner.accept(ENDING) && {isGathered: scanner.isAt(GATHERING)};
+}

@@ -1,0 +1,32 @@
+import type {FoundationReading} from '../grammar';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {CHAIN, FIRST, FROM_HOOK, IN, MAGIC_RING, ORDINAL, SLIP_STITCH, SPACE} from './fragments';
+
+const SLIP_KNOT = '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
+const VERB = '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
+const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? ${MAGIC_RING}`;
+const FOUNDATION = '(foundation|starting|base|beginning)';
+const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (${CHAIN}|chaining) (of|-|:)? # (st|${CHAIN})?|# ${FOUNDATION}? ${CHAIN} st?) loosely? !(-? ${SPACE}|th|inch|cm|at|does|counts|is)`;
+
+const TO_FORM_RING = `((to (form|make|create|close)|forming|making|creating|${IN}) (a|the)? (large|small|foundation)? (ring|circle|loop|round))`;
+const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (${CHAIN} st?|st) made?|(${ORDINAL}|last) ${CHAIN} ${FROM_HOOK}))`;
+const SLIP = `((with|using|w /|make)? (a|1)? ${SLIP_STITCH})`;
+const NOT_TWISTED = '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
+const RING_JOIN = phrase`(,|;|.|and|then)* ${NOT_TWISTED}? (&(join|close|connect|${SLIP}|form a (ring|circle)) (join|close|connect|(the? ends)|tog|,? ${SLIP}|${END_CHAIN}|,? ${TO_FORM_RING}|(to|and) join|form a (ring|circle))+) !(${IN}|to|with|WORD? (color|yarn))`;
+
+/** Reads a magic ring, or a chain that is joined into a ring. */
+export function readRing(scanner: Scanner): FoundationReading | null {
+  if (scanner.accept(MAGIC)) return {kind: 'magicRing', stitchCount: 0, isCircular: true};
+  return scanner.attempt(() => {
+    const chain = readChain(scanner);
+    return chain && scanner.accept(RING_JOIN) && {...chain, kind: 'chainRing', isCircular: true};
+  });
+}
+
+export function readChain(scanner: Scanner): FoundationReading | null {
+  return scanner.attempt(() => {
+    const stitchCount = Number(scanner.accept(CHAINS)?.join(''));
+    return stitchCount > 1 ? {kind: 'chain', stitchCount} : null;
+  });
+}

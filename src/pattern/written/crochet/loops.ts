@@ -1,0 +1,22 @@
+import type {Loop} from '../../crochet/terms';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {IN} from './fragments';
+
+const ABBREVIATION = '(blo|flo|bl|fl|tbl|blp|flp)';
+const LOOP = phrase`{[?} (this (row|round) is)? (work|working|worked|crochet|crocheting)? (this (row|round))? (all|only)? (${IN}|under)? only? the?
+  {${ABBREVIATION}|(back|front|both|third|3 th) -? loop} -? only? ([ ${ABBREVIATION} ])? ((for|on|in)? this (entire|whole)? (row|round) only?)?`;
+
+/** Reads "BLO", "(front loops only)" or "working in both loops". */
+export function readLoop(scanner: Scanner): Loop | null {
+  const startIndex = scanner.index;
+  const captures = scanner.accept(LOOP);
+  if (!captures || (captures[0] && !scanner.acceptWord(']'))) {
+    scanner.index = startIndex;
+    return null;
+  }
+  const name = captures[1];
+  if (name.startsWith('both')) return 'both';
+  if (/^(?:third|3)/.test(name)) return 'third';
+  return name.startsWith('f') ? 'front' : 'back';
+}

@@ -1,0 +1,67 @@
+// Combines a motif, its count and its target phrase into terms.
+import {CROCHET_STITCHES} from '../../crochet/registry';
+import {isStitchTerm} from '../../crochet/termQueries';
+import type {Target} from '../../crochet/terms';
+import type {Term} from '../../terms';
+import type {Decisions} from '../row/Decisions';
+import {readFill, type Fill} from '../row/fills';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {BASIC, CHAIN, SIZED_CHAIN, SPACE} from './fragments';
+import type {TargetPhrase} from './targets';
+import {gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, setTarget} from './termBuilders';
+
+const UNTIL = '((across|around|along)? up? (to|until) (you (reach|get to|come to))? the?)';
+const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? ${SPACE}?|${SIZED_CHAIN} -? {corner?} ${SPACE}|${SPACE})`;
+const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|${CHAIN} !(-? N? ${SPACE})) st?`;
+const TO_END = phrase`(across|around|along|down) the (${CHAIN}|ring|circle)|${UNTIL} (end of the? ${CHAIN}|(last|final) ${SIZED_CHAIN} -? ${SPACE}|turning ${CHAIN})`;
+
+/** Reads the extents that only crochet has, such as "to the corner" and "to last 3 ch". */
+export function readCrochetFill(scanner: Scanner): Fill | null {
+  if (scanner.accept(TO_END)) return {kind: 'toEnd', reservedCount: 0};
+  const space = scanner.accept(TO_SPACE);
+  if (space) return {kind: space.join('') ? 'toCorner' : 'toSpace', reservedCount: 0};
+  const last = scanner.accept(TO_LAST);
+  return last && {kind: 'toEnd', reservedCount: Number(last[0] || 1)};
+}
+
+export interface StitchPhrase {
+  motif: Term[];
+  /** The number before or after the motif's name. */
+  count: number;
+  where: TargetPhrase;
+}
+
+export function buildStitchTerms({motif, count, where}: StitchPhrase, scanner: Scanner, decisions: Decisions): Term[] | null {
+  const {target} = where;
+  if (where.count === 'all') {
+    const extent = readCrochetFill(scanner) ?? readFill(scanner) ?? {kind: 'toEnd', reservedCount: 0};
+    return [{kind: 'group', terms: repeatInTarget(setTarget(gatherPosts(motif, target), target), count), extent}];
+  }
+  if (target.kind === 'chainFromHook' && where.countsStitches && decisions.choose('from hook', [true, false])) {
+    return [{kind: 'skip', count: target.ordinal - 1, target: {kind: 'first'}}, ...repeatInTarget(motif, count)];
+  }
+  if (where.count === 1) {
+    const resolvedTarget = getEndTarget(where, motif);
+    return repeatInTarget(setTarget(gatherPosts(motif, resolvedTarget), resolvedTarget), count);
+  }
+
+  const passCount = where.count / countTargets(motif);
+  if (!Number.isInteger(passCount) || passCount === 0) return null;
+  // "3 sc in next 3 sts" is one in each. "2 sc in next 2 sts" is as often two in each.
+  const isOneEach = count === passCount && !where.isDistributed && decisions.choose(`${count} in ${count}`, [true, false], count === 2 ? 2 : 1);
+  const createPass = (passTarget: Target): Term[] => repeatInTarget(setTarget(motif, passTarget), isOneEach ? 1 : count);
+  if (where.position !== 'first' || target.kind !== 'stitch') return repeatMotif(createPass(target), passCount);
+  return [...createPass({kind: 'first'}), ...(passCount > 1 ? repeatMotif(createPass(target), passCount - 1) : [])];
+}
+
+function getEndTarget({target, position}: TargetPhrase, motif: readonly Term[]): Target {
+  if (position === 'first' && target.kind === 'stitch') return {kind: 'first'};
+  const isPlain = target === NEXT_STITCH || target.kind === 'chain';
+  return position === 'last' && isPlain && countTargets(motif) === 1 ? {kind: 'last'} : target;
+}
+
+function countTargets(motif: readonly Term[]): number {
+  const stitch = motif.find(isStitchTerm);
+  return stitch ? CROCHET_STITCHES[stitch.stitchId].targetCount : 1;
+}

@@ -1,0 +1,123 @@
+// The words after a stitch's name that say where it goes: "in each of the next 3 dc".
+import type {Loop, Target} from '../../crochet/terms';
+import {phrase} from '../text/Phrase';
+import type {Rule, Scanner} from '../text/Scanner';
+import {BASIC, CHAIN, CLUSTER, FIRST, FROM_HOOK, IN, MAGIC_RING, OF_PREVIOUS_ROW, ORDINAL, parseOrdinal, POST_STITCH, SHELL, SIZED_CHAIN, SLIP_STITCH, SPACE, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {readLoop} from './loops';
+import type {StitchNames} from './StitchNames';
+import {NEXT_STITCH} from './termBuilders';
+
+export interface TargetPhrase {
+  target: Target;
+  /** The number of consecutive targets; 'all' for "each st". */
+  count: number | 'all';
+  position?: 'first' | 'last';
+  loop?: Loop;
+  isMagicRing?: boolean;
+  /** "Each of the next 2" leaves no doubt that a stitch count applies to each target. */
+  isDistributed?: boolean;
+  /** "2nd st from hook" may or may not count the turning chain. */
+  countsStitches?: boolean;
+}
+
+const STITCH = `(st|${BASIC}|${POST_STITCH})`;
+const CHAIN_SPACE = `((${SIZED_CHAIN} -?)? corner? ${SPACE}|${SIZED_CHAIN} -? (loop|gap|arch)|chsp)`;
+const ANY_NOUN = `(${CHAIN_SPACE}|${STITCH}|${CHAIN}|place|spot|hole|gap|loop|corner)`;
+const AS_JOIN = `((as|where|that|of|with) (the|your|you|just|last|${FIRST}|beginning|starting|turning)* (join|joined|joining (${SLIP_STITCH}|st)?|${SLIP_STITCH}|${SIZED_CHAIN}|${STITCH}) (made|worked)?)`;
+const GROUP = `((N -? ${BASIC} -?)? (${SHELL}|group|groups|grp|gr))`;
+const SIDE = `((the|each|this|entire|whole|all|N|first|next|other|left|right|top|bottom|long|short|side|outer)* (side|sides|edge|edges) (of (the|your)? WORD)?)`;
+
+const createRule = (source: string, target: Target, fields?: Partial<TargetPhrase>): Rule<TargetPhrase> => [
+  phrase`${source}`,
+  () => ({target, count: 1, ...fields}),
+];
+
+/** Targets that bring their own preposition. */
+const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
+  createRule(
+    `evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|(across|around|along|down|up) ${SIDE} evenly?
+      |${IN} (the? (end|ends|side) of (each|every|the) (row|rows)|(each|every) row -? end?) ((across|around|along|down|up) ${SIDE}?)?`,
+    {kind: 'fabricEdge'},
+  ),
+  [
+    phrase`(${IN} the? {next|each|} (${SPACE}|gap)?)? between (the|next|each|first|last|2)* ((N -?)? ${BASIC} -?)? (${SHELL}|${CLUSTER}|group|groups)`,
+    ([word]) => ({target: {kind: 'groupGap'}, count: word === 'each' ? 'all' : 1}),
+  ],
+];
+
+/** Targets that are not "the next ..." of a noun. */
+const UNIQUE_RULES: Rule<TargetPhrase>[] = [
+  createRule(`(the|a|an|your)? (${MAGIC_RING}|mc)`, {kind: 'ring'}, {isMagicRing: true}),
+  createRule(`(the? (center|middle) of)? (the|a|your|this)? (center|same|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`, {kind: 'ring'}),
+  [
+    phrase`the? {${ORDINAL}} ({${CHAIN}} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|${SPACE}|-? N ${SPACE})`,
+    ([ordinal, chain]) => ({target: {kind: 'chainFromHook', ordinal: parseOrdinal(ordinal)}, count: 1, countsStitches: !chain}),
+  ],
+  createRule(`(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|${CHAIN} !(-? N? ${SPACE})))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? joining st`, {kind: 'same'}),
+  createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {kind: 'sameSpace'}),
+  createRule('the? same !(WORD)', {kind: 'same'}),
+  createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (${SPACE}|loop)`, {kind: 'turningSpace'}),
+  [
+    phrase`&({${ORDINAL}}|the {${ORDINAL}}|) (${TURNING_CHAIN_TOP}|!(the? ${FIRST}) ${TURNING_CHAIN}) !(-? N? ${SPACE})`,
+    ([first, second]) => ({target: first || second ? {kind: 'turningChain', ordinal: parseOrdinal(first || second)} : {kind: 'turningChain'}, count: 1}),
+  ],
+  createRule(
+    `the? ((center|middle) (${CHAIN_SPACE}|${STITCH})?|${CHAIN_SPACE}) (of|in) (the|next|each|last|first)* (${GROUP}|N ${BASIC})|the? (3 th|third) ${STITCH} of (the|next|last)* 5 -? ${BASIC} ${GROUP}?
+      |the? (next|last|${FIRST}) ${SHELL} ${CHAIN_SPACE}?`,
+    {kind: 'groupCenter'},
+  ),
+];
+
+const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
+const DETERMINER = phrase`(the? top of)? {each|every|all|ea|} (1? of)? (the|your)? {next|nxt|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ${CHAIN} -? (${SPACE}|loop)))? {remaining?}`;
+const OF_ROW = phrase`${OF_PREVIOUS_ROW}`;
+
+const NOUN_RULES: Rule<Target>[] = [
+  [phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN_SPACE}|${CHAIN_SPACE} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'stitchOrSpace'})],
+  [phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN} !(-? N)|${CHAIN} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'next'})],
+  [phrase`corner (${CHAIN_SPACE}|${STITCH})?|${SIZED_CHAIN} corner ${SPACE}?`, () => ({kind: 'space', isCorner: true})],
+  [
+    phrase`{${CHAIN_SPACE}|${CHAIN} - N !(st|${BASIC})|loop|gap|arch}`,
+    ([words]) => (/\d/.test(words) ? {kind: 'space', chainCount: Number(/\d+/.exec(words)![0])} : {kind: 'space'}),
+  ],
+  [phrase`(foundation|starting|base)? ${CHAIN} st?`, () => ({kind: 'chain'})],
+  [phrase`(N -? ${BASIC})? ${CLUSTER} st?`, () => ({kind: 'stitch', type: 'cluster'})],
+  [phrase`${SHELL}`, () => ({kind: 'groupCenter'})],
+  [phrase`${SLIP_STITCH}`, () => ({kind: 'stitch', type: 'sl st'})],
+  [phrase`st|${POST_STITCH}`, () => NEXT_STITCH],
+];
+
+export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
+  return scanner.acceptRule(PREPOSITION_RULES) ?? scanner.attempt(() => {
+    const leadingLoop = readLoop(scanner);
+    const preposition = leadingLoop && scanner.acceptWord('of') ? [''] : scanner.accept(PREPOSITION);
+    const result = preposition && (readUniqueTarget(scanner) ?? readNounPhrase(scanner, names));
+    if (!result) return null;
+    scanner.accept(OF_ROW);
+    return {...result, loop: leadingLoop ?? readLoop(scanner) ?? undefined};
+  });
+}
+
+function readUniqueTarget(scanner: Scanner): TargetPhrase | null {
+  return scanner.attempt(() => {
+    const result = scanner.acceptRule(UNIQUE_RULES);
+    return result?.target.kind === 'chainFromHook' && result.target.ordinal < 2 ? null : result;
+  });
+}
+
+/** Reads "the next 3 dc", "each ch-2 sp" or "last st". */
+export function readNounPhrase(scanner: Scanner, names: StitchNames): TargetPhrase | null {
+  return scanner.attempt(() => {
+    const [each, determiner, number] = scanner.accept(DETERMINER)!;
+    const noun = scanner.acceptRule(NOUN_RULES) ?? readStitchType(scanner, names);
+    if (!noun && !number && !determiner && !each) return null;
+    const isAll = !number && (/^re/.test(determiner) || (each !== '' && !determiner));
+    const position = /^(?:first|1 th)$/.test(determiner) ? 'first' : /^(?:last|final)$/.test(determiner) ? 'last' : undefined;
+    return {target: noun ?? NEXT_STITCH, count: isAll ? 'all' : Number(number || 1), position, isDistributed: each !== ''};
+  });
+}
+
+function readStitchType(scanner: Scanner, names: StitchNames): Target | null {
+  const type = names.readBasic(scanner);
+  return type && {kind: 'stitch', type};
+}

@@ -1,0 +1,31 @@
+// Decides between US and UK terms, in which "dc" and "tr" are different stitches.
+import type {GrammarContext} from '../grammar';
+import {phrase, type Phrase} from '../text/Phrase';
+import {CHAIN, FROM_HOOK, IN} from './fragments';
+
+const TERMS = '(/? (crochet|english|standard|st|style)* (terms|terminology|notation|abbreviations))';
+const COUNTS_AS = '([|,|-)? (counts|count) as (the|a|first|N th?)*';
+
+/** From the strongest evidence to the weakest. A level decides only if it has evidence for one side alone. */
+const EVIDENCE: {us: Phrase; uk: Phrase}[] = [
+  {us: phrase`(us|usa|american) .? ${TERMS}`, uk: phrase`(uk|british|australian) .? ${TERMS}`},
+  {us: phrase`sc|hdc|single crochet|half double`, uk: phrase`htr|half (treble|trebles)`},
+  {
+    us: phrase`(dc|double crochet) ${IN} the? (4 th|fourth|3 th|third) ${CHAIN} ${FROM_HOOK}|(${CHAIN} -? 3|3 ${CHAIN}) ${COUNTS_AS} (dc|double crochet)|${CHAIN} 3 (,|.|and|turn|work)* N? (dc|double crochet|double crochets) ${IN} (the? ring|each)`,
+    uk: phrase`(dc|double crochet) ${IN} the? (2 th|second) ${CHAIN} ${FROM_HOOK}|(${CHAIN} -? 3|3 ${CHAIN}) ${COUNTS_AS} (tr|treble)`,
+  },
+];
+
+const AMBIGUOUS_WORD = /^(?:dcs?|trs?|dtr|double|trebles?|[fb]p(?:dc|tr))$/;
+
+/** `words` is the whole text. Returns null while the question is unanswered. */
+export function detectUkTerms(words: string, {lines, questions}: GrammarContext): boolean | null {
+  for (const {us, uk} of EVIDENCE) {
+    const isUk = uk.findIn(words) !== null;
+    if (isUk !== (us.findIn(words) !== null)) return isUk;
+  }
+  const token = lines.flat().find(({word}) => AMBIGUOUS_WORD.test(word));
+  if (!token) return false;
+  const answer = questions.ask({kind: 'terminology', tokens: [token], subject: 'text', choices: [{value: 'us'}, {value: 'uk'}]});
+  return answer === null ? null : answer === 'uk';
+}
