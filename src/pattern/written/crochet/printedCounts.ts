@@ -1,6 +1,6 @@
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, CLUSTER, POST_STITCH, SHELL, SIZED_CHAIN, SLIP_STITCH, SPACE} from './fragments';
+import {BASIC, CHAIN, CLUSTER, POST_STITCH, SHELL, SIZED_CHAIN, SLIP_STITCH, SPACE, TURNING_CHAIN} from './fragments';
 
 const STITCH_UNIT = `((${BASIC}|${POST_STITCH}|${SLIP_STITCH}) st?|st)`;
 const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL}|group|groups) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (${SPACE}|loop)|${CHAIN} !(N)|petals|corners|picots|points|spokes)`;
@@ -11,7 +11,7 @@ const ROW_END = `($|(,|;)? (turn|join|${CHAIN} N ,? and? turn|fasten|fo|finish|c
 
 const COUNT_LIST = phrase`&(#) ${ITEMS} ${NOTE}`;
 const BRACKETED_COUNT = phrase`[ &(#) (${ITEMS}|N) ${NOTE} .? ]`;
-const FINAL_BRACKETED_COUNT = phrase`[ ${ITEMS} ${NOTE} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
+const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} ${NOTE} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
 const FINAL_COUNT = phrase`${ITEMS} (total|made|in (total|all))? (${ROW_END}|[ !(N ]))`;
 
 /** Reads "24 sts" or "12 dc, 4 ch-2 sps", and returns the first number. The interpreter knows each convention. */
@@ -27,6 +27,6 @@ export function readBracketedCount(scanner: Scanner): number | null {
 
 /** After a row's stitches, "(12 dc)" and "- 12 dc" are its count and not more stitches. */
 export function isAtPrintedCount(scanner: Scanner): boolean {
-  if (scanner.peek() === '[') return scanner.isAt(FINAL_BRACKETED_COUNT);
+  if (scanner.peek() === '[' || scanner.peek(-1) === '[') return scanner.isAt(FINAL_BRACKETED_COUNT);
   return /^[.\-:=]$/.test(scanner.peek(-1)) && scanner.isAt(FINAL_COUNT);
 }

@@ -77,7 +77,9 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
 
 /** Reads "join B with a sl st in any corner sp". */
 function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): Term[] | null {
-  if (!scanner.accept(ATTACH)) return null;
+  // The document layer reads a row's leading "join B" as its yarn.
+  const followsVerb = [-2, -3, -4].some(distance => /^(?:join|attach)$/.test(scanner.peek(distance)));
+  if (!scanner.accept(ATTACH) && !followsVerb) return null;
   const namedIndex = vocabulary.yarns.readYarn(scanner);
   const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
   scanner.accept(WITH_SLIP_STITCH);

@@ -29,7 +29,8 @@ export function createIncrease(stitchId: CrochetStitchId, count: number): Term[]
 /** A motif is the terms of one named stitch. Its first stitch takes the target, and the others follow that one. */
 export function setTarget(motif: readonly Term[], target: Target): Term[] {
   const firstStitch = motif.find(isStitchTerm);
-  return motif.map(term => (term === firstStitch && term.target.kind !== 'chainFromHook' ? {...term, target} : term));
+  const isPicot = motif[0]?.kind === 'chain' && firstStitch?.target.kind === 'chainFromHook';
+  return motif.map(term => (term === firstStitch && !isPicot ? {...term, target} : term));
 }
 
 /** Turns each tall decrease of `motif` into a cluster if `target` is a single place. */
