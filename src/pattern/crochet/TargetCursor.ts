@@ -170,6 +170,7 @@ export class TargetCursor {
   /** In a row without chains, a space is the gap between two groups. A row's last space is under its turning chain. */
   private takeSpace({chainCount, isCorner}: Extract<Target, {kind: 'space'}>): Insertion | null {
     const {sequence, offset} = this;
+    if (this.options.kind.endsWith('Ring')) return RING;
     if (isCorner) return this.takeRange(sequence.findCorner(offset));
     const space =
       chainCount === undefined && !sequence.hasAnyCode(SPACE_CHAIN) && this.options.kind !== 'counted'

@@ -9,7 +9,7 @@ import type {Scanner} from '../text/Scanner';
 import type {Yarns} from '../Yarns';
 import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
 import {readChainNote, type ChainNote} from './chainNotes';
-import {BASIC, FROM_HOOK, IN, SKIP} from './fragments';
+import {BASIC, FROM_HOOK, IN} from './fragments';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
 import {isAtPrintedCount} from './printedCounts';
@@ -28,7 +28,7 @@ export interface Vocabulary {
   getUnnamedYarn(offset: number): number | null;
 }
 
-const SKIP_VERB = phrase`${SKIP} over?`;
+const SKIP_VERB = phrase`skip over?`;
 const FROM_THE_HOOK = phrase`${FROM_HOOK}`;
 const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color|yarn)? to|with|using|in|}`;
 const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of the? (row|round))?)`;
@@ -45,6 +45,7 @@ export class CrochetStitchReader implements StitchReader {
   ownNote: ChainNote | undefined;
   nextNote: ChainNote | undefined;
   private hasStitches = false;
+  private isJoined = false;
   private followsChain = false;
 
   constructor(
@@ -58,6 +59,7 @@ export class CrochetStitchReader implements StitchReader {
   readStitch(): Term[] | null {
     const {scanner} = this;
     if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner))) return null;
+    if (this.isJoined) return null;
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
     const terms = this.readAction() ?? scanner.attempt(() => this.readSkip()) ?? this.motifs.readStitches() ?? this.readScope();
     if (!terms) return null;
@@ -76,7 +78,9 @@ export class CrochetStitchReader implements StitchReader {
     const chainCount = readChainCount(scanner);
     this.followsChain ||= chainCount !== null;
     if (chainCount !== null) return [createChain(chainCount)];
-    const join = readJoin(scanner, this.vocabulary.names, this.hasStitches);
+    if (this.hasStitches && skipCaption(scanner)) return [];
+    const join = this.readYarnJoin() ?? readJoin(scanner, this.vocabulary.names, this.hasStitches);
+    this.isJoined ||= join !== null;
     if (join) return [join];
     if (this.hasStitches && scanner.accept(OTHER_SIDE)) {
       return [{kind: 'otherSide', includesEndChain: this.decisions.choose('end chain', [false, true], 1)}];
@@ -101,6 +105,17 @@ export class CrochetStitchReader implements StitchReader {
     while (isInSameTarget(terms[startIndex])) startIndex++;
     if (startIndex >= terms.length - this.motifs.lastTermCount) return terms.length;
     return this.decisions.choose(`repeat start ${extent.kind}`, [startIndex, terms.length]);
+  }
+
+  /** Reads "join B with sl st to first sc". */
+  private readYarnJoin(): Term | null {
+    const {scanner, vocabulary} = this;
+    return scanner.attempt(() => {
+      const yarnIndex = this.hasStitches && scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
+      const join = yarnIndex === null ? null : readJoin(scanner, vocabulary.names, true);
+      if (join) this.yarnIndex = yarnIndex!;
+      return join;
+    });
   }
 
   private readSkip(): Term[] | null {

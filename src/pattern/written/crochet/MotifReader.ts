@@ -3,11 +3,11 @@ import {isStitchTerm} from '../../crochet/termQueries';
 import type {Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
-import type {Scanner} from '../text/Scanner';
+import type {Captures, Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {readChainCount} from './actions';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, CHAIN, IN} from './fragments';
+import {BASIC, IN} from './fragments';
 import {readLoop} from './loops';
 import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
 import {readTarget, type TargetPhrase} from './targets';
@@ -15,15 +15,19 @@ import {createChain, createStitch, gatherPosts, NEXT_STITCH, repeatInTarget, rep
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`(work|working|make|making|do|crochet|place|put)? (a|an|another)?`;
+const VERB = phrase`((start|begin) (with|by))? (work|working|make|making|do|crochet|crocheting|place|put)? (a|an|another)?`;
 const LEADING_COUNT = phrase`# (x|more)?`;
-const TRAILING_COUNT = phrase`{once|twice} &(${IN})|x? # (times|x)? &(${IN} !(total|all))|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|${CHAIN} !(N)) st?`;
+const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
+const TIMES_IN = phrase`${TIMES}`;
+const TRAILING_COUNT = phrase`${TIMES}|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|ch !(N)) st?`;
 const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec)`;
 const EVENLY = phrase`evenly &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
+const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
+const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH} all?|((,|and|then)+ (ch N|N ch|${LISTED_STITCH}))+ ,? all) ${IN}`;
 const ELIDED_START = phrase`${IN}|each`;
 const ACROSS = phrase`(across|around|to the? end)`;
-const BUNDLE_SEPARATORS = createWordSet(', ; and plus then -');
+const BUNDLE_SEPARATORS = createWordSet(', ; . and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
 const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};
 
@@ -43,9 +47,23 @@ export class MotifReader {
 
   readStitches(): Term[] | null {
     const {scanner} = this;
-    const terms = scanner.attempt(() => this.readMotifFirst()) ?? scanner.attempt(() => this.readTargetFirst());
+    const terms = scanner.attempt(() => this.readUnbracketedBundle()) ?? scanner.attempt(() => this.readMotifFirst()) ?? scanner.attempt(() => this.readTargetFirst());
     if (terms) this.lastTermCount = terms.length;
     return terms;
+  }
+
+  /** Reads "3 dc, ch 2, 3 dc in next sp" as one motif, unless the first stitches are decided to have their own targets. */
+  private readUnbracketedBundle(): Term[] | null {
+    const {scanner} = this;
+    scanner.accept(VERB);
+    if (!scanner.isAt(UNBRACKETED_BUNDLE)) return null;
+    const motif = this.readList();
+    const isAll = scanner.accept(ALL_IN) !== null;
+    const where = motif && readTarget(scanner, this.vocabulary.names);
+    if (!where) return null;
+    const isInSpace = /space|ring|group/i.test(where.target.kind);
+    const isBundle = isAll || this.decisions.choose(`bundle ${isInSpace}`, [isInSpace, !isInSpace], isInSpace ? 1 : 2);
+    return isBundle ? this.buildTerms({motif, count: 1}, where) : null;
   }
 
   private readMotifFirst(): Term[] | null {
@@ -103,7 +121,7 @@ export class MotifReader {
   private readBundle(): CountedMotif | null {
     this.scanner.index++;
     const motif = this.readList();
-    return motif && this.scanner.acceptWord(']') ? {motif, count: 1} : null;
+    return motif && this.scanner.acceptWord(']') ? {motif, count: parseCount(this.scanner.accept(TIMES_IN)) ?? 1} : null;
   }
 
   /** Reads "2 dc, ch 2, 2 dc" as stitches that share a target. */
@@ -128,15 +146,15 @@ export class MotifReader {
     let loop = readLoop(scanner);
     // A name may start with a number, as "3-dc cluster" does.
     let motif = this.readName();
-    let count = motif ? undefined : scanner.accept(LEADING_COUNT)?.[0];
-    if (count) {
+    let count = motif ? null : parseCount(scanner.accept(LEADING_COUNT));
+    if (count !== null) {
       loop ??= readLoop(scanner);
       motif = this.readName();
     }
     if (!motif) return null;
-    count ??= scanner.accept(TRAILING_COUNT)?.join('').replace('once', '1').replace('twice', '2');
+    count ??= parseCount(scanner.accept(TRAILING_COUNT));
     this.isPending ||= motif.length === 0;
-    return Number(count) === 0 ? null : {motif: setLoop(motif, loop), count: Number(count ?? 1)};
+    return count === 0 ? null : {motif: setLoop(motif, loop), count: count ?? 1};
   }
 
   /** "sc inc" is an increase, or a stitch and an increase without their comma. */
@@ -148,4 +166,8 @@ export class MotifReader {
     const baseId = names.readBasic(scanner);
     return baseId && [createStitch(baseId)];
   }
+}
+
+function parseCount(captures: Captures | null): number | null {
+  return captures && Number(captures.join('').replace('once', '1').replace('twice', '2'));
 }

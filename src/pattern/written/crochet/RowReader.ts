@@ -11,6 +11,7 @@ import type {Vocabulary} from './CrochetStitchReader';
 import {BASIC} from './fragments';
 import {readRowBody, type RowBody} from './rowBody';
 import {readOpening, type Opening} from './rowOpening';
+import type {RowRules} from './standingRules';
 import type {TurningChains} from './TurningChains';
 import {listVariants} from './variants';
 
@@ -30,6 +31,8 @@ const FIRST_BASIC = phrase`{${BASIC}}`;
 
 /** Reads rows in text order. The same words may be read more than once. */
 export class RowReader {
+  /** What standing rules have said so far. */
+  rules: RowRules = {};
   private readonly carryovers: Carryover[] = [{end: 0, chainCount: 0, hasSpaces: false}];
 
   constructor(
@@ -59,7 +62,7 @@ export class RowReader {
   }
 
   readRow(scanner: Scanner): RowReading | null {
-    const {vocabulary} = this;
+    const {vocabulary, rules} = this;
     const startIndex = scanner.index;
     if (scanner.isAtEnd) return null;
     const carryover = this.findCarryover(scanner.tokens[startIndex]);
@@ -85,7 +88,9 @@ export class RowReader {
     const {target} = flattenTerms(body.terms).find(isStitchTerm)!;
     const ordinal = target.kind === 'chainFromHook' ? target.ordinal : null;
     const isChainStart = ordinal !== null && opening.chainCount >= ordinal && isFirstRow(scanner, startIndex);
-    const ownCount = isChainStart ? 0 : opening.chainCount;
+    const impliedCount = ordinal === null && carryover.chainCount === 0 ? (rules.chainCount ?? 0) : 0;
+    const ownCount = isChainStart ? 0 : opening.chainCount || impliedCount;
+    const needsJoin = rules.isJoined && !body.terms.some(({kind}) => kind === 'join');
     const resolveChain = this.turningChains.createResolver({
       ownCount,
       chainCount: ordinal === null ? ownCount + carryover.chainCount : ordinal - 1,
@@ -106,7 +111,7 @@ export class RowReader {
         const fits = (chain: TurningChainTerm): boolean => variants.some(({terms, isFallback}) => !isFallback && state.fits(prependChain(chain, terms)));
         const chains = resolveChain(state.stitchCount === null ? null : fits);
         if (chains.length === 0) return null;
-        return chains.flatMap((chain, index) => variants.map(({terms, isFallback}): Candidate => ({terms: prependChain(chain, terms), isFallback: isFallback || index > 0})));
+        return chains.flatMap((chain, index) => variants.map(({terms, isFallback}): Candidate => ({terms: prependChain(chain, needsJoin && state.isCircular ? [...terms, {kind: 'join'}] : terms), isFallback: isFallback || index > 0})));
       },
       foundation: findFoundation(opening, body, isChainStart),
       isCircular: detectCircular(opening, body, isChainStart && ordinal === opening.chainCount),
@@ -128,12 +133,13 @@ function mergeOpenings(detached: Opening | undefined, own: Opening): Opening {
   return {...detached, ...own, terms: [...detached.terms, ...own.terms], chainCount: own.chainCount || detached.chainCount};
 }
 
-function createCarryover({terms, nextNote}: RowBody, tokens: readonly Token[], previous: Carryover): Carryover {
+function createCarryover({terms, nextNote, nextMoves}: RowBody, tokens: readonly Token[], previous: Carryover): Carryover {
   const lastStitchIndex = terms.findLastIndex(({kind}) => kind === 'group' || kind === 'crochetStitch' || kind === 'join');
   return {
     end: tokens[tokens.length - 1].end,
     chainCount: terms.slice(lastStitchIndex + 1).reduce((sum, term) => sum + (term.kind === 'chain' ? term.count : 0), 0),
     note: nextNote,
+    opening: nextMoves && {terms: nextMoves, chainCount: 0},
     hasSpaces: previous.hasSpaces || flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),
   };
 }

@@ -3,24 +3,10 @@ import type {Term} from '../../terms';
 import type {Questions} from '../Questions';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, CLUSTER, POST_STITCH, SHELL, SLIP_STITCH} from './fragments';
+import {BASIC, CLUSTER, POST_STITCH, SHELL} from './fragments';
 import {createIncrease, createPicot, createStitch, setLoop} from './termBuilders';
 
 const MAX_NAME_LENGTH = 5;
-
-const ABBREVIATIONS_BY_NAME: Record<string, string> = {
-  single: 'sc',
-  'half double': 'hdc',
-  double: 'dc',
-  'half treble': 'htr',
-  treble: 'tr',
-  triple: 'tr',
-  tc: 'tr',
-  trc: 'tr',
-  'double treble': 'dtr',
-  'double triple': 'dtr',
-  'triple treble': 'trtr',
-};
 
 /** What a name may mean when the pattern does not define it: the post counts of its US stitch. */
 const USUAL_FORMS: Record<string, {baseId: BasicStitchId; postCounts: number[]}> = {
@@ -31,10 +17,10 @@ const USUAL_FORMS: Record<string, {baseId: BasicStitchId; postCounts: number[]}>
   puff: {baseId: 'hdc', postCounts: [3, 4, 5]},
 };
 
-const BASIC_NAME = phrase`{${BASIC}} st? ([ ${BASIC} ])?`;
+const BASIC_NAME = phrase`{${BASIC}} st?`;
 const USUAL_NAME = phrase`{${Object.keys(USUAL_FORMS).join('|')}} st?`;
-const INCREASE = '(inc|incs|increases)';
-const DECREASE = '(dec|decs|decreases)';
+const INCREASE = '(inc|increases)';
+const DECREASE = '(dec|decreases)';
 
 /** Reads the names of stitches in one text's terms, its own definitions first. Each gives a motif. */
 export class StitchNames {
@@ -45,16 +31,17 @@ export class StitchNames {
   private readonly answersByName = new Map<string, Term[] | null>();
 
   private readonly rules: Rule<Term[]>[] = [
-    [phrase`${SLIP_STITCH}`, () => [createStitch('sl st')]],
-    [phrase`(inv|invisible|invis) -? ${BASIC}? ${DECREASE}|invdec|idec`, () => (this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : null)],
+    [phrase`slst`, () => [createStitch('sl st')]],
+    [phrase`inv -? ${BASIC}? ${DECREASE}`, () => (this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : null)],
     [phrase`(reverse|rev) ${BASIC}|rsc|crab st`, () => [createStitch('rev sc')]],
     [phrase`{${BASIC}} -? the? (next|first|last)? # st? -? tog`, ([name, count]) => this.createCompound('decrease', name, count)],
     [phrase`# -? {${BASIC}} st? -? tog`, ([count, name]) => this.createCompound('decrease', name, count)],
-    [phrase`# -? {${BASIC}} -? {${CLUSTER}} st?`, ([count, name, kind]) => this.createCompound(/^p[oc]/.test(kind) ? 'popcorn' : 'cluster', name, count)],
+    [phrase`# -? {${BASIC}} -? {${CLUSTER}} st?`, ([count, name, kind]) => this.createCompound(kind === 'popcorn' ? kind : 'cluster', name, count)],
     [phrase`# -? {${BASIC}} -? ${SHELL}`, ([count, name]) => this.createIncreaseOf(name, Number(count))],
-    [phrase`{${POST_STITCH}}`, ([word]) => this.createPostStitch(word, word.slice(2))],
-    [phrase`{fp|bp|(front|back) -? post} -? {${BASIC}} ([ ${POST_STITCH} ])?`, ([side, name]) => this.createPostStitch(side, name)],
-    [phrase`(${CHAIN} - #)? picot`, ([count]) => createPicot(Number(count || 3))],
+    [phrase`{${POST_STITCH}} ([ ${POST_STITCH} ])?`, ([word]) => this.createPostStitch(word, word.slice(2))],
+    [phrase`{fp|bp} -? {${BASIC}}`, ([side, name]) => this.createPostStitch(side, name)],
+    [phrase`(ch - #)? picot`, ([count]) => createPicot(Number(count || 3))],
+    [phrase`inc {${POST_STITCH}}`, ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2)],
     [phrase`({${BASIC}} -?)? ${INCREASE} st?`, ([name]) => this.createIncreaseOf(name, 2)],
     [phrase`({${BASIC}} -?)? ${DECREASE} st?`, ([name]) => this.createCompound('decrease', name, '2')],
   ];
@@ -76,9 +63,7 @@ export class StitchNames {
 
   /** `name` is a match of BASIC. */
   findBasicId(name: string): BasicStitchId | null {
-    const singular = name.replace(/ crochets?$|'?s$/, '');
-    const abbreviation = ABBREVIATIONS_BY_NAME[singular] ?? singular;
-    return BASIC_STITCH_IDS.find(id => (this.hasUkTerms ? BASIC_STITCHES[id].ukName : id) === abbreviation) ?? null;
+    return BASIC_STITCH_IDS.find(id => (this.hasUkTerms ? BASIC_STITCHES[id].ukName : id) === name) ?? null;
   }
 
   /** Returns an empty motif for a name whose question is unanswered. */

@@ -2,10 +2,11 @@
 import type {Term} from '../../terms';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, CLUSTER, FIRST, IN, MAGIC_RING, OF_PREVIOUS_ROW, ORDINAL, POST_STITCH, SIZED_CHAIN, SKIP, SLIP_STITCH, SPACE, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {BASIC, CLUSTER, FIRST, IN, OF_PREVIOUS_ROW, ORDINAL, POST_STITCH, SIZED_CHAIN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {joinWords} from '../text/tokens';
 import type {StitchNames} from './StitchNames';
 
-const CHAIN_RUN = phrase`(make|work|do|crochet)? (${CHAIN} (-|x)? # !(-? (${SPACE}|loop)|th) (more|st|times)*|# more? turning? ${CHAIN} !(-? ${SPACE}|N) st?|a? ${CHAIN} (once|&(,|]|and|$))) loosely? !(${SPACE})`;
+const CHAIN_RUN = phrase`(make|work|do|crochet)? (ch (-|x)? # !(-? (sp|loop)|th) (more|st|times)*|# (more|x)? turning? ch !(-? sp|N) st?|a? ch (once|&(,|]|and|$))) loosely? !(sp)`;
 
 /** Reads "ch 3" or "3 ch", and returns the count. */
 export function readChainCount(scanner: Scanner): number | null {
@@ -16,7 +17,7 @@ export function readChainCount(scanner: Scanner): number | null {
 export const TURN = phrase`to? turn ((the|your)? (work|piece))? (around|over)? !(WORD? (right|inside|out))`;
 
 const MARKER = '((a|the|your)? st? marker)';
-const RING = `((the|your)? (${MAGIC_RING}|ring|circle|loop|center|hole))`;
+const RING = `((the|your)? (mr|ring|circle|loop|center|hole))`;
 export const NO_EFFECT = phrase`(do not|don't|without) (join|turn|joining|turning|fasten off|finish off|cut yarn|break yarn) ((or|and) (do not)? (join|turn))? ((the|your)? (round|rounds|work))?
   |(pm|(place|move|add|insert|replace) ${MARKER} up?|mark &(the? (${FIRST}|last))) here? ((${IN}|at|to|for)? (the|this)? ((${FIRST}|last) (st|${BASIC}) made?|beginning|end|st) ${OF_PREVIOUS_ROW}?)?
   |(pull|draw) on? (${RING}|the? yarn? (tail|end))? (tight|tightly|closed|shut|to (close|tighten) ${RING}?)+|(tighten|close) ${RING}`;
@@ -26,39 +27,41 @@ export const ACTION_RULES: Rule<Term[]>[] = [
   [TURN, () => [{kind: 'turn'}]],
   [NO_EFFECT, () => []],
   [
-    phrase`(leave|leaving) (the|all|last|remaining|rest|of|other|N)* (st|row|round|${BASIC}|${SIZED_CHAIN})? ${UNWORKED}|${SKIP} (the|all)? (remaining|rest of the) (st|${BASIC}|row|round)`,
+    phrase`(leave|leaving) (the|all|last|remaining|rest|of|other|N)* (st|row|round|${BASIC}|${SIZED_CHAIN})? ${UNWORKED}|skip (the|all)? (remaining|rest of the) (st|${BASIC}|row|round)`,
     () => [{kind: 'leaveRest'}],
   ],
 ];
 
 export const OTHER_SIDE = phrase`((rotate|rotating|turn|pivot) ((the|your)? (work|piece))? (180 (degrees|°))? (,|and|to|then)*)? (continue|continuing)? (work|working|crochet)? back? (on|along|down|up|across|around|${IN}|to)?
-  (the? (free|unused|remaining) loop (on|of|along))? the? (((other|opposite|second|back|bottom) side|underside) (of (the|your)? (foundation|starting|beginning|base)? ${CHAIN})?) !(of) :?`;
+  (the? (free|unused|remaining) loop (on|of|along))? the? (((other|opposite|second|back|bottom) side|underside) (of (the|your)? (foundation|starting|beginning|base)? ch)?) !(of) :?`;
 
-const FIRST_STITCH = `((the? top of)? (the|your)? very? (${FIRST}|beginning|starting|initial)+ (${BASIC} (N tog)? st?|${POST_STITCH}|${CLUSTER} st?|st|${SLIP_STITCH}))`;
-const START = `(${IN}|to|at|with) ({${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|the? ${ORDINAL} ${CHAIN} !(from)|the? ${CHAIN} -? N}|${FIRST_STITCH}) !(-? N? ${SPACE}) (you? made)? ${OF_PREVIOUS_ROW}?`;
+const FIRST_STITCH = `((the? top of)? (the|your)? very? (${FIRST}|beginning|starting|initial)+ (${BASIC} (N tog)? st?|${POST_STITCH}|${CLUSTER} st?|st|slst))`;
+const START = `(${IN}|to|at|with) ({${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|the? ${ORDINAL} ch !(from)|the? ch -? N}|${FIRST_STITCH}) !(-? N? sp) (you? made)? ${OF_PREVIOUS_ROW}?`;
 const JOIN = '((join|joining|close|connect) ((the|this)? (round|ring|circle|row))? tog?)';
-const WITH_SLIP_STITCH = `((with|using|by|w /) (a|1)? ${SLIP_STITCH})`;
-const TO_JOIN = `((to|and) (${JOIN}|(finish|complete|end) (the|this)? round|form a? (ring|circle)))`;
-const SLIP = `((make|work)? (a|1)? ${SLIP_STITCH})`;
+const WITH_SLIP_STITCH = `((with|using|by|w /) (a|1)? slst)`;
+const TO_JOIN = `((to|and) (${JOIN}|(finish|complete|end) ((the|this)? round|&($))|form a? (ring|circle)))`;
+const SLIP = `((make|work)? (a|1)? slst)`;
 
 const JOINS = [
-  phrase`${JOIN} (${WITH_SLIP_STITCH}|${SLIP_STITCH})? ${START} ${WITH_SLIP_STITCH}? ${TO_JOIN}?`,
+  phrase`${JOIN} (${WITH_SLIP_STITCH}|slst)? ${START} ${WITH_SLIP_STITCH}? ${TO_JOIN}?`,
   phrase`${SLIP} ${TO_JOIN} (${START})?`,
   phrase`${SLIP} ${START} ${TO_JOIN}`,
-  phrase`${JOIN} (${WITH_SLIP_STITCH} ${TO_JOIN}? !(${IN}|to)|&($|,|;|[|]|-|=|and|then|N|${CHAIN}|turn))`,
+  phrase`${JOIN} (${WITH_SLIP_STITCH} ${TO_JOIN}? !(${IN}|to)|&($|,|;|[|]|-|=|and|then|N|ch|turn))`,
 ];
-const IMPLIED_JOIN = phrase`${SLIP} ${START}`;
-const STITCH_JOIN = phrase`(join (with|by)? (a|1)? {${BASIC}} ${START}|1? {${BASIC}} ${START} &(to (join|form|close))) (to (join|close|form (the|last|final|a)* ${SIZED_CHAIN}? corner? (${SPACE}|loop)?))?`;
+const IMPLIED_JOIN = phrase`${SLIP} (${START}|&((,|and|.)* (ch N|N ch) (,? and? turn)? ($|[)))`;
+const YARN_JOIN = phrase`${WITH_SLIP_STITCH} ${START}`;
+const STITCH_JOIN = phrase`(join (with|by)? (a|1)? {${BASIC}} ${START}|1? {${BASIC}} ${START} &(to (join|form|close))) (to (join|close|form (the|last|final|a)* ${SIZED_CHAIN}? corner? (sp|loop)?))?`;
 
 /** Reads the join at a round's end. Without `isAfterStitches`, "sl st in first st" is an ordinary stitch. */
 export function readJoin(scanner: Scanner, names: StitchNames, isAfterStitches: boolean): Term | null {
   if (!isAfterStitches) return null;
+  const startIndex = scanner.index;
   const stitchCaptures = scanner.accept(STITCH_JOIN);
   if (stitchCaptures) return {kind: 'join', stitchId: names.findBasicId(stitchCaptures[0] || stitchCaptures[2]) ?? undefined};
-  for (const join of [...JOINS, IMPLIED_JOIN]) {
+  for (const join of [...JOINS, IMPLIED_JOIN, YARN_JOIN]) {
     const captures = scanner.accept(join);
     if (!captures) continue;
-    const namesStart = captures.length > 0 && !/^(?:join|close)$/.test(scanner.peek(-1));
+    const namesStart = /\b(?:first|th|beginning|starting|initial) /.test(joinWords(scanner.sliceFrom(startIndex)));
     return captures[0] || namesStart ? {kind: 'join', isInTurningChain: Boolean(captures[0])} : {kind: 'join'};
   }
   return null;

@@ -2,7 +2,7 @@
 import type {TurningChainTerm} from '../../crochet/terms';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, FIRST, SIZED_CHAIN, SPACE} from './fragments';
+import {BASIC, FIRST, SIZED_CHAIN} from './fragments';
 import type {StitchNames} from './StitchNames';
 
 export interface ChainNote extends Pick<TurningChainTerm, 'countsAs' | 'spaceChainCount'> {
@@ -13,9 +13,9 @@ export interface ChainNote extends Pick<TurningChainTerm, 'countsAs' | 'spaceCha
 
 const ROWS = '((a|the|each|every|all|this)? (row|rows|round|rounds) ((/|or|and) (row|rows|round|rounds))?)';
 const THROUGHOUT = `(,? (here|now)? and? (throughout|through out) ((the|this)? pattern)?|from (now|here) on|(in|on|for|of) ((the|this) pattern|the? next (row|round)|${ROWS}))`;
-const NOTE = phrase`{[?} (note :?)? (this|these|which|that|it)? (the|a|all|each|your|beginning|starting|turning|initial|${FIRST}|skipped)* {(${SIZED_CHAIN}|N skipped ${CHAIN}) s?|} ((at|in) the? (beginning|start|end) of ${ROWS})?
+const NOTE = phrase`{[?} (note :?)? (this|these|which|that|it)? (the|a|all|each|your|beginning|starting|turning|initial|${FIRST}|skipped)* {(${SIZED_CHAIN}|N skipped ch) s?|} ((at|in) the? (beginning|start|end) of ${ROWS})?
   always? {(does|do|will|is|are|should) (not|never)|doesn't|don't|won't|never|not|} (will|does|is|are)? (count|counts|counted|counting|acts|act|serves|stands) (as|for) (the|a|an|your|${FIRST}|1)* ({${BASIC}} st?|st)
-  {(,|and|plus)+ (a|the|${FIRST})? (${CHAIN} -? N|N -? ${CHAIN}) -? ${SPACE}?|} ${THROUGHOUT}* (. &(]))?`;
+  {(,|.|and|plus)+ (a|the|${FIRST})* (ch -? N|N -? ch) -? sp?|} ${THROUGHOUT}* (. &(]))?`;
 
 /** Reads "(counts as dc and ch 1)" or "the ch 2 does not count as a stitch". */
 export function readChainNote(scanner: Scanner, names: StitchNames): ChainNote | null {
@@ -23,7 +23,7 @@ export function readChainNote(scanner: Scanner, names: StitchNames): ChainNote |
     const captures = scanner.accept(NOTE);
     if (!captures) return null;
     const [bracket, chain, negation, stitch, space] = captures;
-    if (bracket && !scanner.acceptWord(']')) return null;
+    if (bracket ? !scanner.acceptWord(']') : space.startsWith('.')) return null;
     const countsAs = (stitch && names.findBasicId(stitch)) || undefined;
     return {isCounted: !negation, chainCount: findNumber(chain), countsAs, spaceChainCount: findNumber(space)};
   });

@@ -11,6 +11,8 @@ import {readChain, readRing} from './foundations';
 import {BASIC, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {readStitchCount} from './printedCounts';
 import {RowReader} from './RowReader';
+import {normalizeLine} from './spelling';
+import {readRowRules} from './standingRules';
 import {StitchNames} from './StitchNames';
 import {detectUkTerms} from './terminology';
 import {TurningChains} from './TurningChains';
@@ -22,6 +24,7 @@ const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|g
 
 export const crochetReader: CraftReader = {
   cueWords: createWordSet('sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo'),
+  normalizeLine,
   createGrammar,
 };
 
@@ -59,7 +62,9 @@ function createGrammar(context: GrammarContext): Grammar {
     readStandingRule(scanner) {
       const note = readChainNote(scanner, vocabulary.names);
       if (note) turningChains.addNote(note);
-      return note !== null || rows.readDetachedOpening(scanner) || scanner.accept(NO_EFFECT) !== null;
+      const rules = note ? null : readRowRules(scanner);
+      if (rules) rows.rules = {...rows.rules, ...rules};
+      return note !== null || rules !== null || rows.readDetachedOpening(scanner) || scanner.accept(NO_EFFECT) !== null;
     },
     readStitchCount,
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),

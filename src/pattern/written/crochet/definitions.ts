@@ -6,20 +6,20 @@ import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, CHAIN, CLUSTER, FIRST, FROM_HOOK, IN, MAGIC_RING, ORDINAL, POST_STITCH, SHELL, SKIP, SLIP_STITCH, SPACE} from './fragments';
+import {BASIC, CLUSTER, FIRST, FROM_HOOK, IN, ORDINAL, POST_STITCH, SHELL} from './fragments';
 import {MotifReader} from './MotifReader';
-import {createPicot, createStitch} from './termBuilders';
+import {createChain, createPicot, createStitch} from './termBuilders';
 
 /** Names whose meaning no pattern changes. */
-const STANDARD_NAME = phrase`(${BASIC} (N tog|inc|dec)?|${POST_STITCH}|(front|back) post ${BASIC}?|${SLIP_STITCH}|${CHAIN} (-? N? ${SPACE})?|${SPACE}|${SKIP}|${MAGIC_RING}|blo|flo|bl|fl|(front|back) loop only?
+const STANDARD_NAME = phrase`(${BASIC} (N tog|inc|dec)?|${POST_STITCH}|(front|back) post ${BASIC}?|slst|ch (-? N? sp)?|sp|skip|mr|blo|flo|bl|fl|(front|back) loop only?
   |(inv|invisible) dec|invdec|fo|yo|yoh|yrh|tch|tog|fp|bp) st? $`;
 const SHAPING_NAME = phrase`(inc|dec) $`;
 const SPECIAL_NAME = phrase`${CLUSTER}|${SHELL}|picot|WORD -? st $`;
 
 const LEAD = phrase`((WORD (- WORD)? WORD? WORD?) (:|=|-|,))? (work|make|do)?`;
-const PLACE = `(st|${SPACE}|${CHAIN}|place|ring)`;
+const PLACE = `(st|sp|ch|place|ring)`;
 const ONE_TARGET = phrase`(all|worked)* (${IN} (the|a|1|same|next|indicated|specified|designated|given)+ ${PLACE} ((or|/) ${PLACE})? (indicated|specified)?)? ((-|,|[) ~ made ]?)? $`;
-const PICOT = phrase`${CHAIN} # (,|and|then)* ${SLIP_STITCH} (${IN}|to) the? (${FIRST} ${CHAIN}|${ORDINAL} ${CHAIN} ${FROM_HOOK})`;
+const PICOT = phrase`ch # (,|and|then)* slst (${IN}|to) the? (${FIRST} ch|${ORDINAL} ch ${FROM_HOOK})`;
 const POPCORN = phrase`# {${BASIC}} ~ (drop|remove|take)`;
 
 const INSERTION = /\binsert|\bhook (?:in|into) /;
@@ -71,7 +71,9 @@ function readSpelledMotif(words: string, {names}: Vocabulary): Term[] | null {
   if (insertionIndex < 0 || /\b(?:post|skip|sk|below|eye)\b/.test(words)) return null;
   const baseId = findPost(words.slice(0, insertionIndex), PARTIAL_DRAW.test(words));
   const isSpread = SEVERAL_TARGETS.test(words) && !SAME_TARGET.test(words);
-  return createMotif(findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, (loopCount - 1) / (baseId === 'hdc' ? 2 : 1)));
+  const motif = createMotif(findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, (loopCount - 1) / (baseId === 'hdc' ? 2 : 1)));
+  const chainCount = /^ch (\d) /.exec(words)?.[1];
+  return motif && chainCount ? [createChain(chainCount), ...motif] : motif;
 }
 
 function findPost(wordsBeforeInsertion: string, hasPartialDraw: boolean): BasicStitchId {

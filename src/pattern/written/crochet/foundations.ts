@@ -1,17 +1,17 @@
 import type {FoundationReading} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {CHAIN, FIRST, FROM_HOOK, IN, MAGIC_RING, ORDINAL, SLIP_STITCH, SPACE} from './fragments';
+import {FIRST, FROM_HOOK, IN, ORDINAL} from './fragments';
 
 const SLIP_KNOT = '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
 const VERB = '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
-const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? ${MAGIC_RING}`;
+const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? mr`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
-const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (${CHAIN}|chaining) (of|-|:)? # (st|${CHAIN})?|# ${FOUNDATION}? ${CHAIN} st?) loosely? !(-? ${SPACE}|th|inch|cm|at|does|counts|is)`;
+const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) loosely? !(-? sp|th|inch|cm|at|does|counts|is)`;
 
 const TO_FORM_RING = `((to (form|make|create|close)|forming|making|creating|${IN}) (a|the)? (large|small|foundation)? (ring|circle|loop|round))`;
-const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (${CHAIN} st?|st) made?|(${ORDINAL}|last) ${CHAIN} ${FROM_HOOK}))`;
-const SLIP = `((with|using|w /|make)? (a|1)? ${SLIP_STITCH})`;
+const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (ch st?|st) made?|(${ORDINAL}|last) ch ${FROM_HOOK}))`;
+const SLIP = `((with|using|w /|make)? (a|1)? slst)`;
 const NOT_TWISTED = '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
 const RING_JOIN = phrase`(,|;|.|and|then)* ${NOT_TWISTED}? (&(join|close|connect|${SLIP}|form a (ring|circle)) (join|close|connect|(the? ends)|tog|,? ${SLIP}|${END_CHAIN}|,? ${TO_FORM_RING}|(to|and) join|form a (ring|circle))+) !(${IN}|to|with|WORD? (color|yarn))`;
 

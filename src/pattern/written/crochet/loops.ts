@@ -3,7 +3,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {IN} from './fragments';
 
-const ABBREVIATION = '(blo|flo|bl|fl|tbl|blp|flp)';
+const ABBREVIATION = '(blo|flo)';
 const LOOP = phrase`{[?} (this (row|round) is)? (work|working|worked|crochet|crocheting)? (this (row|round))? (all|only)? (${IN}|under)? only? the?
   {${ABBREVIATION}|(back|front|both|third|3 th) -? loop} -? only? ([ ${ABBREVIATION} ])? ((for|on|in)? this (entire|whole)? (row|round) only?)?`;
 

@@ -11,8 +11,8 @@ import {createWordSet} from '../text/vocabulary';
 import type {ChainNote} from './chainNotes';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
 import {readLoop} from './loops';
-import {readBracketedCount} from './printedCounts';
-import type {Opening} from './rowOpening';
+import {readInnerCount} from './printedCounts';
+import {readSlips, type Opening} from './rowOpening';
 import {setLoop} from './termBuilders';
 import {boundFills} from './variants';
 
@@ -20,6 +20,8 @@ export interface RowBody {
   terms: Term[];
   hasMagicRing: boolean;
   nextYarnIndex?: number;
+  /** Slip stitches after the join, which move the start of the next round. */
+  nextMoves?: Term[];
   /** A count that stands before the row's last words. */
   printedCount?: number;
   /** The notes on the chains that start the row, and on those that end it. */
@@ -28,7 +30,7 @@ export interface RowBody {
 }
 
 const MAX_CLOSING_ITEM_COUNT = 10;
-const SEPARATORS = createWordSet(', ; . - and then');
+const SEPARATORS = createWordSet(', ; : . - and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
 
 export function readRowBody(scanner: Scanner, decisions: Decisions, vocabulary: Vocabulary, opening: Opening): RowBody | null {
@@ -44,24 +46,29 @@ export function readRowBody(scanner: Scanner, decisions: Decisions, vocabulary: 
   const isBareName = !scanner.sliceFrom(startIndex).some(({word}) => /^(?:\d|in$|into$)/.test(word));
   const isFilled = isBareName && terms.length === reader.motifs.lastTermCount && terms.every(isStitchTerm);
   const body: RowBody = {terms: isFilled ? [repeatToEnd(terms)] : terms, hasMagicRing: reader.motifs.hasMagicRing};
-  readClosing(scanner, reader, body);
+  readClosing(scanner, reader, vocabulary, body);
   body.terms = reader.motifs.isPending ? [] : boundFills(startOnChain(body.terms, opening.startOrdinal));
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
 }
 
 /** Reads "join, ch 1, turn", which may follow a full stop or the printed count. */
-function readClosing(scanner: Scanner, reader: CrochetStitchReader, body: RowBody): void {
+function readClosing(scanner: Scanner, reader: CrochetStitchReader, vocabulary: Vocabulary, body: RowBody): void {
   let endIndex = scanner.index;
   let printedCount: number | null = null;
   for (let count = 0; count < MAX_CLOSING_ITEM_COUNT && !scanner.isAtEnd; count++) {
     scanner.skipWords(SEPARATORS);
-    const bracketedCount = readBracketedCount(scanner);
-    printedCount = bracketedCount ?? printedCount;
-    if (bracketedCount !== null) continue;
+    const innerCount = readInnerCount(scanner);
+    printedCount = innerCount ?? printedCount;
+    if (innerCount !== null) continue;
     scanner.accept(ENDING_WITH);
     const loop = readLoop(scanner);
     const terms = loop ? [] : (reader.readAction() ?? reader.readYarnChange());
-    if (!terms && skipAside(scanner)) continue;
+    const moves = terms || !body.terms.some(({kind}) => kind === 'join') ? null : scanner.attempt(() => readSlips(scanner, vocabulary, true));
+    if (moves) {
+      body.nextMoves = moves;
+      endIndex = scanner.index;
+    }
+    if (moves || (!terms && skipAside(scanner))) continue;
     if (!terms) break;
     body.terms = [...setLoop(body.terms, loop), ...terms];
     body.printedCount = printedCount ?? undefined;

@@ -10,7 +10,7 @@ import {NO_EFFECT, readChainCount, TURN} from './actions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {readRing} from './foundations';
-import {CHAIN, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal, SKIP, SLIP_STITCH, SPACE} from './fragments';
+import {FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
 import {readLoop} from './loops';
 import {readNounPhrase, readTarget, type TargetPhrase} from './targets';
 
@@ -32,11 +32,13 @@ const MAX_SLIP_COUNT = 8;
 const SEPARATORS = createWordSet(', ; : . - and then now');
 const ATTACH = phrase`(join|attach|rejoin|reattach) (in &(WORD (${IN}|to|with)))?`;
 const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|} (color yarn?|yarn)`;
-const WITH_SLIP_STITCH = phrase`with a? ${SLIP_STITCH}`;
-const SLIP = phrase`1? ${SLIP_STITCH} ((across|over|along) &(to))?`;
-const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (${CHAIN} N|N ${CHAIN})`;
-const STARTING_IN = phrase`(start|starting|beginning|begin|working) (${IN}|from|at|with) the? {${ORDINAL}} (${CHAIN}|st) ${FROM_HOOK}?`;
-const SKIPPED_CHAINS = phrase`${SKIP} the? ${FIRST}? #? ${CHAIN} !(-|N|${SPACE}) st? ${FROM_HOOK}?`;
+const WITH_SLIP_STITCH = phrase`with a? slst`;
+const SLIP = phrase`1? slst ((across|over|along) &(to))?`;
+const THEN_SLIP = phrase`(,|and|then)+ (slst|${IN})`;
+const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch)`;
+const STARTING_IN = phrase`(start|starting|beginning|begin|working) (${IN}|from|at|with) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
+const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
+const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
 /** Reads the items and the separators after them. `endIndex` is where the last item ends. */
@@ -65,6 +67,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
     const moves = scanner.attempt(() => readAttachment(scanner, vocabulary, opening)) ?? scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
+  if (scanner.accept(STARTING_IN_FIRST)) return true;
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
   if (ordinal) return (opening.startOrdinal = parseOrdinal(ordinal)) > 0;
@@ -90,8 +93,8 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
   return [{kind: 'attachYarn', target: where.target.kind === 'turningChain' ? {kind: 'first'} : where.target}];
 }
 
-/** Slip stitches only move the row's start if its turning chain follows them. */
-function readSlips(scanner: Scanner, vocabulary: Vocabulary): Term[] | null {
+/** Slip stitches move a row's start if they follow the last round's join, or its turning chain follows them. */
+export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin = false): Term[] | null {
   const targets: Target[] = [];
   while (targets.length < MAX_SLIP_COUNT && (scanner.accept(SLIP) || targets.length > 0)) {
     const where = readDestination(scanner, vocabulary);
@@ -99,7 +102,7 @@ function readSlips(scanner: Scanner, vocabulary: Vocabulary): Term[] | null {
     for (let index = 0; index < where.count; index++) {
       targets.push(index === 0 && where.position === 'first' && where.target.kind === 'stitch' ? {kind: 'first'} : where.target);
     }
-    if (scanner.isAt(THEN_CHAIN)) return targets.map(target => ({kind: 'slipTo', target}));
+    if (followsJoin ? !scanner.isAt(THEN_SLIP) : scanner.isAt(THEN_CHAIN)) return targets.map(target => ({kind: 'slipTo', target}));
     scanner.skipWords(SEPARATORS);
   }
   return null;

@@ -7,14 +7,16 @@ import type {Decisions} from '../row/Decisions';
 import {readFill, type Fill} from '../row/fills';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, SIZED_CHAIN, SPACE} from './fragments';
+import {BASIC, SIZED_CHAIN} from './fragments';
 import type {TargetPhrase} from './targets';
 import {gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, setTarget} from './termBuilders';
 
+const ITEM = 'hat|bag|basket|body|head|piece|work';
 const UNTIL = '((across|around|along)? up? (to|until) (you (reach|get to|come to))? the?)';
-const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? ${SPACE}?|${SIZED_CHAIN} -? {corner?} ${SPACE}|${SPACE})`;
-const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|${CHAIN} !(-? N? ${SPACE})) st?`;
-const TO_END = phrase`(across|around|along|down) the (${CHAIN}|ring|circle)|${UNTIL} (end of the? ${CHAIN}|(last|final) ${SIZED_CHAIN} -? ${SPACE}|turning ${CHAIN})`;
+const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? sp?|${SIZED_CHAIN} -? {corner?} sp|sp)`;
+const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|ch !(-? N? sp)) st?`;
+const REPEAT_AHEAD = phrase`(,|;|.|STAR)* repeat from STAR around`;
+const TO_END = phrase`to (around|across)|around the (${ITEM})|(across|around|along|down) the (ch|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
 
 /** Reads the extents that only crochet has, such as "to the corner" and "to last 3 ch". */
 export function readCrochetFill(scanner: Scanner): Fill | null {
@@ -35,12 +37,16 @@ export interface StitchPhrase {
 export function buildStitchTerms({motif, count, where}: StitchPhrase, scanner: Scanner, decisions: Decisions): Term[] | null {
   const {target} = where;
   if (where.count === 'all') {
-    const extent = readCrochetFill(scanner) ?? readFill(scanner) ?? {kind: 'toEnd', reservedCount: 0};
+    const fill = readCrochetFill(scanner) ?? readFill(scanner);
+    // In "*shell in sp, sc in each sc; repeat from *" each pass takes one.
+    if (!fill && scanner.isAt(REPEAT_AHEAD)) return repeatInTarget(setTarget(motif, target), count);
+    const extent = fill ?? {kind: 'toEnd', reservedCount: 0};
     return [{kind: 'group', terms: repeatInTarget(setTarget(gatherPosts(motif, target), target), count), extent}];
   }
   if (target.kind === 'chainFromHook' && where.countsStitches && decisions.choose('from hook', [true, false])) {
     return [{kind: 'skip', count: target.ordinal - 1, target: {kind: 'first'}}, ...repeatInTarget(motif, count)];
   }
+  if (where.skipsFirst) return [{kind: 'skip', count: 1, target: NEXT_STITCH}, ...repeatInTarget(setTarget(motif, target), count)];
   if (where.count === 1) {
     const resolvedTarget = getEndTarget(where, motif);
     return repeatInTarget(setTarget(gatherPosts(motif, resolvedTarget), resolvedTarget), count);

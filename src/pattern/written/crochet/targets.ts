@@ -2,7 +2,7 @@
 import type {Loop, Target} from '../../crochet/terms';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, CHAIN, CLUSTER, FIRST, FROM_HOOK, IN, MAGIC_RING, OF_PREVIOUS_ROW, ORDINAL, parseOrdinal, POST_STITCH, SHELL, SIZED_CHAIN, SLIP_STITCH, SPACE, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {BASIC, CLUSTER, FIRST, FROM_HOOK, IN, OF_PREVIOUS_ROW, ORDINAL, parseOrdinal, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {readLoop} from './loops';
 import type {StitchNames} from './StitchNames';
 import {NEXT_STITCH} from './termBuilders';
@@ -14,6 +14,8 @@ export interface TargetPhrase {
   position?: 'first' | 'last';
   loop?: Loop;
   isMagicRing?: boolean;
+  /** "Between the next 2 sts" is the gap after one more stitch. */
+  skipsFirst?: boolean;
   /** "Each of the next 2" leaves no doubt that a stitch count applies to each target. */
   isDistributed?: boolean;
   /** "2nd st from hook" may or may not count the turning chain. */
@@ -21,10 +23,10 @@ export interface TargetPhrase {
 }
 
 const STITCH = `(st|${BASIC}|${POST_STITCH})`;
-const CHAIN_SPACE = `((${SIZED_CHAIN} -?)? corner? ${SPACE}|${SIZED_CHAIN} -? (loop|gap|arch)|chsp)`;
-const ANY_NOUN = `(${CHAIN_SPACE}|${STITCH}|${CHAIN}|place|spot|hole|gap|loop|corner)`;
-const AS_JOIN = `((as|where|that|of|with) (the|your|you|just|last|${FIRST}|beginning|starting|turning)* (join|joined|joining (${SLIP_STITCH}|st)?|${SLIP_STITCH}|${SIZED_CHAIN}|${STITCH}) (made|worked)?)`;
-const GROUP = `((N -? ${BASIC} -?)? (${SHELL}|group|groups|grp|gr))`;
+const CHAIN_SPACE = `((${SIZED_CHAIN} -?)? corner? sp|${SIZED_CHAIN} -? (loop|gap|arch))`;
+const ANY_NOUN = `(${CHAIN_SPACE}|${STITCH}|ch|place|spot|hole|gap|loop|corner)`;
+const AS_JOIN = `((as|where|that|of|with) (the|your|you|just|last|${FIRST}|beginning|starting|turning)* (join|joined|joining (slst|st)?|slst|${SIZED_CHAIN}|${STITCH}) (made|worked)?)`;
+const GROUP = `((N -? ${BASIC} -?)? (${SHELL}|group))`;
 const SIDE = `((the|each|this|entire|whole|all|N|first|next|other|left|right|top|bottom|long|short|side|outer)* (side|sides|edge|edges) (of (the|your)? WORD)?)`;
 
 const createRule = (source: string, target: Target, fields?: Partial<TargetPhrase>): Rule<TargetPhrase> => [
@@ -40,25 +42,29 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
     {kind: 'fabricEdge'},
   ),
   [
-    phrase`(${IN} the? {next|each|} (${SPACE}|gap)?)? between (the|next|each|first|last|2)* ((N -?)? ${BASIC} -?)? (${SHELL}|${CLUSTER}|group|groups)`,
+    phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first) 2|each|the|} (st|posts|${BASIC}) !(-? (${SHELL}|${CLUSTER}|group)|and)`,
+    words => ({target: {kind: 'gap'}, count: words.includes('each') ? 'all' : 1, skipsFirst: words[1].endsWith('2')}),
+  ],
+  [
+    phrase`(${IN} the? {next|each|} (sp|gap)?)? between (the|next|each|first|last|2)* ((N -?)? ${BASIC} -?)? (${SHELL}|${CLUSTER}|group) st?`,
     ([word]) => ({target: {kind: 'groupGap'}, count: word === 'each' ? 'all' : 1}),
   ],
 ];
 
 /** Targets that are not "the next ..." of a noun. */
 const UNIQUE_RULES: Rule<TargetPhrase>[] = [
-  createRule(`(the|a|an|your)? (${MAGIC_RING}|mc)`, {kind: 'ring'}, {isMagicRing: true}),
+  createRule(`(the|a|an|your)? (mr|mc)`, {kind: 'ring'}, {isMagicRing: true}),
   createRule(`(the? (center|middle) of)? (the|a|your|this)? (center|same|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`, {kind: 'ring'}),
   [
-    phrase`the? {${ORDINAL}} ({${CHAIN}} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|${SPACE}|-? N ${SPACE})`,
+    phrase`the? {${ORDINAL}} ({ch} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|sp|-? N sp)`,
     ([ordinal, chain]) => ({target: {kind: 'chainFromHook', ordinal: parseOrdinal(ordinal)}, count: 1, countsStitches: !chain}),
   ],
-  createRule(`(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|${CHAIN} !(-? N? ${SPACE})))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? joining st`, {kind: 'same'}),
+  createRule(`(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|ch !(-? N? sp)))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? (joining (st|slst)|join|slst !(WORD))`, {kind: 'same'}),
   createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {kind: 'sameSpace'}),
   createRule('the? same !(WORD)', {kind: 'same'}),
-  createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (${SPACE}|loop)`, {kind: 'turningSpace'}),
+  createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (sp|loop)`, {kind: 'turningSpace'}),
   [
-    phrase`&({${ORDINAL}}|the {${ORDINAL}}|) (${TURNING_CHAIN_TOP}|!(the? ${FIRST}) ${TURNING_CHAIN}) !(-? N? ${SPACE})`,
+    phrase`&({${ORDINAL}}|the {${ORDINAL}}|) (${TURNING_CHAIN_TOP}|!(the? ${FIRST}) ${TURNING_CHAIN}) !(-? N? sp)`,
     ([first, second]) => ({target: first || second ? {kind: 'turningChain', ordinal: parseOrdinal(first || second)} : {kind: 'turningChain'}, count: 1}),
   ],
   createRule(
@@ -69,21 +75,23 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
 ];
 
 const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
-const DETERMINER = phrase`(the? top of)? {each|every|all|ea|} (1? of)? (the|your)? {next|nxt|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ${CHAIN} -? (${SPACE}|loop)))? {remaining?}`;
-const OF_ROW = phrase`${OF_PREVIOUS_ROW}`;
+const DETERMINER = phrase`(the? top of)? {each|every|all|} (1? of)? (the|your)? {next|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ch -? (sp|loop)))? {remaining?}`;
+const OF_ROW = phrase`(of each st)? ${OF_PREVIOUS_ROW}?`;
+
+const OTHER_NOUN = phrase`row|rows|round|rounds|color|yarn|side|end`;
 
 const NOUN_RULES: Rule<Target>[] = [
   [phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN_SPACE}|${CHAIN_SPACE} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'stitchOrSpace'})],
-  [phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN} !(-? N)|${CHAIN} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'next'})],
-  [phrase`corner (${CHAIN_SPACE}|${STITCH})?|${SIZED_CHAIN} corner ${SPACE}?`, () => ({kind: 'space', isCorner: true})],
+  [phrase`${STITCH} (and|or|/) (${IN}? each)? ch !(-? N)|ch (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'next'})],
+  [phrase`corner (${CHAIN_SPACE}|${STITCH})?|${SIZED_CHAIN} corner sp?`, () => ({kind: 'space', isCorner: true})],
   [
-    phrase`{${CHAIN_SPACE}|${CHAIN} - N !(st|${BASIC})|loop|gap|arch}`,
+    phrase`{${CHAIN_SPACE}|ch - N !(st|${BASIC})|loop|gap sp?|arch}`,
     ([words]) => (/\d/.test(words) ? {kind: 'space', chainCount: Number(/\d+/.exec(words)![0])} : {kind: 'space'}),
   ],
-  [phrase`(foundation|starting|base)? ${CHAIN} st?`, () => ({kind: 'chain'})],
+  [phrase`(foundation|starting|base)? ch st?`, () => ({kind: 'chain'})],
   [phrase`(N -? ${BASIC})? ${CLUSTER} st?`, () => ({kind: 'stitch', type: 'cluster'})],
   [phrase`${SHELL}`, () => ({kind: 'groupCenter'})],
-  [phrase`${SLIP_STITCH}`, () => ({kind: 'stitch', type: 'sl st'})],
+  [phrase`slst`, () => ({kind: 'stitch', type: 'sl st'})],
   [phrase`st|${POST_STITCH}`, () => NEXT_STITCH],
 ];
 
@@ -110,7 +118,7 @@ export function readNounPhrase(scanner: Scanner, names: StitchNames): TargetPhra
   return scanner.attempt(() => {
     const [each, determiner, number] = scanner.accept(DETERMINER)!;
     const noun = scanner.acceptRule(NOUN_RULES) ?? readStitchType(scanner, names);
-    if (!noun && !number && !determiner && !each) return null;
+    if (!noun && ((!number && !determiner && !each) || scanner.isAt(OTHER_NOUN))) return null;
     const isAll = !number && (/^re/.test(determiner) || (each !== '' && !determiner));
     const position = /^(?:first|1 th)$/.test(determiner) ? 'first' : /^(?:last|final)$/.test(determiner) ? 'last' : undefined;
     return {target: noun ?? NEXT_STITCH, count: isAll ? 'all' : Number(number || 1), position, isDistributed: each !== ''};

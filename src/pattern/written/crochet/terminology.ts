@@ -1,22 +1,22 @@
 // Decides between US and UK terms, in which "dc" and "tr" are different stitches.
 import type {GrammarContext} from '../grammar';
 import {phrase, type Phrase} from '../text/Phrase';
-import {CHAIN, FROM_HOOK, IN} from './fragments';
+import {FROM_HOOK, IN} from './fragments';
 
-const TERMS = '(/? (crochet|english|standard|st|style)* (terms|terminology|notation|abbreviations))';
+const TERMS = '(/? (crochet|english|standard|st|style)* (terms|terminology|pattern|notation|abbreviations))';
 const COUNTS_AS = '([|,|-)? (counts|count) as (the|a|first|N th?)*';
 
 /** From the strongest evidence to the weakest. A level decides only if it has evidence for one side alone. */
 const EVIDENCE: {us: Phrase; uk: Phrase}[] = [
   {us: phrase`(us|usa|american) .? ${TERMS}`, uk: phrase`(uk|british|australian) .? ${TERMS}`},
-  {us: phrase`sc|hdc|single crochet|half double`, uk: phrase`htr|half (treble|trebles)`},
+  {us: phrase`sc|hdc`, uk: phrase`htr`},
   {
-    us: phrase`(dc|double crochet) ${IN} the? (4 th|fourth|3 th|third) ${CHAIN} ${FROM_HOOK}|(${CHAIN} -? 3|3 ${CHAIN}) ${COUNTS_AS} (dc|double crochet)|${CHAIN} 3 (,|.|and|turn|work)* N? (dc|double crochet|double crochets) ${IN} (the? ring|each)`,
-    uk: phrase`(dc|double crochet) ${IN} the? (2 th|second) ${CHAIN} ${FROM_HOOK}|(${CHAIN} -? 3|3 ${CHAIN}) ${COUNTS_AS} (tr|treble)`,
+    us: phrase`dc ${IN} the? (4 th|fourth|3 th|third) ch ${FROM_HOOK}|(ch -? 3|3 ch) ${COUNTS_AS} dc|ch 3 (,|.|and|turn|work)* N? dc ${IN} (the? ring|each)`,
+    uk: phrase`dc ${IN} the? (2 th|second) ch ${FROM_HOOK}|(ch -? 3|3 ch) ${COUNTS_AS} tr`,
   },
 ];
 
-const AMBIGUOUS_WORD = /^(?:dcs?|trs?|dtr|double|trebles?|[fb]p(?:dc|tr))$/;
+const AMBIGUOUS_WORD = /^(?:dc|tr|dtr|[fb]p(?:dc|tr))$/;
 
 /** `words` is the whole text. Returns null while the question is unanswered. */
 export function detectUkTerms(words: string, {lines, questions}: GrammarContext): boolean | null {

@@ -1,7 +1,7 @@
 // The ambiguities that concern a whole row. Each function returns other meanings of a row's terms.
 import {flattenTerms, isStitchTerm, isTargetedTerm} from '../../crochet/termQueries';
 import type {Target} from '../../crochet/terms';
-import type {Term} from '../../terms';
+import type {GroupTerm, Term} from '../../terms';
 import type {Candidate} from '../grammar';
 import {isFill} from '../row/termBuilders';
 import {mapTerms, NEXT_STITCH} from './termBuilders';
@@ -65,7 +65,8 @@ function mapTargets(terms: readonly Term[], replace: (target: Target) => Target)
 }
 
 /** In "dc in each dc across, shell in corner sp" the fill ends at that space. A repeat's last fill leads to its first term. */
-export function boundFills(terms: readonly Term[], isRepeated = false): Term[] {
+export function boundFills(writtenTerms: readonly Term[], isRepeated = false): Term[] {
+  const terms = interleaveFills(writtenTerms);
   return terms.map((term, index) => {
     if (term.kind !== 'group') return term;
     const group = {...term, terms: boundFills(term.terms, true)};
@@ -77,4 +78,15 @@ export function boundFills(terms: readonly Term[], isRepeated = false): Term[] {
     if (next.isCorner && !ownSpaces.some(target => target.kind === 'space' && target.isCorner)) return {...group, extent: {...term.extent, kind: 'toCorner'}};
     return ownSpaces.length === 0 && term.terms.length === 1 ? {...group, extent: {...term.extent, kind: 'toSpace'}} : group;
   });
+}
+
+/** "Sc in each dc and 2 sc in each sp around" alternates between its two fills as their targets come. */
+function interleaveFills(terms: readonly Term[]): readonly Term[] {
+  const getFillTarget = (term?: Term): Target | undefined => (term && isFill(term) && term.extent.kind === 'toEnd' ? listTargets(term.terms)[0] : undefined);
+  const index = terms.findIndex((term, offset) => /^(?:stitch|next)/.test(getFillTarget(term)?.kind ?? '') && getFillTarget(terms[offset + 1])?.kind === 'space');
+  if (index < 0) return terms;
+  const [stitches, spaces] = terms.slice(index) as GroupTerm[];
+  const space = getFillTarget(spaces);
+  const run: Term = {...stitches, extent: {kind: space?.kind === 'space' && space.isCorner ? 'toCorner' : 'toSpace', reservedCount: 0}};
+  return [...terms.slice(0, index), {...spaces, terms: [run, ...spaces.terms]}, stitches, ...terms.slice(index + 2)];
 }
