@@ -88,6 +88,7 @@ export class RowBuilder {
     const edge = encodeEdge({
       kind,
       isTurned: isTurned || !isCircular,
+      isFlat: !isCircular,
       turningChainCount: turningChain.length,
       carriedCount: carriedCodes.length,
       carriedIndex: carriedCodes.length > 0 ? turningChain[0].index : 0,

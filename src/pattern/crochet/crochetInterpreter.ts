@@ -1,6 +1,6 @@
 import type {Interpreter, RowContext, RowResult} from '../interpreter';
-import type {Term} from '../terms';
-import {encodeEdge, LOOSE_CHAIN, UNKNOWN_STITCH} from './edge';
+import type {GroupTerm, Term} from '../terms';
+import {encodeEdge, isFlatEdge, LOOSE_CHAIN, UNKNOWN_STITCH} from './edge';
 import {CROCHET_STITCHES} from './registry';
 import {RowEvaluator, type FillPlan, type FillRun} from './RowEvaluator';
 import {flattenTerms, isStitchTerm} from './termQueries';
@@ -35,9 +35,7 @@ function workRow(terms: readonly Term[], context: RowContext): RowResult {
     const evaluator = new RowEvaluator(terms, context, plan);
     return {result: evaluator.evaluateRow(), fill: evaluator.lastFill};
   };
-  if (flattenTerms(terms).some(term => 'target' in term && term.target.kind === 'fabricEdge')) {
-    return {stitches: null, problem: null};
-  }
+  if (isEdging(terms, context)) return {stitches: null, problem: null};
   const passLimits: (number | undefined)[] = [];
   let {result, fill} = evaluatePlan({passLimits});
   for (let count = 0; fill && count < MAX_ATTEMPT_COUNT; count++) {
@@ -55,6 +53,14 @@ function workRow(terms: readonly Term[], context: RowContext): RowResult {
   return result;
 }
 
+/** An edging runs along row ends, as a round after flat rows does, so the maker decides its stitch count. */
+function isEdging(terms: readonly Term[], {edge, isCircular}: RowContext): boolean {
+  return (
+    (isCircular && isFlatEdge(edge)) ||
+    flattenTerms(terms).some(term => 'target' in term && term.target.kind === 'fabricEdge')
+  );
+}
+
 function listOtherPlans(
   passLimits: FillPlan['passLimits'],
   {index, group, passCount}: FillRun,
@@ -65,8 +71,7 @@ function listOtherPlans(
   });
   const releasedCount = Math.min(passCount - 1, MAX_RELEASED_PASS_COUNT);
   const plans = Array.from({length: releasedCount}, (_, offset) => limitPasses(passCount - 1 - offset));
-  if (allowsPartialPass(group.terms, isCircular))
-    plans.push({...limitPasses(passCount + 1), partialIndex: index});
+  if (allowsPartialPass(group, isCircular)) plans.push({...limitPasses(passCount + 1), partialIndex: index});
   return plans;
 }
 
@@ -74,7 +79,8 @@ function listOtherPlans(
  * A texture such as "sc, dc" may stop anywhere, and in a round of lace the join replaces the last stitch. Shaping
  * that does not come out even is the author's error.
  */
-function allowsPartialPass(terms: readonly Term[], isCircular: boolean): boolean {
+function allowsPartialPass({terms, extent}: GroupTerm, isCircular: boolean): boolean {
+  if (extent.kind !== 'times' && extent.allowsPartialPass) return true;
   const flatTerms = flattenTerms(terms);
   const hasShaping = flatTerms
     .filter(isStitchTerm)

@@ -40,6 +40,8 @@ export interface EdgeRecord {
   kind: EdgeKind;
   /** The next row runs in the opposite direction. */
   isTurned?: boolean;
+  /** The row was not a round. */
+  isFlat?: boolean;
   /** The number of leading workable codes that are the row's turning chain. */
   turningChainCount?: number;
   /** The first `carriedCount` codes are chains of the row before, from its operation `carriedIndex` on. */
@@ -64,6 +66,10 @@ export interface Edge extends Pick<EdgeRecord, 'kind'> {
 
 export function encodeEdge(record: EdgeRecord): LiveEdge {
   return JSON.stringify(record);
+}
+
+export function isFlatEdge(liveEdge: LiveEdge): boolean {
+  return (JSON.parse(liveEdge) as EdgeRecord).isFlat === true;
 }
 
 export function decodeEdge(liveEdge: LiveEdge): Edge {

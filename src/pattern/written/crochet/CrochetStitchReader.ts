@@ -8,6 +8,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Yarns} from '../Yarns';
 import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
+import {skipCaption} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import {BASIC, FROM_HOOK, IN} from './fragments';
 import {readLoop} from './loops';
@@ -58,10 +59,15 @@ export class CrochetStitchReader implements StitchReader {
 
   readStitch(): Term[] | null {
     const {scanner} = this;
-    if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner))) return null;
+    if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner)))
+      return null;
     if (this.isJoined) return null;
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
-    const terms = this.readAction() ?? scanner.attempt(() => this.readSkip()) ?? this.motifs.readStitches() ?? this.readScope();
+    const terms =
+      this.readAction() ??
+      scanner.attempt(() => this.readSkip()) ??
+      this.motifs.readStitches() ??
+      this.readScope();
     if (!terms) return null;
     this.hasStitches ||= terms.some(term => term.kind === 'group' || isStitchTerm(term));
     return this.setYarn(setLoop(terms, this.loop));
@@ -99,9 +105,12 @@ export class CrochetStitchReader implements StitchReader {
 
   chooseRepeatStart(terms: readonly Term[], extent: Extent): number {
     const isUnrepeatable = (term: Term): boolean =>
-      term.kind === 'group' ? term.extent.kind !== 'times' : term.kind !== 'chain' && !(isTargetedTerm(term) && !/first|Hook|ring/.test(term.target.kind));
+      term.kind === 'group'
+        ? term.extent.kind !== 'times'
+        : term.kind !== 'chain' && !(isTargetedTerm(term) && !/first|Hook|ring/.test(term.target.kind));
     let startIndex = terms.findLastIndex(isUnrepeatable) + 1;
-    const isInSameTarget = (term?: Term): boolean => term?.kind === 'crochetStitch' && term.target.kind.startsWith('same');
+    const isInSameTarget = (term?: Term): boolean =>
+      term?.kind === 'crochetStitch' && term.target.kind.startsWith('same');
     while (isInSameTarget(terms[startIndex])) startIndex++;
     if (startIndex >= terms.length - this.motifs.lastTermCount) return terms.length;
     return this.decisions.choose(`repeat start ${extent.kind}`, [startIndex, terms.length]);
@@ -111,7 +120,8 @@ export class CrochetStitchReader implements StitchReader {
   private readYarnJoin(): Term | null {
     const {scanner, vocabulary} = this;
     return scanner.attempt(() => {
-      const yarnIndex = this.hasStitches && scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
+      const yarnIndex =
+        this.hasStitches && scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
       const join = yarnIndex === null ? null : readJoin(scanner, vocabulary.names, true);
       if (join) this.yarnIndex = yarnIndex!;
       return join;
@@ -182,6 +192,8 @@ export class CrochetStitchReader implements StitchReader {
   private setYarn(terms: Term[]): Term[] {
     const {yarnIndex} = this;
     if (yarnIndex === undefined) return terms;
-    return mapTerms(terms, term => (isStitchTerm(term) || term.kind === 'chain' ? {yarnIndex, ...term} : term));
+    return mapTerms(terms, term =>
+      isStitchTerm(term) || term.kind === 'chain' ? {yarnIndex, ...term} : term,
+    );
   }
 }

@@ -11,7 +11,17 @@ import {BASIC, IN} from './fragments';
 import {readLoop} from './loops';
 import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
 import {readTarget, type TargetPhrase} from './targets';
-import {createChain, createStitch, gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, SAME_TARGET, setLoop, setTarget} from './termBuilders';
+import {
+  createChain,
+  createStitch,
+  gatherPosts,
+  NEXT_STITCH,
+  repeatInTarget,
+  repeatMotif,
+  SAME_TARGET,
+  setLoop,
+  setTarget,
+} from './termBuilders';
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
@@ -47,7 +57,10 @@ export class MotifReader {
 
   readStitches(): Term[] | null {
     const {scanner} = this;
-    const terms = scanner.attempt(() => this.readUnbracketedBundle()) ?? scanner.attempt(() => this.readMotifFirst()) ?? scanner.attempt(() => this.readTargetFirst());
+    const terms =
+      scanner.attempt(() => this.readUnbracketedBundle()) ??
+      scanner.attempt(() => this.readMotifFirst()) ??
+      scanner.attempt(() => this.readTargetFirst());
     if (terms) this.lastTermCount = terms.length;
     return terms;
   }
@@ -62,7 +75,8 @@ export class MotifReader {
     const where = motif && readTarget(scanner, this.vocabulary.names);
     if (!where) return null;
     const isInSpace = /space|ring|group/i.test(where.target.kind);
-    const isBundle = isAll || this.decisions.choose(`bundle ${isInSpace}`, [isInSpace, !isInSpace], isInSpace ? 1 : 2);
+    const isBundle =
+      isAll || this.decisions.choose(`bundle ${isInSpace}`, [isInSpace, !isInSpace], isInSpace ? 1 : 2);
     return isBundle ? this.buildTerms({motif, count: 1}, where) : null;
   }
 
@@ -110,10 +124,14 @@ export class MotifReader {
 
   /** "2 sc" is two stitches in some patterns and an increase in others. */
   private buildUntargetedTerms({motif, count}: CountedMotif): Term[] {
-    const isPlain = motif.length === 1 && isStitchTerm(motif[0]) && CROCHET_STITCHES[motif[0].stitchId].baseId === motif[0].stitchId;
+    const isPlain =
+      motif.length === 1 &&
+      isStitchTerm(motif[0]) &&
+      CROCHET_STITCHES[motif[0].stitchId].baseId === motif[0].stitchId;
     const isAlone = this.lastTermCount === 0 && this.scanner.isAt(ACROSS);
     if (!isPlain || count !== 2) return repeatMotif(motif, count);
-    const isIncrease = isAlone || this.decisions.choose('bare 2', [false, true], this.vocabulary.namesIncreases ? 1 : 2);
+    const isIncrease =
+      isAlone || this.decisions.choose('bare 2', [false, true], this.vocabulary.namesIncreases ? 1 : 2);
     return isIncrease ? repeatInTarget(motif, count) : repeatMotif(motif, count);
   }
 
@@ -121,7 +139,9 @@ export class MotifReader {
   private readBundle(): CountedMotif | null {
     this.scanner.index++;
     const motif = this.readList();
-    return motif && this.scanner.acceptWord(']') ? {motif, count: parseCount(this.scanner.accept(TIMES_IN)) ?? 1} : null;
+    return motif && this.scanner.acceptWord(']')
+      ? {motif, count: parseCount(this.scanner.accept(TIMES_IN)) ?? 1}
+      : null;
   }
 
   /** Reads "2 dc, ch 2, 2 dc" as stitches that share a target. */
@@ -162,7 +182,11 @@ export class MotifReader {
     const {scanner} = this;
     const {names} = this.vocabulary;
     const isListed = scanner.peek(-1) === ',';
-    if (!scanner.isAt(STITCH_THEN_SHAPING) || !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)) return names.readMotif(scanner);
+    if (
+      !scanner.isAt(STITCH_THEN_SHAPING) ||
+      !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)
+    )
+      return names.readMotif(scanner);
     const baseId = names.readBasic(scanner);
     return baseId && [createStitch(baseId)];
   }

@@ -23,10 +23,12 @@ interface Carryover {
   note?: ChainNote;
   opening?: Opening;
   hasSpaces: boolean;
+  foundation?: FoundationReading;
 }
 
 const MAX_LABEL_LENGTH = 8;
 const MAX_PREVIEW_LENGTH = 40;
+const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
 const FIRST_BASIC = phrase`{${BASIC}}`;
 
 /** Reads rows in text order. The same words may be read more than once. */
@@ -46,7 +48,12 @@ export class RowReader {
     const {endIndex, ...opening} = readOpening(scanner, this.vocabulary);
     scanner.index = endIndex;
     const isTurn = opening.terms.some(({kind}) => kind === 'turn');
-    if (!scanner.isAtSentenceEnd || opening.foundation || opening.terms.length === 0 || (isTurn && opening.chainCount > 3)) {
+    if (
+      !scanner.isAtSentenceEnd ||
+      opening.foundation ||
+      opening.terms.length === 0 ||
+      (isTurn && opening.chainCount > 3)
+    ) {
       scanner.index = startIndex;
       return false;
     }
@@ -56,9 +63,9 @@ export class RowReader {
   }
 
   /** Forgets the chains with which the last row ended, after a foundation or a fastening off in `tokens`. */
-  endRows(tokens: readonly Token[]): void {
+  endRows(tokens: readonly Token[], foundation?: FoundationReading): void {
     const {hasSpaces} = this.findCarryover(tokens[0]);
-    this.carryovers.push({end: tokens[tokens.length - 1].end, chainCount: 0, hasSpaces});
+    this.carryovers.push({end: tokens[tokens.length - 1].end, chainCount: 0, hasSpaces, foundation});
   }
 
   readRow(scanner: Scanner): RowReading | null {
@@ -67,8 +74,11 @@ export class RowReader {
     if (scanner.isAtEnd) return null;
     const carryover = this.findCarryover(scanner.tokens[startIndex]);
     const opening = mergeOpenings(carryover.opening, readOpening(scanner, vocabulary));
-    const firstName = FIRST_BASIC.findIn(joinWords(scanner.tokens.slice(startIndex, startIndex + MAX_PREVIEW_LENGTH)));
-    const defaultBaseId = (firstName && vocabulary.names.findBasicId(firstName[1].trimEnd())) ?? vocabulary.names.defaultBaseId;
+    const firstName = FIRST_BASIC.findIn(
+      joinWords(scanner.tokens.slice(startIndex, startIndex + MAX_PREVIEW_LENGTH)),
+    );
+    const defaultBaseId =
+      (firstName && vocabulary.names.findBasicId(firstName[1].trimEnd())) ?? vocabulary.names.defaultBaseId;
     const bodies: RowBody[] = [];
     const reading = readCandidates(scanner, decisions => {
       vocabulary.names.defaultBaseId = defaultBaseId;
@@ -88,6 +98,7 @@ export class RowReader {
     const {target} = flattenTerms(body.terms).find(isStitchTerm)!;
     const ordinal = target.kind === 'chainFromHook' ? target.ordinal : null;
     const isChainStart = ordinal !== null && opening.chainCount >= ordinal && isFirstRow(scanner, startIndex);
+    const isInEndChain = ordinal === (isChainStart ? opening.chainCount : carryover.foundation?.stitchCount);
     const impliedCount = ordinal === null && carryover.chainCount === 0 ? (rules.chainCount ?? 0) : 0;
     const ownCount = isChainStart ? 0 : opening.chainCount || impliedCount;
     const needsJoin = rules.isJoined && !body.terms.some(({kind}) => kind === 'join');
@@ -107,14 +118,24 @@ export class RowReader {
     return {
       listCandidates: state => {
         const context = {followsSpaces: carryover.hasSpaces, hasPrintedCount: state.printedCount !== null};
-        const variants = (reading.listCandidates(state) ?? []).flatMap(candidate => listVariants(candidate, context));
-        const fits = (chain: TurningChainTerm): boolean => variants.some(({terms, isFallback}) => !isFallback && state.fits(prependChain(chain, terms)));
+        const variants = (reading.listCandidates(state) ?? []).flatMap(candidate =>
+          listVariants(candidate, context),
+        );
+        const fits = (chain: TurningChainTerm): boolean =>
+          variants.some(({terms, isFallback}) => !isFallback && state.fits(prependChain(chain, terms)));
         const chains = resolveChain(state.stitchCount === null ? null : fits);
         if (chains.length === 0) return null;
-        return chains.flatMap((chain, index) => variants.map(({terms, isFallback}): Candidate => ({terms: prependChain(chain, needsJoin && state.isCircular ? [...terms, {kind: 'join'}] : terms), isFallback: isFallback || index > 0})));
+        return chains.flatMap((chain, index) =>
+          variants.map(({terms, isFallback}): Candidate => ({
+            terms: prependChain(chain, needsJoin && state.isCircular ? [...terms, {kind: 'join'}] : terms),
+            isFallback: isFallback || index > 0,
+          })),
+        );
       },
       foundation: findFoundation(opening, body, isChainStart),
-      isCircular: detectCircular(opening, body, isChainStart && ordinal === opening.chainCount),
+      isCircular:
+        detectCircular(opening, body) ??
+        (isInEndChain || AROUND.findIn(joinWords(tokens)) ? true : undefined),
       nextYarnIndex: body.nextYarnIndex,
       printedCount: body.printedCount,
     };
@@ -130,17 +151,32 @@ export class RowReader {
 
 function mergeOpenings(detached: Opening | undefined, own: Opening): Opening {
   if (!detached) return own;
-  return {...detached, ...own, terms: [...detached.terms, ...own.terms], chainCount: own.chainCount || detached.chainCount};
+  return {
+    ...detached,
+    ...own,
+    terms: [...detached.terms, ...own.terms],
+    chainCount: own.chainCount || detached.chainCount,
+  };
 }
 
-function createCarryover({terms, nextNote, nextMoves}: RowBody, tokens: readonly Token[], previous: Carryover): Carryover {
-  const lastStitchIndex = terms.findLastIndex(({kind}) => kind === 'group' || kind === 'crochetStitch' || kind === 'join');
+function createCarryover(
+  {terms, nextNote, nextMoves}: RowBody,
+  tokens: readonly Token[],
+  previous: Carryover,
+): Carryover {
+  const lastStitchIndex = terms.findLastIndex(
+    ({kind}) => kind === 'group' || kind === 'crochetStitch' || kind === 'join',
+  );
   return {
     end: tokens[tokens.length - 1].end,
-    chainCount: terms.slice(lastStitchIndex + 1).reduce((sum, term) => sum + (term.kind === 'chain' ? term.count : 0), 0),
+    chainCount: terms
+      .slice(lastStitchIndex + 1)
+      .reduce((sum, term) => sum + (term.kind === 'chain' ? term.count : 0), 0),
     note: nextNote,
     opening: nextMoves && {terms: nextMoves, chainCount: 0},
-    hasSpaces: previous.hasSpaces || flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),
+    hasSpaces:
+      previous.hasSpaces ||
+      flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),
   };
 }
 
@@ -150,14 +186,18 @@ function isFirstRow({tokens}: Scanner, startIndex: number): boolean {
   return !number || Number(number.word) <= 1;
 }
 
-function findFoundation(opening: Opening, body: RowBody, isChainStart: boolean): FoundationReading | undefined {
+function findFoundation(
+  opening: Opening,
+  body: RowBody,
+  isChainStart: boolean,
+): FoundationReading | undefined {
   if (isChainStart) return {kind: 'chain', stitchCount: opening.chainCount};
   return opening.foundation ?? (body.hasMagicRing ? {kind: 'magicRing', stitchCount: 0} : undefined);
 }
 
-function detectCircular(opening: Opening, {terms}: RowBody, isInOneChain: boolean): boolean | undefined {
+function detectCircular(opening: Opening, {terms}: RowBody): boolean | undefined {
   const flatTerms = flattenTerms([...opening.terms, ...terms]);
   if (flatTerms.some(({kind}) => kind === 'join' || kind === 'otherSide')) return true;
   if (flatTerms.some(({kind}) => kind === 'turn')) return false;
-  return isInOneChain || opening.foundation ? true : undefined;
+  return opening.foundation ? true : undefined;
 }

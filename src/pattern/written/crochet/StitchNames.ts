@@ -1,10 +1,16 @@
-import {BASIC_STITCH_IDS, BASIC_STITCHES, findCompoundId, type BasicStitchId, type CompoundFamily} from '../../crochet/registry';
+import {
+  BASIC_STITCH_IDS,
+  BASIC_STITCHES,
+  findCompoundId,
+  type BasicStitchId,
+  type CompoundFamily,
+} from '../../crochet/registry';
 import type {Term} from '../../terms';
 import type {Questions} from '../Questions';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {BASIC, CLUSTER, POST_STITCH, SHELL} from './fragments';
-import {createIncrease, createPicot, createStitch, setLoop} from './termBuilders';
+import {createIncrease, createPicot, createStitch, repeatInTarget, setLoop} from './termBuilders';
 
 const MAX_NAME_LENGTH = 5;
 
@@ -32,16 +38,28 @@ export class StitchNames {
 
   private readonly rules: Rule<Term[]>[] = [
     [phrase`slst`, () => [createStitch('sl st')]],
-    [phrase`inv -? ${BASIC}? ${DECREASE}`, () => (this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : null)],
+    [
+      phrase`inv -? ${BASIC}? ${DECREASE}`,
+      () => (this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : null),
+    ],
     [phrase`(reverse|rev) ${BASIC}|rsc|crab st`, () => [createStitch('rev sc')]],
-    [phrase`{${BASIC}} -? the? (next|first|last)? # st? -? tog`, ([name, count]) => this.createCompound('decrease', name, count)],
+    [
+      phrase`{${BASIC}} -? the? (next|first|last)? # st? -? tog`,
+      ([name, count]) => this.createCompound('decrease', name, count),
+    ],
     [phrase`# -? {${BASIC}} st? -? tog`, ([count, name]) => this.createCompound('decrease', name, count)],
-    [phrase`# -? {${BASIC}} -? {${CLUSTER}} st?`, ([count, name, kind]) => this.createCompound(kind === 'popcorn' ? kind : 'cluster', name, count)],
+    [
+      phrase`# -? {${BASIC}} -? {${CLUSTER}} st?`,
+      ([count, name, kind]) => this.createCompound(kind === 'popcorn' ? kind : 'cluster', name, count),
+    ],
     [phrase`# -? {${BASIC}} -? ${SHELL}`, ([count, name]) => this.createIncreaseOf(name, Number(count))],
     [phrase`{${POST_STITCH}} ([ ${POST_STITCH} ])?`, ([word]) => this.createPostStitch(word, word.slice(2))],
     [phrase`{fp|bp} -? {${BASIC}}`, ([side, name]) => this.createPostStitch(side, name)],
     [phrase`(ch - #)? picot`, ([count]) => createPicot(Number(count || 3))],
-    [phrase`inc {${POST_STITCH}}`, ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2)],
+    [
+      phrase`inc {${POST_STITCH}}`,
+      ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2),
+    ],
     [phrase`({${BASIC}} -?)? ${INCREASE} st?`, ([name]) => this.createIncreaseOf(name, 2)],
     [phrase`({${BASIC}} -?)? ${DECREASE} st?`, ([name]) => this.createCompound('decrease', name, '2')],
   ];
@@ -99,9 +117,16 @@ export class StitchNames {
       const {baseId, postCounts} = USUAL_FORMS[name];
       const stitch = this.hasUkTerms ? BASIC_STITCHES[baseId].ukName : baseId;
       const choices = postCounts.map(count => ({value: String(count), label: `${count}-${stitch} ${name}`}));
-      const answer = this.questions.ask({kind: 'stitches', tokens: scanner.sliceFrom(startIndex), subject: name, choices});
+      const answer = this.questions.ask({
+        kind: 'stitches',
+        tokens: scanner.sliceFrom(startIndex),
+        subject: name,
+        choices,
+      });
       const createMotif = (count: string): Term[] | null =>
-        name === 'shell' ? createIncrease(baseId, Number(count)) : this.createCompound(name === 'popcorn' ? name : 'cluster', stitch, count);
+        name === 'shell'
+          ? createIncrease(baseId, Number(count))
+          : this.createCompound(name === 'popcorn' ? name : 'cluster', stitch, count);
       this.answersByName.set(name, answer === null ? [] : createMotif(answer));
     }
     return this.answersByName.get(name)!;
@@ -126,5 +151,8 @@ export class StitchNames {
 
 /** "V-st", "v stitch" and "V-sts" are one name. */
 function normalizeName(words: readonly string[]): string {
-  return words.filter(word => word !== '-' && word !== 'st').join(' ').replace(/(\w{2})s$/, '$1');
+  return words
+    .filter(word => word !== '-' && word !== 'st')
+    .join(' ')
+    .replace(/(\w{2})s$/, '$1');
 }

@@ -55,7 +55,8 @@ export class TurningChains {
     // With a cluster in the same target, the chain is that cluster's first post.
     const isClusterPost = family === 'cluster' && /same|ring|first/.test(stitch.target.kind);
     if (start.note) this.addNote(start.note, chainCount);
-    const generalNote = chainCount > 1 && !(hasSpaces && extraCount > 0) ? this.notes.get(undefined) : undefined;
+    const generalNote =
+      chainCount > 1 && !(hasSpaces && extraCount > 0) ? this.notes.get(undefined) : undefined;
     const note = isClusterPost ? start.note : (this.notes.get(chainCount) ?? generalNote);
     if (note && chainCount > 0) {
       const {countsAs = counted.countsAs, spaceChainCount} = note;
@@ -64,7 +65,10 @@ export class TurningChains {
     }
     if (chainCount <= 1) return () => [uncounted];
     if (counted.countsAs === 'sc' && extraCount > 1 && hasSpaces && !isOnChain) {
-      return () => [{...uncounted, spaceChainCount: chainCount}, {...counted, spaceChainCount: extraCount}];
+      return () => [
+        {...uncounted, spaceChainCount: chainCount},
+        {...counted, spaceChainCount: extraCount},
+      ];
     }
     if (counted.countsAs === 'sc' || isClusterPost) return () => [uncounted, counted];
     if (extraCount > 0 && hasSpaces) {
@@ -74,13 +78,19 @@ export class TurningChains {
       return () => [{...counted, spaceChainCount}, uncounted];
     }
     return fits => {
-      const isCounted = fits ? this.decide(start, counted.countsAs!, [fits(uncounted), fits(counted)]) : false;
+      const isCounted = fits
+        ? this.decide(start, counted.countsAs!, [fits(uncounted), fits(counted)])
+        : false;
       if (isCounted === null) return [];
       return isCounted ? [counted, uncounted] : [uncounted, counted];
     };
   }
 
-  private decide(start: RowStart, stitchId: BasicStitchId, [fitsUncounted, fitsCounted]: boolean[]): boolean | null {
+  private decide(
+    start: RowStart,
+    stitchId: BasicStitchId,
+    [fitsUncounted, fitsCounted]: boolean[],
+  ): boolean | null {
     const key = `${start.chainCount} ${stitchId}`;
     const decision = this.decisions.get(key);
     const evidence = findEvidence(start.body);

@@ -2,7 +2,18 @@
 import type {Term} from '../../terms';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, CLUSTER, FIRST, IN, OF_PREVIOUS_ROW, ORDINAL, POST_STITCH, SIZED_CHAIN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {
+  BASIC,
+  CLUSTER,
+  FIRST,
+  IN,
+  OF_PREVIOUS_ROW,
+  ORDINAL,
+  POST_STITCH,
+  SIZED_CHAIN,
+  TURNING_CHAIN,
+  TURNING_CHAIN_TOP,
+} from './fragments';
 import {joinWords} from '../text/tokens';
 import type {StitchNames} from './StitchNames';
 
@@ -57,12 +68,17 @@ export function readJoin(scanner: Scanner, names: StitchNames, isAfterStitches: 
   if (!isAfterStitches) return null;
   const startIndex = scanner.index;
   const stitchCaptures = scanner.accept(STITCH_JOIN);
-  if (stitchCaptures) return {kind: 'join', stitchId: names.findBasicId(stitchCaptures[0] || stitchCaptures[2]) ?? undefined};
+  if (stitchCaptures)
+    return {kind: 'join', stitchId: names.findBasicId(stitchCaptures[0] || stitchCaptures[2]) ?? undefined};
   for (const join of [...JOINS, IMPLIED_JOIN, YARN_JOIN]) {
     const captures = scanner.accept(join);
     if (!captures) continue;
-    const namesStart = /\b(?:first|th|beginning|starting|initial) /.test(joinWords(scanner.sliceFrom(startIndex)));
-    return captures[0] || namesStart ? {kind: 'join', isInTurningChain: Boolean(captures[0])} : {kind: 'join'};
+    const namesStart = /\b(?:first|th|beginning|starting|initial) /.test(
+      joinWords(scanner.sliceFrom(startIndex)),
+    );
+    return captures[0] || namesStart
+      ? {kind: 'join', isInTurningChain: Boolean(captures[0])}
+      : {kind: 'join'};
   }
   return null;
 }

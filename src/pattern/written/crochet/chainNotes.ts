@@ -25,7 +25,12 @@ export function readChainNote(scanner: Scanner, names: StitchNames): ChainNote |
     const [bracket, chain, negation, stitch, space] = captures;
     if (bracket ? !scanner.acceptWord(']') : space.startsWith('.')) return null;
     const countsAs = (stitch && names.findBasicId(stitch)) || undefined;
-    return {isCounted: !negation, chainCount: findNumber(chain), countsAs, spaceChainCount: findNumber(space)};
+    return {
+      isCounted: !negation,
+      chainCount: findNumber(chain),
+      countsAs,
+      spaceChainCount: findNumber(space),
+    };
   });
 }
 

@@ -1,13 +1,12 @@
-import type {CraftReader, Ending, Grammar, GrammarContext} from '../grammar';
+import type {CraftReader, Grammar, GrammarContext} from '../grammar';
 import {phrase} from '../text/Phrase';
-import type {Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
 import {NO_EFFECT} from './actions';
 import {readChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
-import {readChain, readRing} from './foundations';
+import {readFoundationChain, readRing, skipOtherStart} from './foundations';
 import {BASIC, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {readStitchCount} from './printedCounts';
 import {RowReader} from './RowReader';
@@ -44,34 +43,40 @@ function createGrammar(context: GrammarContext): Grammar {
   };
   const turningChains = new TurningChains(questions, STITCH_IN_TURNING_CHAIN.findIn(words) !== null);
   const rows = new RowReader(vocabulary, turningChains);
-  const readBoundary = <Result>(scanner: Scanner, read: () => Result | null): Result | null => {
-    const startIndex = scanner.index;
-    const result = read();
-    if (result) rows.endRows(scanner.sliceFrom(startIndex));
-    return result;
-  };
   return {
     craft: 'crochet',
     readRow(scanner) {
       const reading = rows.readRow(scanner);
       return reading && hasUkTerms === null ? {...reading, listCandidates: () => null} : reading;
     },
-    readFoundation: scanner => readBoundary(scanner, () => readRing(scanner) ?? readChain(scanner)),
-    readEnding: scanner => readBoundary(scanner, () => readEnding(scanner)),
+    readFoundation(scanner) {
+      const startIndex = scanner.index;
+      const foundation = readRing(scanner) ?? readFoundationChain(scanner);
+      if (foundation) rows.endRows(scanner.sliceFrom(startIndex), foundation);
+      return foundation;
+    },
+    readEnding(scanner) {
+      const startIndex = scanner.index;
+      if (!scanner.accept(ENDING)) return null;
+      rows.endRows(scanner.sliceFrom(startIndex));
+      return {isGathered: scanner.isAt(GATHERING)};
+    },
     readFabric: () => null,
     readStandingRule(scanner) {
       const note = readChainNote(scanner, vocabulary.names);
       if (note) turningChains.addNote(note);
       const rules = note ? null : readRowRules(scanner);
       if (rules) rows.rules = {...rows.rules, ...rules};
-      return note !== null || rules !== null || rows.readDetachedOpening(scanner) || scanner.accept(NO_EFFECT) !== null;
+      return (
+        note !== null ||
+        rules !== null ||
+        skipOtherStart(scanner) ||
+        rows.readDetachedOpening(scanner) ||
+        scanner.accept(NO_EFFECT) !== null
+      );
     },
     readStitchCount,
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),
     getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
   };
-}
-
-function readEnding(scanner: Scanner): Ending | null {
-  return scanner.accept(ENDING) && {isGathered: scanner.isAt(GATHERING)};
 }

@@ -12,7 +12,7 @@ import {createChain, createPicot, createStitch} from './termBuilders';
 
 /** Names whose meaning no pattern changes. */
 const STANDARD_NAME = phrase`(${BASIC} (N tog|inc|dec)?|${POST_STITCH}|(front|back) post ${BASIC}?|slst|ch (-? N? sp)?|sp|skip|mr|blo|flo|bl|fl|(front|back) loop only?
-  |(inv|invisible) dec|invdec|fo|yo|yoh|yrh|tch|tog|fp|bp) st? $`;
+  |(inv|invisible) dec|invdec|st|fo|yo|yoh|yrh|tch|tog|fp|bp) st? $`;
 const SHAPING_NAME = phrase`(inc|dec) $`;
 const SPECIAL_NAME = phrase`${CLUSTER}|${SHELL}|picot|WORD -? st $`;
 
@@ -26,20 +26,31 @@ const INSERTION = /\binsert|\bhook (?:in|into) /;
 const YARN_OVER = /\b(?:yo|yoh|yrh|yarn over|yarn round)\b/;
 const DOUBLE_YARN_OVER = /\b(?:yo|yoh|yrh|yarn over)(?: hook)? (?:\] )?(?:twice|2 times)/;
 const PARTIAL_DRAW = /through (?:the )?(?:first )?2 /;
-const LOOP_COUNT = /through (?:all )?(?:the )?(?:remaining )?([3-9]|1\d) |([3-9]|1\d) loop (?:remaining )?on (?:the |your )?hook/g;
+const LOOP_COUNT =
+  /through (?:all )?(?:the )?(?:remaining )?([3-9]|1\d) |([3-9]|1\d) loop (?:remaining )?on (?:the |your )?hook/g;
 const SAME_TARGET = /\bsame (?:st|sp|space|place)/;
 const SEVERAL_TARGETS = /\bnext .*\b(?:next|times|twice|repeat)\b|\bnext \d+ /;
 
 /** Records a glossary entry. Returns false if `name` is not a stitch's. */
-export function defineStitch(name: readonly Token[], meaning: readonly Token[], vocabulary: Vocabulary): boolean {
+export function defineStitch(
+  name: readonly Token[],
+  meaning: readonly Token[],
+  vocabulary: Vocabulary,
+): boolean {
   const nameWords = joinWords(name);
   const words = joinWords(meaning);
   if (STANDARD_NAME.matchAt(nameWords)) return !/^\d/.test(words) || /tog|inc/.test(nameWords);
   const motif = readListedMotif(new Scanner(meaning), vocabulary) ?? readSpelledMotif(words, vocabulary);
   const isShaping = SHAPING_NAME.matchAt(nameWords) !== null;
-  const isStitch = INSERTION.test(words) || (SPECIAL_NAME.findIn(nameWords) !== null && !/^(?:special|basic|the) /.test(nameWords));
+  const isStitch =
+    INSERTION.test(words) ||
+    (SPECIAL_NAME.findIn(nameWords) !== null && !/^(?:special|basic|the) /.test(nameWords));
   // "Cl = cluster" only spells out the name.
-  if (motif || (isStitch && !isShaping && meaning.length > 3)) vocabulary.names.define(name.map(({word}) => word), motif);
+  if (motif || (isStitch && !isShaping && meaning.length > 3))
+    vocabulary.names.define(
+      name.map(({word}) => word),
+      motif,
+    );
   return motif !== null || isShaping || isStitch;
 }
 
@@ -48,7 +59,8 @@ function readListedMotif(scanner: Scanner, vocabulary: Vocabulary): Term[] | nul
     const isBracketed = scanner.acceptWord('[');
     const startIndex = scanner.index;
     const single = vocabulary.names.readMotif(scanner);
-    if (single && scanner.isAtSentenceEnd) return /inc|dec/.test(scanner.tokens[startIndex].word) ? null : single;
+    if (single && scanner.isAtSentenceEnd)
+      return /inc|dec/.test(scanner.tokens[startIndex].word) ? null : single;
     scanner.index = startIndex;
     const motif = new MotifReader(scanner, new Decisions(), vocabulary).readList();
     const hasTarget = isBracketed ? scanner.acceptWord(']') : !scanner.isAtSentenceEnd;
@@ -67,11 +79,16 @@ function readSpelledMotif(words: string, {names}: Vocabulary): Term[] | null {
   if (popcornBaseId) return createMotif(findCompoundId('popcorn', popcornBaseId, Number(popcorn[1])));
 
   const insertionIndex = words.search(INSERTION);
-  const loopCount = Math.max(0, ...Array.from(words.matchAll(LOOP_COUNT), match => Number(match[1] ?? match[2])));
+  const loopCount = Math.max(
+    0,
+    ...Array.from(words.matchAll(LOOP_COUNT), match => Number(match[1] ?? match[2])),
+  );
   if (insertionIndex < 0 || /\b(?:post|skip|sk|below|eye)\b/.test(words)) return null;
   const baseId = findPost(words.slice(0, insertionIndex), PARTIAL_DRAW.test(words));
   const isSpread = SEVERAL_TARGETS.test(words) && !SAME_TARGET.test(words);
-  const motif = createMotif(findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, (loopCount - 1) / (baseId === 'hdc' ? 2 : 1)));
+  const motif = createMotif(
+    findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, (loopCount - 1) / (baseId === 'hdc' ? 2 : 1)),
+  );
   const chainCount = /^ch (\d) /.exec(words)?.[1];
   return motif && chainCount ? [createChain(chainCount), ...motif] : motif;
 }

@@ -1,10 +1,12 @@
 import type {FoundationReading} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {FIRST, FROM_HOOK, IN, ORDINAL} from './fragments';
+import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL} from './fragments';
 
-const SLIP_KNOT = '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
-const VERB = '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
+const SLIP_KNOT =
+  '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
+const VERB =
+  '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
 const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? mr`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
 const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) loosely? !(-? sp|th|inch|cm|at|does|counts|is)`;
@@ -12,8 +14,13 @@ const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chai
 const TO_FORM_RING = `((to (form|make|create|close)|forming|making|creating|${IN}) (a|the)? (large|small|foundation)? (ring|circle|loop|round))`;
 const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (ch st?|st) made?|(${ORDINAL}|last) ch ${FROM_HOOK}))`;
 const SLIP = `((with|using|w /|make)? (a|1)? slst)`;
-const NOT_TWISTED = '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
-const RING_JOIN = phrase`(,|;|.|and|then)* ${NOT_TWISTED}? (&(join|close|connect|${SLIP}|form a (ring|circle)) (join|close|connect|(the? ends)|tog|,? ${SLIP}|${END_CHAIN}|,? ${TO_FORM_RING}|(to|and) join|form a (ring|circle))+) !(${IN}|to|with|WORD? (color|yarn))`;
+const NOT_TWISTED =
+  '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
+const RING_JOIN = phrase`(,|;|.|and|then)* ${NOT_TWISTED}? (&(join|close|connect|${TO_FORM_RING}|${SLIP}|form a (ring|circle)) (join|close|connect|(the? ends)|tog|,? ${SLIP}|${END_CHAIN}|,? ${TO_FORM_RING}|(to|and) join|form a (ring|circle))+) !(${IN}|to|with|WORD? (color|yarn))`;
+
+const EARLIER_WORK = phrase`(,|;|and|then)+ (skip ~ st|N? (slst|${BASIC}) (${IN} the? (same|next (st|sp|${BASIC})|each (st|${BASIC}))|around))`;
+const OTHER_WAY = `(or|alternate|alternative|alternatively) ~ (ch (2|3|4|5)|mr)`;
+const OTHER_START = phrase`[ ${OTHER_WAY} ~ ~ ]|${OTHER_WAY} ~ ~ $`;
 
 /** Reads a magic ring, or a chain that is joined into a ring. */
 export function readRing(scanner: Scanner): FoundationReading | null {
@@ -24,7 +31,20 @@ export function readRing(scanner: Scanner): FoundationReading | null {
   });
 }
 
-export function readChain(scanner: Scanner): FoundationReading | null {
+/** A chain is no foundation if its sentence goes on in the stitches of earlier work. */
+export function readFoundationChain(scanner: Scanner): FoundationReading | null {
+  return scanner.attempt(() => {
+    const chain = readChain(scanner);
+    return scanner.isAt(EARLIER_WORK) ? null : chain;
+  });
+}
+
+/** Skips a second way to make the ring that the text has just given: "or ch 2 and 6 sc in 2nd ch from hook". */
+export function skipOtherStart(scanner: Scanner): boolean {
+  return scanner.accept(OTHER_START) !== null;
+}
+
+function readChain(scanner: Scanner): FoundationReading | null {
   return scanner.attempt(() => {
     const stitchCount = Number(scanner.accept(CHAINS)?.join(''));
     return stitchCount > 1 ? {kind: 'chain', stitchCount} : null;

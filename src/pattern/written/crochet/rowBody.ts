@@ -10,11 +10,12 @@ import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {ChainNote} from './chainNotes';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
+import {skipOtherStart} from './foundations';
 import {readLoop} from './loops';
 import {readInnerCount} from './printedCounts';
 import {readSlips, type Opening} from './rowOpening';
-import {setLoop} from './termBuilders';
-import {boundFills} from './variants';
+import {listTargets, setLoop} from './termBuilders';
+import {boundFills} from './fills';
 
 export interface RowBody {
   terms: Term[];
@@ -33,7 +34,12 @@ const MAX_CLOSING_ITEM_COUNT = 10;
 const SEPARATORS = createWordSet(', ; : . - and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
 
-export function readRowBody(scanner: Scanner, decisions: Decisions, vocabulary: Vocabulary, opening: Opening): RowBody | null {
+export function readRowBody(
+  scanner: Scanner,
+  decisions: Decisions,
+  vocabulary: Vocabulary,
+  opening: Opening,
+): RowBody | null {
   const startIndex = scanner.index;
   const reader = new CrochetStitchReader(scanner, decisions, vocabulary);
   reader.loop = opening.loop ?? null;
@@ -45,14 +51,22 @@ export function readRowBody(scanner: Scanner, decisions: Decisions, vocabulary: 
   // A stitch's name alone, such as "sc" or "inc", fills the row.
   const isBareName = !scanner.sliceFrom(startIndex).some(({word}) => /^(?:\d|in$|into$)/.test(word));
   const isFilled = isBareName && terms.length === reader.motifs.lastTermCount && terms.every(isStitchTerm);
-  const body: RowBody = {terms: isFilled ? [repeatToEnd(terms)] : terms, hasMagicRing: reader.motifs.hasMagicRing};
+  const body: RowBody = {
+    terms: isFilled ? [repeatToEnd(terms)] : terms,
+    hasMagicRing: reader.motifs.hasMagicRing,
+  };
   readClosing(scanner, reader, vocabulary, body);
   body.terms = reader.motifs.isPending ? [] : boundFills(startOnChain(body.terms, opening.startOrdinal));
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
 }
 
 /** Reads "join, ch 1, turn", which may follow a full stop or the printed count. */
-function readClosing(scanner: Scanner, reader: CrochetStitchReader, vocabulary: Vocabulary, body: RowBody): void {
+function readClosing(
+  scanner: Scanner,
+  reader: CrochetStitchReader,
+  vocabulary: Vocabulary,
+  body: RowBody,
+): void {
   let endIndex = scanner.index;
   let printedCount: number | null = null;
   for (let count = 0; count < MAX_CLOSING_ITEM_COUNT && !scanner.isAtEnd; count++) {
@@ -62,8 +76,14 @@ function readClosing(scanner: Scanner, reader: CrochetStitchReader, vocabulary: 
     if (innerCount !== null) continue;
     scanner.accept(ENDING_WITH);
     const loop = readLoop(scanner);
-    const terms = loop ? [] : (reader.readAction() ?? reader.readYarnChange());
-    const moves = terms || !body.terms.some(({kind}) => kind === 'join') ? null : scanner.attempt(() => readSlips(scanner, vocabulary, true));
+    const terms =
+      loop || (isInRing(body.terms) && skipOtherStart(scanner))
+        ? []
+        : (reader.readAction() ?? reader.readYarnChange());
+    const moves =
+      terms || !body.terms.some(({kind}) => kind === 'join')
+        ? null
+        : scanner.attempt(() => readSlips(scanner, vocabulary, true));
     if (moves) {
       body.nextMoves = moves;
       endIndex = scanner.index;
@@ -77,6 +97,10 @@ function readClosing(scanner: Scanner, reader: CrochetStitchReader, vocabulary: 
   scanner.index = endIndex;
 }
 
+function isInRing(terms: readonly Term[]): boolean {
+  return listTargets(terms).every(({kind}) => kind === 'ring' || kind === 'chainFromHook' || kind === 'same');
+}
+
 /** Gives the first stitch its chain after "starting in the 2nd ch" or "skip 3 ch". */
 function startOnChain(terms: Term[], ordinal: number | undefined): Term[] {
   const [first, ...rest] = terms;
@@ -84,7 +108,8 @@ function startOnChain(terms: Term[], ordinal: number | undefined): Term[] {
   const target = {kind: 'chainFromHook' as const, ordinal};
   if (first.kind === 'group') {
     const {extent} = first;
-    const remainder = extent.kind === 'times' ? {...first, extent: {...extent, count: Math.max(extent.count - 1, 0)}} : first;
+    const remainder =
+      extent.kind === 'times' ? {...first, extent: {...extent, count: Math.max(extent.count - 1, 0)}} : first;
     return [...startOnChain(first.terms, ordinal), remainder, ...rest];
   }
   if (!isStitchTerm(first)) return terms;

@@ -45,7 +45,11 @@ const RING_CONTENT = phrase`(with|of) &(N)`;
 export function readOpening(scanner: Scanner, vocabulary: Vocabulary): Opening & {endIndex: number} {
   const opening: Opening = {terms: [], chainCount: 0};
   let endIndex = scanner.index;
-  for (let count = 0; count < MAX_ITEM_COUNT && (readItem(scanner, vocabulary, opening) || (count > 0 && skipAside(scanner))); count++) {
+  for (
+    let count = 0;
+    count < MAX_ITEM_COUNT && (readItem(scanner, vocabulary, opening) || (count > 0 && skipAside(scanner)));
+    count++
+  ) {
     endIndex = scanner.index;
     scanner.skipWords(SEPARATORS);
   }
@@ -64,14 +68,19 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
   if (opening.chainCount === 0) {
     opening.chainCount = readChainCount(scanner) ?? 0;
     if (opening.chainCount > 0) return true;
-    const moves = scanner.attempt(() => readAttachment(scanner, vocabulary, opening)) ?? scanner.attempt(() => readSlips(scanner, vocabulary));
+    const moves =
+      scanner.attempt(() => readAttachment(scanner, vocabulary, opening)) ??
+      scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
   if (scanner.accept(STARTING_IN_FIRST)) return true;
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
   if (ordinal) return (opening.startOrdinal = parseOrdinal(ordinal)) > 0;
-  const skipped = opening.chainCount > MAX_TURNING_CHAIN_COUNT || opening.chainCount === 0 ? scanner.accept(SKIPPED_CHAINS) : null;
+  const skipped =
+    opening.chainCount > MAX_TURNING_CHAIN_COUNT || opening.chainCount === 0
+      ? scanner.accept(SKIPPED_CHAINS)
+      : null;
   if (skipped) return (opening.startOrdinal = Number(skipped[0] || 1) + 1) > 0;
   const loop = readLoop(scanner);
   if (loop) opening.loop = loop;
@@ -89,8 +98,12 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
   const where = readDestination(scanner, vocabulary);
   if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
   scanner.accept(WITH_SLIP_STITCH);
-  opening.yarnIndex = (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ?? undefined;
-  return [{kind: 'attachYarn', target: where.target.kind === 'turningChain' ? {kind: 'first'} : where.target}];
+  opening.yarnIndex =
+    (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ??
+    undefined;
+  return [
+    {kind: 'attachYarn', target: where.target.kind === 'turningChain' ? {kind: 'first'} : where.target},
+  ];
 }
 
 /** Slip stitches move a row's start if they follow the last round's join, or its turning chain follows them. */
@@ -100,14 +113,21 @@ export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin 
     const where = readDestination(scanner, vocabulary);
     if (!where || where.count === 'all' || where.count > MAX_SLIP_COUNT) return null;
     for (let index = 0; index < where.count; index++) {
-      targets.push(index === 0 && where.position === 'first' && where.target.kind === 'stitch' ? {kind: 'first'} : where.target);
+      targets.push(
+        index === 0 && where.position === 'first' && where.target.kind === 'stitch'
+          ? {kind: 'first'}
+          : where.target,
+      );
     }
-    if (followsJoin ? !scanner.isAt(THEN_SLIP) : scanner.isAt(THEN_CHAIN)) return targets.map(target => ({kind: 'slipTo', target}));
+    if (followsJoin ? !scanner.isAt(THEN_SLIP) : scanner.isAt(THEN_CHAIN))
+      return targets.map(target => ({kind: 'slipTo', target}));
     scanner.skipWords(SEPARATORS);
   }
   return null;
 }
 
 function readDestination(scanner: Scanner, {names}: Vocabulary): TargetPhrase | null {
-  return scanner.acceptWord('to') || scanner.acceptWord('at') ? readNounPhrase(scanner, names) : readTarget(scanner, names);
+  return scanner.acceptWord('to') || scanner.acceptWord('at')
+    ? readNounPhrase(scanner, names)
+    : readTarget(scanner, names);
 }

@@ -49,7 +49,8 @@ const WORDS_BY_SPELLING = new Map(
 );
 
 const CROCHET = '(-? (crochet|crochets))';
-const NAME = '(sc|hdc|dc|tr|htr|dtr|slst|ch|st|sp|inc|dec|skip|round|row|repeat|yo|mr|blo|flo|fo|beginning|hook)';
+const NAME =
+  '(sc|hdc|dc|tr|htr|dtr|slst|ch|st|sp|inc|dec|skip|round|row|repeat|yo|mr|blo|flo|fo|beginning|hook)';
 
 const NAME_RULES: Rule<string>[] = [
   [phrase`single ${CROCHET}`, () => 'sc'],
@@ -60,11 +61,16 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`triple tr ${CROCHET}?`, () => 'trtr'],
   [phrase`(tr|triple) ${CROCHET}`, () => 'tr'],
   [phrase`sl (-|/)? st`, () => 'slst'],
-  [phrase`(magic|magical|adjustable|sliding) -? (ring|circle|loop) (/ magic? (ring|circle|loop))?`, () => 'mr'],
+  [
+    phrase`(magic|magical|adjustable|sliding) -? (ring|circle|loop) (/ magic? (ring|circle|loop))?`,
+    () => 'mr',
+  ],
   [phrase`{front|back} -? post -? {sc|hdc|dc|tr}`, ([side, name]) => `${side[0]}p${name}`],
   [phrase`ch (l|i) &(,|$)`, () => 'ch 1'],
 ];
-const NAME_STARTS = createWordSet('single half double triple tr sl magic magical adjustable sliding front back ch');
+const NAME_STARTS = createWordSet(
+  'single half double triple tr sl magic magical adjustable sliding front back ch',
+);
 
 const GLOSS = phrase`[ (or|abbreviated|aka)? ({${NAME}} st?|s|es|(back|front) loop only|crab st) ]`;
 const STAR_MULTIPLIER = phrase`STAR &(N (times|[|,|=|-|$))`;
@@ -80,7 +86,11 @@ export function normalizeLine(tokens: readonly Token[]): Token[] {
 function splitToken(token: Token, words: readonly string[] | undefined): Token[] {
   if (!words) return [token];
   const {start, end} = token;
-  return words.map((word, index) => ({word, start: start + index, end: index === words.length - 1 ? end : start + index + 1}));
+  return words.map((word, index) => ({
+    word,
+    start: start + index,
+    end: index === words.length - 1 ? end : start + index + 1,
+  }));
 }
 
 function joinNames(tokens: readonly Token[]): Token[] {
@@ -109,8 +119,10 @@ function dropGlosses(tokens: readonly Token[]): Token[] {
         return name === token.word || (name === '' && isLoopName) ? true : null;
       });
     result.push(hasGloss ? {...token, end: tokens[scanner.index - 1].end} : token);
-    const mayMultiply = scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !result.some(({word}) => word === '*');
-    if (mayMultiply && scanner.accept(STAR_MULTIPLIER)) result.push({...tokens[scanner.index - 1], word: 'x'});
+    const mayMultiply =
+      scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !result.some(({word}) => word === '*');
+    if (mayMultiply && scanner.accept(STAR_MULTIPLIER))
+      result.push({...tokens[scanner.index - 1], word: 'x'});
   }
   return result;
 }

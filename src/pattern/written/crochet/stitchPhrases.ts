@@ -34,19 +34,36 @@ export interface StitchPhrase {
   where: TargetPhrase;
 }
 
-export function buildStitchTerms({motif, count, where}: StitchPhrase, scanner: Scanner, decisions: Decisions): Term[] | null {
+export function buildStitchTerms(
+  {motif, count, where}: StitchPhrase,
+  scanner: Scanner,
+  decisions: Decisions,
+): Term[] | null {
   const {target} = where;
   if (where.count === 'all') {
     const fill = readCrochetFill(scanner) ?? readFill(scanner);
     // In "*shell in sp, sc in each sc; repeat from *" each pass takes one.
     if (!fill && scanner.isAt(REPEAT_AHEAD)) return repeatInTarget(setTarget(motif, target), count);
     const extent = fill ?? {kind: 'toEnd', reservedCount: 0};
-    return [{kind: 'group', terms: repeatInTarget(setTarget(gatherPosts(motif, target), target), count), extent}];
+    return [
+      {kind: 'group', terms: repeatInTarget(setTarget(gatherPosts(motif, target), target), count), extent},
+    ];
   }
-  if (target.kind === 'chainFromHook' && where.countsStitches && decisions.choose('from hook', [true, false])) {
-    return [{kind: 'skip', count: target.ordinal - 1, target: {kind: 'first'}}, ...repeatInTarget(motif, count)];
+  if (
+    target.kind === 'chainFromHook' &&
+    where.countsStitches &&
+    decisions.choose('from hook', [true, false])
+  ) {
+    return [
+      {kind: 'skip', count: target.ordinal - 1, target: {kind: 'first'}},
+      ...repeatInTarget(motif, count),
+    ];
   }
-  if (where.skipsFirst) return [{kind: 'skip', count: 1, target: NEXT_STITCH}, ...repeatInTarget(setTarget(motif, target), count)];
+  if (where.skipsFirst)
+    return [
+      {kind: 'skip', count: 1, target: NEXT_STITCH},
+      ...repeatInTarget(setTarget(motif, target), count),
+    ];
   if (where.count === 1) {
     const resolvedTarget = getEndTarget(where, motif);
     return repeatInTarget(setTarget(gatherPosts(motif, resolvedTarget), resolvedTarget), count);
@@ -55,10 +72,18 @@ export function buildStitchTerms({motif, count, where}: StitchPhrase, scanner: S
   const passCount = where.count / countTargets(motif);
   if (!Number.isInteger(passCount) || passCount === 0) return null;
   // "3 sc in next 3 sts" is one in each. "2 sc in next 2 sts" is as often two in each.
-  const isOneEach = count === passCount && !where.isDistributed && decisions.choose(`${count} in ${count}`, [true, false], count === 2 ? 2 : 1);
-  const createPass = (passTarget: Target): Term[] => repeatInTarget(setTarget(motif, passTarget), isOneEach ? 1 : count);
-  if (where.position !== 'first' || target.kind !== 'stitch') return repeatMotif(createPass(target), passCount);
-  return [...createPass({kind: 'first'}), ...(passCount > 1 ? repeatMotif(createPass(target), passCount - 1) : [])];
+  const isOneEach =
+    count === passCount &&
+    !where.isDistributed &&
+    decisions.choose(`${count} in ${count}`, [true, false], count === 2 ? 2 : 1);
+  const createPass = (passTarget: Target): Term[] =>
+    repeatInTarget(setTarget(motif, passTarget), isOneEach ? 1 : count);
+  if (where.position !== 'first' || target.kind !== 'stitch')
+    return repeatMotif(createPass(target), passCount);
+  return [
+    ...createPass({kind: 'first'}),
+    ...(passCount > 1 ? repeatMotif(createPass(target), passCount - 1) : []),
+  ];
 }
 
 function getEndTarget({target, position}: TargetPhrase, motif: readonly Term[]): Target {

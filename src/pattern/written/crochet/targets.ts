@@ -2,7 +2,22 @@
 import type {Loop, Target} from '../../crochet/terms';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, CLUSTER, FIRST, FROM_HOOK, IN, OF_PREVIOUS_ROW, ORDINAL, parseOrdinal, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {
+  BASIC,
+  CLUSTER,
+  FIRST,
+  FROM_HOOK,
+  IN,
+  OF_PREVIOUS_ROW,
+  ORDINAL,
+  parseOrdinal,
+  POST_STITCH,
+  SHELL,
+  SIZED_CHAIN,
+  TURNING_CHAIN,
+  TURNING_CHAIN_TOP,
+} from './fragments';
+import {skipCaption} from './captions';
 import {readLoop} from './loops';
 import type {StitchNames} from './StitchNames';
 import {NEXT_STITCH} from './termBuilders';
@@ -43,7 +58,11 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
   ),
   [
     phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first) 2|each|the|} (st|posts|${BASIC}) !(-? (${SHELL}|${CLUSTER}|group)|and)`,
-    words => ({target: {kind: 'gap'}, count: words.includes('each') ? 'all' : 1, skipsFirst: words[1].endsWith('2')}),
+    words => ({
+      target: {kind: 'gap'},
+      count: words.includes('each') ? 'all' : 1,
+      skipsFirst: words[1].endsWith('2'),
+    }),
   ],
   [
     phrase`(${IN} the? {next|each|} (sp|gap)?)? between (the|next|each|first|last|2)* ((N -?)? ${BASIC} -?)? (${SHELL}|${CLUSTER}|group) st?`,
@@ -54,18 +73,36 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
 /** Targets that are not "the next ..." of a noun. */
 const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`(the|a|an|your)? (mr|mc)`, {kind: 'ring'}, {isMagicRing: true}),
-  createRule(`(the? (center|middle) of)? (the|a|your|this)? (center|same|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`, {kind: 'ring'}),
+  createRule(
+    `(the? (center|middle) of)? (the|a|your|this)? (center|same|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`,
+    {kind: 'ring'},
+  ),
   [
     phrase`the? {${ORDINAL}} ({ch} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|sp|-? N sp)`,
-    ([ordinal, chain]) => ({target: {kind: 'chainFromHook', ordinal: parseOrdinal(ordinal)}, count: 1, countsStitches: !chain}),
+    ([ordinal, chain]) => ({
+      target: {kind: 'chainFromHook', ordinal: parseOrdinal(ordinal)},
+      count: 1,
+      countsStitches: !chain,
+    }),
   ],
-  createRule(`(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|ch !(-? N? sp)))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? (joining (st|slst)|join|slst !(WORD))`, {kind: 'same'}),
-  createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {kind: 'sameSpace'}),
+  createRule(
+    `(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|ch !(-? N? sp)))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? (joining (st|slst)|join|slst !(WORD))`,
+    {kind: 'same'},
+  ),
+  createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {
+    kind: 'sameSpace',
+  }),
   createRule('the? same !(WORD)', {kind: 'same'}),
   createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (sp|loop)`, {kind: 'turningSpace'}),
   [
     phrase`&({${ORDINAL}}|the {${ORDINAL}}|) (${TURNING_CHAIN_TOP}|!(the? ${FIRST}) ${TURNING_CHAIN}) !(-? N? sp)`,
-    ([first, second]) => ({target: first || second ? {kind: 'turningChain', ordinal: parseOrdinal(first || second)} : {kind: 'turningChain'}, count: 1}),
+    ([first, second]) => ({
+      target:
+        first || second
+          ? {kind: 'turningChain', ordinal: parseOrdinal(first || second)}
+          : {kind: 'turningChain'},
+      count: 1,
+    }),
   ],
   createRule(
     `the? ((center|middle) (${CHAIN_SPACE}|${STITCH})?|${CHAIN_SPACE}) (of|in) (the|next|each|last|first)* (${GROUP}|N ${BASIC})|the? (3 th|third) ${STITCH} of (the|next|last)* 5 -? ${BASIC} ${GROUP}?
@@ -81,12 +118,22 @@ const OF_ROW = phrase`(of each st)? ${OF_PREVIOUS_ROW}?`;
 const OTHER_NOUN = phrase`row|rows|round|rounds|color|yarn|side|end`;
 
 const NOUN_RULES: Rule<Target>[] = [
-  [phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN_SPACE}|${CHAIN_SPACE} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'stitchOrSpace'})],
-  [phrase`${STITCH} (and|or|/) (${IN}? each)? ch !(-? N)|ch (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`, () => ({kind: 'next'})],
-  [phrase`corner (${CHAIN_SPACE}|${STITCH})?|${SIZED_CHAIN} corner sp?`, () => ({kind: 'space', isCorner: true})],
+  [
+    phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN_SPACE}|${CHAIN_SPACE} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`,
+    () => ({kind: 'stitchOrSpace'}),
+  ],
+  [
+    phrase`${STITCH} (and|or|/) (${IN}? each)? ch !(-? N)|ch (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`,
+    () => ({kind: 'next'}),
+  ],
+  [
+    phrase`corner (${CHAIN_SPACE}|${STITCH})?|${SIZED_CHAIN} corner sp?`,
+    () => ({kind: 'space', isCorner: true}),
+  ],
   [
     phrase`{${CHAIN_SPACE}|ch - N !(st|${BASIC})|loop|gap sp?|arch}`,
-    ([words]) => (/\d/.test(words) ? {kind: 'space', chainCount: Number(/\d+/.exec(words)![0])} : {kind: 'space'}),
+    ([words]) =>
+      /\d/.test(words) ? {kind: 'space', chainCount: Number(/\d+/.exec(words)![0])} : {kind: 'space'},
   ],
   [phrase`(foundation|starting|base)? ch st?`, () => ({kind: 'chain'})],
   [phrase`(N -? ${BASIC})? ${CLUSTER} st?`, () => ({kind: 'stitch', type: 'cluster'})],
@@ -96,14 +143,18 @@ const NOUN_RULES: Rule<Target>[] = [
 ];
 
 export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
-  return scanner.acceptRule(PREPOSITION_RULES) ?? scanner.attempt(() => {
-    const leadingLoop = readLoop(scanner);
-    const preposition = leadingLoop && scanner.acceptWord('of') ? [''] : scanner.accept(PREPOSITION);
-    const result = preposition && (readUniqueTarget(scanner) ?? readNounPhrase(scanner, names));
-    if (!result) return null;
-    scanner.accept(OF_ROW);
-    return {...result, loop: leadingLoop ?? readLoop(scanner) ?? undefined};
-  });
+  return (
+    scanner.acceptRule(PREPOSITION_RULES) ??
+    scanner.attempt(() => {
+      const leadingLoop = readLoop(scanner);
+      const preposition = leadingLoop && scanner.acceptWord('of') ? [''] : scanner.accept(PREPOSITION);
+      const result = preposition && (readUniqueTarget(scanner) ?? readNounPhrase(scanner, names));
+      if (!result) return null;
+      skipCaption(scanner);
+      scanner.accept(OF_ROW);
+      return {...result, loop: leadingLoop ?? readLoop(scanner) ?? undefined};
+    })
+  );
 }
 
 function readUniqueTarget(scanner: Scanner): TargetPhrase | null {
@@ -120,8 +171,17 @@ export function readNounPhrase(scanner: Scanner, names: StitchNames): TargetPhra
     const noun = scanner.acceptRule(NOUN_RULES) ?? readStitchType(scanner, names);
     if (!noun && ((!number && !determiner && !each) || scanner.isAt(OTHER_NOUN))) return null;
     const isAll = !number && (/^re/.test(determiner) || (each !== '' && !determiner));
-    const position = /^(?:first|1 th)$/.test(determiner) ? 'first' : /^(?:last|final)$/.test(determiner) ? 'last' : undefined;
-    return {target: noun ?? NEXT_STITCH, count: isAll ? 'all' : Number(number || 1), position, isDistributed: each !== ''};
+    const position = /^(?:first|1 th)$/.test(determiner)
+      ? 'first'
+      : /^(?:last|final)$/.test(determiner)
+        ? 'last'
+        : undefined;
+    return {
+      target: noun ?? NEXT_STITCH,
+      count: isAll ? 'all' : Number(number || 1),
+      position,
+      isDistributed: each !== '',
+    };
   });
 }
 

@@ -1,5 +1,5 @@
 import {CROCHET_STITCHES, findCompoundId, type CrochetStitchId} from '../../crochet/registry';
-import {isStitchTerm} from '../../crochet/termQueries';
+import {flattenTerms, isStitchTerm, isTargetedTerm} from '../../crochet/termQueries';
 import type {CrochetStitchTerm, Loop, Target} from '../../crochet/terms';
 import type {Term} from '../../terms';
 
@@ -39,7 +39,9 @@ export function gatherPosts(motif: Term[], target: Target): Term[] {
   return mapTerms(motif, term => {
     if (!isStitchTerm(term)) return term;
     const {family, baseId, postCount} = CROCHET_STITCHES[term.stitchId];
-    return family === 'decrease' && baseId !== 'sc' ? {...term, stitchId: findCompoundId('cluster', baseId!, postCount)!} : term;
+    return family === 'decrease' && baseId !== 'sc'
+      ? {...term, stitchId: findCompoundId('cluster', baseId!, postCount)!}
+      : term;
   });
 }
 
@@ -62,5 +64,17 @@ export function setLoop(terms: Term[], loop: Loop | null | undefined): Term[] {
 
 /** Returns a copy of `terms` with each term other than a group, at any depth, replaced. */
 export function mapTerms(terms: readonly Term[], replace: (term: Term) => Term): Term[] {
-  return terms.map(term => (term.kind === 'group' ? {...term, terms: mapTerms(term.terms, replace)} : replace(term)));
+  return terms.map(term =>
+    term.kind === 'group' ? {...term, terms: mapTerms(term.terms, replace)} : replace(term),
+  );
+}
+
+export function listTargets(terms: readonly Term[]): Target[] {
+  return flattenTerms(terms)
+    .filter(isTargetedTerm)
+    .map(({target}) => target);
+}
+
+export function mapTargets(terms: readonly Term[], replace: (target: Target) => Target): Term[] {
+  return mapTerms(terms, term => (isTargetedTerm(term) ? {...term, target: replace(term.target)} : term));
 }

@@ -26,6 +26,11 @@ export function detectUkTerms(words: string, {lines, questions}: GrammarContext)
   }
   const token = lines.flat().find(({word}) => AMBIGUOUS_WORD.test(word));
   if (!token) return false;
-  const answer = questions.ask({kind: 'terminology', tokens: [token], subject: 'text', choices: [{value: 'us'}, {value: 'uk'}]});
+  const answer = questions.ask({
+    kind: 'terminology',
+    tokens: [token],
+    subject: 'text',
+    choices: [{value: 'us'}, {value: 'uk'}],
+  });
   return answer === null ? null : answer === 'uk';
 }
