@@ -3,7 +3,7 @@ import type {SlicedTask} from '../piece/types';
 import type {Vec3} from '../vec3';
 import {createApproach, measureApproach} from './closestApproach';
 import {SphereGrid} from './SphereGrid';
-import {CLEARANCE, SPHERE_STRIDE, writeSpheres} from './spheres';
+import {CLEARANCE, MAX_SPAN, SPHERE_STRIDE, writeSpheres} from './spheres';
 
 /** A pair is pushed this far beyond contact, so that most need one push. */
 const OVERSHOOT = 0.14;
@@ -105,6 +105,7 @@ export class ContactSolver {
 
   /** Separates the yarn at two spheres with the least squared movement of control points. */
   private separatePair(firstSphere: number, secondSphere: number): void {
+    if (firstSphere === secondSphere) return this.shortenSpan(firstSphere >> 1);
     const {approach} = this;
     const squaredDistance = measureApproach(this.spheres, firstSphere, secondSphere, approach);
     if (squaredDistance >= CLEARANCE * CLEARANCE) return;
@@ -116,6 +117,21 @@ export class ContactSolver {
     const scale = (push < MAX_PUSH ? push : MAX_PUSH) / distance;
     this.pushYarn(firstPosition / 2, scale);
     this.pushYarn(secondPosition / 2, -scale);
+  }
+
+  /** Draws a span's ends together, which takes up the slack of the spans around it. */
+  private shortenSpan(point: number): void {
+    const {spheres, approach} = this;
+    const start = 2 * point * SPHERE_STRIDE;
+    const end = start + 2 * SPHERE_STRIDE;
+    const x = (approach.x = spheres[end] - spheres[start]);
+    const y = (approach.y = spheres[end + 1] - spheres[start + 1]);
+    const z = (approach.z = spheres[end + 2] - spheres[start + 2]);
+    const length = Math.sqrt(x * x + y * y + z * z);
+    if (length <= MAX_SPAN) return;
+    const scale = Math.min((length - MAX_SPAN) / 2 + OVERSHOOT, MAX_PUSH) / length;
+    this.pushYarn(point, scale);
+    this.pushYarn(point + 1, -scale);
   }
 
   /** Returns how far the yarn moves per unit of push. `position` is a fractional control point index. */

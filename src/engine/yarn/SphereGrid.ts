@@ -1,8 +1,7 @@
 import type {Vec3} from '../vec3';
-import {NEIGHBOR_SPHERE_COUNT, SPHERE_STRIDE} from './spheres';
+import {MAX_SPHERE_SHARE, NEIGHBOR_SPHERE_COUNT, SPHERE_STRIDE} from './spheres';
 
-/** The contact distance of two spheres in spans 3.4 long. */
-const CELL_SIZE = 1.8;
+const CELL_SIZE = Math.sqrt(2 * MAX_SPHERE_SHARE);
 /** The grid wraps, so it needs no bounds. */
 const ROW_LENGTH = 128;
 const CELL_MASK = ROW_LENGTH * ROW_LENGTH - 1;
@@ -32,7 +31,10 @@ export class SphereGrid {
     this.axes.set([...columnAxis, ...rowAxis].map(value => value / CELL_SIZE));
   }
 
-  /** Inserts the spheres from `first` to `last` that are absent. Appends each pair in contact to `contacts`. */
+  /**
+   * Inserts the spheres from `first` to `last` that are absent. Appends each overlapping pair to `contacts`, and
+   * pairs the middle of a span that exceeds MAX_SPAN with itself.
+   */
   insertRange(first: number, last: number, contacts: number[] | null): void {
     const {spheres, cells, nextSpheres, firstSpheres} = this;
     const {0: columnX, 1: columnY, 2: columnZ, 3: rowX, 4: rowY, 5: rowZ} = this.axes;
@@ -48,7 +50,8 @@ export class SphereGrid {
       const cell = (((x * rowX + y * rowY + z * rowZ + CELL_BIAS) | 0) * rowLength + column) & mask;
       if (contacts !== null) {
         const share = spheres[sphere * stride + 3];
-        const maxSquaredDistance = share + (CELL_SIZE * CELL_SIZE) / 2;
+        const maxSquaredDistance = share + MAX_SPHERE_SHARE;
+        if (share > MAX_SPHERE_SHARE && sphere & 1) contacts.push(sphere, sphere);
         const firstNeighbor = sphere - NEIGHBOR_SPHERE_COUNT;
         const lastNeighbor = sphere + NEIGHBOR_SPHERE_COUNT;
         for (let rowCell = cell - rowLength; rowCell <= cell + rowLength; rowCell += rowLength) {

@@ -39,7 +39,9 @@ function createFoot(parentCount: number): TemplateSeed {
 /** In the child's frame, from the -x leg round the child's feet to the +x leg. */
 function createHead(parentCount: number, layer: number): TemplateSeed {
   // prettier-ignore
-  const points: Vec3[] = [[-2, -1.2, 1.1], [-2.15, 0.8, -0.4], [0, 1.7, -1.45], [2.15, 0.8, -0.4], [2, -1.2, 1.1]];
+  const points: Vec3[] = [
+    [-1.9, -1.3, 1.2], [-2.2, 0.4, -0.2], [-0.9, 1.6, -1.4], [0.9, 1.6, -1.4], [2.2, 0.4, -0.2], [1.9, -1.3, 1.2],
+  ];
   return {points: shiftDepth(points, getLayerDepth(parentCount, layer)), isSymmetric: true};
 }
 
@@ -81,8 +83,8 @@ export const KNIT_SEEDS: Record<string, TemplateSeed> = {
   eyeletHead: createHead(1, 0),
   // A yarn over's foot where no stitch of the same yarn is beside it.
   openFoot: {points: [[1.5, 1.1, 0], [2.4, -0.6, 0]]},
-  slipLeg: {points: [[1.5, 0, 1.2]]},
-  slipFloat: {points: [[0, -1.4, -1.4]], isSymmetric: true},
+  slipLeg: {points: [[1.3, -0.6, 1.1]], isFixed: true},
+  slipFloat: {points: [[-1.3, -1, -1.3], [1.3, -1, -1.3]], isFixed: true},
   // A loop worked in front and back surrounds its first child, then passes in front of the second and round it.
   forkHead: {points: [[-2, -1.2, 1.1], [-2.15, 0.8, -0.4], [0, 1.7, -1.45], [2.1, 1, 0], [2.6, -0.7, 1.7]]},
   forkBar: {points: [

@@ -14,7 +14,9 @@ export const NEIGHBOR_SPHERE_COUNT = 2;
 const CLEARANCE_SHARE = (CLEARANCE * CLEARANCE) / 2;
 /** A sphere's term per squared chord of its span. It is 1/16 for a straight span, and more for a curved one. */
 const SPACING_SHARE = 0.066;
-const MAX_SPACING_TERM = 1.1;
+/** The longest chord that a span may keep, and the share that its middle sphere then has. */
+export const MAX_SPAN = 3.35;
+export const MAX_SPHERE_SHARE = CLEARANCE_SHARE + SPACING_SHARE * MAX_SPAN * MAX_SPAN;
 
 /**
  * Computes the spheres of the spans from control point `firstPoint` to `lastPoint`, on the spline of curve.ts.
@@ -48,13 +50,13 @@ export function writeSpheres(spheres: Float32Array, firstPoint: number, lastPoin
     const scale = 1 / (sqrt(sumX * sumX + sumY * sumY + sumZ * sumZ) || 1);
     const term = SPACING_SHARE * length * length;
     const maxTerm = nextLength > length ? SPACING_SHARE * nextLength * nextLength : term;
-    spheres[offset + 3] = CLEARANCE_SHARE + (maxTerm < MAX_SPACING_TERM ? maxTerm : MAX_SPACING_TERM);
+    spheres[offset + 3] = CLEARANCE_SHARE + maxTerm;
     if (offset > startOffset) {
       const bulge = (length < MAX_TANGENT_LENGTH ? length : MAX_TANGENT_LENGTH) / 8;
       spheres[offset - 4] = x - chordX / 2 + (tangentX - sumX * scale) * bulge;
       spheres[offset - 3] = y - chordY / 2 + (tangentY - sumY * scale) * bulge;
       spheres[offset - 2] = z - chordZ / 2 + (tangentZ - sumZ * scale) * bulge;
-      spheres[offset - 1] = CLEARANCE_SHARE + (term < MAX_SPACING_TERM ? term : MAX_SPACING_TERM);
+      spheres[offset - 1] = CLEARANCE_SHARE + term;
     }
     x += chordX = nextX;
     y += chordY = nextY;
