@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 
 import type {Fabric, View} from '@engine/types';
 
-import {clampPitch, DEFAULT_ORBIT, MAX_DISTANCE, MIN_DISTANCE} from './orbit';
+import {clampPitch, DEFAULT_ORBIT, MAX_DISTANCE, MIN_DISTANCE, VIEW_PRESETS, type ViewPreset} from './orbit';
 import type {Orbit} from './types';
 
 const TRANSITION_DURATION_MS = 450;
@@ -10,11 +10,25 @@ const TRANSITION_DURATION_MS = 450;
 /** The view radius at the closest zoom on a finished fabric: about four stitches across. */
 const MIN_FABRIC_RADIUS = 14;
 
-/** panX and panY offset the default view's target, in scene units. */
-type Pose = Orbit & {panX: number; panY: number};
+interface Pose extends Orbit {
+  /** Offsets of the default view's target, in scene units. */
+  panX: number;
+  panY: number;
+  /** The angles that replace the default view's, which change during a lesson. */
+  lockedYaw: number;
+  lockedPitch: number;
+  /** 0 follows the default view's angles and 1 keeps the locked ones. */
+  lockWeight: number;
+}
 
-const DEFAULT_POSE: Pose = {...DEFAULT_ORBIT, panX: 0, panY: 0};
+const DEFAULT_POSE: Pose = {...DEFAULT_ORBIT, panX: 0, panY: 0, lockedYaw: 0, lockedPitch: 0, lockWeight: 0};
 const POSE_KEYS = Object.keys(DEFAULT_POSE) as (keyof Pose)[];
+
+type ViewAngles = Pick<View, 'yaw' | 'pitch'>;
+
+function lockAngles({yaw, pitch}: ViewAngles): Partial<Pose> {
+  return {lockedYaw: yaw, lockedPitch: pitch, lockWeight: 1};
+}
 
 /** The user's camera. Screen offsets are in halves of the viewport's shorter side, with y up. */
 export class OrbitController {
@@ -43,13 +57,18 @@ export class OrbitController {
       else this.transition = null;
     }
     const pose = this.getDisplayedPose();
-    return {view: {...view, x: view.x + pose.panX, y: view.y + pose.panY}, orbit: pose};
+    return {
+      view: {...view, ...this.getBaseAngles(pose), x: view.x + pose.panX, y: view.y + pose.panY},
+      orbit: pose,
+    };
   }
 
+  /** The resulting angle stays fixed until resetView. */
   rotateView(yawChange: number, pitchChange: number): void {
-    const {yaw, pitch} = this.getDisplayedPose();
-    const totalPitch = clampPitch(clampPitch(this.view.pitch + pitch) + pitchChange);
-    this.setPose({yaw: yaw + yawChange, pitch: totalPitch - this.view.pitch});
+    const pose = this.getDisplayedPose();
+    const base = this.getBaseAngles(pose);
+    const totalPitch = clampPitch(clampPitch(base.pitch + pose.pitch) + pitchChange);
+    this.setPose({...lockAngles(base), yaw: pose.yaw + yawChange, pitch: totalPitch - base.pitch});
   }
 
   /** Magnifies by `scale`. With bounds, the point at the screen offset (focusX, focusY) stays in place. */
@@ -80,6 +99,14 @@ export class OrbitController {
     this.startTransition(DEFAULT_POSE, isAnimated);
   }
 
+  /** Turns to a fixed angle, keeping the zoom. */
+  showPreset(preset: ViewPreset, isAnimated: boolean): void {
+    const base = this.getBaseAngles(this.getDisplayedPose());
+    const {yaw, pitch} = VIEW_PRESETS[preset];
+    this.setPose(lockAngles(base));
+    this.startTransition({...this.pose, ...lockAngles({yaw: 0, pitch}), yaw, pitch: 0}, isAnimated);
+  }
+
   /** Turns to face the fabric's right side or its wrong side, keeping the zoom. */
   showSide(isRightSide: boolean, isAnimated: boolean): void {
     this.startTransition({...this.pose, yaw: isRightSide ? 0 : Math.PI, pitch: 0}, isAnimated);
@@ -90,6 +117,14 @@ export class OrbitController {
     const fullTurns = 2 * Math.PI * Math.round((start.yaw - end.yaw) / (2 * Math.PI));
     this.setPose(end);
     if (isAnimated) this.transition = {start: {...start, yaw: start.yaw - fullTurns}, progress: 0};
+  }
+
+  /** Returns the angles to which the orbit of `pose` is added. */
+  private getBaseAngles({lockedYaw, lockedPitch, lockWeight}: Pose): ViewAngles {
+    return {
+      yaw: MathUtils.lerp(this.view.yaw, lockedYaw, lockWeight),
+      pitch: MathUtils.lerp(this.view.pitch, lockedPitch, lockWeight),
+    };
   }
 
   private getDisplayedPose(): Pose {

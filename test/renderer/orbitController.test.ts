@@ -43,3 +43,44 @@ test('a reset turns the short way round', () => {
   controller.resetView(true);
   expect(Math.abs(controller.computeCamera(VIEW, 100).orbit.yaw)).toBeLessThan(0.4);
 });
+
+describe('when the default view swings overhead', () => {
+  const OVERHEAD_VIEW = {...VIEW, yaw: -0.3, pitch: 1.3};
+
+  function getAngles(controller, elapsedMs = 1000) {
+    const {view, orbit} = controller.computeCamera(OVERHEAD_VIEW, elapsedMs);
+    return [view.yaw + orbit.yaw, view.pitch + orbit.pitch].map(angle => Number(angle.toFixed(2)));
+  }
+
+  test('an angle that the user set stays', () => {
+    const controller = createController();
+    controller.rotateView(0.4, 0.1);
+    expect(getAngles(controller)).toEqual([0.4, 0.6]);
+  });
+
+  test('a preset stays', () => {
+    const controller = createController();
+    controller.showPreset('front', true);
+    expect(getAngles(controller)).toEqual([0, 0.5]);
+  });
+
+  test('a zoomed camera follows', () => {
+    const controller = createController();
+    controller.zoomView(2);
+    expect(getAngles(controller)).toEqual([-0.3, 1.3]);
+  });
+
+  test('a reset camera follows', () => {
+    const controller = createController();
+    controller.rotateView(0.4, 0.1);
+    controller.resetView(true);
+    expect(getAngles(controller)).toEqual([-0.3, 1.3]);
+  });
+
+  test('a reset starts from the angle on screen', () => {
+    const controller = createController();
+    controller.rotateView(0.4, 0.1);
+    controller.resetView(true);
+    expect(getAngles(controller, 0)).toEqual([0.4, 0.6]);
+  });
+});
