@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {LESSON_IDS, type LessonId} from '@lessons/lessonIds';
-import {selectProgress} from './progressSlice';
+import {getLessonKind, LESSON_IDS_BY_KIND, type LessonKind} from '@lessons/catalog';
+import {isStitchPatternId, LESSON_IDS, type LessonId} from '@lessons/lessonIds';
+import {selectProgress, type ProgressByLesson} from './progressSlice';
 
 export interface LessonSuggestion {
   reason: 'start' | 'resume' | 'next';
@@ -8,13 +9,34 @@ export interface LessonSuggestion {
   stepIndex: number;
 }
 
-/** The last lesson if it is unfinished, else the next unwatched one. null once every lesson is watched. */
+/** The sections to suggest from, in order, after a lesson of each kind. */
+const SECTION_ORDERS: Record<LessonKind, LessonKind[]> = {
+  knit: ['knit', 'stitchPattern', 'crochet'],
+  stitchPattern: ['knit', 'stitchPattern', 'crochet'],
+  crochet: ['crochet', 'knit', 'stitchPattern'],
+};
+
+/**
+ * A technique left midway, else the latest lesson if it was left midway, else the next unwatched one.
+ * A lesson that was only opened does not count. null once every lesson is watched.
+ */
 export const selectLessonSuggestion = createSelector(selectProgress, (progress): LessonSuggestion | null => {
-  const entries = Object.values(progress);
+  const entries = Object.values(progress)
+    .filter(({watched, lastStep}) => watched || lastStep > 0)
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
   if (entries.length === 0) return {reason: 'start', lessonId: LESSON_IDS[0], stepIndex: 0};
-  const latest = entries.reduce((first, second) => (second.updatedAt >= first.updatedAt ? second : first));
-  if (!latest.watched) return {reason: 'resume', lessonId: latest.lessonId, stepIndex: latest.lastStep};
-  const candidateIds = [...LESSON_IDS.slice(LESSON_IDS.indexOf(latest.lessonId)), ...LESSON_IDS];
-  const lessonId = candidateIds.find(id => !progress[id]?.watched);
+  const current =
+    entries.find(({watched, lessonId}) => !watched && !isStitchPatternId(lessonId)) ?? entries[0];
+  if (current.lastStep > 0)
+    return {reason: 'resume', lessonId: current.lessonId, stepIndex: current.lastStep};
+  const lessonId = listCandidateIds(progress, current.lessonId).find(id => !progress[id]?.watched);
   return lessonId ? {reason: 'next', lessonId, stepIndex: 0} : null;
 });
+
+function listCandidateIds(progress: ProgressByLesson, latestId: LessonId): LessonId[] {
+  const ids = SECTION_ORDERS[getLessonKind(latestId)].flatMap(kind => LESSON_IDS_BY_KIND[kind]);
+  if (!progress.knit?.watched) return ids;
+  // Someone who can knit has already cast on, so the lessons before Knit come last.
+  const castOnIds = LESSON_IDS_BY_KIND.knit.slice(0, LESSON_IDS_BY_KIND.knit.indexOf('knit'));
+  return [...ids.filter(id => !castOnIds.includes(id)), ...castOnIds];
+}

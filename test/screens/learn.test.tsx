@@ -18,11 +18,11 @@ describe('Learn', () => {
     expect(screen.getByRole('button', {name: /Start here/})).toHaveTextContent(/Knitted cast-on/);
   });
 
-  test('an unfinished lesson is suggested at its step', async () => {
+  test('an unfinished lesson is suggested at its row', async () => {
     const app = await renderApp();
-    await app.dispatch(lessonStepReached({lessonId: 'garter', stepIndex: 2}));
+    await app.dispatch(lessonStepReached({lessonId: 'garter', stepIndex: 30}));
     await app.relaunch();
-    expect(screen.getByRole('button', {name: /Continue/})).toHaveTextContent(/Garter stitchStep 3 of 280/);
+    expect(screen.getByRole('button', {name: /Continue/})).toHaveTextContent(/Garter stitchRow 3 of 20/);
   });
 
   test('a watched lesson is followed by the next unwatched one', async () => {

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {useHasLargeText} from '@components/common/useHasLargeText';
-import {getLesson} from '@lessons/catalog';
+import {getLessonKind} from '@lessons/catalog';
 import type {LessonId} from '@lessons/lessonIds';
+import {getResumePosition} from '@lessons/resumePosition';
 import {useTheme} from '@providers/ThemeProvider';
 import {useFocusedSelector} from '@store/useFocusedSelector';
 import {selectLessonSuggestion} from '@store/lessonSuggestion';
@@ -14,15 +15,14 @@ import {LessonThumbnail} from './LessonThumbnail';
 import {useLessonTitle} from './useLessonTitle';
 
 export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): ReactElement | null {
-  const {t} = useTranslation('learn');
+  const {t} = useTranslation(['learn', 'player']);
   const getTitle = useLessonTitle();
   const {colors} = useTheme();
   const hasLargeText = useHasLargeText();
   const suggestion = useFocusedSelector(selectLessonSuggestion);
   if (!suggestion) return null;
   const {reason, lessonId, stepIndex} = suggestion;
-  const {kind, stepIds} = getLesson(lessonId);
-  const stepNumber = Math.min(stepIndex + 1, stepIds.length);
+  const {unit, number, total} = getResumePosition(lessonId, stepIndex);
 
   return (
     <Pressable
@@ -40,14 +40,12 @@ export function ContinueCard({onOpen}: {onOpen: (lessonId: LessonId) => void}): 
           {getTitle(lessonId)}
         </AppText>
         <AppText variant="label" color="onTint" isTabular>
-          {reason === 'resume'
-            ? t('stepPosition', {step: stepNumber, total: stepIds.length})
-            : t(`kinds.${kind}`)}
+          {reason === 'resume' ? t(`player:${unit}`, {number, total}) : t(`kinds.${getLessonKind(lessonId)}`)}
         </AppText>
         {reason === 'resume' && (
           <View className="mt-2 h-1.5 flex-row overflow-hidden rounded-full bg-surface">
-            <View className="rounded-full bg-primary" style={{flex: stepNumber}} />
-            <View style={{flex: stepIds.length - stepNumber}} />
+            <View className="rounded-full bg-primary" style={{flex: number}} />
+            <View style={{flex: total - number}} />
           </View>
         )}
       </View>
