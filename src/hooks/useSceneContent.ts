@@ -1,12 +1,11 @@
-import {useMemo} from 'react';
 import type {ChartGrid} from '@chart/types';
-import {isChartValid} from '@chart/validation';
 import {useLessonTitle} from '@components/learn/useLessonTitle';
 import {getStitchPatternChart} from '@lessons/catalog';
 import {isStitchPatternId, type LessonId, type TechniqueLessonId} from '@lessons/lessonIds';
 import type {SceneSource} from '@navigation/types';
 import {useAppSelector} from '@store/hooks';
-import {selectPatternById, selectPatternGrid} from '@store/patternsSlice';
+import {getKnittableGrid} from '@store/patternGrids';
+import {selectPatternById} from '@store/patternsSlice';
 
 export type SceneContent = {
   title: string;
@@ -18,12 +17,11 @@ export type SceneContent = {
 export function useSceneContent(source: SceneSource): SceneContent | null {
   const getTitle = useLessonTitle();
   const patternId = 'patternId' in source ? source.patternId : null;
-  const name = useAppSelector(state => (patternId ? selectPatternById(state, patternId)?.name : undefined));
-  const grid = useAppSelector(state => (patternId ? selectPatternGrid(state, patternId) : undefined));
-  const validGrid = useMemo(() => (grid && isChartValid(grid) ? grid : null), [grid]);
+  const pattern = useAppSelector(state => (patternId ? selectPatternById(state, patternId) : undefined));
 
   if ('patternId' in source) {
-    return name && validGrid ? {title: name, lessonId: null, techniqueId: null, grid: validGrid} : null;
+    const grid = pattern && getKnittableGrid(pattern);
+    return pattern && grid ? {title: pattern.name, lessonId: null, techniqueId: null, grid} : null;
   }
   const {lessonId} = source;
   const title = getTitle(lessonId);

@@ -16,7 +16,7 @@ import type {StitchPatternGroup} from '@lessons/stitchPatterns';
 export function LessonCatalog(): ReactElement {
   const {t} = useTranslation('learn');
   const [group, setGroup] = useState<StitchPatternGroup | null>(null);
-  const {items, columnCount, openLesson, playLesson} = useLessonList('', group);
+  const {items, columnCount, openLesson, playLesson} = useLessonList(group);
   const {visibleKind, scrollToKind, measureSection, listProps} = useSectionScroll();
   const renderItem = (item: LessonListItem): ReactElement => (
     <LessonListEntry key={item.key} item={item} columnCount={columnCount} onOpen={openLesson} />
