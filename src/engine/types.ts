@@ -84,6 +84,8 @@ export interface MotionStep {
   durationMs: number;
   /** Null in technique lessons. */
   stitch: {operation: Operation; rowIndex: number; stitchIndex: number} | null;
+  /** For a step that begins by turning the work: the t at which the turn is complete. */
+  turnEnd?: number;
 }
 
 export interface Motion {

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useScreenVisibility} from '@components/common/useScreenVisibility';
 import type {LessonId} from '@lessons/lessonIds';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
@@ -8,27 +7,27 @@ import {selectPlayer} from '@store/playerSlice';
 import {lessonStepReached, lessonWatched} from '@store/progressSlice';
 import {useKeepAwakeWhileFocused} from './useKeepAwakeWhileFocused';
 
-/** Saves a lesson's progress, announces captions, keeps the screen on, and pauses when it is hidden. */
+/** Saves a lesson's progress, keeps the screen on, and pauses when it is hidden. */
 export function usePlaybackEffects(
   playback: PlaybackController,
   lessonId: LessonId | null,
-  caption: string,
+  isStepByStep: boolean,
 ): void {
   const dispatch = useAppDispatch();
-  const {status, stepIndex} = useAppSelector(selectPlayer);
+  const {status, stepIndex, isAtChosenRow} = useAppSelector(selectPlayer);
   const isActive = useScreenVisibility();
   const isPlaying = status === 'playing';
   const hasEnded = status === 'ended';
 
   useEffect(() => {
-    if (lessonId) dispatch(hasEnded ? lessonWatched(lessonId) : lessonStepReached({lessonId, stepIndex}));
-  }, [dispatch, lessonId, stepIndex, hasEnded]);
-
-  useAnnouncement(caption);
+    if (!lessonId || isAtChosenRow) return;
+    dispatch(hasEnded ? lessonWatched(lessonId) : lessonStepReached({lessonId, stepIndex}));
+  }, [dispatch, lessonId, stepIndex, hasEnded, isAtChosenRow]);
 
   useEffect(() => {
-    if (isPlaying && !isActive) playback.pause();
-  }, [playback, isPlaying, isActive]);
+    if (!isActive) playback.pause();
+  }, [playback, isActive]);
 
-  useKeepAwakeWhileFocused(isPlaying);
+  // The step-by-step mode waits while the learner's hands are busy.
+  useKeepAwakeWhileFocused(isPlaying || (isStepByStep && !hasEnded));
 }

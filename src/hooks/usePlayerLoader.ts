@@ -1,8 +1,12 @@
 import {useCallback} from 'react';
 import {loadMotion} from '@engine/loadMotion';
+import {getStitchStepIndex} from '@engine/playback';
+import {getStitchRange} from '@lessons/stitchRanges';
+import type {RootStackParamList} from '@navigation/types';
 import {Viewport} from '@renderer/Viewport';
 import {useAppStore} from '@store/hooks';
 import {PlaybackController} from '@store/PlaybackController';
+import {rowChosen} from '@store/playerSlice';
 import {selectLessonProgress} from '@store/progressSlice';
 import type {SceneContent} from './useSceneContent';
 import {useSceneLoader, type SceneLoader} from './useSceneLoader';
@@ -12,21 +16,26 @@ export interface PlayerScene {
   viewport: Viewport;
 }
 
-/** Loads the motion, positioned at `rowIndex` if given, or else where an unwatched lesson was left. */
+/** Loads the motion, positioned at the requested row and stitch, or else where the lesson was left. */
 export function usePlayerLoader(
   {lessonId, techniqueId, grid}: SceneContent,
-  rowIndex: number | undefined,
+  {rowIndex, stitchIndex = 0}: RootStackParamList['Player'],
 ): SceneLoader<PlayerScene> {
   const store = useAppStore();
   const loadScene = useCallback((): PlayerScene => {
     const motion = loadMotion(grid ? {grid} : {lessonId: techniqueId});
-    const progress = lessonId && selectLessonProgress(store.getState(), lessonId);
-    const resumeIndex = progress && !progress.watched ? progress.lastStep : 0;
-    const stepIndex = rowIndex === undefined ? resumeIndex : (motion.rowStartIndices[rowIndex] ?? 0);
-    const playback = new PlaybackController(store, motion, stepIndex);
+    const progress = lessonId ? selectLessonProgress(store.getState(), lessonId) : undefined;
+    const playback = new PlaybackController(store, motion, {
+      initialStepIndex:
+        rowIndex === undefined
+          ? (progress?.lastStep ?? 0)
+          : getStitchStepIndex(motion, rowIndex, stitchIndex),
+      stitchRange: techniqueId && getStitchRange(techniqueId),
+    });
+    if (rowIndex !== undefined) store.dispatch(rowChosen());
     const viewport = new Viewport(elapsedMs => playback.computeFrame(elapsedMs));
     playback.subscribe(() => viewport.requestFrame());
     return {playback, viewport};
-  }, [store, lessonId, techniqueId, grid, rowIndex]);
+  }, [store, lessonId, techniqueId, grid, rowIndex, stitchIndex]);
   return useSceneLoader(loadScene);
 }

@@ -16,12 +16,18 @@ export function getStepIds(lessonId: TechniqueLessonId): string[] {
   return Object.keys(CAPTION_TABLES.en.lessons[lessonId] ?? {});
 }
 
-/** Falls back to English. A left-handed scene is mirrored, so its captions swap left and right. */
+/** Returns the values of `{{left}}` and `{{right}}`. A left-handed scene is mirrored, so they swap. */
+export function getSideWords(language: Language, handedness: Handedness): {left: string; right: string} {
+  const {sides} = CAPTION_TABLES[language];
+  return handedness === 'right' ? sides : {left: sides.right, right: sides.left};
+}
+
+/** Falls back to English. */
 export function getStepCaption({lessonId, stepId, language, handedness}: CaptionQuery): string {
-  for (const {lessons, sides} of [CAPTION_TABLES[language], CAPTION_TABLES.en]) {
-    const template = lessons[lessonId]?.[stepId];
+  for (const tableLanguage of [language, 'en'] as const) {
+    const template = CAPTION_TABLES[tableLanguage].lessons[lessonId]?.[stepId];
     if (template === undefined) continue;
-    const [left, right] = handedness === 'right' ? [sides.left, sides.right] : [sides.right, sides.left];
+    const {left, right} = getSideWords(tableLanguage, handedness);
     return template.replaceAll('{{left}}', left).replaceAll('{{right}}', right);
   }
   throw new Error(`No caption for lessonId=${lessonId}, stepId=${stepId}`);

@@ -1,15 +1,19 @@
-import {NOTATIONS} from '@chart/notation';
 import {getRowRange} from '@engine/playback';
 import type {Motion} from '@engine/types';
 import {i18n} from '@i18n/i18n';
+import {NOTATIONS} from '@pattern/notation';
 
-import {getStepCaption, type CaptionQuery} from './captions';
+import {getSideWords, getStepCaption, type CaptionQuery} from './captions';
 import type {TechniqueLessonId} from './lessonIds';
 
 export interface StepText {
   heading: string;
   caption: string;
+  /** How this step differs from the chart for a left-handed knitter. */
+  note: string | null;
 }
+
+const LEANING_OPERATIONS: readonly string[] = ['k2tog', 'p2tog', 'ssk', 'ssp', 'sk2p', 'sssp'];
 
 interface StepTextQuery extends Pick<CaptionQuery, 'language' | 'handedness'> {
   motion: Motion;
@@ -26,11 +30,14 @@ export function getStepText({motion, stepIndex, techniqueId, language, handednes
     return {
       heading: t('step', {number: stepIndex + 1, total: motion.stepCount}),
       caption: getStepCaption({lessonId: techniqueId, stepId: id, language, handedness}),
+      note: null,
     };
   }
   const {operation, rowIndex, stitchIndex} = stitch!;
   const [start, end] = getRowRange(motion, rowIndex);
-  const caption = t(`operations.${operation}`);
+  const caption = t(`operations.${operation}`, getSideWords(language, handedness));
+  const directionNote = stitchIndex === 0 ? t('leftHanded.direction') : null;
+  const leftHandedNote = LEANING_OPERATIONS.includes(operation) ? t('leftHanded.lean') : directionNote;
   return {
     heading: t('stitch', {
       number: stitchIndex + 1,
@@ -38,5 +45,6 @@ export function getStepText({motion, stepIndex, techniqueId, language, handednes
       name: NOTATIONS[language].abbreviations[operation],
     }),
     caption: stitchIndex === 0 && rowIndex > 0 ? t('afterTurn', {caption}) : caption,
+    note: handedness === 'left' ? leftHandedNote : null,
   };
 }

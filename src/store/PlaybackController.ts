@@ -1,20 +1,57 @@
-import {advancePosition, splitPosition, type StepPosition} from '@engine/playback';
+import {
+  advancePosition,
+  getFramePosition,
+  getRowRange,
+  getStepEntry,
+  splitPosition,
+  type StepPosition,
+  type StepRange,
+} from '@engine/playback';
 import type {Frame, Motion} from '@engine/types';
-import {playbackEnded, playbackPaused, playbackStarted, playerOpened, positionCommitted} from './playerSlice';
+import {
+  loopModeChanged,
+  playbackEnded,
+  playbackPaused,
+  playbackStarted,
+  playerOpened,
+  positionCommitted,
+  type PlayerState,
+} from './playerSlice';
 import type {AppStore} from './store';
 
-/** Holds the playback position between commits to the store, so that a frame causes no React render. */
+/** A step's caption shows for this long before its movement, so quick presses skip steps without playing. */
+export const STEP_START_DELAY_MS = 300;
+/** Less of a step than this, at 1× speed, does not count as a movement just seen. */
+const MIN_SEEN_DURATION_MS = 400;
+
+interface PlaybackOptions {
+  initialStepIndex: number;
+  /** The steps of a technique lesson that make one whole stitch. */
+  stitchRange: StepRange | null;
+}
+
+/**
+ * Holds the playback position between commits to the store, so that a frame causes no React render.
+ * A segment is what one press plays: a step, or a chart's row if the step-by-step mode pauses after rows.
+ */
 export class PlaybackController {
+  private readonly stitchRange: StepRange | null;
   private readonly listeners = new Set<() => void>();
   private position: StepPosition;
   private isScrubbing = false;
+  /** Whether playback pauses at the end of the current segment even outside the step-by-step mode. */
+  private isSingleSegment = false;
+  /** The time until a requested segment starts, or null if none is pending. */
+  private startDelayMs: number | null = null;
+  private isStepEndBlocked = false;
 
   constructor(
     private readonly store: AppStore,
     readonly motion: Motion,
-    initialStepIndex: number,
+    {initialStepIndex, stitchRange}: PlaybackOptions,
   ) {
-    this.position = splitPosition(initialStepIndex, motion.stepCount);
+    this.stitchRange = stitchRange;
+    this.position = getStepEntry(motion, initialStepIndex);
     store.dispatch(playerOpened(this.position));
   }
 
@@ -31,49 +68,164 @@ export class PlaybackController {
 
   /** Advances the clock by `elapsedMs` of real time, if playing, and returns the frame at the new position. */
   computeFrame(elapsedMs: number): Frame {
-    const {status, speed, isLooping} = this.store.getState().player;
-    if (status === 'playing' && !this.isScrubbing) {
-      this.setPosition(advancePosition(this.motion, this.position, elapsedMs * speed, isLooping));
-      if (this.position.t === 1) {
-        this.commitPosition();
-        this.store.dispatch(playbackEnded());
-      }
+    if (this.startDelayMs !== null) {
+      this.startDelayMs -= elapsedMs;
+      if (this.startDelayMs <= 0) this.startPlayback();
+      this.notifyListeners();
+    } else if (this.getPlayer().status === 'playing' && !this.isScrubbing) {
+      this.advanceClock(elapsedMs);
     }
-    return this.motion.computeFrame(this.getPosition());
+    return this.motion.computeFrame(getFramePosition(this.position, this.motion.stepCount));
   }
 
   play(): void {
     const {stepIndex, t} = this.position;
-    const restartIndex = this.store.getState().player.isLooping ? stepIndex : 0;
-    this.seekPosition(t === 1 ? restartIndex : stepIndex + t);
-    this.store.dispatch(playbackStarted());
+    const nextIndex = this.getFollowingIndex(stepIndex) % this.motion.stepCount;
+    this.isSingleSegment = false;
+    this.commitPosition(t === 1 ? {stepIndex: nextIndex, t: 0} : this.position);
+    this.startPlayback();
   }
 
   pause(): void {
-    this.commitPosition();
+    this.startDelayMs = null;
+    this.isSingleSegment = false;
+    this.commitPosition(this.position);
     this.store.dispatch(playbackPaused());
+  }
+
+  /** Moves to the next segment. Unless playback is continuous, plays it and holds its result. */
+  stepForward(): void {
+    const [, end] = this.getSegment(this.position.stepIndex);
+    if (end === this.motion.stepCount) this.endPlayback();
+    else if (this.getPlayer().status === 'playing' && !this.shouldPauseAfterSegment()) this.seekPosition(end);
+    else this.playSegment(end);
+  }
+
+  /** Returns to the start of the movement just seen. */
+  stepBack(): void {
+    const [start] = this.getSegment(this.position.stepIndex);
+    const seenStepCount = this.getPosition() - start - getStepEntry(this.motion, start).t;
+    const isSeen =
+      this.getPosition() >= start + 1 ||
+      seenStepCount * this.motion.getStep(start).durationMs >= MIN_SEEN_DURATION_MS;
+    this.seekStep(isSeen ? start : this.getSegment(Math.max(start - 1, 0))[0]);
+  }
+
+  /** Plays what the learner has not seen yet: the rest of a paused segment, or else the next one. */
+  playNextSegment(): void {
+    const isPaused = this.getPlayer().status === 'paused' && this.startDelayMs === null;
+    if (isPaused && this.getPosition() < this.motion.stepCount) this.play();
+    else this.stepForward();
+  }
+
+  replaySegment(): void {
+    this.playSegment(this.getSegment(this.position.stepIndex)[0]);
+  }
+
+  /** Goes from no loop to the current step, then to the whole stitch if the motion has one. */
+  cycleLoopMode(): void {
+    const nextModes = {off: 'step', step: this.stitchRange ? 'stitch' : 'off', stitch: 'off'} as const;
+    this.store.dispatch(loopModeChanged(nextModes[this.getPlayer().loopMode]));
   }
 
   /** Moves to `position` and holds the clock there until the next seekPosition. */
   scrubPosition(position: number): void {
+    if (this.isSingleSegment) this.pause();
     this.isScrubbing = true;
     this.setPosition(splitPosition(position, this.motion.stepCount));
   }
 
   seekPosition(position: number): void {
     this.isScrubbing = false;
-    this.setPosition(splitPosition(position, this.motion.stepCount));
-    this.commitPosition();
+    this.commitPosition(splitPosition(position, this.motion.stepCount));
   }
 
+  /** Jumps to a step. Only continuous playback goes on from there. */
+  seekStep(stepIndex: number): void {
+    if (this.shouldPauseAfterSegment()) this.pause();
+    this.commitPosition(getStepEntry(this.motion, stepIndex));
+  }
+
+  /** While blocked, playback waits at the end of the current step and its status stays `playing`. */
+  setStepEndBlocked(isBlocked: boolean): void {
+    this.isStepEndBlocked = isBlocked;
+    this.notifyListeners();
+  }
+
+  private advanceClock(elapsedMs: number): void {
+    // Requests no frame: setStepEndBlocked does.
+    if (this.isStepEndBlocked && this.position.t === 1) return;
+    this.setPosition(
+      advancePosition(this.motion, this.position, elapsedMs * this.getPlayer().speed, stepIndex =>
+        this.shouldStopAfter(stepIndex) ? null : this.getFollowingIndex(stepIndex),
+      ),
+    );
+    if (this.position.t < 1 || this.isStepEndBlocked) return;
+    if (this.getPosition() === this.motion.stepCount) this.endPlayback();
+    else this.pause();
+  }
+
+  private shouldStopAfter(stepIndex: number): boolean {
+    if (this.isStepEndBlocked) return true;
+    return this.shouldPauseAfterSegment() && stepIndex + 1 === this.getSegment(stepIndex)[1];
+  }
+
+  private shouldPauseAfterSegment(): boolean {
+    return this.isSingleSegment || this.store.getState().settings.stepByStepEnabled === true;
+  }
+
+  private getFollowingIndex(stepIndex: number): number {
+    const {player, settings} = this.store.getState();
+    if (settings.stepByStepEnabled || player.loopMode === 'off') return stepIndex + 1;
+    if (player.loopMode === 'step' || !this.stitchRange) return stepIndex;
+    const [start, end] = this.stitchRange;
+    return stepIndex + 1 < end ? Math.max(stepIndex + 1, start) : start;
+  }
+
+  private getSegment(stepIndex: number): StepRange {
+    const {stepByStepEnabled, patternPauseUnit} = this.store.getState().settings;
+    const {stitch} = this.motion.getStep(stepIndex);
+    return stitch && stepByStepEnabled && patternPauseUnit === 'row'
+      ? getRowRange(this.motion, stitch.rowIndex)
+      : [stepIndex, stepIndex + 1];
+  }
+
+  private getPlayer(): PlayerState {
+    return this.store.getState().player;
+  }
+
+  private playSegment(stepIndex: number): void {
+    this.isSingleSegment = true;
+    this.startDelayMs = STEP_START_DELAY_MS;
+    this.store.dispatch(playbackPaused());
+    this.commitPosition({stepIndex, t: 0});
+  }
+
+  private startPlayback(): void {
+    this.startDelayMs = null;
+    this.store.dispatch(playbackStarted());
+  }
+
+  private endPlayback(): void {
+    this.position = {stepIndex: this.motion.stepCount - 1, t: 1};
+    this.pause();
+    this.store.dispatch(playbackEnded());
+  }
+
+  /** Commits only a change of step. */
   private setPosition(position: StepPosition): void {
-    const hasStepChanged = position.stepIndex !== this.position.stepIndex;
+    if (position.stepIndex !== this.position.stepIndex) return this.commitPosition(position);
     this.position = position;
-    if (hasStepChanged) this.commitPosition();
-    this.listeners.forEach(listener => listener());
+    this.notifyListeners();
   }
 
-  private commitPosition(): void {
-    this.store.dispatch(positionCommitted(this.position));
+  private commitPosition(position: StepPosition): void {
+    this.position = position;
+    this.store.dispatch(positionCommitted(position));
+    this.notifyListeners();
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach(listener => listener());
   }
 }

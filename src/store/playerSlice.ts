@@ -5,12 +5,17 @@ import type {Orbit} from '@renderer/types';
 
 export const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 1.5];
 
+export type LoopMode = 'off' | 'step' | 'stitch';
+
 /** `t` and `camera` are committed on pause, step change and gesture end, never per frame. */
 export interface PlayerState extends StepPosition {
   status: 'loading' | 'paused' | 'playing' | 'ended';
   speed: number;
-  isLooping: boolean;
+  loopMode: LoopMode;
   camera: Orbit;
+  hasPlayed: boolean;
+  /** True from a jump to a chosen row, which is not progress, until playback starts from the first step. */
+  isAtChosenRow: boolean;
 }
 
 const initialState: PlayerState = {
@@ -18,8 +23,10 @@ const initialState: PlayerState = {
   stepIndex: 0,
   t: 0,
   speed: 1,
-  isLooping: false,
+  loopMode: 'off',
   camera: DEFAULT_ORBIT,
+  hasPlayed: false,
+  isAtChosenRow: false,
 };
 
 export const playerSlice = createSlice({
@@ -31,7 +38,10 @@ export const playerSlice = createSlice({
       if (player.status === 'loading') player.status = 'paused';
     },
     playbackStarted(player) {
-      if (player.status === 'paused') player.status = 'playing';
+      if (player.status !== 'paused') return;
+      player.status = 'playing';
+      player.hasPlayed = true;
+      if (player.stepIndex === 0) player.isAtChosenRow = false;
     },
     playbackPaused(player) {
       if (player.status === 'playing') player.status = 'paused';
@@ -46,8 +56,11 @@ export const playerSlice = createSlice({
     speedChanged(player, {payload}: PayloadAction<number>) {
       player.speed = payload;
     },
-    loopToggled(player) {
-      player.isLooping = !player.isLooping;
+    loopModeChanged(player, {payload}: PayloadAction<LoopMode>) {
+      player.loopMode = payload;
+    },
+    rowChosen(player) {
+      player.isAtChosenRow = true;
     },
     cameraCommitted(player, {payload}: PayloadAction<Orbit>) {
       player.camera = payload;
@@ -64,7 +77,8 @@ export const {
   playbackEnded,
   positionCommitted,
   speedChanged,
-  loopToggled,
+  loopModeChanged,
+  rowChosen,
   cameraCommitted,
 } = playerSlice.actions;
 export const {selectPlayer} = playerSlice.selectors;

@@ -1,21 +1,33 @@
-import {advancePosition, splitPosition} from '@engine/playback';
+import {advancePosition, getFramePosition, splitPosition} from '@engine/playback';
 
 const DURATIONS_MS = [1000, 200, 2000];
 const motion = {stepCount: 3, getStep: stepIndex => ({durationMs: DURATIONS_MS[stepIndex]})};
 
 test('time left over from a step carries into the following ones', () => {
-  expect(advancePosition(motion, {stepIndex: 0, t: 0.5}, 1200, false)).toEqual({
+  expect(advancePosition(motion, {stepIndex: 0, t: 0.5}, 1200)).toEqual({
     stepIndex: 2,
     t: expect.closeTo(0.25),
   });
 });
 
 test('the position stops at the end of the last step', () => {
-  expect(advancePosition(motion, {stepIndex: 1, t: 0}, 9000, false)).toEqual({stepIndex: 2, t: 1});
+  expect(advancePosition(motion, {stepIndex: 1, t: 0}, 9000)).toEqual({stepIndex: 2, t: 1});
 });
 
 test('looping wraps within the step', () => {
-  expect(advancePosition(motion, {stepIndex: 2, t: 0.75}, 1000, true)).toEqual({stepIndex: 2, t: 0.25});
+  expect(advancePosition(motion, {stepIndex: 2, t: 0.75}, 1000, stepIndex => stepIndex)).toEqual({
+    stepIndex: 2,
+    t: 0.25,
+  });
+});
+
+test('a step without a successor holds its end', () => {
+  expect(advancePosition(motion, {stepIndex: 0, t: 0.5}, 9000, () => null)).toEqual({stepIndex: 0, t: 1});
+});
+
+test('the frame of a held step belongs to that step', () => {
+  const position = getFramePosition({stepIndex: 0, t: 1}, 3);
+  expect([Math.floor(position), position]).toEqual([0, expect.closeTo(1, 4)]);
 });
 
 test.each([

@@ -3,6 +3,7 @@ import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getStepCaption, getStepIds} from '@lessons/captions';
 import {FrameRenderer} from '@renderer/FrameRenderer';
+import {STEP_START_DELAY_MS} from '@store/PlaybackController';
 import {advanceTime, renderApp} from './renderApp';
 
 const TRACK_WIDTH = 300;
@@ -61,4 +62,10 @@ export function dragSlider(fraction) {
 
 export function dragScene(translationX, translationY) {
   return performGesture('orbit', {translationX: 0, translationY: 0}, {translationX, translationY});
+}
+
+/** Waits until the movement that a press started has played. */
+export async function waitUntilPaused(app) {
+  await advanceTime(2 * STEP_START_DELAY_MS);
+  while (app.getPlayer().status === 'playing') await advanceTime(200);
 }

@@ -3,18 +3,25 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {LESSON_THUMBNAILS} from '@assets/thumbnails/index';
 import type {LessonId} from '@lessons/lessonIds';
+import {useAppSelector} from '@store/hooks';
+import {selectSettings} from '@store/settingsSlice';
 import {mergeClasses} from '@styles/mergeClasses';
 
-/** The lesson's rendered image, as the background of `children`. */
+/** The lesson's rendered image, as the background of `children`. It is mirrored for a left-handed user. */
 export function LessonThumbnail({
   lessonId,
   className,
   children,
   ...viewProps
 }: ViewProps & {lessonId: LessonId}): ReactElement {
+  const isMirrored = useAppSelector(state => selectSettings(state).handedness === 'left');
   return (
     <View {...viewProps} className={mergeClasses('overflow-hidden bg-tint100', className)}>
-      <Image source={LESSON_THUMBNAILS[lessonId]} style={StyleSheet.absoluteFill} />
+      <Image
+        source={LESSON_THUMBNAILS[lessonId]}
+        testID="lesson-thumbnail"
+        style={[StyleSheet.absoluteFill, {transform: [{scaleX: isMirrored ? -1 : 1}]}]}
+      />
       {children}
     </View>
   );

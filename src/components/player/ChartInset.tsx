@@ -7,29 +7,30 @@ import {ChartImage} from '@components/chart/ChartImage';
 import {useSceneLayout} from './useSceneLayout';
 
 const CELL_SIZE = 18;
-const COLUMN_COUNT = 7;
 
 interface ChartInsetProps {
   grid: ChartGrid;
   rowIndex: number;
   /** In working order. */
   stitchIndex: number;
+  /** Flips the chart, to match a left-handed scene. */
+  isMirrored: boolean;
 }
 
 /** The chart around the stitch being knitted, with its cell outlined. */
-export function ChartInset({grid, rowIndex, stitchIndex}: ChartInsetProps): ReactElement {
+export function ChartInset({grid, rowIndex, stitchIndex, isMirrored}: ChartInsetProps): ReactElement {
   const {isCompact} = useSceneLayout();
   const columnIndex = getWorkedColumns(grid, rowIndex)[stitchIndex];
   const region = getCentredRegion(
     grid,
     {rowIndex, columnIndex},
-    {width: COLUMN_COUNT, height: isCompact ? 1 : 3},
+    isCompact ? {width: 3, height: 1} : {width: 7, height: 3},
   );
   return (
     <View
       aria-hidden
       className="self-start overflow-hidden rounded bg-surface"
-      style={{pointerEvents: 'none'}}>
+      style={{pointerEvents: 'none', transform: [{scaleX: isMirrored ? -1 : 1}]}}>
       <ChartImage grid={grid} region={region} cellSize={CELL_SIZE} />
       <View
         testID="current-cell"

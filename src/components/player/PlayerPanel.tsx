@@ -1,14 +1,11 @@
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {AppText} from '@components/common/AppText';
-import {Chip} from '@components/common/Chip';
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import type {PlaybackController} from '@store/PlaybackController';
-import {getSliderRange, SLIDER_SCOPES} from './sliderRange';
+import {CaptionView} from './CaptionView';
+import {SliderRow} from './SliderRow';
 import {SpeedSelector} from './SpeedSelector';
-import {StepSlider} from './StepSlider';
+import {StepByStepControls} from './StepByStepControls';
+import {StepHeading} from './StepHeading';
 import {TransportControls} from './TransportControls';
 import {useSceneLayout} from './useSceneLayout';
 
@@ -17,57 +14,38 @@ interface PlayerPanelProps {
   stepIndex: number;
   heading: string;
   caption: string;
+  /** Shown below the caption. */
+  notes: string[];
+  isStepByStep: boolean;
   onShowSteps: () => void;
+  onShowOptions: () => void;
 }
 
-/** Its height does not depend on the caption, so that the scene is not resized between steps. */
-export function PlayerPanel({
-  playback,
-  stepIndex,
-  heading,
-  caption,
-  onShowSteps,
-}: PlayerPanelProps): ReactElement {
-  const {t} = useTranslation('player');
+/** Its height depends on neither the caption nor the mode, so that the scene is never resized by them. */
+export function PlayerPanel(props: PlayerPanelProps): ReactElement {
+  const {playback, caption, notes, isStepByStep, onShowOptions} = props;
   const {height, fontScale} = useWindowDimensions();
   const {isLandscape, isCompact} = useSceneLayout();
-  const [scopeIndex, setScopeIndex] = useState(0);
-  const scope = SLIDER_SCOPES[scopeIndex];
   const hasSmallText = isCompact && !isLandscape;
-  const textHeight = Math.min((isCompact ? 86 : 116) * fontScale, height / 5);
-  const spacing = isCompact ? 6 : 12;
+  const captionHeight = Math.min((isCompact ? 80 : 96) * fontScale, height / (isCompact ? 7 : 5));
+  const controlHeight = isCompact ? 52 : 64;
+  const spacing = isCompact ? 4 : 12;
 
   return (
     <View
       className="w-full max-w-2xl self-center px-4"
-      style={[{paddingVertical: spacing}, isLandscape && {flexGrow: 1}]}>
-      <View style={isLandscape ? {flexGrow: 1, height: 60} : {height: textHeight}}>
-        <ScrollView key={caption} nestedScrollEnabled persistentScrollbar alwaysBounceVertical={false}>
-          <AppText variant={hasSmallText ? 'caption' : 'label'} weight="bold" color="accent" isTabular>
-            {heading}
-          </AppText>
-          <AppText variant={hasSmallText ? 'label' : 'body'}>{caption}</AppText>
-        </ScrollView>
+      style={[{paddingTop: isCompact ? 0 : 4, paddingBottom: spacing}, isLandscape && {flexGrow: 1}]}>
+      <StepHeading {...props} hasSmallText={hasSmallText} />
+      <View style={isLandscape ? {flexGrow: 1, height: 48} : {height: captionHeight}}>
+        <CaptionView key={caption} caption={caption} notes={notes} hasSmallText={hasSmallText} />
       </View>
-      <View className="flex-row items-center gap-1">
-        <StepSlider
-          playback={playback}
-          range={getSliderRange(playback.motion, stepIndex, scope)}
-          stepIndex={stepIndex}
-          valueText={heading}
-        />
-        {playback.motion.rowStartIndices.length > 0 && (
-          <Chip
-            icon={scope === 'stitch' ? ZoomOut : ZoomIn}
-            label={t(`scope.${scope}`)}
-            aria-label={t('scope.label', {scope: t(`scope.${scope}`)})}
-            onPress={() => setScopeIndex((scopeIndex + 1) % SLIDER_SCOPES.length)}
-            className="min-w-24"
-          />
+      <SliderRow {...props} />
+      <View style={{gap: spacing, marginTop: isCompact ? 0 : 4}}>
+        {isStepByStep ? (
+          <StepByStepControls playback={playback} height={controlHeight} />
+        ) : (
+          <TransportControls playback={playback} height={controlHeight} onShowOptions={onShowOptions} />
         )}
-      </View>
-      <View style={{gap: spacing}}>
-        <TransportControls playback={playback} isCompact={isCompact} onShowSteps={onShowSteps} />
         <SpeedSelector />
       </View>
     </View>

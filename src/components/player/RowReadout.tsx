@@ -6,6 +6,8 @@ import {View} from 'react-native';
 import {isRightSideRow} from '@chart/operations';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
+import {mergeClasses} from '@styles/mergeClasses';
+import {useSceneLayout} from './useSceneLayout';
 
 interface RowReadoutProps {
   rowIndex: number;
@@ -15,8 +17,17 @@ interface RowReadoutProps {
 
 export function RowReadout({rowIndex, rowCount, onSelectRow}: RowReadoutProps): ReactElement {
   const {t} = useTranslation('player');
+  const {isCompact} = useSceneLayout();
+  const maxFontScale = isCompact ? 1.1 : 1.3;
   return (
-    <View className="flex-row items-center self-start rounded-full bg-overlay">
+    <View className={mergeClasses('flex-row items-center self-start', isCompact && '-mx-2 -my-1')}>
+      {/* A compact pill is drawn smaller than its buttons, which stay 44 dp. */}
+      <View
+        className={mergeClasses(
+          'absolute rounded-full bg-overlay',
+          isCompact ? 'inset-x-2 inset-y-1' : 'inset-0',
+        )}
+      />
       <IconButton
         icon={ChevronLeft}
         iconSize={20}
@@ -25,14 +36,19 @@ export function RowReadout({rowIndex, rowCount, onSelectRow}: RowReadoutProps): 
         disabled={rowIndex === 0}
         onPress={() => onSelectRow(rowIndex - 1)}
       />
-      <View className="items-center">
-        <AppText variant="label" weight="semibold" color="onOverlay" isTabular maxFontSizeMultiplier={1.3}>
+      <View className={mergeClasses('items-center', isCompact && '-mx-2.5')} style={{pointerEvents: 'none'}}>
+        <AppText
+          variant={isCompact ? 'caption' : 'label'}
+          weight="semibold"
+          color="onOverlay"
+          isTabular
+          maxFontSizeMultiplier={maxFontScale}>
           {t('row', {number: rowIndex + 1, total: rowCount})}
         </AppText>
         <AppText
           variant="caption"
           color="onOverlay"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScale}
           className="-mt-0.5 opacity-80">
           {t(isRightSideRow(rowIndex) ? 'rightSide' : 'wrongSide')}
         </AppText>

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIDE_PANEL_WIDTH, useSceneLayout} from './useSceneLayout';
 
 const styles = StyleSheet.create({
-  overlay: {position: 'absolute', right: 0, padding: 12, gap: 8, pointerEvents: 'box-none'},
+  overlay: {position: 'absolute', right: 0, gap: 6, pointerEvents: 'box-none'},
 });
 
 interface SceneLayoutProps {
@@ -16,14 +16,18 @@ interface SceneLayoutProps {
 
 /** Puts the panel below the scene, or beside it in landscape. The scene keeps its parent in both. */
 export function SceneLayout({scene, topOverlay, bottomOverlay, panel}: SceneLayoutProps): ReactElement {
-  const {isLandscape} = useSceneLayout();
+  const {isLandscape, overlayMargin} = useSceneLayout();
   const insets = useSafeAreaInsets();
   return (
     <View style={{flex: 1, flexDirection: isLandscape ? 'row' : 'column'}}>
       <View className="flex-1">
         {scene}
-        <View style={[styles.overlay, {top: 0, left: insets.left}]}>{topOverlay}</View>
-        <View style={[styles.overlay, {bottom: 0, left: insets.left}]}>{bottomOverlay}</View>
+        <View style={[styles.overlay, {top: 0, left: insets.left, padding: overlayMargin}]}>
+          {topOverlay}
+        </View>
+        <View style={[styles.overlay, {bottom: 0, left: insets.left, padding: overlayMargin}]}>
+          {bottomOverlay}
+        </View>
       </View>
       <View
         className="bg-surface"

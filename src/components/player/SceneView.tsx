@@ -1,14 +1,14 @@
-import Focus from 'lucide-react-native/icons/focus';
 import {memo, useCallback, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
-import {CircleButton} from '@components/common/CircleButton';
+import type {ViewPreset} from '@renderer/orbit';
 import type {OrbitController} from '@renderer/OrbitController';
 import type {Appearance, Orbit} from '@renderer/types';
 import type {Viewport} from '@renderer/Viewport';
 import {SCENE_COLORS} from '@styles/sceneColors';
+import {CameraControls, type CameraMode} from './CameraControls';
 import {createOrbitGesture} from './createOrbitGesture';
 import {SceneErrorBoundary} from './SceneErrorBoundary';
 import {SceneSurface} from './SceneSurface';
@@ -26,6 +26,7 @@ type CameraAction = keyof typeof CAMERA_ACTIONS;
 interface SceneViewProps {
   viewport: Viewport;
   appearance: Appearance;
+  hasViewPresets?: boolean;
   onReady?: () => void;
   onError: (error: unknown) => void;
   /** Called when a gesture ends. */
@@ -36,6 +37,7 @@ interface SceneViewProps {
 export const SceneView = memo(function SceneView({
   viewport,
   appearance,
+  hasViewPresets = false,
   onReady,
   onError,
   onOrbitChange,
@@ -43,19 +45,19 @@ export const SceneView = memo(function SceneView({
   const {t} = useTranslation('player');
   const isMotionReduced = useReducedMotion();
   const [{width, height}, setLayout] = useState({width: 0, height: 0});
-  const [isCameraMoved, setIsCameraMoved] = useState(false);
+  const [cameraMode, setCameraMode] = useState<CameraMode>('default');
   const {orbit} = viewport;
 
   useEffect(() => viewport.setAppearance(appearance), [viewport, appearance]);
 
   const commitOrbit = useCallback(() => {
-    setIsCameraMoved(true);
+    setCameraMode('custom');
     onOrbitChange(orbit.getOrbit());
   }, [orbit, onOrbitChange]);
 
   const resetView = useCallback(() => {
     orbit.resetView(!isMotionReduced);
-    setIsCameraMoved(false);
+    setCameraMode('default');
     onOrbitChange(orbit.getOrbit());
   }, [orbit, onOrbitChange, isMotionReduced]);
 
@@ -63,6 +65,12 @@ export const SceneView = memo(function SceneView({
     () => createOrbitGesture({orbit, width, height, onEnd: commitOrbit, onDoubleTap: resetView}),
     [orbit, width, height, commitOrbit, resetView],
   );
+
+  function showPreset(preset: ViewPreset): void {
+    orbit.showPreset(preset, !isMotionReduced);
+    setCameraMode(preset);
+    onOrbitChange(orbit.getOrbit());
+  }
 
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent): void {
     CAMERA_ACTIONS[nativeEvent.actionName as CameraAction](orbit);
@@ -99,16 +107,11 @@ export const SceneView = memo(function SceneView({
           )}
         </View>
       </GestureDetector>
-      {isCameraMoved && (
-        <CircleButton
-          icon={Focus}
-          label={t('camera.reset')}
-          tone="overlay"
-          size={44}
-          onPress={resetView}
-          className="absolute bottom-3 right-3"
-        />
-      )}
+      <CameraControls
+        mode={cameraMode}
+        onReset={resetView}
+        onSelectPreset={hasViewPresets ? showPreset : undefined}
+      />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, View, type ViewProps} from 'react-native';
 import {AppText} from '@components/common/AppText';
 import {getStepCaption, getStepIds} from '@lessons/captions';
 import type {TechniqueLessonId} from '@lessons/lessonIds';
@@ -11,10 +11,17 @@ interface StepListProps {
   lessonId: TechniqueLessonId;
   currentStepIndex?: number;
   onPressStep?: (stepIndex: number) => void;
+  /** Receives the current step's layout within the list. */
+  onCurrentLayout?: ViewProps['onLayout'];
 }
 
 /** A technique lesson's captions as numbered written steps. */
-export function StepList({lessonId, currentStepIndex, onPressStep}: StepListProps): ReactElement {
+export function StepList({
+  lessonId,
+  currentStepIndex,
+  onPressStep,
+  onCurrentLayout,
+}: StepListProps): ReactElement {
   const {language, handedness} = useAppSelector(selectSettings);
   return (
     <View className="gap-2">
@@ -48,6 +55,7 @@ export function StepList({lessonId, currentStepIndex, onPressStep}: StepListProp
             role="button"
             aria-selected={isCurrent}
             onPress={() => onPressStep(stepIndex)}
+            onLayout={isCurrent ? onCurrentLayout : undefined}
             className="active:opacity-70">
             {card}
           </Pressable>

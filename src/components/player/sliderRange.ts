@@ -1,4 +1,4 @@
-import {getRowRange} from '@engine/playback';
+import {getRowRange, STEP_END_MARGIN} from '@engine/playback';
 import type {Motion} from '@engine/types';
 
 /** How much of a chart the slider spans. A large chart has many stitches to each point of the whole slider. */
@@ -13,15 +13,13 @@ export interface SliderRange {
   ticks: number[];
 }
 
-/** Keeps the right end of a partial range inside its last step, so that the range stays put under a drag. */
-const END_MARGIN = 1e-6;
-
 export function getSliderRange(motion: Motion, stepIndex: number, scope: SliderScope): SliderRange {
   const {stitch} = motion.getStep(stepIndex);
   if (!stitch) return {start: 0, end: motion.stepCount, ticks: listIntegersBetween(0, motion.stepCount)};
   if (scope === 'all') return {start: 0, end: motion.stepCount, ticks: motion.rowStartIndices.slice(1)};
   const [start, end] = scope === 'row' ? getRowRange(motion, stitch.rowIndex) : [stepIndex, stepIndex + 1];
-  return {start, end: end - END_MARGIN, ticks: listIntegersBetween(start, end)};
+  // The right end stays inside the last step, so that the range does not change under a drag.
+  return {start, end: end - STEP_END_MARGIN, ticks: listIntegersBetween(start, end)};
 }
 
 function listIntegersBetween(start: number, end: number): number[] {

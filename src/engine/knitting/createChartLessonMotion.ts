@@ -2,7 +2,7 @@ import {MathUtils} from 'three';
 
 import {parseChartText} from '@chart/chartText';
 
-import {WORKING_SPEED} from '../playback';
+import {STEP_END_MARGIN, WORKING_SPEED} from '../playback';
 import type {Motion, View} from '../types';
 import {createChartMotion, type ChartMotion} from './createChartMotion';
 import {blendViews} from './lessonViews';
@@ -10,8 +10,6 @@ import {sumDurations, type Phase} from './phases';
 import {HALF_TURN_END} from './turnPhase';
 
 const VIEW_CHANGE_MS = 900;
-/** A whole position belongs to the next stitch, so a passage that ends in colour stops this far before it. */
-const END_MARGIN = 1e-6;
 
 export interface ChartLessonStep {
   id: string;
@@ -68,7 +66,7 @@ function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[
       ({endPosition}) => endPosition === Math.floor(startPosition) + stitchCount,
     );
     const played = movements.splice(0, settleIndex + 1);
-    const endPosition = played[settleIndex].endPosition - (endsInColour ? END_MARGIN : 0);
+    const endPosition = played[settleIndex].endPosition - (endsInColour ? STEP_END_MARGIN : 0);
     return {startPosition, endPosition, durationMs: sumDurations(played) / WORKING_SPEED};
   });
 }

@@ -64,11 +64,16 @@ export function createChartMotion(grid: ChartGrid): ChartMotion {
     rowStartIndices,
     getPhases,
     getFinalLoops: () => listLoops(graph),
-    getStep: stepIndex => ({
-      id: operations[stepIndex],
-      durationMs: sumDurations(getPhases(stepIndex)) / WORKING_SPEED,
-      stitch: getStitch(stepIndex),
-    }),
+    getStep(stepIndex) {
+      const phases = getPhases(stepIndex);
+      const totalMs = sumDurations(phases);
+      return {
+        id: operations[stepIndex],
+        durationMs: totalMs / WORKING_SPEED,
+        stitch: getStitch(stepIndex),
+        turnEnd: phases[0].kind === 'turn' ? phases[0].durationMs / totalMs : undefined,
+      };
+    },
     computeFrame(position, keepsColours = false) {
       const stepIndex = Math.min(Math.floor(position), operations.length - 1);
       const {rowIndex, stitchIndex} = getStitch(stepIndex);

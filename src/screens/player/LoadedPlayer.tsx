@@ -1,25 +1,30 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InstructionList} from '@components/chart/InstructionList';
 import {Sheet} from '@components/common/Sheet';
+import {ActionCard} from '@components/player/ActionCard';
 import {ChartInset} from '@components/player/ChartInset';
-import {CompletionCard} from '@components/player/CompletionCard';
 import {GestureHint} from '@components/player/GestureHint';
+import {PlaybackOptions} from '@components/player/PlaybackOptions';
 import {PlayerPanel} from '@components/player/PlayerPanel';
 import {RoleLegend} from '@components/player/RoleLegend';
 import {RowReadout} from '@components/player/RowReadout';
 import {SceneLayout} from '@components/player/SceneLayout';
 import {SceneView} from '@components/player/SceneView';
-import {StepList} from '@components/player/StepList';
 import {useSceneLayout} from '@components/player/useSceneLayout';
 import {usePlayer} from '@hooks/usePlayer';
 import type {PlayerScene} from '@hooks/usePlayerLoader';
 import type {SceneContent} from '@hooks/useSceneContent';
+import {useSettings} from '@hooks/useSettings';
 import type {RootStackParamList} from '@navigation/types';
+import {WrittenStepsSheet} from './WrittenStepsSheet';
+
+export type PlayerSheet = 'steps' | 'options';
 
 interface LoadedPlayerProps extends PlayerScene {
   content: SceneContent;
   params: RootStackParamList['Player'];
+  visibleSheet: PlayerSheet | null;
+  onSheetChange: (sheet: PlayerSheet | null) => void;
   onError: (error: unknown) => void;
 }
 
@@ -28,28 +33,22 @@ export function LoadedPlayer({
   viewport,
   content,
   params,
+  visibleSheet,
+  onSheetChange,
   onError,
 }: LoadedPlayerProps): ReactElement {
   const {t} = useTranslation('player');
   const player = usePlayer(playback, content, params);
+  const preferences = useSettings();
   const {isSplit} = useSceneLayout();
-  const [areStepsVisible, setAreStepsVisible] = useState(false);
-  const [currentRowOffset, setCurrentRowOffset] = useState(0);
-  const {stepIndex, stitch, completion} = player;
-  const {rowStartIndices} = playback.motion;
+  const {stepIndex, stitch, card, isHintVisible} = player;
 
-  const showSteps = useCallback(() => {
+  const closeSheet = (): void => onSheetChange(null);
+  const showOptions = useCallback(() => onSheetChange('options'), [onSheetChange]);
+
+  function showSteps(): void {
     playback.pause();
-    setAreStepsVisible(true);
-  }, [playback]);
-
-  function selectStep(selectedIndex: number): void {
-    playback.seekPosition(selectedIndex);
-    setAreStepsVisible(false);
-  }
-
-  function selectRow(selectedIndex: number): void {
-    selectStep(rowStartIndices[selectedIndex]);
+    onSheetChange('steps');
   }
 
   return (
@@ -59,6 +58,7 @@ export function LoadedPlayer({
           <SceneView
             viewport={viewport}
             appearance={player.appearance}
+            hasViewPresets={!isSplit}
             onReady={player.handleReady}
             onError={onError}
             onOrbitChange={player.handleOrbitChange}
@@ -66,48 +66,45 @@ export function LoadedPlayer({
         }
         topOverlay={
           <>
-            {!(isSplit && player.isHintVisible) && <RoleLegend />}
-            {content.grid && stitch && !isSplit && <ChartInset grid={content.grid} {...stitch} />}
+            {!card && !isHintVisible && <RoleLegend />}
+            {card && <ActionCard {...card} />}
+            {isHintVisible && <GestureHint onDismiss={player.dismissHint} />}
           </>
         }
         bottomOverlay={
-          <>
-            {stitch && (
+          content.grid &&
+          stitch && (
+            <>
+              {!isSplit && (
+                <ChartInset grid={content.grid} isMirrored={player.appearance.isMirrored} {...stitch} />
+              )}
               <RowReadout
                 rowIndex={stitch.rowIndex}
-                rowCount={rowStartIndices.length}
-                onSelectRow={selectRow}
+                rowCount={playback.motion.rowStartIndices.length}
+                onSelectRow={player.seekRow}
               />
-            )}
-            {player.isHintVisible && <GestureHint onDismiss={player.dismissHint} />}
-            {completion && <CompletionCard {...completion} />}
-          </>
+            </>
+          )
         }
         panel={
           <PlayerPanel
+            {...player.panel}
             playback={playback}
             stepIndex={stepIndex}
-            heading={player.heading}
-            caption={player.caption}
             onShowSteps={showSteps}
+            onShowOptions={showOptions}
           />
         }
       />
-      <Sheet
-        isVisible={areStepsVisible}
-        title={t('writtenSteps')}
-        scrollOffset={currentRowOffset}
-        onClose={() => setAreStepsVisible(false)}>
-        {content.grid ? (
-          <InstructionList
-            grid={content.grid}
-            highlightedRowIndex={stitch?.rowIndex}
-            onPressRow={selectRow}
-            onHighlightLayout={event => setCurrentRowOffset(event.nativeEvent.layout.y)}
-          />
-        ) : (
-          <StepList lessonId={content.techniqueId} currentStepIndex={stepIndex} onPressStep={selectStep} />
-        )}
+      <WrittenStepsSheet
+        isVisible={visibleSheet === 'steps'}
+        content={content}
+        currentIndex={stitch ? stitch.rowIndex : stepIndex}
+        onSelect={stitch ? player.chooseRow : index => playback.seekStep(index)}
+        onClose={closeSheet}
+      />
+      <Sheet isVisible={visibleSheet === 'options'} title={t('options')} onClose={closeSheet}>
+        <PlaybackOptions {...preferences} hasRows={stitch !== null} isVoiceMissing={player.isVoiceMissing} />
       </Sheet>
     </>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {InstructionList} from '@components/chart/InstructionList';
 import {SceneFallback} from '@components/player/SceneFallback';
 import {SceneLoading} from '@components/player/SceneLoading';
@@ -10,14 +10,18 @@ import type {SceneLoader} from '@hooks/useSceneLoader';
 export function SceneStatus({
   loader,
   content,
+  children,
 }: {
   loader: SceneLoader<unknown>;
   content: SceneContent;
+  /** Shown below the written instructions. */
+  children?: ReactNode;
 }): ReactElement {
   if (!loader.hasFailed) return <SceneLoading />;
   return (
     <SceneFallback onRetry={loader.retryLoad}>
       {content.grid ? <InstructionList grid={content.grid} /> : <StepList lessonId={content.techniqueId} />}
+      {children}
     </SceneFallback>
   );
 }

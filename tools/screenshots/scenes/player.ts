@@ -1,38 +1,59 @@
 import type {LessonId} from '@lessons/lessonIds';
-import {settingsChanged} from '@store/settingsSlice';
+import {settingsChanged, type Preferences} from '@store/settingsSlice';
 import type {BrowserApp} from '../../browser/openApp';
 import {dragSlider, waitForScene} from '../../browser/playerActions';
 import type {Scene} from '../scene';
 
-async function openPlayer(app: BrowserApp, lessonId: LessonId, fraction: number): Promise<void> {
-  await app.dispatch(settingsChanged({gestureHintSeen: true}));
+async function openPlayer(
+  app: BrowserApp,
+  lessonId: LessonId,
+  fraction: number,
+  settings: Partial<Preferences> = {},
+): Promise<void> {
+  await app.dispatch(settingsChanged({gestureHintSeen: true, stepByStepEnabled: false, ...settings}));
   await app.navigate('Player', {source: {lessonId}});
   await waitForScene(app);
   await dragSlider(app, fraction);
 }
 
+async function openSheet(app: BrowserApp, labelKey: string): Promise<void> {
+  await app.pressButton(app.t(labelKey));
+  await (await app.page.getByTestId('sheet').elementHandle())?.waitForElementState('stable');
+}
+
 async function openWrittenSteps(app: BrowserApp, lessonId: LessonId, fraction: number): Promise<void> {
   await openPlayer(app, lessonId, fraction);
-  await app.pressButton(app.t('player:writtenSteps'));
-  await (await app.page.getByTestId('sheet').elementHandle())?.waitForElementState('stable');
+  await openSheet(app, 'player:writtenSteps');
 }
 
 export const scenes: Scene[] = [
   {name: 'lesson', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'knit', 0.52)},
   {name: 'chart', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'basketweave', 0.54)},
+  {name: 'first-use', arrange: app => openPlayer(app, 'knitted-cast-on', 0, {stepByStepEnabled: null})},
+  {name: 'gesture-hint', arrange: app => openPlayer(app, 'garter', 0, {gestureHintSeen: false})},
   {
-    name: 'first-use',
+    name: 'step-by-step',
+    extraSizes: ['landscape', 'tablet'],
+    arrange: app => openPlayer(app, 'single-crochet', 0.55, {stepByStepEnabled: true}),
+  },
+  {
+    name: 'left-handed',
+    arrange: app => openPlayer(app, 'old-shale', 0, {stepByStepEnabled: true, handedness: 'left'}),
+  },
+  {
+    name: 'options',
     async arrange(app) {
-      await openPlayer(app, 'garter', 0);
-      await app.dispatch(settingsChanged({gestureHintSeen: false}));
+      await openPlayer(app, 'garter', 0.3, {stepByStepEnabled: true, captionSpeechEnabled: true});
+      await openSheet(app, 'player:options');
     },
   },
-  {name: 'steps', arrange: app => openWrittenSteps(app, 'knit', 0.2)},
+  {name: 'steps', arrange: app => openWrittenSteps(app, 'magic-ring', 0.6)},
   {name: 'rows', arrange: app => openWrittenSteps(app, 'basketweave', 0.54)},
   {
     name: 'complete',
     async arrange(app) {
       await openPlayer(app, 'knit', 0.998);
+      await app.page.getByRole('radio', {name: app.t('player:camera.front')}).click();
       await app.page.getByRole('button', {name: app.t('player:play'), exact: true}).click();
       await app.page.getByText(app.t('player:completion.lesson')).waitFor();
     },

@@ -1,0 +1,56 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {CircleButton} from '@components/common/CircleButton';
+import {PillButton} from '@components/common/PillButton';
+import {useAppSelector} from '@store/hooks';
+import type {PlaybackController} from '@store/PlaybackController';
+
+const TARGET_PROPS = {
+  maxFontSizeMultiplier: 1.3,
+  className: 'flex-1 gap-1.5 self-stretch rounded-full px-1 py-0',
+};
+
+interface StepByStepControlsProps {
+  playback: PlaybackController;
+  /** In dp. */
+  height: number;
+}
+
+/** Two targets large enough for a knuckle, since the learner's hands hold the needles. */
+export const StepByStepControls = memo(function StepByStepControls({
+  playback,
+  height,
+}: StepByStepControlsProps): ReactElement {
+  const {t} = useTranslation('player');
+  const canAdvance = useAppSelector(({player}) => player.status === 'paused' || player.status === 'playing');
+  return (
+    <View className="w-full max-w-md flex-row items-center gap-2 self-center" style={{height}}>
+      <CircleButton
+        icon={SkipBack}
+        isIconFilled
+        tone="soft"
+        size={44}
+        label={t('previousStep')}
+        onPress={() => playback.stepBack()}
+      />
+      <PillButton
+        {...TARGET_PROPS}
+        icon={Repeat}
+        tone="secondary"
+        label={t('stepByStep.again')}
+        onPress={() => playback.replaySegment()}
+      />
+      <PillButton
+        {...TARGET_PROPS}
+        icon={ArrowRight}
+        label={t('stepByStep.next')}
+        disabled={!canAdvance}
+        onPress={() => playback.playNextSegment()}
+      />
+    </View>
+  );
+});
