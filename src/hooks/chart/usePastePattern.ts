@@ -1,65 +1,118 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {getStringAsync} from 'expo-clipboard';
-import {useState} from 'react';
+import {randomUUID} from 'expo-crypto';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {parseWrittenPattern, type ParseOptions, type ParseResult} from '@chart/written/parseWrittenPattern';
 import {useToast} from '@components/common/ToastProvider';
+import type {RootNavigation, RootStackParamList} from '@navigation/types';
+import type {PatternDraft} from '@storage/patternDraftsCollection';
+import {isDrawnPattern} from '@storage/patternsCollection';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {draftChanged, draftDeleted, NEW_DRAFT_ID, selectPatternDraft} from '@store/patternDraftsSlice';
+import {selectPatternById, writtenPatternSaved} from '@store/patternsSlice';
+import {selectHasWriteFailure} from '@store/storageStatusSlice';
+import type {AppThunk} from '@store/store';
 import {useDiscardDialog, type DiscardDialogProps} from '../useDiscardDialog';
+import {useReading, type DraftReading} from './useReading';
 
-interface PastePatternModel {
-  text: string;
+const EMPTY_DRAFT: PatternDraft = {text: '', answers: {}};
+
+export interface PastePatternModel {
+  /** undefined for a new pattern. */
+  savedName: string | undefined;
+  /** null until the user changes the proposed name. */
+  typedName: string | null;
+  changeName: (name: string) => void;
+  draft: PatternDraft;
   changeText: (text: string) => void;
   pasteClipboard: () => Promise<void>;
-  result: ParseResult | null;
-  /** `answers` adds to the answers given since the text last changed. */
-  parseText: (answers?: ParseOptions) => void;
+  answerQuestion: (questionId: string, value: string) => void;
+  isPreviewing: boolean;
+  openPreview: () => void;
   closePreview: () => void;
+  /** null until the current text has been read. It may not reflect the latest answer yet. */
+  preview: DraftReading | null;
+  savePattern: (name: string, preview: DraftReading) => void;
   discardDialog: DiscardDialogProps;
 }
 
-export function usePastePattern(): PastePatternModel {
+export function usePastePattern(params: RootStackParamList['PastePattern']): PastePatternModel {
   const {t} = useTranslation('paste');
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [text, setText] = useState('');
-  const [options, setOptions] = useState<ParseOptions>({});
-  const [result, setResult] = useState<ParseResult | null>(null);
   const {discardDialog, confirmAction} = useDiscardDialog();
+  const [isPreviewing, setIsPreviewing] = useState(params?.isPreview ?? false);
+  const [typedName, changeName] = useState<string | null>(null);
+  const hasSavedRef = useRef(false);
+
+  const draftId = params?.patternId ?? NEW_DRAFT_ID;
+  const storedPattern = useAppSelector(state => selectPatternById(state, draftId));
+  const pattern = storedPattern && !isDrawnPattern(storedPattern) ? storedPattern : undefined;
+  const savedDraft = pattern ?? EMPTY_DRAFT;
+  const draft = useAppSelector(state => selectPatternDraft(state, draftId)) ?? savedDraft;
+  const {text, answers} = draft;
+  const result = useReading(draft, isPreviewing);
+  const hasChanges =
+    text !== savedDraft.text ||
+    (text !== '' && JSON.stringify(answers) !== JSON.stringify(savedDraft.answers));
 
   function changeText(newText: string): void {
-    setText(newText);
-    setOptions({});
+    dispatch(draftChanged(draftId, {text: newText, answers: newText === '' ? {} : answers}));
   }
 
-  function closePreview(): void {
-    setResult(null);
-    setOptions({});
-  }
-
-  // Saving replaces this screen with the editor. Any other removal would lose the text.
-  usePreventRemove(text.trim() !== '', ({data: {action}}) => {
-    if (action.type === 'REPLACE') navigation.dispatch(action);
-    else if (result && 'grid' in result) closePreview();
+  usePreventRemove(hasChanges, ({data: {action}}) => {
+    if (hasSavedRef.current) navigation.dispatch(action);
+    else if (isPreviewing && !params?.isPreview) setIsPreviewing(false);
     else confirmAction(action);
   });
 
   return {
-    text,
+    savedName: pattern?.name,
+    typedName,
+    changeName,
+    draft,
     changeText,
     async pasteClipboard() {
       const clipboardText = await getStringAsync().catch(() => '');
       if (clipboardText) changeText(clipboardText);
       else showToast(t('clipboardEmpty'), 'error');
     },
-    result,
-    parseText(answers) {
-      const newOptions = {...options, ...answers};
+    answerQuestion: useCallback(
+      (questionId, value) =>
+        dispatch(draftChanged(draftId, {text, answers: {...answers, [questionId]: value}})),
+      [answers, dispatch, draftId, text],
+    ),
+    isPreviewing,
+    openPreview() {
       Keyboard.dismiss();
-      setOptions(newOptions);
-      setResult(parseWrittenPattern(text, newOptions));
+      setIsPreviewing(true);
     },
-    closePreview,
-    discardDialog,
+    closePreview: () => setIsPreviewing(false),
+    preview: result?.draft.text === text ? result : null,
+    savePattern(name, preview) {
+      if (hasSavedRef.current) return;
+      hasSavedRef.current = true;
+      const patternId = pattern?.id ?? randomUUID();
+      dispatch(writtenPatternSaved({id: patternId, name}, preview.draft, preview.reading));
+      dispatch(deleteSavedDraft(draftId));
+      if (pattern) navigation.goBack();
+      else navigation.replace('Instructions', {patternId});
+    },
+    discardDialog: {
+      ...discardDialog,
+      onConfirm() {
+        discardDialog.onConfirm();
+        dispatch(draftDeleted(draftId));
+      },
+    },
+  };
+}
+
+/** After a failed write, the draft is the only stored copy of the text, so it stays. */
+function deleteSavedDraft(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectHasWriteFailure(getState())) dispatch(draftDeleted(draftId));
   };
 }

@@ -1,87 +1,93 @@
-import {useRef, type ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type ScrollView} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
-import {formatNotice} from '@chart/written/messages';
-import type {ParsedChart} from '@chart/written/parseWrittenPattern';
-import {ChartLegend} from '@components/chart/ChartLegend';
-import {ChartView} from '@components/chart/ChartView';
-import {InstructionList} from '@components/chart/InstructionList';
-import {AppText} from '@components/common/AppText';
-import {Card} from '@components/common/Card';
+import {formatPatternSummary} from '@chart/patternSummary';
+import {listPreviewLines, type PreviewLine} from '@chart/previewLines';
+import {parseText} from '@components/common/parseField';
 import {PillButton} from '@components/common/PillButton';
 import {Screen} from '@components/common/Screen';
-import {ScrollContent} from '@components/common/ScrollContent';
-import {Section} from '@components/common/Section';
 import {TextField} from '@components/common/TextField';
-import {useTextField} from '@components/common/useField';
-import {useCreatePattern} from '@hooks/useCreatePattern';
+import {MarkLegend} from '@components/patterns/preview/MarkLegend';
+import {PreviewLineView} from '@components/patterns/preview/PreviewLineView';
+import {ReadingSummary} from '@components/patterns/preview/ReadingSummary';
+import {useScrollToItem} from '@components/patterns/written/useScrollToItem';
+import type {PastePatternModel} from '@hooks/chart/usePastePattern';
+import type {DraftReading} from '@hooks/chart/useReading';
 import {useTheme} from '@providers/ThemeProvider';
 
-interface PastePreviewProps {
-  parsedChart: ParsedChart;
-  onEdit: () => void;
-}
+const BUTTON_PROPS = {className: 'grow px-4', maxFontSizeMultiplier: 1.3};
 
-export function PastePreview({parsedChart: {grid, title, notices}, onEdit}: PastePreviewProps): ReactElement {
-  const {t} = useTranslation(['paste', 'patterns', 'chart', 'common']);
-  const {language} = useTheme();
-  const createPattern = useCreatePattern('replace');
-  const nameField = useTextField(title ?? t('defaultName'), MAX_PATTERN_NAME_LENGTH);
-  const scrollRef = useRef<ScrollView>(null);
+export function PastePreview({
+  preview,
+  draft,
+  typedName,
+  ...model
+}: PastePatternModel & {preview: DraftReading}): ReactElement {
+  const {t} = useTranslation(['paste', 'common']);
+  const {colors, language} = useTheme();
+  const {reading} = preview;
+  const lines = useMemo(() => listPreviewLines(draft.text, reading), [draft.text, reading]);
+  const {listProps, scrollToItem} = useScrollToItem<PreviewLine>();
+  const nameText =
+    typedName ??
+    model.savedName ??
+    parseText(reading.title ?? '', MAX_PATTERN_NAME_LENGTH) ??
+    t('defaultName');
+  const name = parseText(nameText, MAX_PATTERN_NAME_LENGTH);
 
   function savePattern(): void {
-    const name = nameField.validate();
-    if (name) createPattern({name, grid});
-    else scrollRef.current?.scrollTo({y: 0});
+    if (name) model.savePattern(name, preview);
+    else listProps.ref.current?.scrollToOffset({offset: 0});
   }
 
   return (
     <Screen
-      title={t('previewTitle')}
-      subtitle={t('chart:size', {width: grid.width, height: grid.height})}
+      title={t('preview')}
+      subtitle={formatPatternSummary(reading.model, language)}
       footer={
         <View className="flex-row flex-wrap gap-2">
-          <PillButton
-            label={t('editText')}
-            tone="secondary"
-            maxFontSizeMultiplier={1.3}
-            className="grow px-4"
-            onPress={onEdit}
-          />
+          <PillButton label={t('editText')} tone="secondary" {...BUTTON_PROPS} onPress={model.closePreview} />
           <PillButton
             label={t('common:save')}
-            maxFontSizeMultiplier={1.3}
-            className="grow px-4"
+            isBusy={preview.draft !== draft}
+            {...BUTTON_PROPS}
             onPress={savePattern}
           />
         </View>
       }>
-      <ScrollContent ref={scrollRef}>
-        <TextField {...nameField.props} label={t('common:field.name')} returnKeyType="done" />
-        <Card className="px-1 pb-2 pt-4">
-          <ChartView grid={grid} />
-        </Card>
-        {notices.length > 0 && (
-          <Section title={t('noticesTitle')}>
-            <Card className="gap-2">
-              {notices.map((notice, index) => (
-                <AppText key={index} variant="label" isUserText>
-                  {formatNotice(notice, language)}
-                </AppText>
-              ))}
-            </Card>
-          </Section>
+      <ReadingSummary lines={lines} onShowLine={scrollToItem} />
+      <FlatList
+        {...listProps}
+        data={lines}
+        windowSize={7}
+        initialNumToRender={16}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // On Android, detaching a clipped header would take the focus from its field.
+        removeClippedSubviews={false}
+        style={{backgroundColor: colors.surface}}
+        contentContainerStyle={{paddingBottom: 16}}
+        ListHeaderComponent={
+          <View className="w-full max-w-2xl gap-3 self-center px-4 pb-1.5 pt-3">
+            <TextField
+              label={t('common:field.name')}
+              value={nameText}
+              lengthLimit={MAX_PATTERN_NAME_LENGTH}
+              error={name ? null : t('common:field.textError', {max: MAX_PATTERN_NAME_LENGTH})}
+              returnKeyType="done"
+              onChangeText={model.changeName}
+            />
+            <MarkLegend spans={reading.spans} />
+            <View className="h-px bg-border" />
+          </View>
+        }
+        renderItem={({item}) => (
+          <View className="w-full max-w-2xl self-center">
+            <PreviewLineView line={item} answers={draft.answers} onAnswer={model.answerQuestion} />
+          </View>
         )}
-        <Section title={t('chart:legend')}>
-          <Card>
-            <ChartLegend grid={grid} />
-          </Card>
-        </Section>
-        <Section title={t('patterns:instructions')}>
-          <InstructionList grid={grid} />
-        </Section>
-      </ScrollContent>
+      />
     </Screen>
   );
 }
