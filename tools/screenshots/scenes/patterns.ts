@@ -1,4 +1,5 @@
 import {SAMPLE_PATTERNS} from '../../../dev/samples/patterns';
+import {createWrittenPattern, SAMPLE_TEXTS, type SampleName} from '../../../dev/samples/writtenPatterns';
 import type {BrowserApp} from '../../browser/openApp';
 import type {Scene} from '../scene';
 
@@ -7,10 +8,18 @@ const records = {
   patterns: Object.fromEntries(Object.values(SAMPLE_PATTERNS).map(pattern => [pattern.id, pattern])),
 };
 
-const VINE_ROWS = `Row 1: k3, *yo, k2, ssk, k2tog, k2, yo, k1; rep from * to last st, k1
-Row 2 and all even rows: purl
-Row 3: k2, *yo, k2, ssk, k2tog, k2, yo, k1; rep from * to last 2 sts, k2
-Rows 5-12: repeat rows 1-4`;
+const SAMPLE_NAMES = Object.keys(SAMPLE_TEXTS) as SampleName[];
+const writtenPatterns = SAMPLE_NAMES.map(createWrittenPattern);
+const writtenRecords = {patterns: Object.fromEntries(writtenPatterns.map(pattern => [pattern.id, pattern]))};
+
+function getWrittenId(sampleName: SampleName): string {
+  return writtenPatterns[SAMPLE_NAMES.indexOf(sampleName)].id;
+}
+
+function createPageScene(name: string, sampleName: SampleName, rowIndex?: number): Scene {
+  const params = {patternId: getWrittenId(sampleName), rowIndex};
+  return {name, records: writtenRecords, arrange: app => app.navigate('Instructions', params)};
+}
 
 async function openNewPattern(app: BrowserApp): Promise<void> {
   await app.openTab('Patterns');
@@ -85,7 +94,17 @@ export const scenes: Scene[] = [
     arrange: app => app.navigate('Instructions', {patternId: invalid.id}),
   },
   {name: 'paste', arrange: app => app.navigate('PastePattern')},
-  {name: 'paste-cast-on', arrange: app => previewText(app, VINE_ROWS)},
-  {name: 'paste-problem', arrange: app => previewText(app, 'Row 1 (WS): p8\nRow 2: (yo, ssk) x4')},
-  {name: 'paste-preview', arrange: app => previewText(app, `Vine lace\nCast on 22\n${VINE_ROWS}`)},
+  {name: 'paste-cast-on', arrange: app => previewText(app, 'Row 1: k1, *yo, k2tog; rep from *\nRow 2: purl')},
+  {name: 'paste-question', arrange: app => previewText(app, SAMPLE_TEXTS.sizes)},
+  {name: 'paste-problem', arrange: app => previewText(app, SAMPLE_TEXTS.mistakes)},
+  {name: 'paste-preview', arrange: app => previewText(app, SAMPLE_TEXTS.bear)},
+  {name: 'written-list', records: writtenRecords, arrange: app => app.openTab('Patterns')},
+  ...SAMPLE_NAMES.map(sampleName => createPageScene(`written-${sampleName}`, sampleName)),
+  createPageScene('written-rows', 'cables', 2),
+  ...(['hat', 'cables', 'blanket'] as const).map((sampleName): Scene => ({
+    name: `chart-${sampleName}`,
+    records: writtenRecords,
+    arrange: app =>
+      app.navigate('PartChart', {patternId: getWrittenId(sampleName), partIndex: 0, rowIndex: 30}),
+  })),
 ];
