@@ -71,7 +71,7 @@ function listYarnEntries({cells, yarnIndices, yarnNames}: DisplayGrid, language:
 }
 
 /** Explains the terms in a pattern's rows. An author's rows are English, whatever `language` is. */
-export function listAbbreviations({parts}: PatternModel, language: Language): Abbreviation[] {
+export function listAbbreviations({parts, hasUkTerms}: PatternModel, language: Language): Abbreviation[] {
   const t = i18n.getFixedT(language, 'chart');
   const rows = parts.flatMap(getPartRows);
   const isDrawn = rows[0].row.text === null;
@@ -81,8 +81,8 @@ export function listAbbreviations({parts}: PatternModel, language: Language): Ab
     for (const {stitchId} of new Set(stitches?.operations)) usedIds.add(stitchId);
   }
   const stitchEntries = STITCH_IDS.filter(stitchId => usedIds.has(stitchId)).map(stitchId => ({
-    term: getStitchAbbreviation(stitchId, isDrawn ? language : 'en'),
-    meaning: getStitchMeaning(stitchId, language),
+    term: getStitchAbbreviation(stitchId, isDrawn ? language : 'en', hasUkTerms),
+    meaning: getStitchMeaning(stitchId, language, hasUkTerms),
     lessonId: STITCHES[stitchId].lessonId,
   }));
   const sideEntries = (['rightSide', 'wrongSide'] as const).map(side => ({

@@ -5,15 +5,15 @@ import {getPartRows, hasOpenRepeat} from './part/partRows';
 
 const DETAIL_KEYS = ['size', 'yarn', 'tool', 'gauge'] as const;
 
-/** False when every row is only followed as text, so that the part's craft is a guess. */
-export function hasUnderstoodRows(part: Part): boolean {
-  return part.sections.some(section => section.rows.some(row => row.terms));
+/** False when the rows are only lines of text, so that the part's craft is a guess. */
+function hasRecognizedRows(part: Part): boolean {
+  return part.sections.some(section => section.rows.some(row => row.terms || row.number !== null));
 }
 
 /** Returns "Crochet · 3 parts" or "Knitting · In the round". It works no row. */
 export function formatPatternSummary({parts}: PatternModel, language: Language): string {
   const t = i18n.getFixedT(language, 'patterns');
-  const part = parts.find(hasUnderstoodRows);
+  const part = parts.find(hasRecognizedRows);
   if (!part) return t('textOnly');
   const structure =
     parts.length > 1 ? t('partCount', {count: parts.length}) : formatConstruction(part, language);
@@ -30,7 +30,7 @@ export function formatPartName({name, copyCount}: Part, partIndex: number, langu
 export function listPartFacts(part: Part, language: Language): string[] {
   const t = i18n.getFixedT(language, ['patterns', 'chart']);
   const rows = getPartRows(part);
-  if (!hasUnderstoodRows(part)) return [t('facts.lineCount', {count: rows.length})];
+  if (!hasRecognizedRows(part)) return [t('facts.lineCount', {count: rows.length})];
   const stitchCounts = rows.flatMap(row => row.stitchCount ?? []);
   const maxCount = Math.max(0, ...stitchCounts);
   const width = t('chart:stitchCount', {count: maxCount});

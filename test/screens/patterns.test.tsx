@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {setStringAsync} from 'expo-clipboard';
 import {createPattern, dragAlongRow, getLatestPattern, paintStitches, typeText} from '../support/chartEditor';
-import {advanceTime, press, renderApp, setAppState} from '../support/renderApp';
+import {advanceTime, press, setAppState} from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn(async () => true)}));
 

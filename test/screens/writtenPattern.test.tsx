@@ -8,6 +8,11 @@ import {createWrittenPattern, SAMPLE_TEXTS} from '../../dev/samples/writtenPatte
 import {getLatestPattern, typeText} from '../support/chartEditor';
 import {advanceTime, press, renderApp} from '../support/renderApp';
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 const getRoute = app => app.navigationRef.getCurrentRoute();
 
 async function typePattern(text) {

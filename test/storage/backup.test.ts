@@ -20,10 +20,13 @@ test('the version 1 sample has 2 patterns and 3 projects', () => {
 });
 
 test('parsing and serializing loses no field', () => {
+  const patterns = Object.fromEntries(
+    Object.entries(fixture.collections.patterns).map(([id, {data}]) => [id, {version: 2, data}]),
+  );
   expect(JSON.parse(serializeBackup(parseBackup(fixtureText).backup))).toEqual({
     ...fixture,
     formatVersion: 2,
-    collections: {...fixture.collections, fabricViews: {}},
+    collections: {...fixture.collections, patterns, fabricViews: {}},
   });
 });
 

@@ -1,6 +1,6 @@
 import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
 import type {Side} from '@pattern/model';
-import type {WorkedRow} from '@pattern/workedRows';
+import {OPPOSITE_SIDES, type WorkedRow} from '@pattern/workedRows';
 import {listWaleChanges, type WaleChange} from './shaping';
 
 /** A chart column. Columns form a ring through one sentinel, which stands for both edges of the chart. */
@@ -15,8 +15,6 @@ export interface Column {
 const MAX_BORDER_WIDTH = 5;
 // A row with more changes than this is shaped all along, as a crown is, and has no border.
 const MAX_EDGE_SHAPED_CHANGE_COUNT = 4;
-
-const OPPOSITE_SIDES = {right: 'wrong', wrong: 'right'} as const;
 
 /** Assigns a column to each cell of successive rows, so that a stitch stands above the one it is worked into. */
 export class WaleLayout {
