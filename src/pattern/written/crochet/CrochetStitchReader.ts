@@ -10,6 +10,7 @@ import type {Yarns} from '../Yarns';
 import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
 import {skipCaption} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
+import {readComment, type Comment} from './comments';
 import {BASIC, FROM_HOOK, IN} from './fragments';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
@@ -35,24 +36,27 @@ const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color
 const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of the? (row|round))?)`;
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
 const LAST_PASS_AHEAD = phrase`{STAR} ~ ~ ~ (end|ending) (the? (last|final) repeat)? at {STAR}`;
-const PUNCTUATION = /^[,;:\-[*]/;
+const BRANCH_AHEAD = phrase`~ ${FROM_HOOK}`;
+const REPEAT_AHEAD = phrase`(,|;|]|STAR)* (repeat|skip)`;
+const PUNCTUATION = /^(?:[,;:\-[*]|and$|then$)/;
 
 /** Reads the items of one row for SequenceParser. */
 export class CrochetStitchReader implements StitchReader {
   readonly motifs: MotifReader;
+  readonly comments: Comment[] = [];
   /** The loop and the yarn of the stitches from here on. */
   loop: Loop | null = null;
   yarnIndex: number | undefined;
   ownNote: ChainNote | undefined;
   nextNote: ChainNote | undefined;
   private hasStitches = false;
-  private isJoined = false;
+  private isFinished = false;
   private followsChain = false;
 
   constructor(
     private readonly scanner: Scanner,
     private readonly decisions: Decisions,
-    private readonly vocabulary: Vocabulary,
+    readonly vocabulary: Vocabulary,
   ) {
     this.motifs = new MotifReader(scanner, decisions, vocabulary);
   }
@@ -61,13 +65,14 @@ export class CrochetStitchReader implements StitchReader {
     const {scanner} = this;
     if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner)))
       return null;
-    if (this.isJoined) return null;
+    if (this.isFinished) return null;
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
     const terms =
       this.readAction() ??
       scanner.attempt(() => this.readSkip()) ??
       this.motifs.readStitches() ??
-      this.readScope();
+      this.readScope() ??
+      scanner.attempt(() => this.readInnerComment());
     if (!terms) return null;
     this.hasStitches ||= terms.some(term => term.kind === 'group' || isStitchTerm(term));
     return this.setYarn(setLoop(terms, this.loop));
@@ -86,12 +91,15 @@ export class CrochetStitchReader implements StitchReader {
     if (chainCount !== null) return [createChain(chainCount)];
     if (this.hasStitches && skipCaption(scanner)) return [];
     const join = this.readYarnJoin() ?? readJoin(scanner, this.vocabulary.names, this.hasStitches);
-    this.isJoined ||= join !== null;
+    this.isFinished ||= join !== null;
     if (join) return [join];
     if (this.hasStitches && scanner.accept(OTHER_SIDE)) {
       return [{kind: 'otherSide', includesEndChain: this.decisions.choose('end chain', [false, true], 1)}];
     }
-    return scanner.acceptRule(ACTION_RULES) ?? (scanner.accept(LAST_PASS_END) && []);
+    const terms = scanner.acceptRule(ACTION_RULES);
+    // A branch turns on its own chain, within the row.
+    this.isFinished ||= this.hasStitches && terms?.[0]?.kind === 'turn' && !scanner.isAt(BRANCH_AHEAD);
+    return terms ?? (scanner.accept(LAST_PASS_END) && []);
   }
 
   readFill(): Fill | null {
@@ -136,6 +144,7 @@ export class CrochetStitchReader implements StitchReader {
     if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
     scanner.accept(FROM_THE_HOOK);
     const isFirst = where.position === 'first' && !this.hasStitches && where.target.kind !== 'space';
+    this.motifs.lastTermCount = 1;
     return [{kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target}];
   }
 
@@ -180,7 +189,14 @@ export class CrochetStitchReader implements StitchReader {
     });
   }
 
-  private hasLaterStitch(): boolean {
+  private readInnerComment(): Term[] | null {
+    const comment = this.hasStitches && this.scanner.peek(-1) !== '.' ? readComment(this.scanner) : null;
+    if (!comment || !(this.scanner.isAt(REPEAT_AHEAD) || this.hasLaterStitch())) return null;
+    this.comments.push(comment);
+    return [];
+  }
+
+  hasLaterStitch(): boolean {
     const {scanner} = this;
     const startIndex = scanner.index;
     while (PUNCTUATION.test(scanner.peek()) && !isAtPrintedCount(scanner)) scanner.index++;

@@ -7,12 +7,14 @@ import type {Captures, Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {readChainCount} from './actions';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, IN} from './fragments';
+import {BASIC, FROM_HOOK, IN, ORDINAL, SHELL} from './fragments';
 import {readLoop} from './loops';
+import {PENDING_MOTIF} from './StitchNames';
 import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
 import {readTarget, type TargetPhrase} from './targets';
 import {
   createChain,
+  createPicot,
   createStitch,
   gatherPosts,
   NEXT_STITCH,
@@ -25,7 +27,7 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by))? (work|working|make|making|do|crochet|crocheting|place|put)? (a|an|another)?`;
+const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|do|crochet|crocheting|place|put)? (a|an|another)?`;
 const LEADING_COUNT = phrase`# (x|more)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
@@ -35,7 +37,11 @@ const EVENLY = phrase`evenly &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
 const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
 const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH} all?|((,|and|then)+ (ch N|N ch|${LISTED_STITCH}))+ ,? all) ${IN}`;
-const ELIDED_START = phrase`${IN}|each`;
+const SPELLED_PICOT = phrase`ch # (,|.|and)* slst ${IN} the? ${ORDINAL} ch ${FROM_HOOK} ((-|[) picot made? ]? &(,|.))?`;
+const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
+const COUNT_IN_RING = phrase`st? &(${IN} (the|a|your)? (mr|ring|circle))`;
+const ALL_STITCHES = phrase`all the? st? !(WORD)`;
+const ELIDED_START = phrase`${IN}|each|the? next`;
 const ACROSS = phrase`(across|around|to the? end)`;
 const BUNDLE_SEPARATORS = createWordSet(', ; . and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
@@ -90,7 +96,7 @@ export class MotifReader {
     scanner.accept(ALL_IN);
     const where = /^[a-z[]/.test(scanner.peek()) ? readTarget(scanner, this.vocabulary.names) : null;
     if (isEven) return this.buildTerms(counted, {target: {kind: 'fabricEdge'}, count: 1});
-    if (where) return this.buildTerms(counted, where);
+    if (where || scanner.accept(ALL_STITCHES)) return this.buildTerms(counted, where ?? EACH_STITCH);
     return isBundle ? null : setLoop(this.buildUntargetedTerms(counted), readLoop(scanner));
   }
 
@@ -115,8 +121,17 @@ export class MotifReader {
     const {scanner} = this;
     this.lastMotif = counted;
     this.hasMagicRing ||= where.isMagicRing === true;
-    const terms = buildStitchTerms({...counted, where}, scanner, this.decisions);
+    const terms = buildStitchTerms(
+      {...counted, where, isFirst: this.lastTermCount === 0},
+      scanner,
+      this.decisions,
+    );
     if (!terms) return null;
+    const endIndex = scanner.index;
+    const name = scanner.accept(INLINE_NAME)?.[0];
+    scanner.index = endIndex;
+    if (name && !/^(?:same|first|chainFromHook)/.test(where.target.kind))
+      this.vocabulary.names.define(name.split(' '), repeatInTarget(counted.motif, counted.count));
     const continuesAcross = where.target.kind === 'chainFromHook' && scanner.isAt(ACROSS);
     const rest = continuesAcross ? this.buildTerms(counted, EACH_STITCH)! : [];
     return setLoop([...terms, ...rest], where.loop ?? readLoop(scanner));
@@ -149,6 +164,11 @@ export class MotifReader {
     const {scanner} = this;
     const motif: Term[] = [];
     for (let hasStitch = false; ; scanner.skipWords(BUNDLE_SEPARATORS)) {
+      const picot = scanner.accept(SPELLED_PICOT);
+      if (picot) {
+        motif.push(...createPicot(Number(picot[0])));
+        continue;
+      }
       const chainCount = readChainCount(scanner);
       const part = chainCount === null ? scanner.attempt(() => this.readCountedMotif()) : null;
       if (chainCount !== null) motif.push(createChain(chainCount));
@@ -169,11 +189,13 @@ export class MotifReader {
     let count = motif ? null : parseCount(scanner.accept(LEADING_COUNT));
     if (count !== null) {
       loop ??= readLoop(scanner);
-      motif = this.readName();
+      motif =
+        this.readName() ??
+        (scanner.accept(COUNT_IN_RING) && [createStitch(this.vocabulary.names.defaultBaseId)]);
     }
     if (!motif) return null;
     count ??= parseCount(scanner.accept(TRAILING_COUNT));
-    this.isPending ||= motif.length === 0;
+    this.isPending ||= motif === PENDING_MOTIF;
     return count === 0 ? null : {motif: setLoop(motif, loop), count: count ?? 1};
   }
 

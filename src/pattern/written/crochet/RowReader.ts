@@ -1,19 +1,18 @@
 import {flattenTerms, isStitchTerm} from '../../crochet/termQueries';
-import type {TurningChainTerm} from '../../crochet/terms';
-import type {Term} from '../../terms';
-import type {Candidate, FoundationReading, RowReading} from '../grammar';
+import type {FoundationReading, GrammarContext, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {isInteger, joinWords, type Token} from '../text/tokens';
+import {joinWords, type Token} from '../text/tokens';
 import type {ChainNote} from './chainNotes';
+import type {Comment} from './comments';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC} from './fragments';
+import {BASIC, FIRST, IN} from './fragments';
 import {readRowBody, type RowBody} from './rowBody';
+import {listRowCandidates} from './rowCandidates';
 import {readOpening, type Opening} from './rowOpening';
 import type {RowRules} from './standingRules';
 import type {TurningChains} from './TurningChains';
-import {listVariants} from './variants';
 
 /** What a row, or a sentence between two rows, leaves for the next row. */
 interface Carryover {
@@ -24,22 +23,38 @@ interface Carryover {
   opening?: Opening;
   hasSpaces: boolean;
   foundation?: FoundationReading;
+  /** It is a row that was neither turned nor joined. */
+  isOpen?: boolean;
+}
+
+interface ParsedRow {
+  opening: Opening;
+  body: RowBody;
+  carryover: Carryover;
+  tokens: Token[];
+  isFirst: boolean;
 }
 
 const MAX_LABEL_LENGTH = 8;
-const MAX_PREVIEW_LENGTH = 40;
+const MAX_RING_CHAIN_COUNT = 5;
+const LABEL_NUMBER = phrase`(row|rows|round|rounds|r)? #`;
+const ROW_GAP = /^[ .,;]{0,8}$/;
+const VERDICT_CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
-const FIRST_BASIC = phrase`{${BASIC}}`;
+/** In "ch 2, 6 sc in first ch" the first chain is the one made first. */
+const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC} !(1|2|3) N times?) ${IN} the? ${FIRST} (ch|st)`;
 
 /** Reads rows in text order. The same words may be read more than once. */
 export class RowReader {
   /** What standing rules have said so far. */
   rules: RowRules = {};
+  private readonly verdicts = new Map<string, string | null>();
   private readonly carryovers: Carryover[] = [{end: 0, chainCount: 0, hasSpaces: false}];
 
   constructor(
     private readonly vocabulary: Vocabulary,
     private readonly turningChains: TurningChains,
+    private readonly context: Pick<GrammarContext, 'text' | 'questions'>,
   ) {}
 
   /** Reads a sentence that starts the next row: "Ch 1, turn." or "Join B in any corner sp." */
@@ -51,14 +66,19 @@ export class RowReader {
     if (
       !scanner.isAtSentenceEnd ||
       opening.foundation ||
-      opening.terms.length === 0 ||
+      opening.comments.length > 0 ||
+      (opening.terms.length === 0 && !opening.startOrdinal) ||
       (isTurn && opening.chainCount > 3)
     ) {
       scanner.index = startIndex;
       return false;
     }
     const previous = this.findCarryover(scanner.tokens[startIndex]);
-    this.carryovers.push({...previous, opening, end: scanner.tokens[endIndex - 1].end});
+    this.carryovers.push({
+      ...previous,
+      opening: mergeOpenings(previous.opening, opening),
+      end: scanner.tokens[endIndex - 1].end,
+    });
     return true;
   }
 
@@ -69,22 +89,34 @@ export class RowReader {
   }
 
   readRow(scanner: Scanner): RowReading | null {
-    const {vocabulary, rules} = this;
+    const {vocabulary} = this;
     const startIndex = scanner.index;
     if (scanner.isAtEnd) return null;
     const carryover = this.findCarryover(scanner.tokens[startIndex]);
+    // Stitches that directly follow an open row are the rest of that row, and not another one.
+    if (
+      carryover.isOpen &&
+      ROW_GAP.test(this.context.text.slice(carryover.end, scanner.tokens[startIndex].start))
+    )
+      return null;
     const opening = mergeOpenings(carryover.opening, readOpening(scanner, vocabulary));
-    const firstName = FIRST_BASIC.findIn(
-      joinWords(scanner.tokens.slice(startIndex, startIndex + MAX_PREVIEW_LENGTH)),
-    );
-    const defaultBaseId =
-      (firstName && vocabulary.names.findBasicId(firstName[1].trimEnd())) ?? vocabulary.names.defaultBaseId;
+    const looseCount =
+      opening.chainCount || (carryover.foundation?.kind === 'chain' && carryover.foundation.stitchCount);
+    if (
+      looseCount &&
+      looseCount <= MAX_RING_CHAIN_COUNT &&
+      scanner.isAt(ROUND_IN_FIRST_CHAIN) &&
+      isFirstRow(scanner, startIndex)
+    ) {
+      opening.startOrdinal = looseCount;
+    }
+    const defaultBaseId = vocabulary.names.findFirstBasicId(scanner) ?? vocabulary.names.defaultBaseId;
     const bodies: RowBody[] = [];
     const reading = readCandidates(scanner, decisions => {
       vocabulary.names.defaultBaseId = defaultBaseId;
-      const parsed = readRowBody(scanner, decisions, vocabulary, opening);
-      if (parsed && bodies.length === 0) bodies.push(parsed);
-      return parsed && parsed.terms;
+      const body = readRowBody(scanner, decisions, vocabulary, opening);
+      if (body && bodies.length === 0) bodies.push(body);
+      return body && body.terms;
     });
     if (!reading) {
       scanner.index = startIndex;
@@ -92,16 +124,29 @@ export class RowReader {
     }
     const [body] = bodies;
     const tokens = scanner.sliceFrom(startIndex);
+    opening.chainCount += body.leadingChainCount;
     this.carryovers.push(createCarryover(body, tokens, carryover));
     if (body.terms.length === 0) return {listCandidates: () => null};
+    return this.createReading(reading, {
+      opening,
+      body,
+      carryover,
+      tokens,
+      isFirst: isFirstRow(scanner, startIndex),
+    });
+  }
 
+  private createReading(
+    bodyReading: RowReading,
+    {opening, body, carryover, tokens, isFirst}: ParsedRow,
+  ): RowReading {
+    const {isJoined = false, chainCount: ruleCount = 0} = this.rules;
     const {target} = flattenTerms(body.terms).find(isStitchTerm)!;
     const ordinal = target.kind === 'chainFromHook' ? target.ordinal : null;
-    const isChainStart = ordinal !== null && opening.chainCount >= ordinal && isFirstRow(scanner, startIndex);
+    const isChainStart = ordinal !== null && opening.chainCount >= ordinal && isFirst;
     const isInEndChain = ordinal === (isChainStart ? opening.chainCount : carryover.foundation?.stitchCount);
-    const impliedCount = ordinal === null && carryover.chainCount === 0 ? (rules.chainCount ?? 0) : 0;
+    const impliedCount = ordinal === null && carryover.chainCount === 0 ? ruleCount : 0;
     const ownCount = isChainStart ? 0 : opening.chainCount || impliedCount;
-    const needsJoin = rules.isJoined && !body.terms.some(({kind}) => kind === 'join');
     const resolveChain = this.turningChains.createResolver({
       ownCount,
       chainCount: ordinal === null ? ownCount + carryover.chainCount : ordinal - 1,
@@ -109,28 +154,14 @@ export class RowReader {
       body: body.terms,
       tokens,
     });
-    const yarnFields = opening.yarnIndex === undefined ? {} : {yarnIndex: opening.yarnIndex};
-    const prependChain = (chain: TurningChainTerm, terms: Term[]): Term[] => [
-      ...opening.terms,
-      ...(chain.count > 0 || chain.countsAs || chain.spaceChainCount ? [{...chain, ...yarnFields}] : []),
-      ...terms,
-    ];
+    const parts = {opening, resolveChain, followsSpaces: carryover.hasSpaces, isJoinImplied: isJoined};
     return {
       listCandidates: state => {
-        const context = {followsSpaces: carryover.hasSpaces, hasPrintedCount: state.printedCount !== null};
-        const variants = (reading.listCandidates(state) ?? []).flatMap(candidate =>
-          listVariants(candidate, context),
-        );
-        const fits = (chain: TurningChainTerm): boolean =>
-          variants.some(({terms, isFallback}) => !isFallback && state.fits(prependChain(chain, terms)));
-        const chains = resolveChain(state.stitchCount === null ? null : fits);
-        if (chains.length === 0) return null;
-        return chains.flatMap((chain, index) =>
-          variants.map(({terms, isFallback}): Candidate => ({
-            terms: prependChain(chain, needsJoin && state.isCircular ? [...terms, {kind: 'join'}] : terms),
-            isFallback: isFallback || index > 0,
-          })),
-        );
+        const verdicts = [...opening.comments, ...body.comments].map(comment => this.judgeComment(comment));
+        if (verdicts.includes('instruction')) return [];
+        return verdicts.includes(null)
+          ? null
+          : listRowCandidates({...parts, bodies: bodyReading.listCandidates(state) ?? []}, state);
       },
       foundation: findFoundation(opening, body, isChainStart),
       isCircular:
@@ -139,6 +170,18 @@ export class RowReader {
       nextYarnIndex: body.nextYarnIndex,
       printedCount: body.printedCount,
     };
+  }
+
+  /** Asks once about each doubtful wording. */
+  private judgeComment({tokens, isDoubtful}: Comment): string | null {
+    if (!isDoubtful) return 'remark';
+    const words = joinWords(tokens);
+    if (!this.verdicts.has(words))
+      this.verdicts.set(
+        words,
+        this.context.questions.ask({kind: 'remark', tokens, choices: VERDICT_CHOICES}),
+      );
+    return this.verdicts.get(words) ?? null;
   }
 
   /** Drops what an abandoned reading of `firstToken` and the words after it left. */
@@ -160,7 +203,7 @@ function mergeOpenings(detached: Opening | undefined, own: Opening): Opening {
 }
 
 function createCarryover(
-  {terms, nextNote, nextMoves}: RowBody,
+  {terms, nextNote, nextMoves, printedCount}: RowBody,
   tokens: readonly Token[],
   previous: Carryover,
 ): Carryover {
@@ -173,7 +216,10 @@ function createCarryover(
       .slice(lastStitchIndex + 1)
       .reduce((sum, term) => sum + (term.kind === 'chain' ? term.count : 0), 0),
     note: nextNote,
-    opening: nextMoves && {terms: nextMoves, chainCount: 0},
+    isOpen:
+      printedCount === undefined &&
+      !terms.slice(lastStitchIndex).some(({kind}) => kind === 'turn' || kind === 'join'),
+    opening: nextMoves && {terms: nextMoves, chainCount: 0, comments: []},
     hasSpaces:
       previous.hasSpaces ||
       flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),
@@ -182,8 +228,8 @@ function createCarryover(
 
 /** A chain at the start of a later row extends that row, and is no foundation. */
 function isFirstRow({tokens}: Scanner, startIndex: number): boolean {
-  const number = tokens.slice(0, Math.min(startIndex, MAX_LABEL_LENGTH)).find(({word}) => isInteger(word));
-  return !number || Number(number.word) <= 1;
+  const label = LABEL_NUMBER.matchAt(joinWords(tokens.slice(0, Math.min(startIndex, MAX_LABEL_LENGTH))));
+  return !label || Number(label[1]) <= 1;
 }
 
 function findFoundation(

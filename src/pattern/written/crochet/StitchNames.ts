@@ -11,20 +11,17 @@ import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {BASIC, CLUSTER, POST_STITCH, SHELL} from './fragments';
 import {createIncrease, createPicot, createStitch, repeatInTarget, setLoop} from './termBuilders';
+import {listUsualForms} from './usualForms';
 
 const MAX_NAME_LENGTH = 5;
+const MAX_PREVIEW_LENGTH = 40;
+const BASIC_WORD = new RegExp(`^${BASIC}$`);
 
-/** What a name may mean when the pattern does not define it: the post counts of its US stitch. */
-const USUAL_FORMS: Record<string, {baseId: BasicStitchId; postCounts: number[]}> = {
-  shell: {baseId: 'dc', postCounts: [3, 4, 5, 6, 7]},
-  cluster: {baseId: 'dc', postCounts: [2, 3, 4, 5]},
-  bobble: {baseId: 'dc', postCounts: [3, 4, 5]},
-  popcorn: {baseId: 'dc', postCounts: [3, 4, 5]},
-  puff: {baseId: 'hdc', postCounts: [3, 4, 5]},
-};
+/** Stands for a stitch whose question is unanswered, so that the rest of its row can be read. */
+export const PENDING_MOTIF = [createStitch('sc')];
 
 const BASIC_NAME = phrase`{${BASIC}} st?`;
-const USUAL_NAME = phrase`{${Object.keys(USUAL_FORMS).join('|')}} st?`;
+const USUAL_NAME = phrase`{shell|${CLUSTER}|v -? st} st? &(in|into|,|])`;
 const INCREASE = '(inc|increases)';
 const DECREASE = '(dec|decreases)';
 
@@ -34,7 +31,7 @@ export class StitchNames {
   defaultBaseId: BasicStitchId = 'sc';
   /** null marks a name whose definition was not understood. */
   private readonly motifsByName = new Map<string, Term[] | null>();
-  private readonly answersByName = new Map<string, Term[] | null>();
+  private readonly answersByName = new Map<string, Term[]>();
 
   private readonly rules: Rule<Term[]>[] = [
     [phrase`slst`, () => [createStitch('sl st')]],
@@ -79,12 +76,17 @@ export class StitchNames {
     return captures && this.findBasicId(captures[0]);
   }
 
+  /** Looks for a basic stitch among the words from the cursor on. */
+  findFirstBasicId({tokens, index}: Scanner): BasicStitchId | null {
+    const token = tokens.slice(index, index + MAX_PREVIEW_LENGTH).find(({word}) => BASIC_WORD.test(word));
+    return token ? this.findBasicId(token.word) : null;
+  }
+
   /** `name` is a match of BASIC. */
   findBasicId(name: string): BasicStitchId | null {
     return BASIC_STITCH_IDS.find(id => (this.hasUkTerms ? BASIC_STITCHES[id].ukName : id) === name) ?? null;
   }
 
-  /** Returns an empty motif for a name whose question is unanswered. */
   readMotif(scanner: Scanner): Term[] | null {
     return scanner.attempt(() => {
       const defined = this.motifsByName.size > 0 ? this.readDefinedName(scanner) : undefined;
@@ -106,28 +108,22 @@ export class StitchNames {
     return undefined;
   }
 
+  /** Asks what a name means that the pattern uses without defining it. */
   private readUsualName(scanner: Scanner): Term[] | null {
     const startIndex = scanner.index;
-    const name = scanner.accept(USUAL_NAME)?.[0];
-    if (!name || !/^(?:in|into|,|\])$/.test(scanner.peek())) {
-      scanner.index = startIndex;
-      return null;
-    }
+    const words = scanner.accept(USUAL_NAME)?.[0];
+    if (!words) return null;
+    const name = normalizeName(words.split(' '));
     if (!this.answersByName.has(name)) {
-      const {baseId, postCounts} = USUAL_FORMS[name];
-      const stitch = this.hasUkTerms ? BASIC_STITCHES[baseId].ukName : baseId;
-      const choices = postCounts.map(count => ({value: String(count), label: `${count}-${stitch} ${name}`}));
+      const forms = listUsualForms(name, this.hasUkTerms);
+      const choices = forms.map(({label}, index) => ({value: String(index), label}));
       const answer = this.questions.ask({
         kind: 'stitches',
         tokens: scanner.sliceFrom(startIndex),
         subject: name,
         choices,
       });
-      const createMotif = (count: string): Term[] | null =>
-        name === 'shell'
-          ? createIncrease(baseId, Number(count))
-          : this.createCompound(name === 'popcorn' ? name : 'cluster', stitch, count);
-      this.answersByName.set(name, answer === null ? [] : createMotif(answer));
+      this.answersByName.set(name, answer === null ? PENDING_MOTIF : forms[Number(answer)].motif);
     }
     return this.answersByName.get(name)!;
   }

@@ -42,7 +42,7 @@ function createGrammar(context: GrammarContext): Grammar {
     },
   };
   const turningChains = new TurningChains(questions, STITCH_IN_TURNING_CHAIN.findIn(words) !== null);
-  const rows = new RowReader(vocabulary, turningChains);
+  const rows = new RowReader(vocabulary, turningChains, context);
   return {
     craft: 'crochet',
     readRow(scanner) {

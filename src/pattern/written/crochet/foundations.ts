@@ -9,7 +9,8 @@ const VERB =
   '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
 const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? mr`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
-const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) loosely? !(-? sp|th|inch|cm|at|does|counts|is)`;
+const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) !(-? sp|th|inch|cm|at|does|counts|is|before|after|between)`;
+const EXTRA_CHAINS = phrase`,? plus # (extra|extras|more|additional|turning|ch)* ((for|to) (the|your)? (turn|turning) ch?)?`;
 
 const TO_FORM_RING = `((to (form|make|create|close)|forming|making|creating|${IN}) (a|the)? (large|small|foundation)? (ring|circle|loop|round))`;
 const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (ch st?|st) made?|(${ORDINAL}|last) ch ${FROM_HOOK}))`;
@@ -47,6 +48,7 @@ export function skipOtherStart(scanner: Scanner): boolean {
 function readChain(scanner: Scanner): FoundationReading | null {
   return scanner.attempt(() => {
     const stitchCount = Number(scanner.accept(CHAINS)?.join(''));
-    return stitchCount > 1 ? {kind: 'chain', stitchCount} : null;
+    const extraCount = Number(scanner.accept(EXTRA_CHAINS)?.[0] ?? 0);
+    return stitchCount > 1 ? {kind: 'chain', stitchCount: stitchCount + extraCount} : null;
   });
 }

@@ -1,11 +1,11 @@
 import type {Loop} from '../../crochet/terms';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {IN} from './fragments';
+import {BASIC, IN, OF_PREVIOUS_ROW} from './fragments';
 
 const ABBREVIATION = '(blo|flo)';
 const LOOP = phrase`{[?} (this (row|round) is)? (work|working|worked|crochet|crocheting)? (this (row|round))? (all|only)? (${IN}|under)? only? the?
-  {${ABBREVIATION}|(back|front|both|third|3 th) -? loop} -? only? ([ ${ABBREVIATION} ])? ((for|on|in)? this (entire|whole)? (row|round) only?)?`;
+  {${ABBREVIATION}|(back|front|both|third|3 th) -? loop|back (bump|bumps|ridge|ridges|hump|humps)} -? only? ([ ${ABBREVIATION} ])? (of (the|your)? ((starting|foundation)? ch|(st|${BASIC})? ${OF_PREVIOUS_ROW}|previous (row|round)) &(,|:|STAR))? ((for|on|in)? this (entire|whole)? (row|round) only?)?`;
 
 /** Reads "BLO", "(front loops only)" or "working in both loops". */
 export function readLoop(scanner: Scanner): Loop | null {
@@ -17,6 +17,6 @@ export function readLoop(scanner: Scanner): Loop | null {
   }
   const name = captures[1];
   if (name.startsWith('both')) return 'both';
-  if (/^(?:third|3)/.test(name)) return 'third';
+  if (/^(?:third|3)|ump|ridge/.test(name)) return 'third';
   return name.startsWith('f') ? 'front' : 'back';
 }

@@ -2,17 +2,20 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {BASIC, CLUSTER, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
 
-const STITCH_UNIT = `((${BASIC}|${POST_STITCH}|slst) st?|st)`;
-const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL}|group|groups) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
-const ITEM = `(N -? (${OTHER_UNIT}|${STITCH_UNIT}))`;
-const ITEMS = `(${ITEM} ((,|;|and|plus|/)+ ${ITEM})*)`;
-const NOTE = `((total|made|around|across|in (total|all)|,? (including|counting|incl) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
-const ROW_END = `($|(,|;)? (turn|join|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
+const STITCH_UNIT = `(total? ((${BASIC}|${POST_STITCH}|slst) st?|st))`;
+const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL} st?|group) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
+const ITEM = `(N (-|x)? (${OTHER_UNIT}|${STITCH_UNIT}))`;
+const NOTE = `((total|made|around|across|now|in (total|all)|(per|in each|each|for each) (row|round)|(at|by) the end of (the|this)? (row|round) N?
+  |,? (including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
+const ITEMS = `(${ITEM} ((,|;|and|plus|/|with)+ ${ITEM})* ${NOTE})`;
+const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|end up with) now? (a total of)?|(for a)? total (of|:)?|st count :?|N (rows|rounds) of)`;
+const ROW_END = `($|(,|;)? (turn|join|slst|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
 
-const COUNT_LIST = phrase`&(#) ${ITEMS} ${NOTE}`;
-const INNER_COUNT = phrase`[ &(#) (${ITEMS}|N) ${NOTE} .? ]|(you (will|should|now)* have)? &(#) ${ITEMS} ${NOTE} &(,|;|.)`;
-const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} ${NOTE} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
-const FINAL_COUNT = phrase`${ITEMS} (total|made|in (total|all))? (${ROW_END}|[ !(N ]))`;
+const COUNT_LIST = phrase`&(#) ${ITEMS}`;
+const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
+const BARE_COUNT = phrase`# $`;
+const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
+const FINAL_COUNT = phrase`!(N _ (around|across)) ${ITEMS} (${ROW_END}|[ !(N ]))`;
 
 /** Reads "24 sts" or "12 dc, 4 ch-2 sps", and returns the first number. The interpreter knows each convention. */
 export function readStitchCount(scanner: Scanner): number | null {
@@ -20,9 +23,10 @@ export function readStitchCount(scanner: Scanner): number | null {
   return captures && Number(captures[0]);
 }
 
-/** Reads a count that more of the row's words may follow. */
-export function readInnerCount(scanner: Scanner): number | null {
-  const captures = scanner.accept(INNER_COUNT);
+/** Reads the count after a row's stitches: "(24)", "- 24", "= 12 dc" or "you should have 24 sts". */
+export function readRowCount(scanner: Scanner): number | null {
+  const captures =
+    scanner.accept(ROW_COUNT) ?? (/^[-=:.]$/.test(scanner.peek(-1)) ? scanner.accept(BARE_COUNT) : null);
   return captures && Number(captures.join(''));
 }
 

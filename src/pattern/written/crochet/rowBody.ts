@@ -9,30 +9,37 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {ChainNote} from './chainNotes';
+import {readComment, type Comment} from './comments';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
+import {boundFills} from './fills';
 import {skipOtherStart} from './foundations';
+import {BASIC, POST_STITCH} from './fragments';
 import {readLoop} from './loops';
-import {readInnerCount} from './printedCounts';
+import {readRowCount} from './printedCounts';
+import {omitLastStitches, startOnChain} from './rowEnds';
 import {readSlips, type Opening} from './rowOpening';
 import {listTargets, setLoop} from './termBuilders';
-import {boundFills} from './fills';
 
 export interface RowBody {
+  /** Empty while the question about a stitch's name is unanswered. */
   terms: Term[];
+  /** The turning chain that stands within the first motif, as in "(ch 3, 2 dc) in same sp". */
+  leadingChainCount: number;
   hasMagicRing: boolean;
+  comments: Comment[];
+  printedCount?: number;
   nextYarnIndex?: number;
   /** Slip stitches after the join, which move the start of the next round. */
   nextMoves?: Term[];
-  /** A count that stands before the row's last words. */
-  printedCount?: number;
   /** The notes on the chains that start the row, and on those that end it. */
   ownNote?: ChainNote;
   nextNote?: ChainNote;
 }
 
-const MAX_CLOSING_ITEM_COUNT = 10;
-const SEPARATORS = createWordSet(', ; : . - and then');
+const MAX_CLOSING_ITEM_COUNT = 12;
+const SEPARATORS = createWordSet(', ; : . - = and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
+const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${BASIC}|${POST_STITCH}|slst|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
 
 export function readRowBody(
   scanner: Scanner,
@@ -42,76 +49,76 @@ export function readRowBody(
 ): RowBody | null {
   const startIndex = scanner.index;
   const reader = new CrochetStitchReader(scanner, decisions, vocabulary);
+  const {motifs, comments} = reader;
   reader.loop = opening.loop ?? null;
   reader.yarnIndex = opening.yarnIndex;
   const terms = new SequenceParser(scanner, decisions, reader).readRow();
-  if (!terms || !flattenTerms(terms).some(isStitchTerm)) {
-    return terms && reader.motifs.isPending ? {terms: [], hasMagicRing: false} : null;
-  }
+  if (!terms || !flattenTerms(terms).some(isStitchTerm)) return null;
   // A stitch's name alone, such as "sc" or "inc", fills the row.
   const isBareName = !scanner.sliceFrom(startIndex).some(({word}) => /^(?:\d|in$|into$)/.test(word));
-  const isFilled = isBareName && terms.length === reader.motifs.lastTermCount && terms.every(isStitchTerm);
+  const isFilled = isBareName && terms.length === motifs.lastTermCount && terms.every(isStitchTerm);
+  const leadingChainCount = terms[0].kind === 'chain' && opening.chainCount === 0 ? terms[0].count : 0;
   const body: RowBody = {
-    terms: isFilled ? [repeatToEnd(terms)] : terms,
-    hasMagicRing: reader.motifs.hasMagicRing,
+    terms: isFilled ? [repeatToEnd(terms)] : terms.slice(leadingChainCount > 0 ? 1 : 0),
+    leadingChainCount,
+    hasMagicRing: motifs.hasMagicRing,
+    comments,
   };
-  readClosing(scanner, reader, vocabulary, body);
-  body.terms = reader.motifs.isPending ? [] : boundFills(startOnChain(body.terms, opening.startOrdinal));
+  readClosing(scanner, reader, body);
+  if (opening.startOrdinal) body.terms = startOnChain(body.terms, opening.startOrdinal);
+  body.terms = motifs.isPending ? [] : boundFills(body.terms);
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
 }
 
-/** Reads "join, ch 1, turn", which may follow a full stop or the printed count. */
-function readClosing(
-  scanner: Scanner,
-  reader: CrochetStitchReader,
-  vocabulary: Vocabulary,
-  body: RowBody,
-): void {
+/** Reads the join, the turn and the printed count in any order. A comment is read only if one of them follows it. */
+function readClosing(scanner: Scanner, reader: CrochetStitchReader, body: RowBody): void {
   let endIndex = scanner.index;
-  let printedCount: number | null = null;
+  const comments: Comment[] = [];
   for (let count = 0; count < MAX_CLOSING_ITEM_COUNT && !scanner.isAtEnd; count++) {
     scanner.skipWords(SEPARATORS);
-    const innerCount = readInnerCount(scanner);
-    printedCount = innerCount ?? printedCount;
-    if (innerCount !== null) continue;
-    scanner.accept(ENDING_WITH);
-    const loop = readLoop(scanner);
-    const terms =
-      loop || (isInRing(body.terms) && skipOtherStart(scanner))
-        ? []
-        : (reader.readAction() ?? reader.readYarnChange());
-    const moves =
-      terms || !body.terms.some(({kind}) => kind === 'join')
-        ? null
-        : scanner.attempt(() => readSlips(scanner, vocabulary, true));
-    if (moves) {
-      body.nextMoves = moves;
+    if (readClosingItem(scanner, reader, body)) {
       endIndex = scanner.index;
+      body.comments.push(...comments.splice(0));
+    } else if (!skipAside(scanner)) {
+      const comment = readComment(scanner);
+      if (!comment) break;
+      comments.push(comment);
     }
-    if (moves || (!terms && skipAside(scanner))) continue;
-    if (!terms) break;
-    body.terms = [...setLoop(body.terms, loop), ...terms];
-    body.printedCount = printedCount ?? undefined;
-    endIndex = scanner.index;
   }
   scanner.index = endIndex;
 }
 
-function isInRing(terms: readonly Term[]): boolean {
-  return listTargets(terms).every(({kind}) => kind === 'ring' || kind === 'chainFromHook' || kind === 'same');
+function readClosingItem(scanner: Scanner, reader: CrochetStitchReader, body: RowBody): boolean {
+  const printedCount = body.printedCount === undefined ? readRowCount(scanner) : null;
+  if (printedCount !== null) {
+    body.printedCount = printedCount;
+    return true;
+  }
+  const isJoined = body.terms.some(({kind}) => kind === 'join');
+  const moves = isJoined ? scanner.attempt(() => readSlips(scanner, reader.vocabulary, true)) : null;
+  if (moves) {
+    body.nextMoves = moves;
+    return true;
+  }
+  const terms = scanner.attempt(() => readLastTerms(scanner, reader, body.terms));
+  if (terms) body.terms = terms;
+  return terms !== null;
 }
 
-/** Gives the first stitch its chain after "starting in the 2nd ch" or "skip 3 ch". */
-function startOnChain(terms: Term[], ordinal: number | undefined): Term[] {
-  const [first, ...rest] = terms;
-  if (ordinal === undefined) return terms;
-  const target = {kind: 'chainFromHook' as const, ordinal};
-  if (first.kind === 'group') {
-    const {extent} = first;
-    const remainder =
-      extent.kind === 'times' ? {...first, extent: {...extent, count: Math.max(extent.count - 1, 0)}} : first;
-    return [...startOnChain(first.terms, ordinal), remainder, ...rest];
-  }
-  if (!isStitchTerm(first)) return terms;
-  return [{...first, count: 1, target}, {...first, count: first.count - 1}, ...rest];
+/** Returns the row's `terms` as the next item changes or extends them. */
+function readLastTerms(scanner: Scanner, reader: CrochetStitchReader, terms: Term[]): Term[] | null {
+  const omission = scanner.accept(OMISSION);
+  if (omission) return omitLastStitches(terms, Number(omission[0] || 1));
+  const loop = readLoop(scanner);
+  if (loop) return setLoop(terms, loop);
+  if (skipOtherStart(scanner))
+    return listTargets(terms).every(({kind}) => /^(?:ring|chainFromHook|same|stitch)$/.test(kind))
+      ? terms
+      : null;
+  scanner.accept(ENDING_WITH);
+  const startsSentence = scanner.peek(-1) === '.';
+  const lastTerms = reader.readAction() ?? reader.readYarnChange();
+  // That chain starts the next row.
+  if (startsSentence && lastTerms?.[0]?.kind === 'chain' && reader.hasLaterStitch()) return null;
+  return lastTerms && [...terms, ...lastTerms];
 }

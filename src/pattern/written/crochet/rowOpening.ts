@@ -8,6 +8,7 @@ import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {NO_EFFECT, readChainCount, TURN} from './actions';
 import {readChainNote, type ChainNote} from './chainNotes';
+import {readComment, type Comment} from './comments';
 import type {Vocabulary} from './CrochetStitchReader';
 import {readRing} from './foundations';
 import {FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
@@ -18,6 +19,7 @@ export interface Opening {
   /** Turns and moves of the row's start. */
   terms: Term[];
   chainCount: number;
+  comments: Comment[];
   note?: ChainNote;
   foundation?: FoundationReading;
   loop?: Loop;
@@ -30,30 +32,44 @@ const MAX_ITEM_COUNT = 12;
 const MAX_TURNING_CHAIN_COUNT = 6;
 const MAX_SLIP_COUNT = 8;
 const SEPARATORS = createWordSet(', ; : . - and then now');
+const AFTER_LABEL = /^(?:\d+|\]|row|round) [:.-]$/;
 const ATTACH = phrase`(join|attach|rejoin|reattach) (in &(WORD (${IN}|to|with)))?`;
 const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|} (color yarn?|yarn)`;
-const WITH_SLIP_STITCH = phrase`with a? slst`;
+const WITH_SLIP_STITCH = phrase`(with|using) a? standing? slst`;
 const SLIP = phrase`1? slst ((across|over|along) &(to))?`;
 const THEN_SLIP = phrase`(,|and|then)+ (slst|${IN})`;
 const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch)`;
-const STARTING_IN = phrase`(start|starting|beginning|begin|working) (${IN}|from|at|with) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
+const STARTING_IN = phrase`(start|starting|beginning|begin|working) (row 1)? (${IN}|from|at|with) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
 const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
 /** Reads the items and the separators after them. `endIndex` is where the last item ends. */
 export function readOpening(scanner: Scanner, vocabulary: Vocabulary): Opening & {endIndex: number} {
-  const opening: Opening = {terms: [], chainCount: 0};
+  const opening: Opening = {terms: [], chainCount: 0, comments: []};
   let endIndex = scanner.index;
   for (
     let count = 0;
-    count < MAX_ITEM_COUNT && (readItem(scanner, vocabulary, opening) || (count > 0 && skipAside(scanner)));
+    count < MAX_ITEM_COUNT &&
+    (readItem(scanner, vocabulary, opening) ||
+      (count > 0 && skipAside(scanner)) ||
+      readLeadingComment(scanner, opening));
     count++
   ) {
     endIndex = scanner.index;
     scanner.skipWords(SEPARATORS);
   }
   return {...opening, endIndex};
+}
+
+/** Without a label or a chain before it, prose is not taken for the start of a row. */
+function readLeadingComment(scanner: Scanner, opening: Opening): boolean {
+  const isInRow =
+    opening.chainCount > 0
+      ? scanner.peek(-1) !== '.'
+      : opening.comments.length === 0 && AFTER_LABEL.test(`${scanner.peek(-2)} ${scanner.peek(-1)}`);
+  const comment = isInRow ? readComment(scanner) : null;
+  return comment !== null && opening.comments.push(comment) > 0;
 }
 
 function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): boolean {
@@ -110,7 +126,9 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
 export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin = false): Term[] | null {
   const targets: Target[] = [];
   while (targets.length < MAX_SLIP_COUNT && (scanner.accept(SLIP) || targets.length > 0)) {
-    const where = readDestination(scanner, vocabulary);
+    const where =
+      readDestination(scanner, vocabulary) ??
+      (scanner.peek(-1) === 'and' ? readNounPhrase(scanner, vocabulary.names) : null);
     if (!where || where.count === 'all' || where.count > MAX_SLIP_COUNT) return null;
     for (let index = 0; index < where.count; index++) {
       targets.push(

@@ -73,6 +73,7 @@ const NAME_STARTS = createWordSet(
 );
 
 const GLOSS = phrase`[ (or|abbreviated|aka)? ({${NAME}} st?|s|es|(back|front) loop only|crab st) ]`;
+const PADDING = phrase`loosely|tightly !($)|[ (r DECIMAL|(see)? (photo|photos|pic|picture|image|fig|figure) .? (DECIMAL|WORD|-|,|and)*) ]`;
 const STAR_MULTIPLIER = phrase`STAR &(N (times|[|,|=|-|$))`;
 
 export function normalizeLine(tokens: readonly Token[]): Token[] {
@@ -118,7 +119,8 @@ function dropGlosses(tokens: readonly Token[]): Token[] {
         const isLoopName = /^[bf]lo$/.test(token.word) === (scanner.peek(-2) === 'only');
         return name === token.word || (name === '' && isLoopName) ? true : null;
       });
-    result.push(hasGloss ? {...token, end: tokens[scanner.index - 1].end} : token);
+    const isPadded = /^(?:\[|loosely|tightly)$/.test(scanner.peek()) && scanner.accept(PADDING);
+    result.push(hasGloss || isPadded ? {...token, end: tokens[scanner.index - 1].end} : token);
     const mayMultiply =
       scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !result.some(({word}) => word === '*');
     if (mayMultiply && scanner.accept(STAR_MULTIPLIER))

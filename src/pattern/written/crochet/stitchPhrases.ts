@@ -12,15 +12,17 @@ import type {TargetPhrase} from './targets';
 import {gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, setTarget} from './termBuilders';
 
 const ITEM = 'hat|bag|basket|body|head|piece|work';
-const UNTIL = '((across|around|along)? up? (to|until) (you (reach|get to|come to))? the?)';
+const UNTIL = '((across|around|along)? up? (to|until) (you (reach|get to|come to)|within)? the?)';
 const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? sp?|${SIZED_CHAIN} -? {corner?} sp|sp)`;
+const ALONG_SIDE = phrase`(along|across) (this|the) (next|last|first)? side (of the? WORD)?`;
 const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|ch !(-? N? sp)) st?`;
 const REPEAT_AHEAD = phrase`(,|;|.|STAR)* repeat from STAR around`;
-const TO_END = phrase`to (around|across)|around the (${ITEM})|(across|around|along|down) the (ch|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
+const TO_END = phrase`to end? (around|across)|around (and around)+|around the (${ITEM})|(across|around|along|down) the (ch|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
 
 /** Reads the extents that only crochet has, such as "to the corner" and "to last 3 ch". */
 export function readCrochetFill(scanner: Scanner): Fill | null {
   if (scanner.accept(TO_END)) return {kind: 'toEnd', reservedCount: 0};
+  if (scanner.accept(ALONG_SIDE)) return {kind: 'toCorner', reservedCount: 0};
   const space = scanner.accept(TO_SPACE);
   if (space) return {kind: space.join('') ? 'toCorner' : 'toSpace', reservedCount: 0};
   const last = scanner.accept(TO_LAST);
@@ -32,10 +34,12 @@ export interface StitchPhrase {
   /** The number before or after the motif's name. */
   count: number;
   where: TargetPhrase;
+  /** No stitch or skip of the row precedes it. */
+  isFirst: boolean;
 }
 
 export function buildStitchTerms(
-  {motif, count, where}: StitchPhrase,
+  {motif, count, where, isFirst}: StitchPhrase,
   scanner: Scanner,
   decisions: Decisions,
 ): Term[] | null {
@@ -49,6 +53,8 @@ export function buildStitchTerms(
       {kind: 'group', terms: repeatInTarget(setTarget(gatherPosts(motif, target), target), count), extent},
     ];
   }
+  // Within a row, "the third st" is the one after those that the words before it have used.
+  if (where.countsStitches && !isFirst) return repeatInTarget(motif, count);
   if (
     target.kind === 'chainFromHook' &&
     where.countsStitches &&

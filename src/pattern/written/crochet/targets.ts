@@ -52,7 +52,7 @@ const createRule = (source: string, target: Target, fields?: Partial<TargetPhras
 /** Targets that bring their own preposition. */
 const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
   createRule(
-    `evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|(across|around|along|down|up) ${SIDE} evenly?
+    `evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?
       |${IN} (the? (end|ends|side) of (each|every|the) (row|rows)|(each|every) row -? end?) ((across|around|along|down|up) ${SIDE}?)?`,
     {kind: 'fabricEdge'},
   ),
@@ -170,7 +170,8 @@ export function readNounPhrase(scanner: Scanner, names: StitchNames): TargetPhra
     const [each, determiner, number] = scanner.accept(DETERMINER)!;
     const noun = scanner.acceptRule(NOUN_RULES) ?? readStitchType(scanner, names);
     if (!noun && ((!number && !determiner && !each) || scanner.isAt(OTHER_NOUN))) return null;
-    const isAll = !number && (/^re/.test(determiner) || (each !== '' && !determiner));
+    const isAll =
+      !number && (/^re/.test(determiner) || (each !== '' && !/^(?:first|last|1 th)$/.test(determiner)));
     const position = /^(?:first|1 th)$/.test(determiner)
       ? 'first'
       : /^(?:last|final)$/.test(determiner)

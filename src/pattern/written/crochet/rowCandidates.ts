@@ -1,0 +1,43 @@
+// Combines the meanings of a row's opening, turning chain and body into candidates.
+import type {TurningChainTerm} from '../../crochet/terms';
+import type {Term} from '../../terms';
+import type {Candidate, RowState} from '../grammar';
+import {closeRound} from './rowEnds';
+import type {Opening} from './rowOpening';
+import type {TurningChainResolver} from './TurningChains';
+import {listVariants} from './variants';
+
+export interface RowParts {
+  opening: Opening;
+  resolveChain: TurningChainResolver;
+  bodies: readonly Candidate[];
+  /** An earlier row has chain spaces. */
+  followsSpaces: boolean;
+  isJoinImplied: boolean;
+}
+
+/** Returns null while the question about the turning chain is unanswered. */
+export function listRowCandidates(parts: RowParts, state: RowState): Candidate[] | null {
+  const {opening, followsSpaces, isJoinImplied} = parts;
+  const variants = parts.bodies.flatMap(({terms, isFallback}) =>
+    listVariants(
+      {terms: state.isCircular ? closeRound(terms, isJoinImplied) : terms, isFallback},
+      {followsSpaces, hasPrintedCount: state.printedCount !== null},
+    ),
+  );
+  const fits = (chain: TurningChainTerm): boolean =>
+    variants.some(({terms, isFallback}) => !isFallback && state.fits(joinParts(opening, chain, terms)));
+  const chains = parts.resolveChain(state.stitchCount === null ? null : fits);
+  if (chains.length === 0) return null;
+  return chains.flatMap((chain, index) =>
+    variants.map(({terms, isFallback}) => ({
+      terms: joinParts(opening, chain, terms),
+      isFallback: isFallback || index > 0,
+    })),
+  );
+}
+
+function joinParts({terms, yarnIndex}: Opening, chain: TurningChainTerm, body: readonly Term[]): Term[] {
+  const hasEffect = chain.count > 0 || chain.countsAs !== undefined || Boolean(chain.spaceChainCount);
+  return [...terms, ...(hasEffect ? [yarnIndex === undefined ? chain : {...chain, yarnIndex}] : []), ...body];
+}

@@ -1,0 +1,48 @@
+// Rewrites the first and last terms of a row where its other words give them a different meaning.
+import {CROCHET_STITCHES} from '../../crochet/registry';
+import {isStitchTerm, isTargetedTerm} from '../../crochet/termQueries';
+import type {GroupTerm, Term} from '../../terms';
+
+/** Gives the first stitch its chain, after "starting in the 2nd ch" or "skip 3 ch". */
+export function startOnChain(terms: Term[], ordinal: number): Term[] {
+  const [first, ...rest] = terms;
+  if (first.kind === 'group') return [...startOnChain(first.terms, ordinal), dropPass(first), ...rest];
+  if (!isStitchTerm(first)) return terms;
+  return [
+    {...first, count: 1, target: {kind: 'chainFromHook', ordinal}},
+    ...(first.count > 1 ? [{...first, count: first.count - 1}] : []),
+    ...rest,
+  ];
+}
+
+/** Applies "omitting the last 2 sc" to the repeat that ends `terms`. Returns null if that has fewer final stitches. */
+export function omitLastStitches(terms: readonly Term[], stitchCount: number): Term[] | null {
+  const group = terms.at(-1);
+  const last = group?.kind === 'group' ? group.terms.at(-1) : undefined;
+  if (group?.kind !== 'group' || !last || !isStitchTerm(last) || last.count < stitchCount) return null;
+  const shortPass = [...group.terms.slice(0, -1), {...last, count: last.count - stitchCount}];
+  if (group.extent.kind === 'times') return [...terms.slice(0, -1), dropPass(group), ...shortPass];
+  return [
+    ...terms.slice(0, -1),
+    {...group, terms: [...shortPass, {kind: 'lastPassEnd'}, {...last, count: stitchCount}]},
+  ];
+}
+
+/** A round that ends "ch 2, dc in first sc" is joined by that stitch. `isJoinImplied` joins any other open round. */
+export function closeRound(terms: Term[], isJoinImplied: boolean): Term[] {
+  if (terms.some(({kind}) => kind === 'join')) return terms;
+  const index = terms.findLastIndex(term => term.kind === 'group' || isTargetedTerm(term));
+  const last = terms[index];
+  const stitchId = isStitchTerm(last) && CROCHET_STITCHES[last.stitchId].baseId;
+  if (stitchId && terms[index - 1]?.kind === 'chain' && /^(?:first|turningChain)$/.test(last.target.kind)) {
+    return terms.map(term => (term === last ? {kind: 'join', stitchId} : term));
+  }
+  return isJoinImplied ? [...terms.slice(0, index + 1), {kind: 'join'}, ...terms.slice(index + 1)] : terms;
+}
+
+function dropPass(group: GroupTerm): GroupTerm {
+  const {extent} = group;
+  return extent.kind === 'times'
+    ? {...group, extent: {...extent, count: Math.max(extent.count - 1, 0)}}
+    : group;
+}
