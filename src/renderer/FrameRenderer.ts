@@ -1,10 +1,13 @@
 import {WebGLRenderer} from 'three';
 
+import type {Piece} from '@engine/piece/types';
 import type {Strand} from '@engine/types';
 
 import {FrameScene} from './FrameScene';
 import {OrbitCamera} from './OrbitCamera';
-import type {Appearance, Orbit, SceneFrame} from './types';
+import type {Appearance, Orbit, Quality, SceneFrame} from './types';
+
+const STILL_QUALITY: Quality = {detail: 1, isProgressive: false};
 
 /** expo-gl has no canvas. This is the part of one that three uses. */
 function createCanvasStub(): HTMLCanvasElement {
@@ -16,7 +19,7 @@ function createCanvasStub(): HTMLCanvasElement {
 export class FrameRenderer {
   private readonly renderer: WebGLRenderer;
   private readonly camera = new OrbitCamera();
-  private current: {scene: FrameScene; firstStrand: Strand; appearance: Appearance} | null = null;
+  private current: {scene: FrameScene; subject: Piece | Strand; appearance: Appearance} | null = null;
 
   constructor(context: WebGL2RenderingContext) {
     this.renderer = new WebGLRenderer({canvas: createCanvasStub(), context});
@@ -38,20 +41,21 @@ export class FrameRenderer {
   }
 
   /**
-   * Meshes are rebuilt when `frame` belongs to another motion or `appearance` is another object.
-   * `detail` in (0, 1] scales the vertex budget and the resolution that the yarn is tessellated for.
+   * Meshes are rebuilt when `frame` belongs to another motion or piece, or `appearance` is another object.
+   * Returns false if drawing the same frame again would add detail.
    */
-  renderFrame(frame: SceneFrame, orbit: Orbit, appearance: Appearance, detail = 1): void {
-    const firstStrand = frame.strands[0];
+  renderFrame(frame: SceneFrame, orbit: Orbit, appearance: Appearance, quality = STILL_QUALITY): boolean {
+    const subject = frame.piece ?? frame.strands[0];
     const previous = this.current;
-    if (this.current?.appearance !== appearance || this.current.firstStrand !== firstStrand) {
-      this.current = {scene: new FrameScene(frame, appearance), firstStrand, appearance};
+    if (this.current?.appearance !== appearance || this.current.subject !== subject) {
+      this.current = {scene: new FrameScene(frame, appearance), subject, appearance};
     }
     this.camera.setPose(frame.view, orbit, appearance.isMirrored);
-    this.current.scene.update(frame, this.camera, detail);
+    const isComplete = this.current.scene.update(frame, this.camera, quality);
     this.renderer.render(this.current.scene.root, this.camera);
     // Disposing after the draw keeps the programs that both scenes use compiled.
     if (previous !== this.current) previous?.scene.dispose();
+    return isComplete;
   }
 
   dispose(): void {

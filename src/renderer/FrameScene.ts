@@ -3,8 +3,9 @@ import {Scene} from 'three';
 import {Background} from './Background';
 import {createNoiseTexture} from './noiseTexture';
 import type {OrbitCamera} from './OrbitCamera';
+import {PieceLayer} from './piece/PieceLayer';
 import {ToolMesh} from './tools/ToolMesh';
-import type {Appearance, SceneFrame} from './types';
+import type {Appearance, Quality, SceneFrame} from './types';
 import {YarnLayer} from './yarn/YarnLayer';
 
 /** The meshes for the frames of one motion in one appearance. */
@@ -13,6 +14,7 @@ export class FrameScene {
   private readonly noiseTexture = createNoiseTexture();
   private readonly background: Background;
   private readonly yarn: YarnLayer;
+  private readonly piece: PieceLayer | undefined;
   private readonly tools: ToolMesh[];
 
   constructor(frame: SceneFrame, appearance: Appearance) {
@@ -22,19 +24,23 @@ export class FrameScene {
     this.background = new Background(appearance.backgroundColors);
     const uniforms = {...this.background.uniforms, noiseTexture: {value: this.noiseTexture}};
     this.yarn = new YarnLayer(this.root, frame, appearance, uniforms);
+    this.piece = frame.piece && new PieceLayer(this.root, frame.piece, appearance, uniforms);
     this.tools = frame.tools.map(tool => new ToolMesh(tool, appearance.needleLook, uniforms));
     this.root.add(this.background.mesh, ...this.tools.map(({root}) => root));
   }
 
-  update(frame: SceneFrame, camera: OrbitCamera, detail: number): void {
+  /** Returns false while a piece's yarn is being built or faded. */
+  update(frame: SceneFrame, camera: OrbitCamera, quality: Quality): boolean {
     this.background.update(camera);
-    this.yarn.update(camera, detail);
+    this.yarn.update(camera, quality.detail);
     this.tools.forEach((mesh, index) => mesh.update(frame.tools[index]));
+    return this.piece?.update(camera, quality, frame.visibleRowCount) ?? true;
   }
 
   dispose(): void {
     this.tools.forEach(mesh => mesh.dispose());
     this.yarn.dispose();
+    this.piece?.dispose();
     this.background.dispose();
     this.noiseTexture.dispose();
   }

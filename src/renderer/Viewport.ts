@@ -66,8 +66,10 @@ export class Viewport {
       this.renderer ??= createRenderer(surface);
       const frame = this.computeFrame(elapsedMs, surface.width / surface.height);
       const {view, orbit} = this.orbit.computeCamera(frame.view, elapsedMs);
-      this.renderer.renderFrame({...frame, view}, orbit, this.appearance, this.governor.detail);
+      const quality = {detail: this.governor.detail, isProgressive: true};
+      const isComplete = this.renderer.renderFrame({...frame, view}, orbit, this.appearance, quality);
       surface.context.endFrameEXP();
+      if (!isComplete) this.requestFrame();
       if (isFirstFrame) surface.onFirstFrame();
     } catch (error) {
       this.surface = null;

@@ -1,6 +1,7 @@
 import type {IUniform} from 'three';
 
 import type {NeedleLook, YarnLook} from '@constants/looks';
+import type {Piece} from '@engine/piece/types';
 import type {Fabric, Frame} from '@engine/types';
 
 export type Uniforms = Record<string, IUniform>;
@@ -8,6 +9,10 @@ export type Uniforms = Record<string, IUniform>;
 export interface SceneFrame extends Frame {
   /** Set when the only strand is a finished fabric, which never changes and so can be shaded by its relief. */
   fabricBounds?: Fabric['bounds'];
+  /** A finished piece, drawn in place of `strands`. */
+  piece?: Piece;
+  /** How many of the piece's rows are drawn, after the cast-on. By default, all. */
+  visibleRowCount?: number;
 }
 
 /** Colours are CSS hex strings. */
@@ -15,6 +20,8 @@ export interface Appearance {
   yarnLook: YarnLook;
   needleLook: NeedleLook;
   yarnColor: string;
+  /** A finished piece's colours by yarnIndex. A yarn without one has `yarnColor`. */
+  yarnColors?: readonly string[];
   backgroundColors: readonly [centre: string, edge: string];
   /** Reflects the scene in the plane x=0, for left-handed lessons. */
   isMirrored: boolean;
@@ -25,4 +32,11 @@ export interface Orbit {
   yaw: number;
   pitch: number;
   distance: number;
+}
+
+export interface Quality {
+  /** Scales the vertex budget and the resolution that yarn is tessellated for. It is 1 at the full frame rate. */
+  detail: number;
+  /** Spreads the building of a piece's yarn over several frames, and fades it in. */
+  isProgressive: boolean;
 }

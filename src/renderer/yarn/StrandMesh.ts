@@ -1,27 +1,17 @@
-import {
-  DataTexture,
-  DynamicDrawUsage,
-  FloatType,
-  InstancedBufferAttribute,
-  Matrix4,
-  Mesh,
-  RGBAFormat,
-  type BufferGeometry,
-  type InstancedBufferGeometry,
-  type ShaderMaterial,
-} from 'three';
+import {Matrix4} from 'three';
 
 import type {YarnLook} from '@constants/looks';
 import type {Deformation} from '@engine/deformation';
 import {POINT_STRIDE, type Strand, type YarnRole} from '@engine/types';
 
-import {RENDER_ORDER} from '../renderOrder';
+import {FloatTexture} from '../floatTexture';
 import type {Uniforms} from '../types';
-import {createChunkGeometry, getChunkIndex, type Tessellation} from './chunkGeometry';
+import {getChunkIndex} from './chunkGeometry';
+import {ChunkMesh} from './ChunkMesh';
 import {ChunkTree} from './ChunkTree';
 import type {DetailLevel} from './detailLevels';
 import {createYarnMaterials} from './materials';
-import {POINT_TEXTURE_WIDTH, STATE_OFFSETS, STATE_VECTOR_COUNT} from './vertexShader';
+import {STATE_OFFSETS, STATE_VECTOR_COUNT, STRAND_VERTEX_SHADER} from './vertexShader';
 
 /** A shorter strand is mostly in view, and is drawn whole. */
 const MIN_CULLED_POINT_COUNT = 512;
@@ -31,28 +21,13 @@ const NO_DEFORMATION: Deformation = {gaps: [0, 0, 0, 0], gapApexY: 0, rightMatri
 /** The order of the `colors` uniform, after the fabric colour. */
 export const ROLE_ORDER: readonly YarnRole[] = ['oldLoop', 'newLoop', 'workingYarn'];
 
-type PassMesh = Mesh<BufferGeometry, ShaderMaterial>;
-
-function createPassMesh(material: ShaderMaterial, renderOrder: number): PassMesh {
-  const mesh = new Mesh(undefined, material);
-  mesh.frustumCulled = false;
-  mesh.matrixAutoUpdate = false;
-  mesh.matrixWorldNeedsUpdate = true;
-  mesh.renderOrder = renderOrder;
-  return mesh;
-}
-
 /** One strand's GPU state: its control points as a texture, and one draw call each for its core and halo. */
 export class StrandMesh {
-  readonly core: PassMesh;
-  readonly halo: PassMesh;
-  private readonly texels: Float32Array;
-  private readonly pointTexture: DataTexture;
+  readonly mesh: ChunkMesh;
+  private readonly pointTexture: FloatTexture;
   private readonly state = new Float32Array(STATE_VECTOR_COUNT * 4);
   private readonly chunkIndices: Uint16Array;
-  private readonly chunkAttribute: InstancedBufferAttribute;
   private readonly chunkTree: ChunkTree;
-  private readonly geometries = new Map<Tessellation, InstancedBufferGeometry>();
   private chunkCount = 0;
   private uploadedVersion = -1;
 
@@ -62,25 +37,18 @@ export class StrandMesh {
     sharedUniforms: Uniforms,
   ) {
     const capacity = strand.points.length / POINT_STRIDE;
-    const textureHeight = Math.ceil(capacity / POINT_TEXTURE_WIDTH);
-    this.texels = new Float32Array(POINT_TEXTURE_WIDTH * textureHeight * POINT_STRIDE);
-    this.pointTexture = new DataTexture(
-      this.texels,
-      POINT_TEXTURE_WIDTH,
-      textureHeight,
-      RGBAFormat,
-      FloatType,
-    );
+    this.pointTexture = new FloatTexture(capacity);
     this.chunkIndices = new Uint16Array(getChunkIndex(capacity) + 1);
-    this.chunkAttribute = new InstancedBufferAttribute(this.chunkIndices, 1).setUsage(DynamicDrawUsage);
     this.chunkTree = new ChunkTree(strand, this.chunkIndices);
-    const materials = createYarnMaterials(look, {
-      ...sharedUniforms,
-      pointTexture: {value: this.pointTexture},
-      state: {value: this.state},
-    });
-    this.core = createPassMesh(materials.core, RENDER_ORDER.yarn);
-    this.halo = createPassMesh(materials.halo, RENDER_ORDER.halo);
+    this.mesh = new ChunkMesh(
+      this.chunkIndices,
+      1,
+      createYarnMaterials(look, STRAND_VERTEX_SHADER, {
+        ...sharedUniforms,
+        pointTexture: {value: this.pointTexture},
+        state: {value: this.state},
+      }),
+    );
   }
 
   /** Selects the chunks of the drawn range that `projection` may show, and returns their count. */
@@ -104,14 +72,10 @@ export class StrandMesh {
 
   /** Prepares the selected chunks for drawing at `level`. */
   update(level: DetailLevel, isEndFaded: boolean): void {
-    this.core.visible = this.halo.visible = this.chunkCount > 0;
+    this.mesh.setChunks(this.chunkCount, level);
     if (this.chunkCount === 0) return;
-    this.core.geometry = this.getGeometry(level.core);
-    this.halo.geometry = this.getGeometry(level.halo);
-    // expo-gl ignores the offset and length of a partial upload, so both arrays are sent whole.
-    this.chunkAttribute.needsUpdate = true;
     if (this.uploadedVersion !== this.strand.version) {
-      this.texels.set(this.strand.points);
+      this.pointTexture.texels.set(this.strand.points);
       this.pointTexture.needsUpdate = true;
       this.uploadedVersion = this.strand.version;
     }
@@ -119,20 +83,8 @@ export class StrandMesh {
   }
 
   dispose(): void {
-    this.geometries.forEach(geometry => geometry.dispose());
+    this.mesh.dispose();
     this.pointTexture.dispose();
-    this.core.material.dispose();
-    this.halo.material.dispose();
-  }
-
-  private getGeometry(tessellation: Tessellation): InstancedBufferGeometry {
-    let geometry = this.geometries.get(tessellation);
-    if (!geometry) {
-      geometry = createChunkGeometry(tessellation, this.chunkAttribute);
-      this.geometries.set(tessellation, geometry);
-    }
-    geometry.instanceCount = this.chunkCount;
-    return geometry;
   }
 
   private packState(sideCount: number, isEndFaded: boolean): void {

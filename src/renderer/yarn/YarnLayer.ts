@@ -44,7 +44,7 @@ export class YarnLayer {
       }),
     };
     this.meshes = strands.map(strand => new StrandMesh(strand, yarnLook, uniforms));
-    this.meshes.forEach(({core, halo}) => parent.add(core, halo));
+    this.meshes.forEach(({mesh}) => parent.add(mesh.core, mesh.halo));
   }
 
   update(camera: OrbitCamera, detail: number): void {

@@ -10,14 +10,16 @@ export const SPANS_PER_CHUNK = 16;
 export interface Tessellation {
   segmentCount: number;
   sideCount: number;
+  /** Adjacent spans use one ring of vertices where they meet. */
+  hasSharedRings?: boolean;
 }
 
 export function getChunkIndex(spanIndex: number): number {
   return Math.floor((spanIndex + 1) / SPANS_PER_CHUNK);
 }
 
-export function getChunkVertexCount({segmentCount, sideCount}: Tessellation): number {
-  return SPANS_PER_CHUNK * (segmentCount + 1) * (sideCount + 1);
+export function getChunkVertexCount({segmentCount, sideCount, hasSharedRings}: Tessellation): number {
+  return (SPANS_PER_CHUNK * segmentCount + (hasSharedRings ? 1 : SPANS_PER_CHUNK)) * (sideCount + 1);
 }
 
 interface ChunkArrays {
@@ -28,11 +30,12 @@ interface ChunkArrays {
 
 const arraysByTessellation = new Map<Tessellation, ChunkArrays>();
 
-function createChunkArrays({segmentCount, sideCount}: Tessellation): ChunkArrays {
+function createChunkArrays({segmentCount, sideCount, hasSharedRings}: Tessellation): ChunkArrays {
   const coordinates: number[] = [];
   const indices: number[] = [];
   for (let spanOffset = 0; spanOffset < SPANS_PER_CHUNK; spanOffset++) {
-    for (let ringIndex = 0; ringIndex <= segmentCount; ringIndex++) {
+    const ringCount = hasSharedRings && spanOffset < SPANS_PER_CHUNK - 1 ? segmentCount : segmentCount + 1;
+    for (let ringIndex = 0; ringIndex < ringCount; ringIndex++) {
       for (let sideIndex = 0; sideIndex <= sideCount; sideIndex++) {
         const index = coordinates.length / 3;
         const nextRingIndex = index + sideCount + 1;
@@ -46,17 +49,17 @@ function createChunkArrays({segmentCount, sideCount}: Tessellation): ChunkArrays
   return {coordinates: new Float32Array(coordinates), indices: new Uint16Array(indices)};
 }
 
-/** Creates the parameter grid that the vertex shader extrudes once for each of `chunkIndices`. */
+/** Creates the parameter grid that the vertex shader extrudes once for each of `chunks`. */
 export function createChunkGeometry(
   tessellation: Tessellation,
-  chunkIndices: InstancedBufferAttribute,
+  chunks: InstancedBufferAttribute,
 ): InstancedBufferGeometry {
   const arrays = arraysByTessellation.get(tessellation) ?? createChunkArrays(tessellation);
   arraysByTessellation.set(tessellation, arrays);
   const geometry = new InstancedBufferGeometry();
   geometry.setIndex(new BufferAttribute(arrays.indices, 1));
   geometry.setAttribute('position', new BufferAttribute(arrays.coordinates, 3));
-  geometry.setAttribute('chunkIndex', chunkIndices);
+  geometry.setAttribute('chunk', chunks);
   // Unless it is set, three computes this sphere from `position` for depth sorting.
   geometry.boundingSphere = new Sphere();
   return geometry;

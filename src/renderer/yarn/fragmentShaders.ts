@@ -2,6 +2,20 @@ import {BACKGROUND_GLSL} from '../Background';
 import {LIGHTING_GLSL} from '../glsl';
 import {NOISE_GLSL} from '../noiseTexture';
 
+/** For fragment shaders that declare `albedo`. */
+export const FIBER_GLSL = /* glsl */ `
+// Light that reaches a crevice has scattered through several fibres, so shade is saturated, not grey.
+vec3 shadeFibre(vec3 irradiance, float exposure) {
+  vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 0.001));
+  return albedo * irradiance * exposure * mix(hue, vec3(1.0), min(0.25 + exposure * irradiance.g, 1.0));
+}
+
+// The core is opaque, so it fades by dithering, with the R2 low-discrepancy sequence as the threshold.
+float getDitherThreshold() {
+  return 0.99 * fract(dot(gl_FragCoord.xy, vec2(0.7548777, 0.5698403)));
+}
+`;
+
 const COMMON_GLSL = /* glsl */ `
 in vec3 albedo;
 in float yarnOpacity;
@@ -19,6 +33,7 @@ in vec4 surface;
 ${LIGHTING_GLSL}
 ${BACKGROUND_GLSL}
 ${NOISE_GLSL}
+${FIBER_GLSL}
 
 // Yarn bends around other yarn or a tool, so the inside of a bend is a crevice.
 float getExposure(vec3 direction) {
@@ -29,22 +44,11 @@ float getExposure(vec3 direction) {
 float getFlatness() {
   return smoothstep(0.3, 1.6, PIXEL_SIZE / RADIUS);
 }
-
-// Light that reaches a crevice has scattered through several fibres, so shade is saturated, not grey.
-vec3 shadeFibre(vec3 irradiance, float exposure) {
-  vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 0.001));
-  return albedo * irradiance * exposure * mix(hue, vec3(1.0), min(0.25 + exposure * irradiance.g, 1.0));
-}
 `;
 
 /** Shades a tube or ribbon as twisted plies of fibre. */
 export const CORE_FRAGMENT_SHADER = /* glsl */ `
 ${COMMON_GLSL}
-
-// The core is opaque, so it fades by dithering, with the R2 low-discrepancy sequence as the threshold.
-float getDitherThreshold() {
-  return 0.99 * fract(dot(gl_FragCoord.xy, vec2(0.7548777, 0.5698403)));
-}
 
 void main() {
   if (yarnOpacity < getDitherThreshold()) discard;

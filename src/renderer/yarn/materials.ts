@@ -6,20 +6,24 @@ import {declareFloats} from '../glsl';
 import type {Uniforms} from '../types';
 import {CORE_FRAGMENT_SHADER, HALO_FRAGMENT_SHADER} from './fragmentShaders';
 import {YARN_PARAMETERS} from './looks';
-import {YARN_VERTEX_SHADER} from './vertexShader';
 
 /** The distance from the yarn's axis at which its fuzz and contact shadow end. */
 export const HALO_RADIUS = 2.7;
 
-export function createYarnMaterials(
-  look: YarnLook,
-  uniforms: Uniforms,
-): {core: ShaderMaterial; halo: ShaderMaterial} {
+export function declareYarnConstants(look: YarnLook): string {
   const parameters = YARN_PARAMETERS[look];
   // A groove's depth averages a third of GROOVE_DEPTH, so the yarn's mean radius is RADIUS.
   const RIDGE_RADIUS = parameters.RADIUS / (1 - parameters.GROOVE_DEPTH / 3);
-  const constants = declareFloats({...parameters, RIDGE_RADIUS, HALO_RADIUS, TAU: 2 * Math.PI});
-  const vertexShader = constants + YARN_VERTEX_SHADER;
+  return declareFloats({...parameters, RIDGE_RADIUS, HALO_RADIUS, TAU: 2 * Math.PI});
+}
+
+export function createYarnMaterials(
+  look: YarnLook,
+  vertexSource: string,
+  uniforms: Uniforms,
+): {core: ShaderMaterial; halo: ShaderMaterial} {
+  const constants = declareYarnConstants(look);
+  const vertexShader = constants + vertexSource;
   const defines = {FINISHED_FABRIC: 'reliefTexture' in uniforms};
   return {
     core: new ShaderMaterial({

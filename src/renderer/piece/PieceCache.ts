@@ -1,0 +1,74 @@
+import {Box3, Vector3} from 'three';
+
+import {CELL_OFFSETS, CELL_STRIDE, type Piece, type SlicedTask, type TileYarn} from '@engine/piece/types';
+
+import {HALO_RADIUS} from '../yarn/materials';
+import {computeRelief} from './relief';
+import {divideIntoChunks, type ChunkedYarn} from './tileChunks';
+
+export interface CachedTile {
+  index: number;
+  box: Box3;
+  cellCount: number;
+  /** The range of `Piece.cells` that includes the tile's. */
+  firstCellIndex: number;
+  lastCellIndex: number;
+  firstRowIndex: number;
+  /** Null until it is built. */
+  yarn: ChunkedYarn | null;
+}
+
+const caches = new WeakMap<Piece, PieceCache>();
+
+export function getPieceCache(piece: Piece): PieceCache {
+  const cache = caches.get(piece) ?? new PieceCache(piece);
+  caches.set(piece, cache);
+  return cache;
+}
+
+/** What the renderer computes from a piece on the CPU. It survives a change of appearance or of GL context. */
+export class PieceCache {
+  readonly relief: Float32Array;
+  readonly tiles: CachedTile[];
+  /** By cell. */
+  readonly tileIndices: Uint16Array;
+  private build: {tile: CachedTile; task: SlicedTask<TileYarn>} | null = null;
+
+  constructor(readonly piece: Piece) {
+    const tileIndices = new Uint16Array(piece.stitchCount);
+    this.relief = computeRelief(piece);
+    this.tileIndices = tileIndices;
+    this.tiles = piece.tiles.map(({bounds, stitchIndices}, index) => {
+      const cellCount = stitchIndices.length;
+      let firstCellIndex = piece.stitchCount - 1;
+      let lastCellIndex = 0;
+      for (let offset = 0; offset < cellCount; offset++) {
+        const cellIndex = stitchIndices[offset];
+        tileIndices[cellIndex] = index;
+        if (cellIndex < firstCellIndex) firstCellIndex = cellIndex;
+        if (cellIndex > lastCellIndex) lastCellIndex = cellIndex;
+      }
+      const box = new Box3(new Vector3(...bounds.min), new Vector3(...bounds.max)).expandByScalar(
+        HALO_RADIUS,
+      );
+      const firstRowIndex = piece.cells[firstCellIndex * CELL_STRIDE + CELL_OFFSETS.rowIndex];
+      return {index, box, cellCount, firstCellIndex, lastCellIndex, firstRowIndex, yarn: null};
+    });
+  }
+
+  /** Builds the yarn of `tiles` in order. No slice starts after `durationMs`; the next call resumes the task. */
+  buildTiles(tiles: readonly CachedTile[], durationMs: number): void {
+    const deadline = performance.now() + durationMs;
+    for (const tile of tiles) {
+      while (!tile.yarn) {
+        this.build ??= {tile, task: this.piece.buildTile(tile.index)};
+        const {done, value} = this.build.task.next();
+        if (done) {
+          this.build.tile.yarn = divideIntoChunks(value, this.build.tile.index);
+          this.build = null;
+        }
+        if (performance.now() >= deadline) return;
+      }
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import type {Tessellation} from '../yarn/chunkGeometry';
+import {TUBE_LEVELS, type DetailLevel} from '../yarn/detailLevels';
+
+const createRibbon = (segmentCount: number): Tessellation => ({
+  segmentCount,
+  sideCount: 1,
+  hasSharedRings: true,
+});
+
+const FINE_RIBBON = createRibbon(3);
+const MEDIUM_RIBBON = createRibbon(2);
+const COARSE_RIBBON = createRibbon(1);
+
+export const COARSEST_LEVEL: DetailLevel = {minPixelsPerUnit: 0, core: COARSE_RIBBON, halo: null};
+
+/** Shared rings halve the vertices of the coarsest ribbon, but twist its plies unevenly, which shows when it is large. */
+export const PIECE_LEVELS: readonly DetailLevel[] = [
+  ...TUBE_LEVELS,
+  {minPixelsPerUnit: 2, core: {segmentCount: 3, sideCount: 1}, halo: FINE_RIBBON},
+  {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: MEDIUM_RIBBON},
+  {minPixelsPerUnit: 0, core: MEDIUM_RIBBON, halo: COARSE_RIBBON},
+  {minPixelsPerUnit: 0, core: COARSE_RIBBON, halo: COARSE_RIBBON},
+  COARSEST_LEVEL,
+];

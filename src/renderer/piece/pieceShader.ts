@@ -1,0 +1,44 @@
+import {MAX_YARN_COUNT} from '@pattern/limits';
+
+import {LIGHTING_GLSL} from '../glsl';
+
+/** The uniforms and the lighting that a piece's cells and yarn share, so that they look alike. For vertex shaders. */
+export const PIECE_GLSL = /* glsl */ `
+uniform highp sampler2D tileTexture;
+uniform vec3 colors[${MAX_YARN_COUNT}];
+uniform float visibleRowCount;
+// The least and the greatest y of the piece, then 1 if it surrounds the y axis and otherwise 0.
+uniform vec3 cavity;
+${LIGHTING_GLSL}
+
+const vec4 CLIPPED_POSITION = vec4(0.0, 0.0, 2.0, 1.0);
+
+// How far the axis of the outermost yarn lies from the fabric's mid-surface.
+const float FACE_HEIGHT = 1.0;
+
+// Ambient occlusion by the surrounding fabric, and the shadow of the cells toward the key light, at the upper left.
+float getReliefExposure(float height, vec4 neighbors, float side) {
+  float overhang = FACE_HEIGHT - height;
+  vec4 heights = side * neighbors;
+  float horizon = max(0.5 * ((side > 0.0 ? heights.x : heights.y) + heights.z), heights.w - 0.8);
+  return 1.24 * (1.0 - 0.55 * smoothstep(-1.6, 4.0, overhang)) * (1.0 - 0.45 * smoothstep(-0.8, 3.2, horizon + overhang));
+}
+
+// The inside of a tube darkens with the distance, in tube radii, from the opening on the viewer's side.
+float getCavityExposure(vec3 point, vec3 eye, float side) {
+  float openingDistance = mix(point.y - cavity.x, cavity.y - point.y, smoothstep(-0.1, 0.1, eye.y));
+  return 1.0 - 0.6 * cavity.z * max(-side, 0.0) * smoothstep(0.0, 1.8, openingDistance / (length(point.xz) + 12.0));
+}
+
+// plane and neighbors are a cell's two vectors from relief.ts. lift raises point toward the viewer's side.
+float getPieceExposure(vec3 point, float lift, vec4 plane, vec4 neighbors, vec3 color) {
+  mat3 viewRotation = mat3(modelViewMatrix);
+  vec3 eye = -normalize((modelViewMatrix * vec4(point, 1.0)).xyz) * viewRotation;
+  float side = clamp(6.0 * dot(plane.xyz, eye), -1.0, 1.0);
+  float exposure = getReliefExposure(side * (dot(plane.xyz, point) - plane.w) + lift, neighbors, side);
+  // Fabric that turns away from the key light shades its own yarn.
+  exposure *= 0.5 + 0.74 * max(dot(viewRotation * plane.xyz * side, KEY_DIRECTION), -0.1);
+  // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
+  return exposure * getCavityExposure(point, eye, side) * (1.0 - 0.14 * smoothstep(0.35, 0.75, color.g));
+}
+`;
