@@ -59,8 +59,9 @@ function listItems(steps: readonly Step[], options: Options): Item[] {
   for (let index = 0; index < steps.length;) {
     const {stitchId, yarnIndex, insertions, skippedCount} = steps[index];
     const addItem = (wording: Wording): void => {
-      if (!itemsByText.has(wording.text)) itemsByText.set(wording.text, {stitchId, yarnIndex, ...wording});
-      items.push(itemsByText.get(wording.text)!);
+      const key = wording.runTemplate ?? wording.text;
+      if (!itemsByText.has(key)) itemsByText.set(key, {stitchId, yarnIndex, ...wording});
+      items.push(itemsByText.get(key)!);
     };
     const insertion = insertions.at(0);
     if (insertion?.kind === 'stitch' && insertion.isUnderside && !isUnderside) {

@@ -10,7 +10,6 @@ import type {Yarns} from '../Yarns';
 import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
 import {skipCaption} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
-import {readComment, type Comment} from './comments';
 import {BASIC, FROM_HOOK, IN} from './fragments';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
@@ -37,13 +36,11 @@ const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of t
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
 const LAST_PASS_AHEAD = phrase`{STAR} ~ ~ ~ (end|ending) (the? (last|final) repeat)? at {STAR}`;
 const BRANCH_AHEAD = phrase`~ ${FROM_HOOK}`;
-const REPEAT_AHEAD = phrase`(,|;|]|STAR)* (repeat|skip)`;
 const PUNCTUATION = /^(?:[,;:\-[*]|and$|then$)/;
 
 /** Reads the items of one row for SequenceParser. */
 export class CrochetStitchReader implements StitchReader {
   readonly motifs: MotifReader;
-  readonly comments: Comment[] = [];
   /** The loop and the yarn of the stitches from here on. */
   loop: Loop | null = null;
   yarnIndex: number | undefined;
@@ -71,8 +68,7 @@ export class CrochetStitchReader implements StitchReader {
       this.readAction() ??
       scanner.attempt(() => this.readSkip()) ??
       this.motifs.readStitches() ??
-      this.readScope() ??
-      scanner.attempt(() => this.readInnerComment());
+      this.readScope();
     if (!terms) return null;
     this.hasStitches ||= terms.some(term => term.kind === 'group' || isStitchTerm(term));
     return this.setYarn(setLoop(terms, this.loop));
@@ -187,13 +183,6 @@ export class CrochetStitchReader implements StitchReader {
       this.yarnIndex = yarnIndex;
       return [];
     });
-  }
-
-  private readInnerComment(): Term[] | null {
-    const comment = this.hasStitches && this.scanner.peek(-1) !== '.' ? readComment(this.scanner) : null;
-    if (!comment || !(this.scanner.isAt(REPEAT_AHEAD) || this.hasLaterStitch())) return null;
-    this.comments.push(comment);
-    return [];
   }
 
   hasLaterStitch(): boolean {

@@ -32,7 +32,7 @@ const LEADING_COUNT = phrase`# (x|more)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
 const TRAILING_COUNT = phrase`${TIMES}|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|ch !(N)) st?`;
-const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec)`;
+const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
 const EVENLY = phrase`evenly &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
 const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
@@ -191,7 +191,9 @@ export class MotifReader {
       loop ??= readLoop(scanner);
       motif =
         this.readName() ??
-        (scanner.accept(COUNT_IN_RING) && [createStitch(this.vocabulary.names.defaultBaseId)]);
+        (scanner.accept(COUNT_IN_RING) || /^m[rc]$/.test(scanner.peek(-2))
+          ? [createStitch(this.vocabulary.names.defaultBaseId)]
+          : null);
     }
     if (!motif) return null;
     count ??= parseCount(scanner.accept(TRAILING_COUNT));
@@ -203,7 +205,7 @@ export class MotifReader {
   private readName(): Term[] | null {
     const {scanner} = this;
     const {names} = this.vocabulary;
-    const isListed = scanner.peek(-1) === ',';
+    const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
     if (
       !scanner.isAt(STITCH_THEN_SHAPING) ||
       !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)

@@ -1,11 +1,10 @@
 import {flattenTerms, isStitchTerm} from '../../crochet/termQueries';
-import type {FoundationReading, GrammarContext, RowReading} from '../grammar';
+import type {FoundationReading, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import type {ChainNote} from './chainNotes';
-import type {Comment} from './comments';
 import type {Vocabulary} from './CrochetStitchReader';
 import {BASIC, FIRST, IN} from './fragments';
 import {readRowBody, type RowBody} from './rowBody';
@@ -39,7 +38,6 @@ const MAX_LABEL_LENGTH = 8;
 const MAX_RING_CHAIN_COUNT = 5;
 const LABEL_NUMBER = phrase`(row|rows|round|rounds|r)? #`;
 const ROW_GAP = /^[ .,;]{0,8}$/;
-const VERDICT_CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
 /** In "ch 2, 6 sc in first ch" the first chain is the one made first. */
 const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC} !(1|2|3) N times?) ${IN} the? ${FIRST} (ch|st)`;
@@ -48,13 +46,12 @@ const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC
 export class RowReader {
   /** What standing rules have said so far. */
   rules: RowRules = {};
-  private readonly verdicts = new Map<string, string | null>();
   private readonly carryovers: Carryover[] = [{end: 0, chainCount: 0, hasSpaces: false}];
 
   constructor(
     private readonly vocabulary: Vocabulary,
     private readonly turningChains: TurningChains,
-    private readonly context: Pick<GrammarContext, 'text' | 'questions'>,
+    private readonly text: string,
   ) {}
 
   /** Reads a sentence that starts the next row: "Ch 1, turn." or "Join B in any corner sp." */
@@ -66,7 +63,6 @@ export class RowReader {
     if (
       !scanner.isAtSentenceEnd ||
       opening.foundation ||
-      opening.comments.length > 0 ||
       (opening.terms.length === 0 && !opening.startOrdinal) ||
       (isTurn && opening.chainCount > 3)
     ) {
@@ -94,10 +90,7 @@ export class RowReader {
     if (scanner.isAtEnd) return null;
     const carryover = this.findCarryover(scanner.tokens[startIndex]);
     // Stitches that directly follow an open row are the rest of that row, and not another one.
-    if (
-      carryover.isOpen &&
-      ROW_GAP.test(this.context.text.slice(carryover.end, scanner.tokens[startIndex].start))
-    )
+    if (carryover.isOpen && ROW_GAP.test(this.text.slice(carryover.end, scanner.tokens[startIndex].start)))
       return null;
     const opening = mergeOpenings(carryover.opening, readOpening(scanner, vocabulary));
     const looseCount =
@@ -156,13 +149,8 @@ export class RowReader {
     });
     const parts = {opening, resolveChain, followsSpaces: carryover.hasSpaces, isJoinImplied: isJoined};
     return {
-      listCandidates: state => {
-        const verdicts = [...opening.comments, ...body.comments].map(comment => this.judgeComment(comment));
-        if (verdicts.includes('instruction')) return [];
-        return verdicts.includes(null)
-          ? null
-          : listRowCandidates({...parts, bodies: bodyReading.listCandidates(state) ?? []}, state);
-      },
+      listCandidates: state =>
+        listRowCandidates({...parts, bodies: bodyReading.listCandidates(state) ?? []}, state),
       foundation: findFoundation(opening, body, isChainStart),
       isCircular:
         detectCircular(opening, body) ??
@@ -170,18 +158,6 @@ export class RowReader {
       nextYarnIndex: body.nextYarnIndex,
       printedCount: body.printedCount,
     };
-  }
-
-  /** Asks once about each doubtful wording. */
-  private judgeComment({tokens, isDoubtful}: Comment): string | null {
-    if (!isDoubtful) return 'remark';
-    const words = joinWords(tokens);
-    if (!this.verdicts.has(words))
-      this.verdicts.set(
-        words,
-        this.context.questions.ask({kind: 'remark', tokens, choices: VERDICT_CHOICES}),
-      );
-    return this.verdicts.get(words) ?? null;
   }
 
   /** Drops what an abandoned reading of `firstToken` and the words after it left. */
@@ -219,7 +195,7 @@ function createCarryover(
     isOpen:
       printedCount === undefined &&
       !terms.slice(lastStitchIndex).some(({kind}) => kind === 'turn' || kind === 'join'),
-    opening: nextMoves && {terms: nextMoves, chainCount: 0, comments: []},
+    opening: nextMoves && {terms: nextMoves, chainCount: 0},
     hasSpaces:
       previous.hasSpaces ||
       flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),

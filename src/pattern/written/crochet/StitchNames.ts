@@ -31,6 +31,7 @@ export class StitchNames {
   defaultBaseId: BasicStitchId = 'sc';
   /** null marks a name whose definition was not understood. */
   private readonly motifsByName = new Map<string, Term[] | null>();
+  private readonly nameWords = new Set<string>();
   private readonly answersByName = new Map<string, Term[]>();
 
   private readonly rules: Rule<Term[]>[] = [
@@ -68,7 +69,12 @@ export class StitchNames {
 
   define(words: readonly string[], motif: Term[] | null): void {
     const name = normalizeName(words);
+    for (const word of words) this.nameWords.add(word);
     if (!this.motifsByName.get(name)) this.motifsByName.set(name, motif);
+  }
+
+  isNameWord(word: string): boolean {
+    return this.nameWords.has(word);
   }
 
   readBasic(scanner: Scanner): BasicStitchId | null {

@@ -1,43 +1,84 @@
-// Prose between a row's stitches. It is skipped if it is plainly a remark, and otherwise only if the user says so.
-import {peekBracketed} from '../prose/asides';
+// Prose among a row's stitches. A row that fails is read again without it, and the user is asked whether it matters.
 import {judgeProse} from '../prose/remarks';
+import {COLOR_NAME} from '../text/fragments';
 import {phrase} from '../text/Phrase';
-import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
-import {BASIC, CLUSTER, IN, POST_STITCH, SHELL} from './fragments';
+import {createWordSet} from '../text/vocabulary';
+import {BASIC, CLUSTER, IN, ORDINAL, POST_STITCH, SHELL} from './fragments';
 
-export interface Comment {
-  tokens: Token[];
-  isDoubtful: boolean;
-}
-
-const MIN_CLAUSE_LENGTH = 3;
-const MAX_CLAUSE_LENGTH = 30;
-const CLAUSE_START = /^[,;.:-]$/;
-const CLAUSE_END = /^(?:[,;.:[\]]|\*+|)$/;
+const MAX_COMMENT_LENGTH = 30;
 
 const STITCH = `(${BASIC}|${POST_STITCH}|${CLUSTER}|${SHELL}|slst|inc|dec|picot)`;
-/** Words that make, skip or repeat stitches, or count them. */
-const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|(front|back) loop|blo|flo|omit|omitting|below|increasing|decreasing`;
-const INSTRUCTION_START = phrase`${STITCH}|N|ch|${IN}|join|turn|end|ending|to (end|last)|around|across|all|x|(work|make|crochet|do) (a|N)|WORD st? ${IN} the? (next|each|same|first|last|N)`;
+const LINKS =
+  'a an the this that your each all of on in into to at for from with by as and first second other last next is are be will you it work working make';
+const LINK_WORDS = createWordSet(LINKS);
+const STITCH_WORDS = createWordSet(
+  `${STITCH.replace(/\W+/g, ' ').replace(' st ', ' ')} ch skip turn join repeat mr x times`,
+);
+const ROW_WORDS =
+  createWordSet(`${LINKS} ${[...STITCH_WORDS].join(' ')} ${`${ORDINAL} ${COLOR_NAME}`.replace(/\W+/g, ' ')}
+  st sp loop ring circle hook top same every remaining previous beginning starting turning corner center post front back both only blo flo tog inv
+  around across along between through over end ending until then more once twice total row rows round rounds counts count does do not change color yarn
+  mc cc b c d e fasten finish off fo evenly or plus any made skipped`);
 
-/** Reads a bracketed comment, or a clause that starts at the cursor. */
-export function readComment(scanner: Scanner): Comment | null {
-  const bracketed = peekBracketed(scanner);
-  const tokens = bracketed ?? peekClause(scanner);
-  if (!tokens?.some(({word}) => word.length > 3)) return null;
-  const words = joinWords(tokens);
-  if (INSTRUCTION_START.matchAt(words) || INSTRUCTION.findIn(words)) return null;
-  const verdict = judgeProse(tokens, 'rowTail');
-  if (verdict !== 'remark' && verdict !== 'doubtful' && !bracketed) return null;
-  scanner.index += tokens.length + (bracketed ? 2 : 0);
-  return {tokens, isDoubtful: verdict !== 'remark'};
+const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
+/** Words that make, skip, repeat or count stitches are never a comment. */
+const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
+  |increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
+const STITCH_START = phrase`(and|work|make)* (${STITCH}|ch|turn|N|N? WORD st? ${IN} the? (next|each|same|first|last|N))`;
+
+/** Lists ways to take the comments out of `tokens`, from the fewest words to the most. */
+export function listCommentSets(
+  tokens: readonly Token[],
+  isKnownWord: (word: string) => boolean,
+): Token[][][] {
+  const isForeign = ({word}: Token): boolean =>
+    /^[a-z]/.test(word) && !ROW_WORDS.has(word) && !isKnownWord(word);
+  const extents = splitClauses(tokens)
+    .filter(clause => clause.some(isForeign))
+    .map(clause => listExtents(clause, clause.findIndex(isForeign), clause.findLastIndex(isForeign) + 1));
+  const sets = [0, 1, 2, 3].map(level => extents.map(options => options[level]).filter(isComment));
+  const sizes = sets.map(set => set.flat().length);
+  return sets.filter((_, level) => sizes[level] > 0 && (level === 2 || sizes[level] !== sizes[level - 1]));
 }
 
-function peekClause(scanner: Scanner): Token[] | null {
-  if (!CLAUSE_START.test(scanner.peek(-1))) return null;
-  let length = 0;
-  while (length < MAX_CLAUSE_LENGTH && !CLAUSE_END.test(scanner.peek(length))) length++;
-  const isClause = length >= MIN_CLAUSE_LENGTH && length < MAX_CLAUSE_LENGTH;
-  return isClause ? scanner.tokens.slice(scanner.index, scanner.index + length) : null;
+/** False for a comment that is plainly a remark, such as "stuff firmly". */
+export function isDoubtful(comment: readonly Token[]): boolean {
+  return judgeProse(comment, 'rowTail') !== 'remark';
+}
+
+/** A comment is its foreign words alone, or with the words that lead to them, those that follow, or both. */
+function listExtents(clause: Token[], start: number, end: number): Token[][] {
+  const words = joinWords(clause);
+  const isProse = !INSTRUCTION.findIn(words) && !STITCH_START.matchAt(words);
+  let wideStart = start;
+  while (LINK_WORDS.has(clause[wideStart - 1]?.word)) wideStart--;
+  let wideEnd = end;
+  while (
+    wideEnd < clause.length &&
+    clause[wideEnd].word !== '-' &&
+    (!STITCH_WORDS.has(clause[wideEnd].word) || /^(?:of|the)$/.test(clause[wideEnd - 1].word))
+  )
+    wideEnd++;
+  // A number before a stitch is that stitch's count.
+  if (wideEnd < clause.length && wideEnd > end && /^\d/.test(clause[wideEnd - 1].word)) wideEnd--;
+  return [
+    clause.slice(start, end),
+    clause.slice(wideStart, end),
+    clause.slice(start, wideEnd),
+    isProse ? clause : clause.slice(wideStart, wideEnd),
+  ];
+}
+
+function isComment(tokens: readonly Token[]): boolean {
+  return tokens.length <= MAX_COMMENT_LENGTH && !INSTRUCTION.findIn(joinWords(tokens));
+}
+
+function splitClauses(tokens: readonly Token[]): Token[][] {
+  const clauses: Token[][] = [[]];
+  for (const token of tokens) {
+    if (CLAUSE_END.test(token.word)) clauses.push([]);
+    else clauses[clauses.length - 1].push(token);
+  }
+  return clauses;
 }

@@ -1,9 +1,12 @@
 import type {CraftReader, Grammar, GrammarContext} from '../grammar';
+import {readLabel} from '../statements/labels';
 import {phrase} from '../text/Phrase';
+import {Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
 import {NO_EFFECT} from './actions';
 import {readChainNote} from './chainNotes';
+import {CommentedRowReader} from './CommentedRowReader';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
 import {readFoundationChain, readRing, skipOtherStart} from './foundations';
@@ -16,9 +19,10 @@ import {StitchNames} from './StitchNames';
 import {detectUkTerms} from './terminology';
 import {TurningChains} from './TurningChains';
 
+const MAX_LABEL_LENGTH = 14;
 const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
-const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break) -? off (the? yarn)?|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
+const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
 const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
 
 export const crochetReader: CraftReader = {
@@ -42,11 +46,12 @@ function createGrammar(context: GrammarContext): Grammar {
     },
   };
   const turningChains = new TurningChains(questions, STITCH_IN_TURNING_CHAIN.findIn(words) !== null);
-  const rows = new RowReader(vocabulary, turningChains, context);
+  const rows = new RowReader(vocabulary, turningChains, context.text);
+  const commentedRows = new CommentedRowReader(rows, vocabulary.names, questions);
   return {
     craft: 'crochet',
     readRow(scanner) {
-      const reading = rows.readRow(scanner);
+      const reading = commentedRows.readRow(scanner, followsLabel(scanner));
       return reading && hasUkTerms === null ? {...reading, listCandidates: () => null} : reading;
     },
     readFoundation(scanner) {
@@ -79,4 +84,10 @@ function createGrammar(context: GrammarContext): Grammar {
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),
     getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
   };
+}
+
+function followsLabel({tokens, index}: Scanner): boolean {
+  return (
+    index > 0 && index <= MAX_LABEL_LENGTH && readLabel(new Scanner(tokens.slice(0, index + 1))) !== null
+  );
 }

@@ -1,6 +1,6 @@
 // Parts of phrases that the crochet grammar's modules share, in the spellings of spelling.ts. None of them captures.
 
-export const IN = '(into|in to|in|on|through)';
+export const IN = '(into|in to|inside of?|in|on|through)';
 
 /** A basic stitch in US or UK terms. */
 export const BASIC = '(sc|hdc|dc|tr|htr|dtr|trtr)';
@@ -10,12 +10,12 @@ export const SHELL = '(shell|fan|fans|v -? st)';
 
 export const FROM_HOOK = '(from (the|your)? crochet? hook)';
 export const ORDINAL = '(N (th|d)|second|third|fourth|forth|fifth|sixth|seventh|eighth|ninth|tenth)';
-export const FIRST = '(first|1 th)';
+export const FIRST = '(first|1 th|1 st &(ch|sp|sc|hdc|dc|st))';
 
 const START = `(beginning|starting|initial|original|turning|${FIRST})`;
 /** "ch-3", "3 ch" or "ch". */
 export const SIZED_CHAIN = `(N -? ch|ch (-? N !(times|x !(N)|th|st|${BASIC}))?)`;
-export const TURNING_CHAIN = `((the|your)? (${START}+ ${SIZED_CHAIN}|tch|t -? ch))`;
+export const TURNING_CHAIN = `((the|your|this|that)? (${START}+ ${SIZED_CHAIN}|tch|t -? ch))`;
 /** "the top of the ch-3" or "3rd ch of beginning ch-5". */
 export const TURNING_CHAIN_TOP = `(the? (top (ch|st|loop)?|(${ORDINAL}|last) (ch|st)?) of (${TURNING_CHAIN}|(the|your)? previous? ${SIZED_CHAIN})|the? top ${SIZED_CHAIN})`;
 

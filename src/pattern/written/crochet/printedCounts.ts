@@ -1,6 +1,6 @@
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CLUSTER, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
+import {BASIC, CLUSTER, IN, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
 
 const STITCH_UNIT = `(total? ((${BASIC}|${POST_STITCH}|slst) st?|st))`;
 const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL} st?|group) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
@@ -11,7 +11,7 @@ const ITEMS = `(${ITEM} ((,|;|and|plus|/|with)+ ${ITEM})* ${NOTE})`;
 const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|end up with) now? (a total of)?|(for a)? total (of|:)?|st count :?|N (rows|rounds) of)`;
 const ROW_END = `($|(,|;)? (turn|join|slst|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
 
-const COUNT_LIST = phrase`&(#) ${ITEMS}`;
+const COUNT_LIST = phrase`!(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
 const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
 const BARE_COUNT = phrase`# $`;
 const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;

@@ -9,7 +9,6 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {ChainNote} from './chainNotes';
-import {readComment, type Comment} from './comments';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
 import {boundFills} from './fills';
 import {skipOtherStart} from './foundations';
@@ -26,7 +25,6 @@ export interface RowBody {
   /** The turning chain that stands within the first motif, as in "(ch 3, 2 dc) in same sp". */
   leadingChainCount: number;
   hasMagicRing: boolean;
-  comments: Comment[];
   printedCount?: number;
   nextYarnIndex?: number;
   /** Slip stitches after the join, which move the start of the next round. */
@@ -49,7 +47,7 @@ export function readRowBody(
 ): RowBody | null {
   const startIndex = scanner.index;
   const reader = new CrochetStitchReader(scanner, decisions, vocabulary);
-  const {motifs, comments} = reader;
+  const {motifs} = reader;
   reader.loop = opening.loop ?? null;
   reader.yarnIndex = opening.yarnIndex;
   const terms = new SequenceParser(scanner, decisions, reader).readRow();
@@ -62,7 +60,6 @@ export function readRowBody(
     terms: isFilled ? [repeatToEnd(terms)] : terms.slice(leadingChainCount > 0 ? 1 : 0),
     leadingChainCount,
     hasMagicRing: motifs.hasMagicRing,
-    comments,
   };
   readClosing(scanner, reader, body);
   if (opening.startOrdinal) body.terms = startOnChain(body.terms, opening.startOrdinal);
@@ -70,20 +67,13 @@ export function readRowBody(
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
 }
 
-/** Reads the join, the turn and the printed count in any order. A comment is read only if one of them follows it. */
+/** Reads the join, the turn and the printed count in any order. */
 function readClosing(scanner: Scanner, reader: CrochetStitchReader, body: RowBody): void {
   let endIndex = scanner.index;
-  const comments: Comment[] = [];
   for (let count = 0; count < MAX_CLOSING_ITEM_COUNT && !scanner.isAtEnd; count++) {
     scanner.skipWords(SEPARATORS);
-    if (readClosingItem(scanner, reader, body)) {
-      endIndex = scanner.index;
-      body.comments.push(...comments.splice(0));
-    } else if (!skipAside(scanner)) {
-      const comment = readComment(scanner);
-      if (!comment) break;
-      comments.push(comment);
-    }
+    if (readClosingItem(scanner, reader, body)) endIndex = scanner.index;
+    else if (!skipAside(scanner)) break;
   }
   scanner.index = endIndex;
 }

@@ -8,10 +8,9 @@ import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {NO_EFFECT, readChainCount, TURN} from './actions';
 import {readChainNote, type ChainNote} from './chainNotes';
-import {readComment, type Comment} from './comments';
 import type {Vocabulary} from './CrochetStitchReader';
 import {readRing} from './foundations';
-import {FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
+import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
 import {readLoop} from './loops';
 import {readNounPhrase, readTarget, type TargetPhrase} from './targets';
 
@@ -19,7 +18,6 @@ export interface Opening {
   /** Turns and moves of the row's start. */
   terms: Term[];
   chainCount: number;
-  comments: Comment[];
   note?: ChainNote;
   foundation?: FoundationReading;
   loop?: Loop;
@@ -32,7 +30,9 @@ const MAX_ITEM_COUNT = 12;
 const MAX_TURNING_CHAIN_COUNT = 6;
 const MAX_SLIP_COUNT = 8;
 const SEPARATORS = createWordSet(', ; : . - and then now');
-const AFTER_LABEL = /^(?:\d+|\]|row|round) [:.-]$/;
+const PUNCTUATION = createWordSet(', : .');
+const IN_ANY = phrase`${IN} any`;
+const SLIP_ACROSS = phrase`${IN} each (st|${BASIC}) across? &(to|until)`;
 const ATTACH = phrase`(join|attach|rejoin|reattach) (in &(WORD (${IN}|to|with)))?`;
 const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|} (color yarn?|yarn)`;
 const WITH_SLIP_STITCH = phrase`(with|using) a? standing? slst`;
@@ -42,34 +42,23 @@ const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch)`;
 const STARTING_IN = phrase`(start|starting|beginning|begin|working) (row 1)? (${IN}|from|at|with) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
 const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
+const ROW_TITLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
 /** Reads the items and the separators after them. `endIndex` is where the last item ends. */
 export function readOpening(scanner: Scanner, vocabulary: Vocabulary): Opening & {endIndex: number} {
-  const opening: Opening = {terms: [], chainCount: 0, comments: []};
+  const opening: Opening = {terms: [], chainCount: 0};
   let endIndex = scanner.index;
+  scanner.skipWords(PUNCTUATION);
   for (
     let count = 0;
-    count < MAX_ITEM_COUNT &&
-    (readItem(scanner, vocabulary, opening) ||
-      (count > 0 && skipAside(scanner)) ||
-      readLeadingComment(scanner, opening));
+    count < MAX_ITEM_COUNT && (readItem(scanner, vocabulary, opening) || (count > 0 && skipAside(scanner)));
     count++
   ) {
     endIndex = scanner.index;
     scanner.skipWords(SEPARATORS);
   }
   return {...opening, endIndex};
-}
-
-/** Without a label or a chain before it, prose is not taken for the start of a row. */
-function readLeadingComment(scanner: Scanner, opening: Opening): boolean {
-  const isInRow =
-    opening.chainCount > 0
-      ? scanner.peek(-1) !== '.'
-      : opening.comments.length === 0 && AFTER_LABEL.test(`${scanner.peek(-2)} ${scanner.peek(-1)}`);
-  const comment = isInRow ? readComment(scanner) : null;
-  return comment !== null && opening.comments.push(comment) > 0;
 }
 
 function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): boolean {
@@ -89,7 +78,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
-  if (scanner.accept(STARTING_IN_FIRST)) return true;
+  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(ROW_TITLE)) return true;
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
   if (ordinal) return (opening.startOrdinal = parseOrdinal(ordinal)) > 0;
@@ -107,7 +96,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
 function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): Term[] | null {
   // The document layer reads a row's leading "join B" as its yarn.
   const followsVerb = [-2, -3, -4].some(distance => /^(?:join|attach)$/.test(scanner.peek(distance)));
-  if (!scanner.accept(ATTACH) && !followsVerb) return null;
+  if (!scanner.accept(ATTACH) && !followsVerb && !scanner.isAt(IN_ANY)) return null;
   const namedIndex = vocabulary.yarns.readYarn(scanner);
   const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
   scanner.accept(WITH_SLIP_STITCH);
@@ -126,6 +115,7 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
 export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin = false): Term[] | null {
   const targets: Target[] = [];
   while (targets.length < MAX_SLIP_COUNT && (scanner.accept(SLIP) || targets.length > 0)) {
+    scanner.accept(SLIP_ACROSS);
     const where =
       readDestination(scanner, vocabulary) ??
       (scanner.peek(-1) === 'and' ? readNounPhrase(scanner, vocabulary.names) : null);

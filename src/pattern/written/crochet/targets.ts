@@ -52,7 +52,8 @@ const createRule = (source: string, target: Target, fields?: Partial<TargetPhras
 /** Targets that bring their own preposition. */
 const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
   createRule(
-    `evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?
+    `(${IN}|around|across) (the|each|all|st|of|N)* ((${FIRST}|second|other|N th) (leg|piece)|leg N)
+      |(${IN}|around) (WORD|- N)+ N (row|rows|round|rounds) (below|down)|evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?
       |${IN} (the? (end|ends|side) of (each|every|the) (row|rows)|(each|every) row -? end?) ((across|around|along|down|up) ${SIDE}?)?`,
     {kind: 'fabricEdge'},
   ),
@@ -112,7 +113,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
 ];
 
 const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
-const DETERMINER = phrase`(the? top of)? {each|every|all|} (1? of)? (the|your)? {next|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ch -? (sp|loop)))? {remaining?}`;
+const DETERMINER = phrase`(the? top of)? {each|every|all|} (1? of)? (the|your)? {next|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ch -? (sp|loop)) (- &(st))?)? {remaining?}`;
 const OF_ROW = phrase`(of each st)? ${OF_PREVIOUS_ROW}?`;
 
 const OTHER_NOUN = phrase`row|rows|round|rounds|color|yarn|side|end`;
@@ -172,7 +173,7 @@ export function readNounPhrase(scanner: Scanner, names: StitchNames): TargetPhra
     if (!noun && ((!number && !determiner && !each) || scanner.isAt(OTHER_NOUN))) return null;
     const isAll =
       !number && (/^re/.test(determiner) || (each !== '' && !/^(?:first|last|1 th)$/.test(determiner)));
-    const position = /^(?:first|1 th)$/.test(determiner)
+    const position = /^(?:first|1 )/.test(determiner)
       ? 'first'
       : /^(?:last|final)$/.test(determiner)
         ? 'last'

@@ -3,7 +3,8 @@ import type {GrammarContext} from '../grammar';
 import {phrase, type Phrase} from '../text/Phrase';
 import {FROM_HOOK, IN} from './fragments';
 
-const TERMS = '(/? (crochet|english|standard|st|style)* (terms|terminology|pattern|notation|abbreviations))';
+const TERMS =
+  '(/? (crochet|english|standard|st|style)* (terms|terminology|pattern|instructions|notation|abbreviations))';
 const COUNTS_AS = '([|,|-)? (counts|count) as (the|a|first|N th?)*';
 
 /** From the strongest evidence to the weakest. A level decides only if it has evidence for one side alone. */
