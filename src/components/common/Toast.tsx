@@ -71,11 +71,13 @@ export function ActionToast({message, tone, action}: ToastProps & {action: Toast
         },
       ]}>
       <View
-        className="w-full max-w-md flex-row items-start self-center rounded-3xl"
-        style={[
-          styles.childrenOnly,
-          {backgroundColor: colors[background], boxShadow: `0 4px 14px ${colors.shadow}`},
-        ]}>
+        className="w-full max-w-md flex-row items-start self-center rounded-3xl bg-surface"
+        style={[styles.childrenOnly, {boxShadow: `0 4px 14px ${colors.shadow}`}]}>
+        {/* The tone's color is translucent, so the surface below it hides the title. */}
+        <View
+          className="absolute inset-0 rounded-3xl"
+          style={{backgroundColor: colors[background], pointerEvents: 'none'}}
+        />
         <View style={{pointerEvents: 'none'}} className="min-h-12 flex-1 justify-center py-1 pl-4">
           <AppText variant="label" color={foreground} isUserText maxFontSizeMultiplier={1.5}>
             {message}
