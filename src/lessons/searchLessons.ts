@@ -7,7 +7,7 @@ import {rankLessons} from './search/rankLessons';
 
 /** Bounds the cost of pasted text. */
 const MAX_QUERY_LENGTH = 80;
-const INDEXING_SLICE_MS = 6;
+const INDEXING_SLICE_MS = 8;
 
 let cachedIndex: LessonIndex | undefined;
 
