@@ -14,6 +14,8 @@ import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
 import {ConflictCard} from './ConflictCard';
 
+const MIN_COUNT_FOR_BULK_CHOICE = 3;
+
 export interface ConflictListProps {
   conflicts: Conflicts;
   choices: RestoreChoices;
@@ -23,11 +25,12 @@ export interface ConflictListProps {
 
 export function ConflictList({
   header,
+  footer,
   conflicts,
   choices,
   dependentsByPatternId,
   onChangeChoices,
-}: ConflictListProps & {header: ReactElement}): ReactElement {
+}: ConflictListProps & {header: ReactElement; footer: ReactElement}): ReactElement {
   const {t} = useTranslation('settings');
   const items = useMemo<Conflict[]>(
     () => [...conflicts.projects.values(), ...conflicts.patterns.values()],
@@ -47,15 +50,13 @@ export function ConflictList({
       bounces={false}
       contentContainerStyle={{padding: 20, gap: 12}}
       ListHeaderComponent={
-        <View className="gap-3">
+        <View className="gap-1">
           {header}
-          <View className="mt-1">
-            <AppText role="heading" weight="semibold">
-              {t('restore.conflictCount', {count: items.length})}
-            </AppText>
-            {items.length > 1 && (
+          <View>
+            <AppText color="muted">{t('restore.conflictCount', {count: items.length})}</AppText>
+            {items.length >= MIN_COUNT_FOR_BULK_CHOICE && (
               <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
-                <AppText variant="label" color="muted">
+                <AppText variant="label" color="muted" className="w-full">
                   {t('restore.chooseAll')}
                 </AppText>
                 <Chip
@@ -76,6 +77,7 @@ export function ConflictList({
           </View>
         </View>
       }
+      ListFooterComponent={footer}
       renderItem={({item}) => (
         <ConflictCard
           conflict={item}

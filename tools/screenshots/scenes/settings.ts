@@ -1,8 +1,24 @@
 import {recordsImported} from '@store/persistenceActions';
-import {createSampleProject, indexById} from '../../../dev/samples/projects';
+import {
+  createProjectPattern,
+  createSampleProject,
+  getSampleId,
+  indexById,
+} from '../../../dev/samples/projects';
 import type {BrowserApp} from '../../browser/openApp';
 import {pickBackupFile} from '../../browser/pickBackupFile';
 import type {Scene} from '../scene';
+
+const BACKUP_PATH = 'test/fixtures/backup-v1.json';
+const EDITED_AT = '2026-12-05T09:15:00.000Z';
+/** Other versions of records in the backup. */
+const EDITED_RECORDS = {
+  patterns: indexById([createProjectPattern(11, {chartText: '..--\n--..', updatedAt: EDITED_AT})]),
+  projects: indexById([
+    createSampleProject(21, {currentRow: 250, updatedAt: EDITED_AT}),
+    createSampleProject(22, {name: 'Baby hat', currentRow: 4, updatedAt: '2026-10-01T18:00:00.000Z'}),
+  ]),
+};
 
 async function scrollToText(app: BrowserApp, key: string): Promise<void> {
   await app.openTab('Settings');
@@ -33,8 +49,31 @@ export const scenes: Scene[] = [
   },
   {
     name: 'restore-summary',
-    records: {projects: indexById([createSampleProject(21)])},
-    arrange: app => pickBackupFile(app, 'test/fixtures/backup-v1.json'),
+    arrange: app => pickBackupFile(app, BACKUP_PATH),
+  },
+  {name: 'restore-conflicts', records: EDITED_RECORDS, arrange: app => pickBackupFile(app, BACKUP_PATH)},
+  {
+    name: 'restore-pattern-kept',
+    records: EDITED_RECORDS,
+    async arrange(app) {
+      await pickBackupFile(app, BACKUP_PATH);
+      await app.page.getByRole('radiogroup', {name: 'Winter scarf'}).getByRole('radio').last().click();
+      await app.page
+        .getByRole('radiogroup', {name: 'Basketweave'})
+        .evaluate(element => element.scrollIntoView(false));
+    },
+  },
+  {
+    name: 'restore-newer-release',
+    preparePage: page =>
+      page.addInitScript(
+        id => localStorage.setItem(`mmkv.default\\projects/${id}`, '{"version":99}'),
+        getSampleId(21),
+      ),
+    async arrange(app) {
+      await app.pressButton(app.t('common:ok'));
+      await pickBackupFile(app, BACKUP_PATH);
+    },
   },
   {name: 'restore-refused', arrange: app => pickBackupFile(app, 'package.json')},
   {
