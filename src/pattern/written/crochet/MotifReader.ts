@@ -27,7 +27,7 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|do|crochet|crocheting|place|put)? (a|an|another)?`;
+const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another)?`;
 const LEADING_COUNT = phrase`# (x|more)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
@@ -36,7 +36,7 @@ const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
 const EVENLY = phrase`evenly &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
 const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
-const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH} all?|((,|and|then)+ (ch N|N ch|${LISTED_STITCH}))+ ,? all) ${IN}`;
+const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? ${IN}`;
 const SPELLED_PICOT = phrase`ch # (,|.|and)* slst ${IN} the? ${ORDINAL} ch ${FROM_HOOK} ((-|[) picot made? ]? &(,|.))?`;
 const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
 const COUNT_IN_RING = phrase`st? &(${IN} (the|a|your)? (mr|ring|circle))`;
@@ -76,13 +76,21 @@ export class MotifReader {
     const {scanner} = this;
     scanner.accept(VERB);
     if (!scanner.isAt(UNBRACKETED_BUNDLE)) return null;
+    const startIndex = scanner.index;
     const motif = this.readList();
+    const words = scanner.sliceFrom(startIndex).map(({word}) => word);
     const isAll = scanner.accept(ALL_IN) !== null;
     const where = motif && readTarget(scanner, this.vocabulary.names);
     if (!where) return null;
-    const isInSpace = /space|ring|group/i.test(where.target.kind);
+    const hasChain = words.includes('ch');
+    const isMixed = new Set(motif.filter(isStitchTerm).map(({stitchId}) => stitchId)).size > 1;
+    // "Sc, 2 sc in next st" is a stitch and an increase.
+    if (!isAll && ((!hasChain && !isMixed) || (where.count !== 1 && where.count !== 'all'))) return null;
+    const isLikely = /space|ring|group|hook/i.test(where.target.kind)
+      ? hasChain || where.target.kind !== 'space'
+      : !words.includes(',');
     const isBundle =
-      isAll || this.decisions.choose(`bundle ${isInSpace}`, [isInSpace, !isInSpace], isInSpace ? 1 : 2);
+      isAll || this.decisions.choose(`bundle ${isLikely}`, [isLikely, !isLikely], isLikely ? 1 : 2);
     return isBundle ? this.buildTerms({motif, count: 1}, where) : null;
   }
 

@@ -4,11 +4,12 @@ import {readCandidates} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
+import {readJoin} from './actions';
 import type {ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {BASIC, FIRST, IN} from './fragments';
 import {readRowBody, type RowBody} from './rowBody';
-import {listRowCandidates} from './rowCandidates';
+import {listRowCandidates, type RowParts} from './rowCandidates';
 import {readOpening, type Opening} from './rowOpening';
 import type {RowRules} from './standingRules';
 import type {TurningChains} from './TurningChains';
@@ -24,6 +25,7 @@ interface Carryover {
   foundation?: FoundationReading;
   /** It is a row that was neither turned nor joined. */
   isOpen?: boolean;
+  parts?: Pick<RowParts, 'isJoinImplied'>;
 }
 
 interface ParsedRow {
@@ -37,6 +39,7 @@ interface ParsedRow {
 const MAX_LABEL_LENGTH = 8;
 const MAX_RING_CHAIN_COUNT = 5;
 const LABEL_NUMBER = phrase`(row|rows|round|rounds|r)? #`;
+const JOIN_END = phrase`$|[|(,|and)+ (fasten|finish|fo)`;
 const ROW_GAP = /^[ .,;]{0,8}$/;
 const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
 /** In "ch 2, 6 sc in first ch" the first chain is the one made first. */
@@ -76,6 +79,26 @@ export class RowReader {
       end: scanner.tokens[endIndex - 1].end,
     });
     return true;
+  }
+
+  /** Reads a join that stands apart from its round. */
+  readDetachedJoin(scanner: Scanner): boolean {
+    const parts = scanner.isAtEnd ? undefined : this.findCarryover(scanner.tokens[scanner.index]).parts;
+    const join =
+      parts &&
+      scanner.attempt(
+        () => readJoin(scanner, this.vocabulary.names, true) && (scanner.isAt(JOIN_END) || null),
+      );
+    if (join) parts.isJoinImplied = true;
+    return Boolean(join);
+  }
+
+  /** Returns the chain that directly precedes the cursor, if no row has been worked on it. */
+  findUnworkedChain(scanner: Scanner): FoundationReading | null {
+    const foundation = scanner.isAtEnd
+      ? undefined
+      : this.findCarryover(scanner.tokens[scanner.index]).foundation;
+    return foundation?.kind === 'chain' ? foundation : null;
   }
 
   /** Forgets the chains with which the last row ended, after a foundation or a fastening off in `tokens`. */
@@ -148,6 +171,7 @@ export class RowReader {
       tokens,
     });
     const parts = {opening, resolveChain, followsSpaces: carryover.hasSpaces, isJoinImplied: isJoined};
+    this.carryovers[this.carryovers.length - 1].parts = parts;
     return {
       listCandidates: state =>
         listRowCandidates({...parts, bodies: bodyReading.listCandidates(state) ?? []}, state),

@@ -55,6 +55,10 @@ export class StitchNames {
     [phrase`{fp|bp} -? {${BASIC}}`, ([side, name]) => this.createPostStitch(side, name)],
     [phrase`(ch - #)? picot`, ([count]) => createPicot(Number(count || 3))],
     [
+      phrase`(shell|fan|group) of # {${BASIC}}`,
+      ([count, name]) => this.createIncreaseOf(name, Number(count)),
+    ],
+    [
       phrase`inc {${POST_STITCH}}`,
       ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2),
     ],

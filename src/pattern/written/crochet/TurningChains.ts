@@ -103,8 +103,8 @@ export class TurningChains {
     if (decision !== undefined) return decision;
     if (evidence) return evidence === 'joinedInChain';
     if (this.isWorkedInto) return true;
-    if (!fitsCounted) return start.chainCount > 2;
-    if (isOnChain && start.chainCount === 2) return false;
+    // By convention, three chains that a foundation's first stitch passes count, and two do not.
+    if (!fitsCounted || isOnChain) return start.chainCount > 2;
     const chain = `ch ${start.chainCount}`;
     const answer = this.questions.ask({
       kind: 'stitches',

@@ -8,7 +8,7 @@ const SHAPE = `((a|an|the|your|each|N|${FIRST}|${ORDINAL}|last|next|beginning|ne
 const STITCH_SHAPE = `((a|1|${FIRST}|beginning)* (${SHELL}|${CLUSTER} st?|picot|inc|dec))`;
 const MADE = '(made|formed|completed|complete|created)';
 const PURPOSE = `((this (is|will be|makes|forms|creates)|for|to (form|make|create)|forming|making|creating|forms|makes) ${SHAPE})`;
-const CAPTION = phrase`[ (${SHAPE} ${MADE}?|${STITCH_SHAPE} ${MADE}|${PURPOSE}|(also? known as|this is called) ~) .? ]|(${SHAPE}|${STITCH_SHAPE}) ${MADE}|${PURPOSE}`;
+const CAPTION = phrase`[ (${SHAPE} ${MADE}?|${STITCH_SHAPE} ${MADE}|${PURPOSE}|N (rows|rounds) (in? total|in all)?|end of (row|round)|this = ${STITCH_SHAPE}|(also? known as|this is called) ~) .? ]|(${SHAPE}|${STITCH_SHAPE}) ${MADE}|${PURPOSE}`;
 const INCREASE_GLOSS = phrase`[ (2 ${BASIC} ${IN} (the|each|1|same|next)+ (st|${BASIC})|${BASIC} 2 tog) ] !(x|N times)`;
 const INCREASE_NAME = phrase`[ (a|an)? (inc|dec) ] !(x|N times)`;
 

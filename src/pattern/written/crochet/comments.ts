@@ -21,6 +21,8 @@ const ROW_WORDS =
   around across along between through over end ending until then more once twice total row rows round rounds counts count does do not change color yarn
   mc cc b c d e fasten finish off fo evenly or plus any made skipped`);
 
+/** An unknown stitch, such as "esc". */
+const STITCH_ABBREVIATION = /^[a-z]{0,4}(?:sc|dc|tr|tog)(?:[bf][lp]o?)?$/;
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
 const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
@@ -33,7 +35,7 @@ export function listCommentSets(
   isKnownWord: (word: string) => boolean,
 ): Token[][][] {
   const isForeign = ({word}: Token): boolean =>
-    /^[a-z]/.test(word) && !ROW_WORDS.has(word) && !isKnownWord(word);
+    /^[a-z]/.test(word) && !ROW_WORDS.has(word) && !STITCH_ABBREVIATION.test(word) && !isKnownWord(word);
   const extents = splitClauses(tokens)
     .filter(clause => clause.some(isForeign))
     .map(clause => listExtents(clause, clause.findIndex(isForeign), clause.findLastIndex(isForeign) + 1));

@@ -1,4 +1,6 @@
-import type {CraftReader, Grammar, GrammarContext} from '../grammar';
+import {BASIC_STITCH_IDS} from '../../crochet/registry';
+import type {CraftReader, Grammar, GrammarContext, RowReading} from '../grammar';
+import {repeatToEnd} from '../row/termBuilders';
 import {readLabel} from '../statements/labels';
 import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
@@ -9,13 +11,14 @@ import {readChainNote} from './chainNotes';
 import {CommentedRowReader} from './CommentedRowReader';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
-import {readFoundationChain, readRing, skipOtherStart} from './foundations';
+import {readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
 import {BASIC, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {readStitchCount} from './printedCounts';
 import {RowReader} from './RowReader';
 import {normalizeLine} from './spelling';
 import {readRowRules} from './standingRules';
 import {StitchNames} from './StitchNames';
+import {createStitch} from './termBuilders';
 import {detectUkTerms} from './terminology';
 import {TurningChains} from './TurningChains';
 
@@ -24,6 +27,14 @@ const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
 const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
 const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
+
+/** "Work even" continues the basic stitch of the last round or row without shaping. */
+const EVEN_ROW: RowReading = {
+  listCandidates: ({isEstablished}) =>
+    BASIC_STITCH_IDS.map(stitchId => ({terms: [repeatToEnd([createStitch(stitchId)])]})).filter(({terms}) =>
+      isEstablished(terms),
+    ),
+};
 
 export const crochetReader: CraftReader = {
   cueWords: createWordSet('sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo'),
@@ -50,13 +61,16 @@ function createGrammar(context: GrammarContext): Grammar {
   const commentedRows = new CommentedRowReader(rows, vocabulary.names, questions);
   return {
     craft: 'crochet',
+    evenRow: EVEN_ROW,
     readRow(scanner) {
       const reading = commentedRows.readRow(scanner, followsLabel(scanner));
       return reading && hasUkTerms === null ? {...reading, listCandidates: () => null} : reading;
     },
     readFoundation(scanner) {
       const startIndex = scanner.index;
-      const foundation = readRing(scanner) ?? readFoundationChain(scanner);
+      const chain = rows.findUnworkedChain(scanner);
+      const foundation =
+        (chain && readRingJoin(scanner, chain)) ?? readRing(scanner) ?? readFoundationChain(scanner);
       if (foundation) rows.endRows(scanner.sliceFrom(startIndex), foundation);
       return foundation;
     },
@@ -76,6 +90,7 @@ function createGrammar(context: GrammarContext): Grammar {
         note !== null ||
         rules !== null ||
         skipOtherStart(scanner) ||
+        rows.readDetachedJoin(scanner) ||
         rows.readDetachedOpening(scanner) ||
         scanner.accept(NO_EFFECT) !== null
       );

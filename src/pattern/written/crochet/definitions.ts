@@ -22,7 +22,7 @@ const ONE_TARGET = phrase`(all|worked)* (${IN} (the|a|1|same|next|indicated|spec
 const PICOT = phrase`ch # (,|and|then)* slst (${IN}|to) the? (${FIRST} ch|${ORDINAL} ch ${FROM_HOOK})`;
 const POPCORN = phrase`# {${BASIC}} ~ (drop|remove|take)`;
 
-const INSERTION = /\binsert|\bhook (?:in|into) /;
+const INSERTION = /\binsert|\bhook (?:in|into|through) /;
 const YARN_OVER = /\b(?:yo|yoh|yrh|yarn over|yarn round)\b/;
 const DOUBLE_YARN_OVER = /\b(?:yo|yoh|yrh|yarn over)(?: hook)? (?:\] )?(?:twice|2 times)/;
 const PARTIAL_DRAW = /through (?:the )?(?:first )?2 /;

@@ -1,3 +1,4 @@
+import {MAX_COUNT} from '@constants/projects';
 import type {FoundationReading} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
@@ -28,8 +29,13 @@ export function readRing(scanner: Scanner): FoundationReading | null {
   if (scanner.accept(MAGIC)) return {kind: 'magicRing', stitchCount: 0, isCircular: true};
   return scanner.attempt(() => {
     const chain = readChain(scanner);
-    return chain && scanner.accept(RING_JOIN) && {...chain, kind: 'chainRing', isCircular: true};
+    return chain && readRingJoin(scanner, chain);
   });
+}
+
+/** Reads the words that join `chain` into a ring. */
+export function readRingJoin(scanner: Scanner, chain: FoundationReading): FoundationReading | null {
+  return scanner.accept(RING_JOIN) && {...chain, kind: 'chainRing', isCircular: true};
 }
 
 /** A chain is no foundation if its sentence goes on in the stitches of earlier work. */
@@ -49,6 +55,8 @@ function readChain(scanner: Scanner): FoundationReading | null {
   return scanner.attempt(() => {
     const stitchCount = Number(scanner.accept(CHAINS)?.join(''));
     const extraCount = Number(scanner.accept(EXTRA_CHAINS)?.[0] ?? 0);
-    return stitchCount > 1 ? {kind: 'chain', stitchCount: stitchCount + extraCount} : null;
+    return stitchCount > 1 && stitchCount + extraCount <= MAX_COUNT
+      ? {kind: 'chain', stitchCount: stitchCount + extraCount}
+      : null;
   });
 }

@@ -1,4 +1,5 @@
 // A row from its first stitch to its end.
+import {MAX_COUNT} from '@constants/projects';
 import {flattenTerms, isStitchTerm} from '../../crochet/termQueries';
 import type {Term} from '../../terms';
 import {skipAside} from '../prose/asides';
@@ -63,8 +64,22 @@ export function readRowBody(
   };
   readClosing(scanner, reader, body);
   if (opening.startOrdinal) body.terms = startOnChain(body.terms, opening.startOrdinal);
+  if (
+    ![body.printedCount, opening.chainCount + leadingChainCount].every(isSmall) ||
+    !body.terms.every(isInRange)
+  )
+    return null;
   body.terms = motifs.isPending ? [] : boundFills(body.terms);
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
+}
+
+function isInRange(term: Term): boolean {
+  if (term.kind === 'group') return Object.values(term.extent).every(isSmall) && term.terms.every(isInRange);
+  return [...Object.values(term), ...('target' in term ? Object.values(term.target) : [])].every(isSmall);
+}
+
+function isSmall(value: unknown): boolean {
+  return typeof value !== 'number' || value <= MAX_COUNT;
 }
 
 /** Reads the join, the turn and the printed count in any order. */

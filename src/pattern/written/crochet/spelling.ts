@@ -24,6 +24,9 @@ const SPELLINGS_BY_WORDS: Record<string, string> = {
   shell: 'sh shells',
   group: 'groups grp',
   hook: 'hk',
+  mr: 'ml',
+  first: 'lst',
+  sl: 'slp',
   each: 'ea',
   next: 'nxt',
   yo: 'yoh yrh',
@@ -31,7 +34,7 @@ const SPELLINGS_BY_WORDS: Record<string, string> = {
   flo: 'fl flp',
   fptr: 'fptc fptrc',
   bptr: 'bptc bptrc',
-  'ch sp': 'chsp',
+  'ch sp': 'chsp chspace',
   'inv dec': 'invdec idec',
   'v st': 'vst',
   'sc blo': 'scbl scblo blsc',
@@ -66,10 +69,12 @@ const NAME_RULES: Rule<string>[] = [
     () => 'mr',
   ],
   [phrase`{front|back} -? post -? {sc|hdc|dc|tr}`, ([side, name]) => `${side[0]}p${name}`],
+  [phrase`[ {STAR} ]`, ([stars]) => stars],
+  [phrase`t &($|[)`, () => 'turn'],
   [phrase`ch (l|i) &(,|$)`, () => 'ch 1'],
 ];
 const NAME_STARTS = createWordSet(
-  'single half double triple tr sl magic magical adjustable sliding front back ch',
+  'single half double triple tr sl magic magical adjustable sliding front back ch [ t',
 );
 
 const GLOSS = phrase`[ (or|abbreviated|aka)? ({${NAME}} st?|s|es|(back|front) loop only|crab st) ]`;
@@ -110,6 +115,7 @@ function joinNames(tokens: readonly Token[]): Token[] {
 function dropGlosses(tokens: readonly Token[]): Token[] {
   const scanner = new Scanner(tokens);
   const result: Token[] = [];
+  let hasStar = false;
   while (!scanner.isAtEnd) {
     const token = tokens[scanner.index++];
     const hasGloss =
@@ -121,8 +127,8 @@ function dropGlosses(tokens: readonly Token[]): Token[] {
       });
     const isPadded = /^(?:\[|loosely|tightly)$/.test(scanner.peek()) && scanner.accept(PADDING);
     result.push(hasGloss || isPadded ? {...token, end: tokens[scanner.index - 1].end} : token);
-    const mayMultiply =
-      scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !result.some(({word}) => word === '*');
+    hasStar ||= token.word === '*';
+    const mayMultiply = scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !hasStar;
     if (mayMultiply && scanner.accept(STAR_MULTIPLIER))
       result.push({...tokens[scanner.index - 1], word: 'x'});
   }

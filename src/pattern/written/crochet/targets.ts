@@ -51,9 +51,10 @@ const createRule = (source: string, target: Target, fields?: Partial<TargetPhras
 
 /** Targets that bring their own preposition. */
 const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
+  createRule('mr|ring', {kind: 'ring'}, {isMagicRing: true}),
   createRule(
     `(${IN}|around|across) (the|each|all|st|of|N)* ((${FIRST}|second|other|N th) (leg|piece)|leg N)
-      |(${IN}|around) (WORD|- N)+ N (row|rows|round|rounds) (below|down)|evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?
+      |(${IN}|around) (WORD|- N)+ N (row|rows|round|rounds) (below|down)|evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?|all? around (the|your|entire|whole|outside|of)+ (blanket|cloth|dishcloth|washcloth|scarf|square|afghan)
       |${IN} (the? (end|ends|side) of (each|every|the) (row|rows)|(each|every) row -? end?) ((across|around|along|down|up) ${SIDE}?)?`,
     {kind: 'fabricEdge'},
   ),
@@ -112,7 +113,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   ),
 ];
 
-const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
+const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|to &(each|every)|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
 const DETERMINER = phrase`(the? top of)? {each|every|all|} (1? of)? (the|your)? {next|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ch -? (sp|loop)) (- &(st))?)? {remaining?}`;
 const OF_ROW = phrase`(of each st)? ${OF_PREVIOUS_ROW}?`;
 

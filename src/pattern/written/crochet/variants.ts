@@ -3,7 +3,7 @@ import {flattenTerms, isTargetedTerm} from '../../crochet/termQueries';
 import type {Target} from '../../crochet/terms';
 import type {Term} from '../../terms';
 import type {Candidate} from '../grammar';
-import {isFill} from '../row/termBuilders';
+import {isFill, repeatToEnd} from '../row/termBuilders';
 import {listTargets, mapTargets, NEXT_STITCH} from './termBuilders';
 
 export interface VariantContext {
@@ -67,7 +67,17 @@ const allowPartialPass: Variation = (terms, {hasPrintedCount}) => {
   return {terms: terms.map(term => (term === fill ? partialFill : term)), isFallback: true};
 };
 
-const VARIATIONS = [includeChains, ignoreTypes, shiftStart, leaveRest, allowPartialPass];
+/** "Sc, inc (18)" repeats without saying so. */
+const repeatWhole: Variation = (terms, {hasPrintedCount}) => {
+  const endIndex = terms.findLastIndex(isTargetedTerm) + 1;
+  const pass = terms.slice(0, endIndex);
+  const isPlain = pass.every(term => isTargetedTerm(term) && /^(?:stitch|same)$/.test(term.target.kind));
+  const isShort = pass.length > 1 || (pass[0]?.kind === 'crochetStitch' && pass[0].count === 1);
+  if (!hasPrintedCount || !isPlain || !isShort || terms.some(({kind}) => kind === 'group')) return null;
+  return {terms: [repeatToEnd(pass), ...terms.slice(endIndex)], isFallback: true};
+};
+
+const VARIATIONS = [repeatWhole, includeChains, ignoreTypes, shiftStart, leaveRest, allowPartialPass];
 
 /** Returns `candidate` and the candidates that differ from it by one variation. */
 export function listVariants(candidate: Candidate, context: VariantContext): Candidate[] {
