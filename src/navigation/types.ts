@@ -23,7 +23,8 @@ export type RootStackParamList = {
   ProjectDetail: {projectId: string};
   /** `stitchIndex` counts the stitches of row `rowIndex` in working order. */
   Player: {source: SceneSource; rowIndex?: number; stitchIndex?: number; projectId?: string};
-  FabricView: {source: SceneSource; projectId?: string};
+  /** With `projectId`, the piece starts grown to that project's row. */
+  FabricView: {source: SceneSource; partIndex?: number; projectId?: string};
   /** `createdPostId` is set on return from PostPhoto, and reloads the list. */
   Gallery: {lessonId: LessonId; createdPostId?: string};
   PostPhoto: {lessonId: LessonId};
