@@ -27,10 +27,10 @@ import {StitchCounter} from '@components/counter/StitchCounter';
 import {TimerButton} from '@components/counter/TimerButton';
 import {DeleteDialog} from '@components/common/DeleteDialog';
 import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
-import {useCounter} from '@hooks/useCounter';
+import {useCountCommands} from '@hooks/useCountCommands';
 import {useCounterAnnouncement} from '@hooks/useCounterAnnouncement';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
-import {useProjectDetail} from '@hooks/useProjectDetail';
+import {useProjectScreen} from '@hooks/useProjectScreen';
 import type {RootScreenProps} from '@navigation/types';
 import type {Project} from '@storage/projectsCollection';
 import {useAppSelector} from '@store/hooks';
@@ -40,13 +40,13 @@ import {selectProjectById} from '@store/projectsSlice';
 export function ProjectDetailScreen({route}: RootScreenProps<'ProjectDetail'>): ReactElement {
   const project = useAppSelector(state => selectProjectById(state, route.params.projectId));
   // A deleted project's screen stays mounted until its closing transition ends.
-  return project ? <ProjectDetail key={project.id} project={project} /> : <Screen title="" />;
+  return project ? <LoadedProject key={project.id} project={project} /> : <Screen title="" />;
 }
 
-function ProjectDetail({project}: {project: Project}): ReactElement {
+function LoadedProject({project}: {project: Project}): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
-  const {position, chart, overlay, showOverlay, closeOverlay, ...detail} = useProjectDetail(project);
-  const counter = useCounter(project.id);
+  const {position, chart, overlay, showOverlay, closeOverlay, ...detail} = useProjectScreen(project);
+  const counter = useCountCommands(project.id);
   useCounterAnnouncement(project, position);
   useKeepAwakeWhileFocused();
   const {name, currentRow} = project;
@@ -63,7 +63,6 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
 
   const cards = (
     <>
-      <DueReminders project={project} />
       {chart && position.chartRow && (
         <CurrentRowCard
           chart={chart}
@@ -104,19 +103,22 @@ function ProjectDetail({project}: {project: Project}): ReactElement {
           <IconButton icon={EllipsisVertical} label={t('common:more')} onPress={() => showOverlay('menu')} />
         </>
       }>
-      <ProgressHeader position={position} />
-      <CounterLayout
-        zones={<CounterZones {...counterProps} />}
-        face={
-          <CounterFace {...counterProps} row={currentRow} onRequestRow={() => showOverlay('row')}>
-            <SideBadge position={position} />
-          </CounterFace>
-        }
-        cards={cards}
-        tools={tools}
-        notes={<NotesCard notes={project.notes} onPress={() => showOverlay('notes')} />}
-        panelBar={<PanelBar hasNotes={project.notes !== ''} onSelect={showOverlay} />}
-      />
+      <View className="flex-1">
+        <ProgressHeader position={position} />
+        <CounterLayout
+          zones={<CounterZones {...counterProps} />}
+          face={
+            <CounterFace {...counterProps} row={currentRow} onRequestRow={() => showOverlay('row')}>
+              <SideBadge position={position} />
+            </CounterFace>
+          }
+          cards={cards}
+          tools={tools}
+          notes={<NotesCard notes={project.notes} onPress={() => showOverlay('notes')} />}
+          panelBar={<PanelBar hasNotes={project.notes !== ''} onSelect={showOverlay} />}
+        />
+        <DueReminders reminders={project.reminders} row={currentRow} />
+      </View>
 
       <PatternPanel
         {...panelProps}

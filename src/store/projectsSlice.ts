@@ -5,6 +5,7 @@ import {patternDeleted} from './patternsSlice';
 import {prepareDeferredWrite} from './persistenceActions';
 import {createProject, type ProjectSetup} from './projects/createProject';
 import type {RowChange} from './projects/rowChanges';
+import {recoverStitchCount} from './projects/stitchRecovery';
 import {startTimer} from './projects/timer';
 import {prepareTimestamp, type Timestamped} from './timestamp';
 
@@ -46,7 +47,7 @@ export const projectsSlice = createSlice({
     projectEdited: {
       prepare: prepareTimestamp<ProjectPayload<{changes: ProjectChanges}>>,
       reducer(projects, {payload: {id, changes, now}}: ProjectAction<{changes: ProjectChanges}>) {
-        updateProject(projects[id], changes, now);
+        if (projects[id]) updateProject(projects[id], changes, now);
       },
     },
     notesEdited: {
@@ -59,7 +60,8 @@ export const projectsSlice = createSlice({
     patternLinked: {
       prepare: prepareTimestamp<ProjectPayload<{patternId: string | null}>>,
       reducer(projects, {payload: {id, patternId, now}}: ProjectAction<{patternId: string | null}>) {
-        if (projects[id].patternId !== patternId) updateProject(projects[id], getLinkFields(patternId), now);
+        if (projects[id] && projects[id].patternId !== patternId)
+          updateProject(projects[id], getLinkFields(patternId), now);
       },
     },
     rowChanged: {
@@ -67,9 +69,11 @@ export const projectsSlice = createSlice({
       reducer(projects, {payload: {id, kind, row, now}}: ProjectAction<RowChange>) {
         const project = projects[id];
         const historyText = addHistoryEntry(project.historyText, {kind, changedAt: now, previous: project});
+        const stitchCount =
+          kind === 'up' || kind === 'down' ? recoverStitchCount(project.historyText, kind, row, now) : 0;
         updateCount(
           project,
-          {currentRow: row, isRowFinished: kind === 'finish', stitchCount: 0, historyText},
+          {currentRow: row, isRowFinished: kind === 'finish', stitchCount, historyText},
           now,
         );
       },

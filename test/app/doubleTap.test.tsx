@@ -18,6 +18,17 @@ test('the second tap does not reach the screen below a dialog that closed', asyn
   expect(getCounter()).toHaveTextContent('50');
 });
 
+test.each([
+  ['Reset', 'Next row', '0'],
+  ['Cancel', 'Previous row', '8'],
+])('a double tap on "%s" does not also press "%s"', async (label, zoneLabel, expectedRow) => {
+  await renderCounter({currentRow: 8});
+  await press('Reset counter');
+  await tap(label);
+  await tap(zoneLabel);
+  expect(getCounter()).toHaveTextContent(expectedRow);
+});
+
 test('a tap after the double-tap timeout counts', async () => {
   await saveRow('50');
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);

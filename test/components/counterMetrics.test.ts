@@ -1,12 +1,12 @@
 import {
-  DIGIT_WIDTH_RATIO,
+  FIGURE_WIDTH_EM,
   getCounterArrangement,
   getCounterFontSize,
   GLYPH_SIZE,
 } from '@components/counter/counterMetrics';
 
 test('9,999 fits between the glyphs of a 320 dp counter', () => {
-  const numberWidth = 4 * DIGIT_WIDTH_RATIO * getCounterFontSize(9999, {width: 320, height: 450});
+  const numberWidth = 4 * FIGURE_WIDTH_EM * getCounterFontSize(9999, {width: 320, height: 450});
   expect(numberWidth).toBeLessThan(320 - 2 * GLYPH_SIZE);
 });
 

@@ -40,6 +40,14 @@ test.each(['phone', 'split', 'landscape'])(
   },
 );
 
+test('taps on a due reminder count', async () => {
+  const reminders = [{message: 'Decrease', startRow: 8, interval: 2, endRow: null}];
+  const {page, getRow} = await openCounter('phone', {currentRow: 8, reminders});
+  const {x, y, width, height} = await page.getByRole('alert').boundingBox();
+  for (let count = 0; count < 6; count++) await page.mouse.click(x + 0.7 * width, y + height / 2);
+  expect(await getRow()).toBe(14);
+});
+
 test('a long press asks to reset and does not count', async () => {
   const {page, clickAt, getRow} = await openCounter('phone', LINKED_FIELDS);
   await clickAt(0.8, {delay: 1500});

@@ -53,6 +53,14 @@ test('linking a pattern keeps the row', async () => {
   expect(screen.getByText('Row 3 of 8')).toBeOnTheScreen();
 });
 
+test('undoing "Unlink pattern" restores the pattern and its repeats', async () => {
+  await renderCounter({chartText: createStockinetteText(8), repeatCount: 25, currentRow: 137});
+  await press('Pattern');
+  await press('Unlink pattern');
+  await press('Undo');
+  expect(screen.getByText(/^Row 137 of 200/)).toBeOnTheScreen();
+});
+
 test('searching reaches a pattern beyond the first twelve', async () => {
   const patterns = Array.from({length: 14}, (_, index) =>
     createProjectPattern(index, {name: `Motif ${index}`}),
@@ -118,6 +126,16 @@ describe('a reminder', () => {
     await addReminder({'First row': '10', 'Repeat every … rows': '2', 'Last row': '9'});
     expect(screen.getByText('Enter a whole number from 10 to 9999.')).toBeOnTheScreen();
     expect(getProject(app).reminders).toEqual([]);
+  });
+
+  test('returns when its deletion is undone', async () => {
+    const reminders = [{message: 'Bead', startRow: 5, interval: null, endRow: null}];
+    const app = await renderCounter({reminders});
+    await press('Reminders');
+    await press(/Bead/);
+    await press('Delete reminder');
+    await press('Undo');
+    expect(getProject(app).reminders).toEqual(reminders);
   });
 
   test('can be deleted', async () => {

@@ -2,7 +2,7 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {AppText} from '@components/common/AppText';
-import {DIGIT_HEIGHT_RATIO, DIGIT_WIDTH_RATIO} from './counterMetrics';
+import {FIGURE_HEIGHT_EM, FIGURE_WIDTH_EM} from './counterMetrics';
 
 const ROLL_DISTANCE_RATIO = 0.3;
 const ROLL_SPRING = {duration: 260, dampingRatio: 0.7};
@@ -48,7 +48,7 @@ function RollingDigit({digit, value, fontSize}: RollingNumberProps & {digit: str
         language="en"
         allowFontScaling={false}
         className="text-center"
-        style={{fontSize, lineHeight: fontSize * DIGIT_HEIGHT_RATIO, width: fontSize * DIGIT_WIDTH_RATIO}}>
+        style={{fontSize, lineHeight: fontSize * FIGURE_HEIGHT_EM, width: fontSize * FIGURE_WIDTH_EM}}>
         {digit}
       </AppText>
     </Animated.View>

@@ -1,6 +1,6 @@
 /** The box of one digit, in em. A tabular figure of Noto Sans Bold advances 0.572 em. */
-export const DIGIT_WIDTH_RATIO = 0.59;
-export const DIGIT_HEIGHT_RATIO = 1.2;
+export const FIGURE_WIDTH_EM = 0.59;
+export const FIGURE_HEIGHT_EM = 1.2;
 
 /** The remaining lengths are in dp. */
 export const GLYPH_SIZE = 60;
@@ -15,7 +15,7 @@ const FONT_SIZE_OFFSET = 18;
 /** Returns the font size at which `value` fits between the − and + glyphs of a counter of this size. */
 export function getCounterFontSize(value: number, {width, height}: {width: number; height: number}): number {
   const availableWidth = width - 2 * (GLYPH_MARGIN + GLYPH_SIZE + NUMBER_MARGIN);
-  const digitLimit = availableWidth / (String(value).length * DIGIT_WIDTH_RATIO);
+  const digitLimit = availableWidth / (String(value).length * FIGURE_WIDTH_EM);
   const heightLimit = height * FONT_SIZE_PER_HEIGHT + FONT_SIZE_OFFSET;
   return Math.floor(Math.min(digitLimit, width * FONT_SIZE_PER_WIDTH, heightLimit, MAX_FONT_SIZE));
 }

@@ -41,7 +41,7 @@ type Goal = Pick<ProjectPosition, 'totalRowCount' | 'isComplete' | 'chartRow'>;
 function locateInTarget({currentRow, targetRow}: Project): Goal {
   return {
     totalRowCount: targetRow,
-    isComplete: targetRow !== null && currentRow >= targetRow,
+    isComplete: targetRow !== null && currentRow > targetRow,
     chartRow: null,
   };
 }

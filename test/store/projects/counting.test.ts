@@ -4,6 +4,7 @@ import {parseHistoryText} from '@storage/historyText';
 import {patternChartChanged, patternDeleted} from '@store/patternsSlice';
 import {recordsImported} from '@store/persistenceActions';
 import {runRowCommand} from '@store/projects/runRowCommand';
+import {CORRECTION_TIMEOUT_MS} from '@store/projects/stitchRecovery';
 import {summarizeProject} from '@store/projects/summary';
 import {patternLinked, projectEdited, rowChangeUndone} from '@store/projectsSlice';
 import {createMemoryStore} from '../../../dev/createMemoryStore';
@@ -34,6 +35,12 @@ function createCounter(fields) {
 test.each([
   ['the row stops at 0', {}, ['decrement'], {currentRow: 0}],
   ['the row stops at 9,999 without a pattern', {currentRow: 9999}, ['increment'], {currentRow: 9999}],
+  [
+    'a target is not reached while its last row is worked',
+    {targetRow: 5, currentRow: 4},
+    ['increment'],
+    {isComplete: false},
+  ],
   [
     'a target does not stop the counter',
     {targetRow: 5, currentRow: 5},
@@ -104,6 +111,25 @@ test('undo restores the stitch count', () => {
   const counter = createCounter({stitchCount: 12});
   counter.runCommands('increment', 'undo');
   expect(counter.getProject().stitchCount).toBe(12);
+});
+
+test.each([
+  [['increment', 'decrement']],
+  [['increment', 'increment', 'decrement', 'decrement']],
+  [['decrement', 'increment']],
+])('the correction %j keeps the stitch count', commands => {
+  const counter = createCounter({currentRow: 5, stitchCount: 12});
+  counter.runCommands(...commands);
+  expect(counter.getProject().stitchCount).toBe(12);
+});
+
+test('a row that was unravelled starts again from stitch 0', () => {
+  jest.useFakeTimers();
+  const counter = createCounter({currentRow: 5, stitchCount: 12});
+  counter.runCommands('decrement');
+  jest.advanceTimersByTime(CORRECTION_TIMEOUT_MS);
+  counter.runCommands('increment');
+  expect(counter.getProject().stitchCount).toBe(0);
 });
 
 test('history keeps the 20 newest changes', () => {

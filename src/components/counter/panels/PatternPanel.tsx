@@ -8,6 +8,7 @@ import {AppText} from '@components/common/AppText';
 import {ListRow} from '@components/common/ListRow';
 import {RowGroup} from '@components/common/RowGroup';
 import {Sheet} from '@components/common/Sheet';
+import {useToast} from '@components/common/ToastProvider';
 import {MAX_COUNT} from '@constants/projects';
 import {getPatternRowCount} from '@store/projects/position';
 import {CountDialog} from '../CountDialog';
@@ -30,7 +31,8 @@ export function PatternPanel({
   onOpenPattern,
   onClose,
 }: PatternPanelProps): ReactElement {
-  const {t} = useTranslation('projects');
+  const {t} = useTranslation(['projects', 'common']);
+  const showToast = useToast();
   const [editor, setEditor] = useState<'picker' | 'repeats' | 'target' | null>(null);
   const {repeatCount, targetRow} = project;
   const closeEditor = (): void => setEditor(null);
@@ -40,6 +42,17 @@ export function PatternPanel({
   function linkPattern(patternId: string): void {
     onLink(patternId);
     closeEditor();
+  }
+
+  function unlinkPattern(): void {
+    onLink(null);
+    showToast(t('pattern.unlinked'), 'success', {
+      label: t('common:undo'),
+      onPress() {
+        onLink(project.patternId);
+        onEdit({repeatCount});
+      },
+    });
   }
 
   function closePanel(): void {
@@ -87,7 +100,7 @@ export function PatternPanel({
               label={t('pattern.change')}
               onPress={() => setEditor('picker')}
             />
-            <ListRow icon={Unlink} label={t('pattern.unlink')} onPress={() => onLink(null)} />
+            <ListRow icon={Unlink} label={t('pattern.unlink')} onPress={unlinkPattern} />
           </RowGroup>
         )}
       </Sheet>

@@ -8,6 +8,7 @@ import {ListRow} from '@components/common/ListRow';
 import {PillButton} from '@components/common/PillButton';
 import {RowGroup} from '@components/common/RowGroup';
 import {Sheet} from '@components/common/Sheet';
+import {useToast} from '@components/common/ToastProvider';
 import {MAX_REMINDER_COUNT} from '@constants/projects';
 import type {Reminder} from '@storage/projectsCollection';
 import {getNextOccurrence} from '@store/projects/reminders';
@@ -20,6 +21,8 @@ export function RemindersPanel({
   ...sheetProps
 }: PanelProps): ReactElement {
   const {t} = useTranslation('projects');
+  const {t: tCommon} = useTranslation();
+  const showToast = useToast();
   // `reminders.length` is the index of a new reminder.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const isFull = reminders.length >= MAX_REMINDER_COUNT;
@@ -27,6 +30,14 @@ export function RemindersPanel({
   function replaceReminder(index: number, replacements: Reminder[]): void {
     onEdit({reminders: [...reminders.slice(0, index), ...replacements, ...reminders.slice(index + 1)]});
     setEditedIndex(null);
+  }
+
+  function deleteReminder(index: number): void {
+    replaceReminder(index, []);
+    showToast(t('reminders.deleted'), 'success', {
+      label: tCommon('undo'),
+      onPress: () => onEdit({reminders}),
+    });
   }
 
   return (
@@ -62,7 +73,7 @@ export function RemindersPanel({
           reminder={reminders[editedIndex]}
           currentRow={currentRow}
           onSave={reminder => replaceReminder(editedIndex, [reminder])}
-          onDelete={() => replaceReminder(editedIndex, [])}
+          onDelete={() => deleteReminder(editedIndex)}
           onCancel={() => setEditedIndex(null)}
         />
       )}

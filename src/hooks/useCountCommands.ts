@@ -9,7 +9,7 @@ import {rowChangeUndone, stitchCountChanged} from '@store/projectsSlice';
 
 type HapticType = Parameters<typeof trigger>[0];
 
-interface CounterActions {
+interface CountCommands {
   changeRow(command: RowCommand): void;
   undoRowChange(): void;
   addStitches(delta: number): void;
@@ -17,11 +17,12 @@ interface CounterActions {
 }
 
 /** Every action that changes a count, with its haptic feedback. */
-export function useCounter(id: string): CounterActions {
+export function useCountCommands(id: string): CountCommands {
   const {dispatch, getState} = useAppStore();
 
   function playHaptic(type: HapticType): void {
-    if (getState().settings.hapticsEnabled) trigger(type);
+    // Android's silent mode would suppress the vibration, which has its own setting in this app.
+    if (getState().settings.hapticsEnabled) trigger(type, {ignoreAndroidSystemSettings: true});
   }
 
   function setStitchCount(stitchCount: number): void {

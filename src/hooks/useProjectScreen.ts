@@ -20,7 +20,7 @@ import {
 
 type Overlay = Panel | 'menu' | 'rename' | 'delete' | 'reset' | 'row' | 'stitches';
 
-interface ProjectDetailState {
+interface ProjectScreenState {
   position: ProjectPosition;
   chart: LinkedChart | null;
   overlay: Overlay | null;
@@ -35,7 +35,7 @@ interface ProjectDetailState {
   viewFabric(): void;
 }
 
-export function useProjectDetail(project: Project): ProjectDetailState {
+export function useProjectScreen(project: Project): ProjectScreenState {
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const patterns = useAppSelector(state => state.patterns);
