@@ -5,6 +5,7 @@ import type {Strand} from '@engine/types';
 
 import {FrameScene} from './FrameScene';
 import {OrbitCamera} from './OrbitCamera';
+import {focusOnSurface} from './piece/surfaceFocus';
 import type {Appearance, Orbit, Quality, SceneFrame} from './types';
 
 const STILL_QUALITY: Quality = {detail: 1, isProgressive: false};
@@ -50,7 +51,8 @@ export class FrameRenderer {
     if (this.current?.appearance !== appearance || this.current.subject !== subject) {
       this.current = {scene: new FrameScene(frame, appearance), subject, appearance};
     }
-    this.camera.setPose(frame.view, orbit, appearance.isMirrored);
+    const view = frame.piece ? focusOnSurface(frame.piece, frame.view, orbit) : frame.view;
+    this.camera.setPose(view, orbit, appearance.isMirrored);
     const isComplete = this.current.scene.update(frame, this.camera, quality);
     this.renderer.render(this.current.scene.root, this.camera);
     // Disposing after the draw keeps the programs that both scenes use compiled.

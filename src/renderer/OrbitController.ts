@@ -1,6 +1,7 @@
-import {MathUtils} from 'three';
+import {Euler, MathUtils, Vector3} from 'three';
 
-import type {Fabric, View} from '@engine/types';
+import type {Bounds} from '@engine/piece/types';
+import type {View} from '@engine/types';
 
 import {clampPitch, DEFAULT_ORBIT, MAX_DISTANCE, MIN_DISTANCE, VIEW_PRESETS, type ViewPreset} from './orbit';
 import type {Orbit} from './types';
@@ -14,6 +15,7 @@ interface Pose extends Orbit {
   /** Offsets of the default view's target, in scene units. */
   panX: number;
   panY: number;
+  panZ: number;
   /** The angles that replace the default view's, which change during a lesson. */
   lockedYaw: number;
   lockedPitch: number;
@@ -21,7 +23,15 @@ interface Pose extends Orbit {
   lockWeight: number;
 }
 
-const DEFAULT_POSE: Pose = {...DEFAULT_ORBIT, panX: 0, panY: 0, lockedYaw: 0, lockedPitch: 0, lockWeight: 0};
+const DEFAULT_POSE: Pose = {
+  ...DEFAULT_ORBIT,
+  panX: 0,
+  panY: 0,
+  panZ: 0,
+  lockedYaw: 0,
+  lockedPitch: 0,
+  lockWeight: 0,
+};
 const POSE_KEYS = Object.keys(DEFAULT_POSE) as (keyof Pose)[];
 
 type ViewAngles = Pick<View, 'yaw' | 'pitch'>;
@@ -39,7 +49,7 @@ export class OrbitController {
   /** With `bounds`, the target pans within them and the zoom reaches single stitches. */
   constructor(
     private readonly onChange: () => void,
-    private readonly bounds?: Fabric['bounds'],
+    private readonly bounds?: Bounds,
   ) {}
 
   /** Returns the orbit at the end of any transition. */
@@ -58,7 +68,13 @@ export class OrbitController {
     }
     const pose = this.getDisplayedPose();
     return {
-      view: {...view, ...this.getBaseAngles(pose), x: view.x + pose.panX, y: view.y + pose.panY},
+      view: {
+        ...view,
+        ...this.getBaseAngles(pose),
+        x: view.x + pose.panX,
+        y: view.y + pose.panY,
+        z: view.z + pose.panZ,
+      },
       orbit: pose,
     };
   }
@@ -87,12 +103,14 @@ export class OrbitController {
   panView(offsetX: number, offsetY: number): void {
     if (!this.bounds) return;
     const {min, max} = this.bounds;
-    const {x, y, radius} = this.view;
-    const {yaw, distance, panX, panY} = this.getDisplayedPose();
-    this.setPose({
-      panX: MathUtils.clamp(panX - offsetX * radius * distance * Math.cos(yaw), min[0] - x, max[0] - x),
-      panY: MathUtils.clamp(panY - offsetY * radius * distance, min[1] - y, max[1] - y),
-    });
+    const pose = this.getDisplayedPose();
+    const base = this.getBaseAngles(pose);
+    const pan = new Vector3(offsetX, offsetY, 0)
+      .multiplyScalar(-this.view.radius * pose.distance)
+      .applyEuler(new Euler(-clampPitch(base.pitch + pose.pitch), base.yaw + pose.yaw, 0, 'YXZ'))
+      .add({x: pose.panX, y: pose.panY, z: pose.panZ})
+      .clamp(new Vector3(...min).sub(this.view), new Vector3(...max).sub(this.view));
+    this.setPose({panX: pan.x, panY: pan.y, panZ: pan.z});
   }
 
   resetView(isAnimated: boolean): void {

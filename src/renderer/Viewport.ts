@@ -1,6 +1,6 @@
 import type {ExpoWebGLRenderingContext} from 'expo-gl';
 
-import type {Fabric} from '@engine/types';
+import type {Bounds} from '@engine/piece/types';
 
 import {DEFAULT_APPEARANCE} from './appearance';
 import {DetailGovernor} from './DetailGovernor';
@@ -30,7 +30,7 @@ export class Viewport {
 
   constructor(
     private readonly computeFrame: (elapsedMs: number, aspect: number) => SceneFrame,
-    panBounds?: Fabric['bounds'],
+    panBounds?: Bounds,
   ) {
     this.orbit = new OrbitController(() => this.requestFrame(), panBounds);
   }

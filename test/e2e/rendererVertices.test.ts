@@ -35,3 +35,6 @@ test.each([
 ])("tube vertices are extruded from the engine's spline, %s", (_, ...args) =>
   expectVerticesOnSpline('measureMotionError', ...args),
 );
+
+test("a finished piece's tube vertices are extruded from the engine's spline", () =>
+  expectVerticesOnSpline('measurePieceError', grid));

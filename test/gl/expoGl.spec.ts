@@ -50,6 +50,12 @@ describe.each(['lesson', 'playback', 'fabric'])('%s', sceneName => {
   );
 });
 
+test('a 200×300 blanket is drawn as cells without an error', () => {
+  const result = runScenario('drawScene', 'blanket');
+  expect(result).toMatchObject({glError: GL_NO_ERROR, reportedErrors: [], consoleWarnings: []});
+  expectPicture(result);
+});
+
 test("expo-gl's queue grows without flushEXP", () => {
   const frames = runScenario('dragOnSlowGpu', 'lesson', {hasBackpressure: false});
   expect(getMaxQueueLength(frames)).toBeGreaterThan(3);

@@ -1,11 +1,12 @@
 // Runs in host/main.cpp, which defines `host`. Each scenario drives the app's Viewport and returns what it observed.
 import {consoleWarnings, refreshDisplay, refreshUntilIdle} from './hostGlobals';
 import {parseChartText} from '@chart/chartText';
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {createChartPiece} from '@engine/piece/createPiece';
 import {loadMotion} from '@engine/loadMotion';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
+import {createPieceFrame} from '@renderer/pieceFrame';
 import {Viewport} from '@renderer/Viewport';
+import {createLacePiece} from '../support/gl/pieces';
 
 const SIZE = 400;
 
@@ -17,13 +18,15 @@ function createMotionViewport(source) {
   return new Viewport(() => motion.computeFrame((position += 0.02)));
 }
 
+function createPieceViewport(piece) {
+  return new Viewport((_, aspect) => createPieceFrame(piece, aspect), piece.bounds);
+}
+
 const VIEWPORT_FACTORIES = {
   lesson: () => createMotionViewport({lessonId: 'long-tail-cast-on'}),
   playback: () => createMotionViewport({grid}),
-  fabric() {
-    const fabric = buildFinishedFabric(grid);
-    return new Viewport((_, aspect) => createFabricFrame(fabric, aspect), fabric.bounds);
-  },
+  fabric: () => createPieceViewport(createChartPiece(grid)),
+  blanket: () => createPieceViewport(createLacePiece(200, 300)),
 };
 
 const reportedErrors = [];

@@ -37,6 +37,13 @@ test('panning stops at the edge of the fabric', () => {
   expect(controller.computeCamera(VIEW, 0).view).toMatchObject({x: -200, y: 100});
 });
 
+test('a tube seen from the side pans along z', () => {
+  const controller = createController({min: [-90, -90, -90], max: [90, 90, 90]});
+  controller.rotateView(Math.PI / 2, 0);
+  controller.panView(0.1, 0);
+  expect(controller.computeCamera(VIEW, 0).view.z).toBeCloseTo(0.1 * VIEW.radius);
+});
+
 test('a reset turns the short way round', () => {
   const controller = createController();
   controller.rotateView(4 * Math.PI + 0.4, 0);

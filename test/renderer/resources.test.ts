@@ -1,8 +1,8 @@
 import {parseChartText} from '@chart/chartText';
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {createChartPiece} from '@engine/piece/createPiece';
 import {loadMotion} from '@engine/loadMotion';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
+import {createPieceFrame} from '@renderer/pieceFrame';
 import {FrameRenderer} from '@renderer/FrameRenderer';
 import {DEFAULT_ORBIT} from '@renderer/orbit';
 import {createStubContext} from '../../dev/gl/createStubContext';
@@ -31,7 +31,7 @@ function createTrackedRenderer() {
 test.each([
   ['a chart', () => loadMotion({grid}).computeFrame(9.5)],
   ['a lesson with a hand', () => loadMotion({lessonId: 'long-tail-cast-on'}).computeFrame(3)],
-  ['a finished fabric', () => createFabricFrame(buildFinishedFabric(grid), 1)],
+  ['a finished fabric', () => createPieceFrame(createChartPiece(grid), 1)],
 ])('%s leaves no GL object behind', (_, createFrame) => {
   const {renderer, liveObjects} = createTrackedRenderer();
   const frame = createFrame();
@@ -46,7 +46,7 @@ test.each([
 
 test('control points are uploaded only when their version changes', () => {
   const {context, renderer} = createTrackedRenderer();
-  const frame = createFabricFrame(buildFinishedFabric(grid), 1);
+  const frame = loadMotion({lessonId: 'single-crochet'}).computeFrame(1);
   const countUploads = () => {
     context.texSubImage2D.mockClear();
     renderer.renderFrame(frame, DEFAULT_ORBIT, DEFAULT_APPEARANCE);

@@ -36,7 +36,7 @@ export class CellMesh extends Points<BufferGeometry, ShaderMaterial> {
     const reliefBuffer = new InterleavedBuffer(relief, RELIEF_STRIDE);
     const geometry = new BufferGeometry()
       .setAttribute('position', new InterleavedBufferAttribute(cellBuffer, 3, 0))
-      .setAttribute('kind', new InterleavedBufferAttribute(cellBuffer, 1, 3))
+      .setAttribute('kind', new InterleavedBufferAttribute(cellBuffer, 1, CELL_OFFSETS.kind))
       .setAttribute('widthAndYarn', new InterleavedBufferAttribute(cellBuffer, 4, CELL_OFFSETS.width))
       .setAttribute('heightAndRow', new InterleavedBufferAttribute(cellBuffer, 4, CELL_OFFSETS.height))
       .setAttribute('meanPlane', new InterleavedBufferAttribute(reliefBuffer, 4, 0))

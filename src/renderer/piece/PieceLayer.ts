@@ -29,6 +29,7 @@ export class PieceLayer {
   private readonly tileTexture: FloatTexture;
   private readonly pixelAngle = {value: 0};
   private readonly visibleRowCount = {value: 0};
+  private readonly cavity = new Vector3();
   private isFirstFrame = true;
 
   constructor(
@@ -46,7 +47,7 @@ export class PieceLayer {
       ...sceneUniforms,
       colors: {value: colors},
       tileTexture: {value: this.tileTexture},
-      cavity: {value: new Vector3(piece.bounds.min[1], piece.bounds.max[1], Number(piece.isCircular))},
+      cavity: {value: this.cavity},
       pixelAngle: this.pixelAngle,
       visibleRowCount: this.visibleRowCount,
     };
@@ -69,21 +70,18 @@ export class PieceLayer {
     if (!isProgressive) this.cache.buildTiles(yarnTiles, Infinity);
     else if (!this.isFirstFrame) this.cache.buildTiles(yarnTiles, BUILD_DURATION_MS);
 
-    const shownTiles = visibleTiles.filter(tile => this.getOpacity(tile) > 0);
+    const opacityStep = isProgressive && !this.isFirstFrame ? OPACITY_STEP : 1;
+    const shownTiles = visibleTiles.filter(tile => this.getOpacity(tile) > opacityStep);
     const startIndices = this.yarn.selectChunks(
       [...new Set([...yarnTiles, ...shownTiles])],
       projection,
       vertexBudget,
     );
-    const isFading = this.fadeTiles(
-      new Set(yarnTiles),
-      startIndices,
-      isProgressive && !this.isFirstFrame ? OPACITY_STEP : 1,
-    );
+    const isFading = this.fadeTiles(new Set(yarnTiles), startIndices, opacityStep);
     this.yarn.update(vertexBudget, camera.pixelsPerUnit * detail);
     this.cells.showTiles(visibleTiles.filter(tile => this.getOpacity(tile) < 1));
     this.pixelAngle.value = camera.getPixelAngle();
-    this.visibleRowCount.value = visibleRowCount;
+    this.showRows(visibleRowCount);
     this.isFirstFrame = false;
     return !isFading && yarnTiles.every(({yarn}) => yarn);
   }
@@ -92,6 +90,13 @@ export class PieceLayer {
     this.cells.dispose();
     this.yarn.dispose();
     this.tileTexture.dispose();
+  }
+
+  private showRows(visibleRowCount: number): void {
+    const {bounds, rowCount, isCircular} = this.cache.piece;
+    const topY = MathUtils.lerp(bounds.min[1], bounds.max[1], visibleRowCount / rowCount);
+    this.cavity.set(bounds.min[1], topY, Number(isCircular));
+    this.visibleRowCount.value = visibleRowCount;
   }
 
   private getOpacity({index}: CachedTile): number {

@@ -5,16 +5,13 @@ import type {YarnLook} from '@constants/looks';
 import {FloatTexture} from '../floatTexture';
 import type {Uniforms} from '../types';
 import {ChunkMesh} from '../yarn/ChunkMesh';
-import {findDetailLevel, getLevelVertexCount, MAX_VERTEX_COUNT} from '../yarn/detailLevels';
+import {findDetailLevel, MAX_VERTEX_COUNT} from '../yarn/detailLevels';
 import {createYarnMaterials} from '../yarn/materials';
 import type {CachedTile, PieceCache} from './PieceCache';
-import {COARSEST_LEVEL, PIECE_LEVELS} from './pieceLevels';
+import {getMinChunkVertexCount, PIECE_LEVELS} from './pieceLevels';
 import {PointPool} from './PointPool';
 import {appendVisibleChunks, CHUNK_STRIDE, type ChunkedYarn} from './tileChunks';
 import {TILE_VERTEX_SHADER} from './tileShader';
-
-const MIN_CHUNK_VERTEX_COUNT = getLevelVertexCount(COARSEST_LEVEL);
-const MAX_CHUNK_COUNT = Math.floor(MAX_VERTEX_COUNT / MIN_CHUNK_VERTEX_COUNT);
 
 /** The pool holds the chunks of a frame with the rest of their tiles. A small piece gets a small pool. */
 const MAX_POINT_COUNT = 200_000;
@@ -26,11 +23,14 @@ export class TileMesh {
   readonly mesh: ChunkMesh;
   private readonly pool: PointPool;
   private readonly reliefTexture: FloatTexture;
-  private readonly chunks = new Uint16Array(MAX_CHUNK_COUNT * CHUNK_STRIDE);
+  private readonly minChunkVertexCount: number;
+  private readonly chunks: Uint16Array;
   private readonly levelState = new Float32Array(4);
   private chunkCount = 0;
 
   constructor({piece, relief}: PieceCache, look: YarnLook, sharedUniforms: Uniforms) {
+    this.minChunkVertexCount = getMinChunkVertexCount(piece.isCircular);
+    this.chunks = new Uint16Array(Math.floor(MAX_VERTEX_COUNT / this.minChunkVertexCount) * CHUNK_STRIDE);
     this.pool = new PointPool(
       Math.min(MIN_POINT_COUNT + piece.stitchCount * MAX_POINTS_PER_CELL, MAX_POINT_COUNT),
     );
@@ -51,7 +51,7 @@ export class TileMesh {
    * Maps the index of each selected tile to that of its first point in the pool.
    */
   selectChunks(tiles: readonly CachedTile[], projection: Matrix4, vertexBudget: number): Map<number, number> {
-    const maxChunkCount = Math.min(vertexBudget / MIN_CHUNK_VERTEX_COUNT, MAX_CHUNK_COUNT);
+    const maxChunkCount = Math.min(vertexBudget, MAX_VERTEX_COUNT) / this.minChunkVertexCount;
     const yarns = new Map<number, ChunkedYarn>();
     let pointCount = 0;
     this.chunkCount = 0;

@@ -4,6 +4,7 @@ import {CELL_KINDS} from '@engine/piece/types';
 import {BACKGROUND_GLSL} from '../Background';
 import {FLOAT_TEXTURE_GLSL} from '../floatTexture';
 import {declareFloats, LIGHTING_GLSL} from '../glsl';
+import {NOISE_GLSL} from '../noiseTexture';
 import {FIBER_GLSL} from '../yarn/fragmentShaders';
 import {PIECE_GLSL} from './pieceShader';
 
@@ -11,7 +12,7 @@ function declareInterface(qualifier: 'in' | 'out'): string {
   return /* glsl */ `
 ${declareFloats({KNIT: CELL_KINDS.knit, PURL: CELL_KINDS.purl, EYELET: CELL_KINDS.eyelet})}
 // How far a cell extends beyond its parallelogram, in yarn radii. It closes the steps between cells.
-const float MARGIN = 1.3 * RADIUS;
+const float MARGIN = 1.2;
 
 flat ${qualifier} vec3 albedo;
 flat ${qualifier} vec3 viewCenter;
@@ -21,6 +22,7 @@ flat ${qualifier} vec3 viewHeight;
 flat ${qualifier} vec4 screenAxes;
 // The center in window coordinates, then the window depth per yarn radius.
 flat ${qualifier} vec4 screenCenter;
+flat ${qualifier} vec2 noiseOrigin;
 flat ${qualifier} vec4 cell;
 #define VISIBLE_KIND cell.x
 #define PIXEL_SIZE cell.y
@@ -53,19 +55,24 @@ void main() {
   viewCenter = (modelViewMatrix * vec4(position, 1.0)).xyz;
   viewWidth = viewRotation * widthAndYarn.xyz;
   viewHeight = viewRotation * heightAndRow.xyz;
+  bool isWrongSide = dot(viewRotation * meanPlane.xyz, viewCenter) > 0.0;
+  VISIBLE_KIND = isWrongSide && kind <= PURL ? KNIT + PURL - kind : kind;
+  // A purl bump and an eyelet lie around the cell's lower edge.
+  if (VISIBLE_KIND == PURL) viewCenter -= 0.2 * viewHeight;
+  if (VISIBLE_KIND == EYELET) {
+    viewCenter -= 0.5 * viewHeight;
+    viewHeight *= 2.0;
+  }
   vec3 center = projectToWindow(viewCenter);
   screenCenter = vec4(center, -0.5 * projectionMatrix[3].z / (viewCenter.z * viewCenter.z));
   screenAxes = vec4(projectToWindow(viewCenter + viewWidth).xy, projectToWindow(viewCenter + viewHeight).xy) - center.xyxy;
 
-  bool isWrongSide = dot(viewRotation * meanPlane.xyz, viewCenter) > 0.0;
-  VISIBLE_KIND = isWrongSide && kind <= PURL ? KNIT + PURL - kind : kind;
   PIXEL_SIZE = -viewCenter.z * pixelAngle;
-  // The tone varies from stitch to stitch, as it does along the yarn.
-  float tone = 0.95 + 0.1 * fract(43.7585 * sin(float(gl_VertexID % 1021)));
-  EXPOSURE = tone * getPieceExposure(position, FACE_HEIGHT, meanPlane, neighborHeights, albedo);
+  noiseOrigin = 64.0 * fract(43.7585 * sin(vec2(gl_VertexID % 1021, gl_VertexID % 929)));
+  EXPOSURE = getPieceExposure(position, FACE_HEIGHT, meanPlane, neighborHeights, albedo);
   YARN_OPACITY = fetchTexel(tileTexture, tileIndex).x;
 
-  vec2 extent = 0.5 * abs(screenAxes.xy) + 0.7 * abs(screenAxes.zw) + MARGIN / PIXEL_SIZE + 1.0;
+  vec2 extent = 0.5 * abs(screenAxes.xy) + 0.8 * abs(screenAxes.zw) + MARGIN / PIXEL_SIZE + 1.0;
   // A point is clipped by its center, so the center is kept inside the viewport.
   vec2 spriteCenter = clamp(center.xy, vec2(1.0), viewVolume.xy - 1.0);
   bool isDrawn = viewCenter.z < 0.0 && heightAndRow.w < visibleRowCount && YARN_OPACITY < 1.0 && all(lessThan(abs(spriteCenter - center.xy), extent));
@@ -78,14 +85,15 @@ export const CELL_FRAGMENT_SHADER = /* glsl */ `
 ${declareInterface('in')}
 ${LIGHTING_GLSL}
 ${BACKGROUND_GLSL}
+${NOISE_GLSL}
 ${FIBER_GLSL}
 
 // A knit cell is a chevron, so that colours meet as the stitches do. Returns its rise at the course coordinate.
 float getChevronRise(float across) {
-  return VISIBLE_KIND == KNIT ? 0.8 * min(abs(across), 0.5) - 0.2 : 0.0;
+  return VISIBLE_KIND == KNIT ? 0.8 * min(abs(across), 0.5) - 0.1 : 0.0;
 }
 
-// Each of the next three takes a point of the cell in [-0.5, 0.5]. It returns the point's offset from the crest of the
+// Each of the next two takes a point of the cell in [-0.5, 0.5]. It returns the point's offset from the crest of the
 // nearest yarn, whose length is 1 in the crevices.
 vec2 getLegOffset(vec2 point) {
   return vec2(sign(point.x) * (4.2 * abs(point.x) - 1.05 - 1.1 * point.y), 1.1 * point.y);
@@ -98,8 +106,13 @@ vec2 getBumpOffset(vec2 point) {
   return dot(head, head) < dot(sinker, sinker) ? head : sinker;
 }
 
-vec2 getRimOffset(vec2 point) {
-  return point * (5.0 - 2.8 / max(length(point), 0.01));
+// Returns the distance in yarn radii from the edge of an eyelet's hole, which is negative inside it.
+float getHoleDistance(vec2 point) {
+  vec2 size = vec2(length(viewWidth), length(viewHeight));
+  // Seen obliquely, the fabric's thickness hides part of the hole.
+  vec2 obliqueness = abs(normalize(viewCenter) * mat2x3(viewWidth, viewHeight)) / size;
+  vec2 radii = max(vec2(0.55, 0.42) * size - RADIUS - obliqueness * obliqueness, 0.5);
+  return (length(point * size / radii) - 1.0) * radii.x;
 }
 
 void main() {
@@ -108,26 +121,36 @@ void main() {
   vec2 pixelOffset = gl_FragCoord.xy - screenCenter.xy;
   // Regularised least squares, which stays finite for a cell seen edge-on.
   vec2 point = inverse(transpose(axes) * axes + mat2(0.002 * dot(screenAxes, screenAxes) + 1e-6)) * (pixelOffset * axes);
+  // No two stitches have quite the same position or tone.
+  vec4 variation = getNoise(noiseOrigin, 0.0);
+  vec4 fiber = getNoise(noiseOrigin + vec2(16.0 * abs(point.x) - 3.0 * point.y, 4.0 * point.y + 3.0 * point.x), 2.0 * PIXEL_SIZE);
+  point += 0.12 * variation.xy + 0.08 * FIBRE_CONTRAST * fiber.xy;
   float rise = getChevronRise(point.x);
   point.y -= rise;
   vec2 nearestPoint = clamp(point, -0.5, 0.5) + vec2(0.0, rise);
   float outsideDistance = distance(axes * nearestPoint, pixelOffset) * PIXEL_SIZE;
   if (outsideDistance > MARGIN) discard;
 
-  point = fract(point + 0.5) - 0.5;
-  vec2 offset = VISIBLE_KIND == KNIT ? getLegOffset(point) : VISIBLE_KIND == EYELET ? getRimOffset(point) : getBumpOffset(point);
-  if (VISIBLE_KIND == EYELET && dot(offset, offset) > 1.0) discard;
+  float holeDistance = VISIBLE_KIND == EYELET ? getHoleDistance(point) : 1e3;
+  vec2 offset = VISIBLE_KIND == EYELET
+    ? normalize(point + 1e-6) * (holeDistance - 1.0)
+    : VISIBLE_KIND == KNIT ? getLegOffset(point - round(point)) : getBumpOffset(point - round(point));
 
   vec3 eye = normalize(-viewCenter);
   float crest = sqrt(max(1.0 - dot(offset, offset), 0.0));
   vec3 radial = normalize(offset.x * normalize(viewWidth) + offset.y * normalize(viewHeight) + (crest + 0.2) * eye);
-  float exposure = EXPOSURE * (VISIBLE_KIND == KNIT ? 0.92 : 1.1);
+  float exposure = EXPOSURE * (VISIBLE_KIND == KNIT ? 0.96 : 1.14) * (1.0 + FIBRE_CONTRAST * (0.3 * variation.z + 0.9 * fiber.z));
+  // A margin that shows is the flank of a raised stitch.
+  exposure *= 1.0 - 0.4 * outsideDistance / MARGIN;
   vec3 resolved = shadeFibre(getIrradiance(radial, 0.45), exposure * mix(0.3, 0.86, crest));
   vec3 mean = shadeFibre(getIrradiance(eye, 0.45), exposure * 0.6);
   // The yarn fades to its mean colour before its period nears two pixels, where it would make moiré.
   float contrast = smoothstep(2.0, 9.0, min(length(screenAxes.xy), length(screenAxes.zw)));
-  gl_FragColor = vec4(encodeColor(applyFog(mix(mean, resolved, contrast), viewCenter)), 1.0);
+  vec3 shaded = applyFog(mix(mean, resolved, contrast), viewCenter);
+  // A hole is painted in front of the adjacent cells, which would otherwise cover it.
+  float holeCoverage = clamp(0.5 - holeDistance / PIXEL_SIZE, 0.0, 1.0);
+  gl_FragColor = vec4(encodeColor(mix(shaded, 0.7 * getBackground(), holeCoverage)), 1.0);
   // The margin slopes away from the viewer, so a neighbour's own parallelogram covers it.
-  gl_FragDepth = screenCenter.z + screenCenter.w * (3.0 * outsideDistance - dot(nearestPoint, vec2(viewWidth.z, viewHeight.z)));
+  gl_FragDepth = screenCenter.z + screenCenter.w * (2.0 * outsideDistance - 3.0 * ceil(holeCoverage) - dot(nearestPoint, vec2(viewWidth.z, viewHeight.z)));
 }
 `;

@@ -7,7 +7,7 @@ export const PIECE_GLSL = /* glsl */ `
 uniform highp sampler2D tileTexture;
 uniform vec3 colors[${MAX_YARN_COUNT}];
 uniform float visibleRowCount;
-// The least and the greatest y of the piece, then 1 if it surrounds the y axis and otherwise 0.
+// The least and the greatest y of the visible rows, then 1 if they surround the y axis and otherwise 0.
 uniform vec3 cavity;
 ${LIGHTING_GLSL}
 
@@ -20,14 +20,16 @@ const float FACE_HEIGHT = 1.0;
 float getReliefExposure(float height, vec4 neighbors, float side) {
   float overhang = FACE_HEIGHT - height;
   vec4 heights = side * neighbors;
-  float horizon = max(0.5 * ((side > 0.0 ? heights.x : heights.y) + heights.z), heights.w - 0.8);
-  return 1.24 * (1.0 - 0.55 * smoothstep(-1.6, 4.0, overhang)) * (1.0 - 0.45 * smoothstep(-0.8, 3.2, horizon + overhang));
+  if (side < 0.0) heights.xy = heights.yx;
+  float horizon = max(0.3 * (heights.x + heights.z) + 0.4 * max(heights.x, heights.z), heights.w - 0.8);
+  float slope = clamp(heights.y - heights.x, -4.0, 4.0);
+  return 1.36 * (1.0 + 0.045 * slope) * (1.0 - 0.62 * smoothstep(-2.0, 3.4, overhang)) * (1.0 - 0.45 * smoothstep(-0.8, 3.0, horizon + overhang));
 }
 
 // The inside of a tube darkens with the distance, in tube radii, from the opening on the viewer's side.
 float getCavityExposure(vec3 point, vec3 eye, float side) {
   float openingDistance = mix(point.y - cavity.x, cavity.y - point.y, smoothstep(-0.1, 0.1, eye.y));
-  return 1.0 - 0.6 * cavity.z * max(-side, 0.0) * smoothstep(0.0, 1.8, openingDistance / (length(point.xz) + 12.0));
+  return 1.0 - 0.75 * cavity.z * max(-side, 0.0) * smoothstep(0.0, 1.4, openingDistance / (length(point.xz) + 30.0));
 }
 
 // plane and neighbors are a cell's two vectors from relief.ts. lift raises point toward the viewer's side.
@@ -37,7 +39,7 @@ float getPieceExposure(vec3 point, float lift, vec4 plane, vec4 neighbors, vec3 
   float side = clamp(6.0 * dot(plane.xyz, eye), -1.0, 1.0);
   float exposure = getReliefExposure(side * (dot(plane.xyz, point) - plane.w) + lift, neighbors, side);
   // Fabric that turns away from the key light shades its own yarn.
-  exposure *= 0.5 + 0.74 * max(dot(viewRotation * plane.xyz * side, KEY_DIRECTION), -0.1);
+  exposure *= 0.42 + 0.86 * clamp(dot(viewRotation * plane.xyz * side, KEY_DIRECTION), 0.0, 0.85);
   // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
   return exposure * getCavityExposure(point, eye, side) * (1.0 - 0.14 * smoothstep(0.35, 0.75, color.g));
 }

@@ -7,8 +7,8 @@ import {CELL_OFFSETS, CELL_STRIDE, type Piece} from '@engine/piece/types';
  */
 export const RELIEF_STRIDE = 8;
 
-/** The weight of a cell in a running mean. Depths are averaged over about two cells in each direction. */
-const SMOOTHING_WEIGHT = 0.35;
+/** The weight of a cell in a running mean. Depths are averaged over about three cells in each direction. */
+const SMOOTHING_WEIGHT = 0.27;
 
 /** Blurs `depths` with one recursive filter in each direction along the courses and the wales. */
 function computeMeanDepths({depths, upperIndices, stitchCount}: Piece): Float32Array {

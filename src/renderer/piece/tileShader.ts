@@ -33,7 +33,10 @@ void main() {
   float t = min(position.x - spanOffset + position.y, 1.0);
   Span span = getSpan(firstPointIndex + spanOffset);
   float baseDistance = getControlPoint(firstPointIndex).w;
-  vec3 point = extrudeYarn(span, Ring(t, 0.0, getEndScale(span, t), SIDE_COUNT, HAS_SHARED_RINGS, baseDistance));
+  // Without a halo the core is wider and darker, in place of the halo's fuzz and shadow.
+  float widening = HAS_HALO ? 1.0 : 1.0 + 0.2 * FUZZ_OPACITY * FUZZ_LENGTH / RADIUS;
+  vec3 point = extrudeYarn(span, Ring(t, 0.0, widening * getEndScale(span, t), SIDE_COUNT, HAS_SHARED_RINGS, baseDistance));
+  viewOffset /= widening;
   albedo = colors[int(chunk.y) / ${SPANS_PER_CHUNK}];
   yarnOpacity = tile.x;
 
@@ -41,7 +44,7 @@ void main() {
   float reliefIndex = 2.0 * fetchTexel(cellIndexTexture, float(nearestIndex / 4))[nearestIndex % 4];
   EXPOSURE = getPieceExposure(point, 0.0, fetchTexel(reliefTexture, reliefIndex), fetchTexel(reliefTexture, reliefIndex + 1.0), albedo);
   // Fibres that lie across overhead light scatter more of it, which sets purl bumps off from knit legs.
-  EXPOSURE *= 0.88 + 0.52 * viewTangent.x * viewTangent.x;
+  EXPOSURE *= (0.88 + 0.52 * viewTangent.x * viewTangent.x) * (HAS_HALO ? 1.0 : 0.83);
   if (chunk.z > visibleRowCount) gl_Position = CLIPPED_POSITION;
 }
 `;

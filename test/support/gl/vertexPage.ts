@@ -2,11 +2,15 @@
 import {Line3, Vector3, Vector4} from 'three';
 import {sampleSpan} from '@engine/curve';
 import {loadMotion} from '@engine/loadMotion';
-import {getControlPoints} from '@engine/strand';
+import {createChartPiece} from '@engine/piece/createPiece';
+import {createStrand, getControlPoints} from '@engine/strand';
+import {POINT_STRIDE} from '@engine/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
 import {FrameRenderer} from '@renderer/FrameRenderer';
 import {DEFAULT_ORBIT} from '@renderer/orbit';
 import {OrbitCamera} from '@renderer/OrbitCamera';
+import {getPieceCache} from '@renderer/piece/PieceCache';
+import {createPieceFrame} from '@renderer/pieceFrame';
 
 const SIZE = 600;
 const VARYING_NAMES = ['gl_Position', 'viewOffset'];
@@ -111,11 +115,23 @@ function getMaxDistance(points, polylines) {
 }
 
 /** Returns the largest distances, in yarn radii, from the shader's axis to the CPU's spline and to its chords. */
+function measureErrors(points, strands) {
+  return {
+    splineError: getMaxDistance(points, sampleSpans(strands, 0.1)),
+    chordError: getMaxDistance(points, sampleSpans(strands, Number.MAX_SAFE_INTEGER)),
+  };
+}
+
 export function measureMotionError(source, position, isMirrored) {
   const frame = loadMotion(source).computeFrame(position);
-  const points = captureAxisPoints(frame, isMirrored);
-  return {
-    splineError: getMaxDistance(points, sampleSpans(frame.strands, 0.1)),
-    chordError: getMaxDistance(points, sampleSpans(frame.strands, Number.MAX_SAFE_INTEGER)),
-  };
+  return measureErrors(captureAxisPoints(frame, isMirrored), frame.strands);
+}
+
+export function measurePieceError(grid) {
+  const piece = createChartPiece(grid);
+  const axisPoints = captureAxisPoints(createPieceFrame(piece, 1), false);
+  const strands = getPieceCache(piece).tiles.flatMap(({yarn: {points, runs}}) =>
+    runs.map(run => ({...createStrand(0), ...run, points, pointCount: points.length / POINT_STRIDE})),
+  );
+  return measureErrors(axisPoints, strands);
 }
