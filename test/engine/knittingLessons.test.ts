@@ -1,3 +1,4 @@
+import {loadMotion} from '@engine/loadMotion';
 import {sampleCentreline} from '@engine/strand';
 import {getToolCapsules} from '@engine/tools/capsules';
 
@@ -84,6 +85,16 @@ it.each([
 
 it('slip-stitch keeps all three slipped stitches coloured', () => {
   expect(getRoleCurves(getLessonFrame('slip-stitch', 'repeat'), 'oldLoop')).toHaveLength(3);
+});
+
+it('yarn-over keeps the yarn over colored while it is secured', () => {
+  const motion = loadMotion({lessonId: 'yarn-over'});
+  const strengths = Array.from({length: 50}, (_, index) => {
+    const roles = motion.computeFrame(2 + index / 50).strands.flatMap(strand => strand.roles);
+    return roles.find(({role}) => role === 'newLoop')?.strength;
+  });
+  expect(motion.getStep(2).id).toBe('secure');
+  expect(new Set(strengths)).toEqual(new Set([1]));
 });
 
 it('kfb leaves the old loop as a bar in front of the second new loop only', () => {

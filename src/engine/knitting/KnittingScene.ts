@@ -6,7 +6,9 @@ import type {WorkingFabric} from '../fabric/workingFabric';
 import {addRoleRange, clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
 import {POINT_STRIDE, type Frame, type Strand} from '../types';
-import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, getOldLoopTint, STAGE_VIEW} from './stage';
+import {CHART_VIEW} from './lessonViews';
+import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, getOldLoopTint} from './stage';
+import {colourFrom} from './strandWriting';
 import {JOINT_POINT_COUNT, WorkingRow} from './WorkingRow';
 
 /** The live loops on each needle that lie where the fabric bends. They are recomputed in every frame. */
@@ -41,7 +43,11 @@ export class KnittingScene {
   private readonly rightTipStrand = createStrand(MOVING_POINT_CAPACITY);
   private originX = 0;
 
-  constructor(fabric: WorkingFabric) {
+  /** With colorsYarnOvers, a yarn over stays colored until the second stitch after it settles. */
+  constructor(
+    fabric: WorkingFabric,
+    private readonly colorsYarnOvers = false,
+  ) {
     const {maxLoopCount, maxWidth} = measureCourses(fabric);
     this.row = new WorkingRow(fabric, maxLoopCount);
     this.fabricStrand = fabric.strand;
@@ -55,7 +61,7 @@ export class KnittingScene {
       strands: [fabric.strand, leftStrand, this.leftTipStrand, rightStrand, this.rightTipStrand],
       isYarnCut: false,
       tools: [createTool('needle', needleLength), createTool('needle', needleLength)],
-      view: {...STAGE_VIEW},
+      view: {...CHART_VIEW},
     };
   }
 
@@ -98,12 +104,12 @@ export class KnittingScene {
       const footIndex = strand.pointCount + row.getShapeIndex(loopIndex) - row.getFirstIndex(loopIndex);
       this.appendLeftPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
       if (loopIndex >= firstOldLoop)
-        this.colourOldLoop(footIndex, strength * getOldLoopTint(lastLoop - loopIndex));
+        this.addOldLoopRole(footIndex, strength * getOldLoopTint(lastLoop - loopIndex));
     }
   }
 
   /** Colours the legs and head of the appended loop whose first foot point is at footIndex. */
-  colourOldLoop(footIndex: number, strength: number): void {
+  addOldLoopRole(footIndex: number, strength: number): void {
     const startIndex = footIndex + ENTRY_PORT_INDEX - 1;
     addRoleRange(this.strand, {
       role: 'oldLoop',
@@ -122,8 +128,11 @@ export class KnittingScene {
     }
   }
 
-  /** Appends the worked loops from firstWorkedLoop on, and the right needle's loops before newLoop. */
-  appendRightLoops(firstWorkedLoop: number, newLoop: number): void {
+  /**
+   * Appends the worked loops from firstWorkedLoop on, and the right needle's loops before newLoop.
+   * farthestStrength is the role strength of the loop that leaves the moving strand next.
+   */
+  appendRightLoops(firstWorkedLoop: number, newLoop: number, farthestStrength = 1): void {
     const {row} = this;
     const {rightStrand} = row;
     const firstLoop = Math.max(row.rightStart, newLoop - NEAR_LOOP_COUNT + 1);
@@ -137,8 +146,16 @@ export class KnittingScene {
       this.appendRightPoints(firstLoop - 1, rightStrand.endIndex - 1, rightStrand.endIndex + 1);
     }
     for (let loopIndex = firstLoop; loopIndex < newLoop; loopIndex++) {
+      const startIndex = this.strand.pointCount;
       this.appendRightPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
+      if (this.shouldKeepColor(loopIndex))
+        colourFrom(this.strand, startIndex, 'newLoop', loopIndex === newLoop - 1 ? 1 : farthestStrength);
     }
+  }
+
+  /** Returns whether a new loop keeps its color after it has settled. */
+  shouldKeepColor(loopIndex: number): boolean {
+    return this.colorsYarnOvers && this.row.fabric.graph.operations[loopIndex] === 'yo';
   }
 
   /** Appends a point of one of the row's strands, in stage coordinates and moved aside. Returns its offset. */

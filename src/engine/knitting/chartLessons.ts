@@ -39,13 +39,15 @@ function listPlainRows(rowCount: number, stitchCount: number): string[] {
 
 const EYELET_ROW = '....o/..o/...';
 const DECREASE_X = -3.5;
+/** Keeps the needles below the completion card, which covers the top of the scene at the end. */
+const RESULT_VIEW: View = {...FABRIC_VIEW, y: 3};
 const PLAIN_REPEAT: ChartLessonStep = {
   id: 'repeat',
-  view: shiftView(FABRIC_VIEW, 4),
+  view: shiftView(RESULT_VIEW, 4),
   stitchCount: 4,
-  endsInColour: true,
+  endsInColor: true,
 };
-const DECREASE_REPEAT: ChartLessonStep = {...PLAIN_REPEAT, view: shiftView(FABRIC_VIEW, 11)};
+const DECREASE_REPEAT: ChartLessonStep = {...PLAIN_REPEAT, view: shiftView(RESULT_VIEW, 11)};
 
 export const CHART_LESSONS: Record<string, ChartLesson | undefined> = {
   knit: {

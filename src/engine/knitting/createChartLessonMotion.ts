@@ -19,7 +19,7 @@ export interface ChartLessonStep {
   /** Plays at working pace until this many stitches have been finished. Without it, plays one movement. */
   stitchCount?: number;
   /** The last stitch keeps its colours as it settles. */
-  endsInColour?: boolean;
+  endsInColor?: boolean;
 }
 
 /** A technique lesson that is a passage of a chart's playback, divided into captioned steps. */
@@ -59,14 +59,14 @@ function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[
   const movements = Array.from({length: chart.stepCount - firstStepIndex}, (_, offset) =>
     listMovements(chart, firstStepIndex + offset),
   ).flat();
-  return steps.map(({stitchCount, endsInColour}) => {
+  return steps.map(({stitchCount, endsInColor}) => {
     if (stitchCount === undefined) return movements.shift()!;
     const {startPosition} = movements[0];
     const settleIndex = movements.findIndex(
       ({endPosition}) => endPosition === Math.floor(startPosition) + stitchCount,
     );
     const played = movements.splice(0, settleIndex + 1);
-    const endPosition = played[settleIndex].endPosition - (endsInColour ? STEP_END_MARGIN : 0);
+    const endPosition = played[settleIndex].endPosition - (endsInColor ? STEP_END_MARGIN : 0);
     return {startPosition, endPosition, durationMs: sumDurations(played) / WORKING_SPEED};
   });
 }
@@ -84,7 +84,7 @@ function getView(
 
 export function createChartLessonMotion(lesson: ChartLesson): Motion {
   const {steps} = lesson;
-  const chart = createChartMotion(parseChartText(lesson.rows.join('\n')));
+  const chart = createChartMotion(parseChartText(lesson.rows.join('\n')), {colorsYarnOvers: true});
   const passages = listPassages(chart, lesson);
   return {
     stepCount: steps.length,
@@ -99,9 +99,9 @@ export function createChartLessonMotion(lesson: ChartLesson): Motion {
       const t = position - stepIndex;
       const {startPosition, endPosition, durationMs} = passages[stepIndex];
       const chartPosition = MathUtils.lerp(startPosition, endPosition, t);
-      const keepsColours =
-        steps[stepIndex].endsInColour && Math.floor(chartPosition) === Math.floor(endPosition);
-      const frame = chart.computeFrame(chartPosition, keepsColours);
+      const keepsColors =
+        steps[stepIndex].endsInColor && Math.floor(chartPosition) === Math.floor(endPosition);
+      const frame = chart.computeFrame(chartPosition, keepsColors);
       const previous = steps[stepIndex - 1] ?? {view: steps[0].view};
       Object.assign(
         frame.view,

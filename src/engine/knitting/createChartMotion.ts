@@ -14,8 +14,8 @@ import {computeTurnFrame} from './turnPhase';
 
 export interface ChartMotion extends Motion {
   getPhases(stepIndex: number): Phase[];
-  /** With keepsColours, a stitch's colours do not fade as it settles. */
-  computeFrame(position: number, keepsColours?: boolean): Frame;
+  /** With keepsColors, a stitch's colours do not fade as it settles. */
+  computeFrame(position: number, keepsColors?: boolean): Frame;
 }
 
 function computePhaseFrame(
@@ -23,7 +23,7 @@ function computePhaseFrame(
   stitchIndex: number,
   phase: Phase,
   timeMs: number,
-  keepsColours: boolean,
+  keepsColors: boolean,
 ): Frame {
   switch (phase.kind) {
     case 'turn':
@@ -31,14 +31,14 @@ function computePhaseFrame(
     case 'clip':
       return computeClipFrame(scene, stitchIndex, phase.clip, timeMs);
     case 'settle':
-      return computeSettleFrame(scene, stitchIndex, timeMs / phase.durationMs, keepsColours);
+      return computeSettleFrame(scene, stitchIndex, timeMs / phase.durationMs, keepsColors);
   }
 }
 
 /** Knits a valid chart, one stitch per step, starting with the cast-on on the left needle. */
-export function createChartMotion(grid: ChartGrid): ChartMotion {
+export function createChartMotion(grid: ChartGrid, {colorsYarnOvers = false} = {}): ChartMotion {
   const graph = buildLoopGraph(grid);
-  const scene = new KnittingScene(buildWorkingFabric(graph));
+  const scene = new KnittingScene(buildWorkingFabric(graph), colorsYarnOvers);
   const castOnCount = graph.courseStarts[1];
   const operations = graph.operations.slice(castOnCount);
   const rowStartIndices = Array.from(
@@ -74,7 +74,7 @@ export function createChartMotion(grid: ChartGrid): ChartMotion {
         turnEnd: phases[0].kind === 'turn' ? phases[0].durationMs / totalMs : undefined,
       };
     },
-    computeFrame(position, keepsColours = false) {
+    computeFrame(position, keepsColors = false) {
       const stepIndex = Math.min(Math.floor(position), operations.length - 1);
       const {rowIndex, stitchIndex} = getStitch(stepIndex);
       scene.row.selectCourse(rowIndex + 1);
@@ -84,7 +84,7 @@ export function createChartMotion(grid: ChartGrid): ChartMotion {
       while (phaseIndex < phases.length - 1 && timeMs > phases[phaseIndex].durationMs) {
         timeMs -= phases[phaseIndex++].durationMs;
       }
-      return computePhaseFrame(scene, stitchIndex, phases[phaseIndex], timeMs, keepsColours);
+      return computePhaseFrame(scene, stitchIndex, phases[phaseIndex], timeMs, keepsColors);
     },
   };
 }

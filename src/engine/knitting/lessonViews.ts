@@ -1,4 +1,4 @@
-// The default views of the knitting lessons, in stage coordinates.
+// The default views of the knitting lessons and of chart playback, in stage coordinates.
 import {MathUtils} from 'three';
 
 import type {View} from '../types';
@@ -16,6 +16,8 @@ export const PURL_DRAW_VIEW: View = {x: 1, y: 6, z: -1, radius: 17, yaw: 0.74, p
 export const DROP_VIEW: View = {x: 1.5, y: 6, z: 0, radius: 19, yaw: -0.2, pitch: 0.4};
 export const TIPS_VIEW: View = {x: 6, y: 8, z: 0, radius: 22, yaw: -0.5, pitch: 0.5};
 export const FABRIC_VIEW: View = {x: 8, y: -3, z: 0, radius: 31, yaw: 0, pitch: 0.25};
+/** One still view for every stitch of a chart: high enough to show a knit's wrap over the left needle. */
+export const CHART_VIEW: View = {x: 1, y: 0, z: 0, radius: 27, yaw: 0, pitch: 1.1};
 
 export function shiftView(view: View, x: number): View {
   return {...view, x: view.x + x};

@@ -80,7 +80,7 @@ function appendOldLoop(
       scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
     }
   }
-  scene.colourOldLoop(footIndex, settling.roleStrength * getOldLoopTint(parentIndex));
+  scene.addOldLoopRole(footIndex, settling.roleStrength * getOldLoopTint(parentIndex));
 }
 
 function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settling): void {
@@ -105,7 +105,7 @@ function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settli
     endIndex: footIndex,
     strength: roleStrength,
   });
-  colourFrom(strand, footIndex, 'newLoop', roleStrength);
+  colourFrom(strand, footIndex, 'newLoop', scene.shouldKeepColor(loopIndex) ? 1 : roleStrength);
 }
 
 /** Computes the frame at `progress` in [0, 1] after the clip of the stitch at stitchIndex. */
@@ -113,7 +113,7 @@ export function computeSettleFrame(
   scene: KnittingScene,
   stitchIndex: number,
   progress: number,
-  keepsColours: boolean,
+  keepsColors: boolean,
 ): Frame {
   const {row} = scene;
   const before = row.restStates[stitchIndex];
@@ -129,7 +129,7 @@ export function computeSettleFrame(
     advance: before.originX - originX,
     nextGapWidth: after.gapWidth,
     clipGap: fabric.gap,
-    roleStrength: keepsColours ? 1 : 1 - MathUtils.smoothstep(progress, 0.6, 1),
+    roleStrength: keepsColors ? 1 : 1 - MathUtils.smoothstep(progress, 0.6, 1),
   };
 
   // The gap to the right of the stitch closes while the gap to its left opens.
@@ -146,7 +146,7 @@ export function computeSettleFrame(
   for (let loopIndex = after.tipLoop + 1; loopIndex <= before.tipLoop; loopIndex++) {
     appendOldLoop(scene, loopIndex, before.tipLoop - loopIndex, settling);
   }
-  scene.appendRightLoops(before.tipLoop + 1, newLoop);
+  scene.appendRightLoops(before.tipLoop + 1, newLoop, settling.roleStrength);
   appendNewLoop(scene, newLoop, settling);
 
   const {anchor, feed} = settling.endPose;
