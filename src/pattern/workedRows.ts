@@ -81,7 +81,10 @@ export function* iterateSectionRows(
     const side = stitches?.startsWithTurn ? OPPOSITE_SIDES[startSide] : startSide;
     const printedCount = getPrintedCount(position);
     const isOtherCount = printedCount !== undefined && stitches?.otherCounts?.includes(printedCount);
-    const stitchCount = stitches?.stitchCount ?? printedCount ?? null;
+    const miscount = findMiscount(row, problem);
+    const stitchCount = miscount
+      ? (printedCount ?? (stitches?.stitchCount === miscount.consumedCount ? miscount.availableCount : null))
+      : (stitches?.stitchCount ?? printedCount ?? null);
     state.rowCount++;
     state.previous = {
       row,
@@ -110,7 +113,8 @@ function getStartEdge(
   const createEdge = (count: number | null): LiveEdge | null =>
     count === null ? null : interpreter.createCountedEdge(count);
   if (row.startCount !== undefined && passIndex === 0 && rangeOffset === 0) return createEdge(row.startCount);
-  if (previous) return previous.stitches?.edge ?? createEdge(previous.stitchCount);
+  if (previous?.stitches && !findMiscount(previous.row, previous.problem)) return previous.stitches.edge;
+  if (previous) return createEdge(previous.stitchCount);
   return foundation && interpreter.createFoundationEdge(foundation, context);
 }
 
@@ -156,4 +160,12 @@ function checkPrintedCount(printedCount: number | undefined, stitchCount: number
   return printedCount === undefined || stitchCount === null || printedCount === stitchCount
     ? null
     : {kind: 'printedCountMismatch', printedCount, stitchCount};
+}
+
+/** A written row that does not fit has a mistake, so the next row is not worked into its stitches. A chart's is. */
+function findMiscount(
+  row: Row,
+  problem: RowProblem | null,
+): Extract<RowProblem, {kind: 'countMismatch'}> | null {
+  return row.text !== null && problem?.kind === 'countMismatch' ? problem : null;
 }

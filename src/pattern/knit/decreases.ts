@@ -76,7 +76,7 @@ export const DECREASES = {
   },
   sk2p: {
     group: 'decrease',
-    aliases: ['sk2po', 'sk2togp'],
+    aliases: ['sk2po', 'sk2togp', 'slk2p'],
     counterpart: 'sssp',
     primitives: [drawLoop('knit', [0, 2, 1])],
     symbol: DOUBLE_LEFT_LEAN,

@@ -30,7 +30,7 @@ export class Yarns {
   /** Where the text first names more than MAX_YARN_COUNT yarns. */
   overflowRange: TextRange | null = null;
   /** null stands for a yarn that is used without a name. */
-  private readonly names: (string | null)[] = [];
+  private names: (string | null)[] = [];
 
   constructor(private readonly text: string) {}
 
@@ -43,6 +43,15 @@ export class Yarns {
       if (name !== null && yarnIndex === null) this.overflowRange ??= getRange(scanner.sliceFrom(startIndex));
       return yarnIndex;
     });
+  }
+
+  /** Runs `read`, and forgets the yarns that it named if it returns null. */
+  attempt<Result>(read: () => Result | null): Result | null {
+    const {overflowRange} = this;
+    const names = this.names.slice();
+    const result = read();
+    if (result === null) Object.assign(this, {names, overflowRange});
+    return result;
   }
 
   /** Records that work has been done, so that a yarn named later is not taken for the first one. */

@@ -13,7 +13,7 @@ const VERB = '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on
 
 const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)* ${VERB}`;
 const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;
-const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|[|/) N !(st)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely?`;
+const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely?`;
 const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? ${VERB} (another)? &(N)`;
 const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with)`;
 const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
@@ -28,7 +28,10 @@ const ENDING_RULES: Rule<Ending>[] = [
     phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|gather up? (the|remaining)* st`,
     () => ({isGathered: true}),
   ],
-  [phrase`fasten off|finish off|(graft|kitchener st?) ~ (tog|closed|toe|st)`, () => ({})],
+  [
+    phrase`(place|put|leave|sl) (all|the|remaining|st)* (on|onto) a? (st? holder|hold|spare needle|(waste|scrap) yarn)|fasten off|finish off|(graft|kitchener st?) ~ (tog|closed|toe|st)`,
+    () => ({}),
+  ],
 ];
 
 export function readCastOn(scanner: Scanner): FoundationReading | null {

@@ -12,8 +12,8 @@ import {JOINER} from './stitchWords';
 export const MATCHING: AsItAppearsTerm = {kind: 'asItAppears'};
 export const INVERTED: AsItAppearsTerm = {kind: 'asItAppears', isInverted: true};
 
-const KNITS = '((over|all|the)+ (knits|k) st?|knits)';
-const PURLS = '((over|all|the)+ (purls|p) st?|purls)';
+const KNITS = '((over|into|all|the)+ (knits|k) st?|knits)';
+const PURLS = '((over|into|all|the)+ (purls|p) st?|purls)';
 const MATCHED = `(k ${KNITS} ${JOINER} p ${PURLS}|p ${PURLS} ${JOINER} k ${KNITS})`;
 
 const AS_THEY_APPEAR = phrase`${MATCHED} (as they (appear|face you))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ]|(-|,|:) ${MATCHED})?`;

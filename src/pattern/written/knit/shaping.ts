@@ -15,6 +15,7 @@ const CHANGE = '{inc|dec|increasing|decreasing}';
 
 const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|in|]|;|STAR|$)) (1 !(times) st?)? !(N !(times|x))`;
 const DOUBLE_DECREASE = phrase`dd|(dbl|double) dec`;
+const ADD_ONE = phrase`add (1 st?|a st)`;
 const IN_STITCH = phrase`once? &((in|into) (the|next|first|last|each|every))`;
 const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed|at (even|regular) intervals)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
 const AT_EDGES = phrase`${BASE} {inc|dec|increasing|decreasing|k 2 tog} (1|a|once)? st? (at|on|in|into)? {(each|both|either) &(end|ends|side|sides|edge|edges)|the? (beginning|start) and at? the? end|the? first and the? last st|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row))?`;
@@ -43,6 +44,7 @@ export function readUnnamedShaping(
 ): Term[] | null {
   if (scanner.accept(DOUBLE_DECREASE))
     return [createStitch(decisions.choose('double dec', ['cdd', 'sk2p', 'k3tog']))];
+  if (scanner.accept(ADD_ONE)) return [createStitch(decisions.choose('add', ['yo', 'm1l']))];
   const change = scanner.accept(SINGLE)?.[0];
   if (!change) return null;
   const isPurl = previousFace === 'p';

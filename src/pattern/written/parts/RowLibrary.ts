@@ -10,6 +10,8 @@ export interface RowDefinition {
   tokens: readonly Token[];
   /** The yarn that the row's own words name. */
   yarnIndex?: number;
+  /** The label calls the row a round. */
+  isRound?: boolean;
 }
 
 /** The rows of one heading, or of one run of numbers. */
@@ -68,9 +70,10 @@ export class RowLibrary {
     return rows.reverse();
   }
 
-  /** With `isExact` false, "lace" also finds "leaf lace". */
-  findNamed(name: string, isExact: boolean): RowDefinition[] | null {
+  /** With `isExact` false, "lace" also finds "leaf lace". A pattern may have one form for rows and one for rounds. */
+  findNamed(name: string, isExact: boolean, isCircular = false): RowDefinition[] | null {
     const group =
+      this.findGroup(({key, rows}) => key === name && Boolean(rows[0].isRound) === isCircular) ??
       this.findGroup(({key}) => key === name) ??
       (isExact ? undefined : this.findGroup(({key}) => matchesName(key, name)));
     return group?.rows.slice() ?? null;

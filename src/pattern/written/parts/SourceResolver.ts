@@ -1,7 +1,9 @@
 import type {Fabric, RowReading} from '../grammar';
 import {isFill} from '../row/termBuilders';
 import type {ReaderContext, Source, WorkStatement} from '../statements/statement';
+import {phrase} from '../text/Phrase';
 import {getSourceText} from '../text/sourceText';
+import {joinWords} from '../text/tokens';
 import {extendProgression} from './progressions';
 import {getLabelSpan} from './repeatLengths';
 import type {RowDefinition, RowLibrary} from './RowLibrary';
@@ -10,6 +12,8 @@ import type {StepList} from './StepList';
 /** From this many rows on, a range such as "Rounds 1-10" is more likely a border than part of a repeat. */
 const MIN_BORDER_LENGTH = 3;
 const MAX_SHAPED_PASS_LENGTH = 8;
+
+const VAGUE_KNIT = phrase`k (even|straight|on)? (until|for|to desired)`;
 
 /** Finds the rows that a statement works, and remembers them for later statements. */
 export class SourceResolver {
@@ -74,6 +78,7 @@ export class SourceResolver {
       reading: statement.isSuspended ? null : reading,
       tokens,
       yarnIndex,
+      isRound: label?.isRound,
     }));
   }
 
@@ -98,11 +103,11 @@ export class SourceResolver {
   private findRows(statement: WorkStatement, source: Source, isCircular: boolean): RowDefinition[] | null {
     switch (source.kind) {
       case 'stitches':
-        return this.define(statement, source.reading);
+        return this.chooseKnitMeaning(statement, this.define(statement, source.reading), isCircular);
       case 'numbers':
         return this.library.findNumbered(source.numbers, source.name);
       case 'named': {
-        const defined = this.library.findNamed(source.name, source.fabric !== null);
+        const defined = this.library.findNamed(source.name, source.fabric !== null, isCircular);
         return this.continuePass(
           defined ?? (source.fabric && this.defineFabric(statement, source.name, source.fabric, isCircular)),
         );
@@ -160,8 +165,32 @@ export class SourceResolver {
     const options = [...(isUnbounded ? startIndices.slice(-2).reverse() : [startIndices[1]]), 0].map(index =>
       run.slice(index),
     );
+    return this.chooseRows(statement, options);
+  }
+
+  /** After the rows of a stitch pattern, "knit until it measures 20 cm" may mean knit stitches or that pattern. */
+  private chooseKnitMeaning(
+    statement: WorkStatement,
+    knitRows: RowDefinition[],
+    isCircular: boolean,
+  ): RowDefinition[] {
+    const {run, steps} = this;
+    const isOpenRun =
+      !this.isRunClosed && !isCircular && run.length > 1 && statement.openness === 'conditional';
+    const followsPattern = Boolean(steps.last?.isImplicit) || isOpenRun || (statement.isEven && !isCircular);
+    if (!followsPattern || statement.label || !VAGUE_KNIT.findIn(joinWords(statement.tokens)))
+      return knitRows;
+    const isAllKnit = steps.workedRows
+      .slice(-run.length)
+      .every(({stitches}) => !stitches?.operations.some(({stitchId}) => stitchId !== 'k'));
+    return isAllKnit ? knitRows : this.chooseRows(statement, [run.slice(), knitRows]);
+  }
+
+  /** While the question is unanswered, the statement is one row without stitches. */
+  private chooseRows(statement: WorkStatement, options: RowDefinition[][]): RowDefinition[] {
     const choices = options.map((rows, index) => ({value: String(index), label: this.describeRows(rows)}));
-    return options[Number(this.context.questions.ask({kind: 'stitches', tokens: statement.tokens, choices}))];
+    const answer = this.context.questions.ask({kind: 'stitches', tokens: statement.tokens, choices});
+    return answer === null ? this.define(statement, null) : options[Number(answer)];
   }
 
   /** In a run that changes the stitch count, a row that counts out every stitch fits only once. */

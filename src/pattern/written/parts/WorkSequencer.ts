@@ -141,8 +141,8 @@ export class WorkSequencer {
       count => count + steps.workedRows.length <= MAX_COUNT,
     );
     if (rowCounts.length === 0) return false;
-    if (source.kind === 'stitches' && rowCounts.length === 1 && !statement.interval) {
-      this.addWrittenRows(statement, sources.define(statement, source.reading, rowCounts[0]));
+    if (source.kind === 'stitches' && rowCounts.length === 1 && definitions.length === 1) {
+      this.addWrittenRows(statement, sources.define(statement, definitions[0].reading, rowCounts[0]));
     } else if (
       rowCounts[0] === getLabelSpan(statement) &&
       rowCounts[0] > 0 &&

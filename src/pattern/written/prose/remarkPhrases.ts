@@ -1,8 +1,8 @@
 // The evidence that prose leaves the stitches unchanged.
-import {ROW, SIDE} from '../text/fragments';
+import {COLOR_NAME, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 
-export const LEAD = `([|,|;|-|STAR|and|then|now|next|finally|also|just|simply|so|but|please|lightly|gently|firmly|carefully|wet|preferably
+export const LEAD = `([|,|;|-|STAR|and|then|now|next|finally|also|just|simply|so|but|please|lightly|gently|firmly|carefully|wet|preferably|still
   |(note|nb) (:|-|,|that)?|N (.|]))*`;
 
 export const FINISHING_VERB = `(sew|sewing|seam|weave|weaving|darn|block|wash|soak|steam|press|pin|stuff|stuffing|fill|embroider|glue|trim
@@ -14,7 +14,7 @@ const NEEDLES =
   "(dpn|dpns|dpn's|circulars|(double|dp|circular|larger|smaller|size|N) ~ needle|double (points|pointed)|magic loop)";
 
 export const HARMLESS_ACTION = phrase`${LEAD} (
-  ((with|using|use) ~ (needle|yarn|tail|st|tog|facing|like) (,|to|and)?)? (${FINISHING_VERB}|join ~ (seam|seams|edges)|turn ~ (out|inside)|graft|st ~ (tog|closed|place))
+  ((with|using|use) ~ (needle|yarn|tail|st|tog|facing|like) (,|to|and)?)? (${FINISHING_VERB}|join ~ (seam|seams|edges)|turn ~ (out|inside)|graft|kitchener|st ~ (tog|closed|place))
   |(mark|(place|put|use|attach) a WORD? WORD? (marker|pin)) ~ (${SIDE}|(beginning|start|end) of|this ${ROW}|keep track)
   |remove (the|all)* st? marker $
   |((when|once|as|if|at some point|remember to|you will need to|you'll need to) ~)? (change|switch|changing|switching|transfer|transferring|move|use|using|divide|distribute) ~ ${NEEDLES}
@@ -28,7 +28,7 @@ export const ADVICE = phrase`${LEAD} (if ~ (want|wanted|like|prefer|wish|desired
   |don't (worry|be)|see|check|watch|click)`;
 
 export const OBSERVATION = phrase`${LEAD} (
-  (this|that|these|it|which|they) (WORD|N)? WORD? (will|should)? (creates|create|makes|make|forms|form|gives|give|helps|help|keeps|keep|prevents|prevent|produces|looks|look|curl|curls|roll|ensures|completes)
+  (this|that|these|it|which|they) (WORD|N)? WORD? (will|should)? (creates|create|makes|make|forms|form|gives|give|helps|help|keeps|keep|prevents|prevent|produces|looks|look|curl|curls|roll|ensures|completes|result|results)
   |(you|you'll) (will|should)? (now|soon)? (see|notice|start to see|be able)
   |(your|the)? WORD (should|will) now? (measure|look|be approximately)|(mine|my WORD) (is|was|measured|measures|took)
   |to (make|form|create) (a|the)? WORD? WORD? (for WORD)? $)`;
@@ -36,5 +36,12 @@ export const OBSERVATION = phrase`${LEAD} (
 /** Announces the rows that follow, without a count of its own. */
 export const ANNOUNCEMENT = phrase`${LEAD} ((!(repeat|until|every|times) WORD)+ ,? (as follows|like (so|this)|thus)|(to|begin|start) the? (crown|top|toe)? (dec|inc|decreasing|increasing|decreases|increases|shaping)
   (${ROW}|for? the? (crown|top|toe) (of the? hat)?)?) (:|-|;)* $`;
+
+export const STATIVE_VERB = phrase`is|are|was|were|has|have|will (be|have|give)|gives|shows|need|needs`;
+
+/** A description without any of these tells the maker nothing to do. */
+export const ACTION = phrase`k|p|knits|purls|knitting|purling|knitted|purled|work|worked|working|done|made|inc|dec|increases|decreases|increased|decreased|increasing|decreasing
+  |sl|slipped|turn|turned|change|changed|changes|color|stripe|stripes|cast|bind|bound|pick|picked|repeated|times|same|${SIDE}|cable|cabled|rib|ribbing|garter|seed|moss
+  |stockinette|in the round|flat|reverse|reversed|chart|ch|chain|sc|dc|hdc|tr|loop|count|counts|N WORD? (st|${ROW})|${ROW} N|(next|last|first|following) ${ROW}|${COLOR_NAME}|mc|cc`;
 
 export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method|join|twist|twisted`;

@@ -3,7 +3,16 @@ import {MEASUREMENT, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {joinWords, type Token} from '../text/tokens';
 import {hasCue, NOTATION} from './cues';
-import {ADVICE, ANNOUNCEMENT, FOUNDATION_TALK, HARMLESS_ACTION, LEAD, OBSERVATION} from './remarkPhrases';
+import {
+  ACTION,
+  ADVICE,
+  ANNOUNCEMENT,
+  FOUNDATION_TALK,
+  HARMLESS_ACTION,
+  LEAD,
+  OBSERVATION,
+  STATIVE_VERB,
+} from './remarkPhrases';
 
 /** Where the words stand: outside a part, before its first row, among its rows, or in the sentence of one. */
 export type Phase = 'outside' | 'opening' | 'rows' | 'rowTail';
@@ -14,7 +23,7 @@ export type Verdict = 'remark' | 'doubtful' | 'instruction' | 'work';
 const WORK_VERB = `(k|p|work|repeat|continue|keep (going|knitting|working|repeating)|inc|dec|sl|cast|co|bind|bo|pick up|alternate|rib|do|proceed|shape|reverse
   |ch|chain|sc|dc|hdc|tr|htr|slst|skip|crochet|follow)`;
 const IMPERATIVE = phrase`${LEAD} ${WORK_VERB} !(not|you|should|will|measures|hook)`;
-const LATER_IMPERATIVE = phrase`(,|;|:|and|then) ${WORK_VERB} !(not|you|hook|(on|off) (edge|edges|tail|end))`;
+const LATER_IMPERATIVE = phrase`(,|;|:|and|then) ${WORK_VERB} !(not|you|hook|(on|off) (edge|edges|tail|end))|marker (after|every|at N)`;
 
 const GENERAL_RULE = phrase`(every|each|all|alternate|odd|even) (other|N th?|${SIDE}|numbered|following)* ${ROW}|(first|last|edge|selvedge|selvage) N? st|throughout
   |at the same times|all ~ st (are|should)|(k|p|sl) all`;
@@ -41,6 +50,8 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   }
   if (isLeadingImperative) return 'work';
   if (hasNotation) return 'instruction';
+  if (phase !== 'rowTail' && !isImperative && STATIVE_VERB.findIn(words) && !ACTION.findIn(words))
+    return 'remark';
   if (
     phase === 'opening' &&
     FOUNDATION_TALK.findIn(words) &&

@@ -23,11 +23,11 @@ const RULES = [
   createRule(`${TIMES} (${TOTAL}|[ ${TOTAL} ])`, 'total'),
   createRule('# (more|additional|further) (times|x|repeats)', 'additional'),
   createRule(`(another|a further|an additional) ${TIMES} more?`, 'additional'),
-  createRule(`${TIMES} (more|again)`, 'additional'),
+  createRule(`more? ${TIMES} (more|again)`, 'additional'),
   createRule(TIMES, 'unstated'),
 ];
 
-const ANY_MULTIPLIER = phrase`(for|a|an|total|of|another|further|additional)* (once|twice|thrice|N|x)`;
+const ANY_MULTIPLIER = phrase`(for|more|a|an|total|of|another|further|additional)* (once|twice|thrice|N|x)`;
 
 export function readMultiplier(scanner: Scanner): Multiplier | null {
   return scanner.isAt(ANY_MULTIPLIER) ? scanner.acceptRule(RULES) : null;

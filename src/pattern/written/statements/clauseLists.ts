@@ -10,7 +10,7 @@ import type {Content, ReaderContext, RowLabel, Statement} from './statement';
 import {readWork} from './work';
 
 const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finish)|(start|begin) by|,|;|:|-|and|then|now|next &(,)|first &(,)|finally|just|simply|either|please|of course|from here on?|at this point|after (that|this)|lastly|followed by
-  |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|(you are|you're|we are|we're) going to|(you|we) will? (want|have) to|want to|go ahead and|(next|first) &(you|we|k|p|work|cast)|(you|we|i) (will|then|now)* &(start|begin)|need to)*`;
+  |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|(you are|you're|we are|we're) going to|(you|we) will? (want|have) to|want to|go ahead and|(making|make|be|being) sure to &(join)|(next|first) &(you|we|k|p|work|cast)|(you|we|i) (will|then|now)* &(start|begin)|need to)*`;
 export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
 const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
   (,? and (are|is) repeated throughout?)? $`;
@@ -32,6 +32,14 @@ export function skipSentence(scanner: Scanner): void {
 
 /** On failure the cursor stays where reading stopped. */
 export function readClauseList(
+  scanner: Scanner,
+  context: ReaderContext,
+  label: RowLabel | null,
+): Statement[] | null {
+  return context.yarns.attempt(() => readEachClause(scanner, context, label));
+}
+
+function readEachClause(
   scanner: Scanner,
   context: ReaderContext,
   rowLabel: RowLabel | null,

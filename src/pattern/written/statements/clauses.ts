@@ -40,6 +40,10 @@ const RULES: Rule<Content>[] = [
     () => NOTE,
   ],
   [phrase`${NOT_TWISTED}|do not (join|turn)`, () => NOTE],
+  [
+    phrase`(begin|start) the? (crown|toe)? (decreasing|increasing|decreases|increases|shaping) (as follows)? &($|:)`,
+    () => NOTE,
+  ],
   [phrase`the? next ${ROW} is (a|an|the) (inc|dec|cable|eyelet) ${ROW} $`, () => NOTE],
   [
     phrase`(divide|dividing|divided|distribute|distributing|distributed|arrange|split|spread) (the|your|these|st|them|evenly|equally)* (over|onto|on to?|between|among|across) ${TOOL} evenly? ([ N ~ ])?`,
@@ -57,7 +61,7 @@ const RULES: Rule<Content>[] = [
       Number(count) > 1 && Number(count) < 1000 ? {kind: 'copies', copyCount: Number(count)} : null,
   ],
   [
-    phrase`(repeat (the? (pattern|instructions))? (for|to make)|make|k|work) (the|a|your)? (second|other|another|2 th) !(side|half|${ROW}) (WORD|1)? (exactly|in|the same|way|manner|to match|as the? first)* $`,
+    phrase`(repeat (the? (pattern|instructions))? (for|to make)|make|k|work) (the|a|your)? (second|other|another|2 th) !(side|${ROW}) (WORD|1)? (exactly|in|the same|way|manner|to match|as the? first)* $`,
     () => ({kind: 'copies', copyCount: 2}),
   ],
 ];

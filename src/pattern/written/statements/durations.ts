@@ -36,8 +36,8 @@ const ROW_COUNT_RULES = [
 const OTHER_RULES: Rule<Modifiers>[] = [
   [phrase`(${UNTIL}|through) ${DONE}? (row|round) # &($|,)`, ([number]) => ({finalNumber: Number(number)})],
   [
-    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*|to # st`,
-    counts => ({targetStitchCount: Number(counts.join(''))}),
+    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*`,
+    ([count]) => ({targetStitchCount: Number(count)}),
   ],
   [
     phrase`until (!(${ROW} N|${CHANGE}|last|within|each|every) WORD)+ # total? st !(~ (${CHANGE}|per|each|between|before|after|on (needle|n) N|for))
@@ -61,7 +61,7 @@ const OTHER_RULES: Rule<Modifiers>[] = [
 
 const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
-const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|of course|bind|bo|cast off|fasten)|and (k|p|work|change|switch|start|begin|finish|end)`;
+const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|of course|bind|bo|cast off|fasten)|(work|k) N ${ROW}|and (k|p|work|change|switch|start|begin|finish|end)`;
 const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
 const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
 const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;

@@ -12,9 +12,9 @@ const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|a
 
 const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
-const NAMED_ROW = phrase`(for|on)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
+const NAMED_ROW = phrase`(for|on|1 more)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
 const SET_UP = phrase`(set up|setup) &(: _)`;
-const SIDE_HEAD = phrase`[? ${SIDE} (row|round)? ]? (:|-)`;
+const SIDE_HEAD = phrase`(then|on|the|following|next|[)* &(${SIDE} (row|round)? ]? (:|-|, (k|p|STAR)))`;
 const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
 const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
@@ -22,6 +22,7 @@ const AND = phrase`(,|:)? and`;
 const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
 const QUALIFIER_START = phrase`(:|.|,|-)* [ !((inc|dec) ] (,? (x|STAR|N (times|x)|repeat|around|twice|in)|$))`;
 const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|${ADJECTIVE}|${ROW})+`;
+const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|plus|(-|to) end) &(:|-)`;
 const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
 const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;
 const RULE_LIMIT = phrase`(through|to|until|up to) ${ROW}? #`;
@@ -64,8 +65,7 @@ function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | 
   }
   const nextRows = scanner.accept(NEXT_ROWS);
   if (nextRows) return {numbers: [], rowCount: Number(nextRows[0])};
-  if (scanner.isAt(SIDE_HEAD)) {
-    scanner.acceptWord('[');
+  if (scanner.accept(SIDE_HEAD)) {
     const side = readSide(scanner)!;
     scanner.accept(ROW_WORD);
     return {numbers: [], side};
@@ -139,6 +139,7 @@ function readQualifier(scanner: Scanner, label: RowLabel): boolean {
     scanner.attempt(() =>
       scanner.accept(AND) || scanner.peek() === '[' || scanner.acceptWord(',') ? readRule(scanner) : null,
     ) ??
+    (scanner.accept(ONWARD) && {rule: {step: 1}}) ??
     (scanner.accept(BARE_SIDE) && {side: readSide(scanner)});
   if (fields) Object.assign(label, fields);
   const limit = label.rule && label.numbers.length > 0 && scanner.accept(RULE_LIMIT);
@@ -157,7 +158,9 @@ function readQualifier(scanner: Scanner, label: RowLabel): boolean {
 function readBracketedQualifiers(scanner: Scanner): Partial<RowLabel> | null {
   if (!scanner.accept(QUALIFIER_START)) return null;
   scanner.accept(QUALIFIER_FILLER);
+  const isOpenEnded = scanner.peek(-1) === 'and' || /^(?:all|every)$/.test(scanner.peek());
   const fields: Partial<RowLabel> = readRule(scanner) ?? {};
+  if (fields.rule && !isOpenEnded) fields.rule.isQualifier = true;
   scanner.accept(QUALIFIER_FILLER);
   const side = readSide(scanner);
   scanner.accept(QUALIFIER_FILLER);
@@ -167,7 +170,8 @@ function readBracketedQualifiers(scanner: Scanner): Partial<RowLabel> | null {
 /** "Rows 1-7 (odd rows)" are four rows. */
 function applyRuleToRange(label: RowLabel): RowLabel {
   const {numbers, rule} = label;
-  if (!rule || numbers.length < 2 || numbers[1] !== numbers[0] + 1) return label;
+  if (!rule || numbers.length === 0) return label;
+  if (numbers[1] !== numbers[0] + 1) return rule.isQualifier ? {...label, rule: undefined} : label;
   const parity = rule.parity ?? numbers[0] % 2;
   return {
     ...label,

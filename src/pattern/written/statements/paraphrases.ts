@@ -33,13 +33,15 @@ export function listParaphrases(sentence: readonly Token[]): Token[][] {
 
 function findPaddings(scanner: Scanner): Token[][] {
   const paddings: Token[][] = [];
-  const hasLoneStar =
-    scanner.tokens.filter(({word}) => word[0] === '*').length === 1 && !scanner.words.includes('from *');
+  const hasEmphasis =
+    scanner.tokens.filter(({word}) => word[0] === '*').length === 1
+      ? !scanner.words.includes('from *')
+      : scanner.peek(1) === 'repeat';
   while (!scanner.isAtEnd) {
     const startIndex = scanner.index;
     const gloss = peekBracketed(scanner);
     if (gloss && isGloss(gloss)) scanner.index += gloss.length + 2;
-    else if (scanner.peek()[0] !== '*' || (hasLoneStar && (startIndex === 0 || scanner.peek(1) === '')))
+    else if (scanner.peek()[0] !== '*' || (hasEmphasis && (startIndex === 0 || scanner.peek(1) === '')))
       scanner.accept(PADDING);
     if (scanner.index > startIndex) paddings.push(scanner.sliceFrom(startIndex));
     else scanner.index++;

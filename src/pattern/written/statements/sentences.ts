@@ -112,7 +112,6 @@ function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
 function readIntroducedFoundation(scanner: Scanner, context: ReaderContext): Statement[] | null {
   const startIndex = scanner.index;
   if (scanner.isAt(ADVICE)) return null;
-  let yarnIndex: number | undefined;
   while (
     !scanner.isAtSentenceEnd &&
     !scanner.isAt(NOTATION) &&
@@ -120,12 +119,12 @@ function readIntroducedFoundation(scanner: Scanner, context: ReaderContext): Sta
     scanner.index - startIndex < MAX_INTRODUCTION_LENGTH
   ) {
     const index = ++scanner.index;
-    if (/^(?:with|using|and|in|of)$/.test(scanner.peek(-1)))
-      yarnIndex ??= context.yarns.readYarn(scanner) ?? undefined;
-    scanner.index = index;
+
     const isFoundation = Boolean(context.grammar.readFoundation(scanner)?.stitchCount);
     scanner.index = index;
-    const [first, ...rest] = (isFoundation && readClauses(scanner, context, null)) || [];
+    if (!isFoundation) continue;
+    const yarnIndex = findYarn(new Scanner(scanner.sliceFrom(startIndex)), context);
+    const [first, ...rest] = readClauses(scanner, context, null) ?? [];
     if (first?.kind !== 'foundation') continue;
     const foundation = {...first.foundation, yarnIndex: first.foundation.yarnIndex ?? yarnIndex};
     return [
@@ -135,4 +134,12 @@ function readIntroducedFoundation(scanner: Scanner, context: ReaderContext): Sta
     ];
   }
   return null;
+}
+
+function findYarn(scanner: Scanner, {yarns}: ReaderContext): number | undefined {
+  for (; !scanner.isAtEnd; scanner.index++) {
+    const yarnIndex = /^(?:with|using|and|in|of)$/.test(scanner.peek(-1)) ? yarns.readYarn(scanner) : null;
+    if (yarnIndex !== null) return yarnIndex;
+  }
+  return undefined;
 }

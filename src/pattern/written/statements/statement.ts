@@ -11,6 +11,8 @@ export interface ReaderContext extends GrammarContext {
 export interface RowRule {
   step: 1 | 2;
   parity?: number;
+  /** "(RS rows)" describes the label's numbers, and adds none. */
+  isQualifier?: boolean;
 }
 
 export interface RowLabel {

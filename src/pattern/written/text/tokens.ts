@@ -79,6 +79,7 @@ function isPartOfWord(mark: string, previousSpelling: string, nextCharacters: st
   if (mark === '-') return COMPOUND_STARTS.has(previousSpelling) && /^[a-z]/i.test(nextCharacters);
   if (mark !== '.') return false;
   if (/^(?:i\.?e|e\.?g|incl|vs)$/.test(previousSpelling)) return true;
+  if (/^(?:rep|rpt)$/.test(previousSpelling) && /^ ?(?:fr|ro|rn|\*)/i.test(nextCharacters)) return true;
   if (COUNTED_ABBREVIATIONS.has(previousSpelling)) return /^ ?[a-z\d,;)\]]/.test(nextCharacters);
   return (
     /^ ?[,;]/.test(nextCharacters) ||
