@@ -47,10 +47,9 @@ export class Yarns {
 
   /** Runs `read`, and forgets the yarns that it named if it returns null. */
   attempt<Result>(read: () => Result | null): Result | null {
-    const {overflowRange} = this;
     const names = this.names.slice();
     const result = read();
-    if (result === null) Object.assign(this, {names, overflowRange});
+    if (result === null) this.names = names;
     return result;
   }
 

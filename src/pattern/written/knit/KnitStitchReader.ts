@@ -58,12 +58,25 @@ export class KnitStitchReader implements StitchReader {
     const {scanner} = this;
     const startIndex = scanner.index;
     let terms = this.readBase();
+    // After "knit to end", "bind off" ends the part.
+    const isBindOff = terms?.[0]?.kind === 'stitch' && terms[0].stitchId === 'bo';
+    if (
+      isBindOff &&
+      scanner.isAtEnd &&
+      /(?:end|across|around|\*|^k|: k) /.test(scanner.words) &&
+      !isInteger(scanner.peek(-1)) &&
+      scanner.peek(-1) !== 'st'
+    )
+      terms = null;
     if (terms && !TERM_ENDS.has(scanner.peek())) terms = this.readSuffixes(terms);
     if (!terms || (terms[0]?.kind === 'stitch' && terms[0].count > MAX_COUNT)) {
       scanner.index = startIndex;
       return this.readYarnChange();
     }
     this.stitchCount++;
+    // Binding off leaves a stitch on the right needle, which some authors do not count among those after it.
+    if (isBindOff && this.decisions.choose('bind-off', [false, true], 1))
+      terms = [...terms, createStitch('k')];
     const {yarnIndex} = this;
     return yarnIndex === undefined ? terms : mapStitches(terms, stitch => ({yarnIndex, ...stitch}));
   }

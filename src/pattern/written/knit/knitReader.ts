@@ -1,8 +1,8 @@
 import type {Term} from '../../terms';
-import type {Candidate, CraftReader, Grammar, GrammarContext, RowReading} from '../grammar';
+import type {Candidate, CraftReader, Fabric, Grammar, GrammarContext, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {SequenceParser} from '../row/SequenceParser';
-import {createStitch, isFill, repeatToEnd} from '../row/termBuilders';
+import {isFill, repeatToEnd} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Token} from '../text/tokens';
@@ -12,11 +12,12 @@ import {readBindOff, readCastOn} from './castOn';
 import {defineStitch} from './definitions';
 import {EVEN_ROW, readFabric} from './fabrics';
 import {KnitStitchReader, type KnitVocabulary} from './KnitStitchReader';
+import {addSelvedge} from './selvedges';
 import {readShapingRow} from './shaping';
 import {readSelvedgeRule, readSlipRule, type Selvedge} from './standingRules';
 
 const STITCH_COUNT = phrase`# (total|live)? st`;
-const ONLY_EDGE_WORK = phrase`(bo|(bind|cast) off) !(the? (next|first)? N|, (k|p) N)`;
+const ONLY_EDGE_WORK = phrase`(bo|(bind|cast) off) !(the? (next|first)? N|WORD? , !(WORD WORD WORD|then|and|leaving|cut|break|weave|block))`;
 const MAX_RIB_WIDTH = 4;
 
 export const knitReader: CraftReader = {
@@ -29,7 +30,6 @@ class KnitGrammar implements Grammar {
   readonly evenRow = EVEN_ROW;
   readonly readFoundation = readCastOn;
   readonly readEnding = readBindOff;
-  readonly readFabric = readFabric;
   // Both are replaced and never changed, since a row is parsed again after later rules have been read.
   private vocabulary: KnitVocabulary;
   private selvedge: Selvedge | null = null;
@@ -47,20 +47,27 @@ class KnitGrammar implements Grammar {
       readCandidates(scanner, decisions => {
         const stitches = new KnitStitchReader(scanner, decisions, vocabulary);
         const terms = new SequenceParser(scanner, decisions, stitches).readRow();
-        nextYarnIndex = stitches.yarnIndex;
-        return terms?.some(term => term.kind === 'stitch' || term.kind === 'group') ? terms : null;
+        nextYarnIndex = stitches.yarnIndex ?? (terms?.length === 1 ? findOnlyYarn(terms[0]) : undefined);
+        const continuesAfterTurn = terms?.slice(0, -1).some(term => term.kind === 'turn');
+        return !continuesAfterTurn && terms?.some(term => term.kind === 'stitch' || term.kind === 'group')
+          ? terms
+          : null;
       });
     if (!reading) return null;
-    return {
-      nextYarnIndex,
-      listCandidates: state =>
-        reading
-          .listCandidates(state)
-          ?.flatMap(addImplicitRepeat)
-          .flatMap(candidate =>
-            selvedge && !state.isCircular ? applySelvedge(candidate, selvedge) : candidate,
-          ) ?? null,
-    };
+    const listCandidates: RowReading['listCandidates'] = state =>
+      reading.listCandidates(state)?.flatMap(addImplicitRepeat) ?? null;
+    return addSelvedge({nextYarnIndex, listCandidates}, selvedge);
+  }
+
+  readFabric(scanner: Scanner): Fabric | null {
+    const {selvedge} = this;
+    const fabric = readFabric(scanner);
+    return (
+      fabric && {
+        ...fabric,
+        listRows: isCircular => fabric.listRows(isCircular).map(row => addSelvedge(row, selvedge)),
+      }
+    );
   }
 
   readStandingRule(scanner: Scanner): boolean {
@@ -95,28 +102,8 @@ function addImplicitRepeat(candidate: Candidate): Candidate[] {
   ];
 }
 
-/** The selvedge replaces the row's own edge stitches, unless the row leaves exactly those stitches out. */
-function applySelvedge(
-  {terms, isFallback}: Candidate,
-  {firstStitchIds = [], lastStitchIds = []}: Selvedge,
-): Candidate[] {
-  const innerTerms = terms.map(term =>
-    isFill(term) && term.extent.kind === 'toEnd'
-      ? repeatToEnd(term.terms, {
-          ...term.extent,
-          reservedCount: term.extent.reservedCount + lastStitchIds.length,
-        })
-      : term,
-  );
-  return [
-    {terms: [{kind: 'selvedge', firstStitchIds, lastStitchIds}, ...terms], isFallback},
-    {
-      terms: [
-        ...firstStitchIds.map(id => createStitch(id)),
-        ...innerTerms,
-        ...lastStitchIds.map(id => createStitch(id)),
-      ],
-      isFallback: true,
-    },
-  ];
+/** "Knit in B" changes the yarn, like "With B, knit". */
+function findOnlyYarn(term: Term): number | undefined {
+  const [stitch, other] = isFill(term) ? term.terms : [];
+  return stitch?.kind === 'stitch' && !other ? stitch.yarnIndex : undefined;
 }

@@ -22,6 +22,15 @@ const AT_EDGES = phrase`${BASE} {inc|dec|increasing|decreasing|k 2 tog} (1|a|onc
 
 const WHOLE_ROW_RULES: Rule<RowReading>[] = [
   [
+    phrase`k the? first #? st? and the? last # st (,|;)? and? p (all|the)* (remaining st|other st|others|rest|st in? between)`,
+    ([firstCount, lastCount]) =>
+      createReading(() => [
+        createStitch('k', firstCount || lastCount),
+        repeatToEnd([createStitch('p')], {reservedCount: Number(lastCount)}),
+        createStitch('k', lastCount),
+      ]),
+  ],
+  [
     phrase`{bo|(bind|cast) off|co|cast on} # st? at the? (beginning|start) of (each of)? &(the? next)`,
     ([verb, count]) =>
       createReading(state => {

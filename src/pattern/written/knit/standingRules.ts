@@ -1,6 +1,5 @@
 // Sentences that apply to every row after them.
 import type {KnitStitchId} from '../../knit/registry';
-import type {SelvedgeTerm} from '../../terms';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
@@ -17,7 +16,11 @@ const EVERY_ROW = phrase`((at the? (beginning|start|end))? (of|on|in|for) (every
 const IN_GARTER = phrase`in garter st?`;
 const AND = phrase`,? and|,`;
 
-export type Selvedge = Partial<Omit<SelvedgeTerm, 'kind'>>;
+/** `isBesidePurl` decides where the yarn is for a slipped stitch, if the rule does not. */
+export interface Selvedge {
+  listFirstStitchIds?(isBesidePurl: boolean): KnitStitchId[];
+  listLastStitchIds?(isBesidePurl: boolean): KnitStitchId[];
+}
 
 /** Reads "Slip all stitches purlwise with the yarn in back". */
 export function readSlipRule(scanner: Scanner): SlipStyle | null {
@@ -36,7 +39,8 @@ export function readSelvedgeRule(scanner: Scanner): Selvedge | null {
   );
   if (width > 0) {
     scanner.accept(EVERY_ROW);
-    return {firstStitchIds: Array(width).fill('k'), lastStitchIds: Array(width).fill('k')};
+    const listKnits = (): KnitStitchId[] => Array(width).fill('k');
+    return {listFirstStitchIds: listKnits, listLastStitchIds: listKnits};
   }
   return scanner.attempt(() => {
     const first = readEdge(scanner);
@@ -55,12 +59,14 @@ function readEdge(scanner: Scanner): {selvedge: Selvedge; isGeneral: boolean} | 
   Object.assign(style, readSlipStyle(scanner));
   isGeneral = scanner.accept(EVERY_ROW) !== null || isGeneral;
   if (Number(count) > MAX_SELVEDGE_WIDTH) return null;
-  const stitchId = verb === 'sl' ? createSlip(style, 1).stitchId : verb === 'p' ? 'p' : 'k';
-  const stitchIds = Array<KnitStitchId>(Number(count || 1)).fill(stitchId as KnitStitchId);
+  const listStitchIds = (isBesidePurl: boolean): KnitStitchId[] => {
+    const slip = createSlip({yarnSide: isBesidePurl && !style.isKnitwise ? 'front' : 'back', ...style}, 1);
+    return Array(Number(count || 1)).fill(verb === 'sl' ? slip.stitchId : verb === 'p' ? 'p' : 'k');
+  };
   return {
     selvedge: {
-      ...(edges !== 'last' && {firstStitchIds: stitchIds}),
-      ...(edges.endsWith('last') && {lastStitchIds: stitchIds}),
+      ...(edges !== 'last' && {listFirstStitchIds: listStitchIds}),
+      ...(edges.endsWith('last') && {listLastStitchIds: listStitchIds}),
     },
     isGeneral,
   };

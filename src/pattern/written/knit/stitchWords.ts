@@ -15,6 +15,8 @@ export const YARN_IN_BACK =
   '(wyib|wyb|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? back (of the? work)?|behind))';
 export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
 
+/** What follows a stitch in the app's own notation. */
+const TERM_END = '&((a|b|c|d|e|f|g|h)? (,|]|$))';
 const ONE_STITCH = '((in|into) the? (next|first|last|same|1) st?)';
 const SLIP_ONE = `(wyib? (sl|s) the? next? 1? st? ([? (${KNITWISE}|${PURLWISE}) ]?|k &(,))? wyib?)`;
 const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
@@ -65,7 +67,7 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
   [phrase`(double|2) (yo|yarn over)|# (yarn (over|overs)|yo)`, ([count]) => listStitch('yo', count || 2)],
   createRule('(centered|centred|central|center) (double|dbl) dec', 'cdd'),
   [
-    phrase`(make|m) (1|a) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} st?`,
+    phrase`(make|m) (1|a &(st)) !(lp|rp|pl|pr) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} st?`,
     ([lean, purl]) => listStitch(lean[0] === 'r' ? (purl ? 'm1rp' : 'm1r') : purl ? 'm1p' : 'm1l'),
   ],
   [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
@@ -78,20 +80,20 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
   [phrase`rm|remove the? st? (marker|m !(N))`, () => [{kind: 'removeMarker'}]],
   [phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work?`, () => [{kind: 'turn'}]],
   [
-    phrase`(bo|(bind|cast) off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|&(,|]) !(, (leaving|then|and|cut|weave|break)))`,
+    phrase`(bo|(bind|cast) off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|${TERM_END} !(.|, (leaving|then|and|cut|weave|break)))`,
     ([count]) => listStitch('bo', count || 1),
   ],
   [
-    phrase`(co|cast on) (# (new|more)? st? ((using|with|by) ${CAST_ON_METHOD})?|&(,|]|$))`,
+    phrase`(co|cast on) (# (new|more)? st? ((using|with|by) ${CAST_ON_METHOD})?|${TERM_END})`,
     ([count]) => listStitch('co', count || 1),
   ],
   [phrase`(pu|puk|pick up and k) #? st?`, ([count]) => listStitch('pu', count || 1)],
   [
-    phrase`hold &(,|]|$)|(place|put|sl|transfer|move) the? (next|these)? # WORD? st (on to?|onto|to) a? (st? holder|hold|(piece of)? (waste|scrap) yarn)`,
+    phrase`hold ${TERM_END}|(place|put|sl|transfer|move) the? (next|these)? # WORD? st (on to?|onto|to) a? (st? holder|hold|(piece of)? (waste|scrap) yarn)`,
     ([count]) => listStitch('hold', count || 1),
   ],
   createRule(
-    'drop (&(,|]|$)|the? (next|1)? (st|yo|yarn over) ((from|of) the? previous (row|round))?)',
+    `drop (${TERM_END}|the? (next|1)? (st|yo|yarn over) ((from|of) the? previous (row|round))?)`,
     'drop',
   ),
 ];

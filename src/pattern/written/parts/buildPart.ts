@@ -39,7 +39,7 @@ export function* buildPart(
   const {craft} = context.grammar;
   const {foundation} = options;
   const part: Part = {
-    name: null,
+    name: findPartName(statements),
     copyCount: 1,
     craft,
     foundation,
@@ -89,6 +89,12 @@ export function* buildPart(
   return {part, workedRows: steps.workedRows, findings, library};
 }
 
+function findPartName(statements: readonly Statement[]): string | null {
+  const startIndex = statements.findIndex(({kind}) => kind === 'foundation' || kind === 'work');
+  const heading = statements.slice(0, startIndex).findLast(statement => statement.kind === 'heading');
+  return heading && !GENERIC_HEADING.test(heading.key) ? heading.name : null;
+}
+
 function applyStatement(
   statement: Statement,
   part: Part,
@@ -105,7 +111,7 @@ function applyStatement(
     case 'heading':
       sources.startHeading(statement.key);
       writer.sectionName = GENERIC_HEADING.test(statement.key) ? null : statement.name;
-      if (!steps.last) part.name ??= writer.sectionName;
+      if (steps.last) writer.yarnIndex = statement.yarnIndex ?? writer.yarnIndex;
       part.copyCount = statement.copyCount ?? part.copyCount;
       return;
     case 'detail':

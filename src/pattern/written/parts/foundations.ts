@@ -29,7 +29,8 @@ export function* chooseFoundation(
   const reading = stated.length > 0 ? getFoundationReading(stated[stated.length - 1]) : undefined;
   const yarnChange = opening
     .slice(0, opening.indexOf(stated[0]))
-    .findLast(statement => statement.kind === 'yarnChange');
+    .filter(statement => statement.kind === 'yarnChange' || statement.kind === 'heading')
+    .findLast(({yarnIndex}) => yarnIndex !== undefined);
   const createFoundation = (stitchCount: number): Foundation => ({
     kind: reading?.kind ?? (context.grammar.craft === 'knit' ? 'castOn' : 'chain'),
     stitchCount,

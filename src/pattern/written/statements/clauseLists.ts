@@ -14,6 +14,7 @@ const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finis
 export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
 const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
   (,? and (are|is) repeated throughout?)? $`;
+const BRACKETED_RULE = phrase`[ (k|sl|keep|always) ~ (every|each) row .? ]`;
 const TAIL_START = phrase`,|;|:|-|[|and|then|but|so|while|making sure|being|if|which`;
 const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
 const MIN_TAIL_WORD_COUNT = 3;
@@ -46,7 +47,8 @@ function readEachClause(
 ): Statement[] | null {
   const statements: Statement[] = [];
   let label = rowLabel;
-  const isBracketed = scanner.peek() === '[' && scanner.peek(1) === 'repeat';
+  const isBracketed =
+    scanner.peek() === '[' && (scanner.peek(1) === 'repeat' || scanner.isAt(BRACKETED_RULE));
   for (;;) {
     const startIndex = scanner.index;
     const isClause = statements.length > 0;

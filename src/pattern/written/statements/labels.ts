@@ -26,7 +26,7 @@ const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|plus|(-|to) end)
 const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
 const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;
 const RULE_LIMIT = phrase`(through|to|until|up to) ${ROW}? #`;
-const RULE_END = phrase`:|-|[|,|=|are|. _`;
+const RULE_END = phrase`:|-|[|,|=|are !(the? ${SIDE})|. _`;
 
 const RULE_WORDS: Rule<Partial<RowRule>>[] = [
   [phrase`all|every|each|the|following|subsequent|remaining|on|for`, () => ({})],

@@ -8,7 +8,7 @@ const ORDINAL_WORDS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
 
 const ORDINAL_RULES: Rule<number>[] = [
-  [phrase`the? # (th|o|°|. &(row))`, ([number]) => Number(number)],
+  [phrase`the? # (th|o|°|. &(row !(N)))`, ([number]) => Number(number)],
   [phrase`the? {${ORDINAL_WORDS.join('|')}}`, ([word]) => ORDINAL_WORDS.indexOf(word) + 1],
 ];
 

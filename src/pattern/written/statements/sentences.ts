@@ -105,7 +105,11 @@ function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
     colonIndex > 0 || (startIndex === 0 && scanner.isAtEnd) ? readHeading(headingTokens, context.text) : null;
   if (!heading) return [{kind: 'prose', tokens}];
   scanner.index = startIndex + headingTokens.length;
-  return [{...heading, tokens: headingTokens}];
+  const yarnIndex = findYarn(new Scanner(headingTokens), context);
+  // "White yarn" on a line of its own names no section.
+  if (yarnIndex !== undefined && headingTokens[1]?.word === 'yarn')
+    return [{kind: 'yarnChange', yarnIndex, tokens: headingTokens}];
+  return [{...heading, yarnIndex, tokens: headingTokens}];
 }
 
 /** Reads "Holding two strands of the mohair, cast on 40", whose first words are prose. */
@@ -138,7 +142,10 @@ function readIntroducedFoundation(scanner: Scanner, context: ReaderContext): Sta
 
 function findYarn(scanner: Scanner, {yarns}: ReaderContext): number | undefined {
   for (; !scanner.isAtEnd; scanner.index++) {
-    const yarnIndex = /^(?:with|using|and|in|of)$/.test(scanner.peek(-1)) ? yarns.readYarn(scanner) : null;
+    const yarnIndex =
+      /^(?:with|using|and|in|of|\[)$/.test(scanner.peek(-1)) || scanner.peek(1) === 'yarn'
+        ? yarns.readYarn(scanner)
+        : null;
     if (yarnIndex !== null) return yarnIndex;
   }
   return undefined;

@@ -99,7 +99,7 @@ export type Content =
   | {kind: 'side'; side: Side; parity?: number}
   | {kind: 'count'; stitchCount: number}
   | {kind: 'copies'; copyCount: number}
-  | {kind: 'heading'; name: string; key: string; copyCount?: number}
+  | {kind: 'heading'; name: string; key: string; copyCount?: number; yarnIndex?: number}
   /** Materials, gauge or a glossary entry. */
   | {kind: 'detail'; field?: keyof PatternModel['details']; value?: string}
   /** An understood instruction that makes no row. */

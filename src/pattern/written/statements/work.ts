@@ -88,6 +88,10 @@ function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowL
 
   const modifiers = readLeadingDuration(scanner) ?? {};
   const hasDuration = Object.keys(modifiers).length > 0;
+  // The verb of "repeat rows 1-4 twice, then row 1 again" is implied.
+  const impliedSource =
+    !hasVerb && !isKnitVerb && scanner.peek(-1) === 'then' ? readRowReference(scanner) : null;
+  if (impliedSource) return finishBody(impliedSource, modifiers);
   if (!hasVerb && !isKnitVerb && !hasDuration && !label) return readBareFabric(scanner, context);
   const source = scanner.attempt(() => {
     const hasPreposition = (scanner.accept(SAME_AS) ?? scanner.accept(PREPOSITION)) !== null;

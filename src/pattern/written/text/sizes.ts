@@ -9,7 +9,7 @@ import {createWordSet} from './vocabulary';
 
 const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? inch?|-)';
 const BRACKETED = `([ ${VALUE} ((,|;|:|/|-) ${VALUE})* ((,|;|:|/|-) ${VALUE})* ])`;
-const SIZE_LIST = phrase`DECIMAL (inch|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N , N (, N)* ,? or N &(st)`;
+const SIZE_LIST = phrase`DECIMAL (inch|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)`;
 const SIZE_NAMES = phrase`(finished|available)? (size|sizes|to fit) (:|-)?`;
 const COUNT_LEADS = createWordSet('on co ch chain');
 const COUNT_UNITS = createWordSet('st times rows rounds more');
