@@ -7,6 +7,3 @@ export const MAX_CHART_HEIGHT = 80;
 export const MAX_PATTERN_NAME_LENGTH = 60;
 
 export const MAX_UNDO_STEP_COUNT = 50;
-
-/** In UTF-16 code units. */
-export const MAX_WRITTEN_PATTERN_LENGTH = 50_000;

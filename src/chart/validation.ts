@@ -45,10 +45,6 @@ export function getCastOnCount(grid: ChartGrid): number {
   return getChartModel(grid).parts[0].foundation!.stitchCount;
 }
 
-export function getConsumedCount(stitchIds: readonly KnitStitchId[]): number {
-  return stitchIds.reduce((sum, stitchId) => sum + KNIT_STITCHES[stitchId].consumedCount, 0);
-}
-
 /** A row meets the previous row's loops in reverse order, because the work is turned in between. */
 function hasMergedYarnOvers(previousOperations: Operation[], operations: Operation[]): boolean {
   let loopIndex = previousOperations.length - 1;

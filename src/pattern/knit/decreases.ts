@@ -31,7 +31,7 @@ export const DECREASES = {
   },
   ssk: {
     group: 'decrease',
-    aliases: ['skp', 'skpo'],
+    aliases: ['skp', 'skpo', 'skpsso', 'skpso'],
     counterpart: 'ssp',
     primitives: [drawLoop('knit', [0, 1])],
     symbol: LEFT_LEAN,

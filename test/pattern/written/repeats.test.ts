@@ -15,11 +15,19 @@ test.each([
   ['Repeat rows 1 & 2, 5 times (10 rows in total)', 5],
   ['Repeat these 2 rows until row 12.', 6],
   ['Continue in pattern for 4 more rows.', 3],
+  ['Repeat from row 1 twice more.', 3],
+  ['These 2 rows form st st. Continue in st st for 4 rows.', 3],
+  ['(Knit 1 row, purl 1 row) 3 times.', 4],
+  ['*Knit 1 row, purl 1 row; rep from * twice more.', 4],
+  ['*Row 3: knit\nRow 4: purl*\nRepeat from * to * once more', 3],
+  ['Knit 1 row, purl 1 row for 6 rows.', 4],
 ])('%j makes %i passes', (line, passCount) => {
   expect(readRows(START + line)).toBe(repeatRows('k4|p4', passCount));
 });
 
 test.each([
+  ['CO 4\nRow 1: k2, p2\nRow 2: knit\nWork 2 rows in St-st', 'k2, p2|k4|k4|p4'],
+  ['CO 4\nKnit 2 ridges', 'k4|k4|k4|k4'],
   [`${START}Repeat row 2.\nNext row: k2, p2`, 'k4|p4|p4|k2, p2'],
   ['CO 4\nPurl 1 row\nRow 1: k2, p2\nRow 2: knit\nRepeat these rows once more', 'p4|k2, p2|k4|k2, p2|k4'],
   [

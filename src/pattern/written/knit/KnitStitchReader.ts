@@ -26,13 +26,15 @@ export interface KnitVocabulary {
   yarns: Yarns;
 }
 
-const TERM_ENDS = createWordSet(', ; ] .');
-const COMPOUND_STARTS = createWordSet('sl s wyib yfwd yf wfwd [ k p');
+const MAX_EDGE_WIDTH = 2;
 
-const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|(plain|full|additional)? ${ROW}|inch|cm) more? st?
+const TERM_ENDS = createWordSet(', ; ] .');
+const COMPOUND_STARTS = createWordSet('sl s yo wyib yfwd yf wfwd [ k p');
+
+const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|more? garter? (ridge|ridges)|(plain|full|additional)? ${ROW}|inch|cm) more? st?
   |(in|into)? the? (next|first|last remaining?|final|1 th|center|middle) st|a st`;
 const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
-const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
+const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(these|those) st? &($)|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
 const TARGET = phrase`(in|into) the? (next|first|last|same|1 &(st)) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
 const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
@@ -112,8 +114,18 @@ export class KnitStitchReader implements StitchReader {
     }
     const indices = Array.from({length: nearestIndex - firstIndex + 1}, (_, offset) => firstIndex + offset);
     const followsYarnOver = isYarnOver(lastIndex - 1) && getGroup(lastIndex) === 'decrease';
+    // In "k8, k2tog to end" the knits are too many for an edge.
+    const isWidePair =
+      indices.length === 2 &&
+      extent.kind === 'toEnd' &&
+      extent.reservedCount === 0 &&
+      this.countConsumed([terms[firstIndex]])! > MAX_EDGE_WIDTH;
     if (extent.kind !== 'times')
-      return this.decisions.choose(key, followsYarnOver ? indices.slice(0, -1) : indices);
+      return this.decisions.choose(
+        key,
+        followsYarnOver ? indices.slice(0, -1) : indices,
+        isWidePair && nearestIndex === lastIndex ? 1 : undefined,
+      );
     const isClear =
       nearestIndex === lastIndex && !followsYarnOver && this.countConsumed(terms.slice(-1)) !== 0;
     return this.decisions.choose(key, indices.reverse(), isClear ? 1 : indices.length);
@@ -153,6 +165,7 @@ export class KnitStitchReader implements StitchReader {
 
   private readPlain(face: 'k' | 'p'): Term[] | null {
     const {scanner} = this;
+    const isOnlyTerm = this.stitchCount === 0 && scanner.peek(-1)[0] !== '*' && scanner.peek(1)[0] === '*';
     const isSpelled = scanner.tokens[scanner.index].end - scanner.tokens[scanner.index++].start > 2;
     this.previousFace = face;
     const count = scanner.accept(COUNT);
@@ -166,7 +179,7 @@ export class KnitStitchReader implements StitchReader {
     const isInList =
       /^[,\]*]/.test(scanner.peek()) &&
       (!isSpelled || /^[kp\]*]$/.test(scanner.peek() === ',' ? scanner.peek(1) : scanner.peek()));
-    return isInList || (this.stitchCount > 0 && !isSpelled) ? terms : [repeatToEnd(terms)];
+    return (isInList && !isOnlyTerm) || (this.stitchCount > 0 && !isSpelled) ? terms : [repeatToEnd(terms)];
   }
 
   private readSlip(): Term[] | null {

@@ -27,7 +27,7 @@ const ABBREVIATION_RULES: Rule<string[]>[] = [
   ],
   [phrase`{rt|lt|right twist|left twist}`, ([name]) => [`1/1 ${getLean(name)}C`]],
   [
-    phrase`# / # {right|left} {p?} (cross|cable)`,
+    phrase`# / # {right|left|rt|lt} {p?} (cross|cable)?`,
     ([front, back, direction, purl]) => [`${front}/${back} ${getLean(direction)}${purl.toUpperCase()}C`],
   ],
 ];

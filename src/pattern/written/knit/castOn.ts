@@ -9,11 +9,12 @@ import {CAST_ON_METHOD, KNITWISE, PURLWISE} from './stitchWords';
 const METHOD = `(,? [? (using|with|by|in|use) ${CAST_ON_METHOD} ]?)`;
 const STRANDS =
   '((with|holding|using) (N strands (of the? yarn)? held? tog?|the? yarn held? (double|doubled)))';
-const VERB = '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o) loosely? :?';
+const VERB =
+  '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o|cast &(N st (on|onto))) loosely? :?';
 
 const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)* ${VERB}`;
 const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;
-const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely?`;
+const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely? (on &($|,))?`;
 const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? ${VERB} (another)? &(N)`;
 const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with)`;
 const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
@@ -25,7 +26,7 @@ const ENDING_RULES: Rule<Ending>[] = [
     () => ({}),
   ],
   [
-    phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|gather up? (the|remaining)* st`,
+    phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through !(the? (last|final) (st|loop)) (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|b and t tightly?|gather up? (the|remaining)* st`,
     () => ({isGathered: true}),
   ],
   [

@@ -47,6 +47,13 @@ const RULES: Rule<Fabric>[] = [
   ],
   [phrase`a? # (x|by|/) # ${RIB}`, ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount])],
   [
+    phrase`(1 x 1)? twisted ${RIB} [ STAR? k 1? tbl , p 1 STAR? ]`,
+    () => ({
+      listRows: isCircular =>
+        isCircular ? [createRow(fillRow(createStitch('k1 tbl'), createStitch('p')))] : [],
+    }),
+  ],
+  [
     phrase`{single|double} ${RIB}`,
     ([kind]) => createRibFabric(createRow(kind === 'single' ? SINGLE_RIB : DOUBLE_RIB)),
   ],

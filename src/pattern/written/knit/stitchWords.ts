@@ -21,7 +21,7 @@ const ONE_STITCH = '((in|into) the? (next|first|last|same|1) st?)';
 const SLIP_ONE = `(wyib? (sl|s) the? next? 1? st? ([? (${KNITWISE}|${PURLWISE}) ]?|k &(,))? wyib?)`;
 const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
 const FRONT_AND_BACK =
-  '(in|into|through)? (the|both)* front (loop)? (and|,) then? (in|into)? the? back loop? (of (the|a)? (next|first|last|same|1)? st)?';
+  '(in|into|through)? (the|both)* front (loop)? (and|,) then? (in|into)? the? back loop? (of (the|a)? (next|first|last|same|1)? st|of &(each|every))?';
 
 const createRule = (source: string, stitchId: KnitStitchId): Rule<Term[]> => [
   phrase`${source}`,
@@ -43,6 +43,7 @@ export const COMPOUND_RULES: Rule<Term[]>[] = [
   createRule(`${SLIP_ONE} ${JOINER} k 1? st? ${JOINER} ${PASS_OVER}`, 'ssk'),
   createRule(`(sl|s) the? next? 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
   [phrase`sl ${JOINER} sl ${JOINER} {k|p} !(N)`, ([face]) => listStitch(`ss${face}`)],
+  [phrase`yo twice &(a|b|c|d|e|f|g|h)`, () => listStitch('yo', 2)],
   // Before a purl, bringing the yarn forward is part of the one yarn over.
   createRule(`(yfwd|yf|wfwd) ${JOINER} (yrn|wrn) &(${JOINER} p)`, 'yo'),
   createRule(`[? k 1? ,? yo ,? k 1? ]? all? ${ONE_STITCH}`, 'kyok'),

@@ -21,6 +21,8 @@ export class SourceResolver {
   run: RowDefinition[] = [];
   /** The run has been repeated to a count or a condition. */
   isRunClosed = false;
+  /** The number of rows before the last asterisk that opens a repeat of rows. */
+  groupStartRowCount: number | undefined;
   private isRunLabeled = false;
   private readonly fabricRows = new Map<string, RowDefinition[]>();
 
@@ -43,12 +45,15 @@ export class SourceResolver {
     const {interval} = statement;
     if (!rows?.length) return null;
     if (!interval) return rows;
+    // Shaping "every other row" is done on the right side.
+    const isRightSideNext =
+      interval === 2 && source.kind === 'stitches' && this.steps.workedRows.at(-1)?.side === 'wrong';
     const evenRow = rows.length === 1 ? this.defineEvenRow(statement) : null;
     return (
       evenRow &&
       rotateRows(
         [rows[0], ...Array<RowDefinition>(interval - 1).fill(evenRow[0])],
-        statement.startsInterval ? 0 : 1,
+        statement.startsInterval || isRightSideNext ? 0 : 1,
       )
     );
   }
@@ -105,9 +110,12 @@ export class SourceResolver {
       case 'stitches':
         return this.chooseKnitMeaning(statement, this.define(statement, source.reading), isCircular);
       case 'numbers':
-        return this.library.findNumbered(source.numbers, source.name);
+        if (!source.isOpenEnded) return this.library.findNumbered(source.numbers, source.name);
+        return this.run.filter(({number}) => number !== null && number >= source.numbers[0]);
       case 'named': {
-        const defined = this.library.findNamed(source.name, source.fabric !== null, isCircular);
+        const defined = source.name
+          ? this.library.findNamed(source.name, source.fabric !== null, isCircular)
+          : null;
         return this.continuePass(
           defined ?? (source.fabric && this.defineFabric(statement, source.name, source.fabric, isCircular)),
         );
@@ -118,6 +126,10 @@ export class SourceResolver {
         return source.rowCount > 0 && source.rowCount <= this.steps.workedRows.length
           ? this.steps.listLastDefinitions(source.rowCount)
           : null;
+      case 'group': {
+        const rowCount = this.steps.workedRows.length - (this.groupStartRowCount ?? Infinity);
+        return rowCount > 0 ? this.steps.listLastDefinitions(rowCount) : null;
+      }
       case 'established':
         return this.findEstablishedRows(statement);
       case 'following':

@@ -13,7 +13,7 @@ import {
   listRowCounts,
   type RepeatSituation,
 } from './repeatLengths';
-import {applyRepeat, getFirstFaceSide, isEndless} from './workRules';
+import {applyRepeat, getFirstFaceSide, isEndless, isSuperseded} from './workRules';
 import type {RowDefinition} from './RowLibrary';
 import type {RowWriter} from './RowWriter';
 import type {SourceResolver} from './SourceResolver';
@@ -128,6 +128,13 @@ export class WorkSequencer {
     };
     const text = getSourceText(context.text, statement.tokens).replace(/^[,;] ?/, '');
     const isImplicit = isEndless(statement, source, next);
+    if (
+      (isImplicit || statement.openness === 'implicit') &&
+      isSuperseded(statement, next, situation.isAdjacent)
+    ) {
+      writer.addRemark(statement);
+      return true;
+    }
     const repeat = createConditionalRepeat(
       isImplicit ? {...statement, openness: 'implicit'} : statement,
       situation,

@@ -66,6 +66,8 @@ export function* buildPart(
   let milestoneCount = 0;
   for (const statement of statements) {
     if (statement === milestones[milestoneCount]) milestoneCount++;
+    if (statement.opensGroup && !findings.stitchCounts.has(statement.tokens))
+      state.sources.groupStartRowCount = steps.workedRows.length;
     if (statement.kind !== 'work') {
       applyStatement(statement, part, state, sequencer);
     } else if (steps.last && steps.workedRows.length >= options.maxRowCount) {

@@ -66,7 +66,7 @@ function listWholeCounts(
   const passLength = definitions.length;
   const writtenCount = isAdjacent ? passLength : 0;
   const span = getLabelSpan(statement);
-  const namesRows = source?.kind === 'numbers' || source?.kind === 'previous';
+  const namesRows = source?.kind === 'numbers' || source?.kind === 'previous' || source?.kind === 'group';
   if (span > 1)
     return source?.kind === 'numbers' && span % passLength !== 0 && span < 2 * passLength ? [] : [span];
   const lastNumber = definitions[passLength - 1].number;

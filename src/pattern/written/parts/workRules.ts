@@ -40,3 +40,24 @@ export function applyRepeat(section: Section, repeat: Repeat, passLength: number
     ? {...section, rows: [Object.assign(row, {count: repeat.rowCount})]}
     : {...section, repeat};
 }
+
+/** "These 2 rows form the rib" makes no rows if "Continue in rib for 10 rows" follows. */
+export function isSuperseded(
+  {source, label, rows, passes, targetStitchCount}: WorkStatement,
+  next: Statement | undefined,
+  isAdjacent: boolean,
+): boolean {
+  if (
+    label ||
+    rows ||
+    passes ||
+    targetStitchCount ||
+    next?.kind !== 'work' ||
+    next.label ||
+    next.source?.kind !== 'named'
+  )
+    return false;
+  return source?.kind === 'named'
+    ? source.name === next.source.name
+    : isAdjacent && next.isRepeatVerb === true;
+}

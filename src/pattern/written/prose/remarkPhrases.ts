@@ -16,7 +16,7 @@ const NEEDLES =
 export const HARMLESS_ACTION = phrase`${LEAD} (
   ((with|using|use) ~ (needle|yarn|tail|st|tog|facing|like) (,|to|and)?)? (${FINISHING_VERB}|join ~ (seam|seams|edges)|turn ~ (out|inside)|graft|kitchener|st ~ (tog|closed|place))
   |(mark|(place|put|use|attach) a WORD? WORD? (marker|pin)) ~ (${SIDE}|(beginning|start|end) of|this ${ROW}|keep track)
-  |remove (the|all)* st? marker $
+  |remove (the|all)* st? marker $|(you will|always)? (sl|move) (the|your|all)? st? marker !(,|and)
   |((when|once|as|if|at some point|remember to|you will need to|you'll need to) ~)? (change|switch|changing|switching|transfer|transferring|move|use|using|divide|distribute) ~ ${NEEDLES}
   |(being|be|taking|take|making|make|ensure|ensuring|check) ~ (twist|twisted|twisting|twists)
   |(carry|carrying) ~ (up|along) the? (side|edge|inside)|do not (cut|break))`;
@@ -44,4 +44,4 @@ export const ACTION = phrase`k|p|knits|purls|knitting|purling|knitted|purled|wor
   |sl|slipped|turn|turned|change|changed|changes|color|stripe|stripes|cast|bind|bound|pick|picked|repeated|times|same|${SIDE}|cable|cabled|rib|ribbing|garter|seed|moss
   |stockinette|in the round|flat|reverse|reversed|chart|ch|chain|sc|dc|hdc|tr|loop|count|counts|N WORD? (st|${ROW})|${ROW} N|(next|last|first|following) ${ROW}|${COLOR_NAME}|mc|cc`;
 
-export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method|join|twist|twisted`;
+export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method|multiple|multiples|join|twist|twisted`;

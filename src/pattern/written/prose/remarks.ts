@@ -40,7 +40,8 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   const hasLaterImperative = LATER_IMPERATIVE.findIn(words) !== null;
   const isImperative = isLeadingImperative || hasLaterImperative;
   if (ADVICE.matchAt(words)) return phase !== 'outside' && hasNotation ? 'doubtful' : 'remark';
-  if (!hasNotation && !hasLaterImperative && HARMLESS_ACTION.matchAt(words)) return 'remark';
+  const isHarmless = HARMLESS_ACTION.matchAt(words) !== null;
+  if (!hasNotation && !hasLaterImperative && isHarmless) return 'remark';
   if (!hasNotation && ANNOUNCEMENT.matchAt(words)) return 'remark';
   if (isStandingRule(tokens)) return isLeadingImperative || phase === 'rowTail' ? 'instruction' : 'doubtful';
   if (!isImperative && OBSERVATION.matchAt(words)) return 'remark';
@@ -49,7 +50,7 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
     return isLeadingImperative ? 'instruction' : 'doubtful';
   }
   if (isLeadingImperative) return 'work';
-  if (hasNotation) return 'instruction';
+  if (hasNotation) return isHarmless ? 'doubtful' : 'instruction';
   if (phase !== 'rowTail' && !isImperative && STATIVE_VERB.findIn(words) && !ACTION.findIn(words))
     return 'remark';
   if (

@@ -1,13 +1,20 @@
 // The repeats within a row, which both crafts write alike: brackets, asterisks and trailing counts.
 import type {Extent, GroupTerm, Term} from '../../terms';
 import {skipAside} from '../prose/asides';
-import {ROW} from '../text/fragments';
-import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {Decisions} from './Decisions';
 import {readFill, type Fill} from './fills';
 import {readMultiplier} from './multipliers';
+import {
+  INSTEAD_OF,
+  LAST_PASS,
+  OTHER_REFERENCE,
+  REPEAT,
+  ROW_ENDING,
+  STAR_REFERENCE,
+  STAR_REPEAT_AHEAD,
+} from './repeatPhrases';
 import {isFill, reachesEnd, repeatTimes, repeatToEnd} from './termBuilders';
 
 /** One craft's stitches. */
@@ -28,18 +35,6 @@ export interface StitchReader {
 const MAX_DEPTH = 5;
 const MAX_SENTENCE_COUNT = 30;
 const SEPARATORS = createWordSet(', ; - and then now');
-
-const REFERENCE_WORDS = `(the|this|these|that|from|between|within|in|inside|of|instructions|directions|steps|st|pattern
-  |sequence|section|rib|ribbing|N &(st|asterisks|stars))*`;
-const STAR_NAME = '(asterisk|asterisks|star|stars)';
-const REPEAT = phrase`[? (repeat|repeating|continue (repeating|&(across|around|to|from))|keep repeating)
-  !((the|these|this|last|previous|above|from|for|N|th)* ${ROW} !(to|across|around|$)|(this|last|the last) ${ROW})`;
-const STAR_REFERENCE = phrase`${REFERENCE_WORDS} ({STAR} s? ((to|and|-|.)? STAR)?|${STAR_NAME})`;
-const OTHER_REFERENCE = phrase`${REFERENCE_WORDS} (parentheses|parenthesis|brackets|[ (to|-)? ]|beginning|start)?`;
-const STAR_REPEAT_AHEAD = phrase`(,|;|.|-|[)* repeat`;
-const LAST_PASS = phrase`but? (end|ending) (the? (last|final) repeat (,|:)? with?|with? &(~ instead of))`;
-const INSTEAD_OF = phrase`,? {[?} instead of`;
-const ROW_ENDING = phrase`(end|ending|finish|finishing) (the? (row|round))? (with|by|in)? (:|,)? !(a|on|${ROW})`;
 
 /** The terms of one bracket level, and where its repeats may start. */
 interface Level {
@@ -83,14 +78,18 @@ export class SequenceParser {
     const level: Level = {terms: [], depth, openStars: [], uncountedGroup: null};
     let endIndex = scanner.index;
     while (this.readItem(level)) {
-      endIndex = scanner.index;
+      // An asterisk that no stitch follows closes a repeat of several rows.
+      if (level.openStars[level.openStars.length - 1]?.termIndex !== level.terms.length)
+        endIndex = scanner.index;
       scanner.skipWords(SEPARATORS);
       if (scanner.peek() !== '.' || isComplete(level) || ++this.sentenceCount > MAX_SENTENCE_COUNT) continue;
       scanner.index++;
       scanner.skipWords(SEPARATORS);
     }
     scanner.index = endIndex;
-    return level.terms.length > 0 && level.openStars.length === 0 ? level : null;
+    return level.terms.length > 0 && level.openStars.every(star => star.termIndex === level.terms.length)
+      ? level
+      : null;
   }
 
   private readItem(level: Level): boolean {

@@ -5,7 +5,7 @@ import type {Rule, Scanner} from '../text/Scanner';
 /** An extent that the live stitches decide. */
 export type Fill = Exclude<Extent, {kind: 'times'}>;
 
-const THE_ROW = '((the|this|each|every|your)? (entire|whole|full)? (row|round|needle) !(N !(st)))';
+const THE_ROW = '((the|this|each|every|your)? (entire|whole|full|complete)? (row|round|needle) !(N !(st)))';
 const OF_ROW = `((of|in|on) (${THE_ROW}|the? (left|lh) hand? needle))?`;
 const ACROSS = `((all (the? way)?)? (across|around|along) (${THE_ROW}|(all|the)* remaining? st|the? rest of ${THE_ROW})?|all (the way)? round)`;
 const UNTIL = `(${ACROSS}? up? (to|until) (there|the|are|is|you|you've|you're|have|reach|reached|get|come|to|within|only|just|at)*)`;

@@ -20,11 +20,12 @@ const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|tota
 const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
 /** A stitch's definition may stand on the line after its name. */
 const SPELLED_STITCH = phrase`~ insert (the|your)? hook`;
+const ROW_CONTINUATION = phrase`STAR (N|k|p|yo|ch|sc|dc|hdc|tr)|N (sc|dc|hdc|tr)`;
 const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
 
 /** A row's number after one of these is a reference to it. */
 const REFERENCE_LEADS = createWordSet(
-  'repeat work as of from with to and through in after on for the like all every each - [ a following',
+  'repeat work as of from with to and through in after before on for the like all every each - [ a following',
 );
 const INLINE_LABEL_STARTS = createWordSet('row rows round rounds r next');
 
@@ -56,10 +57,21 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   if (isUnfinished) return true;
   if (last.word === '.' || scanner.isAt(GLOSSARY_START)) return false;
   if (CONTINUATION_STARTS.has(tokens[0].word) && !/[A-Z]/.test(text[tokens[0].start])) return true;
+  if (
+    scanner.isAt(ROW_CONTINUATION) &&
+    isLabeled(previous) &&
+    last.end - previous[0].start >= MIN_WRAPPED_LENGTH &&
+    last.word !== ']'
+  )
+    return true;
   if (scanner.isAt(STITCH_START))
     return /, (?:[kp] \d+|yo|ssk) (?:tog )?$/.test(joinWords(previous.slice(-4)));
   const startsInstruction = /^(?:k|p|repeat|cast|co|bind|bo|work|continue)$/.test(tokens[0].word);
   return isLowerCase && !startsInstruction && last.end - previous[0].start >= MIN_WRAPPED_LENGTH;
+}
+
+function isLabeled(tokens: readonly Token[]): boolean {
+  return readLabel(new Scanner(tokens.slice(0, PREVIEW_LENGTH))) !== null;
 }
 
 function isBareLabel(tokens: readonly Token[]): boolean {
@@ -85,6 +97,7 @@ function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
     if (
       !reading ||
       scanner.isAtEnd ||
+      (previousWord === ':' && !reading.isTerminated && scanner.peek().length > 2) ||
       !(
         isSentenceStart ||
         scanner.peek(-1) === ':' ||

@@ -4,17 +4,14 @@ import {HARMLESS_ACTION, OBSERVATION} from '../prose/remarkPhrases';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
-import {readClause, readModifierClause} from './clauses';
-import {readRowReference} from './sources';
+import {readMarkedContent} from './contents';
 import type {Content, ReaderContext, RowLabel, Statement} from './statement';
-import {readWork} from './work';
 
-const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finish)|(start|begin) by|,|;|:|-|and|then|now|next &(,)|first &(,)|finally|just|simply|either|please|of course|from here on?|at this point|after (that|this)|lastly|followed by
+const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finish)|(start|begin) by|,|;|:|-|and|then|now|next &(,)|first &(,)|finally|just|simply|either|please|of course|from here on?|at this point|after (that|this)|lastly|(continuing|keeping|working) in (st st|stockinette st?|pattern) , &(repeat)|followed by
   |(you|we|i) (will|then|now)* &(k|p|work|cast|repeat|continue|bind|join|need to)|(you'll|we'll) !(have)|(you are|you're|we are|we're) going to|(you|we) will? (want|have) to|want to|go ahead and|(making|make|be|being) sure to &(join)|(next|first) &(you|we|k|p|work|cast)|(you|we|i) (will|then|now)* &(start|begin)|need to)*`;
 export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
-const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
-  (,? and (are|is) repeated throughout?)? $`;
 const BRACKETED_RULE = phrase`[ (k|sl|keep|always) ~ (every|each) row .? ]`;
+const CLOSING_STAR = phrase`.? STAR &($)`;
 const TAIL_START = phrase`,|;|:|-|[|and|then|but|so|while|making sure|being|if|which`;
 const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
 const MIN_TAIL_WORD_COUNT = 3;
@@ -56,7 +53,7 @@ function readEachClause(
     scanner.accept(CONNECTIVES);
     const previous = statements.at(-1);
     const isSequenced = scanner.peek(-1) === 'then' || scanner.peek(-1) === 'and';
-    const content = readContent(scanner, context, label);
+    const {content, opensGroup} = readMarkedContent(scanner, context, label, statements);
     if (!content || (previous?.kind === 'work' && isRowFragment(previous, content, isSequenced))) {
       scanner.index = startIndex;
       const tokens = previous && scanner.attempt(() => readProseTail(scanner, previous));
@@ -64,8 +61,9 @@ function readEachClause(
     }
     if (content.kind === 'work') label = null;
     if (isBracketed) scanner.acceptWord(']');
+    scanner.accept(CLOSING_STAR);
     const isLast = scanner.accept(SENTENCE_END) !== null;
-    statements.push({...content, tokens: scanner.sliceFrom(startIndex), isClause});
+    statements.push({...content, tokens: scanner.sliceFrom(startIndex), isClause, opensGroup});
     if (
       content.kind === 'foundation'
         ? content.foundation.stitchCount !== null
@@ -84,6 +82,7 @@ function isRowFragment(previous: Content, content: Content, isSequenced: boolean
     !work.openness &&
     !work.passes &&
     work.source?.kind !== 'numbers' &&
+    work.source?.kind !== 'group' &&
     work.source?.kind !== 'previous';
   const isBareRepeat =
     content.kind === 'work' &&
@@ -97,31 +96,6 @@ function isRowFragment(previous: Content, content: Content, isSequenced: boolean
   return isOneRow(previous) && (isOneRow(content) || isBareRepeat || content.kind === 'foundation');
 }
 
-function readContent(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Content | null {
-  if (label && !label.isListItem) {
-    return (
-      readWork(scanner, context, label) ??
-      readClause(scanner, context) ??
-      readModifierClause(scanner, context)
-    );
-  }
-  const startIndex = scanner.index;
-  const clause = readClause(scanner, context) ?? scanner.attempt(() => readSummary(scanner));
-  if (clause && !label) return clause;
-  const clauseEndIndex = scanner.index;
-  scanner.index = startIndex;
-  const work = readWork(scanner, context, label);
-  if (work && scanner.index > clauseEndIndex) return work;
-  scanner.index = clauseEndIndex;
-  return clause ?? readModifierClause(scanner, context);
-}
-
-/** Reads "These 4 rows form the pattern". */
-function readSummary(scanner: Scanner): Content | null {
-  const source = readRowReference(scanner);
-  return source && scanner.accept(SUMMARY) && {kind: 'work', label: null, source, openness: 'implicit'};
-}
-
 /** Reads the rest of a sentence if it is a separate thought in words, which leaves `previous` complete. */
 function readProseTail(scanner: Scanner, previous: Content): Token[] | null {
   const startIndex = scanner.index;
@@ -133,6 +107,13 @@ function readProseTail(scanner: Scanner, previous: Content): Token[] | null {
   if (isHarmless) return tokens;
   if (previous.kind === 'foundation' || previous.kind === 'ending') return changesCount ? null : tokens;
   if (previous.kind !== 'work') return isSeparate || previous.kind === 'construction' ? tokens : null;
+  if (
+    tokens.filter(({word}) => word === ',').length > 1 &&
+    previous.source?.kind === 'stitches' &&
+    !previous.rows &&
+    !previous.openness
+  )
+    return null;
   const wordCount = tokens.filter(({word}) => word.length > 2).length;
   return isSeparate && wordCount >= MIN_TAIL_WORD_COUNT && !NOTATION.findIn(joinWords(tokens))
     ? tokens

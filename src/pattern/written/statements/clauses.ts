@@ -23,7 +23,7 @@ const createSide = (words: string, parity?: number): Content => ({
 
 const RULES: Rule<Content>[] = [
   [
-    phrase`(join|joining|joined|connect) (the|your|work|st|ends|tog|to|for|and|begin|start|k|work|working|knitting|form)* ${IN_THE_ROUND} ${NOT_TWISTED}?
+    phrase`(join|joining|joined|connect) (the|your|piece|work|st|ends|tog|to|for|and|begin|start|k|work|working|knitting|form)* ${IN_THE_ROUND} ${NOT_TWISTED}?
       |(join|connect) (the? (st|ends|work|circular row))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
     () => ({kind: 'construction', isCircular: true}),
   ],

@@ -10,7 +10,7 @@ const UNTIL =
   "until (there|are|is|you|you've|we|i|have|had|reach|reached|get|got|down|back|up|to|only|just|a total of|left with)*";
 const ROWS = `(full|complete|plain|straight|even|total)? {${ROW}} !(N !(st))`;
 const CHANGE = '(added|increased|decreased|wrapped|worked|more|fewer|less|bound)';
-const DONE = '(worked|knitted|k|completed|done|made|crocheted)';
+const DONE = '(worked|knitted|k|completed|complete|done|made|crocheted)';
 
 const createRowRule = (source: string, basis: Multiplier['basis']): Rule<Modifiers> => [
   phrase`${source}`,
@@ -20,17 +20,24 @@ const createRowRule = (source: string, basis: Multiplier['basis']): Rule<Modifie
   }),
 ];
 
-const ROW_COUNT_RULES = [
+const ROW_COUNT_RULES: Rule<Modifiers>[] = [
+  [
+    phrase`for? # more? (garter st?)? (ridge|ridges)`,
+    ([count]) => ({rows: {count: 2 * Number(count), basis: 'unstated'}}),
+  ],
   createRowRule(`for? a total of # ${ROWS}`, 'total'),
   createRowRule(`for? # ${ROWS} (in? (total|all)|altogether)`, 'total'),
   createRowRule(
-    `${UNTIL} ${DONE}? (a total of)? # ${ROWS} ((have been|are) ${DONE})? (in? (total|all))?`,
+    `${UNTIL} ${DONE}? (a total of)? # ${ROWS} ((have been|are)? ${DONE})? (in? (total|all))?`,
     'total',
   ),
   createRowRule(`for? (another|a further|an additional|the? next) #? more? ${ROWS}`, 'additional'),
   createRowRule(`for? # (more|additional|further) ${ROWS}`, 'additional'),
   createRowRule(`for? # ${ROWS} more`, 'additional'),
-  createRowRule(`for? ((the? (first|last)|all) &(N))? (#|a) ${ROWS}`, 'unstated'),
+  createRowRule(
+    `for? ((the? (first|last)|all) &(N))? (#|a|the? (first|last) &(row|round)) ${ROWS}`,
+    'unstated',
+  ),
 ];
 
 const OTHER_RULES: Rule<Modifiers>[] = [
@@ -61,7 +68,7 @@ const OTHER_RULES: Rule<Modifiers>[] = [
 
 const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
-const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by)|making sure|of course|bind|bo|cast off|fasten)|(work|k) N ${ROW}|and (k|p|work|change|switch|start|begin|finish|end)`;
+const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by|rs|ws)|making sure|of course|bind|bo|cast off|fasten)|(work|k) N ${ROW}|and (k|p|work|change|switch|start|begin|finish|end)`;
 const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
 const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
 const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;
@@ -100,7 +107,7 @@ function readCondition(scanner: Scanner): Modifiers | null {
 }
 
 export function createCondition(words: string): Modifiers {
-  const match = RELATIVE_LENGTH.findIn(words)
+  const match = RELATIVE_LENGTH.findIn(words.replace(/ or (?:until|to|you) .*/, ' '))
     ? null
     : LENGTH.findIn(words.replace(/(^|[a-z] )(\d \/ )/, '$10 $2'));
   if (!match) return {openness: 'conditional'};

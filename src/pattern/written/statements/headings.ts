@@ -13,7 +13,7 @@ const MAX_NAME_LENGTH = 7;
 const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]`;
 const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as follows)? (:|.|-)+ $`;
 const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
-  |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
+  |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as|~ ${ROW}))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
 /** A number of stitches or rows makes an instruction, and a size makes a condition. */
 const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|(for|all) ~ (size|sizes)|size _|(cast on|co) N|mm|is|are|was|will|should|every|(needle|hook|marker|scissors) $|same as|=|;|. _|STAR|,`;
 const COUNTED_WORK = phrase`(repeat|work|k|p|inc|dec) ~ (N|every|each)|only`;

@@ -7,8 +7,8 @@ import {readNumberList, readOrdinalList, readSide} from './rowNumbers';
 import type {RowLabel, RowRule} from './statement';
 
 const ADJECTIVE = `(next|last|final|following|set up|setup|foundation|base|preparation|preparatory|prep|inc|dec|eyelet|lace
-  |border|pattern|cable|turning|rib|ribbing|short|shaping|buttonhole|plain|starting|beginning)`;
-const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|join|${ROW})`;
+  |border|pattern|cable|turning|rib|ribbing|short|shaping|buttonhole|picot|plain|starting|beginning)`;
+const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|before|join|${ROW})`;
 
 const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
@@ -22,7 +22,7 @@ const AND = phrase`(,|:)? and`;
 const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
 const QUALIFIER_START = phrase`(:|.|,|-)* [ !((inc|dec) ] (,? (x|STAR|N (times|x)|repeat|around|twice|in)|$))`;
 const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|${ADJECTIVE}|${ROW})+`;
-const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|plus|(-|to) end) &(:|-)`;
+const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|(-|to) end|[ or more ]|until (!(:) WORD)+) &(:|-)|plus`;
 const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
 const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;
 const RULE_LIMIT = phrase`(through|to|until|up to) ${ROW}? #`;
@@ -56,6 +56,7 @@ export function readLabel(scanner: Scanner, nextNumber?: number): LabelReading |
 }
 
 function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | null {
+  if (scanner.peek()[0] === '*') scanner.index++;
   const numberedHead = scanner.accept(NUMBERED_HEAD);
   if (numberedHead) {
     const numbers = isDashTerminator(scanner, nextNumber)

@@ -1,6 +1,6 @@
 // The words before and after a row's stitches or a repeat's rows.
 import {skipAside} from '../prose/asides';
-import {ROW, SIDE} from '../text/fragments';
+import {RIGHT_SIDE, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {readPrintedCount} from './counts';
@@ -18,11 +18,13 @@ const YARN_END = phrase`only? &(,|:|;|-|.|and|STAR|[|]|WORD|N|$)`;
 const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row ]))`;
 const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
 const SIDE_NOTE = phrase`[ (this is (the|a|your))? &(${SIDE} row? ])`;
-const ENDING = phrase`{[?} (and|but)? (making sure to|being sure to|always)? (end|ending|ended|finish|finishing|stopping) {(the? (last|final) repeat)?} (with|on|after|at|by) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
+const ENDING = phrase`{[?} (and|but)? (making sure to|being sure to|always)? (end|ending|ended|finish|finishing|stopping) {(the? (last|final) repeat)?} (with|on|after|at|by|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
 const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern st?|repeat))?`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
 const RESTATEMENT_LEAD = phrase`so that? you have|making|giving|ie|k &(all)|approximately`;
+export const DURATION_START = phrase`until|for (approximately|a total|N)|N times|twice`;
+const MAX_ALTERNATED_ROW_COUNT = 4;
 const SEPARATOR = phrase`(,|;|:|-)*`;
 const SENTENCE_BREAK = phrase`.+`;
 const TURN = phrase`and? turn (the|your)? work? &($|[|,|-|;)`;
@@ -34,11 +36,14 @@ const FIRST_FACE_RULE: Rule<Modifiers> = [
 
 const SIMPLE_RULES: Rule<Modifiers>[] = [
   FIRST_FACE_RULE,
-  [phrase`in the round|in rounds|circularly`, () => ({isCircular: true})],
+  [
+    phrase`in the round|(working)? in (continuous|complete)* rounds|circularly|(and)? around`,
+    () => ({isCircular: true}),
+  ],
   [phrase`even|straight|without further? (shaping|increasing|decreasing)`, () => ({isEven: true})],
   [phrase`back and forth (in rows)?|flat`, () => ({isCircular: false})],
   [
-    phrase`(on|of|in)? {(the? next (row|round)? (and|, then) then? on?)?} (every|each) following? (other|alternate|second|${SIDE}|# th?) following? ${ROW}`,
+    phrase`[? (on|of|in)? {(the? next (row|round)? (and|, then) then? on?)?} (every|each) following? (other|alternate|second|${RIGHT_SIDE}|# th?) following? ${ROW} ]?`,
     ([next, interval]) => ({interval: Number(interval || 2), startsInterval: next !== ''}),
   ],
   [
@@ -82,6 +87,7 @@ export function readTrailingModifiers(
       scanner.accept(SEPARATOR);
       const isNewSentence = scanner.accept(SENTENCE_BREAK) !== null;
       if (scanner.isAtEnd) return null;
+      const startsDuration = !isNewSentence && scanner.isAt(DURATION_START);
       const next =
         readPrintedCount(scanner, context.grammar) ??
         readEnding(scanner) ??
@@ -93,7 +99,14 @@ export function readTrailingModifiers(
       // A second count belongs to another clause: "knit 2 rows, 4 rows in rib".
       const isRepeated =
         next && (['rows', 'passes', 'yarnIndex'] as const).some(key => key in next && key in modifiers);
-      return isRepeated ? null : next;
+      // In "knit 1 row, purl 1 row until it is square" the duration covers both clauses.
+      const coversClauses =
+        modifiers.rows &&
+        modifiers.rows.count <= MAX_ALTERNATED_ROW_COUNT &&
+        startsDuration &&
+        next &&
+        !next.yarnIndex;
+      return isRepeated || coversClauses ? null : next;
     });
     if (!fields) break;
     const {length, openness} = modifiers;
@@ -166,5 +179,5 @@ function readEndingRow(scanner: Scanner): Modifiers | null {
   const side =
     readSide(scanner) ?? (scanner.acceptWord('p') ? 'wrong' : scanner.acceptWord('k') ? 'right' : null);
   if (side && scanner.accept(NEXT_ROW_FACING)) return {lastSide: side === 'right' ? 'wrong' : 'right'};
-  return side && scanner.accept(ROW_WORD) && {lastSide: side};
+  return side && (scanner.accept(ROW_WORD) || scanner.peek(-1).length > 1) ? {lastSide: side} : null;
 }

@@ -7,6 +7,7 @@ const GENERIC_WORDS =
 /** Returns what a name and a reference to it share: "lace" for "Lace Pattern:" and for "the lace stitch". */
 export function getNameKey(words: string): string {
   return words
+    .replace(/\bst (?:- )?st\b/, 'stockinette')
     .split(' ')
     .filter(word => word !== '' && !GENERIC_WORDS.has(word))
     .join(' ')

@@ -24,6 +24,7 @@ export function readClauses(
     startIndex,
     direct ? stopIndex - direct[direct.length - 1].tokens.length : stopIndex,
   )) {
+    if (direct && endIndex < stopIndex) break;
     const tokens = scanner.tokens.slice(startIndex, endIndex);
     const words = joinWords(tokens);
     const isInstruction = Boolean(label ?? INSTRUCTION_VERB.findIn(words) ?? NOTATION.findIn(words));

@@ -64,7 +64,12 @@ function readLabeledRow(scanner: Scanner, context: ReaderContext, label: RowLabe
   }
   const [first, ...rest] = statements;
   return [
-    {...first, labelLength, tokens: [...scanner.tokens.slice(0, labelLength), ...first.tokens]},
+    {
+      ...first,
+      labelLength,
+      opensGroup: scanner.tokens[0].word[0] === '*',
+      tokens: [...scanner.tokens.slice(0, labelLength), ...first.tokens],
+    },
     ...rest,
   ];
 }

@@ -10,7 +10,7 @@ import type {ReaderContext, Source} from './statement';
 const NAME_WORD = `(!(${ROW}|until|for|to|as|in|of|on|at|and|then|with|once|twice|a|the|this|these|last|from|again|ending|every|over|across|around|repeat) WORD)`;
 const NAME = `${NAME_WORD} ${NAME_WORD}? ${NAME_WORD}? ${NAME_WORD}?`;
 
-const NUMBERS_HEAD = phrase`from? the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW}))`;
+const NUMBERS_HEAD = phrase`the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW}))`;
 const OF_NAME = phrase`(of|from) the? {${NAME}}`;
 const ROW_WORD = phrase`${ROW}`;
 const NAMED = phrase`(the|your|a)? {${NAME} (and ${NAME} &(pattern|st))? (pattern|st)?} (row|round)? !(N !(times|more|x))`;
@@ -61,6 +61,7 @@ export function readPatternReference(
 }
 
 function readNumberedRows(scanner: Scanner): Source | null {
+  const hasFrom = scanner.acceptWord('from');
   const ordinals = scanner.attempt(() => {
     const list = readOrdinalList(scanner);
     return list && scanner.accept(ROW_WORD) && list;
@@ -71,6 +72,7 @@ function readNumberedRows(scanner: Scanner): Source | null {
   return {
     kind: 'numbers',
     numbers,
+    isOpenEnded: hasFrom && numbers.length === 1,
     name: getNameKey(scanner.accept(OF_NAME)?.[0] ?? head?.[0] ?? '') || undefined,
   };
 }

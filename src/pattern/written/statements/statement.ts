@@ -34,9 +34,12 @@ export type Source =
   | {kind: 'stitches'; reading: RowReading}
   /** A stitch pattern. The text's own definition of `name` takes precedence over `fabric`. */
   | {kind: 'named'; name: string; fabric: Fabric | null}
-  | {kind: 'numbers'; numbers: number[]; name?: string}
+  /** `isOpenEnded` for "from row 3", which runs to the last row written. */
+  | {kind: 'numbers'; numbers: number[]; name?: string; isOpenEnded?: boolean}
   /** Without `rowCount`, the adjacent run of rows. */
   | {kind: 'previous' | 'following'; rowCount?: number}
+  /** The rows since the last statement that `opensGroup`. */
+  | {kind: 'group'}
   /** "In pattern", "as set" or "even". */
   | {kind: 'established'};
 
@@ -117,6 +120,8 @@ export interface Located {
   isClause?: boolean;
   /** The statement is in the same block as the one before it. */
   isInline?: boolean;
+  /** An asterisk or a bracket before the statement starts a repeat of several rows. */
+  opensGroup?: boolean;
   /** The number of leading tokens that are a label. */
   labelLength?: number;
 }

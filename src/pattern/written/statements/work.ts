@@ -10,14 +10,14 @@ import type {Modifiers, ReaderContext, RowLabel, Source, Work} from './statement
 
 const PLAIN_ROWS = `(N|every|each|all) (${ROW}|st)`;
 const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting !(${PLAIN_ROWS})|crocheting|going|alternating|k &(in)|the? (decreasing|increasing|decreases|increases|dec|inc) !(N|${ROW}))?
-  |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting !(${PLAIN_ROWS}))?|repeat|repeating|alternate|work|working|do|complete|proceed`;
+  |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting !(${PLAIN_ROWS}))?|repeat|repeating|alternate|work|working|do|complete|proceed|follow|go back to ${ROW} 1 ,? and repeat`;
 const KNIT_VERB = phrase`(k|crochet|make) !(N (,|p|tog))`;
 const SAME_AS = phrase`(the? same)? (as for?|like)|same`;
 const PREPOSITION = phrase`(even|straight)? (in|of|with|as) (plain &(k))?`;
 const AS_FOLLOWS = phrase`,? (as follows|thus|like (so|this)|in the following (way|manner)|as below) (:|-|,|;)*|:`;
 const LEADING_LENGTH = phrase`approximately? {${MEASUREMENT}} ([ ${MEASUREMENT} ])? &(in|of)`;
 const LEADING_PASSES = phrase`# {more?} (full|complete)? (repeats|repeat) &(of)`;
-const FABRIC_GLOSS = phrase`,? (in|for|of) garter st?`;
+const FABRIC_GLOSS = phrase`,? (in|for|of)? garter st?`;
 const FOR_PURPOSE = phrase`${PURPOSE}`;
 const WHEN_MEASURED = phrase`(when|once|after) {~ (measures|is|reaches|reached|reach|have) ~ (${MEASUREMENT}|length|long enough|size) ~} &(,)`;
 const EVEN = phrase`even|straight|as (set|established)`;
@@ -118,7 +118,9 @@ function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowL
   const hasModifiers = scanner.index > modifierIndex;
   const pattern = scanner.attempt(() => {
     const hasPreposition = scanner.accept(PREPOSITION) !== null;
-    return hasPreposition || (hasVerb && !hasModifiers) ? readPatternReference(scanner, context, true) : null;
+    return hasPreposition || (hasVerb && !hasModifiers)
+      ? readPatternReference(scanner, context, !/^(?:start|begin),with/.test(verbWords))
+      : null;
   });
   if (pattern && !(pattern.kind === 'named' && /^(them|these|this|it|that)$/.test(pattern.name)))
     return finishBody(pattern, modifiers);

@@ -23,12 +23,12 @@ export function* iterateLines(text: string): Generator<Line> {
   }
 }
 
-/** An asterisk that opens a repeat has a partner on its line, or is attached to a stitch's abbreviation. */
+/** An asterisk that opens a repeat has a partner on its line, or is attached to the word after it. */
 function startsWithStarBullet(tokens: readonly Token[]): boolean {
   const [first, second] = tokens;
   if (first?.word[0] !== '*') return false;
   const hasPartner = tokens.filter(({word}) => word[0] === '*').length % 2 === 0;
-  return !hasPartner && (!second || second.start > first.end || second.word.length > 2);
+  return !hasPartner && (!second || second.start > first.end);
 }
 
 function removeEmphasis(tokens: Token[]): Token[] {

@@ -10,6 +10,8 @@ const REPLACEMENTS = new Map(
     repeated: 'repeat',
     continued: 'continue',
     bound: 'bind',
+    joined: 'join',
+    placed: 'place',
     kl: 'k 1',
     pl: 'p 1',
     ml: 'm 1',

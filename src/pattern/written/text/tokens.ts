@@ -22,7 +22,7 @@ const TOKEN_PATTERN = new RegExp(
   [
     '(?:st|time|stitch)\\(e?s\\)',
     '(?:[a-z]\\.)+(?:fwd|[a-z])(?![a-z0-9])', // "p.s.s.o"
-    `[${LETTER}]+(?:['’][a-z]+)?`,
+    `[${LETTER}]+(?:['’´][a-z]+)?`,
     '\\d+(?:\\.\\d+)?',
     "\\*+|\\.+|-+|''|’’",
     // Any other character, except invisible and decorative ones.
@@ -67,7 +67,7 @@ export function tokenizeLine(line: string, offset: number): Token[] {
           continue;
         }
       }
-      if (/[a-z][’.]/.test(spelling)) word = normalizePunctuation(spelling);
+      if (/[a-z][’´.]/.test(spelling)) word = normalizePunctuation(spelling);
     }
     tokens.push({word, start: offset + start, end: offset + end});
   }
@@ -92,7 +92,7 @@ function isUnitsDigit(word: string): boolean {
 }
 
 function normalizePunctuation(spelling: string): string {
-  const word = spelling.replace('’', "'").replace(/\./g, '');
+  const word = spelling.replace(/[’´]/, "'").replace(/\./g, '');
   return CANONICAL_WORDS.get(word) ?? word;
 }
 

@@ -72,7 +72,7 @@ export const ABBREVIATIONS =
 
 /** Spellings after which a full stop ends a sentence only before a capital letter. */
 export const COUNTED_ABBREVIATIONS = createWordSet(
-  'k p m s sl inc dec no approx ch sc dc hdc tr sk rnd rd r',
+  'k p m s sl inc dec incr decr no approx ch sc dc hdc tr sk rnd rd r',
 );
 
 /** A hyphen after one of these joins a compound, as in "cast-on". Any other hyphen is punctuation. */
