@@ -53,11 +53,18 @@ export class Needles {
     return offsets[isLast ? offsets.length - 1 : 0];
   }
 
-  workStitch(stitchId: KnitStitchId): void {
+  workStitches(stitchId: KnitStitchId, count: number): void {
     const {consumedCount, group} = KNIT_STITCHES[stitchId];
-    while (this.markerOffsets[0] < this.consumedCount + consumedCount) this.transferMarker();
-    this.rightLoops += group === 'slipped' ? this.getNextLoop() : NEW_LOOPS[this.side][stitchId];
-    this.consumedCount += consumedCount;
+    const newLoops = NEW_LOOPS[this.side][stitchId];
+    // Most runs meet no marker, and are worked at once.
+    const runLength = group === 'slipped' || this.markerOffsets.length > 0 ? 1 : count;
+    for (let index = 0; index < count; index += runLength) {
+      while (this.markerOffsets.length > 0 && this.markerOffsets[0] < this.consumedCount + consumedCount)
+        this.transferMarker();
+      this.rightLoops +=
+        group === 'slipped' ? this.getNextLoop() : runLength === 1 ? newLoops : newLoops.repeat(runLength);
+      this.consumedCount += runLength * consumedCount;
+    }
   }
 
   placeMarker(): void {
@@ -76,7 +83,7 @@ export class Needles {
   finishRow(isTurned: boolean): {edge: LiveEdge; stitchCount: number} {
     const isShortRow = isTurned && this.consumedCount < this.availableCount;
     if (isShortRow) this.rightLoops += TURNING_POINT;
-    while (isShortRow && this.consumedCount < this.availableCount) this.workStitch('sl1 wyib');
+    if (isShortRow) this.workStitches('sl1 wyib', this.availableCount - this.consumedCount);
     while (this.markerOffsets.length > 0) this.transferMarker();
     const stitchCount = countLoops(this.rightLoops.replace(TURNING_POINT, ''));
     return {edge: orientEdge(this.rightLoops, this.side), stitchCount};

@@ -5,8 +5,10 @@ const GROUP_SIZES = [1, 2, 3, 4] as const;
 const CROSSINGS = ['RC', 'LC', 'RPC', 'LPC'] as const;
 
 /** The distance of a symbol's strokes from the top and bottom of its cells. */
-const SYMBOL_INSET = 4;
+const SYMBOL_INSET = 3;
 const SYMBOL_HEIGHT = CELL_UNITS - 2 * SYMBOL_INSET;
+/** In cells. */
+const DASH_HALF_WIDTH = 0.1;
 
 type GroupSize = (typeof GROUP_SIZES)[number];
 
@@ -64,27 +66,28 @@ function listCablePrimitives({frontCount, backCount, crossing}: Cable): KnitPrim
       ];
 }
 
-/** Draws one diagonal per front stitch. Each back stitch shows at both of its ends: a stub, or a dash for a purl. */
+/** Draws the front stitches as a band, and the back ones as a band that passes behind it. A dash marks purls. */
 function createCableSymbol({frontCount, backCount, crossing}: Cable): ChartSymbol {
   const width = frontCount + backCount;
-  const direction = crossing.startsWith('R') ? 1 : -1;
-  // Maps a column of the right-leaning symbol to the x coordinate of its center.
-  const getX = (column: number): number => (direction > 0 ? column + 0.5 : width - column - 0.5) * CELL_UNITS;
-  const drawLine = (x: number, y: number, deltaX: number, deltaY: number): string =>
-    `m${x} ${y}l${deltaX} ${deltaY}m${-x - deltaX} ${-y - deltaY}`;
-  const bottomY = CELL_UNITS - SYMBOL_INSET;
-  const stubX = (direction * frontCount * CELL_UNITS) / 4;
-
-  let path = '';
-  for (let column = 0; column < frontCount; column++) {
-    path += drawLine(getX(column), bottomY, direction * backCount * CELL_UNITS, -SYMBOL_HEIGHT);
-  }
-  for (let column = 0; column < backCount; column++) {
-    const [topX, bottomX] = [getX(column), getX(column + frontCount)];
-    path += crossing.includes('P')
-      ? drawLine(topX - 2, SYMBOL_INSET, 4, 0) + drawLine(bottomX - 2, bottomY, 4, 0)
-      : drawLine(topX, SYMBOL_INSET, stubX, SYMBOL_HEIGHT / 4) +
-        drawLine(bottomX, bottomY, -stubX, -SYMBOL_HEIGHT / 4);
-  }
-  return {cyc: path};
+  // Points are those of the right-leaning symbol: x counts cells, and y runs from 0 at the top to 1.
+  const drawLine = (startX: number, startY: number, endX: number, endY: number): string => {
+    const [x, nextX] = [startX, endX].map(cells =>
+      Math.round((crossing.startsWith('R') ? cells : width - cells) * CELL_UNITS),
+    );
+    const [y, nextY] = [startY, endY].map(fraction => Math.round(SYMBOL_INSET + fraction * SYMBOL_HEIGHT));
+    return `m${x} ${y}l${nextX - x} ${nextY - y}m${-nextX} ${-nextY}`;
+  };
+  const backShare = backCount / width;
+  const stubWidth = frontCount * backShare;
+  const bands =
+    drawLine(0, 1, backCount, 0) +
+    drawLine(frontCount, 1, width, 0) +
+    drawLine(0, 0, stubWidth, backShare) +
+    drawLine(width, 1, width - stubWidth, 1 - backShare);
+  const drawDash = (x: number, y: number): string => drawLine(x - DASH_HALF_WIDTH, y, x + DASH_HALF_WIDTH, y);
+  return {
+    cyc: crossing.includes('P')
+      ? bands + drawDash(backCount / 2, 0) + drawDash(width - backCount / 2, 1)
+      : bands,
+  };
 }

@@ -63,11 +63,15 @@ class KnitRowEvaluator {
       if (term.kind === 'stitch') {
         const stitchId = ((this.context.side === 'wrong' && term.wrongSideStitchId) ||
           term.stitchId) as KnitStitchId;
-        const isBounded = endOffset !== Infinity && KNIT_STITCHES[stitchId].consumedCount > 0;
-        for (let stitchIndex = 0; stitchIndex < term.count && !this.failure; stitchIndex++) {
-          if (isBounded && this.needles.consumedCount >= endOffset) return;
-          this.workStitch(stitchId, term.yarnIndex);
-        }
+        const {consumedCount} = KNIT_STITCHES[stitchId];
+        const loopCount = endOffset - this.needles.consumedCount;
+        const isCut = consumedCount > 0 && (term.count - 1) * consumedCount >= loopCount;
+        this.workStitches(
+          stitchId,
+          isCut ? Math.ceil(loopCount / consumedCount) : term.count,
+          term.yarnIndex,
+        );
+        if (isCut) return;
       } else if (term.kind === 'selvedge') {
         this.selvedge = term;
       } else if (term.kind === 'group') {
@@ -108,17 +112,25 @@ class KnitRowEvaluator {
   private workAsItAppears({yarnOverStitchId, isInverted = false}: AsItAppearsTerm): void {
     const loop = this.needles.getNextLoop();
     if (loop === UNKNOWN_LOOP) return this.abortRow(null);
-    if (loop === YARN_OVER_LOOP && yarnOverStitchId) return this.workStitch(yarnOverStitchId);
+    if (loop === YARN_OVER_LOOP && yarnOverStitchId) return this.workStitches(yarnOverStitchId, 1);
     const isKnitOnRightSide = loop === KNIT_LOOP || loop === YARN_OVER_LOOP;
     const appearsKnit = isKnitOnRightSide === (this.context.side === 'right');
-    this.workStitch(appearsKnit === isInverted ? 'p' : 'k');
+    this.workStitches(appearsKnit === isInverted ? 'p' : 'k', 1);
   }
 
-  private workStitch(writtenId: KnitStitchId, yarnIndex = this.context.yarnIndex): void {
-    const stitchId = this.selvedge ? this.applySelvedge(writtenId, this.selvedge) : writtenId;
-    if (this.operations.length >= MAX_ROW_STITCH_COUNT) return this.abortRow({kind: 'tooManyStitches'});
-    this.operations.push(getOperation(stitchId, yarnIndex));
-    this.needles.workStitch(stitchId);
+  private workStitches(stitchId: KnitStitchId, count: number, yarnIndex = this.context.yarnIndex): void {
+    const {selvedge} = this;
+    if (this.operations.length + count > MAX_ROW_STITCH_COUNT)
+      return this.abortRow({kind: 'tooManyStitches'});
+    if (!selvedge) return this.workRun(stitchId, count, yarnIndex);
+    for (let index = 0; index < count; index++)
+      this.workRun(this.applySelvedge(stitchId, selvedge), 1, yarnIndex);
+  }
+
+  private workRun(stitchId: KnitStitchId, count: number, yarnIndex: number): void {
+    const operation = getOperation(stitchId, yarnIndex);
+    for (let index = 0; index < count; index++) this.operations.push(operation);
+    this.needles.workStitches(stitchId, count);
   }
 
   /** A stitch other than a knit or a purl is the row's own exception to the rule. */

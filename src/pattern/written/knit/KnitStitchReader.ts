@@ -142,7 +142,10 @@ export class KnitStitchReader implements StitchReader {
       return [createStitch(word, scanner.peek(-1))];
     }
     if (word === '' || word[0] === '*' || word === 'repeat' || word === ']') return null;
-    const compound = COMPOUND_STARTS.has(word) ? scanner.acceptRule(COMPOUND_RULES) : null;
+    const compound =
+      COMPOUND_STARTS.has(word) && !(word === 'yo' && scanner.peek(1) === ',')
+        ? scanner.acceptRule(COMPOUND_RULES)
+        : null;
     if (compound) return compound;
     const defined = this.vocabulary.definitions.read(scanner);
     if (defined !== undefined) return defined;

@@ -34,7 +34,7 @@ export function readMarkedContent(
       kind: 'work',
       label,
       source: {kind: 'previous', rowCount},
-      rows: rows && {...rows, basis: 'total'},
+      rows: rows && {count: rows.count - rowCount, basis: 'additional'},
       ...modifiers,
     };
     return {content: rows || Object.keys(modifiers).length > 0 ? content : null};

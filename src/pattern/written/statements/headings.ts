@@ -9,6 +9,8 @@ import {getNameKey} from './names';
 import type {Content} from './statement';
 
 const MAX_NAME_LENGTH = 7;
+/** More words before a full stop are a sentence. */
+const MAX_STOPPED_NAME_LENGTH = 3;
 
 const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]`;
 const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as follows)? (:|.|-)+ $`;
@@ -39,6 +41,7 @@ export function readHeading(
   )
     return null;
   const suffix = tokens.slice(nameTokens.length);
+  if (suffix[0]?.word === '.' && nameTokens.length > MAX_STOPPED_NAME_LENGTH) return null;
   const copyCount = Number(COPY_COUNT.findIn(joinWords(suffix))?.slice(1).join(''));
   const hasCopies = copyCount > 0 && copyCount < 1000;
   if (!hasCopies && !findMultiple(suffix) && COUNTED_WORK.findIn(joinWords(suffix))) return null;

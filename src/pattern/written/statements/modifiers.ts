@@ -88,7 +88,7 @@ export function readTrailingModifiers(
       const isNewSentence = scanner.accept(SENTENCE_BREAK) !== null;
       if (scanner.isAtEnd) return null;
       const startsDuration = !isNewSentence && scanner.isAt(DURATION_START);
-      const next =
+      const next: Modifiers | null =
         readPrintedCount(scanner, context.grammar) ??
         readEnding(scanner) ??
         (scanner.accept(TURN) && {}) ??

@@ -4,7 +4,7 @@ import type {Line} from './lines';
 import {phrase} from './Phrase';
 import {Scanner} from './Scanner';
 import {getSourceText} from './sourceText';
-import {getRange, joinWords, type Token} from './tokens';
+import {getRange, isInteger, joinWords, type Token} from './tokens';
 import {createWordSet} from './vocabulary';
 
 const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? inch?|-)';
@@ -76,7 +76,7 @@ function findSizeLists(line: Line): SizeList[] {
     if (
       word < '0' ||
       word >= ':' ||
-      (line.tokens[startIndex + 1].word === ',' && line.tokens[startIndex + 2].word >= ':')
+      !canContinueList(line.tokens[startIndex + 1].word, line.tokens[startIndex + 2].word)
     )
       continue;
     scanner ??= new Scanner(line.tokens);
@@ -98,6 +98,15 @@ function findSizeLists(line: Line): SizeList[] {
     startIndex = scanner.index - 1;
   }
   return lists;
+}
+
+/** Spares most numbers of a row the phrase. */
+function canContinueList(word: string, nextWord: string): boolean {
+  return (
+    word === '[' ||
+    nextWord === '[' ||
+    (isInteger(nextWord) && (word === '/' || word === ',' || word === 'or'))
+  );
 }
 
 /** A dash in place of a number means none for that size. */
