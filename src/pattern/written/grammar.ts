@@ -80,6 +80,8 @@ export interface Grammar {
   evenRow?: RowReading;
   /** Reads stitches, across sentences if they continue. It leaves the label and the printed count to the caller. */
   readRow(scanner: Scanner): RowReading | null;
+  /** True if the unlabeled `line` is the rest of the labeled row in `block`, wrapped at a page's margin. */
+  continuesRow?(block: readonly Token[], line: readonly Token[]): boolean;
   readFoundation(scanner: Scanner): FoundationReading | null;
   /** Reads a clause that ends a part: "bind off", "fasten off". */
   readEnding(scanner: Scanner): Ending | null;

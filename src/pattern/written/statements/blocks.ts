@@ -1,4 +1,5 @@
 // A block is a line with its wrapped continuations, cut before each row label within it.
+import type {Grammar} from '../grammar';
 import {ROW} from '../text/fragments';
 import type {Line} from '../text/lines';
 import {phrase} from '../text/Phrase';
@@ -20,7 +21,7 @@ const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|tota
 const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
 /** A stitch's definition may stand on the line after its name. */
 const SPELLED_STITCH = phrase`~ insert (the|your)? hook`;
-const ROW_CONTINUATION = phrase`STAR (N|k|p|yo|ch|sc|dc|hdc|tr)|N (sc|dc|hdc|tr)`;
+const ROW_CONTINUATION = phrase`STAR (k|p|yo) !(N ${ROW})`;
 const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
 
 /** A row's number after one of these is a reference to it. */
@@ -29,10 +30,12 @@ const REFERENCE_LEADS = createWordSet(
 );
 const INLINE_LABEL_STARTS = createWordSet('row rows round rounds r next');
 
-export function* iterateBlocks(text: string, lines: readonly Line[]): Generator<Scanner> {
+export function* iterateBlocks(text: string, lines: readonly Line[], grammar: Grammar): Generator<Scanner> {
   let tokens: Token[] = [];
   for (const [index, line] of lines.entries()) {
-    if (index > 0 && !isContinuation(text, lines[index - 1], line)) {
+    const isRowWrapped =
+      grammar.continuesRow?.(tokens, line.tokens) && hasLabel(tokens) && !hasLabel(line.tokens);
+    if (index > 0 && !isRowWrapped && !isContinuation(text, lines[index - 1], line)) {
       yield* splitAtLabels(tokens);
       tokens = [];
     }
@@ -59,7 +62,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   if (CONTINUATION_STARTS.has(tokens[0].word) && !/[A-Z]/.test(text[tokens[0].start])) return true;
   if (
     scanner.isAt(ROW_CONTINUATION) &&
-    isLabeled(previous) &&
+    hasLabel(previous) &&
     last.end - previous[0].start >= MIN_WRAPPED_LENGTH &&
     last.word !== ']'
   )
@@ -70,7 +73,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   return isLowerCase && !startsInstruction && last.end - previous[0].start >= MIN_WRAPPED_LENGTH;
 }
 
-function isLabeled(tokens: readonly Token[]): boolean {
+function hasLabel(tokens: readonly Token[]): boolean {
   return readLabel(new Scanner(tokens.slice(0, PREVIEW_LENGTH))) !== null;
 }
 

@@ -47,7 +47,7 @@ export function* readStatements(
 function* readBlocks(lines: readonly Line[], context: ReaderContext): Generator<void, Block[]> {
   const blocks: Block[] = [];
   let numberedIndex = 0;
-  for (const scanner of iterateBlocks(context.text, lines)) {
+  for (const scanner of iterateBlocks(context.text, lines, context.grammar)) {
     const number = readLabel(scanner)?.label.numbers[0];
     scanner.index = 0;
     if (number !== undefined) {
