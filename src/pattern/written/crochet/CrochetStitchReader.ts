@@ -6,6 +6,7 @@ import type {Fill} from '../row/fills';
 import type {StitchReader} from '../row/SequenceParser';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
 import type {Yarns} from '../Yarns';
 import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
 import {skipCaption} from './captions';
@@ -14,6 +15,7 @@ import {BASIC, FROM_HOOK, IN} from './fragments';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
 import {isAtPrintedCount} from './printedCounts';
+import {SHORT_PASS} from './rowEnds';
 import type {StitchNames} from './StitchNames';
 import {readCrochetFill} from './stitchPhrases';
 import {readNounPhrase} from './targets';
@@ -34,7 +36,9 @@ const FROM_THE_HOOK = phrase`${FROM_HOOK}`;
 const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color|yarn)? to|with|using|in|}`;
 const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of the? (row|round))?)`;
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
-const LAST_PASS_AHEAD = phrase`{STAR} ~ ~ ~ (end|ending) (the? (last|final) repeat)? at {STAR}`;
+const EXTRA_SHORT_PASS = phrase`repeat? from STAR to STAR once (more|again)?`;
+const LAST_PASS_REFERENCE = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}|then repeat? from STAR to {STAR}`;
+const MAX_PASS_LENGTH = 150;
 const BRANCH_AHEAD = phrase`~ ${FROM_HOOK}`;
 const PUNCTUATION = /^(?:[,;:\-[*]|and$|then$)/;
 
@@ -63,6 +67,7 @@ export class CrochetStitchReader implements StitchReader {
     if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner)))
       return null;
     if (this.isFinished) return null;
+    if (scanner.peek(-1) === 'then' && scanner.accept(EXTRA_SHORT_PASS)) return [SHORT_PASS];
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
     const terms =
       this.readAction() ??
@@ -147,10 +152,10 @@ export class CrochetStitchReader implements StitchReader {
   /** Reads the "**" of "..., ending last rep at **". */
   private readLastPassEnd(): Term[] | null {
     const {scanner} = this;
-    const startIndex = scanner.index;
-    const stars = scanner.accept(LAST_PASS_AHEAD);
-    const isEnd = stars !== null && stars[0] === stars[1] && stars[0].length > 1;
-    scanner.index = startIndex + Number(isEnd);
+    const stars = scanner.peek();
+    const laterWords = stars.length > 1 ? joinWords(scanner.tokens.slice(scanner.index, scanner.index + MAX_PASS_LENGTH)) : '';
+    const isEnd = LAST_PASS_REFERENCE.findIn(laterWords)?.includes(`${stars} `) ?? false;
+    if (isEnd) scanner.index++;
     return isEnd ? [{kind: 'lastPassEnd'}] : null;
   }
 

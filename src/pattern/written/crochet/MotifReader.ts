@@ -27,13 +27,13 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another)?`;
+const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
 const LEADING_COUNT = phrase`# (x|more)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
 const TRAILING_COUNT = phrase`${TIMES}|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|ch !(N)) st?`;
 const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
-const EVENLY = phrase`evenly &(${BASIC})`;
+const EVENLY = phrase`evenly in? &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
 const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
 const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? ${IN}`;

@@ -22,6 +22,7 @@ export const PENDING_MOTIF = [createStitch('sc')];
 
 const BASIC_NAME = phrase`{${BASIC}} st?`;
 const USUAL_NAME = phrase`{shell|${CLUSTER}|v -? st} st? &(in|into|,|])`;
+const SPELLED_DECREASE = phrase`(draw|pull) up a loop in each of the? (next|first|last)? # (st|${BASIC}) (.|,) (yo|yarn over) (,|and)+ (draw|pull) through all N? loop on hook (- ${BASIC} N tog made)?`;
 const INCREASE = '(inc|increases)';
 const DECREASE = '(dec|decreases)';
 
@@ -58,8 +59,9 @@ export class StitchNames {
       phrase`(shell|fan|group) of # {${BASIC}}`,
       ([count, name]) => this.createIncreaseOf(name, Number(count)),
     ],
-    [
-      phrase`inc {${POST_STITCH}}`,
+    [SPELLED_DECREASE, ([count]) => this.createCompound('decrease', this.hasUkTerms ? 'dc' : 'sc', count)],
+    [phrase`({${BASIC}} -?)? dec &(over the? (next|first|last) {3})`, ([name, count]) => this.createCompound('decrease', name, count)],
+    [phrase`inc {${POST_STITCH}}`,
       ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2),
     ],
     [phrase`({${BASIC}} -?)? ${INCREASE} st?`, ([name]) => this.createIncreaseOf(name, 2)],

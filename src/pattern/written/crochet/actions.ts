@@ -30,7 +30,7 @@ export const TURN = phrase`to? turn ((the|your)? (work|piece))? (around|over)? !
 const MARKER = '((a|the|your)? st? marker)';
 const RING = `((the|your)? (mr|ring|circle|loop|center|hole))`;
 export const NO_EFFECT = phrase`(do not|don't|without) (join|turn|joining|turning|fasten off|finish off|cut yarn|break yarn) ((or|and) (do not)? (join|turn))? ((the|your)? (round|rounds|work))?
-  |(pm|(place|move|add|insert|replace) ${MARKER} up?|mark &(the? (${FIRST}|last|beginning))) here? ((${IN}|at|to|for)? (the|this)? ((${FIRST}|last) (st|${BASIC}) made?|beginning|end|st) ${OF_PREVIOUS_ROW}?)?
+  |(pm|(place|move|add|insert|replace|sl) ${MARKER} up?|mark &(the? (${FIRST}|last|beginning))) here? ((${IN}|at|to|for)? (the|this)? ((${FIRST}|last) (st|${BASIC}) made?|beginning|end|st) ${OF_PREVIOUS_ROW}?)?
   |(pull|draw) on? (${RING}|the? yarn? (tail|end))? (tight|taut|tightly|closed|shut|to (close|tighten) ${RING}?)+|(tighten|close) ${RING} !(with|by)|(end|drop) color WORD|at the? end (of (the|this|each)? (row|round) !(N))? &(,? (change|switch|join|ch|turn|slst))`;
 
 const UNWORKED = '(unworked|un - worked|free|open)';
@@ -43,11 +43,12 @@ export const ACTION_RULES: Rule<Term[]>[] = [
   ],
 ];
 
+const FOUNDATION_CHAIN = '((the|your)? (foundation|starting|beginning|base)? ch)';
 export const OTHER_SIDE = phrase`((rotate|rotating|turn|pivot) ((the|your)? (work|piece))? (180 (degrees|°))? (,|and|to|then)*)? (continue|continuing)? (work|working|crochet)? back? (on|along|down|up|across|around|${IN}|to)?
-  (the? (free|unused|remaining) loop (on|of|along))? the? (((other|opposite|second|back|bottom) side|underside) (of (the|your)? (foundation|starting|beginning|base)? ch)?) !(of) :?`;
+  (the? (free|unused|remaining) loop (on|of|along))? the? (((other|opposite|second|back|bottom) side|underside) (of ${FOUNDATION_CHAIN})?|(free|unused|remaining) loop of ${FOUNDATION_CHAIN}) !(of) :?`;
 
-const FIRST_STITCH = `((the? top of)? (the|your)? very? (${FIRST}|beginning|starting|initial|standing)+ (${BASIC} (N tog)? st?|${POST_STITCH}|${CLUSTER} st?|st|slst))`;
-const START = `(${IN}|to|at|with) ({${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|the? ${ORDINAL} ch !(from)|the? ch (-? N|&(at))}|${FIRST_STITCH}|the? (beginning|start) &(of the? round)) !(-? N? sp) (you? made)? ${OF_PREVIOUS_ROW}?`;
+const FIRST_STITCH = `((the? (top|(front|back|both) loop) of)? (the|your)? very? (${FIRST}|beginning|starting|initial|standing)+ (${BASIC} (N tog)? st?|${POST_STITCH}|${CLUSTER} st?|st|slst))`;
+const START = `(${IN}|to|at|with) ({${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|the? ${ORDINAL} ch !(from)|the? ch (-? N|&(at))}|${FIRST_STITCH}|the? (beginning|start) &(of the? round)) (-? sp)? (you? made)? ${OF_PREVIOUS_ROW}?`;
 const JOIN =
   '((join|joining|close|connect) ((at? the? end of)? (the|this)? (round|ring|circle|row)|at the? end)? tog? (as (before|usual))?)';
 const WITH_SLIP_STITCH = `((with|using|by (making|working)?|w /) (a|1)? slst)`;

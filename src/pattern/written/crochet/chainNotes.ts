@@ -12,9 +12,9 @@ export interface ChainNote extends Pick<TurningChainTerm, 'countsAs' | 'spaceCha
 }
 
 const ROWS = '((a|the|each|every|all|this)? (row|rows|round|rounds) ((/|or|and) (row|rows|round|rounds))?)';
-const THROUGHOUT = `(,? (here|now)? and? (throughout|through out) ((the|this)? pattern)?|from (now|here) on|(in|on|for|of) ((the|this) pattern|the? (next|${FIRST}) (row|round)|${ROWS}))`;
+const THROUGHOUT = `(,? (here|now)? (and|or)? (throughout|through out) ((the|this)? pattern)?|from (now|here) on|(in|on|for|of) ((the|this) pattern|the? (next|${FIRST}) (row|round)|${ROWS}))`;
 const NOTE = phrase`{[?} (note :?)? (this|these|which|that|it)? (the|a|all|each|your|beginning|starting|turning|initial|${FIRST}|skipped)* {(${SIZED_CHAIN}|N skipped ch) s?|} ((at|in) the? (beginning|start|end) of ${ROWS})?
-  always? {(does|do|will|is|are|should) (not|never)|doesn't|don't|won't|never|not|} ((will|does|is|are|to)? (count|counts|counted|counting|acts|act|serves|stands) (as|for)|&(a st ])) (the|a|an|your|${FIRST}|1)* ({${BASIC}} st?|st)
+  always? {(does|do|will|is|are|should) (not|never)|doesn't|don't|won't|never|not|} ((will|does|is|are|to)? (count|counts|counted|counting|acts|act|serves|stands) (as|for)|&(a st ])) (the|a|an|your|${FIRST}|N)* ({${BASIC}} st?|st)
   {(,|.|and|plus)+ (a|the|${FIRST})* (ch -? N|N -? ch) -? sp?|} ${THROUGHOUT}* (. &(]))?`;
 
 /** Reads "(counts as dc and ch 1)" or "the ch 2 does not count as a stitch". */

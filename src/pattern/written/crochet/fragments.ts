@@ -9,7 +9,7 @@ export const CLUSTER = '(cluster|puff|bobble|popcorn)';
 export const SHELL = '(shell|fan|fans|v -? st)';
 
 export const FROM_HOOK = '(from (the|your)? crochet? hook)';
-export const ORDINAL = '(N (th|d)|second|third|fourth|forth|fifth|sixth|seventh|eighth|ninth|tenth)';
+export const ORDINAL = '(N (th|d|nd)|second|third|fourth|forth|fifth|sixth|seventh|eighth|ninth|tenth)';
 export const FIRST = '(first|1 th|1 st &(ch|sp|sc|hdc|dc|st))';
 
 const START = `(beginning|starting|initial|original|turning|${FIRST})`;

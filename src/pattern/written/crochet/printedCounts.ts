@@ -1,11 +1,11 @@
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CLUSTER, IN, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
+import {BASIC, CLUSTER, IN, ORDINAL, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
 
 const STITCH_UNIT = `(total? ((${BASIC}|${POST_STITCH}|slst) st?|st))`;
-const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL} st?|group) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
+const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL} st?|group|corners) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
 const ITEM = `(N (-|x)? (${OTHER_UNIT}|${STITCH_UNIT}))`;
-const NOTE = `((total|made|around|across|now|in (total|all)|(per|in each|each|for each) (row|round)|(at|by) the end of (the|this)? (row|round) N?
+const NOTE = `((total|made|around|across|now|in (total|all)|(per|in each|each|for each) (row|round)|remaining|((at|by) the? end of|on) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
   |,? (including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
 const ITEMS = `(${ITEM} ((,|;|and|plus|/|with)+ ${ITEM})* ${NOTE})`;
 const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|end up with) now? (a total of)?|(for a)? total (of|:)?|st count :?|N (rows|rounds) of)`;

@@ -16,9 +16,9 @@ import {skipOtherStart} from './foundations';
 import {BASIC, POST_STITCH} from './fragments';
 import {readLoop} from './loops';
 import {readRowCount} from './printedCounts';
-import {omitLastStitches, startOnChain} from './rowEnds';
+import {expandShortPasses, omitLastStitches, startOnChain} from './rowEnds';
 import {readSlips, type Opening} from './rowOpening';
-import {listTargets, setLoop} from './termBuilders';
+import {listTargets, mapTargets, setLoop} from './termBuilders';
 
 export interface RowBody {
   /** Empty while the question about a stitch's name is unanswered. */
@@ -51,7 +51,8 @@ export function readRowBody(
   const {motifs} = reader;
   reader.loop = opening.loop ?? null;
   reader.yarnIndex = opening.yarnIndex;
-  const terms = new SequenceParser(scanner, decisions, reader).readRow();
+  const written = new SequenceParser(scanner, decisions, reader).readRow();
+  const terms = written && expandShortPasses(written);
   if (!terms || !flattenTerms(terms).some(isStitchTerm)) return null;
   // A stitch's name alone, such as "sc" or "inc", fills the row.
   const isBareName = !scanner.sliceFrom(startIndex).some(({word}) => /^(?:\d|in$|into$)/.test(word));
@@ -63,6 +64,7 @@ export function readRowBody(
     hasMagicRing: motifs.hasMagicRing,
   };
   readClosing(scanner, reader, body);
+  if (opening.isEdging) body.terms = mapTargets(body.terms, () => ({kind: 'fabricEdge'}));
   if (opening.startOrdinal) body.terms = startOnChain(body.terms, opening.startOrdinal);
   if (
     ![body.printedCount, opening.chainCount + leadingChainCount].every(isSmall) ||

@@ -28,6 +28,24 @@ export function omitLastStitches(terms: readonly Term[], stitchCount: number): T
   ];
 }
 
+/** Stands for "then from * to ** once" until `expandShortPasses` replaces it. */
+export const SHORT_PASS: Term = {kind: 'lastPassEnd'};
+
+/** Writes out the part of a counted repeat that precedes its "**". Returns null if a short pass has no such repeat. */
+export function expandShortPasses(terms: readonly Term[]): Term[] | null {
+  const expanded: Term[] = [];
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index];
+    if (term.kind === 'lastPassEnd') return null;
+    const endIndex = term.kind === 'group' ? term.terms.findIndex(({kind}) => kind === 'lastPassEnd') : -1;
+    const isExtra = endIndex >= 0 && terms[index + 1] === SHORT_PASS;
+    if (isExtra) index++;
+    if (term.kind !== 'group' || endIndex < 0 || term.extent.kind !== 'times') expanded.push(term);
+    else expanded.push(isExtra ? term : dropPass(term), ...term.terms.slice(0, endIndex));
+  }
+  return expanded;
+}
+
 /** A round that ends "ch 2, dc in first sc" is joined by that stitch. `isJoinImplied` joins any other open round. */
 export function closeRound(terms: Term[], isJoinImplied: boolean): Term[] {
   if (terms.some(({kind}) => kind === 'join')) return terms;

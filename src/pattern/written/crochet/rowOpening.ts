@@ -24,6 +24,8 @@ export interface Opening {
   yarnIndex?: number;
   /** 2 for "starting in the 2nd ch from the hook". */
   startOrdinal?: number;
+  /** The row is worked along an edge or into earlier fabric, and not into the previous row. */
+  isEdging?: boolean;
 }
 
 const MAX_ITEM_COUNT = 12;
@@ -36,6 +38,7 @@ const SLIP_ACROSS = phrase`${IN} each (st|${BASIC}) across? &(to|until)`;
 const ATTACH = phrase`(join|attach|rejoin|reattach) (in &(WORD (${IN}|to|with)))?`;
 const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|} (color yarn?|yarn)`;
 const WITH_SLIP_STITCH = phrase`(with|using) a? standing? slst`;
+const WITH_STITCH = phrase`with a? standing? &(${BASIC} ${IN})`;
 const SLIP = phrase`1? slst ((across|over|along) &(to))?`;
 const THEN_SLIP = phrase`(,|and|then)+ (slst|${IN})`;
 const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch)`;
@@ -43,6 +46,9 @@ const STARTING_IN = phrase`(start|starting|beginning|begin|working) (row 1)? (${
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
 const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
 const ROW_TITLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)`;
+const EDGING = phrase`(turn to)? (work|working) ((along|across|around|down|up|${IN}) (the|WORD)? (side|sides|edge|edges|row ends|ends of rows)+ (of the? WORD)? &(,|:)|through both (thicknesses|layers)
+  |${IN} the? (remaining|unworked|unused|free) (front|back)? loop (only)? (of|from) (${ORDINAL} (row|round)|(row|round) N))`;
+const REVERSED = phrase`working from left to right (,? instead of from right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
 /** Reads the items and the separators after them. `endIndex` is where the last item ends. */
@@ -78,7 +84,8 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
-  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(ROW_TITLE)) return true;
+  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(ROW_TITLE) || scanner.accept(REVERSED)) return true;
+  if (scanner.accept(EDGING)) return (opening.isEdging = true);
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
   if (ordinal) return (opening.startOrdinal = parseOrdinal(ordinal)) > 0;
@@ -99,13 +106,19 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
   if (!scanner.accept(ATTACH) && !followsVerb && !scanner.isAt(IN_ANY)) return null;
   const namedIndex = vocabulary.yarns.readYarn(scanner);
   const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
+  const setYarn = (): void => {
+    opening.yarnIndex = (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ?? undefined;
+  };
+  // In "join B with sc in first st" the row's first stitch attaches the yarn.
+  if (scanner.accept(WITH_STITCH)) {
+    setYarn();
+    return [];
+  }
   scanner.accept(WITH_SLIP_STITCH);
   const where = readDestination(scanner, vocabulary);
   if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
   scanner.accept(WITH_SLIP_STITCH);
-  opening.yarnIndex =
-    (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ??
-    undefined;
+  setYarn();
   return [
     {kind: 'attachYarn', target: where.target.kind === 'turningChain' ? {kind: 'first'} : where.target},
   ];

@@ -51,6 +51,7 @@ const createRule = (source: string, target: Target, fields?: Partial<TargetPhras
 
 /** Targets that bring their own preposition. */
 const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
+  createRule(`over the? (next|first) (${CHAIN_SPACE} and (next|last) ${STITCH}|${STITCH} and next? ${CHAIN_SPACE})`, {kind: 'stitchOrSpace'}),
   createRule('mr|ring', {kind: 'ring'}, {isMagicRing: true}),
   createRule(
     `(${IN}|around|across) (the|each|all|st|of|N)* ((${FIRST}|second|other|N th) (leg|piece)|leg N)
@@ -59,7 +60,7 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
     {kind: 'fabricEdge'},
   ),
   [
-    phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first) 2|each|the|} (st|posts|${BASIC}) !(-? (${SHELL}|${CLUSTER}|group)|and)`,
+    phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first|any) 2|each|the|} (st|posts|${BASIC}) !(-? (${SHELL}|${CLUSTER}|group)|and)`,
     words => ({
       target: {kind: 'gap'},
       count: words.includes('each') ? 'all' : 1,
@@ -113,13 +114,14 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   ),
 ];
 
-const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same))|${IN}|to &(each|every)|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last) !(row|round))`;
+const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same|joining|${POST_STITCH}))|${IN}|to &(each|every)|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last|same) !(row|round))`;
 const DETERMINER = phrase`(the? top of)? {each|every|all|} (1? of)? (the|your)? {next|following|${FIRST}|last|final|remaining|rest of the|any|} (# !(-? ch -? (sp|loop)) (- &(st))?)? {remaining?}`;
 const OF_ROW = phrase`(of each st)? ${OF_PREVIOUS_ROW}?`;
 
 const OTHER_NOUN = phrase`row|rows|round|rounds|color|yarn|side|end`;
 
 const NOUN_RULES: Rule<Target>[] = [
+  [phrase`(free|unused)? loop of the? (foundation|starting)? ch`, () => ({kind: 'chain'})],
   [
     phrase`${STITCH} (and|or|/) (${IN}? each)? ${CHAIN_SPACE}|${CHAIN_SPACE} (and|or|/) (${IN}? each)? ${STITCH} !(${IN}|N)`,
     () => ({kind: 'stitchOrSpace'}),
