@@ -153,7 +153,8 @@ export class CrochetStitchReader implements StitchReader {
   private readLastPassEnd(): Term[] | null {
     const {scanner} = this;
     const stars = scanner.peek();
-    const laterWords = stars.length > 1 ? joinWords(scanner.tokens.slice(scanner.index, scanner.index + MAX_PASS_LENGTH)) : '';
+    const laterWords =
+      stars.length > 1 ? joinWords(scanner.tokens.slice(scanner.index, scanner.index + MAX_PASS_LENGTH)) : '';
     const isEnd = LAST_PASS_REFERENCE.findIn(laterWords)?.includes(`${stars} `) ?? false;
     if (isEnd) scanner.index++;
     return isEnd ? [{kind: 'lastPassEnd'}] : null;

@@ -60,8 +60,12 @@ export class StitchNames {
       ([count, name]) => this.createIncreaseOf(name, Number(count)),
     ],
     [SPELLED_DECREASE, ([count]) => this.createCompound('decrease', this.hasUkTerms ? 'dc' : 'sc', count)],
-    [phrase`({${BASIC}} -?)? dec &(over the? (next|first|last) {3})`, ([name, count]) => this.createCompound('decrease', name, count)],
-    [phrase`inc {${POST_STITCH}}`,
+    [
+      phrase`({${BASIC}} -?)? dec &(over the? (next|first|last) {3})`,
+      ([name, count]) => this.createCompound('decrease', name, count),
+    ],
+    [
+      phrase`inc {${POST_STITCH}}`,
       ([word]) => repeatInTarget(this.createPostStitch(word, word.slice(2)) ?? [], 2),
     ],
     [phrase`({${BASIC}} -?)? ${INCREASE} st?`, ([name]) => this.createIncreaseOf(name, 2)],

@@ -21,11 +21,14 @@ import {StitchNames} from './StitchNames';
 import {createStitch} from './termBuilders';
 import {detectUkTerms} from './terminology';
 import {TurningChains} from './TurningChains';
+import {continuesRow} from './wrappedRows';
 
 const MAX_LABEL_LENGTH = 14;
 const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
 const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
+/** It smooths the step at a spiral's end, and makes no row. */
+const FINAL_SLIP_STITCH = phrase`(work|make)? (a|1)? slst ((${IN}|to) the? next (st|${BASIC})?)? (to (finish|close|end))? &($|(,|;|and|then)+ (fasten|finish|fo|cut|tie|leave))`;
 const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
 
 /** "Work even" continues the basic stitch of the last round or row without shaping. */
@@ -63,8 +66,10 @@ function createGrammar(context: GrammarContext): Grammar {
     craft: 'crochet',
     evenRow: EVEN_ROW,
     readRow(scanner) {
-      const reading = commentedRows.readRow(scanner, followsLabel(scanner));
-      return reading && hasUkTerms === null ? {...reading, listCandidates: () => null} : reading;
+      const isLabeled = followsLabel(scanner);
+      const reading = commentedRows.readRow(scanner, isLabeled);
+      if (reading && hasUkTerms === null) return {...reading, listCandidates: () => null};
+      return reading && !isLabeled ? requireFit(reading) : reading;
     },
     readFoundation(scanner) {
       const startIndex = scanner.index;
@@ -92,10 +97,11 @@ function createGrammar(context: GrammarContext): Grammar {
         skipOtherStart(scanner) ||
         rows.readDetachedJoin(scanner) ||
         rows.readDetachedOpening(scanner) ||
-        scanner.accept(NO_EFFECT) !== null
+        (scanner.accept(NO_EFFECT) ?? scanner.accept(FINAL_SLIP_STITCH)) !== null
       );
     },
     readStitchCount,
+    continuesRow,
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),
     getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
   };
@@ -105,4 +111,16 @@ function followsLabel({tokens, index}: Scanner): boolean {
   return (
     index > 0 && index <= MAX_LABEL_LENGTH && readLabel(new Scanner(tokens.slice(0, index + 1))) !== null
   );
+}
+
+/** Stitches without a label or a printed count are a row only if they fit. Otherwise they may be a strap or a seam. */
+function requireFit(reading: RowReading): RowReading {
+  return {
+    ...reading,
+    listCandidates(state) {
+      const candidates = reading.listCandidates(state);
+      const isChecked = state.stitchCount !== null && state.printedCount === null;
+      return isChecked && candidates?.every(({terms}) => !state.fits(terms)) ? [] : candidates;
+    },
+  };
 }

@@ -16,7 +16,7 @@ import {skipOtherStart} from './foundations';
 import {BASIC, POST_STITCH} from './fragments';
 import {readLoop} from './loops';
 import {readRowCount} from './printedCounts';
-import {expandShortPasses, omitLastStitches, startOnChain} from './rowEnds';
+import {expandShortPasses, leaveReserved, omitLastStitches, startOnChain} from './rowEnds';
 import {readSlips, type Opening} from './rowOpening';
 import {listTargets, mapTargets, setLoop} from './termBuilders';
 
@@ -71,7 +71,7 @@ export function readRowBody(
     !body.terms.every(isInRange)
   )
     return null;
-  body.terms = motifs.isPending ? [] : boundFills(body.terms);
+  body.terms = motifs.isPending ? [] : leaveReserved(boundFills(body.terms));
   return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
 }
 

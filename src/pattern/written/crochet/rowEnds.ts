@@ -46,11 +46,23 @@ export function expandShortPasses(terms: readonly Term[]): Term[] | null {
   return expanded;
 }
 
-/** A round that ends "ch 2, dc in first sc" is joined by that stitch. `isJoinImplied` joins any other open round. */
+/** "Sc around, sl st" and "ch 2, dc in first sc" join a round. `isJoinImplied` joins any other open round. */
 export function closeRound(terms: Term[], isJoinImplied: boolean): Term[] {
   if (terms.some(({kind}) => kind === 'join')) return terms;
   const index = terms.findLastIndex(term => term.kind === 'group' || isTargetedTerm(term));
   const last = terms[index];
+  const fill = terms[index - 1];
+  const followsFill =
+    fill?.kind === 'group' && fill.extent.kind === 'toEnd' && fill.extent.reservedCount === 0;
+  if (
+    followsFill &&
+    isStitchTerm(last) &&
+    last.stitchId === 'sl st' &&
+    last.count === 1 &&
+    last.target.kind === 'stitch'
+  ) {
+    return terms.map(term => (term === last ? {kind: 'join'} : term));
+  }
   const stitchId = isStitchTerm(last) && CROCHET_STITCHES[last.stitchId].baseId;
   if (stitchId && terms[index - 1]?.kind === 'chain' && /^(?:first|turningChain)$/.test(last.target.kind)) {
     return terms.map(term => (term === last ? {kind: 'join', stitchId} : term));
@@ -63,4 +75,13 @@ function dropPass(group: GroupTerm): GroupTerm {
   return extent.kind === 'times'
     ? {...group, extent: {...extent, count: Math.max(extent.count - 1, 0)}}
     : group;
+}
+
+/** "Sc to last 2 sts, turn" leaves those stitches unworked. */
+export function leaveReserved(terms: Term[]): Term[] {
+  const last = terms.findLast(term => term.kind === 'group' || isTargetedTerm(term));
+  const isShort = last?.kind === 'group' && last.extent.kind === 'toEnd' && last.extent.reservedCount > 0;
+  return isShort && terms.some(({kind}) => kind === 'turn' || kind === 'join')
+    ? [...terms, {kind: 'leaveRest'}]
+    : terms;
 }

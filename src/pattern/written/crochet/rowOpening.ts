@@ -107,7 +107,9 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
   const namedIndex = vocabulary.yarns.readYarn(scanner);
   const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
   const setYarn = (): void => {
-    opening.yarnIndex = (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ?? undefined;
+    opening.yarnIndex =
+      (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ??
+      undefined;
   };
   // In "join B with sc in first st" the row's first stitch attaches the yarn.
   if (scanner.accept(WITH_STITCH)) {

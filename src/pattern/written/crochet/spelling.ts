@@ -59,7 +59,7 @@ const WORDS_BY_SPELLING = new Map(
 
 const CROCHET = '(-? (crochet|crochets))';
 const NAME =
-  '(sc|hdc|dc|tr|htr|dtr|slst|ch|st|sp|inc|dec|skip|round|row|repeat|yo|mr|blo|flo|fo|beginning|hook)';
+  '(sc|hdc|dc|tr|htr|dtr|fpdc|bpdc|slst|ch|st|sp|inc|dec|skip|round|row|repeat|yo|mr|blo|flo|fo|beginning|hook)';
 
 const NAME_RULES: Rule<string>[] = [
   [phrase`single ${CROCHET}`, () => 'sc'],

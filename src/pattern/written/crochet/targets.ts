@@ -51,7 +51,10 @@ const createRule = (source: string, target: Target, fields?: Partial<TargetPhras
 
 /** Targets that bring their own preposition. */
 const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
-  createRule(`over the? (next|first) (${CHAIN_SPACE} and (next|last) ${STITCH}|${STITCH} and next? ${CHAIN_SPACE})`, {kind: 'stitchOrSpace'}),
+  createRule(
+    `over the? (next|first) (${CHAIN_SPACE} and (next|last) ${STITCH}|${STITCH} and next? ${CHAIN_SPACE})`,
+    {kind: 'stitchOrSpace'},
+  ),
   createRule('mr|ring', {kind: 'ring'}, {isMagicRing: true}),
   createRule(
     `(${IN}|around|across) (the|each|all|st|of|N)* ((${FIRST}|second|other|N th) (leg|piece)|leg N)
@@ -95,6 +98,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {
     kind: 'sameSpace',
   }),
+  createRule(`the? (same ch as|ch where) the? ${FIRST} ${BASIC} (was? (made|worked))?`, {kind: 'last'}),
   createRule('the? same !(WORD)', {kind: 'same'}),
   createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (sp|loop)`, {kind: 'turningSpace'}),
   [

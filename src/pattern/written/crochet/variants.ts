@@ -77,7 +77,28 @@ const repeatWhole: Variation = (terms, {hasPrintedCount}) => {
   return {terms: [repeatToEnd(pass), ...terms.slice(endIndex)], isFallback: true};
 };
 
-const VARIATIONS = [repeatWhole, includeChains, ignoreTypes, shiftStart, leaveRest, allowPartialPass];
+/** After a whole round, "sl st in next st" goes into that round's first stitch. */
+const joinInNextStitch: Variation = terms => {
+  const last = terms.findLast(term => term.kind === 'group' || term.kind === 'join' || isTargetedTerm(term));
+  const isSlipped =
+    last?.kind === 'crochetStitch' &&
+    last.stitchId === 'sl st' &&
+    last.count === 1 &&
+    last.target.kind === 'stitch';
+  return isSlipped && terms.length > 1
+    ? {terms: terms.map(term => (term === last ? {kind: 'join'} : term)), isFallback: true}
+    : null;
+};
+
+const VARIATIONS = [
+  joinInNextStitch,
+  repeatWhole,
+  includeChains,
+  ignoreTypes,
+  shiftStart,
+  leaveRest,
+  allowPartialPass,
+];
 
 /** Returns `candidate` and the candidates that differ from it by one variation. */
 export function listVariants(candidate: Candidate, context: VariantContext): Candidate[] {
