@@ -38,6 +38,8 @@ const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of t
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
 const EXTRA_SHORT_PASS = phrase`repeat? from STAR to STAR once (more|again)?`;
 const LAST_PASS_REFERENCE = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}|then repeat? from STAR to {STAR}`;
+/** A longer row is not understood. The bound keeps the time linear in the length of the text. */
+const MAX_ITEM_COUNT = 400;
 const MAX_PASS_LENGTH = 150;
 const BRANCH_AHEAD = phrase`~ ${FROM_HOOK}`;
 const PUNCTUATION = /^(?:[,;:\-[*]|and$|then$)/;
@@ -52,6 +54,7 @@ export class CrochetStitchReader implements StitchReader {
   nextNote: ChainNote | undefined;
   private hasStitches = false;
   private isFinished = false;
+  private itemCount = 0;
   private followsChain = false;
 
   constructor(
@@ -66,7 +69,7 @@ export class CrochetStitchReader implements StitchReader {
     const {scanner} = this;
     if (scanner.isAtSentenceEnd || scanner.peek() === ']' || (this.hasStitches && isAtPrintedCount(scanner)))
       return null;
-    if (this.isFinished) return null;
+    if (this.isFinished || ++this.itemCount > MAX_ITEM_COUNT) return null;
     if (scanner.peek(-1) === 'then' && scanner.accept(EXTRA_SHORT_PASS)) return [SHORT_PASS];
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
     const terms =
