@@ -139,6 +139,10 @@ export class TargetCursor {
         this.offset = target.ordinal - 1;
         return this.takeSlot(this.offset);
       case 'turningChain':
+        // A joined round starts in the top of its turning chain.
+        return options.kind === 'joined' && offset <= 1
+          ? this.findInsertion({kind: 'same'})
+          : this.takeTurningChain(target);
       case 'turningSpace':
         return this.takeTurningChain(target);
       case 'fabricEdge':

@@ -122,3 +122,29 @@ test.each([
 ])('the definition "%s" applies', (definition, name, expected) => {
   expect(readLastRow(`${definition}\n${SPIRAL_OF_12}11 sc, ${name} in next st`)).toBe(`11 sc, ${expected}`);
 });
+
+test.each([
+  ['sc around, sl st in next st', '12 sc, join'],
+  ['12 sc, sl st in next st (12)', '12 sc, join'],
+  ['Ch 1. 1 sc in each of next 2 sc.\n*2 sc in next sc. Rep from * around.', 'ch 1, 2 sc, [inc] 10 times'],
+  ['*sc**, inc; rep from * 4 more times, then from * to ** once, sc', '[sc, inc] 5 times, 2 sc'],
+  ['sc, (inc, 2 sc) 4 times, omitting last sc', '[sc, inc, sc] 4 times'],
+  ['sc around\nWork 2 rounds even.', '12 sc'],
+])('the end of %j is read', (row, expected) => {
+  expect(readLastRow(SPIRAL_OF_12 + row)).toBe(expected);
+});
+
+test('a joined round can start in the top of its turning chain', () => {
+  expect(readLastRow(`${JOINED_12_DC}ch 1, sc in top of ch 3, sc in next 11 dc`)).toBe('ch 1, 12 sc');
+});
+
+test('a list of stitches and chains can be skipped', () => {
+  expect(readLastRow(`${GRANNY_CENTER}(2 sc, skip next (dc, ch 2)) 4 times`)).toBe(
+    '[2 sc, skip 1] 3 times, 2 sc',
+  );
+});
+
+test('unlabeled stitches that do not fit the last round are not taken for a round', () => {
+  const {problems} = readPattern(`${SPIRAL_OF_12}sc around (12)\n\nSc in next 3 sts.`);
+  expect(problems.map(({kind}) => kind)).toEqual(['notUnderstood']);
+});

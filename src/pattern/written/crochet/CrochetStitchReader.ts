@@ -31,6 +31,9 @@ export interface Vocabulary {
   getUnnamedYarn(offset: number): number | null;
 }
 
+/** Most items start so, and no action does. */
+const PLAIN_STITCH = phrase`N? (${BASIC} (,|]|in (next|each|same))|inc|dec)`;
+const LIST_START = phrase`the? next? :? [`;
 const SKIP_VERB = phrase`skip over?`;
 const FROM_THE_HOOK = phrase`${FROM_HOOK}`;
 const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color|yarn)? to|with|using|in|}`;
@@ -73,7 +76,7 @@ export class CrochetStitchReader implements StitchReader {
     if (scanner.peek(-1) === 'then' && scanner.accept(EXTRA_SHORT_PASS)) return [SHORT_PASS];
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
     const terms =
-      this.readAction() ??
+      (scanner.isAt(PLAIN_STITCH) ? null : this.readAction()) ??
       scanner.attempt(() => this.readSkip()) ??
       this.motifs.readStitches() ??
       this.readScope();
@@ -143,6 +146,7 @@ export class CrochetStitchReader implements StitchReader {
   private readSkip(): Term[] | null {
     const {scanner} = this;
     if (!scanner.accept(SKIP_VERB)) return null;
+    if (scanner.accept(LIST_START)) return this.readSkippedList();
     scanner.acceptWord('a');
     const where = readNounPhrase(scanner, this.vocabulary.names);
     if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
@@ -150,6 +154,14 @@ export class CrochetStitchReader implements StitchReader {
     const isFirst = where.position === 'first' && !this.hasStitches && where.target.kind !== 'space';
     this.motifs.lastTermCount = 1;
     return [{kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target}];
+  }
+
+  /** Reads the rest of "skip next (dc, ch 1, dc)". */
+  private readSkippedList(): Term[] | null {
+    const list = this.motifs.readList();
+    if (!list || !this.scanner.acceptWord(']') || list.some(({kind}) => kind === 'group')) return null;
+    const count = list.reduce((sum, term) => sum + ('count' in term ? term.count : 0), 0);
+    return [{kind: 'skip', count, target: {kind: 'next'}}];
   }
 
   /** Reads the "**" of "..., ending last rep at **". */

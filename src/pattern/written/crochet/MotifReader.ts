@@ -27,7 +27,7 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by))? (with|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
+const VERB = phrase`((start|begin) (with|by))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
 const LEADING_COUNT = phrase`# (x|more)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;

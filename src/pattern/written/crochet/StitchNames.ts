@@ -22,7 +22,7 @@ export const PENDING_MOTIF = [createStitch('sc')];
 
 const BASIC_NAME = phrase`{${BASIC}} st?`;
 const USUAL_NAME = phrase`{shell|${CLUSTER}|v -? st} st? &(in|into|,|])`;
-const SPELLED_DECREASE = phrase`(draw|pull) up a loop in each of the? (next|first|last)? # (st|${BASIC}) (.|,) (yo|yarn over) (,|and)+ (draw|pull) through all N? loop on hook (- ${BASIC} N tog made)?`;
+const SPELLED_DECREASE = phrase`(draw|pull) up a loop in each of the? (next|first|last)? # (st|${BASIC}) (.|,) (yo|yarn over) (,|and)+ (draw|pull) through all N? loop on hook (- ${BASIC} N tog ([ ${BASIC} N tog ])? made)?`;
 const INCREASE = '(inc|increases)';
 const DECREASE = '(dec|decreases)';
 

@@ -23,6 +23,7 @@ const ROW_WORDS =
 
 /** An unknown stitch, such as "esc". */
 const STITCH_ABBREVIATION = /^[a-z]{0,4}(?:sc|dc|tr|tog)(?:[bf][lp]o?)?$/;
+const GLOSS_START = /^(?:the|this|that|you)$/;
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
 const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
@@ -34,8 +35,12 @@ export function listCommentSets(
   tokens: readonly Token[],
   isKnownWord: (word: string) => boolean,
 ): Token[][][] {
-  const isForeign = ({word}: Token): boolean =>
+  const glossStarts = new Set(
+    tokens.filter(({word}, index) => GLOSS_START.test(word) && tokens[index - 1]?.word === '['),
+  );
+  const isUnknown = (word: string): boolean =>
     /^[a-z]/.test(word) && !ROW_WORDS.has(word) && !STITCH_ABBREVIATION.test(word) && !isKnownWord(word);
+  const isForeign = (token: Token): boolean => glossStarts.has(token) || isUnknown(token.word);
   const extents = splitClauses(tokens)
     .filter(clause => clause.some(isForeign))
     .map(clause => listExtents(clause, clause.findIndex(isForeign), clause.findLastIndex(isForeign) + 1));

@@ -1,4 +1,3 @@
-import {BASIC_STITCH_IDS} from '../../crochet/registry';
 import type {CraftReader, Grammar, GrammarContext, RowReading} from '../grammar';
 import {repeatToEnd} from '../row/termBuilders';
 import {readLabel} from '../statements/labels';
@@ -12,7 +11,7 @@ import {CommentedRowReader} from './CommentedRowReader';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
 import {readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
-import {BASIC, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {BASIC, CLUSTER, IN, POST_STITCH, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {readStitchCount} from './printedCounts';
 import {RowReader} from './RowReader';
 import {normalizeLine} from './spelling';
@@ -24,20 +23,14 @@ import {TurningChains} from './TurningChains';
 import {continuesRow} from './wrappedRows';
 
 const MAX_LABEL_LENGTH = 14;
+const BASIC_WORDS = new RegExp(`\\b${BASIC}\\b`, 'g');
+const TEXTURE = phrase`blo|flo|(front|back) loop|sp|${CLUSTER}|${POST_STITCH}`;
 const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
 const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
 /** It smooths the step at a spiral's end, and makes no row. */
 const FINAL_SLIP_STITCH = phrase`(work|make)? (a|1)? slst ((${IN}|to) the? next (st|${BASIC})?)? (to (finish|close|end))? &($|(,|;|and|then)+ (fasten|finish|fo|cut|tie|leave))`;
 const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
-
-/** "Work even" continues the basic stitch of the last round or row without shaping. */
-const EVEN_ROW: RowReading = {
-  listCandidates: ({isEstablished}) =>
-    BASIC_STITCH_IDS.map(stitchId => ({terms: [repeatToEnd([createStitch(stitchId)])]})).filter(({terms}) =>
-      isEstablished(terms),
-    ),
-};
 
 export const crochetReader: CraftReader = {
   cueWords: createWordSet('sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo'),
@@ -64,7 +57,7 @@ function createGrammar(context: GrammarContext): Grammar {
   const commentedRows = new CommentedRowReader(rows, vocabulary.names, questions);
   return {
     craft: 'crochet',
-    evenRow: EVEN_ROW,
+    evenRow: createEvenRow(words, vocabulary.names),
     readRow(scanner) {
       const isLabeled = followsLabel(scanner);
       const reading = commentedRows.readRow(scanner, isLabeled);
@@ -122,5 +115,16 @@ function requireFit(reading: RowReading): RowReading {
       const isChecked = state.stitchCount !== null && state.printedCount === null;
       return isChecked && candidates?.every(({terms}) => !state.fits(terms)) ? [] : candidates;
     },
+  };
+}
+
+/** "Work even" continues the text's only basic stitch, or else that of the last row without shaping. */
+function createEvenRow(words: string, names: StitchNames): RowReading {
+  const stitchIds = [...new Set(words.match(BASIC_WORDS))].flatMap(word => names.findBasicId(word) ?? []);
+  const candidates = stitchIds.map(stitchId => ({terms: [repeatToEnd([createStitch(stitchId)])]}));
+  const hasTexture = TEXTURE.findIn(words) !== null;
+  return {
+    listCandidates: ({isEstablished}) =>
+      candidates.filter(({terms}) => !hasTexture && (stitchIds.length === 1 || isEstablished(terms))),
   };
 }

@@ -38,6 +38,7 @@ export interface RowBody {
 const MAX_CLOSING_ITEM_COUNT = 12;
 const SEPARATORS = createWordSet(', ; : . - = and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
+const FINAL_STARS = phrase`STAR !(_)`;
 const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${BASIC}|${POST_STITCH}|slst|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
 
 export function readRowBody(
@@ -116,6 +117,8 @@ function readClosingItem(scanner: Scanner, reader: CrochetStitchReader, body: Ro
 function readLastTerms(scanner: Scanner, reader: CrochetStitchReader, terms: Term[]): Term[] | null {
   const omission = scanner.accept(OMISSION);
   if (omission) return omitLastStitches(terms, Number(omission[0] || 1));
+  // Asterisks that end a row mark a span of rows for a later reference.
+  if (scanner.accept(FINAL_STARS)) return terms;
   const loop = readLoop(scanner);
   if (loop) return setLoop(terms, loop);
   if (skipOtherStart(scanner))

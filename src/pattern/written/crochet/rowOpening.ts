@@ -48,6 +48,8 @@ const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
 const ROW_TITLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)`;
 const EDGING = phrase`(turn to)? (work|working) ((along|across|around|down|up|${IN}) (the|WORD)? (side|sides|edge|edges|row ends|ends of rows)+ (of the? WORD)? &(,|:)|through both (thicknesses|layers)
   |${IN} the? (remaining|unworked|unused|free) (front|back)? loop (only)? (of|from) (${ORDINAL} (row|round)|(row|round) N))`;
+const EARLIER_LOOP = phrase`(to|${IN}) (the|any|${FIRST})* (remaining|unworked|unused|free) (front|back)? loop (of (the|any|${FIRST})* (st|${BASIC}))? (of|from) (${ORDINAL} (row|round)|(row|round) N)`;
+const FABRIC_EDGE: TargetPhrase = {target: {kind: 'fabricEdge'}, count: 1};
 const REVERSED = phrase`working from left to right (,? instead of from right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
@@ -117,7 +119,7 @@ function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Openi
     return [];
   }
   scanner.accept(WITH_SLIP_STITCH);
-  const where = readDestination(scanner, vocabulary);
+  const where = scanner.accept(EARLIER_LOOP) ? FABRIC_EDGE : readDestination(scanner, vocabulary);
   if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
   scanner.accept(WITH_SLIP_STITCH);
   setYarn();

@@ -77,10 +77,12 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`{front|back} -? post -? {sc|hdc|dc|tr}`, ([side, name]) => `${side[0]}p${name}`],
   [phrase`[ {STAR} ]`, ([stars]) => stars],
   [phrase`t &($|[)`, () => 'turn'],
+  [phrase`yarn (over|round) hook`, () => 'yo'],
+  [phrase`in in`, () => 'in'],
   [phrase`ch (l|i) &(,|$)`, () => 'ch 1'],
 ];
 const NAME_STARTS = createWordSet(
-  'single half double triple tr sl magic magical adjustable sliding front back ch [ t',
+  'single half double triple tr sl magic magical adjustable sliding front back ch [ t yarn in',
 );
 
 const GLOSS = phrase`[ (or|abbreviated|aka)? ({${NAME}} st?|s|es|(back|front) loop only|crab st) ]`;

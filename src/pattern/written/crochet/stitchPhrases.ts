@@ -17,7 +17,7 @@ const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? sp
 const ALONG_SIDE = phrase`(along|across) (this|the) (next|last|first)? side (of the? WORD)?`;
 const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|ch !(-? N? sp)) st?`;
 const REPEAT_AHEAD = phrase`(,|;|.|STAR)* repeat from STAR around`;
-const TO_END = phrase`to end? (around|across)|around (and around)+|around the (${ITEM})|(across|around|along|down) (the? length of)? the? (ch !(N|-)|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
+const TO_END = phrase`to end? (around|across)|for (the? (whole|entire)) (row|round)|around (and around)+|around the (${ITEM})|(across|around|along|down) (the? length of)? the? (ch !(N|-)|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
 
 /** Reads the extents that only crochet has, such as "to the corner" and "to last 3 ch". */
 export function readCrochetFill(scanner: Scanner): Fill | null {

@@ -44,6 +44,8 @@ const AS_JOIN = `((as|where|that|of|with) (the|your|you|just|last|${FIRST}|begin
 const GROUP = `((N -? ${BASIC} -?)? (${SHELL}|group))`;
 const SIDE = `((the|each|this|entire|whole|all|N|first|next|other|left|right|top|bottom|long|short|side|outer)* (side|sides|edge|edges) (of (the|your)? WORD)?)`;
 
+const PLACE_WORD = `(!(and|then|working|having|with|making|placing|join|slst|turn|ch|until|N? ${STITCH}) (WORD|N))`;
+
 const createRule = (source: string, target: Target, fields?: Partial<TargetPhrase>): Rule<TargetPhrase> => [
   phrase`${source}`,
   () => ({target, count: 1, ...fields}),
@@ -58,7 +60,7 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
   createRule('mr|ring', {kind: 'ring'}, {isMagicRing: true}),
   createRule(
     `(${IN}|around|across) (the|each|all|st|of|N)* ((${FIRST}|second|other|N th) (leg|piece)|leg N)
-      |(${IN}|around) (WORD|- N)+ N (row|rows|round|rounds) (below|down)|evenly spaced? ((across|around|along|down|up) (${SIDE}|the? (entire|whole) WORD)?)?|all? (across|around|along|down|up) ${SIDE} evenly?|all? around (the|your|entire|whole|outside|of)+ (blanket|cloth|dishcloth|washcloth|scarf|square|afghan)
+      |(${IN}|around) (WORD|- N)+ N (row|rows|round|rounds) (below|down)|evenly spaced? (all? (across|around|along|down|up) ${PLACE_WORD}*)?|all? (across|around|along|down|up) ${SIDE} evenly?|all? around (the|your|entire|whole|outside|of)+ (blanket|cloth|dishcloth|washcloth|scarf|square|afghan)
       |${IN} (the? (end|ends|side) of (each|every|the) (row|rows)|(each|every) row -? end?) ((across|around|along|down|up) ${SIDE}?)?`,
     {kind: 'fabricEdge'},
   ),
@@ -78,6 +80,7 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
 
 /** Targets that are not "the next ..." of a noun. */
 const UNIQUE_RULES: Rule<TargetPhrase>[] = [
+  createRule(`the? (same ch as|ch where) the? ${FIRST} N? ${BASIC} (was? (made|worked))?`, {kind: 'last'}),
   createRule(`(the|a|an|your)? (mr|mc)`, {kind: 'ring'}, {isMagicRing: true}),
   createRule(
     `(the? (center|middle) of)? (the|a|your|this)? (center|same|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`,
@@ -98,7 +101,6 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {
     kind: 'sameSpace',
   }),
-  createRule(`the? (same ch as|ch where) the? ${FIRST} ${BASIC} (was? (made|worked))?`, {kind: 'last'}),
   createRule('the? same !(WORD)', {kind: 'same'}),
   createRule(`!(the? ${FIRST}) ${TURNING_CHAIN} -? (sp|loop)`, {kind: 'turningSpace'}),
   [
