@@ -71,7 +71,8 @@ function listOtherPlans(
   });
   const releasedCount = Math.min(passCount - 1, MAX_RELEASED_PASS_COUNT);
   const plans = Array.from({length: releasedCount}, (_, offset) => limitPasses(passCount - 1 - offset));
-  if (allowsPartialPass(group, isCircular)) plans.push({...limitPasses(passCount + 1), partialIndex: index});
+  if (passCount > 0 && allowsPartialPass(group, isCircular))
+    plans.push({...limitPasses(passCount + 1), partialIndex: index});
   return plans;
 }
 

@@ -82,6 +82,7 @@ test('a turn at the start of a round works it from the wrong side', () => {
 
 test.each([
   ['too few', '10 sc', 10],
+  ['unrepeated surplus', '10 sc, 5 hdc (12)', 15],
   ['too many', '(2 sc, inc) x5', 15],
 ])('a round that uses %s stitches names both counts', (_, row, consumedCount) => {
   expect(getLastRow(SPIRAL_OF_12 + row).problem).toEqual({
