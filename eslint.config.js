@@ -4,7 +4,7 @@ const {importRestrictions} = require('./tools/lint/importRestrictions');
 const {phoneRestrictions} = require('./tools/lint/phoneRestrictions');
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/generated', 'android', 'ios', 'screenshots']),
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'screenshots']),
   expoConfig,
   {
     rules: {
