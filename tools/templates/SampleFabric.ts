@@ -27,9 +27,9 @@ import type {Sample} from './samples';
 import {YarnEnergy} from './yarnEnergy';
 
 /** Tension per unit of strain, and its limits. */
-const STRETCH_STIFFNESS = 14;
-const MIN_TENSION = -0.3;
-const MAX_TENSION = 1.5;
+const STRETCH_STIFFNESS = 20;
+const MIN_TENSION = -0.5;
+const MAX_TENSION = 2;
 const RANDOM_TENSION = 0.2;
 const RANDOM_WEIGHT = 0.5;
 

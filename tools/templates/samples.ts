@@ -21,7 +21,10 @@ const LACE_REPEATS = [
 
 const FLAT_REPEATS = [
   ...LACE_REPEATS,
-  ['k20', 'p20'],
+  ['k18', 'p18', '[k2tog] 3 times, [yo, k1] 6 times, [ssk] 3 times', 'k18'],
+  ['[k2tog, yo, yo, ssk] 3 times', '[p1, k1, p2] 3 times', 'k12', 'p12'],
+  ['k36', 'p36'],
+  ['k2, [2/2 RC] 3 times', 'p14', 'k14', 'p14', '[2/2 LC] 3 times, k2', 'p14', 'k14', 'p14'],
   ['k14'],
   ['k10', 'p10', 'p10', 'k10'],
   ['k10', 'p10', 'k10', 'k10'],

@@ -15,7 +15,7 @@ const MAX_CONTACT_FORCE = 3;
 const BEND_STIFFNESS = 0.12;
 /** Spans are kept within these lengths, so that the spheres are evenly spaced. */
 const MIN_SPAN = 1.6;
-const MAX_SPAN = 2.8;
+const MAX_SPAN = 2.7;
 const SPAN_STIFFNESS = 2;
 const PAIR_SEARCH_DISTANCE = 2.35;
 

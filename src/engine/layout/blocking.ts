@@ -4,6 +4,7 @@ import type {RestShape} from './restShape';
 
 export const BLOCKED_FOLD_SHARE = 0.45;
 export const BLOCKED_DEPTH_SCALE = 0.6;
+export const BLOCKED_THICKNESS = 0.84;
 
 const STRETCH = 1.06;
 const EYELET_GAP = 1.3;

@@ -8,10 +8,12 @@ import {STITCH_WIDTH, type SizeTerms} from './stitchSizes';
 const NARROW_SEPARATION = 3.4;
 const WIDE_SEPARATION = 5;
 const RIGHT_SIDE_SHARE = 0.65;
-/** The share of a node's offset that its neighbor in the wale follows. */
-const ADJACENT_SHARE = 0.45;
+/** The shares of a node's offset that the next nodes in its wale follow. */
+const FADE_SHARES = [0.6, 0.25];
+/** Per stitch beyond two, the overlap in the courses next to those of the crossing. */
+const ADJACENT_OVERLAP = 0.5;
 /** The stitch count at which the overlap would be zero. */
-const FREE_STITCH_COUNT = 1.3;
+const FREE_STITCH_COUNT = 1.35;
 const OVERLAP_WEIGHT = 3;
 const CROSSING_WALE_WEIGHT = 1.5;
 /** How far the middle of a crossing leg bows away from the other group, and more per unit of missing depth. */
@@ -26,6 +28,14 @@ interface GroupPair {
   side: number;
 }
 
+/** Arrays are indexed by nodeIndex. */
+interface OffsetField {
+  shape: RestShape;
+  depths: Float32Array;
+  offsets: Float32Array;
+  isCrossed: Uint8Array;
+}
+
 /** Changes `shape` and `depths`. Returns how far the legs above each node bow toward the right side. */
 export function applyCrossings(
   graph: StitchGraph,
@@ -34,16 +44,25 @@ export function applyCrossings(
   depths: Float32Array,
 ): Float32Array {
   const legBows = new Float32Array(graph.nodeCount);
-  const reliefDepths = graph.crossings.length > 0 ? depths.slice() : depths;
+  if (graph.crossings.length === 0) return legBows;
   const pairs = graph.crossings.map(crossing => getGroupPairs(graph, crossing));
+  const offsets = new Float32Array(graph.nodeCount);
+  const isCrossed = new Uint8Array(graph.nodeCount);
+  pairs.forEach(({lower, upper}) => {
+    separateGroups(lower, depths, offsets);
+    separateGroups(upper, depths, offsets);
+    isCrossed.fill(1, lower.startIndex, lower.endIndex).fill(1, upper.startIndex, upper.endIndex);
+  });
   const {firstChildren, parents, parentStarts} = graph;
-  const getChild = (index: number): number => firstChildren[index];
   const getParent = (index: number): number =>
     parentStarts[index + 1] > parentStarts[index] ? parents[parentStarts[index]] : NO_NODE;
+  const getChild = (index: number): number => firstChildren[index];
+  const field = {shape, depths, offsets, isCrossed};
   pairs.forEach(({lower, upper}) => {
-    separateGroups(lower, reliefDepths, depths, getParent);
-    separateGroups(upper, reliefDepths, depths, getChild);
+    fadeOffsets(lower, field, getParent);
+    fadeOffsets(upper, field, getChild);
   });
+  for (let nodeIndex = 0; nodeIndex < offsets.length; nodeIndex++) depths[nodeIndex] += offsets[nodeIndex];
   pairs.forEach(({lower, upper}, crossingIndex) => {
     const direction = graph.courseDirections[graph.crossings[crossingIndex].courseIndex - 1];
     const overlap =
@@ -55,7 +74,11 @@ export function applyCrossings(
       const sign = nodeIndex < middleIndex ? 1 : -1;
       const passedCount = sign > 0 ? endIndex - middleIndex : middleIndex - startIndex;
       shape.leans[nodeIndex] = sign * direction * (passedCount * STITCH_WIDTH - overlap);
-      shape.rises[nodeIndex] += terms.crossingRise;
+      // A long crossing draws yarn from the loops above and below it.
+      const shortening = terms.crossingRise * (passedCount > 1 ? 1 : 0.5);
+      shape.rises[nodeIndex] += shortening;
+      if (isCrossed[getParent(nodeIndex)] === 0) shape.rises[getParent(nodeIndex)] += shortening;
+      shape.rises[getChild(nodeIndex)] += shortening;
       shape.waleWeights[nodeIndex] = CROSSING_WALE_WEIGHT;
       legBows[nodeIndex] = sign * bow;
     }
@@ -89,24 +112,36 @@ function getSeparation({startIndex, endIndex}: GroupPair): number {
   return endIndex - startIndex === 2 ? NARROW_SEPARATION : WIDE_SEPARATION;
 }
 
-function separateGroups(
-  pair: GroupPair,
-  reliefDepths: Float32Array,
-  depths: Float32Array,
-  getAdjacentNode: (nodeIndex: number) => number,
-): void {
+/** Adds to `offsets` what the relief lacks of the groups' separation. */
+function separateGroups(pair: GroupPair, depths: Float32Array, offsets: Float32Array): void {
   const {startIndex, middleIndex, endIndex, side} = pair;
   const separation = getSeparation(pair);
-  const middleDepth = (reliefDepths[middleIndex - 1] + reliefDepths[middleIndex]) / 2;
+  const middleDepth = (depths[middleIndex - 1] + depths[middleIndex]) / 2;
   for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) {
     const nodeSide = nodeIndex < middleIndex ? side : -side;
-    const offset =
-      middleDepth + separation * (RIGHT_SIDE_SHARE - (nodeSide > 0 ? 0 : 1)) - reliefDepths[nodeIndex];
-    if (offset * nodeSide <= 0) continue;
-    depths[nodeIndex] += offset;
-    const adjacentIndex = getAdjacentNode(nodeIndex);
-    if (adjacentIndex !== NO_NODE) depths[adjacentIndex] += ADJACENT_SHARE * offset;
+    const offset = middleDepth + separation * (RIGHT_SIDE_SHARE - (nodeSide > 0 ? 0 : 1)) - depths[nodeIndex];
+    if (offset * nodeSide > 0) offsets[nodeIndex] += offset;
   }
+}
+
+/** Continues a pair's offsets along its wales, up to the next crossing. The groups start to converge there. */
+function fadeOffsets(
+  {startIndex, middleIndex, endIndex}: GroupPair,
+  {shape, depths, offsets, isCrossed}: OffsetField,
+  getNextNode: (nodeIndex: number) => number,
+): void {
+  for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) {
+    let nextIndex = getNextNode(nodeIndex);
+    for (let step = 0; step < FADE_SHARES.length && isCrossed[nextIndex] === 0; step++) {
+      depths[nextIndex] += FADE_SHARES[step] * offsets[nodeIndex];
+      nextIndex = getNextNode(nextIndex);
+    }
+  }
+  const firstIndex = getNextNode(middleIndex - 1);
+  const secondIndex = getNextNode(middleIndex);
+  if (Math.abs(firstIndex - secondIndex) === 1 && isCrossed[firstIndex] + isCrossed[secondIndex] === 0)
+    shape.gaps[Math.min(firstIndex, secondIndex)] =
+      STITCH_WIDTH - ADJACENT_OVERLAP * (endIndex - startIndex - 2);
 }
 
 /** It is positive where a crossing in an adjacent course moves the same nodes the other way. */
@@ -131,7 +166,10 @@ function overlapGroups(
 ): number {
   const {startIndex, middleIndex, endIndex} = pair;
   const depthShare = Math.max(1 - (getMissingDepth(pair, depths) / getSeparation(pair)) * 1.5, 0);
-  const overlap = terms.crossingOverlap * (endIndex - startIndex - FREE_STITCH_COUNT) * depthShare;
+  const overlap =
+    terms.crossingOverlap *
+    (2 * Math.sqrt((middleIndex - startIndex) * (endIndex - middleIndex)) - FREE_STITCH_COUNT) *
+    depthShare;
   gaps[middleIndex - 1] = STITCH_WIDTH - overlap;
   gapWeights[middleIndex - 1] = OVERLAP_WEIGHT;
   return overlap;

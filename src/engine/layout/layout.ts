@@ -5,7 +5,7 @@ import {createPlane, createSurfaceOfRevolution} from './baseSurface';
 import {BLOCKED_DEPTH_SCALE, BLOCKED_FOLD_SHARE, stretchRestShape} from './blocking';
 import {applyCrossings} from './crossings';
 import {relaxNodes, type NodeShifts} from './nodeRelaxation';
-import {computeRelief} from './relief';
+import {alignSlips, computeRelief} from './relief';
 import {measureRestShape} from './restShape';
 import {foldRibs} from './ribFolds';
 import {addRuffles} from './ruffles';
@@ -14,11 +14,14 @@ import {SIZE_TERMS, type SizeTerms} from './stitchSizes';
 import {createSurfaceGrids} from './surfaceGrid';
 import {relaxSurface} from './surfaceRelaxation';
 import {BITANGENT_OFFSET, POSE_STRIDE, sampleSurface, TANGENT_OFFSET} from './surfaceSampling';
+import {computeThicknesses} from './thickness';
 
 /** A piece gets as many sweeps over its nodes as fit in this many node visits, within the two limits. */
 const SWEEP_BUDGET = 20_000;
 const MIN_SWEEP_COUNT = 2;
 const MAX_SWEEP_COUNT = 8;
+/** relaxNodes takes adjacent nodes' axes to be parallel. After a greater shift it is repeated from the result. */
+const MAX_LINEAR_SHIFT = 7;
 
 export interface LayoutOptions {
   isBlocked?: boolean;
@@ -35,6 +38,8 @@ export interface Layout {
   depths: Float32Array;
   /** By node, how far the middles of the legs above it bow toward the right side. */
   legBows: Float32Array;
+  /** By course, the factor on its stitches' depth. */
+  thicknesses: Float32Array;
 }
 
 export function computeLayout(
@@ -46,15 +51,31 @@ export function computeLayout(
   const foldShares = foldRibs(graph, shape, isBlocked ? BLOCKED_FOLD_SHARE : 1);
   const depths = computeRelief(graph, shape, foldShares, sweepCount);
   if (isBlocked) for (let index = 0; index < depths.length; index++) depths[index] *= BLOCKED_DEPTH_SCALE;
+  alignSlips(graph, depths);
   const legBows = applyCrossings(graph, terms, shape, depths);
   if (isBlocked) stretchRestShape(graph, shape);
 
   const sheet = measureSheet(graph, shape);
   const base = graph.isCircular ? createSurfaceOfRevolution(sheet) : createPlane(sheet);
   const poses = sampleSurface(graph, sheet, relaxSurface(createSurfaceGrids(graph, sheet), sheet, base));
-  const shifts = relaxNodes(graph, shape, sheet, poses, sweepCount);
+  const layout = {
+    graph,
+    sheet,
+    poses,
+    normals: new Float32Array(3 * graph.nodeCount),
+    depths,
+    legBows,
+    thicknesses: computeThicknesses(sheet, isBlocked),
+  };
+  let shifts = relaxNodes(graph, shape, sheet, poses, sweepCount);
+  if (shifts.maxShift > MAX_LINEAR_SHIFT && sweepCount > MIN_SWEEP_COUNT) {
+    moveNodes({...layout, depths: new Float32Array(graph.nodeCount)}, shifts);
+    shifts = {
+      ...relaxNodes(graph, shape, sheet, poses, sweepCount >> 2),
+      courseStretches: shifts.courseStretches,
+    };
+  }
   addRuffles(graph, sheet, shifts.courseStretches, poses);
-  const layout = {graph, sheet, poses, normals: new Float32Array(3 * graph.nodeCount), depths, legBows};
   moveNodes(layout, shifts);
   return layout;
 }

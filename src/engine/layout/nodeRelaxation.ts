@@ -1,6 +1,7 @@
 // Slides nodes along the surface toward their rest shape. It adds the detail that is finer than the grid: leaning
 // decreases, open eyelets and crossing cables.
 import {NO_NODE, type StitchGraph} from '../graph/stitchGraph';
+import {enforceSpacing, type SpacingLimits} from './nodeSpacing';
 import {getLinkedEndIndex, type RestShape} from './restShape';
 import type {Sheet} from './sheet';
 import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from './surfaceSampling';
@@ -8,16 +9,24 @@ import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from './surfaceSampling';
 /** The stiffness of a spring across its own direction, relative to that along it. */
 const SHEAR_WEIGHT = 0.7;
 const OVER_RELAXATION = 1.3;
+/** How far a gap may fall short of its rest length. */
+const MAX_GAP_LOSS = 1;
+const MIN_RISE = 3.5;
+/** Legs that lean by more than this lie close together, and need more rise. */
+const FREE_LEAN = 5;
+const RISE_PER_LEAN = 0.3;
 
 export interface NodeShifts {
   /** By node, the distance to move along the tangent and along the bitangent. */
   x: Float32Array;
   y: Float32Array;
+  /** The greatest magnitude in `x`. */
+  maxShift: number;
   /** By course, its length on the surface relative to its rest length. */
   courseStretches: Float32Array;
 }
 
-interface SpringSystem extends NodeShifts {
+interface SpringSystem extends NodeShifts, SpacingLimits {
   graph: StitchGraph;
   shape: RestShape;
   /** By node, the pull of its springs before any node has moved. */
@@ -38,18 +47,22 @@ export function relaxNodes(
     shape,
     x: new Float32Array(nodeCount),
     y: new Float32Array(nodeCount),
+    maxShift: 0,
     courseStretches: new Float32Array(courseCount),
+    spareGaps: new Float32Array(nodeCount),
+    spareRises: new Float32Array(nodeCount),
     forcesX: new Float32Array(nodeCount),
     forcesY: new Float32Array(nodeCount),
   };
   widths.forEach((width, index) => addForces(system, poses, index, Math.min(width / restLengths[index], 1)));
   for (let visitIndex = 0; visitIndex < sweepCount * courseCount; visitIndex++)
     relaxCourse(system, visitIndex % courseCount);
+  enforceSpacing(graph, system);
   return system;
 }
 
 function addForces(system: SpringSystem, poses: Float32Array, courseIndex: number, gapScale: number): void {
-  const {graph, forcesX, forcesY} = system;
+  const {graph, forcesX, forcesY, spareGaps, spareRises} = system;
   const {gaps, gapWeights, rises, leans, waleWeights} = system.shape;
   const {courseStarts, firstChildren} = graph;
   const direction = graph.courseDirections[courseIndex];
@@ -79,6 +92,7 @@ function addForces(system: SpringSystem, poses: Float32Array, courseIndex: numbe
       const deltaZ = poses[own + POSE_STRIDE + 2] - z;
       const gap = deltaX * tangentX + deltaY * tangentY + deltaZ * tangentZ;
       const restGap = direction * gaps[nodeIndex];
+      spareGaps[nodeIndex] = (gap - restGap * gapScale) * direction + MAX_GAP_LOSS;
       length += gap;
       restLength += restGap;
       forcesX[nodeIndex + 1] -= forceX = gapWeights[nodeIndex] * (gap - restGap * gapScale);
@@ -94,6 +108,8 @@ function addForces(system: SpringSystem, poses: Float32Array, courseIndex: numbe
       const weight = waleWeights[nodeIndex];
       const lean = deltaX * tangentX + deltaY * tangentY + deltaZ * tangentZ;
       const rise = deltaX * bitangentX + deltaY * bitangentY + deltaZ * bitangentZ;
+      const crowding = (lean < 0 ? -lean : lean) - FREE_LEAN;
+      spareRises[nodeIndex] = rise - MIN_RISE - (crowding > 0 ? RISE_PER_LEAN * crowding : 0);
       const pullX = weight * SHEAR_WEIGHT * (lean - leans[nodeIndex]);
       const pullY = weight * (rise - rises[nodeIndex]);
       forcesX[childIndex] -= pullX;
@@ -107,7 +123,8 @@ function addForces(system: SpringSystem, poses: Float32Array, courseIndex: numbe
   system.courseStretches[courseIndex] = restLength === 0 ? 1 : length / restLength;
 }
 
-function relaxCourse({graph, shape, x, y, forcesX, forcesY}: SpringSystem, courseIndex: number): void {
+function relaxCourse(system: SpringSystem, courseIndex: number): void {
+  const {graph, shape, x, y, forcesX, forcesY} = system;
   const {courseStarts, parentStarts, parents, firstChildren} = graph;
   const {gapWeights, waleWeights} = shape;
   const startIndex = courseStarts[courseIndex];
@@ -116,6 +133,7 @@ function relaxCourse({graph, shape, x, y, forcesX, forcesY}: SpringSystem, cours
   let previousWeight = isLinked ? gapWeights[startIndex - 1] : 0;
   let previousX = isLinked ? x[startIndex - 1] : 0;
   let previousY = isLinked ? y[startIndex - 1] : 0;
+  let {maxShift} = system;
   let parentOffset = parentStarts[startIndex];
   for (
     let nodeIndex = startIndex, endIndex = courseStarts[courseIndex + 1];
@@ -145,5 +163,7 @@ function relaxCourse({graph, shape, x, y, forcesX, forcesY}: SpringSystem, cours
     x[nodeIndex] = previousX = OVER_RELAXATION * targetX + (1 - OVER_RELAXATION) * x[nodeIndex];
     y[nodeIndex] = previousY = OVER_RELAXATION * targetY + (1 - OVER_RELAXATION) * y[nodeIndex];
     previousWeight = nextWeight;
+    if (previousX > maxShift || -previousX > maxShift) maxShift = Math.abs(previousX);
   }
+  system.maxShift = maxShift;
 }

@@ -19,19 +19,25 @@ export const RIDGE_BELOW = 2;
 const EYELET_WEIGHT = 0.6;
 const SHARED_PARENT_WEIGHT = 3;
 
-/** The share of eyeletGap that the courses below and above a yarn over gain. */
+/** The share of eyeletGap that a yarn over's child gains on each side. */
 const ADJACENT_EYELET_SHARE = 0.5;
+const ARCH_RISE = 7.5;
 const DECREASE_PARENT_GAP = 5.2;
 /** The top parent of a single decrease is the more upright. By layer, in gaps. */
 const SINGLE_DECREASE_LEANS = [0.35, 0.65];
 const SHARED_PARENT_SPANS = [0, 5.2, 8];
+const LIFTED_BAR_GAP = 1;
 const TWIST_GAP = -0.1;
 const TWIST_RISE = 0.3;
 /** A float is shorter than a stitch is wide, and a slipped loop draws its rows together. */
 const SLIP_GAP = -0.5;
-const SLIP_RISE = -1.2;
-const GATHERED_LOOP_WIDTH = 2.2;
-const MIN_GATHERED_LENGTH = 12;
+const SLIP_RISE = -1;
+/** The legs of a slipped loop that is then twisted cross above its float. */
+const TWISTED_SLIP_RISE = 2;
+/** Between two slips whose float changes side. */
+const WOVEN_FLOAT_GAP = 2;
+const GATHERED_LOOP_WIDTH = 1.8;
+const MIN_GATHERED_LENGTH = 4;
 
 /** Arrays are indexed by nodeIndex. A gap leads to nodeIndex + 1, and a rise and a lean to the first child. */
 export interface RestShape {
@@ -134,16 +140,33 @@ function addNodeKind(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nod
     widenNode(shape, nodeIndex, terms.eyeletGap);
     if (firstChildren[nodeIndex] !== NO_NODE)
       widenNode(shape, firstChildren[nodeIndex], terms.eyeletGap * ADJACENT_EYELET_SHARE);
+    widenGapBelow(graph, shape, nodeIndex, terms.eyeletGap);
     rises[nodeIndex] += terms.eyeletRise;
     waleWeights[nodeIndex] = EYELET_WEIGHT;
+    if (kinds[nodeIndex - 1] === YARN_OVER) joinEyelets(graph, shape, nodeIndex);
   } else if (isSlip(kind)) {
     widenNode(shape, nodeIndex, SLIP_GAP);
-    rises[nodeIndex] = STITCH_HEIGHT + SLIP_RISE;
-    rises[parents[parentStarts[nodeIndex]]] = STITCH_HEIGHT + SLIP_RISE;
+    if (isSlip(kinds[nodeIndex + 1]))
+      shape.gaps[nodeIndex] += kinds[nodeIndex + 1] === kind ? -SLIP_GAP : WOVEN_FLOAT_GAP;
+    rises[nodeIndex] = STITCH_HEIGHT + (twists[firstChildren[nodeIndex]] ? TWISTED_SLIP_RISE : SLIP_RISE);
+    rises[parents[parentStarts[nodeIndex]]] = rises[nodeIndex];
   } else if (twists[nodeIndex] !== 0) {
     widenNode(shape, nodeIndex, TWIST_GAP);
-    if (kind !== BAR_STITCH) rises[parents[parentStarts[nodeIndex]]] += TWIST_RISE;
+    if (kind === BAR_STITCH) widenGapBelow(graph, shape, nodeIndex, LIFTED_BAR_GAP);
+    else rises[parents[parentStarts[nodeIndex]]] += TWIST_RISE;
   }
+}
+
+/** A yarn over and the one before it make one taller arch, on which their children sit side by side. */
+function joinEyelets(
+  {firstChildren}: StitchGraph,
+  {gaps, rises, waleWeights}: RestShape,
+  nodeIndex: number,
+): void {
+  gaps[nodeIndex - 1] = STITCH_WIDTH;
+  gaps[Math.min(firstChildren[nodeIndex - 1], firstChildren[nodeIndex])] = STITCH_WIDTH;
+  rises.fill(ARCH_RISE, nodeIndex - 1, nodeIndex + 1);
+  waleWeights.fill(1, nodeIndex - 1, nodeIndex + 1);
 }
 
 function addDecrease(
@@ -177,6 +200,25 @@ function addSharedParent(graph: StitchGraph, shape: RestShape, nodeIndex: number
   shape.gaps.fill(span / (lastIndex - firstIndex), firstIndex, lastIndex);
   shape.gapWeights.fill(SHARED_PARENT_WEIGHT, firstIndex, lastIndex);
   shape.leans[nodeIndex] = (-span / 2) * graph.courseDirections[courseIndex + 1];
+}
+
+/** Widens the gap that a node without parents is made in. */
+function widenGapBelow(
+  {parents, parentStarts}: StitchGraph,
+  {gaps}: RestShape,
+  nodeIndex: number,
+  amount: number,
+): void {
+  const offset = parentStarts[nodeIndex];
+  if (parents[offset] === parents[offset - 1]) return;
+  let neighborIndex = nodeIndex - 1;
+  while (parentStarts[neighborIndex] === offset) neighborIndex--;
+  const neighborParents = parents.subarray(parentStarts[neighborIndex], offset);
+  const isAscending = parents[offset] > parents[offset - 1];
+  let gapIndex = neighborParents[0];
+  for (let layer = 1; layer < neighborParents.length; layer++)
+    if (neighborParents[layer] > gapIndex === isAscending) gapIndex = neighborParents[layer];
+  gaps[isAscending ? gapIndex : gapIndex - 1] += amount;
 }
 
 function widenNode({gaps}: RestShape, nodeIndex: number, amount: number): void {

@@ -7,8 +7,19 @@ import {STITCH_HEIGHT} from './stitchSizes';
 /** The most that a smooth surface's width can grow per unit of height. Courses that grow faster ruffle. */
 const MAX_FLAT_GROWTH = 5;
 const MAX_CIRCULAR_GROWTH = 2.2 * Math.PI;
+/**
+ * A flat piece fans out to absorb a sudden increase only if it grows from a point: to this many times its least width.
+ * Otherwise its body holds it, and the ruffle's excess length falls by this much per course.
+ */
+const MIN_FAN_RATIO = 6;
+const RUFFLE_RELEASE = 0.5 * STITCH_HEIGHT;
+/** Growth is sudden if it exceeds both this per unit of height and this share of the course. */
+const MAX_HELD_GROWTH = 4;
+const MAX_HELD_STRAIN = 0.08;
+/** The rest of a sudden increase stretches the body. */
+const HELD_SHARE = 0.85;
 /** A tube cannot be narrower than its fabric is thick. */
-const MIN_CIRCUMFERENCE = 24;
+const MIN_CIRCUMFERENCE = 18;
 
 export interface Sheet {
   /** By node. Rounds are turned so that wales follow a fraction on average, so theirs may lie outside [0, 1]. */
@@ -20,6 +31,8 @@ export interface Sheet {
   widths: Float32Array;
   /** The distance up the wales from the cast-on. */
   heights: Float32Array;
+  /** The mean magnitude of the rest leans above the course. */
+  meanLeans: Float32Array;
   /** The x of a flat course's middle. */
   centers: Float32Array;
 }
@@ -31,6 +44,8 @@ export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
     writeFractions(graph, shape, fractions, index),
   );
   const widths = smoothInterior(smoothInterior(restLengths.slice()));
+  if (!isCircular && Math.max(...widths) < MIN_FAN_RATIO * Math.min(...widths))
+    removeSuddenGrowth(removeSuddenGrowth(widths).reverse()).reverse();
   limitSlope(widths, (isCircular ? MAX_CIRCULAR_GROWTH : MAX_FLAT_GROWTH) * STITCH_HEIGHT);
   const sheet = {
     fractions,
@@ -38,11 +53,23 @@ export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
     restLengths,
     widths: isCircular ? widths.map(width => Math.max(width, MIN_CIRCUMFERENCE)) : widths,
     heights: new Float32Array(courseCount),
+    meanLeans: new Float32Array(courseCount),
     centers: new Float32Array(courseCount),
   };
   for (let courseIndex = 0; courseIndex < courseCount - 1; courseIndex++)
     alignNextCourse(graph, shape, sheet, courseIndex);
   return sheet;
+}
+
+function removeSuddenGrowth(widths: Float32Array): Float32Array {
+  for (let index = 1, previous = widths[0], excess = 0; index < widths.length; index++) {
+    const growth = widths[index] - previous;
+    const isSudden = growth > Math.max(MAX_HELD_GROWTH * STITCH_HEIGHT, MAX_HELD_STRAIN * previous);
+    excess = Math.max(excess + (isSudden || growth < 0 ? growth : 0) - RUFFLE_RELEASE, 0);
+    previous = widths[index];
+    widths[index] -= HELD_SHARE * excess;
+  }
+  return widths;
 }
 
 /** Returns the course's length. Its last gap is divided between its two ends. */
@@ -78,13 +105,17 @@ function alignNextCourse(
   const width = widths[courseIndex + 1];
   let shearSum = 0;
   let riseSum = 0;
+  let leanSum = 0;
   for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) {
+    const lean = leans[nodeIndex];
+    leanSum += lean < 0 ? -lean : lean;
     shearSum += shears[nodeIndex] =
-      leans[nodeIndex] + (fractions[nodeIndex] - fractions[firstChildren[nodeIndex]]) * width;
+      lean + (fractions[nodeIndex] - fractions[firstChildren[nodeIndex]]) * width;
     riseSum += rises[nodeIndex];
   }
   const meanShear = shearSum / (endIndex - startIndex);
   heights[courseIndex + 1] = heights[courseIndex] + riseSum / (endIndex - startIndex);
+  sheet.meanLeans[courseIndex] = leanSum / (endIndex - startIndex);
   if (!graph.isCircular) {
     centers[courseIndex + 1] = centers[courseIndex] + meanShear;
     return;

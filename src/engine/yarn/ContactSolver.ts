@@ -1,19 +1,25 @@
 // Pushes apart the yarn that the templates leave closer than CLEARANCE, one region at a time.
 import type {SlicedTask} from '../piece/types';
-import type {Vec3} from '../vec3';
+import {getCrossProduct, normalizeVector, type Vec3} from '../vec3';
 import {createApproach, measureApproach} from './closestApproach';
-import {SphereGrid} from './SphereGrid';
+import {DriftTracker} from './DriftTracker';
+import {SphereGrid, type SphereRange} from './SphereGrid';
 import {CLEARANCE, MAX_SPAN, SPHERE_STRIDE, writeSpheres} from './spheres';
 
 /** A pair is pushed this far beyond contact, so that most need one push. */
-const OVERSHOOT = 0.14;
+const OVERSHOOT = 0.12;
 /** Less than half of CLEARANCE, so that a push cannot carry yarn through other yarn. */
 const MAX_PUSH = 0.55;
 /** Centerlines that intersect exactly are taken to be this far apart along z. */
 const MIN_DISTANCE = 1e-3;
+/** Fabric is crowded within its plane and free across it, so a push gains this multiple of its depth component. */
+const DEPTH_BIAS = 6;
 /** Bounds the work at a knot that does not converge. */
 const MAX_ROUND_COUNT = 120;
-const POINTS_PER_SLICE = 2500;
+/** Yarn is searched again once it may have moved this far. */
+const MAX_DRIFT = 0.035;
+/** Counts searched spheres and listed contacts. */
+const WORK_PER_SLICE = 3000;
 
 /** The control points from `first` to `last`, and the spans between them. */
 export type PointRange = readonly [first: number, last: number];
@@ -29,78 +35,61 @@ export interface ContactRegion {
 
 export class ContactSolver {
   private readonly grid: SphereGrid;
-  private gridRanges: PointRange[] = [];
+  private gridRanges: SphereRange[] = [];
   /** By control point. */
   private readonly isFrozen: Uint8Array;
+  private readonly tracker: DriftTracker;
   private readonly approach = createApproach();
-  private movedPoints: number[] = [];
+  private normal: Vec3 = [0, 0, 1];
 
   constructor(private readonly spheres: Float32Array) {
     this.grid = new SphereGrid(spheres);
     this.isFrozen = new Uint8Array(spheres.length / SPHERE_STRIDE / 2);
+    this.tracker = new DriftTracker(spheres, this.grid);
   }
 
   /** Solves a region and freezes its `ranges`. Every range needs one more control point at each end. */
   *solveRegion({ranges, surroundingRanges, plane}: ContactRegion): SlicedTask<void> {
+    const getSphereRange = (range: PointRange): SphereRange => [2 * range[0], 2 * range[1]];
     this.grid.reset(...plane, this.gridRanges);
-    this.gridRanges = [...ranges, ...surroundingRanges].map(range => [2 * range[0], 2 * range[1]]);
+    this.normal = normalizeVector(getCrossProduct(...plane));
+    this.gridRanges = [...ranges, ...surroundingRanges].map(getSphereRange);
     this.insertSurroundings(surroundingRanges, ranges);
-    let pendingRanges = ranges;
-    let workCount = POINTS_PER_SLICE;
+    let pendingRanges = ranges.map(getSphereRange);
+    let workCount = WORK_PER_SLICE;
     for (let round = 0; round < MAX_ROUND_COUNT && pendingRanges.length > 0; round++) {
       const contacts: number[] = [];
       for (let index = 0; index < pendingRanges.length; index++) {
-        if (workCount >= POINTS_PER_SLICE) {
+        if (workCount >= WORK_PER_SLICE) {
           workCount = 0;
           yield;
         }
         const {0: first, 1: last} = pendingRanges[index];
-        writeSpheres(this.spheres, first, last);
-        this.grid.insertRange(2 * first, 2 * last, contacts);
-        workCount += last - first + 1;
+        this.grid.insertRange(first, last, contacts);
+        workCount += last - first + 2;
       }
-      if ((workCount += contacts.length) >= POINTS_PER_SLICE) {
+      if ((workCount += contacts.length) >= WORK_PER_SLICE) {
         workCount = contacts.length;
         yield;
       }
-      for (let index = 0; index < contacts.length; index += 2)
-        this.separatePair(contacts[index], contacts[index + 1]);
-      pendingRanges = this.removeMovedRanges();
+      this.separatePairs(contacts);
+      pendingRanges = this.tracker.removeDriftedSpheres();
     }
     for (const range of ranges) this.isFrozen.fill(1, range[0], range[1] + 1);
   }
 
   /** Leaves out the spheres that `ranges` share with them, so that those are searched. */
   private insertSurroundings(surroundingRanges: PointRange[], ranges: PointRange[]): void {
-    const {grid} = this;
-    const {cells} = grid;
-    for (const {0: first, 1: last} of surroundingRanges) {
-      writeSpheres(this.spheres, first, last);
-      grid.insertRange(2 * first, 2 * last, null);
-    }
-    for (const {0: first, 1: last} of ranges) {
-      for (let sphere = 2 * first; sphere <= 2 * last; sphere++)
-        if (cells[sphere] !== 0) grid.removeRange(sphere, sphere);
-    }
+    const {grid, spheres} = this;
+    for (const range of [...ranges, ...surroundingRanges]) writeSpheres(spheres, range[0], range[1]);
+    for (const range of ranges) grid.cells.fill(1, 2 * range[0], 2 * range[1] + 1);
+    for (const range of surroundingRanges) grid.insertRange(2 * range[0], 2 * range[1], null);
+    for (const range of ranges) grid.cells.fill(0, 2 * range[0], 2 * range[1] + 1);
   }
 
-  /** Takes the spans that the moved points shape out of the grid: two on each side of a point. */
-  private removeMovedRanges(): PointRange[] {
-    const {cells} = this.grid;
-    const points = new Int32Array(this.movedPoints).sort();
-    const ranges: [number, number][] = [];
-    let range: [number, number] = [0, -1];
-    for (let index = 0; index < points.length; index++) {
-      const point = points[index];
-      const first = cells[2 * point - 1] === 0 ? point : cells[2 * point - 3] === 0 ? point - 1 : point - 2;
-      const last = cells[2 * point + 1] === 0 ? point : cells[2 * point + 3] === 0 ? point + 1 : point + 2;
-      if (first <= range[1]) range[1] = last;
-      else ranges.push((range = [first, last]));
-    }
-    for (let index = 0; index < ranges.length; index++)
-      this.grid.removeRange(2 * ranges[index][0], 2 * ranges[index][1]);
-    this.movedPoints = [];
-    return ranges;
+  private separatePairs(contacts: number[]): void {
+    for (let index = 0; index < contacts.length; index += 2)
+      this.separatePair(contacts[index], contacts[index + 1]);
   }
 
   /** Separates the yarn at two spheres with the least squared movement of control points. */
@@ -113,10 +102,17 @@ export class ContactSolver {
     const {firstPosition, secondPosition} = approach;
     const mobility = this.getMobility(firstPosition / 2) + this.getMobility(secondPosition / 2);
     if (mobility === 0) return;
-    const push = (CLEARANCE + OVERSHOOT - distance) / mobility;
-    const scale = (push < MAX_PUSH ? push : MAX_PUSH) / distance;
-    this.pushYarn(firstPosition / 2, scale);
-    this.pushYarn(secondPosition / 2, -scale);
+    const {0: normalX, 1: normalY, 2: normalZ} = this.normal;
+    const depth = approach.x * normalX + approach.y * normalY + approach.z * normalZ;
+    approach.x += DEPTH_BIAS * depth * normalX;
+    approach.y += DEPTH_BIAS * depth * normalY;
+    approach.z += DEPTH_BIAS * depth * normalZ;
+    const length = Math.sqrt(distance * distance + DEPTH_BIAS * (2 + DEPTH_BIAS) * depth * depth);
+    const cosine = (distance * distance + DEPTH_BIAS * depth * depth) / (distance * length);
+    const push = (CLEARANCE + OVERSHOOT - distance) / (mobility * cosine);
+    const amount = push < MAX_PUSH ? push : MAX_PUSH;
+    this.pushYarn(firstPosition / 2, amount, length);
+    this.pushYarn(secondPosition / 2, amount, -length);
   }
 
   /** Draws a span's ends together, which takes up the slack of the spans around it. */
@@ -129,9 +125,9 @@ export class ContactSolver {
     const z = (approach.z = spheres[end + 2] - spheres[start + 2]);
     const length = Math.sqrt(x * x + y * y + z * z);
     if (length <= MAX_SPAN) return;
-    const scale = Math.min((length - MAX_SPAN) / 2 + OVERSHOOT, MAX_PUSH) / length;
-    this.pushYarn(point, scale);
-    this.pushYarn(point + 1, -scale);
+    const amount = Math.min((length - MAX_SPAN) / 2 + OVERSHOOT, MAX_PUSH);
+    this.pushYarn(point, amount, length);
+    this.pushYarn(point + 1, amount, -length);
   }
 
   /** Returns how far the yarn moves per unit of push. `position` is a fractional control point index. */
@@ -141,21 +137,15 @@ export class ContactSolver {
     return (this.isFrozen[point] ? 0 : (1 - t) * (1 - t)) + (this.isFrozen[point + 1] ? 0 : t * t);
   }
 
-  private pushYarn(position: number, scale: number): void {
-    const {spheres, approach} = this;
+  /** Pushes by `amount` in the direction of the approach's vector divided by `signedLength`. */
+  private pushYarn(position: number, amount: number, signedLength: number): void {
+    const {x, y, z} = this.approach;
     const firstPoint = position | 0;
     for (let point = firstPoint; point <= firstPoint + 1; point++) {
-      const weight = point === firstPoint ? 1 - position + firstPoint : position - firstPoint;
-      if (weight === 0 || this.isFrozen[point] === 1) continue;
-      if (this.grid.cells[2 * point] !== 0) this.movedPoints.push(point);
-      // The middles of both spans follow by half, until writeSpheres computes them again.
-      const center = 2 * point * SPHERE_STRIDE;
-      for (let offset = center - SPHERE_STRIDE; offset <= center + SPHERE_STRIDE; offset += SPHERE_STRIDE) {
-        const share = weight * (offset === center ? scale : scale / 2);
-        spheres[offset] += approach.x * share;
-        spheres[offset + 1] += approach.y * share;
-        spheres[offset + 2] += approach.z * share;
-      }
+      const distance = amount * (point === firstPoint ? 1 - position + firstPoint : position - firstPoint);
+      if (distance === 0 || this.isFrozen[point] === 1) continue;
+      const scale = distance / signedLength;
+      this.tracker.movePoint(point, x * scale, y * scale, z * scale, distance);
     }
   }
 }

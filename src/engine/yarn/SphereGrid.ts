@@ -6,7 +6,9 @@ const CELL_SIZE = Math.sqrt(2 * MAX_SPHERE_SHARE);
 const ROW_LENGTH = 128;
 const CELL_MASK = ROW_LENGTH * ROW_LENGTH - 1;
 /** Makes every cell coordinate positive before it is truncated. */
-const CELL_BIAS = 0x10000;
+const CELL_BIAS = 0x4000;
+
+export type SphereRange = readonly [first: number, last: number];
 
 /**
  * A hash grid of spheres, projected onto a plane. Fabric is thin, so a third dimension would cost more than it saves.
@@ -25,7 +27,7 @@ export class SphereGrid {
   }
 
   /** `columnAxis` and `rowAxis` are orthonormal. `ranges` must cover the spheres that are in the grid. */
-  reset(columnAxis: Vec3, rowAxis: Vec3, ranges: readonly (readonly [first: number, last: number])[]): void {
+  reset(columnAxis: Vec3, rowAxis: Vec3, ranges: readonly SphereRange[]): void {
     for (const range of ranges) this.cells.fill(0, range[0], range[1] + 1);
     this.firstSpheres.fill(0);
     this.axes.set([...columnAxis, ...rowAxis].map(value => value / CELL_SIZE));
@@ -54,8 +56,12 @@ export class SphereGrid {
         if (share > MAX_SPHERE_SHARE && sphere & 1) contacts.push(sphere, sphere);
         const firstNeighbor = sphere - NEIGHBOR_SPHERE_COUNT;
         const lastNeighbor = sphere + NEIGHBOR_SPHERE_COUNT;
-        for (let rowCell = cell - rowLength; rowCell <= cell + rowLength; rowCell += rowLength) {
-          for (let nearCell = rowCell - 1; nearCell <= rowCell + 1; nearCell++) {
+        for (
+          let rowCell = cell - rowLength, lastRowCell = cell + rowLength;
+          rowCell <= lastRowCell;
+          rowCell += rowLength
+        ) {
+          for (let nearCell = rowCell - 1, lastCell = rowCell + 1; nearCell <= lastCell; nearCell++) {
             for (let other = firstSpheres[nearCell & mask]; other !== 0; other = nextSpheres[other]) {
               if (other >= firstNeighbor && other <= lastNeighbor) continue;
               const offset = other * stride;

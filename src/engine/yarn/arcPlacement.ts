@@ -23,7 +23,7 @@ export const PORT_STRIDE = 6;
 export const CONTROL_STRIDE = 8;
 
 /** A connector is divided into spans of at most this length. */
-const MAX_CONNECTOR_SPAN = 3.1;
+const MAX_CONNECTOR_SPAN = 2.9;
 /** A template's response to the distance of the adjacent port levels off beyond this. */
 const RESPONSE_RANGE = 5;
 const NODES_PER_SLICE = 4000;

@@ -17,7 +17,8 @@ export function createApproach(): Approach {
 
 /**
  * Returns the squared distance between the segments that meet at two spheres, and fills `result`. Of each sphere's
- * two segments it takes the one toward the closest point of the two tangent lines.
+ * two segments it takes the one toward the closest point of the two tangent lines, or the other if that one
+ * proves to lead closer.
  */
 export function measureApproach(
   spheres: Float32Array,
@@ -45,9 +46,10 @@ export function measureApproach(
   let uv = ux * vx + uy * vy + uz * vz;
   let alongU = ux * x + uy * y + uz * z;
   let alongV = vx * x + vy * y + vz * z;
-  const firstStep = uv * alongV > (vx * vx + vy * vy + vz * vz) * alongU ? 1 : -1;
-  const secondStep = (ux * ux + uy * uy + uz * uz) * alongV > uv * alongU ? 1 : -1;
+  let firstStep = uv * alongV > (vx * vx + vy * vy + vz * vz) * alongU ? 1 : -1;
+  let secondStep = (ux * ux + uy * uy + uz * uz) * alongV > uv * alongU ? 1 : -1;
 
+for (let attempt = 0; ; attempt++) {
   const firstEnd = first + firstStep * SPHERE_STRIDE;
   const secondEnd = second + secondStep * SPHERE_STRIDE;
   ux = spheres[firstEnd] - firstX;
@@ -72,5 +74,12 @@ export function measureApproach(
   const gapX = (result.x = x + s * ux - t * vx);
   const gapY = (result.y = y + s * uy - t * vy);
   const gapZ = (result.z = z + s * uz - t * vz);
-  return gapX * gapX + gapY * gapY + gapZ * gapZ;
+const firstOther = first - firstStep * SPHERE_STRIDE;
+const secondOther = second - secondStep * SPHERE_STRIDE;
+const isFirstFlipped = s === 0 && (spheres[firstOther] - firstX) * gapX + (spheres[firstOther + 1] - firstY) * gapY + (spheres[firstOther + 2] - firstZ) * gapZ < 0;
+const isSecondFlipped = t === 0 && (spheres[secondOther] - secondX) * gapX + (spheres[secondOther + 1] - secondY) * gapY + (spheres[secondOther + 2] - secondZ) * gapZ > 0;
+if (attempt === 1 || !(isFirstFlipped || isSecondFlipped)) return gapX * gapX + gapY * gapY + gapZ * gapZ;
+if (isFirstFlipped) firstStep = -firstStep;
+if (isSecondFlipped) secondStep = -secondStep;
+}
 }

@@ -18,6 +18,7 @@ const SINGLE_FEET = ['foot1', 'ridgeFoot', 'ribFoot', 'seedFoot'].map(getTemplat
 const RIDGE_HEAD = getTemplateId('ridgeHead');
 const EYELET_HEAD = getTemplateId('eyeletHead');
 const OPEN_FOOT = getTemplateId('openFoot');
+const ARCH_FOOT = getTemplateId('archFoot');
 const SLIP_LEG = getTemplateId('slipLeg');
 const FORK_HEAD = getTemplateId('forkHead');
 const FORK_BAR = getTemplateId('forkBar');
@@ -76,15 +77,18 @@ function addEyeletFoot(context: CourseContext, nodeIndex: number, step: number):
   const {graph, path, direction} = context;
   const {faces, yarnIndices, parents, parentStarts, firstChildren, lastChildren} = graph;
   const neighborIndex = nodeIndex + step;
-  const isBesideStitch =
+  const isJoined =
     neighborIndex >= context.firstLinkedIndex &&
     neighborIndex <= context.lastLinkedIndex &&
-    faces[neighborIndex] !== 0 &&
     yarnIndices[neighborIndex] === yarnIndices[nodeIndex] &&
     !graph.barStitches.has(step < 0 ? neighborIndex : nodeIndex);
-  if (!isBesideStitch)
+  const ownTemplateId =
+    isJoined && graph.kinds[neighborIndex] === YARN_OVER && isWorkedAlone(graph, nodeIndex)
+      ? ARCH_FOOT
+      : OPEN_FOOT;
+  if (!isJoined || faces[neighborIndex] === 0)
     return path.addArc(
-      OPEN_FOOT,
+      ownTemplateId,
       nodeIndex,
       getMirrorFlags(step * direction, 1) | (step < 0 ? REVERSED : 0),
       nodeIndex,
@@ -96,6 +100,18 @@ function addEyeletFoot(context: CourseContext, nodeIndex: number, step: number):
     : EYELET_FEET[parentStarts[neighborIndex + 1] - parentStarts[neighborIndex]];
   const flags = getMirrorFlags(-step * direction, faces[neighborIndex]) | (step > 0 ? REVERSED : 0);
   path.addArc(templateId, neighborIndex, flags, nodeIndex);
+}
+
+function isWorkedAlone(
+  {faces, firstChildren, parentStarts, twists}: StitchGraph,
+  nodeIndex: number,
+): boolean {
+  const childIndex = firstChildren[nodeIndex];
+  return (
+    faces[childIndex] !== 0 &&
+    twists[childIndex] === 0 &&
+    parentStarts[childIndex + 1] - parentStarts[childIndex] === 1
+  );
 }
 
 /** Adds the part of a loop above `nodeIndex`, which is its own node or a slip. Returns the head's arc index. */

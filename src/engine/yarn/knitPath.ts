@@ -76,8 +76,7 @@ function traceCourse(context: CourseContext, yarnIndex: number, previous: NodePo
       previous.courseIndex = courseIndex;
     }
     const kind = kinds[nodeIndex];
-    if (kind === BACK_FLOAT_SLIP || kind === FRONT_FLOAT_SLIP)
-      addNodeArc(context, SLIP_FLOAT, nodeIndex, direction);
+    if (kind === BACK_FLOAT_SLIP || kind === FRONT_FLOAT_SLIP) addSlipFloat(context, nodeIndex);
     else if (kind === GATHER) path.addArc(GATHER_CORD, nodeIndex, 0, nodeIndex);
     else if (kind === BIND_OFF) addChain(context, nodeIndex);
     else addLoop(context, nodeIndex);
@@ -90,6 +89,11 @@ function traceCourse(context: CourseContext, yarnIndex: number, previous: NodePo
 function addNodeArc({graph, path}: CourseContext, templateId: number, nodeIndex: number, side: number): void {
   const face = graph.kinds[nodeIndex] === FRONT_FLOAT_SLIP ? -1 : graph.faces[nodeIndex];
   path.addArc(templateId, nodeIndex, getMirrorFlags(side, face), nodeIndex);
+}
+
+function addSlipFloat(context: CourseContext, nodeIndex: number): void {
+  addNodeArc(context, SLIP_FLOAT, nodeIndex, -context.direction);
+  addNodeArc(context, SLIP_FLOAT, nodeIndex, context.direction);
 }
 
 function addLiftedBars(context: CourseContext, nodeIndex: number): void {

@@ -83,8 +83,10 @@ export const KNIT_SEEDS: Record<string, TemplateSeed> = {
   eyeletHead: createHead(1, 0),
   // A yarn over's foot where no stitch of the same yarn is beside it.
   openFoot: {points: [[1.5, 1.1, 0], [2.4, -0.6, 0]]},
-  slipLeg: {points: [[1.3, -0.6, 1.1]], isFixed: true},
-  slipFloat: {points: [[-1.3, -1, -1.3], [1.3, -1, -1.3]], isFixed: true},
+  // Between two yarn overs the yarn stays up under their children, as one arch.
+  archFoot: {points: [[2.2, 3, 0]]},
+  slipLeg: {points: [[1.9, -0.2, 1.1]], isFixed: true},
+  slipFloat: {points: [[1.4, -0.2, -1.2]], isFixed: true},
   // A loop worked in front and back surrounds its first child, then passes in front of the second and round it.
   forkHead: {points: [[-2, -1.2, 1.1], [-2.15, 0.8, -0.4], [0, 1.7, -1.45], [2.1, 1, 0], [2.6, -0.7, 1.7]]},
   forkBar: {points: [

@@ -18,9 +18,11 @@ const Y_PER_SLOPE = 0.3;
 const COURSE_TILT = 0.75;
 const WALE_TILT = 0.5;
 /** A node takes up this share of a change in its gaps, and its sinkers the rest. */
-const WIDTH_SHARE = 0.5;
+const WIDTH_SHARE = 0.65;
 const MIN_WIDTH_SCALE = 0.9;
 const MAX_WIDTH_SCALE = 1.15;
+/** Crowded nodes all turn about their wales, so that their heads pass each other. */
+const TILT_PER_NARROWING = 2.4;
 /** A neighbor of the same face at a greater depth belongs to the other group of a cable. */
 const MAX_DEPTH_STEP = 2.9;
 
@@ -28,13 +30,18 @@ const MAX_DEPTH_STEP = 2.9;
 const ANGLE_JITTER = 0.04;
 const DEPTH_JITTER = 0.13;
 
-export function writeCourseFrames({graph, poses}: Layout, courseIndex: number, frames: Float32Array): void {
+export function writeCourseFrames(
+  {graph, poses, thicknesses}: Layout,
+  courseIndex: number,
+  frames: Float32Array,
+): void {
   const {courseStarts, faces, firstChildren, parents, parentStarts} = graph;
   const {sqrt, imul} = Math;
   const startIndex = courseStarts[courseIndex];
   const firstLinkedIndex =
     courseIndex > 0 && getLinkedEndIndex(graph, courseIndex - 1) === startIndex ? startIndex - 1 : startIndex;
   const lastLinkedIndex = getLinkedEndIndex(graph, courseIndex);
+  const thickness = thicknesses[courseIndex];
   const courseScale = graph.courseDirections[courseIndex] / (2 * STITCH_WIDTH);
   for (
     let nodeIndex = startIndex, endIndex = courseStarts[courseIndex + 1];
@@ -91,16 +98,19 @@ export function writeCourseFrames({graph, poses}: Layout, courseIndex: number, f
     const turn = ((hash >> 16) / 0x8000) * ANGLE_JITTER;
     const lift = (((hash << 16) >> 16) / 0x8000) * DEPTH_JITTER;
     const xAlongWale = (X_PER_SLOPE * slope - X_PER_LEAN * lean) * limit + turn;
-    const xAlongNormal = COURSE_TILT * courseTilt * limit;
+    const strain = minSquaredGap === Infinity ? 0 : sqrt(minSquaredGap) / STITCH_WIDTH - 1;
+    const width = 1 + WIDTH_SHARE * strain;
+    const widthScale =
+      width > MAX_WIDTH_SCALE ? MAX_WIDTH_SCALE : width > MIN_WIDTH_SCALE ? width : MIN_WIDTH_SCALE;
+    const xAlongNormal =
+      COURSE_TILT * courseTilt * limit + (strain < 0 ? TILT_PER_NARROWING * (1 - widthScale) : 0);
     const yAlongCourse = (Y_PER_LEAN * lean - Y_PER_SLOPE * slope) * limit - turn;
     const yAlongNormal = WALE_TILT * waleTilt * limit;
     const zAlongCourse = xAlongWale * yAlongNormal - xAlongNormal;
     const zAlongWale = xAlongNormal * yAlongCourse - yAlongNormal;
-    const width = minSquaredGap === Infinity ? 1 : 1 + WIDTH_SHARE * (sqrt(minSquaredGap) / STITCH_WIDTH - 1);
-    const widthScale =
-      width > MAX_WIDTH_SCALE ? MAX_WIDTH_SCALE : width > MIN_WIDTH_SCALE ? width : MIN_WIDTH_SCALE;
+
     const xScale = widthScale / sqrt(1 + xAlongWale * xAlongWale + xAlongNormal * xAlongNormal);
-    const zScale = 1 / sqrt(1 + zAlongCourse * zAlongCourse + zAlongWale * zAlongWale);
+    const zScale = thickness / sqrt(1 + zAlongCourse * zAlongCourse + zAlongWale * zAlongWale);
 
     const offset = nodeIndex * FRAME_STRIDE;
     frames[offset] = x + normalX * lift;

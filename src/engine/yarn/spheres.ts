@@ -15,14 +15,19 @@ const CLEARANCE_SHARE = (CLEARANCE * CLEARANCE) / 2;
 /** A sphere's term per squared chord of its span. It is 1/16 for a straight span, and more for a curved one. */
 const SPACING_SHARE = 0.066;
 /** The longest chord that a span may keep, and the share that its middle sphere then has. */
-export const MAX_SPAN = 3.35;
+export const MAX_SPAN = 3.2;
 export const MAX_SPHERE_SHARE = CLEARANCE_SHARE + SPACING_SHARE * MAX_SPAN * MAX_SPAN;
 
 /**
  * Computes the spheres of the spans from control point `firstPoint` to `lastPoint`, on the spline of curve.ts.
- * It reads one more control point at each end.
+ * It reads one more control point at each end. The distance that each sphere moves is added to `drifts`.
  */
-export function writeSpheres(spheres: Float32Array, firstPoint: number, lastPoint: number): void {
+export function writeSpheres(
+  spheres: Float32Array,
+  firstPoint: number,
+  lastPoint: number,
+  drifts?: Float32Array,
+): void {
   const {sqrt} = Math;
   const startOffset = 2 * firstPoint * SPHERE_STRIDE;
   let x = spheres[startOffset];
@@ -53,9 +58,18 @@ export function writeSpheres(spheres: Float32Array, firstPoint: number, lastPoin
     spheres[offset + 3] = CLEARANCE_SHARE + maxTerm;
     if (offset > startOffset) {
       const bulge = (length < MAX_TANGENT_LENGTH ? length : MAX_TANGENT_LENGTH) / 8;
-      spheres[offset - 4] = x - chordX / 2 + (tangentX - sumX * scale) * bulge;
-      spheres[offset - 3] = y - chordY / 2 + (tangentY - sumY * scale) * bulge;
-      spheres[offset - 2] = z - chordZ / 2 + (tangentZ - sumZ * scale) * bulge;
+      const middleX = x - chordX / 2 + (tangentX - sumX * scale) * bulge;
+      const middleY = y - chordY / 2 + (tangentY - sumY * scale) * bulge;
+      const middleZ = z - chordZ / 2 + (tangentZ - sumZ * scale) * bulge;
+      if (drifts) {
+        const moveX = middleX - spheres[offset - 4];
+        const moveY = middleY - spheres[offset - 3];
+        const moveZ = middleZ - spheres[offset - 2];
+        drifts[offset / SPHERE_STRIDE - 1] += sqrt(moveX * moveX + moveY * moveY + moveZ * moveZ);
+      }
+      spheres[offset - 4] = middleX;
+      spheres[offset - 3] = middleY;
+      spheres[offset - 2] = middleZ;
       spheres[offset - 1] = CLEARANCE_SHARE + term;
     }
     x += chordX = nextX;

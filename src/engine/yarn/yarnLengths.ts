@@ -3,8 +3,8 @@ import {BIND_OFF, CAST_ON, GATHER, isSlip, NO_NODE, type StitchGraph} from '../g
 import {STITCH_HEIGHT, STITCH_WIDTH} from '../layout/stitchSizes';
 import {visitFloatNodes} from './floats';
 
-/** A relaxed knitted loop is about 4.5 stitch widths long. */
-export const LOOP_LENGTH = 4.5 * STITCH_WIDTH;
+/** A relaxed knitted loop is about 4.6 stitch widths long. */
+export const LOOP_LENGTH = 4.6 * STITCH_WIDTH;
 
 function getNodeLength(kind: number): number {
   // A slip takes its float, and the length that its loop's two legs gain.
