@@ -1,9 +1,8 @@
 import type {ChartGrid} from '@chart/types';
 import {YARN_RADIUS} from '@engine/dimensions';
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
 import {loadMotion as loadEngineMotion, type MotionSource} from '@engine/loadMotion';
 import {samplePiece} from '@engine/piece/centerline';
-import {createPiece} from '@engine/piece/createPiece';
+import {createChartPiece, createPiece} from '@engine/piece/createPiece';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
 import {sampleCentreline} from '@engine/strand';
 import {getToolCapsules} from '@engine/tools/capsules';
@@ -50,14 +49,8 @@ export function loadMotion(source: MotionSource): InspectedMotion {
   };
 }
 
-export function buildFabric(grid: ChartGrid): {yarnRadius: number; points: number[]; loops: Loop[]} {
-  const fabric = buildFinishedFabric(grid);
-  const {points, sampleIndices} = sampleCentreline([fabric.strand]);
-  return {
-    yarnRadius: YARN_RADIUS,
-    points: points.flat(),
-    loops: convertLoops(fabric.getLoops(), sampleIndices),
-  };
+export function buildFabric(grid: ChartGrid): InspectedPiece {
+  return inspectPiece(createChartPiece(grid));
 }
 
 function inspectPiece(piece: FinishedPiece): InspectedPiece {

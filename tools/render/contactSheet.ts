@@ -2,20 +2,27 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
+import {getChartModel} from '@chart/chartModel';
 import {parseChartText} from '@chart/chartText';
 import type {ChartGrid} from '@chart/types';
 import type {NeedleLook, YarnLook} from '@constants/looks';
 import {getStitchPatternChart} from '@lessons/catalog';
 import {isStitchPatternId} from '@lessons/lessonIds';
+import type {Part} from '@pattern/model';
+import {readPattern} from '@pattern/written/readPattern';
 import type {Orbit} from '@renderer/types';
 
 import {launchBrowser} from '../browser/launchBrowser';
 import {openScriptPage} from './openScriptPage';
+import {SAMPLE_PIECES} from './samplePieces';
 import type {SheetRequest, Subject} from './types';
 
-const USAGE = `Usage: npm run sheet -- <lessonId | FILE.chart | FILE.ts> --output FILE.png [options]
-  FILE.ts               a module whose default export is a Motion or a Fabric
-  --fabric              the chart's finished fabric instead of its playback
+const USAGE = `Usage: npm run sheet -- <lessonId | SAMPLE | FILE.chart | FILE.knit | FILE.ts> --output FILE.png [options]
+  SAMPLE                a finished piece: ${Object.keys(SAMPLE_PIECES).join(', ')}
+  FILE.knit             a written pattern, as its first part's finished piece
+  FILE.ts               a module whose default export is a Motion
+  --fabric              the chart's finished piece instead of its playback
+  --blocked             the finished piece after blocking
   --steps START,END     the range of positions (default: all)
   --per-step N          samples per step (default 3)
   --at P,P,...          exact positions instead
@@ -24,7 +31,7 @@ const USAGE = `Usage: npm run sheet -- <lessonId | FILE.chart | FILE.ts> --outpu
   --distance FACTOR     multiplies the camera distance
   --view=X,Y,Z,RADIUS   replaces the default view's target and radius
   --size W[xH]          pixels per cell (default 320; 900 for fabric)
-  --columns N  --yarn LOOK  --needle LOOK  --color HEX  --mirror`;
+  --columns N  --yarn LOOK  --needle LOOK  --color HEX,..  --mirror`;
 
 const THREE_ANGLES = '0:0,65:0,170:25';
 
@@ -33,6 +40,7 @@ const {values: options, positionals} = parseArgs({
   options: {
     output: {type: 'string', short: 'o'},
     fabric: {type: 'boolean', default: false},
+    blocked: {type: 'boolean', default: false},
     steps: {type: 'string'},
     'per-step': {type: 'string', default: '3'},
     at: {type: 'string'},
@@ -55,12 +63,19 @@ function parseNumbers(text: string, separator = ','): number[] {
   return numbers;
 }
 
+function createPieceSubject(part: Part): Subject {
+  return {type: 'piece', part, isBlocked: options.blocked};
+}
+
 function createChartSubject(grid: ChartGrid): Subject {
-  return options.fabric ? {type: 'fabric', grid} : {type: 'motion', source: {grid}};
+  return options.fabric ? createPieceSubject(getChartModel(grid).parts[0]) : {type: 'motion', source: {grid}};
 }
 
 function parseSubject(name: string): Subject {
   if (name.endsWith('.ts')) return {type: 'module'};
+  if (name in SAMPLE_PIECES) return createPieceSubject(SAMPLE_PIECES[name]());
+  if (name.endsWith('.knit'))
+    return createPieceSubject(readPattern(readFileSync(name, 'utf8')).model.parts[0]);
   if (name.endsWith('.chart')) return createChartSubject(parseChartText(readFileSync(name, 'utf8')));
   if (isStitchPatternId(name)) return createChartSubject(getStitchPatternChart(name));
   return {type: 'motion', source: {lessonId: name}};
@@ -74,18 +89,20 @@ function parseOrbits(): Orbit[] {
 }
 
 function parseRequest(name: string): SheetRequest {
+  const subject = parseSubject(name);
+  const yarnColors = options.color?.split(',');
   const [cellWidth, cellHeight = cellWidth] = parseNumbers(
-    options.size ?? (options.fabric ? '900' : '320'),
+    options.size ?? (subject.type === 'piece' ? '900' : '320'),
     'x',
   );
   const [x, y, z, radius] = options.view ? parseNumbers(options.view) : [];
   return {
-    subject: parseSubject(name),
+    subject,
     appearance: {
       yarnLook: options.yarn as YarnLook,
       needleLook: options.needle as NeedleLook,
       isMirrored: options.mirror,
-      ...(options.color && {yarnColor: options.color}),
+      ...(yarnColors && {yarnColor: yarnColors[0], yarnColors}),
     },
     positions: options.at ? parseNumbers(options.at) : undefined,
     stepRange: options.steps ? parseNumbers(options.steps) : undefined,

@@ -1,10 +1,12 @@
 // Runs in Chromium.
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
 import {loadMotion} from '@engine/loadMotion';
-import type {Fabric, Frame, Motion} from '@engine/types';
+import {createPiece} from '@engine/piece/createPiece';
+import type {Piece} from '@engine/piece/types';
+import type {Motion} from '@engine/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
 import {FrameRenderer} from '@renderer/FrameRenderer';
+import {createPieceFrame} from '@renderer/pieceFrame';
+import type {SceneFrame} from '@renderer/types';
 
 import type {SheetRequest, Subject} from './types';
 
@@ -12,7 +14,7 @@ const MAX_CELL_COUNT = 150;
 
 interface Sample {
   label: string;
-  computeFrame(): Frame;
+  computeFrame(): SceneFrame;
 }
 
 function getPositions(
@@ -24,10 +26,10 @@ function getPositions(
   return positions ?? Array.from({length: count}, (_, index) => start + index / samplesPerStep);
 }
 
-function getSamples(subject: Motion | Fabric, request: SheetRequest): Sample[] {
-  if ('strand' in subject) {
+function getSamples(subject: Motion | Piece, request: SheetRequest): Sample[] {
+  if ('tiles' in subject) {
     return [
-      {label: '', computeFrame: () => createFabricFrame(subject, request.cellWidth / request.cellHeight)},
+      {label: '', computeFrame: () => createPieceFrame(subject, request.cellWidth / request.cellHeight)},
     ];
   }
   return getPositions(subject, request)
@@ -38,13 +40,16 @@ function getSamples(subject: Motion | Fabric, request: SheetRequest): Sample[] {
     }));
 }
 
-function loadSubject(subject: Subject, moduleExport: Motion | Fabric): Motion | Fabric {
+function loadSubject(subject: Subject, moduleExport: Motion): Motion | Piece {
   if (subject.type === 'motion') return loadMotion(subject.source);
-  return subject.type === 'fabric' ? buildFinishedFabric(subject.grid) : moduleExport;
+  if (subject.type === 'module') return moduleExport;
+  const {piece, firstUndrawable} = createPiece(subject.part, subject);
+  if (!piece) throw new Error(`rowIndex=0 cannot be drawn: ${firstUndrawable?.reason}`);
+  return piece;
 }
 
 /** Returns the sheet as a PNG data URL. */
-export function renderSheet(request: SheetRequest, moduleExport: Motion | Fabric): string {
+export function renderSheet(request: SheetRequest, moduleExport: Motion): string {
   const {subject, orbits, cellWidth, cellHeight} = request;
   const samples = getSamples(loadSubject(subject, moduleExport), request);
   const cells = samples.flatMap(sample => orbits.map(orbit => ({...sample, orbit})));

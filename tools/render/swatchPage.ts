@@ -3,12 +3,12 @@ import {Matrix4} from 'three';
 
 import {parseChartText} from '@chart/chartText';
 import {NEEDLE_LOOKS, YARN_LOOKS, type YarnLook} from '@constants/looks';
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {createChartPiece} from '@engine/piece/createPiece';
 import type {Frame, Tool} from '@engine/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
+import {createPieceFrame} from '@renderer/pieceFrame';
 import {FrameRenderer} from '@renderer/FrameRenderer';
-import type {Appearance} from '@renderer/types';
+import type {Appearance, SceneFrame} from '@renderer/types';
 
 const SWATCH_HEIGHT = 360;
 const YARN_COLORS: Record<YarnLook, string> = {
@@ -29,8 +29,8 @@ export function renderSwatches(): Record<string, string> {
   ]);
 }
 
-function createYarnFrame(): Frame {
-  const frame = createFabricFrame(buildFinishedFabric(parseChartText('....... '.repeat(10))), 1);
+function createYarnFrame(): SceneFrame {
+  const frame = createPieceFrame(createChartPiece(parseChartText('....... '.repeat(10))), 1);
   return {...frame, view: {...frame.view, radius: 9}};
 }
 
@@ -48,7 +48,7 @@ function createTool(kind: Tool['kind'], x: number, y: number): Tool {
   return {kind, matrix, length: 90, opacity: 1, joints: {}};
 }
 
-function renderSwatch(frame: Frame, aspect: number, appearance: Partial<Appearance>): string {
+function renderSwatch(frame: SceneFrame, aspect: number, appearance: Partial<Appearance>): string {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: SWATCH_HEIGHT * aspect,
     height: SWATCH_HEIGHT,

@@ -1,7 +1,7 @@
 // Runs in Chromium.
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {createChartPiece} from '@engine/piece/createPiece';
 import {loadMotion} from '@engine/loadMotion';
-import {subtractVectors} from '@engine/vec3';
+import {measurePiece} from '@engine/piece/estimates';
 import {getLesson, getStitchPatternChart} from '@lessons/catalog';
 import {
   isStitchPatternId,
@@ -11,7 +11,7 @@ import {
 } from '@lessons/lessonIds';
 import {getSwatchColorName} from '@lessons/swatchColor';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
+import {createPieceFrame} from '@renderer/pieceFrame';
 import {FrameRenderer} from '@renderer/FrameRenderer';
 import {DEFAULT_ORBIT} from '@renderer/orbit';
 import type {Appearance, SceneFrame} from '@renderer/types';
@@ -25,8 +25,8 @@ const HEIGHT = 720;
 const SUPERSAMPLING = 1.25;
 const WEBP_QUALITY = 0.72;
 
-/** The part of a swatch's bounds that its thumbnail shows, which leaves out the edges. */
-const SWATCH_CROP = 0.72;
+/** The part of a swatch that its thumbnail shows, which leaves out the edges. */
+const SWATCH_CROP = 0.76;
 
 const TECHNIQUE_BACKGROUNDS: Appearance['backgroundColors'][] = [
   ['#4F6288', '#242E47'],
@@ -47,9 +47,9 @@ const renderer = new FrameRenderer(canvas.getContext('webgl2', {antialias: false
 renderer.setSize(canvas.width, canvas.height);
 
 function composeSwatch(lessonId: StitchPatternId): Thumbnail {
-  const fabric = buildFinishedFabric(getStitchPatternChart(lessonId));
-  const frame = createFabricFrame(fabric, WIDTH / HEIGHT);
-  const [width, height] = subtractVectors(fabric.bounds.max, fabric.bounds.min);
+  const piece = createChartPiece(getStitchPatternChart(lessonId));
+  const frame = createPieceFrame(piece, WIDTH / HEIGHT);
+  const [width, height] = measurePiece(piece);
   const radius = (SWATCH_CROP * Math.min(height, (width * HEIGHT) / WIDTH)) / 2;
   const yarnColor = YARN_COLORS[getSwatchColorName(lessonId)];
   const backgroundColor = mixColors(SCENE_COLORS.backgroundEdge, yarnColor, 0.14);

@@ -1,11 +1,11 @@
-import type {ChartGrid} from '@chart/types';
 import type {MotionSource} from '@engine/loadMotion';
 import type {View} from '@engine/types';
+import type {Part} from '@pattern/model';
 import type {Appearance, Orbit} from '@renderer/types';
 
-/** `module` is the default export, a Motion or a Fabric, of the module bundled with the page. */
+/** `module` is the default export, a Motion, of the module bundled with the page. */
 export type Subject =
-  {type: 'motion'; source: MotionSource} | {type: 'fabric'; grid: ChartGrid} | {type: 'module'};
+  {type: 'motion'; source: MotionSource} | {type: 'piece'; part: Part; isBlocked: boolean} | {type: 'module'};
 
 export interface SheetRequest {
   subject: Subject;

@@ -14,7 +14,7 @@ const MAX_GAP_LOSS = 1;
 const MIN_RISE = 3.5;
 /** Legs that lean by more than this lie close together, and need more rise. */
 const FREE_LEAN = 5;
-const RISE_PER_LEAN = 0.3;
+const RISE_PER_LEAN = 0.5;
 
 export interface NodeShifts {
   /** By node, the distance to move along the tangent and along the bitangent. */

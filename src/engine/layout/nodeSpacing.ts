@@ -56,7 +56,7 @@ function raiseNextCourse(
   for (let nodeIndex = courseStarts[courseIndex]; nodeIndex < startIndex; nodeIndex++) {
     const childIndex = firstChildren[nodeIndex];
     const minShift = y[nodeIndex] - spareRises[nodeIndex];
- const lift = (minShift < MAX_SHIFT ? minShift : MAX_SHIFT) - y[childIndex];
+    const lift = (minShift < MAX_SHIFT ? minShift : MAX_SHIFT) - y[childIndex];
     if (lift <= 0 || lift <= lifts[childIndex]) continue;
     lifts[childIndex] = lift;
     isCrowded = true;

@@ -17,12 +17,14 @@ export const RIDGE_BELOW = 2;
 
 /** Spring weights, relative to stockinette's. */
 const EYELET_WEIGHT = 0.6;
+const EYELET_GAP_WEIGHT = 1.8;
+const SLIP_WEIGHT = 2;
 const SHARED_PARENT_WEIGHT = 3;
 
 /** The share of eyeletGap that a yarn over's child gains on each side. */
 const ADJACENT_EYELET_SHARE = 0.5;
 const ARCH_RISE = 7.5;
-const DECREASE_PARENT_GAP = 5.2;
+const DECREASE_PARENT_GAP = 5.5;
 /** The top parent of a single decrease is the more upright. By layer, in gaps. */
 const SINGLE_DECREASE_LEANS = [0.35, 0.65];
 const SHARED_PARENT_SPANS = [0, 5.2, 8];
@@ -31,7 +33,7 @@ const TWIST_GAP = -0.1;
 const TWIST_RISE = 0.3;
 /** A float is shorter than a stitch is wide, and a slipped loop draws its rows together. */
 const SLIP_GAP = -0.5;
-const SLIP_RISE = -1;
+const SLIP_RISE = -0.7;
 /** The legs of a slipped loop that is then twisted cross above its float. */
 const TWISTED_SLIP_RISE = 2;
 /** Between two slips whose float changes side. */
@@ -143,6 +145,7 @@ function addNodeKind(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nod
     widenGapBelow(graph, shape, nodeIndex, terms.eyeletGap);
     rises[nodeIndex] += terms.eyeletRise;
     waleWeights[nodeIndex] = EYELET_WEIGHT;
+    shape.gapWeights[nodeIndex - 1] = shape.gapWeights[nodeIndex] = EYELET_GAP_WEIGHT;
     if (kinds[nodeIndex - 1] === YARN_OVER) joinEyelets(graph, shape, nodeIndex);
   } else if (isSlip(kind)) {
     widenNode(shape, nodeIndex, SLIP_GAP);
@@ -150,6 +153,7 @@ function addNodeKind(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nod
       shape.gaps[nodeIndex] += kinds[nodeIndex + 1] === kind ? -SLIP_GAP : WOVEN_FLOAT_GAP;
     rises[nodeIndex] = STITCH_HEIGHT + (twists[firstChildren[nodeIndex]] ? TWISTED_SLIP_RISE : SLIP_RISE);
     rises[parents[parentStarts[nodeIndex]]] = rises[nodeIndex];
+    waleWeights[nodeIndex] = waleWeights[parents[parentStarts[nodeIndex]]] = SLIP_WEIGHT;
   } else if (twists[nodeIndex] !== 0) {
     widenNode(shape, nodeIndex, TWIST_GAP);
     if (kind === BAR_STITCH) widenGapBelow(graph, shape, nodeIndex, LIFTED_BAR_GAP);

@@ -6,6 +6,9 @@ import {CELL_KINDS, CELL_OFFSETS, CELL_STRIDE} from './types';
 
 const {kind: KIND, width: WIDTH, yarnIndex: YARN_INDEX, height: HEIGHT, rowIndex: ROW_INDEX} = CELL_OFFSETS;
 
+/** The last course lies on its side, so its cells reach only as high as its yarn. */
+const LAST_CENTER_SHARE = -0.2;
+
 /** Returns one cell per node, which reaches from the node to its child. */
 export function createCells(layout: Layout): Float32Array {
   const cells = new Float32Array(layout.graph.nodeCount * CELL_STRIDE);
@@ -27,6 +30,7 @@ function writeCourseCells({graph, poses}: Layout, courseIndex: number, cells: Fl
     const cell = nodeIndex * CELL_STRIDE;
     const childIndex = firstChildren[nodeIndex];
     const next = nodeIndex < lastIndex ? own + POSE_STRIDE : own;
+    const centerShare = childIndex === NO_NODE ? LAST_CENTER_SHARE : 0.5;
     let gap = 0;
     for (let axis = 0; axis < 3; axis++) {
       const position = poses[own + axis];
@@ -35,7 +39,7 @@ function writeCourseCells({graph, poses}: Layout, courseIndex: number, cells: Fl
           ? poses[own + BITANGENT_OFFSET + axis] * STITCH_HEIGHT
           : poses[childIndex * POSE_STRIDE + axis] - position;
       gap += (poses[next + axis] - position) * poses[own + TANGENT_OFFSET + axis] * direction;
-      cells[cell + axis] = position + height / 2;
+      cells[cell + axis] = position + height * centerShare;
       cells[cell + HEIGHT + axis] = height;
     }
     // Where nodes are closer than a stitch's width, as in ribs and cables, their cells overlap.

@@ -35,13 +35,23 @@ function getScales({stitchCount, rowCount}: Gauge): {course: number; wale: numbe
   return {course, wale: rowCount ? GAUGE_LENGTH_CM / rowCount / STITCH_HEIGHT : course};
 }
 
-export function estimatePiece({layout: {graph, sheet}, bounds}: FinishedPiece, gauge: Gauge): PieceEstimate {
-  const scales = getScales(gauge);
-  const [extentX, extentY] = subtractVectors(bounds.max, bounds.min).map(extent => extent - 2 * YARN_REACH);
+/** Returns the sizes that PieceEstimate describes, in yarn radii. */
+export function measurePiece({
+  layout: {graph, sheet},
+  bounds,
+}: FinishedPiece): [width: number, height: number] {
+  if (graph.isCircular) return [Math.max(...sheet.widths), sheet.heights[graph.courseCount - 1]];
+  const [width, height] = subtractVectors(bounds.max, bounds.min).map(extent => extent - 2 * YARN_REACH);
+  return [width + STITCH_WIDTH, height];
+}
+
+export function estimatePiece(piece: FinishedPiece, gauge: Gauge): PieceEstimate {
+  const {course, wale} = getScales(gauge);
+  const [width, height] = measurePiece(piece);
   return {
-    widthCm: scales.course * (graph.isCircular ? Math.max(...sheet.widths) : extentX + STITCH_WIDTH),
-    heightCm: scales.wale * (graph.isCircular ? sheet.heights[graph.courseCount - 1] : extentY),
-    yarnLengthsCm: countYarnLengths(graph).map(length => (length * (scales.course + scales.wale)) / 2),
+    widthCm: course * width,
+    heightCm: wale * height,
+    yarnLengthsCm: countYarnLengths(piece.layout.graph).map(length => (length * (course + wale)) / 2),
   };
 }
 

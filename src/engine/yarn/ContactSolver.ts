@@ -8,16 +8,13 @@ import {CLEARANCE, MAX_SPAN, SPHERE_STRIDE, writeSpheres} from './spheres';
 
 /** A pair is pushed this far beyond contact, so that most need one push. */
 const OVERSHOOT = 0.12;
-/** Less than half of CLEARANCE, so that a push cannot carry yarn through other yarn. */
-const MAX_PUSH = 0.55;
+const MAX_PUSH = 0.45;
 /** Centerlines that intersect exactly are taken to be this far apart along z. */
 const MIN_DISTANCE = 1e-3;
 /** Fabric is crowded within its plane and free across it, so a push gains this multiple of its depth component. */
-const DEPTH_BIAS = 6;
+const DEPTH_BIAS = 4;
 /** Bounds the work at a knot that does not converge. */
 const MAX_ROUND_COUNT = 120;
-/** Yarn is searched again once it may have moved this far. */
-const MAX_DRIFT = 0.035;
 /** Counts searched spheres and listed contacts. */
 const WORK_PER_SLICE = 3000;
 

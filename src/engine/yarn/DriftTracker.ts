@@ -3,6 +3,8 @@ import {SPHERE_STRIDE, writeSpheres} from './spheres';
 
 /** Yarn is searched again once it has moved this far. Two such moves stay within CLEARANCE's margin of 0.1. */
 const MAX_DRIFT = 0.04;
+/** Less than half of CLEARANCE, so that yarn cannot pass through other yarn between two searches. */
+const MAX_UNSEARCHED_MOVE = 0.55;
 /** The share of a sphere's move that the yarn of an adjacent sphere follows. */
 const NEIGHBOR_SHARE = 0.4;
 
@@ -23,8 +25,10 @@ export class DriftTracker {
   movePoint(point: number, x: number, y: number, z: number, distance: number): void {
     const {spheres, drifts} = this;
     if (this.grid.cells[2 * point] !== 0) this.movedPoints.push(point);
+    const spare = MAX_UNSEARCHED_MOVE - drifts[2 * point];
+    const scale = distance < spare ? 1 : spare / distance;
     for (let sphere = 2 * point - 1; sphere <= 2 * point + 1; sphere++) {
-      const share = sphere & 1 ? 0.5 : 1;
+      const share = sphere & 1 ? scale / 2 : scale;
       const offset = sphere * SPHERE_STRIDE;
       spheres[offset] += x * share;
       spheres[offset + 1] += y * share;

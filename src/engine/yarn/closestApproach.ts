@@ -49,37 +49,47 @@ export function measureApproach(
   let firstStep = uv * alongV > (vx * vx + vy * vy + vz * vz) * alongU ? 1 : -1;
   let secondStep = (ux * ux + uy * uy + uz * uz) * alongV > uv * alongU ? 1 : -1;
 
-for (let attempt = 0; ; attempt++) {
-  const firstEnd = first + firstStep * SPHERE_STRIDE;
-  const secondEnd = second + secondStep * SPHERE_STRIDE;
-  ux = spheres[firstEnd] - firstX;
-  uy = spheres[firstEnd + 1] - firstY;
-  uz = spheres[firstEnd + 2] - firstZ;
-  vx = spheres[secondEnd] - secondX;
-  vy = spheres[secondEnd + 1] - secondY;
-  vz = spheres[secondEnd + 2] - secondZ;
-  uv = ux * vx + uy * vy + uz * vz;
-  alongU = ux * x + uy * y + uz * z;
-  alongV = vx * x + vy * y + vz * z;
-  const uu = ux * ux + uy * uy + uz * uz || 1;
-  const vv = vx * vx + vy * vy + vz * vz || 1;
-  let s = (uv * alongV - vv * alongU) / (uu * vv - uv * uv || 1);
-  s = s < 0 ? 0 : s > 1 ? 1 : s;
-  let t = (alongV + s * uv) / vv;
-  t = t < 0 ? 0 : t > 1 ? 1 : t;
-  s = (t * uv - alongU) / uu;
-  s = s < 0 ? 0 : s > 1 ? 1 : s;
-  result.firstPosition = firstSphere + s * firstStep;
-  result.secondPosition = secondSphere + t * secondStep;
-  const gapX = (result.x = x + s * ux - t * vx);
-  const gapY = (result.y = y + s * uy - t * vy);
-  const gapZ = (result.z = z + s * uz - t * vz);
-const firstOther = first - firstStep * SPHERE_STRIDE;
-const secondOther = second - secondStep * SPHERE_STRIDE;
-const isFirstFlipped = s === 0 && (spheres[firstOther] - firstX) * gapX + (spheres[firstOther + 1] - firstY) * gapY + (spheres[firstOther + 2] - firstZ) * gapZ < 0;
-const isSecondFlipped = t === 0 && (spheres[secondOther] - secondX) * gapX + (spheres[secondOther + 1] - secondY) * gapY + (spheres[secondOther + 2] - secondZ) * gapZ > 0;
-if (attempt === 1 || !(isFirstFlipped || isSecondFlipped)) return gapX * gapX + gapY * gapY + gapZ * gapZ;
-if (isFirstFlipped) firstStep = -firstStep;
-if (isSecondFlipped) secondStep = -secondStep;
-}
+  for (let attempt = 0; ; attempt++) {
+    const firstEnd = first + firstStep * SPHERE_STRIDE;
+    const secondEnd = second + secondStep * SPHERE_STRIDE;
+    ux = spheres[firstEnd] - firstX;
+    uy = spheres[firstEnd + 1] - firstY;
+    uz = spheres[firstEnd + 2] - firstZ;
+    vx = spheres[secondEnd] - secondX;
+    vy = spheres[secondEnd + 1] - secondY;
+    vz = spheres[secondEnd + 2] - secondZ;
+    uv = ux * vx + uy * vy + uz * vz;
+    alongU = ux * x + uy * y + uz * z;
+    alongV = vx * x + vy * y + vz * z;
+    const uu = ux * ux + uy * uy + uz * uz || 1;
+    const vv = vx * vx + vy * vy + vz * vz || 1;
+    let s = (uv * alongV - vv * alongU) / (uu * vv - uv * uv || 1);
+    s = s < 0 ? 0 : s > 1 ? 1 : s;
+    let t = (alongV + s * uv) / vv;
+    t = t < 0 ? 0 : t > 1 ? 1 : t;
+    s = (t * uv - alongU) / uu;
+    s = s < 0 ? 0 : s > 1 ? 1 : s;
+    result.firstPosition = firstSphere + s * firstStep;
+    result.secondPosition = secondSphere + t * secondStep;
+    const gapX = (result.x = x + s * ux - t * vx);
+    const gapY = (result.y = y + s * uy - t * vy);
+    const gapZ = (result.z = z + s * uz - t * vz);
+    const firstOther = first - firstStep * SPHERE_STRIDE;
+    const secondOther = second - secondStep * SPHERE_STRIDE;
+    const isFirstFlipped =
+      s === 0 &&
+      (spheres[firstOther] - firstX) * gapX +
+        (spheres[firstOther + 1] - firstY) * gapY +
+        (spheres[firstOther + 2] - firstZ) * gapZ <
+        0;
+    const isSecondFlipped =
+      t === 0 &&
+      (spheres[secondOther] - secondX) * gapX +
+        (spheres[secondOther + 1] - secondY) * gapY +
+        (spheres[secondOther + 2] - secondZ) * gapZ >
+        0;
+    if (attempt === 1 || !(isFirstFlipped || isSecondFlipped)) return gapX * gapX + gapY * gapY + gapZ * gapZ;
+    if (isFirstFlipped) firstStep = -firstStep;
+    if (isSecondFlipped) secondStep = -secondStep;
+  }
 }

@@ -60,7 +60,7 @@ function createContext(graph: StitchGraph, path: YarnPath, courseIndex: number):
 
 /** `previous` is the yarn's last use, and is updated. */
 function traceCourse(context: CourseContext, yarnIndex: number, previous: NodePosition): void {
-  const {graph, path, courseIndex, direction} = context;
+  const {graph, path, courseIndex} = context;
   const {courseStarts, kinds, yarnIndices, barStitches} = graph;
   const startIndex = courseStarts[courseIndex];
   const hasBars = barStitches.size > 0;

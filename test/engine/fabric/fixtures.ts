@@ -7,6 +7,9 @@ export function tileChart(text: string, repeatsAcross: number, repeatsUp: number
   return parseChartText(rows.join('').repeat(repeatsUp));
 }
 
+export const HORSESHOE_LACE =
+  '.......... ....o<o... .......... ...o.<.o.. .......... ..o..<..o. .......... .o...<...o';
+
 export const SPECIAL_CHARTS = Object.entries({
   'every operation on both sides': parseChartText(String.raw`
     -.o/o\o%o<oo^o.
@@ -17,11 +20,7 @@ export const SPECIAL_CHARTS = Object.entries({
   'yarn overs in the last row': parseChartText('oo//oo<x ......-x'),
   'a single stitch': parseChartText('xx.x xx-x xx.x'),
   'a point': parseChartText('xx^xx x...x x/.\\x .....'),
-  'horseshoe lace': tileChart(
-    '.......... ....o<o... .......... ...o.<.o.. .......... ..o..<..o. .......... .o...<...o',
-    2,
-    1,
-  ),
+  'horseshoe lace': tileChart(HORSESHOE_LACE, 2, 1),
   'a corner-to-corner dishcloth': parseChartText(`
     -%o%--xx
     .../o/.x

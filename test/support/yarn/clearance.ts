@@ -22,10 +22,18 @@ const NEIGHBOUR_KEY_OFFSETS = [-1, 0, 1].flatMap(x =>
 );
 
 /** Lists every pair of segments that are less than maxDistance apart, the closest first. */
-export function findContacts(points: readonly Vec3[], maxDistance: number): Contact[] {
+export function findContacts(
+  points: readonly Vec3[],
+  maxDistance: number,
+  strandStarts: readonly number[] = [],
+): Contact[] {
   const vectors = points.map(point => new Vector3(...point));
   let totalLength = 0;
-  const segments = vectors.slice(1).map((end, index) => {
+  const segments = vectors.slice(1).flatMap((end, index) => {
+    if (strandStarts.includes(index + 1)) {
+      totalLength += MIN_ARC_SEPARATION;
+      return [];
+    }
     const line = new Line3(vectors[index], end);
     const length = getDistance(points[index], points[index + 1]);
     totalLength += length;
@@ -53,7 +61,7 @@ export function findContacts(points: readonly Vec3[], maxDistance: number): Cont
 }
 
 /** Returns the least distance between two parts of the yarn, or 2 if they nowhere touch. */
-export function getYarnClearance(points: readonly Vec3[]): number {
+export function getYarnClearance(points: readonly Vec3[], strandStarts?: readonly number[]): number {
   if (!points.flat().every(Number.isFinite)) throw new RangeError('points holds a non-finite coordinate');
-  return findContacts(points, 2)[0]?.distance ?? 2;
+  return findContacts(points, 2, strandStarts)[0]?.distance ?? 2;
 }

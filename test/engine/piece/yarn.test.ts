@@ -1,0 +1,87 @@
+import {getChartModel} from '@chart/chartModel';
+import type {ChartGrid} from '@chart/types';
+import {samplePiece} from '@engine/piece/centerline';
+import {createPiece} from '@engine/piece/createPiece';
+import {getStitchPatternChart} from '@lessons/catalog';
+import {STITCH_PATTERN_IDS} from '@lessons/lessonIds';
+import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
+import type {Part} from '@pattern/model';
+
+import {SAMPLE_PIECES} from '../../../tools/render/samplePieces';
+import {createKnitPart, repeatRows} from '../../../tools/templates/knitParts';
+import {createRandomRows, DRAWABLE_STITCH_IDS} from '../../../tools/templates/randomRows';
+import {createRandomChart} from '../../support/randomCharts';
+import {getYarnClearance} from '../../support/yarn/clearance';
+import {findMisreadNodes} from '../../support/yarn/pieceReading';
+import {SPECIAL_CHARTS} from '../fabric/fixtures';
+import {knitRows} from './fixtures';
+
+const MIN_CLEARANCE = 1.2;
+const SEEDS = [1, 2, 3, 4, 5];
+
+const getChartPart = (grid: ChartGrid): Part => getChartModel(grid).parts[0];
+
+/** Works a stitch in stockinette, once from each side. */
+function createStitchSwatch(stitchId: KnitStitchId): Part {
+  const {consumedCount, producedCount} = KNIT_STITCHES[stitchId];
+  const count = 4 + consumedCount + producedCount;
+  return createKnitPart(
+    repeatRows([
+      `k2, ${stitchId}, k${2 + consumedCount}`,
+      `p${count}`,
+      `k${count}`,
+      `p2, ${stitchId}, p${2 + producedCount}`,
+      `k${4 + 2 * producedCount}`,
+    ]),
+  );
+}
+
+function createRandomPart(seed: number, isCircular: boolean, yarnCount: number): Part {
+  return createKnitPart(createRandomRows({seed, width: 20, rowCount: 8, density: 0.2, yarnCount}), {
+    isCircular,
+  });
+}
+
+const CASES: (readonly [string, () => Part])[] = [
+  ...SPECIAL_CHARTS.map(([name, grid]) => [name, () => getChartPart(grid)] as const),
+  ...STITCH_PATTERN_IDS.map(id => [id, () => getChartPart(getStitchPatternChart(id))] as const),
+  ...DRAWABLE_STITCH_IDS.map(id => [id, () => createStitchSwatch(id)] as const),
+  ...['stranded-hat', 'aran-panel', 'mosaic-square', 'ruffled-disc', 'frill'].map(
+    name => [name, SAMPLE_PIECES[name]] as const,
+  ),
+  ...SEEDS.flatMap(seed => [
+    [`random chart ${seed}`, () => getChartPart(createRandomChart({seed, width: 16, height: 8}))] as const,
+    [`random rows ${seed}`, () => createRandomPart(seed, false, 1)] as const,
+    [`random rounds ${seed} in three colors`, () => createRandomPart(seed, true, 3)] as const,
+  ]),
+];
+
+describe.each(CASES)('%s', (_, createPart) => {
+  let clearance: number;
+  let misreadNodes: string[];
+
+  beforeAll(() => {
+    const piece = createPiece(createPart()).piece!;
+    const centerline = samplePiece(piece);
+    clearance = getYarnClearance(centerline.points, centerline.strandStarts);
+    misreadNodes = findMisreadNodes(piece, centerline);
+  });
+
+  test('the yarn is clear of itself', () => {
+    expect(clearance).toBeGreaterThan(MIN_CLEARANCE);
+  });
+
+  test('every stitch reads back', () => {
+    expect(misreadNodes).toEqual([]);
+  });
+});
+
+test.each([
+  ['k1', 'p1'],
+  ['k1', 'k1 tbl'],
+  ['k2tog', 'ssk'],
+  ['2/2 RC', '2/2 LC'],
+])('the reader rejects %s in place of %s', (actual, expected) => {
+  const centerline = samplePiece(knitRows([`k2, ${actual}, k2`]));
+  expect(findMisreadNodes(knitRows([`k2, ${expected}, k2`]), centerline)).toHaveLength(1);
+});
