@@ -7,14 +7,14 @@ import type {Appearance, Uniforms} from './types';
 
 /** For fragment shaders. Surfaces fade into the background before the far plane cuts them off. */
 export const BACKGROUND_GLSL = /* glsl */ `
-uniform vec3 centreColor;
+uniform vec3 centerColor;
 uniform vec3 edgeColor;
 // The viewport's width and height, then the depths at which the fog starts and ends.
 uniform vec4 viewVolume;
 
 vec3 getBackground() {
   float offset = distance(gl_FragCoord.xy / viewVolume.xy, vec2(0.45, 0.6));
-  return mix(centreColor, edgeColor, smoothstep(0.0, 0.75, offset));
+  return mix(centerColor, edgeColor, smoothstep(0.0, 0.75, offset));
 }
 
 float getFog(vec3 viewPoint) {
@@ -51,9 +51,9 @@ export class Background {
   readonly uniforms: Uniforms;
   private readonly viewVolume = new Vector4();
 
-  constructor([centre, edge]: Appearance['backgroundColors']) {
+  constructor([center, edge]: Appearance['backgroundColors']) {
     this.uniforms = {
-      centreColor: {value: new Color(centre)},
+      centerColor: {value: new Color(center)},
       edgeColor: {value: new Color(edge)},
       viewVolume: {value: this.viewVolume},
     };

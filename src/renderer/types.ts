@@ -22,7 +22,7 @@ export interface Appearance {
   yarnColor: string;
   /** A finished piece's colours by yarnIndex. A yarn without one has `yarnColor`. */
   yarnColors?: readonly string[];
-  backgroundColors: readonly [centre: string, edge: string];
+  backgroundColors: readonly [center: string, edge: string];
   /** Reflects the scene in the plane x=0, for left-handed lessons. */
   isMirrored: boolean;
 }

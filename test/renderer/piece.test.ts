@@ -3,7 +3,7 @@ import {DEFAULT_APPEARANCE} from '@renderer/appearance';
 import {FrameRenderer} from '@renderer/FrameRenderer';
 import {DEFAULT_ORBIT} from '@renderer/orbit';
 import {OrbitCamera} from '@renderer/OrbitCamera';
-import {getPieceCache} from '@renderer/piece/PieceCache';
+import {getPieceCache, PieceCache} from '@renderer/piece/PieceCache';
 import {PointPool} from '@renderer/piece/PointPool';
 import {focusOnSurface} from '@renderer/piece/surfaceFocus';
 import {appendVisibleChunks, CHUNK_STRIDE} from '@renderer/piece/tileChunks';
@@ -132,6 +132,13 @@ test('culling keeps every chunk with a control point in view, and drops others',
   );
   expect(culledPoints).not.toEqual([]);
   expect(culledPoints.filter(({x, y}) => Math.abs(x) < 1 && Math.abs(y) < 1)).toEqual([]);
+});
+
+test('the yarn of tiles that were left long ago is released', () => {
+  const cache = new PieceCache(blanket);
+  const tiles = cache.tiles.slice(0, 100);
+  for (const tile of tiles) cache.buildTiles([tile], Infinity);
+  expect([tiles[0], tiles.at(-1)].map(({yarn}) => yarn !== null)).toEqual([false, true]);
 });
 
 test('a full point pool keeps only the yarn being drawn', () => {

@@ -18,6 +18,9 @@ export interface CachedTile {
   yarn: ChunkedYarn | null;
 }
 
+/** About 6 MB of yarn, and over twice what a frame draws. */
+const MAX_BUILT_TILE_COUNT = 96;
+
 const caches = new WeakMap<Piece, PieceCache>();
 
 export function getPieceCache(piece: Piece): PieceCache {
@@ -32,6 +35,8 @@ export class PieceCache {
   readonly tiles: CachedTile[];
   /** By cell. */
   readonly tileIndices: Uint16Array;
+  /** Oldest first. */
+  private readonly builtTiles = new Set<CachedTile>();
   private build: {tile: CachedTile; task: SlicedTask<TileYarn>} | null = null;
 
   constructor(readonly piece: Piece) {
@@ -58,17 +63,28 @@ export class PieceCache {
 
   /** Builds the yarn of `tiles` in order. No slice starts after `durationMs`; the next call resumes the task. */
   buildTiles(tiles: readonly CachedTile[], durationMs: number): void {
-    const deadline = performance.now() + durationMs;
+    const deadline = Date.now() + durationMs;
     for (const tile of tiles) {
       while (!tile.yarn) {
         this.build ??= {tile, task: this.piece.buildTile(tile.index)};
         const {done, value} = this.build.task.next();
         if (done) {
           this.build.tile.yarn = divideIntoChunks(value, this.build.tile.index);
+          this.builtTiles.add(this.build.tile);
           this.build = null;
+          this.evictTiles(tiles);
         }
-        if (performance.now() >= deadline) return;
+        if (Date.now() >= deadline) return;
       }
+    }
+  }
+
+  private evictTiles(neededTiles: readonly CachedTile[]): void {
+    for (const tile of this.builtTiles) {
+      if (this.builtTiles.size <= MAX_BUILT_TILE_COUNT) return;
+      if (neededTiles.includes(tile)) continue;
+      tile.yarn = null;
+      this.builtTiles.delete(tile);
     }
   }
 }

@@ -124,7 +124,7 @@ void main() {
   // No two stitches have quite the same position or tone.
   vec4 variation = getNoise(noiseOrigin, 0.0);
   vec4 fiber = getNoise(noiseOrigin + vec2(16.0 * abs(point.x) - 3.0 * point.y, 4.0 * point.y + 3.0 * point.x), 2.0 * PIXEL_SIZE);
-  point += 0.12 * variation.xy + 0.08 * FIBRE_CONTRAST * fiber.xy;
+  point += 0.12 * variation.xy + 0.08 * FIBER_CONTRAST * fiber.xy;
   float rise = getChevronRise(point.x);
   point.y -= rise;
   vec2 nearestPoint = clamp(point, -0.5, 0.5) + vec2(0.0, rise);
@@ -139,11 +139,11 @@ void main() {
   vec3 eye = normalize(-viewCenter);
   float crest = sqrt(max(1.0 - dot(offset, offset), 0.0));
   vec3 radial = normalize(offset.x * normalize(viewWidth) + offset.y * normalize(viewHeight) + (crest + 0.2) * eye);
-  float exposure = EXPOSURE * (VISIBLE_KIND == KNIT ? 0.96 : 1.14) * (1.0 + FIBRE_CONTRAST * (0.3 * variation.z + 0.9 * fiber.z));
+  float exposure = EXPOSURE * (VISIBLE_KIND == KNIT ? 0.96 : 1.14) * (1.0 + FIBER_CONTRAST * (0.3 * variation.z + 0.9 * fiber.z));
   // A margin that shows is the flank of a raised stitch.
   exposure *= 1.0 - 0.4 * outsideDistance / MARGIN;
-  vec3 resolved = shadeFibre(getIrradiance(radial, 0.45), exposure * mix(0.3, 0.86, crest));
-  vec3 mean = shadeFibre(getIrradiance(eye, 0.45), exposure * 0.6);
+  vec3 resolved = shadeFiber(getIrradiance(radial, 0.45), exposure * mix(0.3, 0.86, crest));
+  vec3 mean = shadeFiber(getIrradiance(eye, 0.45), exposure * 0.6);
   // The yarn fades to its mean colour before its period nears two pixels, where it would make moiré.
   float contrast = smoothstep(2.0, 9.0, min(length(screenAxes.xy), length(screenAxes.zw)));
   vec3 shaded = applyFog(mix(mean, resolved, contrast), viewCenter);

@@ -37,10 +37,10 @@ const SURFACE_GLSL: Record<ToolSurface, string> = {
     vec3 albedo = mix(vec3(0.17, 0.055, 0.02), vec3(0.46, 0.2, 0.075), 0.55 + 0.85 * ring + 0.3 * pore);
     return albedo * getIrradiance(direction, 0.2) + 0.16 * getHighlight(direction, eye, 36.0) + 0.07 * rim;`,
   bamboo: /* glsl */ `
-    float fibre = getNoise(vec2(point.x * 0.03, point.y * 4.5 + point.z * 3.5), 6.0 * pixelSize).x;
+    float fiber = getNoise(vec2(point.x * 0.03, point.y * 4.5 + point.z * 3.5), 6.0 * pixelSize).x;
     float nodeDistance = abs(mod(point.x + 4.0, 44.0) - 22.0);
     float node = 0.4 * (1.0 - smoothstep(0.0, 2.6, nodeDistance)) + 0.45 * (1.0 - smoothstep(0.1, 0.35 + pixelSize, nodeDistance));
-    vec3 albedo = mix(vec3(0.78, 0.56, 0.22), vec3(0.33, 0.16, 0.04), clamp(0.16 + 0.5 * fibre + node, 0.0, 1.0));
+    vec3 albedo = mix(vec3(0.78, 0.56, 0.22), vec3(0.33, 0.16, 0.04), clamp(0.16 + 0.5 * fiber + node, 0.0, 1.0));
     return albedo * getIrradiance(direction, 0.2) + 0.08 * getHighlight(direction, eye, 16.0) + 0.04 * rim;`,
   metal: /* glsl */ `
     vec3 reflection = reflect(-eye, direction);

@@ -8,11 +8,11 @@ const SIDE_COUNT = 20;
 const KNOB_RADIUS = 1.8 * NEEDLE_RADIUS;
 
 /** Returns profile points (radius, distance along the shaft) on a sphere, between two polar angles. */
-function getArc(centre: number, radius: number, startAngle: number, endAngle: number): Vector2[] {
+function getArc(center: number, radius: number, startAngle: number, endAngle: number): Vector2[] {
   const segmentCount = Math.ceil((endAngle - startAngle) / 0.35);
   return Array.from({length: segmentCount + 1}, (_, index) => {
     const angle = startAngle + ((endAngle - startAngle) * index) / segmentCount;
-    return new Vector2(radius * Math.sin(angle), centre - radius * Math.cos(angle));
+    return new Vector2(radius * Math.sin(angle), center - radius * Math.cos(angle));
   });
 }
 

@@ -5,7 +5,7 @@ import {NOISE_GLSL} from '../noiseTexture';
 /** For fragment shaders that declare `albedo`. */
 export const FIBER_GLSL = /* glsl */ `
 // Light that reaches a crevice has scattered through several fibres, so shade is saturated, not grey.
-vec3 shadeFibre(vec3 irradiance, float exposure) {
+vec3 shadeFiber(vec3 irradiance, float exposure) {
   vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 0.001));
   return albedo * irradiance * exposure * mix(hue, vec3(1.0), min(0.25 + exposure * irradiance.g, 1.0));
 }
@@ -71,25 +71,25 @@ void main() {
 
   vec3 acrossDirection = normalize(around * plyGradient.x + tangent * plyGradient.y);
   float slope = across * smoothstep(0.0, 0.12 + 3.0 * pliesPerPixel, 1.0 - abs(across));
-  float fibreCount = 36.0 * RADIUS / PLY_COUNT;
-  vec2 fibreCell = vec2(across * fibreCount - TURN_COUNT * round(2.2 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
-  vec4 fibre = getNoise(fibreCell, 2.0 * fibreCount * pliesPerPixel);
+  float fiberCount = 36.0 * RADIUS / PLY_COUNT;
+  vec2 fiberCell = vec2(across * fiberCount - TURN_COUNT * round(2.2 * PLY_PITCH), TURN_COUNT * PLY_PITCH);
+  vec4 fiber = getNoise(fiberCell, 2.0 * fiberCount * pliesPerPixel);
   // Bundles of fibres keep the yarn matte at a distance where single fibres have faded out.
-  vec4 bundle = getNoise(vec2(across * 5.0 - 2.0 * fibreCell.y, fibreCell.y), 7.0 * pliesPerPixel);
-  vec4 tuft = getNoise(vec2(across * 2.0 - fibreCell.y, 2.0 * fibreCell.y), 4.0 * pliesPerPixel);
-  vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBRE_CONTRAST * (fibre.x + bundle.x) * 0.6));
+  vec4 bundle = getNoise(vec2(across * 5.0 - 2.0 * fiberCell.y, fiberCell.y), 7.0 * pliesPerPixel);
+  vec4 tuft = getNoise(vec2(across * 2.0 - fiberCell.y, 2.0 * fiberCell.y), 4.0 * pliesPerPixel);
+  vec3 shadingNormal = normalize(radial + acrossDirection * (3.2 * GROOVE_DEPTH * slope * detail + FIBER_CONTRAST * (fiber.x + bundle.x) * 0.6));
 
   float facing = max(dot(radial, eye), 0.0);
   float exposure = getExposure(radial) * mix(0.61, 0.97, facing) * (1.0 - 0.25 * getFlatness());
   exposure *= 1.0 - 0.52 * mix(0.2, groove * groove, detail);
-  exposure *= 1.06 + FIBRE_CONTRAST * (0.75 * fibre.y + 1.1 * bundle.w + 0.5 * tuft.z);
+  exposure *= 1.06 + FIBER_CONTRAST * (0.75 * fiber.y + 1.1 * bundle.w + 0.5 * tuft.z);
 #ifdef FINISHED_FABRIC
   // The tone varies along the yarn, so that no two stitches are alike.
-  exposure *= 1.0 + 0.45 * FIBRE_CONTRAST * getNoise(vec2(TURN_COUNT, 0.5), PIXEL_SIZE / PLY_PITCH).x;
+  exposure *= 1.0 + 0.45 * FIBER_CONTRAST * getNoise(vec2(TURN_COUNT, 0.5), PIXEL_SIZE / PLY_PITCH).x;
 #endif
-  vec3 shaded = shadeFibre(getIrradiance(shadingNormal, 0.45), exposure);
+  vec3 shaded = shadeFiber(getIrradiance(shadingNormal, 0.45), exposure);
   float highlight = pow(max(dot(shadingNormal, normalize(KEY_DIRECTION + eye)), 0.001), 22.0);
-  gl_FragColor = vec4(encodeColor(applyFog(shaded + LUSTRE * highlight * exposure, viewPosition)), 1.0);
+  gl_FragColor = vec4(encodeColor(applyFog(shaded + LUSTER * highlight * exposure, viewPosition)), 1.0);
 }
 `;
 
@@ -100,10 +100,10 @@ void main() {
 export const HALO_FRAGMENT_SHADER = /* glsl */ `
 ${COMMON_GLSL}
 
-const float STRAY_FIBRE_WIDTH = 0.06;
+const float STRAY_FIBER_WIDTH = 0.06;
 
 // Returns the coverage of the fibres that cross the yarn on random parabolas, one in each of cellsPerTurn cells.
-float getStrayFibre(float sideOffset, float cellsPerTurn) {
+float getStrayFiber(float sideOffset, float cellsPerTurn) {
   float cell = TURN_COUNT * cellsPerTurn;
   vec4 shape = getNoise(vec2(floor(cell), cellsPerTurn) + 0.5, 0.0) * vec4(1.6, 5.0, 1.6, 0.6);
   float cellOffset = fract(cell) - 0.5;
@@ -111,9 +111,9 @@ float getStrayFibre(float sideOffset, float cellsPerTurn) {
   float slope = shape.y + 2.0 * shape.z * along;
   float gap = abs(shape.x + (shape.y + shape.z * along) * along - sideOffset) * inversesqrt(1.0 + slope * slope);
   // A fibre finer than a pixel is drawn a pixel wide and fainter.
-  float width = max(PIXEL_SIZE, STRAY_FIBRE_WIDTH);
+  float width = max(PIXEL_SIZE, STRAY_FIBER_WIDTH);
   float opacity = (0.7 + shape.w) * (1.0 - smoothstep(0.25, 0.5, abs(cellOffset)));
-  return opacity * max(1.0 - gap / width, 0.0) * STRAY_FIBRE_WIDTH / width;
+  return opacity * max(1.0 - gap / width, 0.0) * STRAY_FIBER_WIDTH / width;
 }
 
 void main() {
@@ -139,18 +139,18 @@ void main() {
   float density = max(1.0 - height / FUZZ_LENGTH, 0.0);
   // Fibres too fine to resolve leave their mean coverage.
   float blur = smoothstep(0.04, 0.16, PIXEL_SIZE);
-  float fibres = mix(smoothstep(0.16, 0.42, max(forward, backward)), 0.25, blur);
-  float fuzz = FUZZ_OPACITY * density * (mix(0.55, 0.9, blur) * density * density + 0.65 * fibres);
+  float fibers = mix(smoothstep(0.16, 0.42, max(forward, backward)), 0.25, blur);
+  float fuzz = FUZZ_OPACITY * density * (mix(0.55, 0.9, blur) * density * density + 0.65 * fibers);
   // A fringe about a pixel wide antialiases the yarn's outline where there is no multisampling.
   fuzz = clamp(max(fuzz, 0.9 - 0.7 * height / PIXEL_SIZE), 0.0, 1.0);
 
   vec3 direction = normalize(mix(radial, vec3(0.0, 0.0, 1.0), 0.35 + 0.6 * getFlatness()));
   float exposure = mix(0.66 * getExposure(direction), 1.1, smoothstep(0.2, 1.3, height));
-  vec3 fuzzColor = encodeColor(shadeFibre(getIrradiance(direction, 0.6), exposure));
+  vec3 fuzzColor = encodeColor(shadeFiber(getIrradiance(direction, 0.6), exposure));
   vec4 halo = mask * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
 #ifdef FINISHED_FABRIC
   float sideOffset = axisDistance * sign(dot(radial, side));
-  float strayCoverage = max(getStrayFibre(sideOffset, 3.0), getStrayFibre(sideOffset, 5.0));
+  float strayCoverage = max(getStrayFiber(sideOffset, 3.0), getStrayFiber(sideOffset, 5.0));
   strayCoverage *= FUZZ_OPACITY * (1.0 - smoothstep(0.5, 1.0, abs(HALO_COORDINATE)));
   halo = mix(halo, vec4(encodeColor(EXPOSURE * mix(albedo, vec3(1.0), 0.06)), 1.0), strayCoverage);
 #endif

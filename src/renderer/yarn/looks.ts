@@ -10,9 +10,9 @@ export type YarnParameters = {
   PLY_PITCH: number;
   /** The depth of the groove between plies, as a fraction of RADIUS. */
   GROOVE_DEPTH: number;
-  FIBRE_CONTRAST: number;
+  FIBER_CONTRAST: number;
   /** The strength of the highlight along the fibres. */
-  LUSTRE: number;
+  LUSTER: number;
   /** The opacity of loose fibres at the surface, and their reach beyond it. */
   FUZZ_OPACITY: number;
   FUZZ_LENGTH: number;
@@ -24,8 +24,8 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 3,
     PLY_PITCH: 11,
     GROOVE_DEPTH: 0.2,
-    FIBRE_CONTRAST: 0.6,
-    LUSTRE: 0.03,
+    FIBER_CONTRAST: 0.6,
+    LUSTER: 0.03,
     FUZZ_OPACITY: 1,
     FUZZ_LENGTH: 0.9,
   },
@@ -34,8 +34,8 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 5,
     PLY_PITCH: 6,
     GROOVE_DEPTH: 0.1,
-    FIBRE_CONTRAST: 0.15,
-    LUSTRE: 0.2,
+    FIBER_CONTRAST: 0.15,
+    LUSTER: 0.2,
     FUZZ_OPACITY: 0,
     FUZZ_LENGTH: 0.1,
   },
@@ -44,8 +44,8 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 2,
     PLY_PITCH: 7,
     GROOVE_DEPTH: 0.16,
-    FIBRE_CONTRAST: 0.5,
-    LUSTRE: 0.12,
+    FIBER_CONTRAST: 0.5,
+    LUSTER: 0.12,
     FUZZ_OPACITY: 1,
     FUZZ_LENGTH: 2.1,
   },
@@ -54,8 +54,8 @@ export const YARN_PARAMETERS: Record<YarnLook, YarnParameters> = {
     PLY_COUNT: 2,
     PLY_PITCH: 19,
     GROOVE_DEPTH: 0.26,
-    FIBRE_CONTRAST: 0.7,
-    LUSTRE: 0.02,
+    FIBER_CONTRAST: 0.7,
+    LUSTER: 0.02,
     FUZZ_OPACITY: 0.9,
     FUZZ_LENGTH: 0.8,
   },

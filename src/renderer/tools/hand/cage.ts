@@ -150,13 +150,13 @@ function getCapFaces(ring: number[]): number[][] {
 
 /** Returns the rings of a nail that is inset into the face with `corners`. */
 function getNailRings(corners: Vec3[], radius: number): Vec3[][] {
-  const centre = getCentroid(corners);
+  const center = getCentroid(corners);
   const normal = normalizeVector(
     getCrossProduct(subtractVectors(corners[2], corners[0]), subtractVectors(corners[3], corners[1])),
   );
   return NAIL_RINGS.map(({scale, height}) =>
     corners.map(corner =>
-      addVectors(lerpVectors(centre, corner, scale), scaleVector(normal, height * radius)),
+      addVectors(lerpVectors(center, corner, scale), scaleVector(normal, height * radius)),
     ),
   );
 }
