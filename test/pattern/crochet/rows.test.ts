@@ -125,6 +125,8 @@ test.each([
 
 test.each([
   ['sc around, sl st in next st', '12 sc, join'],
+  ['12 sc, 1 ss, 1 ch [12]', '12 sc, join, ch 1'],
+  ['*sc, dc; rep from * around, ending with a dc in last st', '[sc, dc] 6 times'],
   ['12 sc, sl st in next st (12)', '12 sc, join'],
   ['Ch 1. 1 sc in each of next 2 sc.\n*2 sc in next sc. Rep from * around.', 'ch 1, 2 sc, [inc] 10 times'],
   ['*sc**, inc; rep from * 4 more times, then from * to ** once, sc', '[sc, inc] 5 times, 2 sc'],
@@ -147,4 +149,11 @@ test('a list of stitches and chains can be skipped', () => {
 test('unlabeled stitches that do not fit the last round are not taken for a round', () => {
   const {problems} = readPattern(`${SPIRAL_OF_12}sc around (12)\n\nSc in next 3 sts.`);
   expect(problems.map(({kind}) => kind)).toEqual(['notUnderstood']);
+});
+
+test('a turning chain within the first group is made once', () => {
+  const row = '(ch 3, 2 dc) in same sp, *3 dc in next sp; rep from * 2 times, sl st in top of ch-3';
+  expect(readLastRow(GRANNY_CENTER + row)).toBe(
+    'ch 3 (counts as a st), 2 dc in same place, [3 dc in next ch-sp] 3 times, join',
+  );
 });

@@ -140,11 +140,10 @@ export class RowReader {
     }
     const [body] = bodies;
     const tokens = scanner.sliceFrom(startIndex);
-    opening.chainCount += body.leadingChainCount;
     this.carryovers.push(createCarryover(body, tokens, carryover));
     if (body.terms.length === 0) return {listCandidates: () => null};
     return this.createReading(reading, {
-      opening,
+      opening: {...opening, chainCount: opening.chainCount + body.leadingChainCount},
       body,
       carryover,
       tokens,

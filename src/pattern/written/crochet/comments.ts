@@ -27,7 +27,7 @@ const GLOSS_START = /^(?:the|this|that|you)$/;
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
 const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
-  |increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
+  |${ORDINAL} ch|increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
 const STITCH_START = phrase`(and|work|make)* (${STITCH}|ch|turn|N|N? WORD st? ${IN} the? (next|each|same|first|last|N))`;
 
 /** Lists ways to take the comments out of `tokens`, from the fewest words to the most. */

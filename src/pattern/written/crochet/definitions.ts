@@ -90,6 +90,8 @@ function readSpelledMotif(words: string, {names}: Vocabulary): Term[] | null {
     findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, (loopCount - 1) / (baseId === 'hdc' ? 2 : 1)),
   );
   const chainCount = /^ch (\d) /.exec(words)?.[1];
+  // The words do not say on which stitch the chain of a beginning decrease stands.
+  if (chainCount && isSpread) return null;
   return motif && chainCount ? [createChain(chainCount), ...motif] : motif;
 }
 

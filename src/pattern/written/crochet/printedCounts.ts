@@ -12,7 +12,7 @@ const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|end 
 const ROW_END = `($|(,|;)? (turn|join|slst|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
 
 const COUNT_LIST = phrase`!(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
-const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
+const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
 const BARE_COUNT = phrase`# $`;
 const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
 const FINAL_COUNT = phrase`!(N _ (around|across)) ${ITEMS} (${ROW_END}|[ !(N ]))`;

@@ -90,7 +90,21 @@ const joinInNextStitch: Variation = terms => {
     : null;
 };
 
+/** In "*sc, dc; repeat from *, ending with a dc" the last words may only describe the last pass. */
+const dropRestatedEnd: Variation = terms => {
+  const index = terms.findLastIndex(isTargetedTerm);
+  const [fill, last] = [terms[index - 1], terms[index]];
+  const passEnd = fill && isFill(fill) ? fill.terms.at(-1) : undefined;
+  const isRestated =
+    passEnd?.kind === 'crochetStitch' &&
+    last.kind === 'crochetStitch' &&
+    last.target.kind === 'last' &&
+    last.stitchId === passEnd.stitchId;
+  return isRestated ? {terms: terms.filter(term => term !== last), isFallback: true} : null;
+};
+
 const VARIATIONS = [
+  dropRestatedEnd,
   joinInNextStitch,
   repeatWhole,
   includeChains,
