@@ -30,6 +30,8 @@ import {YarnEnergy} from './yarnEnergy';
 const STRETCH_STIFFNESS = 20;
 const MIN_TENSION = -0.5;
 const MAX_TENSION = 2;
+/** Knitted yarn takes a set, which pulls each point toward its seed. */
+const SET_STIFFNESS = 0.25;
 const RANDOM_TENSION = 0.2;
 const RANDOM_WEIGHT = 0.5;
 
@@ -74,7 +76,7 @@ export class SampleFabric {
     );
     for (let arcIndex = 0; arcIndex < placed.path.arcCount; arcIndex++) {
       this.foldConnectorGradients(arcIndex);
-      this.addArcGradient(arcIndex, sample.isRandom ? RANDOM_WEIGHT : 1, target);
+      this.addArcGradient(arcIndex, coefficients, target);
     }
   }
 
@@ -92,11 +94,13 @@ export class SampleFabric {
     }
   }
 
-  private addArcGradient(arcIndex: number, weight: number, target: Float64Array): void {
+  private addArcGradient(arcIndex: number, coefficients: Float32Array, target: Float64Array): void {
     const {path, frames, pointStarts} = this.placed;
     const {gradients} = this.energy;
     const {points, coefficientOffset, isFixed} = TEMPLATES[path.arcs[arcIndex * ARC_STRIDE + ARC_TEMPLATE]];
     if (isFixed) return;
+    const weight = this.sample.isRandom ? RANDOM_WEIGHT : 1;
+    const terms = this.terms.subarray(arcIndex * TERM_COUNT);
     const flags = path.arcs[arcIndex * ARC_STRIDE + ARC_FLAGS];
     for (let axis = 0; axis < 3; axis++) {
       const frameAxis = path.arcs[arcIndex * ARC_STRIDE + ARC_NODE] * FRAME_STRIDE + 3 * (axis + 1);
@@ -105,13 +109,15 @@ export class SampleFabric {
         const point =
           (pointStarts[arcIndex] + (flags & REVERSED ? points.length - 1 - index : index)) * CONTROL_STRIDE;
         const gradient =
-          (isMirrored ? -weight : weight) *
+          (isMirrored ? -1 : 1) *
           (gradients[point] * frames[frameAxis] +
             gradients[point + 1] * frames[frameAxis + 1] +
             gradients[point + 2] * frames[frameAxis + 2]);
         const offset = coefficientOffset + index * COEFFICIENT_STRIDE + axis * TERM_COUNT;
+        let deviation = -points[index][axis];
+        for (let term = 0; term < TERM_COUNT; term++) deviation += coefficients[offset + term] * terms[term];
         for (let term = 0; term < TERM_COUNT; term++)
-          target[offset + term] += gradient * this.terms[arcIndex * TERM_COUNT + term];
+          target[offset + term] += weight * (gradient + SET_STIFFNESS * deviation) * terms[term];
       }
     }
   }

@@ -23,7 +23,8 @@ const SHARED_PARENT_WEIGHT = 3;
 
 /** The share of eyeletGap that a yarn over's child gains on each side. */
 const ADJACENT_EYELET_SHARE = 0.5;
-const ARCH_RISE = 7.5;
+const RIDGE_END_SHARE = 0.3;
+const ARCH_RISE = 8.5;
 const DECREASE_PARENT_GAP = 5.5;
 /** The top parent of a single decrease is the more upright. By layer, in gaps. */
 const SINGLE_DECREASE_LEANS = [0.35, 0.65];
@@ -83,11 +84,18 @@ function addRidges(graph: StitchGraph, terms: SizeTerms, {gaps, rises, ridges}: 
     const childIndex = firstChildren[nodeIndex];
     const childFace = faces[childIndex];
     if (faces[nodeIndex] * childFace >= 0) continue;
-    if (ridges[nodeIndex] === 0) rises[parents[parentStarts[nodeIndex]]] += weltRise;
-    if (faces[firstChildren[childIndex]] === childFace) rises[childIndex] += weltRise;
+    // Fabric folds along a ridge only as far as the ridge continues along the course.
+    const continuesBefore =
+      faces[nodeIndex - 1] === -childFace && faces[firstChildren[nodeIndex - 1]] === childFace;
+    const continuesAfter =
+      faces[nodeIndex + 1] === -childFace && faces[firstChildren[nodeIndex + 1]] === childFace;
+    const share =
+      continuesBefore && continuesAfter ? 1 : continuesBefore || continuesAfter ? RIDGE_END_SHARE : 0;
+    if (ridges[nodeIndex] === 0) rises[parents[parentStarts[nodeIndex]]] += share * weltRise;
+    if (faces[firstChildren[childIndex]] === childFace) rises[childIndex] += share * weltRise;
     ridges[nodeIndex] |= RIDGE_ABOVE;
     ridges[childIndex] = RIDGE_BELOW;
-    rises[nodeIndex] += ridgeRise;
+    rises[nodeIndex] += share * ridgeRise;
     gaps[nodeIndex] += ridgeGap;
   }
 }
@@ -120,15 +128,17 @@ function addCourseFeatures(
 function addFaceChange({faces}: StitchGraph, terms: SizeTerms, shape: RestShape, nodeIndex: number): void {
   const {gaps, folds, rises, ridges} = shape;
   const nextIndex = nodeIndex + 1;
-  rises[nodeIndex] += terms.faceChangeRise;
-  rises[nextIndex] += terms.faceChangeRise;
   const ridgeBits = ridges[nodeIndex] | ridges[nextIndex];
-  if (ridgeBits !== 0) {
-    gaps[nodeIndex] += ridgeBits === (RIDGE_ABOVE | RIDGE_BELOW) ? terms.seedGap : terms.mossGap;
-    return;
-  }
+  const isSeed = ridgeBits === (RIDGE_ABOVE | RIDGE_BELOW);
+  const rise = ridgeBits === 0 ? terms.ribRise : isSeed ? terms.seedRise : terms.mossRise;
+  rises[nodeIndex] += rise;
+  rises[nextIndex] += rise;
   const isFirstWide = faces[nodeIndex - 1] === faces[nodeIndex];
   const isSecondWide = faces[nextIndex + 1] === faces[nextIndex];
+  if (ridgeBits !== 0) {
+    gaps[nodeIndex] += isFirstWide && isSecondWide ? terms.blockGap : isSeed ? terms.seedGap : terms.mossGap;
+    return;
+  }
   folds[nodeIndex] += terms.ribFold + (isFirstWide && isSecondWide ? terms.wideRibFold : 0);
   if (isFirstWide) folds[nodeIndex - 1] += terms.ribCurl;
   if (isSecondWide) folds[nextIndex] += terms.ribCurl;
@@ -140,8 +150,10 @@ function addNodeKind(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nod
   const kind = kinds[nodeIndex];
   if (kind === YARN_OVER) {
     widenNode(shape, nodeIndex, terms.eyeletGap);
-    if (firstChildren[nodeIndex] !== NO_NODE)
+    if (firstChildren[nodeIndex] !== NO_NODE) {
       widenNode(shape, firstChildren[nodeIndex], terms.eyeletGap * ADJACENT_EYELET_SHARE);
+      rises[firstChildren[nodeIndex]] += terms.eyeletChildRise;
+    }
     widenGapBelow(graph, shape, nodeIndex, terms.eyeletGap);
     rises[nodeIndex] += terms.eyeletRise;
     waleWeights[nodeIndex] = EYELET_WEIGHT;

@@ -12,14 +12,19 @@ export interface SizeTerms {
   weltRise: number;
   /** Where a course changes face for one row, or at the end of a taller column. */
   seedGap: number;
+  seedRise: number;
   mossGap: number;
+  mossRise: number;
+  /** Replaces those two gaps between runs of several stitches, as in diagonals and checks. */
+  blockGap: number;
   /** Subtracted where columns of opposite faces meet, again if they are wide, and from the gaps next to that. */
   ribFold: number;
   wideRibFold: number;
   ribCurl: number;
-  faceChangeRise: number;
+  ribRise: number;
   eyeletGap: number;
   eyeletRise: number;
+  eyeletChildRise: number;
   /** Per parent after the first. */
   decreaseGap: number;
   decreaseRise: number;

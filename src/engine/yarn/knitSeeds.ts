@@ -32,7 +32,7 @@ function createFoot(parentCount: number): TemplateSeed {
   const [front, back] = [getLayerDepth(parentCount, 0), getPurlFaceDepth(parentCount)];
   // prettier-ignore
   return {points: parentCount === 1
-    ? [[1.05, 1.15, 1.15], [0.8, -0.6, -0.25], [2.2, -1.7, -1.4]]
+    ? [[1.05, 1.15, 1.15], [0.8, -0.6, -0.25], [2.15, -2, -1.4]]
     : [[1.05, 1.3, 1.2 + front], [0.8, -0.3, front - 0.1], [0.85, -0.7, -0.5 - back], [2.2, -1.6, -1.5 - back]]};
 }
 
@@ -40,7 +40,7 @@ function createFoot(parentCount: number): TemplateSeed {
 function createHead(parentCount: number, layer: number): TemplateSeed {
   // prettier-ignore
   const points: Vec3[] = [
-    [-1.9, -1.3, 1.2], [-2.2, 0.4, -0.2], [-0.9, 1.6, -1.4], [0.9, 1.6, -1.4], [2.2, 0.4, -0.2], [1.9, -1.3, 1.2],
+    [-2, -1.2, 1.2], [-2.2, 0.6, -0.2], [-0.85, 2, -1.4], [0.85, 2, -1.4], [2.2, 0.6, -0.2], [2, -1.2, 1.2],
   ];
   return {points: shiftDepth(points, getLayerDepth(parentCount, layer)), isSymmetric: true};
 }
