@@ -13,6 +13,7 @@ import {PhotoField} from '@components/gallery/PhotoField';
 import {PostFooter} from '@components/gallery/PostFooter';
 import {RulesAgreement} from '@components/gallery/RulesAgreement';
 import {useLessonTitle} from '@components/learn/useLessonTitle';
+import type {FormSection} from '@hooks/gallery/usePostFields';
 import {usePostPhoto} from '@hooks/gallery/usePostPhoto';
 import type {RootScreenProps} from '@navigation/types';
 import {MAX_CAPTION_LENGTH} from '@services/gallery/limits';
@@ -23,11 +24,15 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
   const {lessonId} = route.params;
   const scrollRef = useRef<ScrollView>(null);
   const textOffsetRef = useRef(0);
-  const {selection, fields, isUploading, ...form} = usePostPhoto(lessonId, section =>
-    section === 'text'
-      ? scrollRef.current?.scrollTo({y: textOffsetRef.current})
-      : scrollRef.current?.scrollToEnd(),
-  );
+  const {selection, fields, isUploading, ...form} = usePostPhoto(lessonId, revealSection);
+
+  function revealSection(section: FormSection): void {
+    // The next frame's layout includes the field's error.
+    requestAnimationFrame(() => {
+      if (section === 'text') scrollRef.current?.scrollTo({y: textOffsetRef.current});
+      else scrollRef.current?.scrollToEnd();
+    });
+  }
 
   return (
     <Screen title={t('share')} subtitle={getTitle(lessonId)} footer={<PostFooter {...form.footer} />}>
@@ -56,13 +61,12 @@ export function PostPhotoScreen({route}: RootScreenProps<'PostPhoto'>): ReactEle
           />
           <NicknameField {...fields.nickname} editable={!isUploading} />
         </View>
-        {fields.rules && <RulesAgreement {...fields.rules} disabled={isUploading} />}
         <FormMessage icon={Globe} color="muted" message={t('post.notice')} />
+        {fields.rules && <RulesAgreement {...fields.rules} disabled={isUploading} />}
       </ScrollContent>
       <ConfirmDialog
         {...form.discardDialog}
         title={t('discard.title')}
-        message={t('discard.message')}
         confirmLabel={t('common:discard')}
         isDestructive
       />

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {GalleryError} from '@services/gallery/GalleryError';
 import {advanceTime, press} from '../support/renderApp';
 import {createCaller} from './fixtures';
@@ -33,11 +34,23 @@ describe('after a lost response', () => {
     expect(screen.queryByText(/back online/)).toBeNull();
   });
 
+  it('omits that message while the keyboard is open', async () => {
+    await submitPost(dropResponse);
+    const endCoordinates = {screenX: 0, screenY: 544, width: 390, height: 300};
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates}));
+    expect(screen.queryByText(/may already be public/)).toBeNull();
+  });
+
   it('posts a corrected caption once', async () => {
     const app = await submitPost(dropResponse);
     typeText('Caption', 'Two mittens');
     await press('Post');
     expect(await listCaptions(app)).toEqual(['Two mittens']);
+  });
+
+  it('says in the discard dialog when the photo is removed', async () => {
+    await (await submitPost(dropResponse)).goBack();
+    expect(screen.getByText(/removes it as soon as it can reach the gallery/)).toBeOnTheScreen();
   });
 
   it('leaves no post after Discard', async () => {

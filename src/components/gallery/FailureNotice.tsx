@@ -15,7 +15,9 @@ export function FailureNotice({failure}: {failure: GalleryFailure}): ReactElemen
   useAnnouncement(message);
   return (
     <View accessible role="alert" className="flex-row items-center gap-3 p-1">
-      <CloudOff size={24} color={colors.accent} />
+      <View>
+        <CloudOff size={24} color={colors.accent} />
+      </View>
       <View className="shrink">
         <AppText variant="label" weight="semibold" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
           {title}

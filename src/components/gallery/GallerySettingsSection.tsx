@@ -1,54 +1,36 @@
 import Ban from 'lucide-react-native/icons/ban';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import Info from 'lucide-react-native/icons/info';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import {useTheme} from '@providers/ThemeProvider';
-import {ConfirmDialog} from '../common/ConfirmDialog';
 import {ListRow} from '../common/ListRow';
 import {RowGroup} from '../common/RowGroup';
 import {Section} from '../common/Section';
-import {useAnnouncement} from '../common/useAnnouncement';
 import {ContactRow, type ContactRowProps} from './ContactRow';
-import {FormMessage} from './FormMessage';
+import {DeleteAllDialog, type DeleteAllDialogProps} from './DeleteAllDialog';
 import type {PolicyTopic} from './policyTopics';
-
-export type DeletionStatus = 'idle' | 'deleting' | 'noPosts';
 
 export interface GallerySettingsSectionProps {
   blockedCount: number;
   isAvailable: boolean;
   contact: ContactRowProps | null;
-  deletionStatus: DeletionStatus;
+  deletionDialog: DeleteAllDialogProps;
   onOpenPolicy: (topic: PolicyTopic) => void;
   onOpenBlockedUsers: () => void;
-  onDeleteSharedPhotos: () => void;
+  onOpenDeletionDialog: () => void;
 }
 
 export function GallerySettingsSection({
   blockedCount,
   isAvailable,
   contact,
-  deletionStatus,
+  deletionDialog,
   onOpenPolicy,
   onOpenBlockedUsers,
-  onDeleteSharedPhotos,
+  onOpenDeletionDialog,
 }: GallerySettingsSectionProps): ReactElement {
-  const {t} = useTranslation(['gallery', 'common']);
-  const {colors} = useTheme();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const isDeleting = deletionStatus === 'deleting';
-  const deletionNote = deletionStatus === 'noPosts' ? t('deletion.noPosts') : null;
-  useAnnouncement(deletionNote);
-
-  function confirmDeletion(): void {
-    setIsConfirming(false);
-    onDeleteSharedPhotos();
-  }
-
+  const {t} = useTranslation('gallery');
   return (
     <Section title={t('title')}>
       <RowGroup>
@@ -81,21 +63,11 @@ export function GallerySettingsSection({
           label={t('deletion.action')}
           description={isAvailable ? undefined : t('unavailable.title')}
           isDestructive
-          disabled={!isAvailable || isDeleting}
-          trailing={isDeleting && <ActivityIndicator color={colors.error} />}
-          onPress={() => setIsConfirming(true)}
+          disabled={!isAvailable}
+          onPress={onOpenDeletionDialog}
         />
       </RowGroup>
-      {deletionNote !== null && <FormMessage icon={Info} color="muted" message={deletionNote} />}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('deletion.title')}
-        message={t('deletion.message')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <DeleteAllDialog {...deletionDialog} />
     </Section>
   );
 }

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {PillButton} from '../common/PillButton';
 import {FormMessage} from './FormMessage';
 import {UploadProgress} from './UploadProgress';
@@ -27,12 +28,14 @@ export function PostFooter({
 }: PostFooterProps): ReactElement {
   const {t} = useTranslation('gallery');
   const isUploading = progress !== null;
+  // Above a small phone's keyboard, the messages would cover the field that the user is correcting.
+  const showsMessages = !useIsKeyboardVisible();
   return (
     <>
-      {errorMessage !== null && (
+      {showsMessages && errorMessage !== null && (
         <FormMessage isPinned icon={CircleAlert} color="error" message={errorMessage} />
       )}
-      {note !== null && <FormMessage isPinned icon={Info} color="muted" message={note} />}
+      {showsMessages && note !== null && <FormMessage isPinned icon={Info} color="muted" message={note} />}
       {isUploading && <UploadProgress fraction={progress} onCancel={onCancel} />}
       <PillButton
         label={t(isUploading ? 'post.submitting' : 'post.submit')}
@@ -42,4 +45,16 @@ export function PostFooter({
       />
     </>
   );
+}
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isVisible;
 }

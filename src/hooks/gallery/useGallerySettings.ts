@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '@components/common/ToastProvider';
-import type {DeletionStatus, GallerySettingsSectionProps} from '@components/gallery/GallerySettingsSection';
+import type {DeleteAllDialogProps} from '@components/gallery/DeleteAllDialog';
+import type {GallerySettingsSectionProps} from '@components/gallery/GallerySettingsSection';
 import type {RootNavigation} from '@navigation/types';
 import {selectBlocks} from '@store/blocksSlice';
 import {useAppSelector} from '@store/hooks';
@@ -16,7 +17,7 @@ export function useGallerySettings(): GallerySettingsSectionProps {
   const {isAvailable, sendRequest, describeActionError} = useGalleryConnection();
   const blocks = useAppSelector(selectBlocks);
   const contact = useOperatorContact();
-  const [deletionStatus, setDeletionStatus] = useState<DeletionStatus>('idle');
+  const [deletionStatus, setDeletionStatus] = useState<DeleteAllDialogProps['status']>('closed');
 
   async function deleteSharedPhotos(): Promise<void> {
     setDeletionStatus('deleting');
@@ -27,25 +28,20 @@ export function useGallerySettings(): GallerySettingsSectionProps {
     } catch (error) {
       showToast(describeActionError('deletion', error), 'error');
     }
-    setDeletionStatus('idle');
+    setDeletionStatus('closed');
   }
-
-  // The user can post on another screen, which would make the result `noPosts` false.
-  useEffect(
-    () =>
-      navigation.addListener('focus', () =>
-        setDeletionStatus(status => (status === 'noPosts' ? 'idle' : status)),
-      ),
-    [navigation],
-  );
 
   return {
     blockedCount: Object.keys(blocks).length,
     isAvailable,
     contact,
-    deletionStatus,
+    deletionDialog: {
+      status: deletionStatus,
+      onConfirm: deleteSharedPhotos,
+      onClose: () => setDeletionStatus('closed'),
+    },
     onOpenPolicy: topic => navigation.navigate('GalleryPolicy', {topic}),
     onOpenBlockedUsers: () => navigation.navigate('BlockedUsers'),
-    onDeleteSharedPhotos: deleteSharedPhotos,
+    onOpenDeletionDialog: () => setDeletionStatus('confirming'),
   };
 }

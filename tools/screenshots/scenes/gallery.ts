@@ -183,7 +183,7 @@ export const scenes: Scene[] = [
     async arrange(app) {
       await openDeletionDialog(app);
       await app.pressButton(app.t('common:delete'));
-      await app.page.getByText(app.t('gallery:deletion.noPosts')).scrollIntoViewIfNeeded();
+      await app.page.getByText(app.t('gallery:deletion.noPostsTitle')).waitFor();
     },
   },
   {name: 'rules', arrange: app => app.navigate('GalleryPolicy', {topic: 'rules'})},
