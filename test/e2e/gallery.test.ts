@@ -9,7 +9,7 @@ let browser, storage, server, proxy, author, reader;
 
 beforeAll(async () => {
   storage = await createTestStorage();
-  server = await startDevServer(storage.environment);
+  server = await startDevServer({...storage.environment, LOG_LEVEL: 'error'});
   proxy = await startHttpProxy(server.port);
   browser = await launchBrowser();
 });
