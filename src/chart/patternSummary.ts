@@ -2,6 +2,7 @@ import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
 import type {Part, PatternModel} from '@pattern/model';
 import {getPartRows, hasOpenRepeat} from './part/partRows';
+import type {DisplayGrid} from './types';
 
 const DETAIL_KEYS = ['size', 'yarn', 'tool', 'gauge'] as const;
 
@@ -18,6 +19,11 @@ export function formatPatternSummary({parts}: PatternModel, language: Language):
   const structure =
     parts.length > 1 ? t('partCount', {count: parts.length}) : formatConstruction(part, language);
   return `${t(`crafts.${part.craft}`)} · ${structure}`;
+}
+
+export function formatChartSize({width, height, rowSides}: DisplayGrid, language: Language): string {
+  const isCircular = height > 1 && rowSides?.every(side => side === 'right');
+  return i18n.getFixedT(language, 'chart')(isCircular ? 'circularSize' : 'size', {width, height});
 }
 
 /** Returns "Ear × 2", or "Part 3" for a part without a name. */

@@ -4,7 +4,7 @@ import {i18n} from '@i18n/i18n';
 import type {PatternModel} from '@pattern/model';
 import {listAbbreviations, listLegendEntries} from './descriptions';
 import {listInstructions, type Instruction, type InstructionOptions} from './instructions';
-import {formatPartName, formatPatternSummary, listDetails} from './patternSummary';
+import {formatChartSize, formatPartName, formatPatternSummary, listDetails} from './patternSummary';
 import {renderChart, renderLegendSample} from './printableChart';
 import type {DisplayGrid} from './types';
 
@@ -49,7 +49,7 @@ export function buildPrintableHtml({name, model, grids}: PrintablePattern, optio
   const [firstGrid] = grids;
   const summary =
     firstGrid && grids.length === 1
-      ? t('size', {width: firstGrid.width, height: firstGrid.height})
+      ? formatChartSize(firstGrid, language)
       : formatPatternSummary(model, language);
   const details = listDetails(model, language).map(
     ({label, value}) => `<br><b>${label}</b>&ensp;${escapeHtml(value)}`,

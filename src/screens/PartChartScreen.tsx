@@ -2,6 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatChartSize} from '@chart/patternSummary';
 import type {DisplayGrid} from '@chart/types';
 import {ChartLegend} from '@components/chart/ChartLegend';
 import {useChartViewport} from '@components/chart/useChartViewport';
@@ -13,6 +14,7 @@ import {Sheet} from '@components/common/Sheet';
 import {MissingPattern} from '@components/patterns/MissingPattern';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
 import type {RootScreenProps} from '@navigation/types';
+import {useTheme} from '@providers/ThemeProvider';
 import {useAppSelector} from '@store/hooks';
 import {getDisplayGrid} from '@store/patternGrids';
 import {selectPatternById} from '@store/patternsSlice';
@@ -35,13 +37,14 @@ interface PartChartProps {
 
 function PartChart({name, grid, currentRowIndex}: PartChartProps): ReactElement {
   const {t} = useTranslation('chart');
+  const {language} = useTheme();
   const chartViewport = useChartViewport(grid, READABLE_CELL_SIZE);
   const [isLegendVisible, setIsLegendVisible] = useState(false);
   return (
     <Screen
       isUserTitle
       title={name}
-      subtitle={t('size', {width: grid.width, height: grid.height})}
+      subtitle={formatChartSize(grid, language)}
       footer={
         <View className="-my-1.5 flex-row items-center justify-between">
           <Chip icon={List} label={t('legend')} onPress={() => setIsLegendVisible(true)} />

@@ -14,6 +14,7 @@ import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
 import {Section} from '@components/common/Section';
 import {YarnIcon} from '@components/common/YarnIcon';
+import {LeftHandedNote} from '@components/learn/LeftHandedNote';
 import {StitchPatternChart} from '@components/learn/StitchPatternChart';
 import {StitchPatternSummary} from '@components/learn/StitchPatternSummary';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
@@ -51,6 +52,7 @@ export function StitchPatternDetailScreen({route}: RootScreenProps<'StitchPatter
         </Section>
         <Section title={t('detail.rows')}>
           <GroupRepeatsSwitch />
+          <LeftHandedNote />
           <InstructionList grid={grid} onPressRow={actions.watchPattern} />
         </Section>
         <AbbreviationList model={getChartModel(grid)} />

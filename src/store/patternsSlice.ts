@@ -112,10 +112,6 @@ export const patternsSlice = createSlice({
       ),
     ),
     selectPatternById: (patterns, id: string): Pattern | undefined => patterns[id],
-    selectPatternGrid(patterns, id: string): ChartGrid | undefined {
-      const pattern = patterns[id];
-      return pattern && isDrawnPattern(pattern) ? getPatternGrid(pattern) : undefined;
-    },
     selectPatternModel: (patterns, id: string): PatternModel | undefined =>
       patterns[id] && getPatternModel(patterns[id]),
   },
@@ -129,5 +125,4 @@ export const {
   patternChartChanged,
   patternDeleted,
 } = patternsSlice.actions;
-export const {selectPatterns, selectPatternById, selectPatternGrid, selectPatternModel} =
-  patternsSlice.selectors;
+export const {selectPatterns, selectPatternById, selectPatternModel} = patternsSlice.selectors;

@@ -9,6 +9,8 @@ import {PICTURE_UNITS, type PictureColors, type PictureLayer} from './picture';
 
 /** A scarf or an edging is widened to this fraction of the picture, so that it is more than a line. */
 const MIN_SIDE_RATIO = 0.4;
+/** In picture units. Half of it shows. */
+const OUTLINE_WIDTH = 2;
 const MAX_SAMPLE_COUNT = 6_400;
 /** The least distance between two marks of the knit texture, in picture units. */
 const MIN_TEXTURE_PITCH = 7;
@@ -24,18 +26,20 @@ export function buildGridPicture(grid: DisplayGrid, colors: PictureColors): Pict
   const bounds = getChartBounds(grid);
   const stride = Math.ceil(Math.sqrt(grid.cells.length / MAX_SAMPLE_COUNT));
   const byCode = Object.fromEntries(CELL_CODES.map(code => [code, getCellColor(code, colors)]));
-  const fillPaths = buildFillPaths(
-    grid,
-    bounds,
-    {byCode, byYarnIndex: listYarnColors(grid.yarnNames)},
-    stride,
-  );
+  const yarnColors = listYarnColors(grid.yarnNames);
+  const fillPaths = buildFillPaths(grid, bounds, {byCode, byYarnIndex: yarnColors}, stride);
   const cableBatches = stride === 1 && grid.cells.includes('SPAN') ? listCellBatches(grid, bounds) : [];
   const cablePath = cableBatches
     .filter(batch => CELL_STYLES[batch.code].fill === 'cable')
     .map(batch => formatSymbolPath(batch, 'cyc'))
     .join('');
+  // The fills cover this stroke wherever it is inside the piece.
+  const outlinePaths = grid.yarnIndices
+    ? buildFillPaths(grid, bounds, {byCode: {}, byYarnIndex: yarnColors.map(() => colors.outline)}, stride)
+    : [];
+  const strokeWidth = (OUTLINE_WIDTH * longSide * CELL_UNITS) / PICTURE_UNITS;
   return [
+    ...Array.from(outlinePaths, ([stroke, d]) => ({d, stroke, strokeWidth, transform})),
     ...Array.from(fillPaths, ([fill, d]) => ({d, fill, transform})),
     {
       d: buildKnitTexture(grid, width, height),

@@ -8,6 +8,8 @@ export interface PictureColors {
   shade: string;
   /** Shaping and crossings in that yarn. */
   accent: string;
+  /** The edge of a multicolor piece, whose yarn may match the background. */
+  outline: string;
   /** Lines of text. */
   text: string;
 }

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {buildGridPicture} from '@chart/picture/gridPicture';
@@ -7,6 +7,7 @@ import {PICTURE_UNITS} from '@chart/picture/picture';
 import {useTheme} from '@providers/ThemeProvider';
 import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternGrid, getPatternModel} from '@store/patternsSlice';
+import {useCanWorkRows} from './useCanWorkRows';
 
 /** The fraction of the tile that the picture fills. */
 const PICTURE_RATIO = 0.8;
@@ -24,8 +25,7 @@ export const PatternThumbnail = memo(function PatternThumbnail({
   size,
   ...pictureProps
 }: PatternThumbnailProps): ReactElement {
-  // Working a large part's rows takes a while, so the list appears first and React yields between its pictures.
-  const isReady = useDeferredValue(true, false);
+  const isReady = useCanWorkRows(pictureProps.pattern);
   return (
     <View
       aria-hidden
@@ -41,9 +41,10 @@ function Picture({pattern, size, partIndex}: PatternThumbnailProps): ReactElemen
   const layers = useMemo(() => {
     const pictureColors = {
       yarn: palette[300],
-      shade: palette[500],
+      shade: palette[400],
       accent: palette[700],
       text: colors.tint300,
+      outline: colors.outline,
     };
     if (isDrawnPattern(pattern)) return buildGridPicture(getPatternGrid(pattern), pictureColors);
     const model = getPatternModel(pattern);

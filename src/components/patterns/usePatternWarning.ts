@@ -1,13 +1,14 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getPartRows} from '@chart/part/partRows';
 import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternModel} from '@store/patternsSlice';
+import {useCanWorkRows} from './useCanWorkRows';
 
-/** Returns "1 question to answer", "2 rows to fix" or null. The rows are worked after the first render. */
+/** Returns "1 question to answer", "2 rows to fix" or null. */
 export function usePatternWarning(pattern: Pattern): string | null {
   const {t} = useTranslation('patterns');
-  const isReady = useDeferredValue(true, false);
+  const isReady = useCanWorkRows(pattern);
   const errorCount = useMemo(() => (isReady ? countInvalidRows(pattern) : 0), [isReady, pattern]);
   if (!isDrawnPattern(pattern) && pattern.openQuestionCount > 0) {
     return t('questionCount', {count: pattern.openQuestionCount});

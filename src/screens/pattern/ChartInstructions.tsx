@@ -11,6 +11,7 @@ import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
 import {Screen} from '@components/common/Screen';
 import {ScrollContent} from '@components/common/ScrollContent';
+import {LeftHandedNote} from '@components/learn/LeftHandedNote';
 import {useInstructions} from '@hooks/chart/useInstructions';
 import {useSharePattern} from '@hooks/chart/useSharePattern';
 import type {DrawnPattern} from '@storage/patternsCollection';
@@ -51,6 +52,7 @@ export function ChartInstructions({
       }>
       <ScrollContent ref={scrollRef}>
         <GroupRepeatsSwitch />
+        <LeftHandedNote />
         {!isValid && (
           <AppText variant="label" weight="semibold" color="error" className="px-1">
             {t('fixFirst')}

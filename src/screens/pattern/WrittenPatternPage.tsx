@@ -12,6 +12,7 @@ import {PillButton} from '@components/common/PillButton';
 import {Screen} from '@components/common/Screen';
 import {SectionHeading} from '@components/common/SectionHeading';
 import {YarnIcon} from '@components/common/YarnIcon';
+import {LeftHandedNote} from '@components/learn/LeftHandedNote';
 import {PatternMenu} from '@components/patterns/PatternMenu';
 import {PartActions} from '@components/patterns/written/PartActions';
 import {PartChartCard} from '@components/patterns/written/PartChartCard';
@@ -76,6 +77,7 @@ export function WrittenPatternPage({pattern, params}: WrittenPatternPageProps): 
             <PartActions pattern={pattern} partIndex={partIndex} {...handlers} />
             {grid && <PartChartCard grid={grid} onEnlarge={actions.enlargeChart} />}
             <SectionHeading title={t('instructions')} />
+            {grid && <LeftHandedNote />}
           </View>
         }
         renderItem={({item}) => (
