@@ -9,6 +9,7 @@ import {getChartModel} from './chartModel';
 import {getPartRows} from './part/partRows';
 import {formatChartError, formatRowProblem} from './problemText';
 import type {ChartGrid} from './types';
+import type {ChartError} from './validation';
 
 export type InstructionOptions = Pick<RowTextOptions, 'shouldGroupRepeats'>;
 
@@ -30,7 +31,7 @@ export interface RowInstruction {
   /** After the first pass through the whole range. */
   stitchCount: number | null;
   /** The first problem of any pass. */
-  problemText: string | null;
+  problem: ChartError | null;
 }
 
 export interface TextInstruction {
@@ -68,7 +69,7 @@ export function listInstructions(part: Part, options: RowTextOptions): Instructi
         passInstructions[row.sectionOffset].stitchCount = row.stitchCount;
       }
       const instruction = passInstructions[row.sectionOffset % passInstructions.length];
-      instruction.problemText ??= formatProblem(row, rowIndex, options.language);
+      instruction.problem ??= row.problem && {...row.problem, rowIndex};
     }
     if (repeat) {
       const total =
@@ -134,7 +135,7 @@ function createRowInstruction(
     isWrongSide: craft === 'knit' && side === 'wrong',
     operations: stitches?.operations.map(operation => operation.stitchId) ?? null,
     stitchCount,
-    problemText: null,
+    problem: null,
   };
 }
 
@@ -151,9 +152,9 @@ function formatLabel(workedRow: WorkedRow, craft: Craft, language: Language): st
     : t(`labels.${unit}.range`, {first: number, last: number + row.count - 1});
 }
 
-function formatProblem({problem, row}: WorkedRow, rowIndex: number, language: Language): string | null {
-  if (!problem) return null;
-  return row.text === null
-    ? formatChartError({...problem, rowIndex}, language)
-    : formatRowProblem(problem, language);
+export function formatInstructionProblem(
+  {problem, isUserText}: RowInstruction,
+  language: Language,
+): string | null {
+  return problem && (isUserText ? formatRowProblem : formatChartError)(problem, language);
 }

@@ -69,6 +69,7 @@ export function splitIntoBands(region: CellRectangle): CellRectangle[] {
 /** Every SVG element is a native view on a phone, so the cells of `region` share one path per color. */
 export function buildChartLayers(grid: DisplayGrid, region: CellRectangle, style: ChartStyle): ChartLayer[] {
   const {colors} = style;
+  const boxPath = formatBoxPath(getPathBox(grid, region));
   const cellCount = region.width * region.height;
   const yarnColors = grid.yarnIndices ? listYarnColors(grid.yarnNames) : [];
   const stride = Math.max(Math.ceil(Math.sqrt(cellCount / MAX_FILLED_CELL_COUNT)), 1);
@@ -79,9 +80,11 @@ export function buildChartLayers(grid: DisplayGrid, region: CellRectangle, style
     stride,
   );
   return [
-    createFill('background', formatBoxPath(getPathBox(grid, region)), colors.knit),
+    createFill('background', boxPath, colors.knit),
     ...Array.from(fillPaths, ([color, d]) => createFill(`fill${color}`, d, color)),
-    ...(cellCount <= MAX_SYMBOL_CELL_COUNT ? buildDetailLayers(grid, region, style, yarnColors) : []),
+    ...(cellCount <= MAX_SYMBOL_CELL_COUNT
+      ? buildDetailLayers(grid, region, style, yarnColors)
+      : [createStroke('border', boxPath, colors.majorLine, CELL_UNITS / style.cellSize)]),
   ].filter(layer => layer.d !== '');
 }
 

@@ -3,7 +3,12 @@ import type {Language} from '@constants/languages';
 import {i18n} from '@i18n/i18n';
 import type {PatternModel} from '@pattern/model';
 import {listAbbreviations, listLegendEntries} from './descriptions';
-import {listInstructions, type Instruction, type InstructionOptions} from './instructions';
+import {
+  formatInstructionProblem,
+  listInstructions,
+  type Instruction,
+  type InstructionOptions,
+} from './instructions';
 import {formatChartSize, formatPartName, formatPatternSummary, listDetails} from './patternSummary';
 import {renderChart, renderLegendSample} from './printableChart';
 import type {DisplayGrid} from './types';
@@ -95,7 +100,8 @@ function renderInstruction(instruction: Instruction, language: Language): string
   if (instruction.kind !== 'row') {
     return `<tr><td colspan="2" class="${instruction.kind}">${escapeHtml(instruction.text)}</td></tr>`;
   }
-  const {label, text, stitchCount, problemText} = instruction;
+  const {label, text, stitchCount} = instruction;
+  const problemText = formatInstructionProblem(instruction, language);
   const problem = problemText ? `<div class="error">${problemText}</div>` : '';
   const count =
     stitchCount === null ? '' : i18n.getFixedT(language, 'chart')('stitchCount', {count: stitchCount});

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {isStorableChartText} from '@chart/chartText';
 import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
-import {patternModelSchema, type PatternModel} from '@pattern/model';
 import type {Collection} from './collection';
 import {dateTimeSchema} from './dateTimeSchema';
+import {parseModelText} from './modelText';
 import {patternDraftSchema} from './patternDraftsCollection';
 import {createTextSchema} from './textSchema';
 
@@ -22,7 +22,7 @@ const drawnPatternSchema = headerSchema.extend({
 
 const writtenPatternSchema = headerSchema.extend({
   ...patternDraftSchema.shape,
-  /** The JSON of the model that `text` and `answers` gave when they were saved. Launch does not parse it. */
+  /** The model that `text` and `answers` gave when they were saved. Launch does not parse it. */
   modelText: z.string(),
   openQuestionCount: z.int().min(0),
 });
@@ -33,15 +33,6 @@ export type Pattern = DrawnPattern | WrittenPattern;
 
 export function isDrawnPattern(pattern: Pattern): pattern is DrawnPattern {
   return 'chartText' in pattern;
-}
-
-/** Returns null when `modelText` is not the JSON of a valid model. */
-export function parseModelText(modelText: string): PatternModel | null {
-  try {
-    return patternModelSchema.parse(JSON.parse(modelText));
-  } catch {
-    return null;
-  }
 }
 
 // Start-up validates every pattern, and a compiled schema is faster without a JIT.

@@ -6,10 +6,10 @@ import type {PatternModel} from '@pattern/model';
 import {createTextOnlyModel} from '@pattern/singlePartModel';
 import type {Reading} from '@pattern/written/reading';
 import type {RecordMap} from '@storage/collection';
+import {formatModelText, parseModelText} from '@storage/modelText';
 import type {PatternDraft} from '@storage/patternDraftsCollection';
 import {
   isDrawnPattern,
-  parseModelText,
   type DrawnPattern,
   type Pattern,
   type WrittenPattern,
@@ -77,7 +77,7 @@ export const patternsSlice = createSlice({
           name,
           text,
           answers,
-          modelText: JSON.stringify(reading.model),
+          modelText: formatModelText(reading.model),
           openQuestionCount: reading.questions.filter(question => question.answer === null).length,
           ...createTimestamps(),
         },

@@ -1,10 +1,13 @@
 import {createSinglePartModel} from '@pattern/singlePartModel';
+import {readPattern} from '@pattern/written/readPattern';
 import {parseBackup, serializeBackup} from '@storage/backup';
 import {decodeRecord} from '@storage/collection';
+import {formatModelText, parseModelText} from '@storage/modelText';
 import {patternsCollection} from '@storage/patternsCollection';
 import {getPatternModel, selectPatternModel, writtenPatternSaved} from '@store/patternsSlice';
 import {createMemoryStore} from '../../dev/createMemoryStore';
 import {MemoryStorage} from '../../dev/MemoryStorage';
+import {SAMPLE_TEXTS} from '../../dev/samples/writtenPatterns';
 import backupV1 from '../fixtures/backup-v1.json';
 import {createRow, createStitch} from '../pattern/builders';
 
@@ -37,6 +40,11 @@ test('a relaunch gives the text, the answers and the model as they were saved', 
   expect(selectPatternModel(state, IDENTITY.id)).toEqual(MODEL);
 });
 
+test.each(Object.keys(SAMPLE_TEXTS))('the stored form of the model of %s loses nothing', sampleName => {
+  const {model} = readPattern(SAMPLE_TEXTS[sampleName]);
+  expect(parseModelText(formatModelText(model))).toEqual(model);
+});
+
 test('saving again keeps createdAt', () => {
   const store = createMemoryStore(new MemoryStorage());
   const createdAt = '2026-01-01T00:00:00.000Z';
@@ -51,7 +59,7 @@ test('a backup holds a written pattern whole', () => {
 
 test.each([
   ['truncated', PATTERN.modelText.slice(0, -5)],
-  ['with an unknown stitch', PATTERN.modelText.replace('"stitchId":"k"', '"stitchId":"zz"')],
+  ['with an unknown stitch', PATTERN.modelText.replace('"9 k"', '"9 zz"')],
 ])('a backup is refused when a model is %s', (_, modelText) => {
   expect(parseBackupOf({...PATTERN, modelText}).failure).toMatchObject({reason: 'damagedRecord'});
 });

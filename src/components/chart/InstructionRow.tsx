@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View, type ViewProps} from 'react-native';
-import type {RowInstruction} from '@chart/instructions';
+import {formatInstructionProblem, type RowInstruction} from '@chart/instructions';
 import {preventBreaksInTerms} from '@chart/lineBreaks';
 import {AppText} from '@components/common/AppText';
 import {useHasLargeText} from '@components/common/useHasLargeText';
+import {useTheme} from '@providers/ThemeProvider';
 import {mergeClasses} from '@styles/mergeClasses';
 import {PlayBadge} from './PlayBadge';
 
@@ -16,7 +17,8 @@ export interface InstructionRowProps extends Pick<ViewProps, 'onLayout'> {
 
 export function InstructionRow({row, isHighlighted, onPress, onLayout}: InstructionRowProps): ReactElement {
   const {t} = useTranslation('chart');
-  const {label, text, isUserText, problemText} = row;
+  const {label, text, isUserText} = row;
+  const problemText = formatInstructionProblem(row, useTheme().language);
   const stitchText = text.slice(label.length);
   const hasLargeText = useHasLargeText();
   const className = mergeClasses(

@@ -25,7 +25,7 @@ export function CreationTiles({onDraw, onPaste}: {onDraw: () => void; onPaste: (
           key={label}
           role="button"
           className={mergeClasses(
-            'min-h-14 flex-row items-center gap-2.5 rounded-xl bg-tint100 px-3.5 py-2 active:opacity-60',
+            'min-h-14 flex-row items-center gap-2 rounded-xl bg-tint100 pl-3.5 pr-2 py-2 active:opacity-60',
             !hasLargeText && 'flex-1',
           )}
           onPress={onPress}>

@@ -60,7 +60,13 @@ export function WrittenPatternPage({pattern, params}: WrittenPatternPageProps): 
       }
       footer={
         params.projectId === undefined && (
-          <PillButton icon={YarnIcon} label={t('common:startProject')} onPress={actions.startProject} />
+          <PillButton
+            icon={YarnIcon}
+            maxFontSizeMultiplier={1.3}
+            className="px-4"
+            label={t('common:startProject')}
+            onPress={actions.startProject}
+          />
         )
       }>
       {model.parts.length > 1 && (

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@components/common/AppText';
 import type {Span} from '@pattern/written/reading';
 import {MarkedText} from './MarkedText';
 import {StateIcon} from './StateIcon';
@@ -16,9 +15,7 @@ export function MarkLegend({spans}: {spans: Span[]}): ReactElement {
       {STATES.filter(state => spans.some(span => span.state === state)).map(state => (
         <View key={state} className="flex-row items-center gap-1.5">
           <StateIcon state={state} size={14} />
-          <AppText variant="caption" isUserText>
-            <MarkedText text={t(`states.${state}`)} state={state} />
-          </AppText>
+          <MarkedText variant="caption" text={t(`states.${state}`)} state={state} />
         </View>
       ))}
     </View>

@@ -1,11 +1,17 @@
 import type {ReactElement} from 'react';
-import {Text, type TextStyle} from 'react-native';
+import type {TextStyle} from 'react-native';
+import {AppText, type AppTextProps} from '@components/common/AppText';
 import type {SpanState} from '@pattern/written/reading';
 import {useTheme} from '@providers/ThemeProvider';
 import {MARK_COLORS} from '@styles/markColors';
 
-/** A span inside user text. Each state has its own type style, so that color is never the only cue. */
-export function MarkedText({text, state}: {text: string; state: SpanState | null}): ReactElement {
+interface MarkedTextProps extends Pick<AppTextProps, 'variant'> {
+  text: string;
+  state: SpanState | null;
+}
+
+/** A span of user text. Each state has its own type style, so that color is never the only cue. */
+export function MarkedText({text, state, variant}: MarkedTextProps): ReactElement {
   const {colors, scheme} = useTheme();
   const styles: Record<SpanState, TextStyle> = {
     understood: {},
@@ -17,5 +23,9 @@ export function MarkedText({text, state}: {text: string; state: SpanState | null
       backgroundColor: colors.errorSurface,
     },
   };
-  return <Text style={state && styles[state]}>{text}</Text>;
+  return (
+    <AppText isUserText variant={variant} style={state && styles[state]}>
+      {text}
+    </AppText>
+  );
 }
