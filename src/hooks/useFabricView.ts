@@ -3,11 +3,11 @@ import {useReducedMotion} from 'react-native-reanimated';
 import type {ChartGrid} from '@chart/types';
 import type {FabricPanelProps} from '@components/player/FabricPanel';
 import type {YarnLook} from '@constants/looks';
-import {buildFinishedFabric} from '@engine/fabric/finishedFabric';
+import {createChartPiece} from '@engine/piece/createPiece';
 import {getSwatchColorName} from '@lessons/swatchColor';
 import type {RootStackParamList} from '@navigation/types';
 import {DEFAULT_APPEARANCE} from '@renderer/appearance';
-import {createFabricFrame} from '@renderer/fabricFrame';
+import {createPieceFrame} from '@renderer/pieceFrame';
 import type {Appearance, Orbit} from '@renderer/types';
 import {Viewport} from '@renderer/Viewport';
 import {fabricViewChanged, selectFabricViewOptions} from '@store/fabricViewsSlice';
@@ -40,8 +40,8 @@ export function useFabricView(
   const [isRightSide, setIsRightSide] = useState(true);
 
   const loadScene = useCallback(() => {
-    const fabric = buildFinishedFabric(grid);
-    return new Viewport((_, aspect) => createFabricFrame(fabric, aspect), fabric.bounds);
+    const piece = createChartPiece(grid);
+    return new Viewport((_, aspect) => createPieceFrame(piece, aspect), piece.bounds);
   }, [grid]);
   const loader = useSceneLoader(loadScene);
 
