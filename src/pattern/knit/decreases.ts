@@ -12,7 +12,7 @@ const CENTERED = {cyc: 'm5 15l5-9 5 9m-5-9v9', jis: 'm5 15l5-5 5 5m-5-11v11'};
 export const DECREASES = {
   k2tog: {
     group: 'decrease',
-    aliases: ['k2t'],
+    aliases: ['k2t', 'k2tg'],
     counterpart: 'p2tog',
     primitives: [drawLoop('knit', [1, 0])],
     symbol: RIGHT_LEAN,
@@ -20,7 +20,7 @@ export const DECREASES = {
   },
   p2tog: {
     group: 'decrease',
-    aliases: ['p2t'],
+    aliases: ['p2t', 'p2tg'],
     counterpart: 'k2tog',
     primitives: [drawLoop('purl', [1, 0])],
     symbol: {

@@ -118,19 +118,18 @@ class KnitRowEvaluator {
     this.workStitches(appearsKnit === isInverted ? 'p' : 'k', 1);
   }
 
-  private workStitches(stitchId: KnitStitchId, count: number, yarnIndex = this.context.yarnIndex): void {
-    const {selvedge} = this;
-    if (this.operations.length + count > MAX_ROW_STITCH_COUNT)
-      return this.abortRow({kind: 'tooManyStitches'});
-    if (!selvedge) return this.workRun(stitchId, count, yarnIndex);
-    for (let index = 0; index < count; index++)
-      this.workRun(this.applySelvedge(stitchId, selvedge), 1, yarnIndex);
-  }
-
-  private workRun(stitchId: KnitStitchId, count: number, yarnIndex: number): void {
-    const operation = getOperation(stitchId, yarnIndex);
-    for (let index = 0; index < count; index++) this.operations.push(operation);
-    this.needles.workStitches(stitchId, count);
+  private workStitches(writtenId: KnitStitchId, count: number, yarnIndex = this.context.yarnIndex): void {
+    const {operations, selvedge} = this;
+    if (operations.length + count > MAX_ROW_STITCH_COUNT) return this.abortRow({kind: 'tooManyStitches'});
+    // A selvedge may replace any stitch of a run.
+    const runLength = selvedge ? 1 : count;
+    for (let workedCount = 0; workedCount < count; workedCount += runLength) {
+      const stitchId = selvedge ? this.applySelvedge(writtenId, selvedge) : writtenId;
+      const operation = getOperation(stitchId, yarnIndex);
+      for (let index = operations.length, end = index + runLength; index < end; index++)
+        operations[index] = operation;
+      this.needles.workStitches(stitchId, runLength);
+    }
   }
 
   /** A stitch other than a knit or a purl is the row's own exception to the rule. */

@@ -16,6 +16,7 @@ test.each([
   ['Repeat these 2 rows until row 12.', 6],
   ['Continue in pattern for 4 more rows.', 3],
   ['Repeat from row 1 twice more.', 3],
+  ['Repeat 1-2 rows four times more.', 5],
   ['These 2 rows form st st. Continue in st st for 4 rows.', 3],
   ['(Knit 1 row, purl 1 row) 3 times.', 4],
   ['*Knit 1 row, purl 1 row; rep from * twice more.', 4],
@@ -54,6 +55,8 @@ test.each([
   'Repeat this 2-row pattern 9 times or until it measures 10 cm',
   'Continue rows 1-2 until 5"',
   'Repeat rows 1-2 about 6 times',
+  'Repeat these rows until there are 14 ridges on the right side',
+  'Repeat rows 1-2 until you have 100 rows or it fits your head',
   'These 2 rows form the pattern',
 ])('%j is an open repeat of the rows just written', text => {
   expect(listRepeats(START + text)).toMatchObject([{kind: 'open', text}]);

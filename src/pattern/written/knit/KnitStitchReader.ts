@@ -31,15 +31,16 @@ const MAX_EDGE_WIDTH = 2;
 const TERM_ENDS = createWordSet(', ; ] .');
 const COMPOUND_STARTS = createWordSet('sl s yo wyib yfwd yf wfwd [ k p');
 
-const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|more? garter? (ridge|ridges)|(plain|full|additional)? ${ROW}|inch|cm) more? st?
+const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|more? garter? (ridge|ridges)|(plain|full|additional)? ${ROW}|inch|cm) (more|edge|border)? st?
   |(in|into)? the? (next|first|last remaining?|final|1 th|center|middle) st|a st`;
 const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
 const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(these|those) st? &($)|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
-const TARGET = phrase`(in|into) the? (next|first|last|same|1 &(st)) #? st`;
+const ROW_END = phrase`$|[ N|- N`;
+const TARGET = phrase`(in|into|with) the? (next|first|last|same|1 &(st)) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
 const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
 const YARN_CHANGE = phrase`with|using|in|(change|switch) to|join`;
-const WITHOUT_EFFECT = phrase`[? (slipping|sl) (all|the|other)* marker (as (you (come to them|go|pass them)|they (occur|come)))? ]?|to (create|make|form) (a|an)? (new st|eyelet|hole|buttonhole)
+const WITHOUT_EFFECT = phrase`[? (slipping|sl|move|moving) (all|the|other|st)* marker (as (you (come to them|go|pass them)|they (occur|come)))? ]?|to (create|make|form) (a|an)? (new st|eyelet|hole|buttonhole)
   |at (neck|armhole) edge|yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move) the? yarn to the? front &(,? and? p)`;
 
 export class KnitStitchReader implements StitchReader {
@@ -168,6 +169,8 @@ export class KnitStitchReader implements StitchReader {
 
   private readPlain(face: 'k' | 'p'): Term[] | null {
     const {scanner} = this;
+    const followsSingleStitch =
+      this.previousFace !== undefined && /^[kp1]$/.test(scanner.peek(scanner.peek(-1) === ',' ? -2 : -1));
     const isOnlyTerm = this.stitchCount === 0 && scanner.peek(-1)[0] !== '*' && scanner.peek(1)[0] === '*';
     const isSpelled = scanner.tokens[scanner.index].end - scanner.tokens[scanner.index++].start > 2;
     this.previousFace = face;
@@ -182,7 +185,10 @@ export class KnitStitchReader implements StitchReader {
     const isInList =
       /^[,\]*]/.test(scanner.peek()) &&
       (!isSpelled || /^[kp\]*]$/.test(scanner.peek() === ',' ? scanner.peek(1) : scanner.peek()));
-    return (isInList && !isOnlyTerm) || (this.stitchCount > 0 && !isSpelled) ? terms : [repeatToEnd(terms)];
+    return (isInList && !isOnlyTerm) ||
+      (this.stitchCount > 0 && !isSpelled && (followsSingleStitch || !scanner.isAt(ROW_END)))
+      ? terms
+      : [repeatToEnd(terms)];
   }
 
   private readSlip(): Term[] | null {

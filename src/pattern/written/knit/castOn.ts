@@ -21,7 +21,7 @@ const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
 
 const ENDING_RULES: Rule<Ending>[] = [
   [
-    phrase`(very? loosely)? ((bind|cast|binding|casting) off|bo) ([ (bo|(bind|cast) off) ])? !(the? (next|first|last)? N|, (k|p) N)
+    phrase`(very? loosely)? ((bind|cast|binding|casting) ([ (bind|cast) ])? off|bo) ([ (bo|(bind|cast) off) ])? !(the? (next|first|last)? N|, (k|p) N)
       (all|the|your|of|remaining|N|st|very|loosely|firmly|${KNITWISE}|${PURLWISE}|in (st? pattern|rib|ribbing|k|p|(seed|garter|moss) st)|(on|after) a? (row|round) N|(on|from) the? next? ((rs|ws|(right|wrong) side) row?|row|round))*`,
     () => ({}),
   ],
@@ -30,7 +30,7 @@ const ENDING_RULES: Rule<Ending>[] = [
     () => ({isGathered: true}),
   ],
   [
-    phrase`(place|put|leave|sl) (all|the|remaining|st)* (on|onto) a? (st? holder|hold|spare needle|(waste|scrap) yarn)|fasten off|finish off|(graft|kitchener st?) ~ (tog|closed|toe|st)`,
+    phrase`(place|put|leave|sl) (all|the|remaining|st)* (on|onto) a? (st? holder|hold|spare needle|(waste|scrap) yarn)|(fasten|finish|end) off|(graft|kitchener st?) ~ (tog|closed|toe|st)`,
     () => ({}),
   ],
 ];

@@ -8,11 +8,11 @@ import type {Rule, Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
 import {findEstablishedTerm, INVERTED, MATCHING} from './patternRuns';
 
-const RIB = '(rib|ribbing) (st|pattern)?';
+const RIB = '(rib|ribbing) (st|pattern|patterns)?';
 const PAIR = '(STAR|[)? {k|p} # (,|/|-|x|and)? {k|p} # ,? (STAR|])?';
 const FIRST_ROW = phrase`,? {[?} (starting|beginning|begin|start|commencing) (with|on) a? {k|p|rs|ws|right side|wrong side} row`;
 /** A gloss that only spells the fabric out has no count above 1. */
-const GLOSS = phrase`(k|p|knitting|purling|ie|1|a|on|all|every|each|the|st|row|rows|round|rounds|rs|ws|right|wrong|side|next|and|then|alternate|alternating|,|;|.|/|-)+`;
+const GLOSS = phrase`(k|p|knitting|purling|plain|ie|1|a|on|all|every|each|the|st|row|rows|round|rounds|rs|ws|right|wrong|side|next|and|then|alternate|alternating|,|;|.|/|-)+`;
 
 const fillRow = (...terms: Term[]): Term[] => [repeatToEnd(terms, {allowsPartialPass: true})];
 
@@ -40,9 +40,9 @@ const RULES: Rule<Fabric>[] = [
     phrase`plain? (garter st?|g -? st)`,
     () => ({listRows: isCircular => (isCircular ? [KNIT_ROW, PURL_ROW] : [KNIT_ROW])}),
   ],
-  [phrase`a? ${PAIR} in? ${RIB}`, createRib],
+  [phrase`a? ${PAIR} (in? ${RIB}|pattern)`, createRib],
   [
-    phrase`a? (N (x|by|/) N)? ${RIB} (,|:|-|of|as follows :?)? [? ${PAIR} (,|;)? (repeat (from STAR)? (across|around|to end)?)? ]? !(,? (k|p) N !(row|rows|round|rounds))`,
+    phrase`a? (N (x|by|/) N)? ${RIB} (N x N)? (,|:|-|of|as follows :?)? [? ${PAIR} (,|;)? (repeat (from STAR)? (across|around|to end)?)? ]? !(,? (k|p) N !(row|rows|round|rounds))`,
     createRib,
   ],
   [phrase`a? # (x|by|/) # ${RIB}`, ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount])],

@@ -13,10 +13,10 @@ const THE_ROW = '((the|this)? next? (row|round))';
 const BASE = `({k|p} (1 (row|round)|across|around|to end)? ,? (and|while)?)?`;
 const CHANGE = '{inc|dec|increasing|decreasing}';
 
-const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|in|]|;|STAR|$)) (1 !(times) st?)? !(N !(times|x))`;
+const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|th|in|into|with|]|;|STAR|$)) (1 !(times) (st|th)?)? !(N !(times|x))`;
 const DOUBLE_DECREASE = phrase`dd|(dbl|double) dec`;
 const ADD_ONE = phrase`add (1 st?|a st)`;
-const IN_STITCH = phrase`(once|k wise|kwise|knitwise)? &((in|into) (the|next|first|last|each|every))`;
+const IN_STITCH = phrase`(once|k wise|kwise|knitwise)? &((in|into|with) (the|next|first|last|each|every))`;
 const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed|at (even|regular) intervals)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
 const AT_EDGES = phrase`${BASE} {inc|dec|increasing|decreasing|k 2 tog} (1|a|once)? st? (at|on|in|into)? {(each|both|either) &(end|ends|side|sides|edge|edges)|the? (beginning|start) and at? the? end|the? first and the? last st|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row|the? next N))?`;
 

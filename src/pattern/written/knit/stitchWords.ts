@@ -10,9 +10,9 @@ export const JOINER = '(,|;|-|.|and|then)*';
 export const KNITWISE = '(knitwise|kwise|k wise|kw|knitways|k ways|as if (to k (2 tog)?|knitting))';
 export const PURLWISE = '(purlwise|pwise|p wise|pw|purlways|p ways|as if (to p|purling))';
 export const YARN_IN_FRONT =
-  '(wyif|wyf|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? front (of the? work)?|forward))';
+  '(wyif|wyf|yif|yarn in front|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? front (of the? work)?|forward))';
 export const YARN_IN_BACK =
-  '(wyib|wyb|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? back (of the? work)?|behind))';
+  '(wyib|wyb|yib|yarn in back|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? back (of the? work)?|behind))';
 export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
 
 /** What follows a stitch in the app's own notation. */
@@ -74,14 +74,14 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
   [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
   [phrase`# (edge|selvedge|selvage) st in garter st?`, ([count]) => listStitch('k', count)],
   [
-    phrase`(pm|place (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|for|at)`,
+    phrase`(pm|place (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|and (work|begin)|for|at|on)`,
     () => [{kind: 'placeMarker'}],
   ],
   [phrase`sm|slm|sl the? st? (marker|m !(N))`, () => [{kind: 'slipMarker'}]],
   [phrase`rm|remove the? st? (marker|m !(N))`, () => [{kind: 'removeMarker'}]],
   [phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work?`, () => [{kind: 'turn'}]],
   [
-    phrase`(bo|(bind|cast) off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|${TERM_END} !(.|, (leaving|then|and|cut|weave|break)))`,
+    phrase`(bo|(bind|cast) ([ (bind|cast) ])? off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|${TERM_END} !(.|, (leaving|then|and|cut|weave|break)))`,
     ([count]) => listStitch('bo', count || 1),
   ],
   [

@@ -54,6 +54,7 @@ export class WorkSequencer {
     if (!source || (statement.firstFace && !side) || !this.addSource(statement, source, next))
       this.addTextRows(statement);
     if (!findings.stitchCounts.has(tokens)) findings.stitchCounts.set(tokens, writer.stitchCount);
+    if (steps.last?.section.repeat?.kind === 'open') this.numbering = null;
     const number = label?.numbers[label.numbers.length - 1];
     if (number !== undefined)
       this.numbering =
@@ -66,7 +67,10 @@ export class WorkSequencer {
   stateSide(tokens: readonly Token[], side: Side, parity?: number): void {
     const {steps, writer, findings} = this.part;
     const nextSide =
-      parity === undefined || (this.getNextNumber() ?? 1) % 2 === parity ? side : OPPOSITE_SIDES[side];
+      parity === undefined ||
+      (this.getNextNumber() ?? (steps.workedRows.at(-1)?.number ?? 0) + 1) % 2 === parity
+        ? side
+        : OPPOSITE_SIDES[side];
     if (!writer.isCircular && !steps.alignSide(nextSide, 'stated'))
       findings.addProblem(tokens, {kind: 'sideConflict'});
   }

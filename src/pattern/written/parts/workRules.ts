@@ -41,22 +41,18 @@ export function applyRepeat(section: Section, repeat: Repeat, passLength: number
     : {...section, repeat};
 }
 
-/** "These 2 rows form the rib" makes no rows if "Continue in rib for 10 rows" follows. */
+/**
+ * "These 2 rows form the rib" makes no rows if "Continue in rib for 10 rows" follows. Nor does "Begin seed stitch"
+ * before its row 1.
+ */
 export function isSuperseded(
   {source, label, rows, passes, targetStitchCount}: WorkStatement,
   next: Statement | undefined,
   isAdjacent: boolean,
 ): boolean {
-  if (
-    label ||
-    rows ||
-    passes ||
-    targetStitchCount ||
-    next?.kind !== 'work' ||
-    next.label ||
-    next.source?.kind !== 'named'
-  )
-    return false;
+  if (label || rows || passes || targetStitchCount || next?.kind !== 'work') return false;
+  if (next.label) return source?.kind === 'named' && next.label.numbers[0] === 1;
+  if (next.source?.kind !== 'named') return false;
   return source?.kind === 'named'
     ? source.name === next.source.name
     : isAdjacent && next.isRepeatVerb === true;

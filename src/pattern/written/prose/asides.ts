@@ -7,7 +7,7 @@ import {hasCue, NOTATION} from './cues';
 const MAX_ASIDE_LENGTH = 60;
 
 /** Names what the stitches are for: "(left border)", "(cable row)", "(10 cm)". */
-const CAPTION = phrase`((for|the|a|left|right|first|second|center|top|bottom|garter|seed|moss|stockinette|st|${ROW})*
+const CAPTION = phrase`((for|the|a|left|right|first|second|center|top|bottom|garter|seed|moss|stockinette|st|N x N|${ROW})*
   (border|edge|edging|selvedge|selvage|band|panel|center|spine|garter|stockinette|seed|moss|rib|ribbing|eyelet|eyelets|buttonhole
   |(cable|inc|dec|lace|turning|set up) ${ROW}) (st|${ROW}|made|pattern)*|approximately? ${MEASUREMENT}|optional|place marker) $`;
 

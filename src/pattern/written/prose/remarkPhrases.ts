@@ -15,14 +15,14 @@ const NEEDLES =
 
 export const HARMLESS_ACTION = phrase`${LEAD} (
   ((with|using|use) ~ (needle|yarn|tail|st|tog|facing|like) (,|to|and)?)? (${FINISHING_VERB}|join ~ (seam|seams|edges)|turn ~ (out|inside)|graft|kitchener|st ~ (tog|closed|place))
-  |(mark|(place|put|use|attach) a WORD? WORD? (marker|pin)) ~ (${SIDE}|(beginning|start|end) of|this ${ROW}|keep track)
+  |(remember to)? (mark|(place|put|use|attach) WORD? WORD? WORD? (marker|pin)) ~ (${SIDE}|(beginning|start|end|ends) of|(this|last) ${ROW}|keep track)
   |remove (the|all)* st? marker $|(you will|always)? (sl|move) (the|your|all)? st? marker !(,|and)
-  |((when|once|as|if|at some point|remember to|you will need to|you'll need to) ~)? (change|switch|changing|switching|transfer|transferring|move|use|using|divide|distribute) ~ ${NEEDLES}
+  |((when|once|as|if|at some point|remember to|you will need to|you'll need to) ~)? (change|switch|changing|switching|transfer|transferring|move|moving|dec &(to)|use|using|divide|distribute) ~ ${NEEDLES}
   |(being|be|taking|take|making|make|ensure|ensuring|check) ~ (twist|twisted|twisting|twists)
   |(carry|carrying) ~ (up|along) the? (side|edge|inside)|do not (cut|break))`;
 
 export const ADVICE = phrase`${LEAD} (if ~ (want|wanted|like|prefer|wish|desired|desire|need|needed|necessary|too|choose|rather|new|don't|find)
-  |you (can|could|may|might)|feel free|tip|hint|optional|optionally|alternatively|or (more|less|longer|shorter|use|any|whatever)
+  |you (can|could|may|might)|feel free|tip|hint|optional|optionally|alternatively|whichever|or (however|more|less|longer|shorter|use|any|whatever)
   |(for|to make|to get) (a|an|it|the WORD) WORD? (larger|smaller|longer|shorter|wider|narrower|bigger|different)|to (alter|adjust|change|modify) the (size|length|width)
   |(i|we) (highly|also|usually)? (recommend|suggest|like|love|prefer|find|found|think|hope|used|use|chose|made|got|ended up|wanted|had)|ie i
   |don't (worry|be)|see|check|watch|click)`;
@@ -34,7 +34,7 @@ export const OBSERVATION = phrase`${LEAD} (
   |to (make|form|create) (a|the)? WORD? WORD? (for WORD)? $)`;
 
 /** Announces the rows that follow, without a count of its own. */
-export const ANNOUNCEMENT = phrase`${LEAD} ((!(repeat|until|every|times) WORD)+ ,? (as follows|like (so|this)|thus)|(to|begin|start) the? (crown|top|toe)? (dec|inc|decreasing|increasing|decreases|increases|shaping)
+export const ANNOUNCEMENT = phrase`${LEAD} ((!(repeat|until|every|times) WORD)+ (WORD|,)* (as follows|like (so|this)|thus)|(to|begin|start) the? (crown|top|toe)? (dec|inc|decreasing|increasing|decreases|increases|shaping)
   (${ROW}|for? the? (crown|top|toe) (of the? hat)?)?) (:|-|;)* $`;
 
 export const STATIVE_VERB = phrase`is|are|was|were|has|have|will (be|have|give)|gives|shows|need|needs`;

@@ -79,7 +79,8 @@ export class SequenceParser {
     let endIndex = scanner.index;
     while (this.readItem(level)) {
       // An asterisk that no stitch follows closes a repeat of several rows.
-      if (level.openStars[level.openStars.length - 1]?.termIndex !== level.terms.length)
+      const {openStars, terms} = level;
+      if (openStars.length === 0 || openStars[openStars.length - 1].termIndex !== terms.length)
         endIndex = scanner.index;
       scanner.skipWords(SEPARATORS);
       if (scanner.peek() !== '.' || isComplete(level) || ++this.sentenceCount > MAX_SENTENCE_COUNT) continue;

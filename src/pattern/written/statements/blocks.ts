@@ -48,7 +48,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   const scanner = new Scanner(tokens.slice(0, PREVIEW_LENGTH));
   const last = previous[previous.length - 1];
   const isLowerCase = /[a-z]/.test(text[tokens[0].start]);
-  const isUnfinished = UNFINISHED_ENDS.has(last.word);
+  const isUnfinished = UNFINISHED_ENDS.has(last.word) && previous[previous.length - 2]?.word !== 'cast';
   const label = readLabel(scanner);
   if (label && (scanner.peek(-1) === ':' || !isUnfinished || /[,;]/.test(last.word))) return false;
   scanner.index = 0;
@@ -57,7 +57,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
     return true;
   if (last.word === ':' && previous.length <= PREVIEW_LENGTH && scanner.isAt(SPELLED_STITCH)) return true;
   if (isDetached) return last.word === ',' && scanner.isAt(STITCH_START);
-  if (isUnfinished) return true;
+  if (isUnfinished || text.slice(last.start - 1, last.end) === ' a') return true;
   if (last.word === '.' || scanner.isAt(GLOSSARY_START)) return false;
   if (CONTINUATION_STARTS.has(tokens[0].word) && !/[A-Z]/.test(text[tokens[0].start])) return true;
   if (
@@ -89,7 +89,7 @@ function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
   let startIndex = 0;
   for (let index = readLabel(scanner) ? scanner.index + 1 : 1; index < tokens.length; index++) {
     const previousWord = tokens[index - 1].word;
-    const isSentenceStart = previousWord === '.' || previousWord === ':';
+    const isSentenceStart = (previousWord === '.' || previousWord === ':') && tokens[index].word !== '[';
     if (
       !isSentenceStart &&
       (!INLINE_LABEL_STARTS.has(tokens[index].word) || REFERENCE_LEADS.has(previousWord))

@@ -36,7 +36,7 @@ const RULES: Rule<Content>[] = [
     () => ({kind: 'construction', isCircular: false}),
   ],
   [
-    phrase`(pm|(place|placing|add|put) (a|the|your)? (st|bor)? marker) (${ROUND_START}|&($|,? and? join|, being))|mark the? (beginning|start|end) of the? round`,
+    phrase`(pm|(place|placing|add|put) (a|the|your)? (st|bor)? marker) (${ROUND_START}|&($|,? and? (join|work|begin)|, being))|mark the? (beginning|start|end) of the? round`,
     () => NOTE,
   ],
   [phrase`${NOT_TWISTED}|do not (join|turn)`, () => NOTE],

@@ -66,10 +66,13 @@ const OTHER_RULES: Rule<Modifiers>[] = [
   ],
 ];
 
-const CONDITION_START = phrase`or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
+const CONDITION_START = phrase`or (it|you|can|however|whatever|more|so|the|your)|or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
-const CONDITION_END = phrase`$|;|:|, !(or|from|measured|when|unstretched|approximately|slightly)|(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by|rs|ws)|making sure|of course|bind|bo|cast off|fasten)|(work|k) N ${ROW}|and (k|p|work|change|switch|start|begin|finish|end)`;
-const COUNTED_UNIT = phrase`N more? (st|${ROW}|repeats|times)|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|${SIDE}|${ROW} N|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
+const CONDITION_END = phrase`$|;|:|, !(or|from|measured|measures|when|whichever|unstretched|approximately|slightly|including|depending)
+  |(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by|rs|ws)|making sure|of course)|(work|k) N ${ROW}
+  |(-|and) (k|p|work|change|switch|start|begin|finish|end|bind|bo|cast off|fasten)`;
+/** The maker reads the condition, so it may hold any words but those that change the stitches or count them. */
+const CHANGES_STITCHES = phrase`N more? st|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
 const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
 const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;
 const FROM_START = phrase`from (the|your)? (cast|co|beginning|start|bottom)|(piece|work|it|scarf|hat|blanket|cowl|cloth|dishcloth|knitting) (measures|is|reaches) !(~ from)`;
@@ -101,7 +104,7 @@ function readCondition(scanner: Scanner): Modifiers | null {
     depth += Number(scanner.peek() === '[') - Number(scanner.peek() === ']');
   }
   const words = joinWords(scanner.sliceFrom(startIndex));
-  return COUNTED_UNIT.findIn(words.replace(/\[ (?:approximately|i|mine|for me|this|my) [^\]]*\]/g, ''))
+  return CHANGES_STITCHES.findIn(words.replace(/\[ (?:approximately|i|mine|for me|this|my) [^\]]*\]/g, ''))
     ? null
     : createCondition(words);
 }

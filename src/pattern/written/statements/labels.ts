@@ -2,6 +2,7 @@ import {ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
 import {getNameKey} from './names';
 import {readNumberList, readOrdinalList, readSide} from './rowNumbers';
 import type {RowLabel, RowRule} from './statement';
@@ -16,6 +17,7 @@ const NAMED_ROW = phrase`(for|on|1 more)? the? {${ADJECTIVE}+} (row|round) !(N|i
 const SET_UP = phrase`(set up|setup) &(: _)`;
 const SIDE_HEAD = phrase`(then|on|the|following|next|[)* &(${SIDE} (row|round)? ]? (:|-|, (k|p|STAR)))`;
 const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
+const PLAIN_ROW_STARTS = createWordSet('k p sl yo ssk *');
 const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
 const AND = phrase`(,|:)? and`;
@@ -48,6 +50,16 @@ export interface LabelReading {
 /** `nextNumber` is the first number of the next label in the text, if any. */
 export function readLabel(scanner: Scanner, nextNumber?: number): LabelReading | null {
   const startIndex = scanner.index;
+  // Most labels are like "Row 3: k", and need no phrase.
+  if (
+    scanner.peek(2) === ':' &&
+    PLAIN_ROW_STARTS.has(scanner.peek(3)) &&
+    scanner.peek() === 'row' &&
+    /^\d{1,3}$/.test(scanner.peek(1))
+  ) {
+    scanner.index += 3;
+    return {label: {numbers: [Number(scanner.peek(-2))]}, isTerminated: true};
+  }
   const label = scanner.attempt(() => readHead(scanner, nextNumber));
   if (!label) return null;
   while (!label.isListItem && readQualifier(scanner, label));

@@ -12,13 +12,13 @@ const TOOL_WORD = `(DECIMAL|/|-|[|]|, &(N)|the|your|a|set|pair|of|size|sized|us|
   |shorter|straight|circular|double|pointed|point|dp|knitting|crochet|or|either|another)`;
 export const TOOL = `(${TOOL_WORD}* ${TOOL_WORD}* (needle|dpn|dpns|dpn's|circulars|circular|circ|hook|magic loop method?) ([ ${TOOL_WORD}+ ])?)`;
 
-const WITH_TOOL = phrase`(with|using|on|and|(change|switch|changing|switching) to) ${TOOL} ((when|as|if) (necessary|needed|required))?`;
+const WITH_TOOL = phrase`(with|using|on|and|(change|switch|changing|switching|moving) to) ${TOOL} ((when|as|if) (necessary|needed|required))?`;
 const WITH_YARN = phrase`{[?} (still|continuing|starting|continue|working)? {with|using|in|of|use|and|(change|switch|changing|switching) back? (color|yarn)? to|join in?|attach|} (N strands? of)?`;
 const YARN_END = phrase`only? &(,|:|;|-|.|and|STAR|[|]|WORD|N|$)`;
 const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row ]))`;
 const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
-const SIDE_NOTE = phrase`[ (this is (the|a|your))? &(${SIDE} row? ])`;
-const ENDING = phrase`{[?} (and|but)? (making sure to|being sure to|always)? (end|ending|ended|finish|finishing|stopping) {(the? (last|final) repeat)?} (with|on|after|at|by|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
+const SIDE_NOTE = phrase`[ (this is (the|a|your)|on the?)? &(${SIDE} row? ])|on the? &(${SIDE} $)`;
+const ENDING = phrase`{[?} (and|but)? ((making|make|being|be) sure (to|you)|always)? (end|ending|ended|finish|finishing|stopping|last ${ROW} worked? &(is)) {(the? (last|final) repeat)?} (with|on|after|at|by|is|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
 const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern st?|repeat))?`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
@@ -55,7 +55,7 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
     ([count]) => (count ? {printedCount: Number(count)} : {}),
   ],
   [
-    phrase`evenly|plain|only|loosely|inclusive|above|as (set|established|before|above|written)
+    phrase`evenly|plain|only|each &($)|loosely|inclusive|above|as (set|established|before|above|written)
       |in (order|sequence)|(in)? (this|the same) (manner|way|fashion)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
     () => ({}),
   ],

@@ -11,6 +11,7 @@ import {readHeading} from './headings';
 import type {LabelReading} from './labels';
 import type {ReaderContext, RowLabel, Statement} from './statement';
 
+const STITCH_HEADING = phrase`(inc|dec) (:|$)`;
 const WITHIN_ROW = phrase`${ROW}|turn|if|then|when|after|:`;
 const MAX_INTRODUCTION_LENGTH = 40;
 const DESCRIPTION = phrase`is|are|was|were|will|should|of|has|have|form|forms|make (the|up)|create|creates|set|sets|establish|complete`;
@@ -89,7 +90,7 @@ function findFinalCount({tokens}: Scanner, context: ReaderContext): {printedCoun
 
 function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
   const startIndex = scanner.index;
-  const clauses = readClauses(scanner, context, null);
+  const clauses = scanner.isAt(STITCH_HEADING) ? null : readClauses(scanner, context, null);
   if (
     clauses &&
     (clauses[clauses.length - 1].kind !== 'prose' ||

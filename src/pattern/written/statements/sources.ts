@@ -10,7 +10,7 @@ import type {ReaderContext, Source} from './statement';
 const NAME_WORD = `(!(${ROW}|until|for|to|as|in|of|on|at|and|then|with|once|twice|a|the|this|these|last|from|again|ending|every|over|across|around|repeat) WORD)`;
 const NAME = `${NAME_WORD} ${NAME_WORD}? ${NAME_WORD}? ${NAME_WORD}?`;
 
-const NUMBERS_HEAD = phrase`the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW}))`;
+const NUMBERS_HEAD = phrase`the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW} !(N (times|more)|twice|once)))`;
 const OF_NAME = phrase`(of|from) the? {${NAME}}`;
 const ROW_WORD = phrase`${ROW}`;
 const NAMED = phrase`(the|your|a)? {${NAME} (and ${NAME} &(pattern|st))? (pattern|st)?} (row|round)? !(N !(times|more|x))`;
@@ -26,7 +26,7 @@ const RUN_RULES: Rule<Source>[] = [
     ([count]) => createRun('following', count),
   ],
   [
-    phrase`(the|these|those|this|last|previous|above|same|all)+ # -? pattern? (${ROW}|steps|&(until|for)) (pattern|repeat|sequence)?`,
+    phrase`(the|these|those|this|last|previous|above|same|all)+ # -? pattern? (${ROW}|steps|&(until|for)) ((of the? WORD? WORD?)? pattern|repeat|sequence)?`,
     ([count]) => createRun('previous', count),
   ],
   [
@@ -69,6 +69,7 @@ function readNumberedRows(scanner: Scanner): Source | null {
   const head = ordinals ? null : scanner.accept(NUMBERS_HEAD);
   const numbers = ordinals ?? (head && readNumberList(scanner));
   if (!numbers) return null;
+  if (!ordinals) scanner.acceptWord('rows');
   return {
     kind: 'numbers',
     numbers,

@@ -9,7 +9,7 @@ import {readPatternReference, readRowReference} from './sources';
 import type {Modifiers, ReaderContext, RowLabel, Source, Work} from './statement';
 
 const PLAIN_ROWS = `(N|every|each|all) (${ROW}|st)`;
-const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting !(${PLAIN_ROWS})|crocheting|going|alternating|k &(in)|the? (decreasing|increasing|decreases|increases|dec|inc) !(N|${ROW}))?
+const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting !(${PLAIN_ROWS})|crocheting|going|follow|following &(the pattern)|alternating|k &(in)|the? (decreasing|increasing|decreases|increases|dec|inc) !(N|${ROW}))?
   |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting !(${PLAIN_ROWS}))?|repeat|repeating|alternate|work|working|do|complete|proceed|follow|go back to ${ROW} 1 ,? and repeat`;
 const KNIT_VERB = phrase`(k|crochet|make) !(N (,|p|tog))`;
 const SAME_AS = phrase`(the? same)? (as for?|like)|same`;

@@ -1,3 +1,5 @@
+import {findFirstSymbols} from './firstSymbols';
+
 /** The longest run of words that `~` skips. The bound keeps matching linear in the length of the text. */
 const MAX_GAP_LENGTH = 14;
 
@@ -25,6 +27,9 @@ const REGEXP_BY_SYMBOL: Record<string, string> = {
   ']': '(?:\\] )',
 };
 
+const NUMBER_SYMBOLS = ['#', 'N'];
+const WILDCARD_SYMBOLS = ['DECIMAL', 'WORD', 'STAR', '_', '~', '$'];
+
 /**
  * A pattern over canonical words, such as `repeat the? last # (rows|rounds)`.
  *
@@ -36,8 +41,20 @@ const REGEXP_BY_SYMBOL: Record<string, string> = {
 export class Phrase {
   private stickyRegExp: RegExp | undefined;
   private searchRegExp: RegExp | undefined;
+  /** null if a match can start with any word. */
+  private firstWords: Set<string> | null | undefined;
 
   constructor(private readonly source: string) {}
+
+  /** Rules most words out, which spares compiling and running the regular expression. */
+  canStartWith(word: string): boolean {
+    if (this.firstWords === undefined) {
+      const symbols = findFirstSymbols(this.listSymbols());
+      if (NUMBER_SYMBOLS.some(symbol => symbols.has(symbol))) symbols.add('N');
+      this.firstWords = WILDCARD_SYMBOLS.some(symbol => symbols.has(symbol)) ? null : symbols;
+    }
+    return !this.firstWords || this.firstWords.has(word) || (word < ':' && this.firstWords.has('N'));
+  }
 
   /** `words` is the result of `joinWords`, and `offset` the start of one of them. */
   matchAt(words: string, offset = 0): RegExpExecArray | null {
@@ -52,10 +69,13 @@ export class Phrase {
     return this.searchRegExp.exec(` ${words}`);
   }
 
+  private listSymbols(): string[] {
+    return this.source.match(/[!&]\(|[\w']+|\S/g) ?? [];
+  }
+
   private translate(): string {
-    const symbols = this.source.match(/[!&]\(|[\w']+|\S/g) ?? [];
-    return symbols
-      .map(symbol => (/^[A-Z_]|^\W/.test(symbol) && REGEXP_BY_SYMBOL[symbol]) || `(?:${symbol} )`)
+    return this.listSymbols()
+      .map(symbol => REGEXP_BY_SYMBOL[symbol] ?? `(?:${symbol} )`)
       .join('');
   }
 }

@@ -32,15 +32,17 @@ export class Scanner {
 
   /** Returns the word at `distance` from the cursor, or the empty string outside the tokens. */
   peek(distance = 0): string {
-    return this.tokens[this.index + distance]?.word ?? '';
+    const index = this.index + distance;
+    // Hermes takes a slow path for a read outside an array.
+    return index >= 0 && index < this.tokens.length ? this.tokens[index].word : '';
   }
 
   isAt(phrase: Phrase): boolean {
-    return phrase.matchAt(this.words, this.offsets[this.index]) !== null;
+    return phrase.canStartWith(this.peek()) && phrase.matchAt(this.words, this.offsets[this.index]) !== null;
   }
 
   accept(phrase: Phrase): Captures | null {
-    const match = phrase.matchAt(this.words, this.offsets[this.index]);
+    const match = phrase.canStartWith(this.peek()) && phrase.matchAt(this.words, this.offsets[this.index]);
     if (!match) return null;
     const endOffset = match.index + match[0].length;
     while (this.offsets[this.index] < endOffset) this.index++;
@@ -62,7 +64,9 @@ export class Scanner {
   /** Returns the meaning of the first rule that matches. */
   acceptRule<Result>(rules: readonly Rule<Result>[]): Result | null {
     const startIndex = this.index;
+    const word = this.peek();
     for (let index = 0; index < rules.length; index++) {
+      if (!rules[index][0].canStartWith(word)) continue;
       const captures = this.accept(rules[index][0]);
       const result = captures && rules[index][1](captures);
       if (result !== null) return result;

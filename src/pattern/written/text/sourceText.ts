@@ -5,5 +5,8 @@ import {getRange} from './tokens';
 export function getSourceText(text: string, tokens: readonly TextRange[]): string {
   if (tokens.length === 0) return '';
   const {start, end} = getRange(tokens);
-  return text.slice(start, end).replace(/\s\s+|[^\S ]/g, ' ');
+  const words = text.slice(start, end);
+  return words.includes('\n') || words.includes('  ') || words.includes('\t')
+    ? words.replace(/\s+/g, ' ')
+    : words;
 }
