@@ -43,6 +43,10 @@ export class Needles {
     return this.leftLoops.length;
   }
 
+  get hasMarkers(): boolean {
+    return this.markerOffsets.length > 0;
+  }
+
   getNextLoop(): string {
     return this.leftLoops[this.consumedCount] ?? UNKNOWN_LOOP;
   }
@@ -65,6 +69,15 @@ export class Needles {
         group === 'slipped' ? this.getNextLoop() : runLength === 1 ? newLoops : newLoops.repeat(runLength);
       this.consumedCount += runLength * consumedCount;
     }
+  }
+
+  /** Runs `work` once, and applies its effect on both needles `count` times in total. It must meet no marker. */
+  repeatWork(count: number, work: () => void): void {
+    const {consumedCount, rightLoops} = this;
+    this.rightLoops = '';
+    work();
+    this.rightLoops = rightLoops + this.rightLoops.repeat(count);
+    this.consumedCount = consumedCount + count * (this.consumedCount - consumedCount);
   }
 
   placeMarker(): void {

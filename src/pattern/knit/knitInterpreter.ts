@@ -1,7 +1,7 @@
 import type {Interpreter, RowContext, RowProblem, RowResult} from '../interpreter';
 import {MAX_ROW_STITCH_COUNT} from '../limits';
 import {getOperation, type Operation} from '../stitches';
-import type {AsItAppearsTerm, GroupTerm, SelvedgeTerm, Term} from '../terms';
+import type {AsItAppearsTerm, GroupTerm, SelvedgeTerm, StitchTerm, Term} from '../terms';
 import {KNIT_LOOP, MARKER, orientEdge, UNKNOWN_LOOP, YARN_OVER_LOOP} from './edge';
 import {Needles} from './Needles';
 import {KNIT_STITCHES, type KnitStitchId} from './registry';
@@ -22,7 +22,7 @@ export const knitInterpreter: Interpreter = {
 
 class KnitRowEvaluator {
   private readonly needles: Needles;
-  private readonly operations: Operation[] = [];
+  private operations: Operation[] = [];
   private passCount = 0;
   private isTurned = false;
   private selvedge: SelvedgeTerm | null = null;
@@ -100,6 +100,8 @@ class KnitRowEvaluator {
         : (needles.findMarkerOffset(extent.isLastMarker) ?? roundEndOffset);
     if (limitOffset === undefined) return this.abortRow({kind: 'missingMarker'});
     const endOffset = limitOffset - extent.reservedCount;
+    if (!this.selvedge && !needles.hasMarkers && terms.every(isFixedStitch))
+      this.workWholePasses(terms, endOffset);
     while (needles.consumedCount < endOffset && !this.failure) {
       const startOffset = needles.consumedCount;
       this.workTerms(terms, extent.allowsPartialPass ? endOffset : outerEndOffset);
@@ -107,6 +109,20 @@ class KnitRowEvaluator {
       if (needles.consumedCount === startOffset && !this.failure) this.abortRow({kind: 'tooManyStitches'});
     }
     this.overrunCount += needles.consumedCount - endOffset;
+  }
+
+  /** Works the passes that end at or before `endOffset` by copying the first one. */
+  private workWholePasses(terms: readonly StitchTerm[], endOffset: number): void {
+    const {needles, operations} = this;
+    const passWidth = terms.reduce(
+      (sum, {stitchId, count}) => sum + count * KNIT_STITCHES[stitchId as KnitStitchId].consumedCount,
+      0,
+    );
+    const passCount = Math.floor((endOffset - needles.consumedCount) / passWidth);
+    const passLength = terms.reduce((sum, {count}) => sum + count, 0);
+    if (!(passCount > 1) || !(operations.length + passCount * passLength <= MAX_ROW_STITCH_COUNT)) return;
+    needles.repeatWork(passCount, () => this.workTerms(terms, Infinity));
+    this.operations = operations.concat(...Array(passCount - 1).fill(operations.slice(-passLength)));
   }
 
   private workAsItAppears({yarnOverStitchId, isInverted = false}: AsItAppearsTerm): void {
@@ -146,4 +162,9 @@ class KnitRowEvaluator {
   private abortRow(problem: RowProblem | null): void {
     this.failure = {stitches: null, problem};
   }
+}
+
+/** True if the term's operations and loops do not depend on the loops that it takes. */
+function isFixedStitch(term: Term): term is StitchTerm {
+  return term.kind === 'stitch' && KNIT_STITCHES[term.stitchId as KnitStitchId].group !== 'slipped';
 }

@@ -1,4 +1,3 @@
-import {MAX_COUNT} from '@constants/projects';
 import {KNIT_STITCHES, type KnitStitch, type KnitStitchId} from '../../knit/registry';
 import type {Extent, StitchTerm, Term} from '../../terms';
 import {peekBracketed} from '../prose/asides';
@@ -72,7 +71,7 @@ export class KnitStitchReader implements StitchReader {
     )
       terms = null;
     if (terms && !TERM_ENDS.has(scanner.peek())) terms = this.readSuffixes(terms);
-    if (!terms || (terms[0]?.kind === 'stitch' && terms[0].count > MAX_COUNT)) {
+    if (!terms) {
       scanner.index = startIndex;
       return this.readYarnChange();
     }
@@ -137,17 +136,24 @@ export class KnitStitchReader implements StitchReader {
     const word = scanner.peek();
     const isPlain = word === 'k' || word === 'p';
     // Most terms of most rows are like "k3,", and need no phrase.
-    if (isPlain && TERM_ENDS.has(scanner.peek(2)) && isInteger(scanner.peek(1)) && scanner.peek(3) !== 'yo') {
+    if (
+      isPlain &&
+      TERM_ENDS.has(scanner.peek(2)) &&
+      isInteger(scanner.peek(1)) &&
+      (scanner.peek(1) !== '1' || scanner.peek(3) !== 'yo')
+    ) {
       this.previousFace = word;
       scanner.index += 2;
       return [createStitch(word, scanner.peek(-1))];
     }
     if (word === '' || word[0] === '*' || word === 'repeat' || word === ']') return null;
     const compound =
-      COMPOUND_STARTS.has(word) && !(word === 'yo' && scanner.peek(1) === ',')
+      COMPOUND_STARTS.has(word) &&
+      !(word === 'yo' ? scanner.peek(1) === ',' : isPlain && scanner.peek(2) === 'tog')
         ? scanner.acceptRule(COMPOUND_RULES)
         : null;
     if (compound) return compound;
+    if (word === '[') return scanner.accept(WITHOUT_EFFECT) && [];
     const defined = this.vocabulary.definitions.read(scanner);
     if (defined !== undefined) return defined;
     const isSpelled = word === 'm' || word === 'yf' || word === 'yfwd';

@@ -122,7 +122,8 @@ export class RowWriter {
     const candidates = reading.listCandidates(state);
     if (!candidates) return base;
     // Without live stitches, the text that lost them is the one to mark.
-    if (candidates.length === 0 && stitchCount !== null) this.findings.notUnderstood.add(statement.tokens);
+    if (candidates.length === 0 && (stitchCount !== null || !steps.last))
+      this.findings.notUnderstood.add(statement.tokens);
     return chooseCandidate(base, candidates, {
       ...this.context.grammar.getModelFields?.(),
       preview,

@@ -1,4 +1,5 @@
 // The repeats within a row, which both crafts write alike: brackets, asterisks and trailing counts.
+import {MAX_COUNT} from '@constants/projects';
 import type {Extent, GroupTerm, Term} from '../../terms';
 import {skipAside} from '../prose/asides';
 import type {Scanner} from '../text/Scanner';
@@ -10,6 +11,7 @@ import {
   INSTEAD_OF,
   LAST_PASS,
   OTHER_REFERENCE,
+  PRINTED_COUNT,
   REPEAT,
   ROW_ENDING,
   STAR_REFERENCE,
@@ -103,6 +105,7 @@ export class SequenceParser {
       return true;
     }
     if (scanner.peek()[0] === '*') return this.readStar(level);
+    if (scanner.isAt(PRINTED_COUNT)) return false;
     if (scanner.isAt(REPEAT)) return this.readRepeat(level);
     if (level.terms.length > 0 && this.readDetachedExtent(level)) return true;
     if (scanner.peek() === '[')
@@ -245,7 +248,7 @@ export class SequenceParser {
         isAmbiguous && count > 1
           ? this.decisions.choose('repeat basis', [1, 0])
           : Number(isAmbiguous || basis === 'additional');
-      return {kind: 'times', count: count + extraCount};
+      return count < MAX_COUNT ? {kind: 'times', count: count + extraCount} : null;
     });
   }
 
@@ -279,7 +282,7 @@ export class SequenceParser {
     const repeat = terms[index];
     if (index < 0 || index === terms.length - 1 || !isFill(repeat)) return terms;
     const reservedCount = this.stitches.countConsumed(terms.slice(index + 1));
-    if (reservedCount === null) return null;
+    if (reservedCount === null || reservedCount > MAX_COUNT) return null;
     terms[index] = repeatToEnd(repeat.terms, {...repeat.extent, reservedCount});
     return terms;
   }

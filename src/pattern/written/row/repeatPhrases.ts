@@ -13,3 +13,4 @@ export const STAR_REPEAT_AHEAD = phrase`(,|;|.|-|[)* repeat`;
 export const LAST_PASS = phrase`but? (end|ending) (the? (last|final) repeat (,|:)? with?|with? &(~ instead of))`;
 export const INSTEAD_OF = phrase`,? {[?} instead of`;
 export const ROW_ENDING = phrase`(end|ending|finish|finishing) (the? (row|round))? (with|by|in)? (:|,)? !(a|on|${ROW})`;
+export const PRINTED_COUNT = phrase`[ N st ]`;

@@ -1,6 +1,6 @@
 // How long rows are worked: a number of rows, until a stitch count, or until the maker decides.
 import {readMultiplier, type Multiplier} from '../row/multipliers';
-import {AMOUNT, MEASUREMENT, ROW, SIDE} from '../text/fragments';
+import {AMOUNT, MEASUREMENT, ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';

@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 7;
 /** More words before a full stop are a sentence. */
 const MAX_STOPPED_NAME_LENGTH = 3;
 
-const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]`;
+const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]|[ {2|4} ]`;
 const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as follows)? (:|.|-)+ $`;
 const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
   |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as|~ ${ROW}))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;

@@ -45,7 +45,7 @@ export function readSide(scanner: Scanner): Side | null {
 function readList(scanner: Scanner, rules: readonly Rule<number>[]): number[] | null {
   const readNumber = (min: number): number | null => {
     const number = scanner.acceptRule(rules);
-    return number !== null && number >= min && number <= MAX_COUNT ? number : null;
+    return number !== null && number >= min ? number : null;
   };
   const numbers: number[] = [];
   let first = scanner.attempt(() => readNumber(0));

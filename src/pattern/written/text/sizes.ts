@@ -40,7 +40,7 @@ export function* selectSize(
     for (const list of findSizeLists(line)) allLists.push(list);
     yield;
   }
-  const first = allLists.find(list => list.isCount);
+  const first = allLists.find(({isCount, values}) => isCount && values.some(value => value !== values[0]));
   if (!first) return {lines, isUndecided: false};
   const sizeCount = first.values.length;
   const names = findSizeNames(text, lines, sizeCount) ?? first.values;

@@ -1,3 +1,4 @@
+import {MAX_COUNT} from '@constants/projects';
 import type {TextRange} from '../reading';
 import {
   ABBREVIATIONS,
@@ -20,6 +21,7 @@ const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u1fff\\u3040-\\ud7af';
 
 const TOKEN_PATTERN = new RegExp(
   [
+    ',|[a-z]+(?=[ ,\\d])', // Most tokens, which the alternatives below would match more slowly.
     '(?:st|time|stitch)\\(e?s\\)',
     '(?:[a-z]\\.)+(?:fwd|[a-z])(?![a-z0-9])', // "p.s.s.o"
     `[${LETTER}]+(?:['’´][a-z]+)?`,
@@ -33,6 +35,8 @@ const TOKEN_PATTERN = new RegExp(
 
 const ORDINAL_SUFFIX = /^(?:1st|2nd|3rd|\dth)$/;
 const SUFFIX_LENGTH = 2;
+/** Stands for a number above MAX_COUNT, so that no phrase reads it as a count. */
+const OVERSIZED_NUMBER = '∞';
 
 /** Splits one line into tokens. `offset` is the line's offset in the whole text. */
 export function tokenizeLine(line: string, offset: number): Token[] {
@@ -67,6 +71,7 @@ export function tokenizeLine(line: string, offset: number): Token[] {
           continue;
         }
       }
+      if (word < ':' && Number(word) > MAX_COUNT) word = OVERSIZED_NUMBER;
       if (/[a-z][’´.]/.test(spelling)) word = normalizePunctuation(spelling);
     }
     tokens.push({word, start: offset + start, end: offset + end});
