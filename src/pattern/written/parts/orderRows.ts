@@ -1,4 +1,5 @@
 // "Rows 1 and 3" and "all even rows" are not written in working order. This module puts them in it.
+import {MAX_COUNT} from '@constants/projects';
 import type {RowLabel, Statement, WorkStatement} from '../statements/statement';
 
 type LabeledWork = WorkStatement & {label: RowLabel};
@@ -77,7 +78,7 @@ function listNumberedRows(run: Run, rules: readonly LabeledWork[], next: Stateme
   const result: Statement[] = [];
   let previous: {row: LabeledWork; numbers: number[]} | undefined;
   const addRow = (number: number, row: LabeledWork | undefined): void => {
-    if (!row) return;
+    if (!row || number > MAX_COUNT) return;
     usedRows.add(row);
     if (previous?.row === row && previous.numbers.at(-1) === number - 1) {
       previous.numbers.push(number);

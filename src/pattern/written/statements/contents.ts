@@ -59,7 +59,7 @@ export function readMarkedContent(
 function readFurtherRows(scanner: Scanner, context: ReaderContext, {source, rows}: Work): Content | null {
   return scanner.attempt(() => {
     const modifiers = rows && readTrailingModifiers(scanner, context, {});
-    return modifiers?.rows && modifiers.yarnIndex !== undefined
+    return modifiers?.rows?.count && modifiers.yarnIndex !== undefined
       ? {kind: 'work', label: null, source, ...modifiers}
       : null;
   });
