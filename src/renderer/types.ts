@@ -2,13 +2,11 @@ import type {IUniform} from 'three';
 
 import type {NeedleLook, YarnLook} from '@constants/looks';
 import type {Piece} from '@engine/piece/types';
-import type {Fabric, Frame} from '@engine/types';
+import type {Frame} from '@engine/types';
 
 export type Uniforms = Record<string, IUniform>;
 
 export interface SceneFrame extends Frame {
-  /** Set when the only strand is a finished fabric, which never changes and so can be shaded by its relief. */
-  fabricBounds?: Fabric['bounds'];
   /** A finished piece, drawn in place of `strands`. */
   piece?: Piece;
   /** How many of the piece's rows are drawn, after the cast-on. By default, all. */

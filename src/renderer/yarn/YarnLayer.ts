@@ -6,7 +6,6 @@ import {ROLE_COLORS} from '@styles/sceneColors';
 import type {OrbitCamera} from '../OrbitCamera';
 import type {Appearance, SceneFrame, Uniforms} from '../types';
 import {selectDetailLevel} from './detailLevels';
-import {createReliefMap, type ReliefMap} from './reliefMap';
 import {ROLE_ORDER, StrandMesh} from './StrandMesh';
 
 const projection = new Matrix4();
@@ -19,29 +18,22 @@ function isDrawn({startIndex, endIndex}: Strand): boolean {
 export class YarnLayer {
   private readonly strands: readonly Strand[];
   private readonly isYarnCut: boolean;
-  private readonly relief: ReliefMap | undefined;
   private readonly meshes: StrandMesh[];
   private readonly pixelAngle = {value: 0};
 
   constructor(
     private readonly parent: Object3D,
-    {strands, isYarnCut, fabricBounds}: SceneFrame,
+    {strands, isYarnCut}: SceneFrame,
     {yarnLook, yarnColor}: Appearance,
     sceneUniforms: Uniforms,
   ) {
     this.strands = strands;
     this.isYarnCut = isYarnCut;
-    this.relief = fabricBounds && createReliefMap(strands[0], fabricBounds);
     const colors = [yarnColor, ...ROLE_ORDER.map(role => ROLE_COLORS[role])];
     const uniforms = {
       colors: {value: new Float32Array(colors.flatMap(color => new Color(color).toArray()))},
       ...sceneUniforms,
       pixelAngle: this.pixelAngle,
-      ...(this.relief && {
-        reliefTexture: {value: this.relief.texture},
-        reliefOrigin: {value: this.relief.origin},
-        reliefSize: {value: this.relief.size},
-      }),
     };
     this.meshes = strands.map(strand => new StrandMesh(strand, yarnLook, uniforms));
     this.meshes.forEach(({mesh}) => parent.add(mesh.core, mesh.halo));
@@ -62,6 +54,5 @@ export class YarnLayer {
 
   dispose(): void {
     this.meshes.forEach(mesh => mesh.dispose());
-    this.relief?.texture.dispose();
   }
 }

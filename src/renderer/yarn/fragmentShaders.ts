@@ -83,7 +83,7 @@ void main() {
   float exposure = getExposure(radial) * mix(0.61, 0.97, facing) * (1.0 - 0.25 * getFlatness());
   exposure *= 1.0 - 0.52 * mix(0.2, groove * groove, detail);
   exposure *= 1.06 + FIBER_CONTRAST * (0.75 * fiber.y + 1.1 * bundle.w + 0.5 * tuft.z);
-#ifdef FINISHED_FABRIC
+#ifdef FINISHED_PIECE
   // The tone varies along the yarn, so that no two stitches are alike.
   exposure *= 1.0 + 0.45 * FIBER_CONTRAST * getNoise(vec2(TURN_COUNT, 0.5), PIXEL_SIZE / PLY_PITCH).x;
 #endif
@@ -148,7 +148,7 @@ void main() {
   float exposure = mix(0.66 * getExposure(direction), 1.1, smoothstep(0.2, 1.3, height));
   vec3 fuzzColor = encodeColor(shadeFiber(getIrradiance(direction, 0.6), exposure));
   vec4 halo = mask * vec4(fuzzColor * fuzz, mix(shadow, 1.0, fuzz));
-#ifdef FINISHED_FABRIC
+#ifdef FINISHED_PIECE
   float sideOffset = axisDistance * sign(dot(radial, side));
   float strayCoverage = max(getStrayFiber(sideOffset, 3.0), getStrayFiber(sideOffset, 5.0));
   strayCoverage *= FUZZ_OPACITY * (1.0 - smoothstep(0.5, 1.0, abs(HALO_COORDINATE)));

@@ -24,7 +24,7 @@ export function createYarnMaterials(
 ): {core: ShaderMaterial; halo: ShaderMaterial} {
   const constants = declareYarnConstants(look);
   const vertexShader = constants + vertexSource;
-  const defines = {FINISHED_FABRIC: 'reliefTexture' in uniforms};
+  const defines = {FINISHED_PIECE: 'reliefTexture' in uniforms};
   return {
     core: new ShaderMaterial({
       uniforms,

@@ -6,10 +6,9 @@ import {
   GAP_WIDTH_PER_DEPTH,
 } from '@engine/deformation';
 
-import {declareFloats, LIGHTING_GLSL} from '../glsl';
+import {declareFloats} from '../glsl';
 import {SPANS_PER_CHUNK} from './chunkGeometry';
 import {EXTRUSION_GLSL} from './extrusionShader';
-import {RELIEF_GLSL} from './reliefMap';
 
 export const MAX_ROLE_COUNT = 12;
 
@@ -51,10 +50,6 @@ uniform vec3 colors[4];
 // The chunk's index.
 in float chunk;
 ${EXTRUSION_GLSL}
-#ifdef FINISHED_FABRIC
-${LIGHTING_GLSL}
-${RELIEF_GLSL}
-#endif
 
 // The GLSL form of engine/deformation.ts.
 vec4 getControlPoint(float pointIndex) {
@@ -102,17 +97,8 @@ void main() {
   vec3 point = extrudeYarn(span, Ring(t, latitude, 1.0, SIDE_COUNT, false, span.start.w));
   albedo = getAlbedo(spanIndex + t, span.chordLengths.y);
   yarnOpacity = getOpacity(spanIndex, point);
-  mat3 viewRotation = mat3(modelViewMatrix);
-  vec3 eye = getDirection(-viewPosition) * viewRotation;
-#ifdef FINISHED_FABRIC
-  EXPOSURE = getReliefExposure(point, eye, KEY_DIRECTION * viewRotation);
-  // Fibres that lie across overhead light scatter more of it, which sets purl bumps off from knit legs.
-  EXPOSURE *= 0.88 + 0.52 * viewTangent.x * viewTangent.x;
-  // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
-  EXPOSURE *= 1.0 - 0.14 * smoothstep(0.35, 0.75, albedo.g);
-#else
+  vec3 eye = getDirection(-viewPosition) * mat3(modelViewMatrix);
   // Yarn that curves toward the viewer's side of the fabric is passing behind other yarn.
   EXPOSURE = 1.02 - 0.52 * smoothstep(-0.08, 0.24, mix(span.startCurvature.z, span.endCurvature.z, t) * clamp(3.0 * eye.z, -1.0, 1.0));
-#endif
 }
 `;
