@@ -8,6 +8,7 @@ import {formatCopyName} from '@i18n/formatCopyName';
 import type {RootNavigation} from '@navigation/types';
 import type {Project} from '@storage/projectsCollection';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {createProject} from '@store/projects/createProject';
 import {sortProjects, summarizeProject, type ProjectSummary} from '@store/projects/summary';
 import {projectCreated, projectDeleted, projectEdited} from '@store/projectsSlice';
 import {selectSettings, settingsChanged} from '@store/settingsSlice';
@@ -17,7 +18,11 @@ import {useStartProject, type StartProject} from './useStartProject';
 type Overlay = 'create' | 'sort' | 'menu' | 'rename' | 'delete';
 
 interface ProjectsState {
-  summaries: ProjectSummary[];
+  /** The finished projects come last, from `firstFinished` on. */
+  sortedProjects: Project[];
+  firstFinished: Project | undefined;
+  /** Works the pattern's rows, so it is called only for the cards in view. */
+  getSummary(project: Project): ProjectSummary;
   sortOrder: ProjectSortOrder;
   overlay: Overlay | null;
   /** The subject of the menu and its dialogs. It outlives them, so a closing sheet keeps its title. */
@@ -44,13 +49,19 @@ export function useProjects(): ProjectsState {
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [selectedProject, setSelectedProject] = useState<Project | null>(null);
 
-  const summaries = useMemo(() => {
-    const unsorted = Object.values(projects).map(project => summarizeProject(project, patterns));
-    return sortProjects(unsorted, sortOrder, language);
+  const {sortedProjects, firstFinished} = useMemo(() => {
+    const sorted = sortProjects(projects, patterns, sortOrder, language);
+    const finished = sorted.filter(project => project.finishedAt !== null);
+    return {
+      sortedProjects: [...sorted.filter(project => project.finishedAt === null), ...finished],
+      firstFinished: finished.at(0),
+    };
   }, [projects, patterns, sortOrder, language]);
 
   return {
-    summaries,
+    sortedProjects,
+    firstFinished,
+    getSummary: project => summarizeProject(project, patterns),
     sortOrder,
     overlay,
     selectedProject,
@@ -68,7 +79,7 @@ export function useProjects(): ProjectsState {
     renameProject: ({id}, name) => dispatch(projectEdited({id, changes: {name}})),
     duplicateProject(project) {
       const copyName = formatCopyName(project.name, language, MAX_PROJECT_NAME_LENGTH);
-      dispatch(projectCreated({...project, id: randomUUID(), name: copyName}));
+      dispatch(projectCreated(createProject({...project, id: randomUUID(), name: copyName}, Date.now())));
       showToast(t('list.duplicated'));
     },
     deleteProject: ({id}) => dispatch(projectDeleted(id)),

@@ -1,41 +1,27 @@
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {IconButton} from '@components/common/IconButton';
-import {RenameDialog} from '@components/common/RenameDialog';
 import {Screen} from '@components/common/Screen';
-import {CountDialog} from '@components/counter/CountDialog';
-import {CounterFace} from '@components/counter/CounterFace';
-import {CounterLayout} from '@components/counter/CounterLayout';
-import {CounterZones} from '@components/counter/CounterZones';
-import {CurrentRowCard} from '@components/counter/CurrentRowCard';
 import {DueReminders} from '@components/counter/DueReminders';
-import {NotesCard} from '@components/counter/NotesCard';
-import {PanelBar} from '@components/counter/PanelBar';
-import {LooksPanel} from '@components/counter/panels/LooksPanel';
-import {NotesPanel} from '@components/counter/panels/NotesPanel';
-import {PatternPanel} from '@components/counter/panels/PatternPanel';
-import {RemindersPanel} from '@components/counter/panels/RemindersPanel';
-import {ToolsPanel} from '@components/counter/panels/ToolsPanel';
+import {PartChips} from '@components/counter/PartChips';
 import {ProgressHeader} from '@components/counter/ProgressHeader';
-import {ProjectMenu} from '@components/counter/ProjectMenu';
-import {SideBadge} from '@components/counter/SideBadge';
-import {StitchCounter} from '@components/counter/StitchCounter';
-import {TimerButton} from '@components/counter/TimerButton';
-import {DeleteDialog} from '@components/common/DeleteDialog';
-import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
+import {HandsFreeControl} from '@components/handsFree/HandsFreeControl';
+import {hasSeveralParts} from '@components/projects/statusText';
 import {useCountCommands} from '@hooks/useCountCommands';
-import {useCounterAnnouncement} from '@hooks/useCounterAnnouncement';
 import {useKeepAwakeWhileFocused} from '@hooks/useKeepAwakeWhileFocused';
+import {useNextRowPreparation} from '@hooks/useNextRowPreparation';
 import {useProjectScreen} from '@hooks/useProjectScreen';
 import type {RootScreenProps} from '@navigation/types';
 import type {Project} from '@storage/projectsCollection';
 import {useAppSelector} from '@store/hooks';
-import {getMaxRow} from '@store/projects/rowChanges';
 import {selectProjectById} from '@store/projectsSlice';
+import {CounterBody} from './project/CounterBody';
+import {CounterDialog} from './project/CounterDialog';
+import {CounterPanels} from './project/CounterPanels';
 
 export function ProjectDetailScreen({route}: RootScreenProps<'ProjectDetail'>): ReactElement {
   const project = useAppSelector(state => selectProjectById(state, route.params.projectId));
@@ -45,158 +31,54 @@ export function ProjectDetailScreen({route}: RootScreenProps<'ProjectDetail'>): 
 
 function LoadedProject({project}: {project: Project}): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
-  const {position, chart, overlay, showOverlay, closeOverlay, ...detail} = useProjectScreen(project);
-  const counter = useCountCommands(project.id);
-  useCounterAnnouncement(project, position);
+  const state = useProjectScreen(project);
+  const {summary, showOverlay, editProject} = state;
+  const {part, position} = summary;
+  const {isFollowing} = project;
+  const commands = useCountCommands(summary);
+  useNextRowPreparation(position.inPattern);
   useKeepAwakeWhileFocused();
-  const {name, currentRow} = project;
-  const panelProps = {project, onEdit: detail.editProject, onClose: closeOverlay};
-  const counterProps = {
-    onChangeRow: counter.changeRow,
-    onRequestReset: () => currentRow > 0 && showOverlay('reset'),
-  };
-
-  function resetCounter(): void {
-    counter.changeRow('reset');
-    closeOverlay();
-  }
-
-  const cards = (
-    <>
-      {chart && position.chartRow && (
-        <CurrentRowCard
-          chart={chart}
-          chartRow={position.chartRow}
-          onOpenPattern={detail.openPattern}
-          onWatchRow={detail.watchRow}
-        />
-      )}
-    </>
-  );
-
-  const tools = (project.hasTimer || project.hasStitchCounter) && (
-    <View className="w-full max-w-2xl flex-row justify-center gap-2 self-center px-3 pb-2">
-      {project.hasTimer && <TimerButton timer={project} onChange={detail.editProject} />}
-      {project.hasStitchCounter && (
-        <StitchCounter
-          stitchCount={project.stitchCount}
-          onAdd={counter.addStitches}
-          onRequestCount={() => showOverlay('stitches')}
-        />
-      )}
-    </View>
-  );
 
   return (
     <Screen
       isEdgeToEdge
       isUserTitle
-      title={name}
+      title={project.name}
       actions={
         <>
+          <HandsFreeControl isEnabled={state.overlay === null} onCommand={commands.runHandsFreeCommand} />
+          {position.inPattern && (
+            <IconButton
+              icon={BookOpenText}
+              label={t(isFollowing ? 'follow.hide' : 'follow.show')}
+              color={isFollowing ? 'onTint' : 'foreground'}
+              onPress={() => editProject({isFollowing: !isFollowing})}
+              className={isFollowing ? 'bg-tint100' : 'bg-surface'}
+            />
+          )}
           <IconButton
             icon={Undo2}
             label={t('history.undo')}
-            disabled={project.historyText === ''}
-            onPress={counter.undoRowChange}
+            disabled={part.historyText === ''}
+            onPress={commands.undoChange}
           />
           <IconButton icon={EllipsisVertical} label={t('common:more')} onPress={() => showOverlay('menu')} />
         </>
       }>
+      {hasSeveralParts(summary) && (
+        <PartChips
+          summary={summary}
+          onSelect={activePartId => editProject({activePartId})}
+          onManage={() => showOverlay('parts')}
+        />
+      )}
       <View className="flex-1">
-        <ProgressHeader position={position} />
-        <CounterLayout
-          zones={<CounterZones {...counterProps} />}
-          face={
-            <CounterFace {...counterProps} row={currentRow} onRequestRow={() => showOverlay('row')}>
-              <SideBadge position={position} />
-            </CounterFace>
-          }
-          cards={cards}
-          tools={tools}
-          notes={<NotesCard notes={project.notes} onPress={() => showOverlay('notes')} />}
-          panelBar={<PanelBar hasNotes={project.notes !== ''} onSelect={showOverlay} />}
-        />
-        <DueReminders reminders={project.reminders} row={currentRow} />
+        <ProgressHeader summary={summary} />
+        <CounterBody state={state} commands={commands} />
+        <DueReminders reminders={part.reminders} row={part.currentRow} />
       </View>
-
-      <PatternPanel
-        {...panelProps}
-        isVisible={overlay === 'pattern'}
-        chart={chart}
-        onLink={detail.linkPattern}
-        onOpenPattern={detail.openPattern}
-      />
-      <NotesPanel
-        isVisible={overlay === 'notes'}
-        notes={project.notes}
-        onChange={detail.editNotes}
-        onClose={closeOverlay}
-      />
-      <RemindersPanel {...panelProps} isVisible={overlay === 'reminders'} />
-      <LooksPanel
-        {...panelProps}
-        isVisible={overlay === 'looks'}
-        chart={chart}
-        onViewFabric={detail.viewFabric}
-      />
-      <ToolsPanel {...panelProps} isVisible={overlay === 'tools'} onUndo={counter.undoRowChange} />
-      <ProjectMenu
-        isVisible={overlay === 'menu'}
-        project={project}
-        onSelect={showOverlay}
-        onClose={closeOverlay}
-      />
-
-      {overlay === 'reset' && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          title={t('counter.resetTitle')}
-          message={t('counter.resetMessage', {row: currentRow})}
-          confirmLabel={t('counter.resetConfirm')}
-          onConfirm={resetCounter}
-          onCancel={closeOverlay}
-        />
-      )}
-      {overlay === 'row' && (
-        <CountDialog
-          title={t('counter.setRow')}
-          label={t('counter.rowField')}
-          initialCount={currentRow}
-          min={0}
-          max={getMaxRow(position)}
-          onSave={row => counter.changeRow({row})}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'stitches' && (
-        <CountDialog
-          title={t('stitches.title')}
-          label={t('stitches.label')}
-          initialCount={project.stitchCount}
-          min={0}
-          max={MAX_COUNT}
-          onSave={counter.setStitchCount}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'rename' && (
-        <RenameDialog
-          maxLength={MAX_PROJECT_NAME_LENGTH}
-          name={name}
-          onSave={newName => detail.editProject({name: newName})}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'delete' && (
-        <DeleteDialog
-          message={t('deleteMessage')}
-          name={name}
-          onDelete={detail.deleteProject}
-          onClose={closeOverlay}
-        />
-      )}
+      <CounterPanels state={state} onUndo={commands.undoChange} />
+      <CounterDialog state={state} onCount={commands.runCommand} />
     </Screen>
   );
 }

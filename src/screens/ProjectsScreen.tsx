@@ -12,6 +12,7 @@ import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '@components/common/Floa
 import {IconButton} from '@components/common/IconButton';
 import {RenameDialog} from '@components/common/RenameDialog';
 import {Screen} from '@components/common/Screen';
+import {SectionHeading} from '@components/common/SectionHeading';
 import {Sheet} from '@components/common/Sheet';
 import {DeleteDialog} from '@components/common/DeleteDialog';
 import {NewProjectForm} from '@components/projects/NewProjectForm';
@@ -21,7 +22,8 @@ import {useProjects} from '@hooks/useProjects';
 
 export function ProjectsScreen(): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
-  const {summaries, overlay, selectedProject, showOverlay, closeOverlay, ...projects} = useProjects();
+  const {sortedProjects, firstFinished, overlay, selectedProject, showOverlay, closeOverlay, ...projects} =
+    useProjects();
   const startAction = {icon: Plus, label: t('common:startProject'), onPress: () => showOverlay('create')};
 
   return (
@@ -29,11 +31,11 @@ export function ProjectsScreen(): ReactElement {
       isTab
       title={t('common:tabs.projects')}
       actions={
-        summaries.length > 1 && (
+        sortedProjects.length > 1 && (
           <IconButton icon={ArrowUpDown} label={t('sort.title')} onPress={() => showOverlay('sort')} />
         )
       }>
-      {summaries.length === 0 ? (
+      {sortedProjects.length === 0 ? (
         <EmptyState
           illustration="yarn"
           title={t('list.emptyTitle')}
@@ -44,16 +46,25 @@ export function ProjectsScreen(): ReactElement {
         <>
           <FlatList
             windowSize={5}
-            data={summaries}
-            keyExtractor={({project}) => project.id}
+            data={sortedProjects}
+            keyExtractor={project => project.id}
             contentContainerStyle={{paddingBottom: FLOATING_BUTTON_CLEARANCE}}
-            renderItem={({item}) => (
-              <ProjectCard
-                summary={item}
-                onOpen={() => projects.openProject(item.project)}
-                onShowMenu={() => showOverlay('menu', item.project)}
-                onDelete={() => showOverlay('delete', item.project)}
-              />
+            renderItem={({item, index}) => (
+              <>
+                {item === firstFinished && (
+                  <SectionHeading
+                    title={t('list.finished')}
+                    detail={String(sortedProjects.length - index)}
+                    className="w-full max-w-2xl self-center px-5 pt-6"
+                  />
+                )}
+                <ProjectCard
+                  summary={projects.getSummary(item)}
+                  onOpen={() => projects.openProject(item)}
+                  onShowMenu={() => showOverlay('menu', item)}
+                  onDelete={() => showOverlay('delete', item)}
+                />
+              </>
             )}
           />
           <FloatingButton {...startAction} />

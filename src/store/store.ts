@@ -1,6 +1,7 @@
 import {
   configureStore,
   freeze,
+  isAnyOf,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -9,8 +10,10 @@ import {
 import {COLLECTION_NAMES, type RecordsByCollection} from '@storage/collections';
 import {RecordRepository} from '@storage/RecordRepository';
 import type {KeyValueStorage} from '@storage/TransactionalStorage';
+import {patternChartChanged, writtenPatternSaved} from './patternsSlice';
 import {flushWrites, recordsImported} from './persistenceActions';
 import {createPersistenceMiddleware} from './persistenceMiddleware';
+import {relocateProjects} from './projects/relocation';
 import {rootReducer, type RootState} from './rootReducer';
 import type {DeviceDefaults} from './settingsSlice';
 
@@ -18,6 +21,8 @@ export type {RootState};
 export type AppDispatch = ThunkDispatch<RootState, RecordRepository, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, RecordRepository, UnknownAction>;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+const isPatternEdit = isAnyOf(patternChartChanged, writtenPatternSaved);
 
 export function createAppStore(storage: KeyValueStorage, deviceDefaults: DeviceDefaults): AppStore {
   const repository = new RecordRepository(storage);
@@ -49,7 +54,11 @@ function loadState(repository: RecordRepository, deviceDefaults: DeviceDefaults)
 
 function reduceAppState(state: RootState | undefined, action: UnknownAction): RootState {
   const nextState = rootReducer(state, action);
-  return recordsImported.match(action) ? mergeRecords(nextState, freeze(action.payload, true)) : nextState;
+  if (recordsImported.match(action)) return mergeRecords(nextState, freeze(action.payload, true));
+  const editedPattern = isPatternEdit(action) && state?.patterns[action.payload.id];
+  if (!editedPattern) return nextState;
+  const projects = relocateProjects(nextState.projects, editedPattern, nextState.patterns[editedPattern.id]);
+  return {...nextState, projects};
 }
 
 function mergeRecords(state: RootState, records: Partial<RecordsByCollection>): RootState {

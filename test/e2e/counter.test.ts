@@ -1,3 +1,4 @@
+import {SAMPLE_TEXTS} from '../../dev/samples/writtenPatterns';
 import {dispatchTouches} from '../../tools/browser/dispatchTouches';
 import {launchBrowser} from '../../tools/browser/launchBrowser';
 import {openApp} from '../../tools/browser/openApp';
@@ -23,7 +24,7 @@ async function openCounter(size, fields) {
     counter,
     clickAt: (widthFraction, options) =>
       app.page.mouse.click(x + width * widthFraction, y + height / 2, options),
-    getRow: async () => (await app.getState()).projects[PROJECT_ID].currentRow,
+    getRow: async () => (await app.getState()).projects[PROJECT_ID].parts[0].currentRow,
   };
 }
 
@@ -46,6 +47,14 @@ test('taps on a due reminder count', async () => {
   const {x, y, width, height} = await page.getByRole('alert').boundingBox();
   for (let count = 0; count < 6; count++) await page.mouse.click(x + 0.7 * width, y + height / 2);
   expect(await getRow()).toBe(14);
+});
+
+test('a row with a remark does not move the counter', async () => {
+  const {page, counter, clickAt} = await openCounter('phone', {text: SAMPLE_TEXTS.bear, currentRow: 11});
+  const expectedBox = await counter.boundingBox();
+  await clickAt(0.8);
+  await page.getByText('Insert the safety eyes.').waitFor();
+  expect(await counter.boundingBox()).toEqual(expectedBox);
 });
 
 test('a long press asks to reset and does not count', async () => {

@@ -6,7 +6,7 @@ import {patternDeleted} from '@store/patternsSlice';
 import {limitWrites} from '../support/limitWrites';
 import {createStockinetteText, PATTERN_ID, PROJECT_ID} from '../support/projects';
 import {press} from '../support/renderApp';
-import {getCounter, getProject, renderCounter} from '../support/renderCounter';
+import {getCounter, getPart, getProject, renderCounter} from '../support/renderCounter';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -20,7 +20,7 @@ beforeEach(() => jest.clearAllMocks());
 test('a count survives a relaunch right after the tap', async () => {
   const app = await renderCounter({currentRow: 41});
   fireEvent.press(screen.getByRole('button', {name: 'Next row'}));
-  expect(getProject(await app.relaunch()).currentRow).toBe(42);
+  expect(getPart(await app.relaunch()).currentRow).toBe(42);
 });
 
 test('a count that storage refuses is reported', async () => {
@@ -92,7 +92,7 @@ test('a typed row past the pattern is refused with the valid range', async () =>
   const app = await renderCounter({...SCARF, currentRow: 3});
   await typeRow('201');
   expect(screen.getByText('Enter a whole number from 0 to 200.')).toBeOnTheScreen();
-  expect(getProject(app).currentRow).toBe(3);
+  expect(getPart(app).currentRow).toBe(3);
 });
 
 test('undo reverts the last tap', async () => {

@@ -2,7 +2,7 @@ import {configure, fireEvent, screen} from '@testing-library/react-native';
 import {createProjectPattern, indexById} from '../../dev/samples/projects';
 import {createStockinetteText} from '../support/projects';
 import {advanceTime, press, setAppState} from '../support/renderApp';
-import {getCounter, getProject, renderCounter} from '../support/renderCounter';
+import {getCounter, getPart, getProject, renderCounter} from '../support/renderCounter';
 
 // An open panel hides the counter from screen readers. The test renderer would also hide the panel's
 // dialogs, which on a phone are separate windows.
@@ -125,7 +125,7 @@ describe('a reminder', () => {
     const app = await renderCounter();
     await addReminder({'First row': '10', 'Repeat every … rows': '2', 'Last row': '9'});
     expect(screen.getByText('Enter a whole number from 10 to 9999.')).toBeOnTheScreen();
-    expect(getProject(app).reminders).toEqual([]);
+    expect(getPart(app).reminders).toEqual([]);
   });
 
   test('returns when its deletion is undone', async () => {
@@ -135,7 +135,7 @@ describe('a reminder', () => {
     await press(/Bead/);
     await press('Delete reminder');
     await press('Undo');
-    expect(getProject(app).reminders).toEqual(reminders);
+    expect(getPart(app).reminders).toEqual(reminders);
   });
 
   test('can be deleted', async () => {
@@ -145,7 +145,7 @@ describe('a reminder', () => {
     await press('Reminders');
     await press(/Bead/);
     await press('Delete reminder');
-    expect(getProject(app).reminders).toEqual([]);
+    expect(getPart(app).reminders).toEqual([]);
   });
 });
 
@@ -156,7 +156,7 @@ test('the stitch counter does not change the row', async () => {
   await press('Close');
   await press('Next stitch');
   await press('Next stitch');
-  expect(getProject(app)).toMatchObject({stitchCount: 2, currentRow: 7});
+  expect(getPart(app)).toMatchObject({stitchCount: 2, currentRow: 7});
 });
 
 test('the timer counts only between start and pause', async () => {

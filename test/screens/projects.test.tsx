@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createSampleProject, indexById} from '../../dev/samples/projects';
+import {createSampleProject, indexById, SAMPLE_TIME} from '../../dev/samples/projects';
 import {createProjectRecords, PROJECT_ID} from '../support/projects';
 import {press, renderApp} from '../support/renderApp';
 import {getCounter, getProject} from '../support/renderCounter';
@@ -63,8 +63,8 @@ test('a duplicate keeps the setup and starts from row 0', async () => {
   await press('Options for Winter scarf');
   await press(/Duplicate/);
   expect(listProjects(app)).toMatchObject([
-    {name: 'Winter scarf', currentRow: 30},
-    {name: 'Winter scarf copy', currentRow: 0, targetRow: 40, notes: '4 mm'},
+    {name: 'Winter scarf', parts: [{currentRow: 30}]},
+    {name: 'Winter scarf copy', parts: [{currentRow: 0, targetRow: 40}], notes: '4 mm'},
   ]);
 });
 
@@ -75,6 +75,19 @@ test('a double tap on "Duplicate" makes one copy', async () => {
   fireEvent.press(button);
   fireEvent.press(button);
   expect(listProjects(app)).toHaveLength(2);
+});
+
+test('a finished project is listed last, under its own heading', async () => {
+  const projects = indexById([
+    createSampleProject(1, {name: 'Cowl', finishedAt: SAMPLE_TIME}),
+    createSampleProject(2, {name: 'Sock'}),
+  ]);
+  await renderProjects({projects});
+  expect(screen.getAllByText(/^(Cowl|Sock|Finished)$/).map(text => text.props.children)).toEqual([
+    'Sock',
+    'Finished',
+    'Cowl',
+  ]);
 });
 
 test('a name with interpolation syntax stays text', async () => {

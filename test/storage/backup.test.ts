@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup} from '@storage/backup';
 import {createEmptyRecords} from '@storage/collections';
+import {moveCountToPart} from '@storage/projectMigrations';
 import {createMemoryStore} from '../../dev/createMemoryStore';
 import fixture from '../fixtures/backup-v1.json';
 
@@ -23,10 +24,16 @@ test('parsing and serializing loses no field', () => {
   const patterns = Object.fromEntries(
     Object.entries(fixture.collections.patterns).map(([id, {data}]) => [id, {version: 2, data}]),
   );
+  const projects = Object.fromEntries(
+    Object.entries(fixture.collections.projects).map(([id, {data}]) => [
+      id,
+      {version: 2, data: moveCountToPart(data)},
+    ]),
+  );
   expect(JSON.parse(serializeBackup(parseBackup(fixtureText).backup))).toEqual({
     ...fixture,
     formatVersion: 2,
-    collections: {...fixture.collections, patterns, fabricViews: {}},
+    collections: {...fixture.collections, patterns, projects, fabricViews: {}},
   });
 });
 

@@ -3,7 +3,7 @@ import {projectsCollection} from '@storage/projectsCollection';
 import {createSampleProject, getSampleId} from '../../dev/samples/projects';
 
 function decodeProject(fields) {
-  return decodeRecord(projectsCollection, getSampleId(1), {version: 1, data: createSampleProject(1, fields)});
+  return decodeRecord(projectsCollection, getSampleId(1), {version: 2, data: createSampleProject(1, fields)});
 }
 
 test('notes of 5,000 astral code points are valid', () => {
@@ -15,7 +15,8 @@ test.each([
   ['a fractional row', {currentRow: 1.5}],
   ['a row above 9,999', {currentRow: 10_000}],
   ['a row stored as text', {currentRow: '4'}],
-  ['a repeatCount of 0', {repeatCount: 0}],
+  ['a repeatCount of 0', {patternId: getSampleId(2), repeatCount: 0}],
+  ['no part', {parts: []}],
   ['no name', {name: undefined}],
   ['notes over the limit', {notes: 'a'.repeat(5001)}],
   ['an unknown look', {yarnLook: 'silk'}],

@@ -126,7 +126,7 @@ describe.each([
   ['an empty value', '', 'damaged'],
   ['null', 'null', 'damaged'],
   ['no version', JSON.stringify(project), 'damaged'],
-  ['an invalid field', JSON.stringify({version: 1, data: {...project, currentRow: 'ten'}}), 'damaged'],
+  ['an invalid field', JSON.stringify({version: 2, data: {...project, elapsedMs: 'ten'}}), 'damaged'],
   ['a newer version', JSON.stringify({version: 99, data: project}), 'newer'],
 ])('a record with %s', (_, text, failure) => {
   beforeEach(() => {
@@ -156,7 +156,7 @@ describe.each([
 
 describe('a superseded record that became readable', () => {
   beforeEach(() =>
-    storage.set(`${key}~`, JSON.stringify({version: 1, data: {...project, name: 'Successor'}})),
+    storage.set(`${key}~`, JSON.stringify({version: 2, data: {...project, name: 'Successor'}})),
   );
 
   test('does not replace its successor', () => {

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {getActivePart} from '@store/projects/parts';
 import {createProjectRecords, PROJECT_ID} from './projects';
 import {renderApp} from './renderApp';
 
@@ -14,4 +15,8 @@ export function getCounter() {
 
 export function getProject(app) {
   return app.store.getState().projects[PROJECT_ID];
+}
+
+export function getPart(app) {
+  return getActivePart(getProject(app));
 }

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {getRowInstruction} from '@chart/instructions';
 import {i18n} from '@i18n/i18n';
+import {formatOperations} from '@pattern/rowText';
 import {parseBackup as parseBackupText} from '@storage/backup';
 import {formatBackupFailure} from '@storage/formatBackupFailure';
-import {isDrawnPattern} from '@storage/patternsCollection';
-import {getPatternGrid} from '@store/patternsSlice';
+import type {PatternPosition} from '@store/projects/position';
+import {formatPatternRowLabel} from '@store/projects/rowWords';
 import {summarizeProject} from '@store/projects/summary';
 import {restoreBackup} from '@store/restore/restoreBackup';
 import {selectUnreadableRecords} from '@store/storageStatusSlice';
@@ -39,13 +39,16 @@ export function openStorage(entries: Record<string, string>, backupText?: string
       watched ? lessonId : [],
     ),
     projects: Object.values(state.projects).map(project => {
-      const {pattern, position} = summarizeProject(project, state.patterns);
-      const {currentRow, chartRow} = position;
-      const rowText =
-        pattern && isDrawnPattern(pattern) && chartRow
-          ? getRowInstruction(getPatternGrid(pattern), chartRow.rowIndex, 'en').text
-          : null;
+      const {currentRow, inPattern} = summarizeProject(project, state.patterns).position;
+      const rowText = inPattern && inPattern.stage !== 'lost' ? formatRowText(inPattern) : null;
       return {name: project.name, currentRow, notes: project.notes, rowText};
     }),
   };
+}
+
+/** The counter's row. A drawn one is written without grouped repeats, as in `getInstructions`. */
+function formatRowText(inPattern: PatternPosition): string {
+  const {row, stitches} = inPattern.row;
+  const words = row.text ?? (formatOperations(stitches?.operations ?? [], {language: 'en'}) || '–');
+  return [formatPatternRowLabel(inPattern, 'en'), words].filter(Boolean).join(': ');
 }

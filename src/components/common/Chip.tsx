@@ -9,9 +9,17 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
   icon?: LucideIcon;
   isSelected?: boolean;
+  isUserText?: boolean;
 }
 
-export function Chip({label, icon: Icon, isSelected, className, ...pressableProps}: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon: Icon,
+  isSelected,
+  isUserText,
+  className,
+  ...pressableProps
+}: ChipProps): ReactElement {
   const {colors} = useTheme();
   const color = isSelected ? 'onTint' : 'foreground';
   return (
@@ -34,6 +42,7 @@ export function Chip({label, icon: Icon, isSelected, className, ...pressableProp
           variant="label"
           weight="semibold"
           color={color}
+          isUserText={isUserText}
           maxFontSizeMultiplier={1.5}
           className="shrink">
           {label}

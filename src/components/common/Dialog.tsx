@@ -7,6 +7,7 @@ import {AppText} from './AppText';
 import {DoubleTapGuardView, useIgnoreSecondTap} from './DoubleTapGuard';
 import {FormScrollView} from './FormScrollView';
 import {PillButton, type PillButtonProps} from './PillButton';
+import {IsInSheetContext} from './Sheet';
 
 /** False inside a dialog until its window is on screen. */
 export const IsWindowShownContext = createContext(true);
@@ -64,7 +65,10 @@ function VisibleDialog({onClose, ...contentProps}: Omit<DialogProps, 'isVisible'
                   contentProps.renderList ? 'w-[420px]' : 'w-80',
                 )}>
                 <IsWindowShownContext.Provider value={isShown}>
-                  <DialogContent {...contentProps} />
+                  {/* A dialog is its own window, even when a sheet's content renders it. */}
+                  <IsInSheetContext.Provider value={false}>
+                    <DialogContent {...contentProps} />
+                  </IsInSheetContext.Provider>
                 </IsWindowShownContext.Provider>
               </View>
             </View>

@@ -12,6 +12,8 @@ export interface ListRowProps
   extends Omit<PressableProps, 'children' | 'style'>, Pick<AppTextProps, 'isUserText' | 'language'> {
   label: string;
   description?: string;
+  /** True when the user typed `description`. */
+  isUserDescription?: boolean;
   icon?: LucideIcon;
   /** The current value, shown at the trailing edge. */
   value?: string;
@@ -25,6 +27,7 @@ export interface ListRowProps
 export function ListRow({
   label,
   description,
+  isUserDescription,
   icon: Icon,
   value,
   isDestructive = false,
@@ -67,7 +70,7 @@ export function ListRow({
             {label}
           </AppText>
           {description ? (
-            <AppText variant="label" color="muted">
+            <AppText variant="label" color="muted" isUserText={isUserDescription}>
               {description}
             </AppText>
           ) : null}

@@ -13,6 +13,7 @@ export interface PillButtonProps extends Omit<PressableProps, 'children' | 'styl
   tone?: ButtonTone;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  isUserText?: boolean;
   maxFontSizeMultiplier?: number;
 }
 
@@ -21,6 +22,7 @@ export function PillButton({
   icon: Icon,
   tone = 'primary',
   isBusy = false,
+  isUserText,
   maxFontSizeMultiplier = 1.7,
   disabled,
   className,
@@ -50,6 +52,7 @@ export function PillButton({
       <AppText
         weight="semibold"
         color={foreground}
+        isUserText={isUserText}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center">
         {label}

@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from './ConfirmDialog';
-import {TextField} from './TextField';
-import {useTextField} from './useField';
+import {TextDialog} from './TextDialog';
 
 interface RenameDialogProps {
   name: string;
@@ -11,25 +9,7 @@ interface RenameDialogProps {
   onClose: () => void;
 }
 
-export function RenameDialog({name, maxLength, onSave, onClose}: RenameDialogProps): ReactElement {
+export function RenameDialog({name, ...dialogProps}: RenameDialogProps): ReactElement {
   const {t} = useTranslation();
-  const nameField = useTextField(name, maxLength);
-
-  function submitName(): void {
-    const newName = nameField.validate();
-    if (newName === undefined) return;
-    onSave(newName);
-    onClose();
-  }
-
-  return (
-    <ConfirmDialog
-      isVisible
-      title={t('rename')}
-      confirmLabel={t('save')}
-      onConfirm={submitName}
-      onCancel={onClose}>
-      <TextField {...nameField.props} autoFocus label={t('field.name')} onSubmitEditing={submitName} />
-    </ConfirmDialog>
-  );
+  return <TextDialog {...dialogProps} title={t('rename')} label={t('field.name')} initialText={name} />;
 }

@@ -14,8 +14,8 @@ export function parseCount(text: string, {min, max, isOptional}: CountRule): num
   return /^\d+$/.test(digits) && count >= min && count <= max ? count : undefined;
 }
 
-/** Returns the trimmed text, or undefined when it is blank or longer than `maxLength`. */
-export function parseText(text: string, maxLength: number): string | undefined {
+/** Returns the trimmed text, or undefined when it is longer than `maxLength`, or blank and required. */
+export function parseText(text: string, maxLength: number, isOptional = false): string | undefined {
   const length = getTextLength(text);
-  return length >= 1 && length <= maxLength ? text.trim() : undefined;
+  return (length >= 1 || isOptional) && length <= maxLength ? text.trim() : undefined;
 }

@@ -12,11 +12,11 @@ interface Field<Value> {
   props: TextInputProps & {value: string; error: string | null; lengthLimit?: number};
 }
 
-export function useTextField(initialText: string, maxLength: number): Field<string> {
+export function useTextField(initialText: string, maxLength: number, isOptional = false): Field<string> {
   const {t} = useTranslation();
   const field = useField(
     initialText,
-    text => parseText(text, maxLength),
+    text => parseText(text, maxLength, isOptional),
     t('field.textError', {max: maxLength}),
   );
   return {...field, props: {...field.props, lengthLimit: maxLength}};

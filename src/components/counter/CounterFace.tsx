@@ -1,25 +1,20 @@
-import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View, type LayoutRectangle} from 'react-native';
 import {CircleButton} from '@components/common/CircleButton';
-import {useTheme} from '@providers/ThemeProvider';
-import type {RowCommand} from '@store/projects/rowChanges';
-import {getCounterFontSize, GLYPH_MARGIN, GLYPH_SIZE} from './counterMetrics';
-import {RollingNumber} from './RollingNumber';
+import {getCounterFontSize} from './counterMetrics';
+import {CounterReadout} from './CounterReadout';
+import type {CounterZonesProps} from './CounterZones';
 import {touchStyles} from './touchStyles';
 
 const MIN_HEIGHT_FOR_BUTTONS = 280;
 
-interface CounterFaceProps {
+interface CounterFaceProps extends CounterZonesProps {
   row: number;
   /** Shown above the number. */
   children: ReactNode;
-  onChangeRow: (command: RowCommand) => void;
-  onRequestReset: () => void;
   onRequestRow: () => void;
 }
 
@@ -27,12 +22,12 @@ interface CounterFaceProps {
 export function CounterFace({
   row,
   children,
-  onChangeRow,
+  unit,
+  onCount,
   onRequestReset,
   onRequestRow,
 }: CounterFaceProps): ReactElement {
   const {t} = useTranslation('projects');
-  const {colors} = useTheme();
   const window = useWindowDimensions();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const size = layout ?? {width: window.width, height: window.height / 2};
@@ -45,23 +40,7 @@ export function CounterFace({
       <View className="flex-1 items-center justify-center px-3" style={touchStyles.none}>
         {children}
       </View>
-      <View
-        accessible
-
-        accessibilityRole="adjustable"
-        aria-label={t('counter.label')}
-        aria-valuetext={String(row)}
-
-        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={({nativeEvent: {actionName}}) =>
-          onChangeRow(actionName as 'increment' | 'decrement')
-        }
-        className="flex-row items-center justify-between"
-        style={[touchStyles.none, {paddingHorizontal: GLYPH_MARGIN}]}>
-        <Minus size={GLYPH_SIZE} strokeWidth={1.75} color={colors.accent} />
-        <RollingNumber value={row} fontSize={getCounterFontSize(row, size)} />
-        <Plus size={GLYPH_SIZE} strokeWidth={1.75} color={colors.accent} />
-      </View>
+      <CounterReadout row={row} fontSize={getCounterFontSize(row, size)} onCount={onCount} />
       {size.height >= MIN_HEIGHT_FOR_BUTTONS ? (
         <View className="flex-1 flex-row items-center justify-center gap-4" style={touchStyles.childrenOnly}>
           <CircleButton
@@ -70,7 +49,7 @@ export function CounterFace({
             disabled={row === 0}
             onPress={onRequestReset}
           />
-          <CircleButton icon={Pencil} label={t('counter.setRow')} onPress={onRequestRow} />
+          <CircleButton icon={Pencil} label={t(`${unit}.goTo`)} onPress={onRequestRow} />
         </View>
       ) : (
         <View style={[touchStyles.none, {flex: 0.3}]} />

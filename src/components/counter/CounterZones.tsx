@@ -1,18 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import type {RowCommand} from '@store/projects/rowChanges';
+import type {CountUnit} from '@constants/projects';
+import type {CountCommand} from '@store/projects/countChanges';
 
 // Longer than the default, so that a slow tap from a hand that holds needles still counts.
 const LONG_PRESS_DELAY_MS = 800;
 
-interface CounterZonesProps {
-  onChangeRow: (command: RowCommand) => void;
+export interface CounterZonesProps {
+  unit: CountUnit;
+  onCount: (command: CountCommand) => void;
   onRequestReset: () => void;
 }
 
 /** The two touch targets that fill the counter's background. */
-export function CounterZones({onChangeRow, onRequestReset}: CounterZonesProps): ReactElement {
+export function CounterZones({unit, onCount, onRequestReset}: CounterZonesProps): ReactElement {
   const {t} = useTranslation('projects');
   return (
     <View className="absolute inset-0 flex-row">
@@ -20,9 +22,9 @@ export function CounterZones({onChangeRow, onRequestReset}: CounterZonesProps): 
         <Pressable
           key={command}
           role="button"
-          aria-label={t(`counter.${command}`)}
+          aria-label={t(`${unit}.${command}`)}
           delayLongPress={LONG_PRESS_DELAY_MS}
-          onPress={() => onChangeRow(command)}
+          onPress={() => onCount(command)}
           onLongPress={onRequestReset}
           className={
             command === 'decrement'

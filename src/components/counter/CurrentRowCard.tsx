@@ -2,67 +2,64 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {getRowInstruction} from '@chart/instructions';
-import {preventBreaksInTerms} from '@chart/lineBreaks';
+import {ScrollView, View} from 'react-native';
 import {ChartRowStrip} from '@components/chart/ChartRowStrip';
-import {AppText} from '@components/common/AppText';
 import {Card} from '@components/common/Card';
-import {useAppSelector} from '@store/hooks';
-import type {ProjectPosition} from '@store/projects/position';
-import {selectLanguage} from '@store/settingsSlice';
+import {isDrawnPattern} from '@storage/patternsCollection';
+import {canShowIn3d, getDisplayGrid} from '@store/patternGrids';
 import {CardAction} from './CardAction';
-import type {LinkedChart} from './types';
+import {LessonChips} from './row/LessonChips';
+import {OpenRepeatBar} from './row/OpenRepeatBar';
+import {RowHeading} from './row/RowHeading';
+import {RowWords} from './row/RowWords';
+import {hasStageNotice, StageNotice} from './row/StageNotice';
+import type {PatternRowProps} from './types';
 
-interface CurrentRowCardProps {
-  chart: LinkedChart;
-  chartRow: NonNullable<ProjectPosition['chartRow']>;
-  onOpenPattern: () => void;
-  onWatchRow: () => void;
-}
-
-export function CurrentRowCard({
-  chart: {grid, repeatBlocker},
-  chartRow: {rowIndex, repeatCount},
-  onOpenPattern,
-  onWatchRow,
-}: CurrentRowCardProps): ReactElement {
-  const {t} = useTranslation(['projects', 'chart']);
-  const language = useAppSelector(selectLanguage);
-  // Grouping keeps a wide row short enough to read at a glance.
-  const {label, stitchText, stitchCount} = getRowInstruction(grid, rowIndex, language, {
-    shouldGroupRepeats: true,
-  });
-  const hasErrors = repeatBlocker === 'chartErrors';
+/** Fills its parent, whatever the length of the row. */
+export function CurrentRowCard(props: PatternRowProps): ReactElement {
+  const {t} = useTranslation('projects');
+  const {summary, inPattern, links} = props;
+  const {pattern, link, rowIndex} = inPattern;
+  const grid = getDisplayGrid(pattern, link.partIndex);
+  const canWatch = canShowIn3d(pattern);
 
   return (
-    <Card className="p-0">
-      <View className="gap-2 px-3.5 pb-3 pt-2.5">
-        {repeatBlocker && (hasErrors || repeatCount > 1) && (
-          <AppText role="alert" variant="label" color="error">
-            {t(`pattern.blockers.${repeatBlocker}`)}
-          </AppText>
-        )}
-        <View accessible>
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <AppText variant="caption" color="muted">
-              {label}
-            </AppText>
-            <AppText variant="caption" color="muted" isTabular>
-              {t('chart:stitchCount', {count: stitchCount})}
-            </AppText>
-          </View>
-          <AppText weight="semibold" aria-label={stitchText}>
-            {preventBreaksInTerms(stitchText)}
-          </AppText>
+    <Card className="flex-1 p-0">
+      {/* The key starts each row at the top. */}
+      <ScrollView
+        key={`${summary.part.id} ${summary.part.currentRow} ${inPattern.stage}`}
+        testID="current-row"
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={{flexGrow: 1}}>
+        <View className="grow gap-2 px-3.5 pb-2 pt-2.5">
+          {hasStageNotice(inPattern) ? (
+            <StageNotice {...props} />
+          ) : (
+            <>
+              <RowHeading {...props} />
+              <RowWords inPattern={inPattern} />
+              {grid && <ChartRowStrip grid={grid} rowIndex={rowIndex} />}
+              <OpenRepeatBar {...props} />
+              <LessonChips inPattern={inPattern} />
+            </>
+          )}
         </View>
-        <ChartRowStrip grid={grid} rowIndex={rowIndex} />
-      </View>
-      <View className="flex-row border-t border-border">
-        <CardAction icon={ListOrdered} label={t('pattern.open')} onPress={onOpenPattern} />
-        <View className="w-px bg-border" />
-        <CardAction icon={Play} label={t('pattern.watchRow')} disabled={hasErrors} onPress={onWatchRow} />
-      </View>
+        <View className="flex-row border-t border-border">
+          <CardAction icon={ListOrdered} label={t('pattern.open')} onPress={links.openPattern} />
+          {(canWatch || isDrawnPattern(pattern)) && (
+            <>
+              <View className="w-px bg-border" />
+              <CardAction
+                icon={Play}
+                label={t('pattern.watchRow')}
+                disabled={!canWatch}
+                onPress={links.watchRow}
+              />
+            </>
+          )}
+        </View>
+      </ScrollView>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@components/common/AppText';
 import {useTheme} from '@providers/ThemeProvider';
-import type {Reminder} from '@storage/projectsCollection';
+import type {Reminder} from '@storage/projectPartSchema';
 import {getDueOccurrences} from '@store/projects/reminders';
 import {touchStyles} from './touchStyles';
 

@@ -5,21 +5,23 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@components/common/AppText';
 import {formatDetailedStatus} from '@components/projects/statusText';
 import {useTheme} from '@providers/ThemeProvider';
-import type {ProjectPosition} from '@store/projects/position';
+import type {ProjectSummary} from '@store/projects/summary';
 import {mergeClasses} from '@styles/mergeClasses';
 
-export function ProgressHeader({position}: {position: ProjectPosition}): ReactElement | null {
+export function ProgressHeader({summary}: {summary: ProjectSummary}): ReactElement | null {
   const {t} = useTranslation('projects');
   const {language} = useTheme();
   const insets = useSafeAreaInsets();
-  if (position.totalRowCount === null) return null;
+  const {position} = summary;
+  const hasTotal = position.totalRowCount !== null;
+  if (!hasTotal && !position.inPattern) return null;
   const textProps = {
     weight: 'semibold',
     color: position.isComplete ? 'onPrimary' : 'onTint',
     isTabular: true,
     maxFontSizeMultiplier: 1.4,
   } as const;
-  const isLongStatus = (position.chartRow?.repeatCount ?? 1) > 1;
+  const isLongStatus = (position.inPattern?.link.repeatCount ?? 1) > 1;
 
   return (
     <View className="bg-tint50" style={{paddingLeft: insets.left, paddingRight: insets.right}}>
@@ -30,16 +32,16 @@ export function ProgressHeader({position}: {position: ProjectPosition}): ReactEl
         )}
         style={{width: `${position.progress * 100}%`}}
       />
-      <View className="min-h-9 flex-row items-center gap-2 px-4 py-1">
+      <View className="min-h-10 flex-row items-center gap-2 px-4 py-1">
         <AppText
           {...textProps}
           variant={isLongStatus ? 'caption' : 'label'}
 
           className="flex-1">
-          {formatDetailedStatus(t, position, language)}
+          {formatDetailedStatus(t, summary, language)}
         </AppText>
         <AppText {...textProps} variant="caption">
-          {`${Math.round(position.progress * 100)}%`}
+          {hasTotal && `${Math.round(position.progress * 100)}%`}
         </AppText>
       </View>
     </View>

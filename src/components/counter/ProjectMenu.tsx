@@ -1,6 +1,9 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hash from 'lucide-react-native/icons/hash';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,32 +11,48 @@ import {useWindowDimensions} from 'react-native';
 import {ActionMenu} from '@components/common/ActionMenu';
 import {getCounterArrangement} from './counterMetrics';
 import {PANELS} from './PanelBar';
-import type {Panel, PanelProps} from './types';
+import type {CounterOverlay, PanelProps} from './types';
 
-interface ProjectMenuProps extends Omit<PanelProps, 'onEdit'> {
-  onSelect: (action: Panel | 'row' | 'reset' | 'rename' | 'delete') => void;
+interface ProjectMenuProps extends PanelProps {
+  onSelect: (overlay: CounterOverlay) => void;
 }
 
-export function ProjectMenu({project, onSelect, ...sheetProps}: ProjectMenuProps): ReactElement {
+export function ProjectMenu({
+  isVisible,
+  summary: {project, position},
+  onEdit,
+  onSelect,
+  onClose,
+}: ProjectMenuProps): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
-  const panels = getCounterArrangement(useWindowDimensions()) === 'compact' ? PANELS : [];
+  const arrangement = getCounterArrangement(useWindowDimensions());
+  const hasPanelBar = arrangement !== 'compact' && !(project.isFollowing && position.inPattern);
+  const isFinished = project.finishedAt !== null;
   return (
     <ActionMenu
-      {...sheetProps}
       isUserTitle
+      isVisible={isVisible}
       title={project.name}
+      onClose={onClose}
       actions={[
-        ...panels.map(({panel, icon}) => ({
+        ...(hasPanelBar ? [] : PANELS).map(({panel, icon}) => ({
           icon,
           label: t(`panels.${panel}`),
           onPress: () => onSelect(panel),
         })),
-        {icon: Hash, label: t('counter.setRow'), onPress: () => onSelect('row')},
+        {icon: Hash, label: t(`${position.unit}.goTo`), onPress: () => onSelect('row')},
         {
           icon: RotateCcw,
           label: t('counter.reset'),
-          disabled: project.currentRow === 0,
+          disabled: position.currentRow === 0,
           onPress: () => onSelect('reset'),
+        },
+        {icon: ListChecks, label: t('parts.title'), onPress: () => onSelect('parts')},
+        {icon: Tag, label: t('details.title'), onPress: () => onSelect('details')},
+        {
+          icon: CircleCheck,
+          label: t(isFinished ? 'details.markUnfinished' : 'details.markFinished'),
+          onPress: () => onEdit({finishedAt: isFinished ? null : Date.now()}),
         },
         {icon: Pencil, label: t('common:rename'), onPress: () => onSelect('rename')},
         {icon: Trash, label: t('common:delete'), isDestructive: true, onPress: () => onSelect('delete')},

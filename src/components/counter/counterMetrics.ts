@@ -5,6 +5,8 @@ export const FIGURE_HEIGHT_EM = 1.2;
 /** The remaining lengths are in dp. */
 export const GLYPH_SIZE = 60;
 export const GLYPH_MARGIN = 6;
+export const ROW_CARD_HEIGHT = 264;
+export const OPEN_REPEAT_HEIGHT = 56;
 
 const NUMBER_MARGIN = 12;
 const MAX_FONT_SIZE = 260;

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {PillButton} from '@components/common/PillButton';
 import {TextField} from '@components/common/TextField';
 import {MAX_COUNT, MAX_PROJECT_NAME_LENGTH} from '@constants/projects';
-import type {Project} from '@storage/projectsCollection';
 import {useCountField, useTextField} from '@components/common/useField';
 
 interface NewProjectFormProps {
-  onSubmit: (fields: Pick<Project, 'name' | 'targetRow'>) => void;
+  onSubmit: (fields: {name: string; targetRow: number | null}) => void;
 }
 
 export function NewProjectForm({onSubmit}: NewProjectFormProps): ReactElement {
@@ -30,7 +29,7 @@ export function NewProjectForm({onSubmit}: NewProjectFormProps): ReactElement {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <TextField {...targetField.props} label={t('pattern.target')} onSubmitEditing={submitForm} />
+      <TextField {...targetField.props} label={t('row.target')} onSubmitEditing={submitForm} />
       <PillButton label={t('common:create')} onPress={submitForm} className="mt-1" />
     </>
   );

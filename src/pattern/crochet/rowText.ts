@@ -2,6 +2,7 @@
 import {groupRepeats, type StitchGroup} from '../grouping';
 import type {RowStitches} from '../interpreter';
 import {fillTemplate, NOTATIONS} from '../notation';
+import {createRowGroup, type RowGroup} from '../rowGroup';
 import {formatRepeat, formatYarnSuffix, type RowTextOptions} from '../rowText';
 import type {Operation} from '../stitches';
 import type {Placement} from './placement';
@@ -18,6 +19,8 @@ interface Step extends Placement {
 /** The words for one target or one action. Equal items are one object, which lets `groupRepeats` compare them. */
 interface Item extends Operation {
   text: string;
+  /** The number of the row's operations that it covers. */
+  operationCount: number;
   /** The text for `{{total}}` consecutive items. Without it they are bracketed. */
   runTemplate?: string;
 }
@@ -25,16 +28,20 @@ interface Item extends Operation {
 type Wording = Pick<Item, 'text' | 'runTemplate'>;
 
 export function formatCrochetRow(stitches: RowStitches, options: Options): string {
-  const {turn} = CROCHET_NOTATIONS[options.language];
+  return listCrochetGroups(stitches, options)
+    .map(group => group.text)
+    .join(NOTATIONS[options.language].separator);
+}
+
+export function listCrochetGroups(stitches: RowStitches, options: Options): RowGroup[] {
+  const turn = {text: CROCHET_NOTATIONS[options.language].turn, operationCount: 0, passCount: 1};
   const steps = stitches.operations.map(
     (operation, index) => ({...operation, ...stitches.placements![index]}) as Step,
   );
-  const texts = [
-    stitches.startsWithTurn && turn,
-    formatItemGroups(groupRepeats(listItems(steps, options)), options, 0),
-    stitches.isTurned && turn,
-  ];
-  return texts.filter(Boolean).join(NOTATIONS[options.language].separator);
+  const groups = groupRepeats(listItems(steps, options)).map(group =>
+    createRowGroup(group, formatItemGroups([group], options, 0), item => (item as Item).operationCount),
+  );
+  return [...(stitches.startsWithTurn ? [turn] : []), ...groups, ...(stitches.isTurned ? [turn] : [])];
 }
 
 function formatItemGroups(groups: readonly StitchGroup[], options: Options, depth: number): string {
@@ -58,9 +65,9 @@ function listItems(steps: readonly Step[], options: Options): Item[] {
   let isUnderside = false;
   for (let index = 0; index < steps.length;) {
     const {stitchId, yarnIndex, insertions, skippedCount} = steps[index];
-    const addItem = (wording: Wording): void => {
+    const addItem = (wording: Wording, operationCount = 0): void => {
       const key = wording.runTemplate ?? wording.text;
-      if (!itemsByText.has(key)) itemsByText.set(key, {stitchId, yarnIndex, ...wording});
+      if (!itemsByText.has(key)) itemsByText.set(key, {stitchId, yarnIndex, operationCount, ...wording});
       items.push(itemsByText.get(key)!);
     };
     const insertion = insertions.at(0);
@@ -71,7 +78,7 @@ function listItems(steps: readonly Step[], options: Options): Item[] {
     if (skippedCount > 0 && insertion?.kind !== 'space')
       addItem({text: fillTemplate(notation.skip, {total: skippedCount})});
     const endIndex = findItemEnd(steps, index);
-    addItem(describeSteps(steps.slice(index, endIndex), options));
+    addItem(describeSteps(steps.slice(index, endIndex), options), endIndex - index);
     index = endIndex;
   }
   return items;

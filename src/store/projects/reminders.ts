@@ -1,5 +1,5 @@
 import {MAX_COUNT} from '@constants/projects';
-import type {Reminder} from '@storage/projectsCollection';
+import type {Reminder} from '@storage/projectPartSchema';
 
 export interface ReminderOccurrence {
   message: string;

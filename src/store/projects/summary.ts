@@ -1,41 +1,64 @@
-import {getChartTextSize} from '@chart/chartText';
 import type {ProjectSortOrder} from '@constants/projects';
-import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
+import type {RecordMap} from '@storage/collection';
+import type {Pattern} from '@storage/patternsCollection';
+import type {ProjectPart} from '@storage/projectPartSchema';
 import type {Project} from '@storage/projectsCollection';
-import {getProjectPosition, type ProjectPosition} from './position';
+import {getActivePart} from './parts';
+import {getPartPosition, type PartPosition} from './position';
+import {getPartProgress, getProjectProgress, isLastCopyComplete} from './progress';
 
 export interface ProjectSummary {
   project: Project;
-  /** undefined when no pattern is linked, or when the linked one is unreadable. */
   pattern: Pattern | undefined;
-  position: ProjectPosition;
+  /** The active part. */
+  part: ProjectPart;
+  position: PartPosition;
 }
 
-export function summarizeProject(project: Project, patterns: Record<string, Pattern>): ProjectSummary {
-  const pattern = project.patternId === null ? undefined : patterns[project.patternId];
-  const patternHeight =
-    pattern && isDrawnPattern(pattern) ? getChartTextSize(pattern.chartText).height : null;
-  return {project, pattern, position: getProjectPosition(project, patternHeight)};
+/** Returns undefined when no pattern is linked, or when the linked one is unreadable. */
+export function getLinkedPattern({patternId}: Project, patterns: RecordMap<Pattern>): Pattern | undefined {
+  return patternId === null ? undefined : patterns[patternId];
+}
+
+export function summarizeProject(project: Project, patterns: RecordMap<Pattern>): ProjectSummary {
+  const pattern = getLinkedPattern(project, patterns);
+  const part = getActivePart(project);
+  return {project, pattern, part, position: getPartPosition(part, pattern)};
+}
+
+/** Returns the part to work once the active one is complete: itself if it has another copy, else the next unfinished one. */
+export function findNextPart({
+  project: {parts},
+  pattern,
+  part,
+  position,
+}: ProjectSummary): ProjectPart | undefined {
+  if (!position.isComplete) return undefined;
+  const index = parts.indexOf(part);
+  return [...parts.slice(index), ...parts.slice(0, index)].find(
+    candidate => !isLastCopyComplete(getPartProgress(candidate, pattern)),
+  );
 }
 
 export function sortProjects(
-  summaries: ProjectSummary[],
+  projects: RecordMap<Project>,
+  patterns: RecordMap<Pattern>,
   order: ProjectSortOrder,
   language: string,
-): ProjectSummary[] {
-  return [...summaries].sort(createComparator(order, language));
-}
-
-function createComparator(
-  order: ProjectSortOrder,
-  language: string,
-): (first: ProjectSummary, second: ProjectSummary) => number {
-  if (order === 'progress') return (first, second) => second.position.progress - first.position.progress;
+): Project[] {
+  const list = Object.values(projects);
+  if (order === 'progress') {
+    return list
+      .map(project => ({project, progress: getProjectProgress(project, getLinkedPattern(project, patterns))}))
+      .sort((first, second) => second.progress - first.progress)
+      .map(({project}) => project);
+  }
   if (order === 'name') {
     const collator = new Intl.Collator(language, {numeric: true});
-    return (first, second) => collator.compare(first.project.name, second.project.name);
+    return list.sort((first, second) => collator.compare(first.name, second.name));
   }
   const field = `${order}At` as const;
-  return ({project: first}, {project: second}) =>
-    Number(second[field] > first[field]) - Number(second[field] < first[field]);
+  return list.sort(
+    (first, second) => Number(second[field] > first[field]) - Number(second[field] < first[field]),
+  );
 }

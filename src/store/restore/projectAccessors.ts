@@ -2,13 +2,13 @@
 import type {Project} from '@storage/projectsCollection';
 
 export interface PartRow {
-  /** null for a project that has one part. */
+  /** null for an unnamed part, and in a project that has only one. */
   name: string | null;
   currentRow: number;
 }
 
-export function getPartRows(project: Project): PartRow[] {
-  return [{name: null, currentRow: project.currentRow}];
+export function getPartRows({parts}: Project): PartRow[] {
+  return parts.map(({name, currentRow}) => ({name: parts.length > 1 ? name : null, currentRow}));
 }
 
 export function getLinkedPatternIds(project: Project): string[] {

@@ -1,36 +1,17 @@
 import fc from 'fast-check';
-import {parseChartText} from '@chart/chartText';
 import {parseHistoryText} from '@storage/historyText';
-import {patternChartChanged, patternDeleted} from '@store/patternsSlice';
+import {patternDeleted} from '@store/patternsSlice';
 import {recordsImported} from '@store/persistenceActions';
-import {runRowCommand} from '@store/projects/runRowCommand';
+import {changeRepeatCount} from '@store/projects/counting';
+import {editProject} from '@store/projects/editProject';
+import {unlinkPattern} from '@store/projects/linking';
 import {CORRECTION_TIMEOUT_MS} from '@store/projects/stitchRecovery';
-import {summarizeProject} from '@store/projects/summary';
-import {patternLinked, projectEdited, rowChangeUndone} from '@store/projectsSlice';
 import {createMemoryStore} from '../../../dev/createMemoryStore';
-import {MemoryStorage} from '../../../dev/MemoryStorage';
 import {createSampleProject, indexById} from '../../../dev/samples/projects';
-import {createProjectRecords, createStockinetteText, PATTERN_ID, PROJECT_ID} from '../../support/projects';
+import {createStockinetteText, PATTERN_ID, PROJECT_ID} from '../../support/projects';
+import {createCounter} from './createCounter';
 
 const FOUR_ROWS = createStockinetteText(4);
-
-function createCounter(fields) {
-  const storage = new MemoryStorage();
-  const {dispatch, getState} = createMemoryStore(storage);
-  dispatch(recordsImported(createProjectRecords(fields)));
-  const getProject = () => getState().projects[PROJECT_ID];
-  return {
-    storage,
-    dispatch,
-    getProject,
-    getPosition: () => summarizeProject(getProject(), getState().patterns).position,
-    runCommands(...commands) {
-      for (const command of commands) {
-        dispatch(command === 'undo' ? rowChangeUndone(PROJECT_ID) : runRowCommand(PROJECT_ID, command));
-      }
-    },
-  };
-}
 
 test.each([
   ['the row stops at 0', {}, ['decrement'], {currentRow: 0}],
@@ -69,7 +50,7 @@ test.each([
     'a repeat starts again at chart row 1',
     {chartText: FOUR_ROWS, repeatCount: 2, currentRow: 4},
     ['increment'],
-    {currentRow: 5, chartRow: {rowIndex: 0, repeatNumber: 2}},
+    {currentRow: 5, inPattern: {rowIndex: 0, repeatIndex: 1}},
   ],
   [
     'repeats end at row 9,999',
@@ -81,13 +62,13 @@ test.each([
     'a reset points at chart row 1',
     {chartText: FOUR_ROWS, currentRow: 3},
     ['reset'],
-    {currentRow: 0, side: null, chartRow: {rowIndex: 0}},
+    {currentRow: 0, side: null, inPattern: {rowIndex: 0}},
   ],
   [
     'a missing pattern counts as none',
     {patternId: PATTERN_ID, currentRow: 4},
     ['increment'],
-    {currentRow: 5, chartRow: null},
+    {currentRow: 5, inPattern: null},
   ],
   ['undo restores the row before a reset', {currentRow: 137}, ['reset', 'undo'], {currentRow: 137}],
   ['undo without history changes nothing', {currentRow: 7}, ['undo'], {currentRow: 7}],
@@ -104,13 +85,13 @@ test.each([-1, 1.5, 5, NaN])('row=%p is refused for a four-row pattern', row => 
 test('a row change clears the stitch count', () => {
   const counter = createCounter({stitchCount: 12});
   counter.runCommands('increment');
-  expect(counter.getProject().stitchCount).toBe(0);
+  expect(counter.getPart().stitchCount).toBe(0);
 });
 
 test('undo restores the stitch count', () => {
   const counter = createCounter({stitchCount: 12});
   counter.runCommands('increment', 'undo');
-  expect(counter.getProject().stitchCount).toBe(12);
+  expect(counter.getPart().stitchCount).toBe(12);
 });
 
 test.each([
@@ -120,47 +101,75 @@ test.each([
 ])('the correction %j keeps the stitch count', commands => {
   const counter = createCounter({currentRow: 5, stitchCount: 12});
   counter.runCommands(...commands);
-  expect(counter.getProject().stitchCount).toBe(12);
+  expect(counter.getPart().stitchCount).toBe(12);
 });
 
 test('a row that was unravelled starts again from stitch 0', () => {
-  jest.useFakeTimers();
   const counter = createCounter({currentRow: 5, stitchCount: 12});
   counter.runCommands('decrement');
   jest.advanceTimersByTime(CORRECTION_TIMEOUT_MS);
   counter.runCommands('increment');
-  expect(counter.getProject().stitchCount).toBe(0);
+  expect(counter.getPart().stitchCount).toBe(0);
 });
 
 test('history keeps the 20 newest changes', () => {
   const counter = createCounter();
   counter.runCommands(...Array(25).fill('increment'));
-  const previousRows = parseHistoryText(counter.getProject().historyText).map(
+  const previousRows = parseHistoryText(counter.getPart().historyText).map(
     entry => entry.previous.currentRow,
   );
   expect(previousRows).toEqual(Array.from({length: 20}, (_, index) => 24 - index));
 });
 
-test('adding a repeat reopens a completed pattern', () => {
+test('a repeat added after finishing starts on its first row', () => {
   const counter = createCounter({chartText: FOUR_ROWS, currentRow: 4, isRowFinished: true});
-  counter.dispatch(projectEdited({id: PROJECT_ID, changes: {repeatCount: 2}}));
-  expect(counter.getPosition()).toMatchObject({currentRow: 4, totalRowCount: 8, isComplete: false});
+  counter.dispatch(changeRepeatCount(PROJECT_ID, 2));
+  expect(counter.getPosition()).toMatchObject({
+    currentRow: 5,
+    totalRowCount: 8,
+    isComplete: false,
+    inPattern: {rowIndex: 0},
+  });
 });
 
-test('a pattern shrunk below the row keeps the row, is complete and points at its last row', () => {
-  jest.useFakeTimers();
-  const counter = createCounter({chartText: createStockinetteText(10), currentRow: 9});
-  counter.dispatch(patternChartChanged(PATTERN_ID, parseChartText(FOUR_ROWS)));
-  expect(counter.getPosition()).toMatchObject({currentRow: 9, isComplete: true, chartRow: {rowIndex: 3}});
+test('a stitch count can be undone', () => {
+  const counter = createCounter({currentRow: 3});
+  counter.runCommands({stitchCount: 4}, {stitchCount: 9}, 'undo');
+  expect(counter.getPart().stitchCount).toBe(4);
+});
+
+test('stitch counts displace no row change from the history', () => {
+  const counter = createCounter();
+  counter.runCommands('increment', ...Array.from({length: 50}, (_, index) => ({stitchCount: index + 1})));
+  expect(parseHistoryText(counter.getPart().historyText).at(-1).kind).toBe('up');
+});
+
+test.each([
+  [{firstSide: 'wrong'}, 'wrong'],
+  [{unit: 'round'}, null],
+])('with %j, the side of row 3 is %p', (fields, expectedSide) => {
+  expect(createCounter({...fields, currentRow: 3}).getPosition().side).toBe(expectedSide);
+});
+
+test('completing the pattern dates the project as finished', () => {
+  const counter = createCounter({chartText: FOUR_ROWS, currentRow: 4});
+  counter.runCommands('increment');
+  expect(counter.getProject().finishedAt).toBe(Date.now());
+});
+
+test('reopening the last row clears the date finished', () => {
+  const counter = createCounter({chartText: FOUR_ROWS, currentRow: 4});
+  counter.runCommands('increment', 'decrement');
+  expect(counter.getProject().finishedAt).toBeNull();
 });
 
 test.each([
   ['deleting', patternDeleted(PATTERN_ID)],
-  ['unlinking', patternLinked({id: PROJECT_ID, patternId: null})],
+  ['unlinking', editProject(PROJECT_ID, unlinkPattern)],
 ])('%s the pattern clears the link and keeps the row', (_, action) => {
   const counter = createCounter({chartText: FOUR_ROWS, repeatCount: 5, currentRow: 17});
   counter.dispatch(action);
-  expect(counter.getProject()).toMatchObject({patternId: null, repeatCount: 1, currentRow: 17});
+  expect(counter.getProject()).toMatchObject({patternId: null, parts: [{link: null, currentRow: 17}]});
 });
 
 test('a count writes only its own project', () => {
@@ -189,7 +198,7 @@ describe('after any sequence of commands', () => {
   test('odd rows are on the right side and even rows on the wrong side', () => {
     checkProperty(counter => {
       const {currentRow, side} = counter.getPosition();
-      expect(side).toBe(currentRow === 0 ? null : ['wrongSide', 'rightSide'][currentRow % 2]);
+      expect(side).toBe(currentRow === 0 ? null : ['wrong', 'right'][currentRow % 2]);
     });
   });
 

@@ -1,11 +1,14 @@
 import {addHistoryEntry} from '@storage/historyText';
-import type {Project} from '@storage/projectsCollection';
+import {createLink} from '@store/projects/linking';
 import {
+  createLinkedProject,
   createProjectPattern,
   createSampleProject,
   indexById,
   SAMPLE_TIME,
+  type SampleProjectFields,
 } from '../../../dev/samples/projects';
+import {createWrittenPattern, type SampleName} from '../../../dev/samples/writtenPatterns';
 import type {BrowserApp} from '../../browser/openApp';
 import type {Scene} from '../scene';
 
@@ -18,7 +21,7 @@ const patterns = indexById([pattern, oddPattern]);
 const scarf = {patternId: pattern.id, repeatCount: 25, currentRow: 139};
 const sleeve = {name: 'Left sleeve', targetRow: 96, currentRow: 24};
 
-const equippedScarf: Partial<Project> = {
+const equippedScarf: SampleProjectFields = {
   ...scarf,
   hasTimer: true,
   elapsedMs: 15_127_000,
@@ -52,6 +55,7 @@ const listRecords = {
       repeatCount: 6,
       currentRow: 48,
       isRowFinished: true,
+      finishedAt: SAMPLE_TIME,
     }),
     createSampleProject(5, {name: 'Second sock'}),
   ]),
@@ -76,7 +80,7 @@ function createListScene(name: string, records: Scene['records'], ...labelKeys: 
   return {name, records, arrange: app => app.openTab('Projects').then(() => pressButtons(app, labelKeys))};
 }
 
-function createCounterScene(name: string, fields: Partial<Project>, ...labelKeys: string[]): Scene {
+function createCounterScene(name: string, fields: SampleProjectFields, ...labelKeys: string[]): Scene {
   const project = createSampleProject(1, fields);
   return {
     name,
@@ -85,6 +89,25 @@ function createCounterScene(name: string, fields: Partial<Project>, ...labelKeys
       app.navigate('ProjectDetail', {projectId: project.id}).then(() => pressButtons(app, labelKeys)),
   };
 }
+
+function createWrittenScene(
+  name: string,
+  sampleName: SampleName,
+  fields: SampleProjectFields,
+  ...labelKeys: string[]
+): Scene {
+  const writtenPattern = createWrittenPattern(sampleName);
+  const records = {
+    patterns: indexById([writtenPattern]),
+    projects: indexById([createLinkedProject(1, writtenPattern, fields)]),
+  };
+  return {...createCounterScene(name, {}, ...labelKeys), records};
+}
+
+const lostScarf = {
+  ...scarf,
+  link: createLink({lostRow: {number: 11, text: null, repeatIndex: 0, partRowCount: 12}}),
+};
 
 export const scenes: Scene[] = [
   createListScene('empty', {}),
@@ -96,13 +119,30 @@ export const scenes: Scene[] = [
   ...[
     createCounterScene('counter-pattern', scarf),
     createCounterScene('counter-tools', equippedScarf),
+    createWrittenScene('follow-chart', 'hat', {currentRow: 17, stitchCount: 20, isFollowing: true}),
     createCounterScene('counter-maximum', {currentRow: 9999}),
   ].map((scene): Scene => ({...scene, extraSizes: ['landscape', 'tablet', 'split']})),
   createCounterScene('counter-start', {}),
   createCounterScene('counter-target', sleeve),
-  createCounterScene('counter-complete', {...scarf, currentRow: 200}, 'projects:counter.increment'),
+  createCounterScene('counter-complete', {...scarf, currentRow: 200}, 'projects:row.increment'),
+  createCounterScene('counter-lost', lostScarf),
+  createCounterScene('counter-extra', {
+    ...sleeve,
+    extraCounters: [
+      {name: 'Cable', startRow: 1, period: 8},
+      {name: 'Increase', startRow: 11, period: 6},
+    ],
+  }),
+  createWrittenScene('counter-open-repeat', 'cables', {currentRow: 23}),
+  createWrittenScene('counter-parts', 'bear', {currentRow: 12}),
+  createWrittenScene('counter-part-complete', 'bear', {currentRow: 14}, 'projects:round.increment'),
+  createWrittenScene('follow-text', 'bear', {currentRow: 12, isFollowing: true}),
+  createWrittenScene('dialog-repeat-end', 'cables', {currentRow: 25}, 'projects:repeat.finish'),
+  createWrittenScene('panel-parts', 'bear', {currentRow: 12}, 'projects:parts.title'),
+  createWrittenScene('panel-details', 'hat', {}, 'more', 'projects:details.title'),
+  createCounterScene('dialog-pattern-row', lostScarf, 'projects:lost.choose'),
   createCounterScene('dialog-reset', sleeve, 'projects:counter.reset'),
-  createCounterScene('dialog-row', sleeve, 'projects:counter.setRow'),
+  createCounterScene('dialog-row', sleeve, 'projects:row.goTo'),
   createCounterScene('dialog-reminder', sleeve, 'projects:panels.reminders', 'projects:reminders.add'),
   createCounterScene('panel-menu', scarf, 'more'),
   createCounterScene('panel-link', sleeve, 'projects:panels.pattern'),

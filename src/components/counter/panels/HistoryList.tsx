@@ -7,7 +7,7 @@ import {Chip} from '@components/common/Chip';
 import {RowGroup} from '@components/common/RowGroup';
 import {useTheme} from '@providers/ThemeProvider';
 import {parseHistoryText} from '@storage/historyText';
-import type {Project} from '@storage/projectsCollection';
+import type {ProjectSummary} from '@store/projects/summary';
 
 const TIME_FORMAT: Intl.DateTimeFormatOptions = {
   month: 'short',
@@ -17,11 +17,17 @@ const TIME_FORMAT: Intl.DateTimeFormatOptions = {
   second: '2-digit',
 };
 
-export function HistoryList({project, onUndo}: {project: Project; onUndo: () => void}): ReactElement {
+export function HistoryList({
+  summary: {part, position},
+  onUndo,
+}: {
+  summary: ProjectSummary;
+  onUndo: () => void;
+}): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
   const {language} = useTheme();
   const timeFormat = useMemo(() => new Intl.DateTimeFormat(language, TIME_FORMAT), [language]);
-  const entries = parseHistoryText(project.historyText);
+  const entries = parseHistoryText(part.historyText);
 
   if (entries.length === 0) {
     return (
@@ -34,12 +40,14 @@ export function HistoryList({project, onUndo}: {project: Project; onUndo: () => 
   return (
     <RowGroup>
       {entries.map(({kind, changedAt, previous}, index) => {
-        const row = index === 0 ? project.currentRow : entries[index - 1].previous.currentRow;
+        const {currentRow: row, stitchCount} = index === 0 ? part : entries[index - 1].previous;
         return (
           <View key={index} className="flex-row items-center gap-2 py-2 pl-4 pr-3">
             <View accessible className="flex-1">
               <AppText weight={index === 0 ? 'semibold' : 'regular'}>
-                {t(`history.kinds.${kind}`, {row, from: previous.currentRow})}
+                {kind === 'stitch' || kind === 'repeat' || kind === 'copy'
+                  ? t(`history.kinds.${kind}`, {stitchCount})
+                  : t(`${position.unit}.changes.${kind}`, {row, from: previous.currentRow})}
               </AppText>
               <AppText variant="caption" color="muted" isUserText isTabular>
                 {timeFormat.format(changedAt)}

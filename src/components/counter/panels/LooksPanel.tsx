@@ -6,30 +6,30 @@ import {Section} from '@components/common/Section';
 import {Sheet} from '@components/common/Sheet';
 import {NeedleLookPicker} from '@components/looks/NeedleLookPicker';
 import {YarnLookPicker} from '@components/looks/YarnLookPicker';
-import type {LinkedChart, PanelProps} from '../types';
+import {canShowIn3d} from '@store/patternGrids';
+import type {PanelProps} from '../types';
 
 interface LooksPanelProps extends PanelProps {
-  chart: LinkedChart | null;
   onViewFabric: () => void;
 }
 
 export function LooksPanel({
-  project,
-  chart,
+  isVisible,
+  summary: {project, pattern},
   onEdit,
   onViewFabric,
-  ...sheetProps
+  onClose,
 }: LooksPanelProps): ReactElement {
   const {t} = useTranslation(['projects', 'looks', 'common']);
   return (
-    <Sheet {...sheetProps} title={t('panels.looks')}>
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('panels.looks')}>
       <Section title={t('looks:yarn')}>
         <YarnLookPicker value={project.yarnLook} onChange={yarnLook => onEdit({yarnLook})} />
       </Section>
       <Section title={t('looks:needle')}>
         <NeedleLookPicker value={project.needleLook} onChange={needleLook => onEdit({needleLook})} />
       </Section>
-      {chart && chart.repeatBlocker !== 'chartErrors' && (
+      {pattern && canShowIn3d(pattern) && (
         <PillButton tone="secondary" icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />
       )}
     </Sheet>

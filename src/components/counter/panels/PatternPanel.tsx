@@ -1,131 +1,118 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Flag from 'lucide-react-native/icons/flag';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@components/common/AppText';
+import {formatPartName} from '@chart/patternSummary';
+import {Dialog} from '@components/common/Dialog';
 import {ListRow} from '@components/common/ListRow';
 import {RowGroup} from '@components/common/RowGroup';
+import {Section} from '@components/common/Section';
 import {Sheet} from '@components/common/Sheet';
 import {useToast} from '@components/common/ToastProvider';
-import {MAX_COUNT} from '@constants/projects';
-import {getPatternRowCount} from '@store/projects/position';
-import {CountDialog} from '../CountDialog';
-import type {LinkedChart, PanelProps} from '../types';
+import {useTheme} from '@providers/ThemeProvider';
+import type {Pattern} from '@storage/patternsCollection';
+import {getPatternModel} from '@store/patternsSlice';
+import {linkPart, linkPattern, moveStartRow, restoreLinks, unlinkPattern} from '@store/projects/linking';
+import type {PanelProps, PatternLinks} from '../types';
+import {CountingSection} from './CountingSection';
+import {LinkSection} from './LinkSection';
 import {PatternPicker} from './PatternPicker';
 import {PatternRow} from './PatternRow';
 
-interface PatternPanelProps extends PanelProps {
-  chart: LinkedChart | null;
-  onLink: (patternId: string | null) => void;
-  onOpenPattern: () => void;
-}
-
-export function PatternPanel({
-  isVisible,
-  project,
-  chart,
-  onEdit,
-  onLink,
-  onOpenPattern,
-  onClose,
-}: PatternPanelProps): ReactElement {
+export function PatternPanel({links, ...props}: PanelProps & {links: PatternLinks}): ReactElement {
   const {t} = useTranslation(['projects', 'common']);
+  const {language} = useTheme();
   const showToast = useToast();
-  const [editor, setEditor] = useState<'picker' | 'repeats' | 'target' | null>(null);
-  const {repeatCount, targetRow} = project;
-  const closeEditor = (): void => setEditor(null);
-  const formatTotal = (height: number, count: number): string =>
-    t('pattern.totalRows', {total: getPatternRowCount(height, count)});
+  const [step, setStep] = useState<'picker' | 'startRow' | null>(null);
+  const {isVisible, summary, onEdit, onEditPart, onClose} = props;
+  const {
+    project,
+    pattern,
+    position: {inPattern, currentRow, unit},
+  } = summary;
 
-  function linkPattern(patternId: string): void {
-    onLink(patternId);
-    closeEditor();
+  function selectPattern(selectedPattern: Pattern): void {
+    const isNew = selectedPattern !== pattern;
+    if (isNew) onEdit(stored => linkPattern(stored, selectedPattern));
+    setStep(isNew && currentRow > 1 ? 'startRow' : null);
   }
 
-  function unlinkPattern(): void {
-    onLink(null);
+  function selectPatternPart(linkedPattern: Pattern, partIndex: number): void {
+    onEditPart(part => linkPart(part, getPatternModel(linkedPattern), partIndex));
+    setStep(currentRow > 1 ? 'startRow' : null);
+  }
+
+  function selectStartRow(startRow: number): void {
+    onEditPart(part => moveStartRow(part, startRow));
+    setStep(null);
+  }
+
+  function removeLink(): void {
+    onEdit(unlinkPattern);
     showToast(t('pattern.unlinked'), 'success', {
       label: t('common:undo'),
-      onPress() {
-        onLink(project.patternId);
-        onEdit({repeatCount});
-      },
+      onPress: () => onEdit(stored => restoreLinks(stored, project)),
     });
   }
 
   function closePanel(): void {
-    closeEditor();
+    setStep(null);
     onClose();
   }
 
   return (
     <>
       <Sheet isVisible={isVisible} title={t('panels.pattern')} onClose={closePanel}>
-        {!chart && (
-          <RowGroup>
-            <ListRow
-              hasChevron
-              icon={Flag}
-              label={t('pattern.target')}
-              value={String(targetRow ?? t('pattern.noTarget'))}
-              onPress={() => setEditor('target')}
-            />
-          </RowGroup>
-        )}
-        {!chart || editor === 'picker' ? (
-          <PatternPicker selectedId={project.patternId} onSelect={linkPattern} />
+        {!inPattern && step !== 'picker' && <CountingSection {...props} />}
+        {!pattern || step === 'picker' ? (
+          <PatternPicker selectedId={project.patternId} onSelect={selectPattern} />
         ) : (
-          <RowGroup>
-            <PatternRow pattern={chart.pattern} onPress={onOpenPattern} />
-            {chart.repeatBlocker && (
-              <AppText variant="label" color="muted" className="px-4 py-3">
-                {t(`pattern.blockers.${chart.repeatBlocker}`)}
-              </AppText>
-            )}
-            {(!chart.repeatBlocker || repeatCount > 1) && (
+          <>
+            <RowGroup>
+              <PatternRow pattern={pattern} onPress={links.openPattern} />
+              <ListRow hasChevron icon={Pencil} label={t('pattern.edit')} onPress={links.editPattern} />
               <ListRow
                 hasChevron
-                icon={Repeat}
-                label={t('pattern.repeats')}
-                description={formatTotal(chart.grid.height, repeatCount)}
-                value={`×${repeatCount}`}
-                onPress={() => setEditor('repeats')}
+                icon={ArrowLeftRight}
+                label={t('pattern.change')}
+                onPress={() => setStep('picker')}
               />
+              <ListRow icon={Unlink} label={t('pattern.unlink')} onPress={removeLink} />
+            </RowGroup>
+            {inPattern ? (
+              <LinkSection {...props} inPattern={inPattern} />
+            ) : (
+              <Section title={t('pattern.followPart')}>
+                <RowGroup>
+                  {getPatternModel(pattern).parts.map((patternPart, index, patternParts) => (
+                    <ListRow
+                      key={index}
+                      isUserText
+                      icon={Link}
+                      label={
+                        patternParts.length > 1 ? formatPartName(patternPart, index, language) : pattern.name
+                      }
+                      onPress={() => selectPatternPart(pattern, index)}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
             )}
-            <ListRow
-              hasChevron
-              icon={ArrowLeftRight}
-              label={t('pattern.change')}
-              onPress={() => setEditor('picker')}
-            />
-            <ListRow icon={Unlink} label={t('pattern.unlink')} onPress={unlinkPattern} />
-          </RowGroup>
+          </>
         )}
       </Sheet>
-      {editor === 'target' && (
-        <CountDialog
-          isOptional
-          title={t('pattern.target')}
-          label={t('pattern.targetField')}
-          initialCount={targetRow}
-          min={1}
-          max={MAX_COUNT}
-          onSave={count => onEdit({targetRow: count || null})}
-          onClose={closeEditor}
-        />
-      )}
-      {editor === 'repeats' && chart && (
-        <CountDialog
-          title={t('pattern.repeats')}
-          label={t('pattern.repeatsField')}
-          initialCount={repeatCount}
-          min={1}
-          max={chart.repeatBlocker ? repeatCount : Math.floor(MAX_COUNT / chart.grid.height)}
-          formatHint={count => formatTotal(chart.grid.height, count)}
-          onSave={count => onEdit({repeatCount: count})}
-          onClose={closeEditor}
+      {step === 'startRow' && inPattern && (
+        <Dialog
+          isVisible
+          title={t('pattern.startTitle')}
+          message={t(`${unit}.startMessage`, {row: currentRow})}
+          buttons={[
+            {label: t(`${unit}.startFromFirst`), tone: 'secondary', onPress: () => selectStartRow(1)},
+            {label: t('pattern.startHere'), onPress: () => selectStartRow(currentRow)},
+          ]}
+          onClose={() => setStep(null)}
         />
       )}
     </>

@@ -2,10 +2,12 @@ import Search from 'lucide-react-native/icons/search';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@components/common/AppText';
+import {useIgnoreSecondTap} from '@components/common/DoubleTapGuard';
 import {RowGroup} from '@components/common/RowGroup';
 import {Section} from '@components/common/Section';
 import {TextField} from '@components/common/TextField';
 import {filterByName} from '@i18n/searchText';
+import type {Pattern} from '@storage/patternsCollection';
 import {useAppSelector} from '@store/hooks';
 import {selectPatterns} from '@store/patternsSlice';
 import {PatternRow} from './PatternRow';
@@ -15,7 +17,7 @@ const MAX_SHOWN_COUNT = 12;
 
 interface PatternPickerProps {
   selectedId: string | null;
-  onSelect: (patternId: string) => void;
+  onSelect: (pattern: Pattern) => void;
 }
 
 export function PatternPicker({selectedId, onSelect}: PatternPickerProps): ReactElement {
@@ -23,6 +25,12 @@ export function PatternPicker({selectedId, onSelect}: PatternPickerProps): React
   const patterns = useAppSelector(selectPatterns);
   const [query, setQuery] = useState('');
   const shownPatterns = filterByName(patterns, query).slice(0, MAX_SHOWN_COUNT);
+  const ignoreSecondTap = useIgnoreSecondTap();
+
+  function selectPattern(pattern: Pattern): void {
+    ignoreSecondTap();
+    onSelect(pattern);
+  }
 
   return (
     <Section title={t('pattern.link')}>
@@ -49,7 +57,7 @@ export function PatternPicker({selectedId, onSelect}: PatternPickerProps): React
               key={pattern.id}
               pattern={pattern}
               isSelected={pattern.id === selectedId}
-              onPress={() => onSelect(pattern.id)}
+              onPress={() => selectPattern(pattern)}
             />
           ))}
         </RowGroup>

@@ -1,13 +1,12 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {FieldRow} from '@components/common/FieldRow';
-import {ListRow} from '@components/common/ListRow';
 import {TextField} from '@components/common/TextField';
 import {useCountField, useTextField} from '@components/common/useField';
 import {MAX_COUNT, MAX_REMINDER_MESSAGE_LENGTH} from '@constants/projects';
-import type {Reminder} from '@storage/projectsCollection';
+import type {Reminder} from '@storage/projectPartSchema';
+import {DeleteRow} from './DeleteRow';
 
 interface ReminderDialogProps {
   /** undefined for a new reminder. */
@@ -68,15 +67,7 @@ export function ReminderDialog({
         <TextField {...endField.props} label={t('reminders.endRow')} />
       </FieldRow>
       <TextField {...intervalField.props} label={t('reminders.interval')} />
-      {reminder && (
-        <ListRow
-          isDestructive
-          icon={Trash}
-          label={t('reminders.delete')}
-          onPress={onDelete}
-          className="-mb-2 min-h-11 px-0 py-0"
-        />
-      )}
+      {reminder && <DeleteRow label={t('reminders.delete')} onPress={onDelete} />}
     </ConfirmDialog>
   );
 }

@@ -1,48 +1,34 @@
 import type {TFunction} from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@components/common/AppText';
 import {ListRow} from '@components/common/ListRow';
 import {PillButton} from '@components/common/PillButton';
 import {RowGroup} from '@components/common/RowGroup';
 import {Sheet} from '@components/common/Sheet';
-import {useToast} from '@components/common/ToastProvider';
 import {MAX_REMINDER_COUNT} from '@constants/projects';
-import type {Reminder} from '@storage/projectsCollection';
+import type {Reminder} from '@storage/projectPartSchema';
 import {getNextOccurrence} from '@store/projects/reminders';
 import type {PanelProps} from '../types';
 import {ReminderDialog} from './ReminderDialog';
+import {useListEditor} from './useListEditor';
 
-export function RemindersPanel({
-  project: {reminders, currentRow},
-  onEdit,
-  ...sheetProps
-}: PanelProps): ReactElement {
+export function RemindersPanel({isVisible, summary, onEditPart, onClose}: PanelProps): ReactElement {
   const {t} = useTranslation('projects');
-  const {t: tCommon} = useTranslation();
-  const showToast = useToast();
-  // `reminders.length` is the index of a new reminder.
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const {reminders, currentRow} = summary.part;
+  const {editedIndex, ...editor} = useListEditor({
+    items: reminders,
+    maxCount: MAX_REMINDER_COUNT,
+    deletedMessage: t('reminders.deleted'),
+    onChange: getItems => onEditPart(part => ({reminders: getItems(part.reminders)})),
+  });
   const isFull = reminders.length >= MAX_REMINDER_COUNT;
-
-  function replaceReminder(index: number, replacements: Reminder[]): void {
-    onEdit({reminders: [...reminders.slice(0, index), ...replacements, ...reminders.slice(index + 1)]});
-    setEditedIndex(null);
-  }
-
-  function deleteReminder(index: number): void {
-    replaceReminder(index, []);
-    showToast(t('reminders.deleted'), 'success', {
-      label: tCommon('undo'),
-      onPress: () => onEdit({reminders}),
-    });
-  }
 
   return (
     <>
-      <Sheet {...sheetProps} title={t('panels.reminders')}>
+      <Sheet isVisible={isVisible} onClose={onClose} title={t('panels.reminders')}>
         {reminders.length === 0 ? (
           <AppText color="muted">{t('reminders.empty')}</AppText>
         ) : (
@@ -55,7 +41,7 @@ export function RemindersPanel({
                 icon={Bell}
                 label={reminder.message}
                 description={describeSchedule(t, reminder, currentRow)}
-                onPress={() => setEditedIndex(index)}
+                onPress={() => editor.startEditing(index)}
               />
             ))}
           </RowGroup>
@@ -65,16 +51,16 @@ export function RemindersPanel({
           icon={Plus}
           label={t('reminders.add')}
           disabled={isFull}
-          onPress={() => setEditedIndex(reminders.length)}
+          onPress={() => editor.startEditing(reminders.length)}
         />
       </Sheet>
       {editedIndex !== null && (
         <ReminderDialog
           reminder={reminders[editedIndex]}
           currentRow={currentRow}
-          onSave={reminder => replaceReminder(editedIndex, [reminder])}
-          onDelete={() => deleteReminder(editedIndex)}
-          onCancel={() => setEditedIndex(null)}
+          onSave={editor.saveItem}
+          onDelete={editor.deleteItem}
+          onCancel={editor.stopEditing}
         />
       )}
     </>
@@ -83,7 +69,7 @@ export function RemindersPanel({
 
 function describeSchedule(t: TFunction<'projects'>, reminder: Reminder, currentRow: number): string {
   const {startRow: start, endRow: end, interval} = reminder;
-  if (interval === null) return t('status.row', {row: start});
+  if (interval === null) return t('row.current', {row: start});
   const frequency = interval === 1 ? t('reminders.everyRow') : t('reminders.everyRows', {interval});
   const range = end === null ? t('reminders.from', {start}) : t('reminders.range', {start, end});
   const next = getNextOccurrence(reminder, currentRow + 1);

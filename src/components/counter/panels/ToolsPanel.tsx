@@ -11,14 +11,18 @@ import {Sheet} from '@components/common/Sheet';
 import {SwitchRow} from '@components/common/SwitchRow';
 import {pauseTimer, startTimer} from '@store/projects/timer';
 import type {PanelProps} from '../types';
+import {ExtraCounterSection} from './ExtraCounterSection';
+import {HandsFreeSection} from './HandsFreeSection';
 import {HistoryList} from './HistoryList';
 
-export function ToolsPanel({
-  project,
-  onEdit,
-  onUndo,
-  ...sheetProps
-}: PanelProps & {onUndo: () => void}): ReactElement {
+interface ToolsPanelProps extends PanelProps {
+  isVoiceMissing: boolean;
+  onUndo: () => void;
+}
+
+export function ToolsPanel({isVoiceMissing, onUndo, ...props}: ToolsPanelProps): ReactElement {
+  const {isVisible, summary, onEdit, onClose} = props;
+  const {project} = summary;
   const {t} = useTranslation('projects');
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
@@ -33,7 +37,7 @@ export function ToolsPanel({
 
   return (
     <>
-      <Sheet {...sheetProps} title={t('panels.tools')}>
+      <Sheet isVisible={isVisible} onClose={onClose} title={t('panels.tools')}>
         <RowGroup>
           <SwitchRow
             icon={Tally5}
@@ -53,8 +57,10 @@ export function ToolsPanel({
             <ListRow icon={TimerReset} label={t('timer.reset')} onPress={() => setIsConfirmingReset(true)} />
           )}
         </RowGroup>
+        <ExtraCounterSection {...props} />
+        <HandsFreeSection isVoiceMissing={isVoiceMissing} />
         <Section title={t('history.title')}>
-          <HistoryList project={project} onUndo={onUndo} />
+          <HistoryList summary={summary} onUndo={onUndo} />
         </Section>
       </Sheet>
       <ConfirmDialog

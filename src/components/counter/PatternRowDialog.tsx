@@ -1,0 +1,71 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {getPartRows} from '@chart/part/partRows';
+import {Dialog} from '@components/common/Dialog';
+import {ListRow} from '@components/common/ListRow';
+import type {WorkedRow} from '@pattern/workedRows';
+import {useTheme} from '@providers/ThemeProvider';
+import type {PatternPosition} from '@store/projects/position';
+import {formatPatternRowLabel, formatRowWords} from '@store/projects/rowWords';
+
+interface PatternRowDialogProps extends Pick<PatternPosition, 'model' | 'patternPart'> {
+  /** Receives an index into `getPartRows`. */
+  onSelect: (rowIndex: number) => void;
+  onClose: () => void;
+}
+
+/** Asks on which row of the pattern to continue. */
+export function PatternRowDialog({
+  model,
+  patternPart,
+  onSelect,
+  onClose,
+}: PatternRowDialogProps): ReactElement {
+  const {t} = useTranslation(['projects', 'common']);
+  const {language} = useTheme();
+  const [selectedIndex, setSelectedIndex] = useState(-1);
+
+  function submitRow(): void {
+    onSelect(selectedIndex);
+    onClose();
+  }
+
+  function renderRow({item: row, index}: {item: WorkedRow; index: number}): ReactElement {
+    const labels = [
+      patternPart.sections[row.sectionIndex].name,
+      formatPatternRowLabel({model, patternPart, row}, language) || t('row.current', {row: index + 1}),
+      row.passIndex > 0 && t('status.pass', {repeat: row.passIndex + 1}),
+    ];
+    return (
+      <ListRow
+        isUserText
+        isUserDescription
+        label={labels.filter(Boolean).join(' · ')}
+        description={formatRowWords({model, patternPart, row}, language)}
+        isSelected={index === selectedIndex}
+        onPress={() => setSelectedIndex(index)}
+        className="px-6"
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      isVisible
+      title={t('lost.choose')}
+      buttons={[
+        {label: t('common:cancel'), tone: 'secondary', onPress: onClose},
+        {label: t('lost.continue'), disabled: selectedIndex < 0, onPress: submitRow},
+      ]}
+      renderList={header => (
+        <FlatList
+          data={getPartRows(patternPart)}
+          ListHeaderComponent={<View className="px-6 pb-2 pt-6">{header}</View>}
+          renderItem={renderRow}
+        />
+      )}
+      onClose={onClose}
+    />
+  );
+}

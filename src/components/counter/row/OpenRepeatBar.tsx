@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import {Chip} from '@components/common/Chip';
+import {useIgnoreSecondTap} from '@components/common/DoubleTapGuard';
+import {useTheme} from '@providers/ThemeProvider';
+import {getOpenRepeat} from '@store/projects/repeats';
+import type {PatternRowProps} from '../types';
+
+/** The condition of the open repeat that is being worked, and the button that ends it. */
+export function OpenRepeatBar({
+  summary,
+  inPattern,
+  onCount,
+  onShowOverlay,
+}: PatternRowProps): ReactElement | null {
+  const {t} = useTranslation('projects');
+  const {language} = useTheme();
+  const ignoreSecondTap = useIgnoreSecondTap();
+  const openRepeat = getOpenRepeat(inPattern);
+  if (!openRepeat) return null;
+  const {
+    repeat: {length, text},
+    remainingRowCount,
+    canEndOnPreviousRow,
+  } = openRepeat;
+  const {currentRow, unit} = summary.position;
+  const hasEnd = remainingRowCount !== null;
+
+  function formatCondition(): string {
+    if (hasEnd) return t(`${unit}.repeatEnd`, {row: currentRow + remainingRowCount});
+    // The author's words say from where the length is measured.
+    if (text) return text;
+    return length
+      ? t(`repeat.until.${length.unit}`, {length: length.value.toLocaleString(language)})
+      : t('repeat.anyLength');
+  }
+
+  function toggleEnd(): void {
+    ignoreSecondTap();
+    if (canEndOnPreviousRow && summary.part.stitchCount === 0) onShowOverlay('repeatEnd');
+    else onCount({repeatEnd: hasEnd ? null : 'currentRow'});
+  }
+
+  return (
+    <View className="flex-row items-center gap-2 rounded-lg bg-tint50 py-0.5 pl-2.5 pr-1.5">
+      <AppText
+        variant="label"
+        color="onTint"
+        isUserText={!hasEnd && text !== undefined}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1">
+        {formatCondition()}
+      </AppText>
+      <Chip
+        label={t(hasEnd ? 'repeat.resume' : 'repeat.finish')}
+        onPress={toggleEnd}
+        className="max-w-[55%]"
+      />
+    </View>
+  );
+}

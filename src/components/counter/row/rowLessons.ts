@@ -1,0 +1,32 @@
+import type {Language} from '@constants/languages';
+import {LESSON_IDS, type LessonId} from '@lessons/lessonIds';
+import {CROCHET_NOTATIONS} from '@pattern/crochet/stitchText';
+import {fillTemplate} from '@pattern/notation';
+import {STITCHES} from '@pattern/stitches';
+import {getStitchAbbreviation} from '@pattern/stitchText';
+import type {PatternPosition} from '@store/projects/position';
+
+/** Maps each term of the row to its lesson, in working order. An author's terms are English, whatever `language` is. */
+export function mapRowLessons(
+  {row: {row, stitches}, model, patternPart}: PatternPosition,
+  appLanguage: Language,
+): Map<string, LessonId> {
+  const language = row.text === null ? appLanguage : 'en';
+  const {increase, loops, targets} = CROCHET_NOTATIONS[language];
+  const lessonIdsByTerm = new Map<string, LessonId>();
+  for (const {stitchId} of new Set(stitches?.operations)) {
+    const lessonId = LESSON_IDS.find(id => id === STITCHES[stitchId].lessonId);
+    if (lessonId) lessonIdsByTerm.set(getStitchAbbreviation(stitchId, language, model.hasUkTerms), lessonId);
+  }
+  const backLoopTerm = fillTemplate(loops.back, {stitch: ''}).trim();
+  const ringTerm = fillTemplate(targets.ring, {stitches: ''}).trim();
+  for (const {insertions, sharesTarget} of stitches?.placements ?? []) {
+    const insertion = insertions.at(0);
+    if (insertion?.kind === 'ring' && patternPart.foundation?.kind === 'magicRing')
+      lessonIdsByTerm.set(ringTerm, 'magic-ring');
+    if (insertion?.kind !== 'stitch') continue;
+    if (sharesTarget) lessonIdsByTerm.set(increase, 'crochet-increase');
+    if (insertion.loop === 'back') lessonIdsByTerm.set(backLoopTerm, 'back-loop-crochet');
+  }
+  return lessonIdsByTerm;
+}

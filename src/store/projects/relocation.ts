@@ -1,0 +1,169 @@
+// Keeps each project on its pattern row when the pattern is edited. It changes links, and never a count.
+import isEqual from 'fast-deep-equal';
+import {getChartTextSize} from '@chart/chartText';
+import {getPartRows} from '@chart/part/partRows';
+import type {Part, Row} from '@pattern/model';
+import type {WorkedRow} from '@pattern/workedRows';
+import type {RecordMap} from '@storage/collection';
+import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
+import type {PatternLink, ProjectPart} from '@storage/projectPartSchema';
+import type {Project} from '@storage/projectsCollection';
+import {getPatternModel} from '../patternsSlice';
+import {findCounterpart} from './findCounterpart';
+import {addPatternParts, unlinkPart} from './linking';
+import {getPartPosition, type PatternPosition} from './position';
+import {endEarlierRepeats} from './repeats';
+import {getRowSequence, type RowSequence} from './RowSequence';
+
+/** A row as written, which may be worked several times. */
+interface RowEntry {
+  row: Row;
+  sectionIndex: number;
+}
+
+/** Returns `projects` itself when none of them changes. */
+export function relocateProjects(
+  projects: RecordMap<Project>,
+  previous: Pattern,
+  next: Pattern,
+): RecordMap<Project> {
+  if (hasSameChartHeight(previous, next)) return projects;
+  const changedEntries = Object.values(projects).flatMap(project => {
+    const parts =
+      project.patternId === next.id ? relocateParts(project.parts, previous, next) : project.parts;
+    return isEqual(parts, project.parts) ? [] : [[project.id, {...project, parts}]];
+  });
+  return changedEntries.length === 0 ? projects : {...projects, ...Object.fromEntries(changedEntries)};
+}
+
+/** Returns the link under which `currentRow` is the row at `rowIndex` of `getPartRows`. */
+export function alignLink(
+  {patternPart, link}: PatternPosition,
+  currentRow: number,
+  rowIndex: number,
+): PatternLink {
+  const rows = getPartRows(patternPart);
+  const index = (link.lostRow?.repeatIndex ?? 0) * rows.length + rowIndex;
+  const repeatEnds = endEarlierRepeats(patternPart, rows[rowIndex].sectionIndex, []);
+  return {...link, repeatEnds, rowShift: index - (currentRow - link.startRow), lostRow: null};
+}
+
+/** Painting moves no row, and must not build a model on each stroke. */
+function hasSameChartHeight(previous: Pattern, next: Pattern): boolean {
+  return (
+    isDrawnPattern(previous) &&
+    isDrawnPattern(next) &&
+    getChartTextSize(previous.chartText).height === getChartTextSize(next.chartText).height
+  );
+}
+
+function relocateParts(parts: ProjectPart[], previous: Pattern, next: Pattern): ProjectPart[] {
+  const partIndices = mapPartIndices(previous, next);
+  const relocatedParts = parts.map(part => {
+    const position = getPartPosition(part, previous).inPattern;
+    if (!position) return part;
+    const partIndex = partIndices[position.link.partIndex];
+    if (partIndex === null) return unlinkPart(part);
+    const link = {...position.link, partIndex};
+    if (link.lostRow) return recoverLostRow({...part, link}, next);
+    return {
+      ...part,
+      link: position.stage === 'before' ? {...link, repeatEnds: []} : relocateLink(link, position, next),
+    };
+  });
+  return addPatternParts(relocatedParts, getPatternModel(next), partIndices);
+}
+
+/** Returns the new index of each previous part: that of its name, else its own if a new name is there, else null. */
+function mapPartIndices(previous: Pattern, next: Pattern): (number | null)[] {
+  const [previousNames, nextNames] = [previous, next].map(pattern =>
+    getPatternModel(pattern).parts.map(part => part.name),
+  );
+  const unclaimedIndices = new Set(nextNames.keys());
+  const claimIndex = (index: number): number | null => (unclaimedIndices.delete(index) ? index : null);
+  return previousNames
+    .map(name =>
+      claimIndex(nextNames.findIndex((nextName, index) => nextName === name && unclaimedIndices.has(index))),
+    )
+    .map((nextIndex, index) => nextIndex ?? claimIndex(index));
+}
+
+function relocateLink(link: PatternLink, position: PatternPosition, next: Pattern): PatternLink {
+  const {row, repeatIndex} = position;
+  const nextPart = getPatternModel(next).parts[link.partIndex];
+  const mapEntry = createEntryMapper(position, next, nextPart);
+  const entry = mapEntry(row.row);
+  const mappedEnds = link.repeatEnds.flatMap(({sectionIndex, rowCount}) => {
+    const sectionEntry = position.patternPart.sections[sectionIndex]?.rows.map(mapEntry).find(Boolean);
+    return sectionEntry ? {sectionIndex: sectionEntry.sectionIndex, rowCount} : [];
+  });
+  const repeatEnds = endEarlierRepeats(nextPart, entry?.sectionIndex ?? nextPart.sections.length, mappedEnds);
+  const sequence = getRowSequence(nextPart, repeatEnds);
+  // A complete part whose last row was removed stays complete.
+  const lastIndex =
+    position.stage === 'complete' && sequence.rowCount !== null ? sequence.rowCount - 1 : null;
+  const sequenceIndex = (entry && findSequenceIndex(sequence, entry, row)) ?? lastIndex;
+  if (sequenceIndex === null) {
+    const partRowCount = getPartRows(position.patternPart).length;
+    return {...link, lostRow: {number: row.number, text: row.row.text, repeatIndex, partRowCount}};
+  }
+  const rowCountDelta =
+    (sequence.rowCount ?? 0) - (getRowSequence(position.patternPart, link.repeatEnds).rowCount ?? 0);
+  const indexDelta = repeatIndex * rowCountDelta + sequenceIndex - position.sequenceIndex;
+  return {...link, repeatEnds, rowShift: link.rowShift + indexDelta};
+}
+
+function createEntryMapper(
+  {pattern: previous, patternPart}: PatternPosition,
+  next: Pattern,
+  nextPart: Part,
+): (row: Row) => RowEntry | null {
+  const previousEntries = listEntries(patternPart);
+  const nextEntries = listEntries(nextPart);
+  const [previousKeys, nextKeys] =
+    isDrawnPattern(previous) && isDrawnPattern(next)
+      ? listChartKeys([previous.chartText, next.chartText])
+      : [previousEntries, nextEntries].map(entries => entries.map(({row}) => row.text ?? ''));
+  return row => {
+    const index = findCounterpart(
+      previousKeys,
+      nextKeys,
+      previousEntries.findIndex(entry => entry.row === row),
+    );
+    return index === null ? null : nextEntries[index];
+  };
+}
+
+function listEntries({sections}: Part): RowEntry[] {
+  return sections.flatMap(({rows}, sectionIndex) => rows.map(row => ({row, sectionIndex})));
+}
+
+/** Resizing changes the left edge, so rows are compared by the columns on the right that every chart has. */
+function listChartKeys(chartTexts: string[]): string[][] {
+  const width = Math.min(...chartTexts.map(chartText => getChartTextSize(chartText).width));
+  return chartTexts.map(chartText =>
+    chartText
+      .split('\n')
+      .reverse()
+      .map(line => line.slice(-width)),
+  );
+}
+
+/** Finds the row of `entry` that has the pass and the range offset of `previousRow`. */
+function findSequenceIndex(sequence: RowSequence, entry: RowEntry, previousRow: WorkedRow): number | null {
+  for (let index = 0; ; index++) {
+    const row = sequence.getRow(index);
+    if (!row || row.sectionIndex > entry.sectionIndex) return null;
+    if (row.row !== entry.row) continue;
+    if (row.passIndex > previousRow.passIndex) return null;
+    if (row.passIndex === previousRow.passIndex && row.rangeOffset === previousRow.rangeOffset) return index;
+  }
+}
+
+/** Clears `lostRow` when an edit, such as an undo, has put that row back. */
+function recoverLostRow(part: ProjectPart, pattern: Pattern): ProjectPart {
+  const {link, row, patternPart} = getPartPosition(part, pattern).inPattern!;
+  const isRestored =
+    getPartRows(patternPart).length === link.lostRow?.partRowCount && row.row.text === link.lostRow.text;
+  return isRestored ? {...part, link: {...link, lostRow: null}} : part;
+}

@@ -1,0 +1,67 @@
+import type {Language} from '@constants/languages';
+import {i18n} from '@i18n/i18n';
+import type {RowStitches} from '@pattern/interpreter';
+import {NOTATIONS} from '@pattern/notation';
+import type {RowGroup} from '@pattern/rowGroup';
+import {listRowGroups} from '@pattern/rowNotation';
+import {formatRowLabel} from '@pattern/rowText';
+import {expandAbbreviations} from '@pattern/spokenText';
+import type {PatternPosition} from './position';
+
+type PatternRow = Pick<PatternPosition, 'model' | 'patternPart' | 'row'>;
+
+/** The passes of a repeat share their RowStitches, so each distinct row is grouped once. */
+const groupsByStitches = new WeakMap<RowStitches, Partial<Record<Language, RowGroup[]>>>();
+
+/** Returns the row in the app's own notation. It is empty when the stitches are unknown. */
+export function getRowGroups({model, row: {stitches}}: PatternRow, language: Language): RowGroup[] {
+  if (!stitches) return [];
+  const {operations} = stitches;
+  const groupsByLanguage = groupsByStitches.get(stitches) ?? {};
+  groupsByStitches.set(stitches, groupsByLanguage);
+  return (groupsByLanguage[language] ??= listRowGroups(stitches, {
+    language,
+    hasUkTerms: model.hasUkTerms,
+    shouldNameYarns: operations.some(operation => operation.yarnIndex !== operations[0].yarnIndex),
+  }));
+}
+
+/** Returns "Row 3 (RS)" or "Round 3" by the author's numbers, or '' for a row without one. */
+export function formatPatternRowLabel({patternPart, row}: PatternRow, language: Language): string {
+  if (row.number === null) return '';
+  return row.isCircular || patternPart.craft === 'knit'
+    ? formatRowLabel(row.number, row, language)
+    : i18n.getFixedT(language, 'projects')('row.current', {row: row.number});
+}
+
+/** Returns the author's words, or the notation of a drawn row. */
+export function formatRowWords(patternRow: PatternRow, language: Language): string {
+  return patternRow.row.row.text ?? (formatNotation(patternRow, language) || '–');
+}
+
+/** Returns what the pattern says before the row: how the part starts, or the remarks that precede the row. */
+export function listRemarks(
+  {patternPart: {openingTexts, foundation, sections}, row, stage}: PatternPosition,
+  language: Language,
+): string[] {
+  const remarks = row.rangeOffset === 0 ? (row.row.remarks ?? []) : [];
+  // The text before a repeat's first row precedes the repeat, not each pass.
+  if (stage !== 'before')
+    return row.passIndex > 0 && row.row === sections[row.sectionIndex].rows[0] ? [] : remarks;
+  return openingTexts.length === 0 && foundation?.kind === 'castOn'
+    ? [i18n.getFixedT(language, 'chart')('castOn', {total: foundation.stitchCount})]
+    : openingTexts;
+}
+
+/** An author's rows are English, so other languages get the app's notation where the stitches are known. */
+export function formatSpokenRow(patternRow: PatternRow, language: Language): string {
+  const text =
+    (language !== 'en' && formatNotation(patternRow, language)) || formatRowWords(patternRow, language);
+  return expandAbbreviations(text, language, patternRow.model.hasUkTerms);
+}
+
+function formatNotation(patternRow: PatternRow, language: Language): string {
+  return getRowGroups(patternRow, language)
+    .map(group => group.text)
+    .join(NOTATIONS[language].separator);
+}

@@ -1,0 +1,108 @@
+import {configure, fireEvent, screen} from '@testing-library/react-native';
+import {parseChartText} from '@chart/chartText';
+import {patternChartChanged} from '@store/patternsSlice';
+import {createProjectPattern, indexById} from '../../dev/samples/projects';
+import {SAMPLE_TEXTS} from '../../dev/samples/writtenPatterns';
+import {createStockinetteText, PATTERN_ID, SCARF_TEXT} from '../support/projects';
+import {press} from '../support/renderApp';
+import {getCounter, getProject, renderCounter} from '../support/renderCounter';
+
+// The test renderer hides a panel's dialogs, which on a phone are separate windows.
+configure({defaultIncludeHiddenElements: true});
+
+test("a round shows the author's words and its stitch count, and no side", async () => {
+  await renderCounter({text: SAMPLE_TEXTS.hat, currentRow: 29});
+  expect(screen.getByTestId('current-row')).toHaveTextContent(
+    /Round 2954 sts\*k8, k2tog; rep from \* to end/,
+  );
+  expect(screen.queryByText(/Right side|Wrong side/)).toBeNull();
+});
+
+test('"Finish repeating" replaces the condition with the last row of the repeat', async () => {
+  await renderCounter({text: SCARF_TEXT, currentRow: 13});
+  expect(screen.getByText(/20 cm/)).toBeOnTheScreen();
+  await press('Finish repeating');
+  expect(screen.getByText('The repeat ends with row 14')).toBeOnTheScreen();
+});
+
+test('a repeat can end with the row that was just finished', async () => {
+  await renderCounter({text: SCARF_TEXT, currentRow: 15});
+  await press('Finish repeating');
+  await press('No, stop repeating now');
+  expect(screen.getByText('Row 15 of 18')).toBeOnTheScreen();
+});
+
+test('an abbreviation opens its lesson', async () => {
+  const app = await renderCounter({text: SAMPLE_TEXTS.bear, currentRow: 3});
+  await press('inc');
+  expect(app.navigationRef.getCurrentRoute().params).toEqual({source: {lessonId: 'crochet-increase'}});
+});
+
+test('text without stitches offers no 3D', async () => {
+  await renderCounter({text: SAMPLE_TEXTS.notes, currentRow: 2});
+  expect(screen.queryByText('Watch this row')).toBeNull();
+});
+
+test.each([
+  ['Start it here', 'Row 50 of 57'],
+  ['It began on row 1', 'Pattern complete'],
+])('linking at row 50 and choosing "%s" shows "%s"', async (label, expectedText) => {
+  await renderCounter({currentRow: 50}, {patterns: indexById([createProjectPattern(1)])});
+  await press('Pattern');
+  await press(/Basketweave/, 'radio');
+  await press(label);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('after its row is removed, the project continues on the chosen row with the same count', async () => {
+  const app = await renderCounter({chartText: createStockinetteText(10), currentRow: 9});
+  await app.dispatch(patternChartChanged(PATTERN_ID, parseChartText(createStockinetteText(4))));
+  await press('Choose where to continue');
+  await press(/Row 3/, 'radio');
+  await press('Continue');
+  expect(screen.getByText('Row 3 (RS)')).toBeOnTheScreen();
+  expect(getCounter()).toHaveTextContent('9');
+});
+
+test.each([
+  ['ChartEditor', {chartText: createStockinetteText(4)}],
+  ['PastePattern', {text: SCARF_TEXT}],
+])('"Edit pattern" opens %s', async (expectedName, fields) => {
+  const app = await renderCounter(fields);
+  await press('Pattern');
+  await press('Edit pattern');
+  expect(app.navigationRef.getCurrentRoute()).toMatchObject({
+    name: expectedName,
+    params: {patternId: PATTERN_ID},
+  });
+});
+
+describe('the follow view', () => {
+  const RIB = {chartText: '..--..\n..--..', currentRow: 1, isFollowing: true};
+
+  test('marks the row that the count reaches', async () => {
+    await renderCounter({text: SCARF_TEXT, currentRow: 8, followFormat: 'text'});
+    await press('Follow the pattern');
+    await press('Next row');
+    const [markedRow] = screen.UNSAFE_getAllByProps({isHighlighted: true});
+    expect(markedRow.props.row.stitchText).toBe('k2, p8, k2');
+  });
+
+  test('opens the Player at the marked stitches', async () => {
+    const app = await renderCounter(RIB);
+    await press('Next stitches');
+    await press('Next stitches');
+    await press('Previous stitches');
+    await press('Watch');
+    expect(app.navigationRef.getCurrentRoute().params).toMatchObject({rowIndex: 0, stitchIndex: 2});
+  });
+
+  test('stores its zoom', async () => {
+    const app = await renderCounter({...RIB, chartText: createStockinetteText(80), followCellSize: 20});
+    fireEvent(screen.getByRole('img', {name: /^Chart, 4 stitches/}), 'layout', {
+      nativeEvent: {layout: {width: 390, height: 400}},
+    });
+    await press('Zoom in');
+    expect(getProject(await app.relaunch()).followCellSize).toBe(32);
+  });
+});
