@@ -15,6 +15,7 @@ describe('the cast-on', () => {
     ['Cast on 20n+2\nRows 1-2: knit', ['2', '22', '42']],
     ['Row 1: k1, *k9, p9; rep from *\nRow 2: purl', ['1', '19', '37', '55']],
     ['Child: cast on 60\nAdult: cast on 80\nRow 1: knit', ['60', '80']],
+    ['Cast on 60 sts for a child, 84 sts (for an adult)\nRow 1: knit', ['60', '84']],
     ['Cast on 20 or 24\nRow 1: knit', ['20', '24']],
   ])('offers the counts that %j allows', (text, labels) => {
     expect(listChoiceLabels(text)).toEqual(labels);
@@ -129,8 +130,15 @@ describe('prose', () => {
       expect(listSpanTexts(text, 'question')).toEqual([sentence]);
     });
 
-    test('leaves the stitches if it is a remark', () => {
-      expect(formatRows(text, chooseAnswer(text, 'remark'))).toBe('k4|p4');
+    test('leaves the stitches meanwhile if it cannot change their count', () => {
+      expect(formatRows(text)).toBe('k4|p4');
+    });
+
+    test('takes the stitches until it is called a remark, if it could change their count', () => {
+      const shapingText = 'CO 4\nRow 1: k4\nMy sister decreased here.\nRow 2: p4';
+      expect([formatRows(shapingText), formatRows(shapingText, chooseAnswer(shapingText, 'remark'))]).toEqual(
+        ['k4|?', 'k4|p4'],
+      );
     });
 
     test('is not understood if it is an instruction', () => {

@@ -148,3 +148,19 @@ test('asks whether "ending with row 1" shortens the last pass or follows it', ()
 test('asks whether "knit until" continues the stitch pattern before it', () => {
   expect(readPattern(`${START}Knit until it measures 20 cm.`).questions).toMatchObject([{kind: 'stitches'}]);
 });
+
+test('asks whether "in this manner" includes the plain row before a shaping row', () => {
+  const text = 'CO 8\nNext row: knit\nNext row: k2tog, k to end\nContinue in this manner until 4 sts remain';
+  expect(readPattern(text).questions).toMatchObject([{kind: 'stitches'}]);
+});
+
+test('"knit until" a stitch count repeats the shaping row before it', () => {
+  expect(listStitchCounts('CO 6\nRow 1: k2tog, k to end\nKnit until there are 3 stitches left.')).toEqual([
+    5, 4, 3,
+  ]);
+});
+
+test('a rule adds no last row once the author writes its rows out', () => {
+  const text = 'CO 4\nRow 1: knit\nRow 2 and all even rows: purl\nRow 3: knit\nRow 4: k2, p2\nRow 5: knit';
+  expect(listRows(text)).toHaveLength(5);
+});

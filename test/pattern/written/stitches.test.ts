@@ -60,6 +60,7 @@ test.each([
   ['k4, (k1, p1) into the double yo, k4', 'k5, p1, k4'],
   ['k1, *k2, sk2p; rep from *, end last rep ssk', 'k3, sk2p, k2, ssk'],
   ['k1, p1', SEED],
+  ['knit 1 (k1) purl 1 (p1) until end of row', SEED],
   ['Sl1, k.', 'sl1 wyib, k9'],
   ['*k1, p1* rep between *s', SEED],
   ['*k2, p2, rep. From * to last 2 sts., k2.', RIB],

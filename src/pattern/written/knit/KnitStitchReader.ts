@@ -114,12 +114,12 @@ export class KnitStitchReader implements StitchReader {
     }
     const indices = Array.from({length: nearestIndex - firstIndex + 1}, (_, offset) => firstIndex + offset);
     const followsYarnOver = isYarnOver(lastIndex - 1) && getGroup(lastIndex) === 'decrease';
-    // In "k8, k2tog to end" the knits are too many for an edge.
+    // In "k8, k2tog to end" the knits are too many for an edge, and a round has no edge.
     const isWidePair =
       indices.length === 2 &&
       extent.kind === 'toEnd' &&
       extent.reservedCount === 0 &&
-      this.countConsumed([terms[firstIndex]])! > MAX_EDGE_WIDTH;
+      (this.scanner.peek(-1).endsWith('round') || this.countConsumed([terms[firstIndex]])! > MAX_EDGE_WIDTH);
     if (extent.kind !== 'times')
       return this.decisions.choose(
         key,
@@ -260,7 +260,11 @@ export class KnitStitchReader implements StitchReader {
       if (!isSame || !scanner.acceptWord(']')) return null;
       const isSpelledAlike =
         last.word === previous.word && last.end - last.start === previous.end - previous.start;
-      return isSpelledAlike && (readMultiplier(scanner) ?? readFill(scanner)) ? null : true;
+      return isSpelledAlike &&
+        getStitch(term).group !== 'plain' &&
+        (readMultiplier(scanner) ?? readFill(scanner))
+        ? null
+        : true;
     });
   }
 

@@ -10,7 +10,7 @@ const METHOD = `(,? [? (using|with|by|in|use) ${CAST_ON_METHOD} ]?)`;
 const STRANDS =
   '((with|holding|using) (N strands (of the? yarn)? held? tog?|the? yarn held? (double|doubled)))';
 const VERB =
-  '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o|cast &(N st (on|onto))) loosely? :?';
+  '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o|cast &(N st ~ (on|onto))) loosely? :?';
 
 const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)* ${VERB}`;
 const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;

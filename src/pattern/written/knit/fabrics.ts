@@ -45,7 +45,10 @@ const RULES: Rule<Fabric>[] = [
     phrase`a? (N (x|by|/) N)? ${RIB} (N x N)? (,|:|-|of|as follows :?)? [? ${PAIR} (,|;)? (repeat (from STAR)? (across|around|to end)?)? ]? !(,? (k|p) N !(row|rows|round|rounds))`,
     createRib,
   ],
-  [phrase`a? # (x|by|/) # ${RIB}`, ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount])],
+  [
+    phrase`a? (${RIB} &(N x))? # (x|by|/) # (${RIB}|&(for|until|$))`,
+    ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount]),
+  ],
   [
     phrase`(1 x 1)? twisted ${RIB} [ STAR? k 1? tbl , p 1 STAR? ]`,
     () => ({

@@ -74,7 +74,7 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
   [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
   [phrase`# (edge|selvedge|selvage) st in garter st?`, ([count]) => listStitch('k', count)],
   [
-    phrase`(pm|place (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|and (work|begin)|for|at|on)`,
+    phrase`(pm|(place|put) (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|and (work|begin)|for|at|on)`,
     () => [{kind: 'placeMarker'}],
   ],
   [phrase`sm|slm|sl the? st? (marker|m !(N))`, () => [{kind: 'slipMarker'}]],

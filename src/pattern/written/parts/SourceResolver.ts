@@ -172,10 +172,11 @@ export class SourceResolver {
     const run = this.listRepeatableRun();
     const startIndices = run.flatMap((row, index) => (row.tokens === run[index - 1]?.tokens ? [] : index));
     const hasBorder = startIndices[1] >= MIN_BORDER_LENGTH;
-    const isUnbounded = run[0]?.number === null && startIndices.length > 2;
+    const endsWithShaping = this.steps.stitchCount !== this.steps.getEarlierStitchCount(1);
+    const isUnbounded = run[0]?.number === null && startIndices.length > (endsWithShaping ? 1 : 2);
     if (!(hasBorder || isUnbounded) || this.steps.last?.section.repeat) return run.slice();
-    const options = [...(isUnbounded ? startIndices.slice(-2).reverse() : [startIndices[1]]), 0].map(index =>
-      run.slice(index),
+    const options = [...(isUnbounded ? startIndices.slice(1).slice(-2).reverse() : [startIndices[1]]), 0].map(
+      index => run.slice(index),
     );
     return this.chooseRows(statement, options);
   }
@@ -189,6 +190,11 @@ export class SourceResolver {
     const {run, steps} = this;
     const isOpenRun =
       !this.isRunClosed && !isCircular && run.length > 1 && statement.openness === 'conditional';
+    if (
+      statement.targetStitchCount !== undefined &&
+      VAGUE_KNIT.matchAt(joinWords(statement.tokens.slice(statement.labelLength)))
+    )
+      return this.chooseRun(statement);
     const followsPattern = Boolean(steps.last?.isImplicit) || isOpenRun || (statement.isEven && !isCircular);
     if (!followsPattern || statement.label || !VAGUE_KNIT.findIn(joinWords(statement.tokens)))
       return knitRows;

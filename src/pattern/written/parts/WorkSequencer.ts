@@ -13,7 +13,7 @@ import {
   listRowCounts,
   type RepeatSituation,
 } from './repeatLengths';
-import {applyRepeat, getFirstFaceSide, isEndless, isSuperseded} from './workRules';
+import {announcesRows, applyRepeat, getFirstFaceSide, isEndless, isSuperseded} from './workRules';
 import type {RowDefinition} from './RowLibrary';
 import type {RowWriter} from './RowWriter';
 import type {SourceResolver} from './SourceResolver';
@@ -115,6 +115,10 @@ export class WorkSequencer {
     const {sources, steps, writer, context} = this.part;
     if (statement.isRetrospective && steps.last?.section.repeat?.kind === 'open' && !steps.last.isImplicit)
       return true;
+    if (announcesRows(statement, source, next)) {
+      writer.addRemark(statement);
+      return true;
+    }
     const progression = sources.findProgression(statement, source);
     if (progression) this.addWrittenRows(statement, progression);
     if (progression || statement.isProgressive) return progression !== null;

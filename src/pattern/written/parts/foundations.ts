@@ -73,7 +73,9 @@ export function chooseConstruction(statements: readonly Statement[], {questions}
     statement =>
       statement.kind === 'construction' ||
       (statement.kind === 'work' &&
-        (statement.label?.isRound ?? statement.label?.side ?? statement.isCircular) !== undefined),
+        (statement.label?.isRound ??
+          statement.label?.side ??
+          (statement === opening.at(-1) ? statement.isCircular : undefined)) !== undefined),
   );
   const hint = isStated
     ? undefined

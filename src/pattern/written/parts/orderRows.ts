@@ -103,7 +103,9 @@ function listNumberedRows(run: Run, rules: readonly LabeledWork[], next: Stateme
     for (let gap = number + 1; hasRules && gap < numbers[index + 1]; gap++) addRow(gap, findRule(gap));
   }
   const trailingNumber = numbers[numbers.length - 1] + 1;
-  const trailingRule = findRule(trailingNumber);
+  // An author who wrote the rule's previous row out would have written this one too.
+  const ruleRow = findRule(trailingNumber);
+  const trailingRule = (rowsByNumber.get(trailingNumber - 2) ?? ruleRow) === ruleRow ? ruleRow : undefined;
   if (
     trailingRule &&
     (usedRows.has(trailingRule) || run.rules.includes(trailingRule)) &&

@@ -41,19 +41,35 @@ export function applyRepeat(section: Section, repeat: Repeat, passLength: number
     : {...section, repeat};
 }
 
-/**
- * "These 2 rows form the rib" makes no rows if "Continue in rib for 10 rows" follows. Nor does "Begin seed stitch"
- * before its row 1.
- */
+/** "These 2 rows form the rib" makes no rows if "Continue in rib for 10 rows" follows. */
 export function isSuperseded(
-  {source, label, rows, passes, targetStitchCount}: WorkStatement,
+  statement: WorkStatement,
   next: Statement | undefined,
   isAdjacent: boolean,
 ): boolean {
-  if (label || rows || passes || targetStitchCount || next?.kind !== 'work') return false;
-  if (next.label) return source?.kind === 'named' && next.label.numbers[0] === 1;
-  if (next.source?.kind !== 'named') return false;
+  const {source} = statement;
+  if (hasDuration(statement) || next?.kind !== 'work' || next.label || next.source?.kind !== 'named')
+    return false;
   return source?.kind === 'named'
     ? source.name === next.source.name
     : isAdjacent && next.isRepeatVerb === true;
+}
+
+/** "Begin seed stitch" makes no rows if row 1 follows. */
+export function announcesRows(
+  statement: WorkStatement,
+  {kind}: Source,
+  next: Statement | undefined,
+): boolean {
+  return (
+    (kind === 'named' || kind === 'established') &&
+    !hasDuration(statement) &&
+    next?.kind === 'work' &&
+    next.label?.numbers[0] === 1 &&
+    statement.tokens.some(({word}) => /^(?:begin|start|in|change|switch)$/.test(word))
+  );
+}
+
+function hasDuration({label, rows, passes, targetStitchCount, openness}: WorkStatement): boolean {
+  return Boolean(label ?? rows ?? passes ?? targetStitchCount) || openness === 'conditional';
 }

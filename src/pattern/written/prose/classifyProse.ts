@@ -1,6 +1,6 @@
 import type {Questions} from '../Questions';
 import type {Statement} from '../statements/statement';
-import {judgeProse, type Phase, type Verdict} from './remarks';
+import {judgeProse, mayAffectLaterRows, type Phase, type Verdict} from './remarks';
 
 const MAX_INTRODUCTION_LENGTH = 12;
 const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
@@ -31,12 +31,16 @@ export function* classifyProse(
 
     const isRowTail = isClause && statements[index - 1].kind === 'work';
     const label = kind === 'prose' ? (statement.label ?? null) : null;
-    let verdict: Verdict = judgeProse(tokens, isRowTail ? 'rowTail' : phase);
+    let verdict: Verdict = judgeProse(
+      tokens,
+      isRowTail ? 'rowTail' : phase === 'rows' && index > lastWorkIndex && rowIndex < 0 ? 'afterRows' : phase,
+    );
     if (verdict === 'doubtful')
       verdict = (questions.ask({kind: 'remark', tokens, choices: CHOICES}) as Verdict | null) ?? verdict;
     // A later clause of a sentence, or a later sentence of a row's paragraph, may change that row.
     const affectedIndex = isRowTail ? index - 1 : rowIndex;
-    if (verdict === 'remark') {
+    // While a question is open, the rows keep their stitches unless the words could invalidate them.
+    if (verdict === 'remark' || (verdict === 'doubtful' && !isRowTail && !mayAffectLaterRows(tokens))) {
       result.push({...statement, kind: 'remark'});
     } else if (
       affectedIndex < 0 &&

@@ -25,11 +25,11 @@ export const ADVICE = phrase`${LEAD} (if ~ (want|wanted|like|prefer|wish|desired
   |you (can|could|may|might)|feel free|tip|hint|optional|optionally|alternatively|whichever|or (however|more|less|longer|shorter|use|any|whatever)
   |(for|to make|to get) (a|an|it|the WORD) WORD? (larger|smaller|longer|shorter|wider|narrower|bigger|different)|to (alter|adjust|change|modify) the (size|length|width)
   |(i|we) (highly|also|usually)? (recommend|suggest|like|love|prefer|find|found|think|hope|used|use|chose|made|got|ended up|wanted|had)|ie i
-  |don't (worry|be)|see|check|watch|click)`;
+  |to (k|p|(cast|bind) (on|off)|yarn over) (,|:|is)|it (might|may|will|can) (be (helpful|useful|easier|a good idea)|help)|don't (worry|be)|see|check|watch|click)`;
 
 export const OBSERVATION = phrase`${LEAD} (
   (this|that|these|it|which|they) (WORD|N)? WORD? (will|should)? (creates|create|makes|make|forms|form|gives|give|helps|help|keeps|keep|prevents|prevent|produces|looks|look|curl|curls|roll|ensures|completes|result|results)
-  |(you|you'll) (will|should)? (now|soon)? (see|notice|start to see|be able)
+  |using ~ (may|will|can) help|(you|you'll) (will|should)? (now|soon)? (see|notice|start to see|be able)
   |(your|the)? WORD (should|will) now? (measure|look|be approximately)|(mine|my WORD) (is|was|measured|measures|took)
   |to (make|form|create) (a|the)? WORD? WORD? (for WORD)? $)`;
 

@@ -14,8 +14,8 @@ import {
   STATIVE_VERB,
 } from './remarkPhrases';
 
-/** Where the words stand: outside a part, before its first row, among its rows, or in the sentence of one. */
-export type Phase = 'outside' | 'opening' | 'rows' | 'rowTail';
+/** Where the words stand: outside a part, before its first row, among its rows, in the sentence of one, or after the last. */
+export type Phase = 'outside' | 'opening' | 'rows' | 'rowTail' | 'afterRows';
 
 /** 'work' is an instruction that probably makes rows. The user is asked about 'doubtful' words. */
 export type Verdict = 'remark' | 'doubtful' | 'instruction' | 'work';
@@ -29,8 +29,10 @@ const GENERAL_RULE = phrase`(every|each|all|alternate|odd|even) (other|N th?|${S
   |at the same times|all ~ st (are|should)|(k|p|sl) all`;
 const RULE_ACTION = phrase`k|p|sl|slipped|slipping|purled|knitted|inc|dec|increasing|decreasing|increased|decreased|garter|seed|twisted|back loop
   |change|changing|alternate|alternating|ch|chain|turn`;
-const QUANTITY = phrase`N (more|WORD)? (${ROW}|times|ridges|repeats)|${ROW} N|until|(for|to) approximately? ${MEASUREMENT}|chart|(cast on|co|ch|chain) N|repeat from|across|to end`;
+const QUANTITY = phrase`N (more|WORD)? (${ROW}|times|ridges|repeats)|${ROW} N|until ~ (measures|${MEASUREMENT}|N st (remaining|left) !(on)|length)|(for|to) approximately? ${MEASUREMENT}|chart|(cast on|co|ch|chain) N|repeat from|across|to end`;
 const OTHER_PIECE = phrase`(pick|picking|k) up ~ st|same (as|way)|as (for|above|before)`;
+const MORE_WORK = phrase`repeat|repeated|repeating|continue|continued|again|until|worked|${ROW}|alternate|alternating`;
+const LASTING_EFFECT = phrase`inc|dec|increasing|decreasing|increased|decreased|cast|co|bind|bo|bound|pick|tog|holder|hold|add|drop|marker|turn|(next|following) N? ${ROW}`;
 const CHANGE = phrase`(change|switch|changing|switching) (to|yarn|yarns)|(join|add|attach|rejoin) ~ (yarn|strand)|(double|halve|drop) the|holder|(begin|start) ~ pattern`;
 
 export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
@@ -53,6 +55,9 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   if (hasNotation) return isHarmless ? 'doubtful' : 'instruction';
   if (phase !== 'rowTail' && !isImperative && STATIVE_VERB.findIn(words) && !ACTION.findIn(words))
     return 'remark';
+  const asksForMore =
+    isImperative || QUANTITY.findIn(words) || OTHER_PIECE.findIn(words) || MORE_WORK.findIn(words);
+  if (phase === 'afterRows' && !asksForMore) return 'remark';
   if (
     phase === 'opening' &&
     FOUNDATION_TALK.findIn(words) &&
@@ -69,4 +74,10 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
 export function isStandingRule(tokens: readonly Token[]): boolean {
   const words = joinWords(tokens);
   return GENERAL_RULE.findIn(words) !== null && RULE_ACTION.findIn(words) !== null;
+}
+
+/** True for words that, as an instruction, would change the stitch count or how later rows are worked. */
+export function mayAffectLaterRows(tokens: readonly Token[]): boolean {
+  const words = joinWords(tokens);
+  return Boolean(LASTING_EFFECT.findIn(words) ?? NOTATION.findIn(words)) || isStandingRule(tokens);
 }

@@ -25,7 +25,10 @@ const RULES: Rule<Fill>[] = [
     phrase`${UNTIL} (last|final) (# ([ N ])? st?|st) ${OF_ROW} :?`,
     ([count]) => createFill('toEnd', count || 1),
   ],
-  [phrase`${UNTIL} # st? (are|is)? (remaining|left) ${OF_ROW}`, ([count]) => createFill('toEnd', count)],
+  [
+    phrase`${UNTIL} # st? (are|is)? (remaining|left) !(${OF_ROW} .? !(_)) ${OF_ROW}`,
+    ([count]) => createFill('toEnd', count),
+  ],
   [
     phrase`${UNTIL} (# st ${BEFORE} the?)? (last|final) marker`,
     ([count]) => ({...createFill('toMarker', count), isLastMarker: true}),

@@ -15,7 +15,9 @@ const PREVIEW_LENGTH = 24;
 const UNFINISHED_ENDS = createWordSet(
   ', ; [ and then to from the of with until for or last next each into on at your',
 );
-const CONTINUATION_STARTS = createWordSet(', ; ] st times tog from of across around more inch cm ½ ¼ ¾');
+const CONTINUATION_STARTS = createWordSet(
+  ', ; ] st times tog from of across around more for until inch cm ½ ¼ ¾',
+);
 const STITCH_START = phrase`((k|p) N !(${ROW}|more)|yo|ssk) tog? (,|;|$)`;
 const REPEAT_START = phrase`repeat (from|between)? STAR|[? N st? (remaining|total)? ]? $`;
 const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
@@ -69,6 +71,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
     return true;
   if (scanner.isAt(STITCH_START))
     return /, (?:[kp] \d+|yo|ssk) (?:tog )?$/.test(joinWords(previous.slice(-4)));
+  if (tokens[0].word === '[' && /^(?:beginning|starting|ending)$/.test(tokens[1]?.word)) return true;
   const startsInstruction = /^(?:k|p|repeat|cast|co|bind|bo|work|continue)$/.test(tokens[0].word);
   return isLowerCase && !startsInstruction && last.end - previous[0].start >= MIN_WRAPPED_LENGTH;
 }
@@ -89,7 +92,11 @@ function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
   let startIndex = 0;
   for (let index = readLabel(scanner) ? scanner.index + 1 : 1; index < tokens.length; index++) {
     const previousWord = tokens[index - 1].word;
-    const isSentenceStart = (previousWord === '.' || previousWord === ':') && tokens[index].word !== '[';
+    const isSentenceStart =
+      (previousWord === '.' ||
+        previousWord === ':' ||
+        (previousWord === '-' && tokens[index + 1]?.word === 'th' && tokens[index].word === '1')) &&
+      tokens[index].word !== '[';
     if (
       !isSentenceStart &&
       (!INLINE_LABEL_STARTS.has(tokens[index].word) || REFERENCE_LEADS.has(previousWord))

@@ -13,7 +13,7 @@ export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
 const BRACKETED_RULE = phrase`[ (k|sl|keep|always) ~ (every|each) row .? ]`;
 const CLOSING_STAR = phrase`.? STAR &($)`;
 const TAIL_START = phrase`,|;|:|-|[|and|then|but|so|while|making sure|being|if|which`;
-const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
+const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|th|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
 const MIN_TAIL_WORD_COUNT = 3;
 
 /** A full stop within brackets ends no sentence. */

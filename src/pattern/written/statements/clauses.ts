@@ -24,7 +24,7 @@ const createSide = (words: string, parity?: number): Content => ({
 const RULES: Rule<Content>[] = [
   [
     phrase`(join|joining|joined|connect) (the|your|piece|work|st|ends|tog|to|for|and|begin|start|k|work|working|knitting|form)* ${IN_THE_ROUND} ${NOT_TWISTED}?
-      |(join|connect) (the? (st|ends|work|circular row))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
+      |join (the|your) ~ to (make|form) a (circle|ring|round|tube)|(join|connect) (the? (st|ends|work|circular row))? tog? (${NOT_TWISTED}|&($|,|;|and (place|pm|k|work|begin)))`,
     () => ({kind: 'construction', isCircular: true}),
   ],
   [
@@ -39,7 +39,7 @@ const RULES: Rule<Content>[] = [
     phrase`(pm|(place|placing|add|put) (a|the|your)? (st|bor)? marker) (${ROUND_START}|&($|,? and? (join|work|begin)|, being))|mark the? (beginning|start|end) of the? round`,
     () => NOTE,
   ],
-  [phrase`${NOT_TWISTED}|do not (join|turn)`, () => NOTE],
+  [phrase`${NOT_TWISTED}|do not (join|turn|(bind|cast) off)`, () => NOTE],
   [
     phrase`(begin|start) the? (crown|toe)? (decreasing|increasing|decreases|increases|shaping) (as follows)? &($|:)`,
     () => NOTE,

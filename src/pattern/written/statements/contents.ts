@@ -14,7 +14,7 @@ const STAR_REFERENCE = `{repeat (the? ${ROW})? (from|between) the? STAR s? ((to|
 const GROUP_START = phrase`STAR|[`;
 const GROUP_END = phrase`&(STAR|]|repeat ~ STAR) (STAR|])? (,|;|.)? ${STAR_REFERENCE}?`;
 const GROUP_REPEAT = phrase`&(repeat ~ STAR) ${STAR_REFERENCE}`;
-const SUMMARY = phrase`(form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
+const SUMMARY = phrase`(incl|inclusive)? (form|forms|make|makes|complete|completes|set|sets|create|creates|constitute|establish|comprise) up? (the|a|1|your)? WORD? WORD? WORD?
   (,? and (are|is) repeated throughout?)? $`;
 
 /** Reads a clause that may open or close a group of rows, as in "(knit 1 row, purl 1 row) 5 times". */

@@ -5,7 +5,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Modifiers} from './statement';
 
-const LEAD = phrase`(at this point ,?|now)? ((you|you'll|there|we) (will|should|now|still)* (have|be left with|be|are|end up with) now?|leaving|making|giving|for &(a total)|to (make|give)? &(N))?
+const LEAD = phrase`(at this point ,?|now)? ((you|you'll|there|we) (will|should|now|still)* (have|be left with|be|are|end up with) now?|leaving|making|giving|for &(a total)|to (make|give|(dec|inc) to)? &(N))?
   (a? total (of|:)?|st count :?)?`;
 const TAIL = phrase`(remaining|left|in? (total|all)|now|at this point|altogether|that are|on (the|your)? needle|in (the|this)? ${ROW})*`;
 const CHANGED = "(inc|dec|increased|decreased|increases|decreases|inc'd|dec'd|added|fewer|less)";

@@ -66,7 +66,7 @@ const OTHER_RULES: Rule<Modifiers>[] = [
   ],
 ];
 
-const CONDITION_START = phrase`or (it|you|can|however|whatever|more|so|the|your)|or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
+const CONDITION_START = phrase`for (another|an|a few) inch|or (it|you|can|however|whatever|more|so|the|your)|or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
 const CONDITION_END = phrase`$|;|:|, !(or|from|measured|measures|when|whichever|unstretched|approximately|slightly|including|depending)
   |(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by|rs|ws)|making sure|of course)|(work|k) N ${ROW}

@@ -23,7 +23,7 @@ const ROUND_WORD = phrase`round|rounds`;
 const AND = phrase`(,|:)? and`;
 const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
 const QUALIFIER_START = phrase`(:|.|,|-)* [ !((inc|dec) ] (,? (x|STAR|N (times|x)|repeat|around|twice|in)|$))`;
-const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|${ADJECTIVE}|${ROW})+`;
+const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|with N st|${ADJECTIVE}|${ROW})+`;
 const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|(-|to) end|[ or more ]|until (!(:) WORD)+) &(:|-)|plus`;
 const BARE_SIDE = phrase`(:|,|-)* &(${SIDE})`;
 const TERMINATOR = phrase`(:|.|-|=|]|,|;)+`;

@@ -20,6 +20,7 @@ const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
 const SIDE_NOTE = phrase`[ (this is (the|a|your)|on the?)? &(${SIDE} row? ])|on the? &(${SIDE} $)`;
 const ENDING = phrase`{[?} (and|but)? ((making|make|being|be) sure (to|you)|always)? (end|ending|ended|finish|finishing|stopping|last ${ROW} worked? &(is)) {(the? (last|final) repeat)?} (with|on|after|at|by|is|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
 const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern st?|repeat))?`;
+const OTHER_ENDING_ROWS = phrase`(, N)* ,? or ${ROW}? N`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
 const RESTATEMENT_LEAD = phrase`so that? you have|making|giving|ie|k &(all)|approximately`;
@@ -55,7 +56,7 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
     ([count]) => (count ? {printedCount: Number(count)} : {}),
   ],
   [
-    phrase`evenly|plain|only|each &($)|loosely|inclusive|above|as (set|established|before|above|written)
+    phrase`evenly|plain|only|each &($)|loosely|inclusive|incl|marking the? (beginning|start|end) of the? round|above|as (set|established|before|above|written)
       |in (order|sequence)|(in)? (this|the same) (manner|way|fashion)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
     () => ({}),
   ],
@@ -172,7 +173,7 @@ function readEnding(scanner: Scanner): Modifiers | null {
 
 function readEndingRow(scanner: Scanner): Modifiers | null {
   const number = scanner.accept(ENDING_ROW)?.[0];
-  if (number) return {lastNumber: Number(number)};
+  if (number) return scanner.accept(OTHER_ENDING_ROWS) ? {} : {lastNumber: Number(number)};
   const lastNumber = readOrdinal(scanner);
   if (lastNumber !== null) return scanner.accept(ROW_WORD) && {lastNumber};
   // In stockinette, the purl rows are the wrong side.

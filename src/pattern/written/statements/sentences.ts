@@ -31,6 +31,7 @@ export function* iterateBlockStatements(
 
 function readLabeledRow(scanner: Scanner, context: ReaderContext, label: RowLabel): Statement[] {
   const labelLength = scanner.index;
+  if (label.isListItem && scanner.isAtEnd) return [{kind: 'prose', tokens: scanner.tokens}];
   const statements: Statement[] = [];
   // "Row 5: Change to B. Knit." has its stitches in a later sentence.
   while (!scanner.isAtEnd && !statements.some(({kind}) => kind === 'work')) {

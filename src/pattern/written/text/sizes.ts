@@ -8,8 +8,9 @@ import {getRange, isInteger, joinWords, type Token} from './tokens';
 import {createWordSet} from './vocabulary';
 
 const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? inch?|-)';
-const BRACKETED = `([ ${VALUE} ((,|;|:|/|-) ${VALUE})* ((,|;|:|/|-) ${VALUE})* ])`;
-const SIZE_LIST = phrase`DECIMAL (inch|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)`;
+const BRACKETED = `([ [? ${VALUE} ((,|;|:|/|-) ${VALUE})* ((,|;|:|/|-) ${VALUE})* ] (] &(and|st|$))?)`;
+const AUDIENCE = '(for (!(or|and) WORD)+|[ WORD+ ])';
+const SIZE_LIST = phrase`DECIMAL (inch|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)|N st ${AUDIENCE} ((,|;)? (or|and)? N st? ${AUDIENCE})+`;
 const SIZE_NAMES = phrase`(finished|available)? (size|sizes|to fit) (:|-)?`;
 const COUNT_LEADS = createWordSet('on co ch chain');
 const COUNT_UNITS = createWordSet('st times rows rounds more');
@@ -81,7 +82,7 @@ function findSizeLists(line: Line): SizeList[] {
       continue;
     scanner ??= new Scanner(line.tokens);
     scanner.index = startIndex;
-    const lead = scanner.peek(-1);
+    const lead = scanner.peek(scanner.peek(-1) === ':' ? -2 : -1);
     if (!scanner.accept(SIZE_LIST)) continue;
     const tokens = scanner.sliceFrom(startIndex);
     const values = listValues(tokens);
@@ -105,6 +106,7 @@ function canContinueList(word: string, nextWord: string): boolean {
   return (
     word === '[' ||
     nextWord === '[' ||
+    nextWord === 'for' ||
     (isInteger(nextWord) && (word === '/' || word === ',' || word === 'or'))
   );
 }
