@@ -29,15 +29,17 @@ test.each(YARN_LOOKS)('a piece in %s renders within the limits of expo-gl', asyn
 });
 
 test.each([
-  ['stockinette', 0],
-  ['stockinette', Math.PI],
-  ['garter', 0],
-  ['rib', 0],
-  ['lace', 0.7],
-  ['tube', 0],
-])('the cells of %s at yaw=%d differ from its yarn by less than 8 of 255 per block', async (name, yaw) => {
-  const yarn = (await drawPiece(name, {yaw})).flat();
-  const cells = (await drawPiece(name, {yaw, detail: 0})).flat();
+  ['stockinette', {}],
+  ['stockinette', {yaw: Math.PI}],
+  ['stockinette', {yarnLook: 'mohair'}],
+  ['garter', {}],
+  ['rib', {}],
+  ['lace', {yaw: 0.7}],
+  ['lace', {yarnLook: 'cotton'}],
+  ['tube', {}],
+])('the cells of %s %j differ from its yarn by less than 8 of 255 per block', async (name, options) => {
+  const yarn = (await drawPiece(name, options)).flat();
+  const cells = (await drawPiece(name, {...options, detail: 0})).flat();
   const differences = yarn.map((value, index) => value - cells[index]).filter(difference => difference !== 0);
   expect(Math.hypot(...differences) / Math.sqrt(differences.length)).toBeLessThan(8);
 });

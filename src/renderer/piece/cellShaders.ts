@@ -12,7 +12,7 @@ function declareInterface(qualifier: 'in' | 'out'): string {
   return /* glsl */ `
 ${declareFloats({KNIT: CELL_KINDS.knit, PURL: CELL_KINDS.purl, EYELET: CELL_KINDS.eyelet})}
 // How far a cell extends beyond its parallelogram, in yarn radii. It closes the steps between cells.
-const float MARGIN = 1.2;
+flat ${qualifier} float margin;
 
 flat ${qualifier} vec3 albedo;
 flat ${qualifier} vec3 viewCenter;
@@ -55,11 +55,13 @@ void main() {
   viewCenter = (modelViewMatrix * vec4(position, 1.0)).xyz;
   viewWidth = viewRotation * widthAndYarn.xyz;
   viewHeight = viewRotation * heightAndRow.xyz;
-  bool isWrongSide = dot(viewRotation * meanPlane.xyz, viewCenter) > 0.0;
-  VISIBLE_KIND = isWrongSide && kind <= PURL ? KNIT + PURL - kind : kind;
-  // A purl bump and an eyelet lie around the cell's lower edge.
+  float facing = -dot(viewRotation * meanPlane.xyz, normalize(viewCenter));
+  // An oblique view adds the fabric's thickness.
+  margin = 2.6 - 1.4 * facing * facing;
+  VISIBLE_KIND = facing < 0.0 && kind <= PURL ? KNIT + PURL - kind : kind;
+  // A purl bump, an eyelet and the cast-on lie around the cell's lower edge.
   if (VISIBLE_KIND == PURL) viewCenter -= 0.2 * viewHeight;
-  if (VISIBLE_KIND == EYELET) {
+  if (VISIBLE_KIND == EYELET || heightAndRow.w < 0.0) {
     viewCenter -= 0.5 * viewHeight;
     viewHeight *= 2.0;
   }
@@ -72,7 +74,7 @@ void main() {
   EXPOSURE = getPieceExposure(position, FACE_HEIGHT, meanPlane, neighborHeights, albedo);
   YARN_OPACITY = fetchTexel(tileTexture, tileIndex).x;
 
-  vec2 extent = 0.5 * abs(screenAxes.xy) + 0.8 * abs(screenAxes.zw) + MARGIN / PIXEL_SIZE + 1.0;
+  vec2 extent = 0.5 * abs(screenAxes.xy) + 0.8 * abs(screenAxes.zw) + margin / PIXEL_SIZE + 1.0;
   // A point is clipped by its center, so the center is kept inside the viewport.
   vec2 spriteCenter = clamp(center.xy, vec2(1.0), viewVolume.xy - 1.0);
   bool isDrawn = viewCenter.z < 0.0 && heightAndRow.w < visibleRowCount && YARN_OPACITY < 1.0 && all(lessThan(abs(spriteCenter - center.xy), extent));
@@ -129,28 +131,30 @@ void main() {
   point.y -= rise;
   vec2 nearestPoint = clamp(point, -0.5, 0.5) + vec2(0.0, rise);
   float outsideDistance = distance(axes * nearestPoint, pixelOffset) * PIXEL_SIZE;
-  if (outsideDistance > MARGIN) discard;
+  if (outsideDistance > margin) discard;
 
   float holeDistance = VISIBLE_KIND == EYELET ? getHoleDistance(point) : 1e3;
   vec2 offset = VISIBLE_KIND == EYELET
     ? normalize(point + 1e-6) * (holeDistance - 1.0)
     : VISIBLE_KIND == KNIT ? getLegOffset(point - round(point)) : getBumpOffset(point - round(point));
 
-  vec3 eye = normalize(-viewCenter);
+  const vec3 VIEW_AXIS = vec3(0.0, 0.0, 1.0);
   float crest = sqrt(max(1.0 - dot(offset, offset), 0.0));
-  vec3 radial = normalize(offset.x * normalize(viewWidth) + offset.y * normalize(viewHeight) + (crest + 0.2) * eye);
+  vec3 radial = normalize(offset.x * normalize(viewWidth) + offset.y * normalize(viewHeight) + (crest + 0.2) * VIEW_AXIS);
   float exposure = EXPOSURE * (VISIBLE_KIND == KNIT ? 0.96 : 1.14) * (1.0 + FIBER_CONTRAST * (0.3 * variation.z + 0.9 * fiber.z));
   // A margin that shows is the flank of a raised stitch.
-  exposure *= 1.0 - 0.4 * outsideDistance / MARGIN;
+  exposure *= 1.0 - 0.55 * outsideDistance / margin;
   vec3 resolved = shadeFiber(getIrradiance(radial, 0.45), exposure * mix(0.3, 0.86, crest));
-  vec3 mean = shadeFiber(getIrradiance(eye, 0.45), exposure * 0.6);
+  vec3 mean = shadeFiber(getIrradiance(VIEW_AXIS, 0.45), exposure * 0.6);
   // The yarn fades to its mean colour before its period nears two pixels, where it would make moiré.
   float contrast = smoothstep(2.0, 9.0, min(length(screenAxes.xy), length(screenAxes.zw)));
-  vec3 shaded = applyFog(mix(mean, resolved, contrast), viewCenter);
+  // Thin or smooth yarn leaves gaps between the strands.
+  float coverage = min(0.9 * RADIUS + 0.21 * FUZZ_LENGTH, 1.0);
+  vec3 shaded = mix(getBackground(), applyFog(mix(mean, resolved, contrast), viewCenter), coverage);
   // A hole is painted in front of the adjacent cells, which would otherwise cover it.
   float holeCoverage = clamp(0.5 - holeDistance / PIXEL_SIZE, 0.0, 1.0);
   gl_FragColor = vec4(encodeColor(mix(shaded, 0.7 * getBackground(), holeCoverage)), 1.0);
   // The margin slopes away from the viewer, so a neighbour's own parallelogram covers it.
-  gl_FragDepth = screenCenter.z + screenCenter.w * (2.0 * outsideDistance - 3.0 * ceil(holeCoverage) - dot(nearestPoint, vec2(viewWidth.z, viewHeight.z)));
+  gl_FragDepth = screenCenter.z + screenCenter.w * (2.5 * outsideDistance - 3.0 * ceil(holeCoverage) - dot(nearestPoint, vec2(viewWidth.z, viewHeight.z)));
 }
 `;

@@ -39,7 +39,7 @@ float getPieceExposure(vec3 point, float lift, vec4 plane, vec4 neighbors, vec3 
   float side = clamp(6.0 * dot(plane.xyz, eye), -1.0, 1.0);
   float exposure = getReliefExposure(side * (dot(plane.xyz, point) - plane.w) + lift, neighbors, side);
   // Fabric that turns away from the key light shades its own yarn.
-  exposure *= 0.42 + 0.86 * clamp(dot(viewRotation * plane.xyz * side, KEY_DIRECTION), 0.0, 0.85);
+  exposure *= 0.42 + 0.86 * clamp(dot(viewRotation * plane.xyz * side, KEY_DIRECTION), 0.0, 0.76);
   // A pale fabric is exposed less, or its raised stitches would lose their texture in the highlights.
   return exposure * getCavityExposure(point, eye, side) * (1.0 - 0.14 * smoothstep(0.35, 0.75, color.g));
 }
