@@ -137,6 +137,21 @@ test('playing and orbiting cause no React render', async () => {
   expect(commitCounts).not.toContain(0);
 });
 
+test("the slider's thumb stays out of Android's Back gesture zones", async () => {
+  await openScene('Player', {source: {lessonId: 'purl'}});
+  const {x, width} = await app.page.getByRole('slider').boundingBox();
+  expect(Math.min(x, app.page.viewportSize().width - x - width)).toBeGreaterThan(30);
+});
+
+test('the completion card covers no camera control', async () => {
+  await openScene('Player', {source: {lessonId: 'purl'}});
+  await dragSlider(app, 1);
+  await pressExactButton('Next step');
+  const card = await app.page.getByRole('button', {name: 'Lesson complete'}).boundingBox();
+  const controls = await app.page.getByRole('radiogroup', {name: 'Viewing angle'}).boundingBox();
+  expect(card.y + card.height).toBeLessThan(controls.y);
+});
+
 describe('a 60×80 chart', () => {
   const source = {patternId: LARGE_PATTERN.id};
 

@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
@@ -51,14 +51,14 @@ function OverflowIndicator(): ReactElement {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="captionFade" x1="0" y1="0" x2="1" y2="0">
-            <Stop offset="0.55" stopColor={colors.surface} stopOpacity={0} />
+            <Stop offset="0.75" stopColor={colors.surface} stopOpacity={0} />
             <Stop offset="0.9" stopColor={colors.surface} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#captionFade)" />
       </Svg>
-      <View className="h-5 w-7 items-center justify-center rounded-full bg-tint200">
-        <ChevronDown size={16} color={colors.onTint} />
+      <View>
+        <ChevronsDown size={20} color={colors.accent} />
       </View>
     </View>
   );

@@ -9,6 +9,13 @@ import {StepHeading} from './StepHeading';
 import {TransportControls} from './TransportControls';
 import {useSceneLayout} from './useSceneLayout';
 
+/** In dp. Large text increases textHeight up to maxTextShare of the window's height. */
+const METRICS = {
+  regular: {textHeight: 96, maxTextShare: 1 / 5, controlHeight: 64, spacing: 12},
+  compact: {textHeight: 80, maxTextShare: 1 / 7, controlHeight: 52, spacing: 4},
+  split: {textHeight: 60, maxTextShare: 1 / 9, controlHeight: 44, spacing: 4},
+};
+
 interface PlayerPanelProps {
   playback: PlaybackController;
   stepIndex: number;
@@ -25,11 +32,11 @@ interface PlayerPanelProps {
 export function PlayerPanel(props: PlayerPanelProps): ReactElement {
   const {playback, caption, notes, isStepByStep, onShowOptions} = props;
   const {height, fontScale} = useWindowDimensions();
-  const {isLandscape, isCompact} = useSceneLayout();
+  const {isLandscape, isCompact, isSplit} = useSceneLayout();
   const hasSmallText = isCompact && !isLandscape;
-  const captionHeight = Math.min((isCompact ? 80 : 96) * fontScale, height / (isCompact ? 7 : 5));
-  const controlHeight = isCompact ? 52 : 64;
-  const spacing = isCompact ? 4 : 12;
+  const {textHeight, maxTextShare, controlHeight, spacing} =
+    METRICS[isSplit ? 'split' : isCompact ? 'compact' : 'regular'];
+  const captionHeight = Math.min(textHeight * fontScale, maxTextShare * height);
 
   return (
     <View

@@ -16,7 +16,8 @@ interface SceneLayoutProps {
 
 /** Puts the panel below the scene, or beside it in landscape. The scene keeps its parent in both. */
 export function SceneLayout({scene, topOverlay, bottomOverlay, panel}: SceneLayoutProps): ReactElement {
-  const {isLandscape, overlayMargin} = useSceneLayout();
+  const {isLandscape, isCompact} = useSceneLayout();
+  const overlayMargin = isCompact ? 6 : 12;
   const insets = useSafeAreaInsets();
   return (
     <View style={{flex: 1, flexDirection: isLandscape ? 'row' : 'column'}}>

@@ -58,7 +58,7 @@ export function LoadedPlayer({
           <SceneView
             viewport={viewport}
             appearance={player.appearance}
-            hasViewPresets={!isSplit}
+            hasViewPresets
             onReady={player.handleReady}
             onError={onError}
             onOrbitChange={player.handleOrbitChange}
