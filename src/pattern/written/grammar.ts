@@ -88,6 +88,8 @@ export interface Grammar {
   readFabric(scanner: Scanner): Fabric | null;
   /** Reads a sentence that changes how later rows are read, and remembers it. */
   readStandingRule(scanner: Scanner): boolean;
+  /** True for a sentence that the craft knows to leave the stitches unchanged. */
+  isRemark?(tokens: readonly Token[]): boolean;
   /** Reads a count with its unit, such as "12 sts" or "24 dc". */
   readStitchCount(scanner: Scanner): number | null;
   /**

@@ -44,7 +44,7 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
   const grammar = craftReader.createGrammar(grammarContext);
   const context = {...grammarContext, grammar};
-  const statements = yield* classifyProse(yield* readStatements(lines, context), questions);
+  const statements = yield* classifyProse(yield* readStatements(lines, context), context);
   const builtParts = yield* buildParts(statements, context);
 
   const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));

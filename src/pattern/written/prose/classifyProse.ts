@@ -1,5 +1,4 @@
-import type {Questions} from '../Questions';
-import type {Statement} from '../statements/statement';
+import type {ReaderContext, Statement} from '../statements/statement';
 import {judgeProse, mayAffectLaterRows, type Phase, type Verdict} from './remarks';
 
 const MAX_INTRODUCTION_LENGTH = 12;
@@ -8,9 +7,15 @@ const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 /** Replaces each 'prose' statement, and each heading that introduces no work. It yields after each one. */
 export function* classifyProse(
   parsed: readonly Statement[],
-  questions: Questions,
+  {grammar, questions}: ReaderContext,
 ): Generator<void, Statement[]> {
-  const statements = demoteDescriptions(parsed);
+  const statements = demoteDescriptions(
+    parsed.map(statement =>
+      mayBeProse(statement) && grammar.isRemark?.(statement.tokens)
+        ? {...statement, kind: 'remark'}
+        : statement,
+    ),
+  );
   const lastWorkIndex = statements.findLastIndex(({kind}) => kind === 'work' || kind === 'ending');
   const result: Statement[] = [];
   let phase: Phase = 'outside';
@@ -61,6 +66,16 @@ export function* classifyProse(
     yield;
   }
   return result;
+}
+
+/** "Finish stuffing the head" also reads as a verb and the name of a stitch pattern. */
+function mayBeProse(statement: Statement): boolean {
+  return (
+    statement.kind === 'prose' ||
+    (statement.kind === 'work' &&
+      !statement.label?.numbers.length &&
+      (statement.source?.kind ?? 'named') === 'named')
+  );
 }
 
 function introducesWork(statements: readonly Statement[], headingIndex: number): boolean {
