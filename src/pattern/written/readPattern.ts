@@ -10,6 +10,7 @@ import {Questions} from './Questions';
 import type {Answers, Problem, Reading, RowSource} from './reading';
 import {listSpans} from './spans';
 import {readStatements} from './statements/readStatements';
+import {selectSizeBlocks} from './statements/sizeBlocks';
 import {collectDetails, findTitle} from './summary';
 import {iterateLines, type Line} from './text/lines';
 import {selectSize} from './text/sizes';
@@ -40,13 +41,17 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   }
   const questions = new Questions(answers);
   const yarns = new Yarns(text);
-  const {lines, isUndecided} = yield* selectSize(text, allLines, questions);
+  const lines = yield* selectSize(text, allLines, questions);
   const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
   const grammar = craftReader.createGrammar(grammarContext);
   const context = {...grammarContext, grammar};
-  const statements = yield* classifyProse(yield* readStatements(lines, context), context);
+  const statements = yield* classifyProse(
+    selectSizeBlocks(yield* readStatements(lines, context), questions),
+    context,
+  );
   const builtParts = yield* buildParts(statements, context);
 
+  const isUndecided = questions.asked.some(({kind, answer}) => kind === 'size' && answer === null);
   const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));
   const sortedQuestions = sortByRange(questions.asked);
   const notUnderstood = new Set(builtParts.flatMap(({findings}) => Array.from(findings.notUnderstood)));

@@ -14,7 +14,8 @@ describe('the cast-on', () => {
     ['The count must be divisible by twelve.\nRows 1-2: knit', ['12', '24', '36', '48', '60']],
     ['Cast on 20n+2\nRows 1-2: knit', ['2', '22', '42']],
     ['Row 1: k1, *k9, p9; rep from *\nRow 2: purl', ['1', '19', '37', '55']],
-    ['Child: cast on 60\nAdult: cast on 80\nRow 1: knit', ['60', '80']],
+    ['Child: cast on 60\nAdult: cast on 80\nRow 1: knit', ['Child', 'Adult']],
+    ['DK: cast on 60\nChunky: cast on 40\nRow 1: knit', ['60', '40']],
     ['Cast on 60 sts for a child, 84 sts (for an adult)\nRow 1: knit', ['60', '84']],
     ['Cast on 20 or 24\nRow 1: knit', ['20', '24']],
   ])('offers the counts that %j allows', (text, labels) => {
@@ -46,6 +47,18 @@ describe('sizes', () => {
 
   test('give no stitches until one is chosen', () => {
     expect(formatRows(text)).toBe('?|?');
+  });
+
+  test('select the instructions under the chosen name', () => {
+    const namedText =
+      'Child: CO 4\nAdult: CO 6\nPurl 1 row\nChild: knit 1 row\nAdult: knit 2 rows\nPurl 1 row';
+    expect(formatRows(namedText, chooseAnswer(namedText, 'Adult'))).toBe('p6|k6|k6|p6');
+  });
+
+  test('with a step for one size only are not understood', () => {
+    expect(listSpanTexts('CO 4\nRow 1: knit\nSize L only: knit 2 rows', 'notUnderstood')).toEqual([
+      'Size L only:',
+    ]);
   });
 
   test('select each number of the chosen size', () => {
@@ -114,6 +127,8 @@ describe('prose', () => {
     'Change to the speckled skein.',
     'Rw 2: k2, p2, zq',
     'The second half is in blue.',
+    'And again.',
+    'Another 4 like this',
   ])('%j is no remark', line => {
     expect(listSpanTexts(`CO 4\nRow 1: k4\n${line}\nNext row: p4`, 'remark')).toEqual([]);
   });

@@ -125,6 +125,7 @@ test.each([
   'Cast on 8 sts and join in the round\nRows 1-2: knit',
   'CO 8. Place marker and join, being careful not to twist.\nKnit 2 rows',
   'Round 1: k4\nRound 2: k4',
+  'Cast on 8 in your usual way, then join and knit 2 rows',
 ])('works %j in the round', text => {
   expect(listRows(text).map(({isCircular}) => isCircular)).toEqual([true, true]);
 });

@@ -114,6 +114,8 @@ test.each([
   'k1 below, k9',
   'k10, wrapping the yarn twice',
   'knit backwards',
+  'k1, m1 (yo), k to end',
+  'knit, except the last 2 sts',
 ])('gives %j no stitches', row => {
   expect(formatRows(createPattern(row))).toBe('?');
 });

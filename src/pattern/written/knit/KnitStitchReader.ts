@@ -175,8 +175,8 @@ export class KnitStitchReader implements StitchReader {
 
   private readPlain(face: 'k' | 'p'): Term[] | null {
     const {scanner} = this;
-    const followsSingleStitch =
-      this.previousFace !== undefined && /^[kp1]$/.test(scanner.peek(scanner.peek(-1) === ',' ? -2 : -1));
+    const followsBareStitch =
+      this.previousFace !== undefined && /^[kp]$/.test(scanner.peek(scanner.peek(-1) === ',' ? -2 : -1));
     const isOnlyTerm = this.stitchCount === 0 && scanner.peek(-1)[0] !== '*' && scanner.peek(1)[0] === '*';
     const isSpelled = scanner.tokens[scanner.index].end - scanner.tokens[scanner.index++].start > 2;
     this.previousFace = face;
@@ -192,7 +192,8 @@ export class KnitStitchReader implements StitchReader {
       /^[,\]*]/.test(scanner.peek()) &&
       (!isSpelled || /^[kp\]*]$/.test(scanner.peek() === ',' ? scanner.peek(1) : scanner.peek()));
     return (isInList && !isOnlyTerm) ||
-      (this.stitchCount > 0 && !isSpelled && (followsSingleStitch || !scanner.isAt(ROW_END)))
+      followsBareStitch ||
+      (this.stitchCount > 0 && !isSpelled && !scanner.isAt(ROW_END))
       ? terms
       : [repeatToEnd(terms)];
   }

@@ -19,7 +19,7 @@ const BASIC_ENTRY = phrase`(k|p|sl|s|co|bo|slwyif|slwyib) N? (wyif|wyib|k|p|st)?
 const RESULT_NOTE = phrase`(.|,|-|[)+ N st? (have been)? (increased|decreased|inc|dec|inc'd|dec'd) .? ]?`;
 const TWIST = phrase`(rt|lt) $`;
 const VAGUE_SHAPING = phrase`(inc|dec) N? $`;
-const ROW_WORDS = phrase`across|around $|to (end|last)|(N|every) ${ROW}|until`;
+const ROW_WORDS = phrase`(cast on|co) N|across|around $|to (end|last)|(N|every) ${ROW}|until`;
 /** Up to three letters, or letters with a digit. */
 const ABBREVIATION =
   /^(?!(?:hem|top|toe|leg|arm|ear|rib|end|hat|cap|tip|row|rs|ws|nb|ps|mc|cc|r \d+|[a-z]) $)(?:[a-z]{1,3} (?:\d (?:[a-z]{1,4} )?)?|\d \/ \d \w+ )$/;
@@ -32,7 +32,10 @@ export function defineStitch(
 ): boolean {
   const nameScanner = new Scanner(name);
   if (nameScanner.isAt(BASIC_ENTRY))
-    return !/^\d/.test(meaning[0].word) && meaning[0].word !== (name[0].word === 'k' ? 'p' : 'k');
+    return (
+      !/^(?:\d|(?:cast on|co) \d)/.test(joinWords(meaning.slice(0, 3))) &&
+      meaning[0].word !== (name[0].word === 'k' ? 'p' : 'k')
+    );
   const isStandard = getStandardAbbreviations().read(nameScanner) !== undefined && nameScanner.isAtEnd;
   const scanner = new Scanner(meaning.slice(0, MAX_MEANING_LENGTH));
   if (!isStandard && ROW_WORDS.findIn(scanner.words)) return false;

@@ -1,3 +1,4 @@
+import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
 import type {Term} from '../../terms';
 import type {Candidate, CraftReader, Fabric, Grammar, GrammarContext, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
@@ -49,7 +50,9 @@ class KnitGrammar implements Grammar {
         const terms = new SequenceParser(scanner, decisions, stitches).readRow();
         nextYarnIndex = stitches.yarnIndex ?? (terms?.length === 1 ? findOnlyYarn(terms[0]) : undefined);
         const continuesAfterTurn = terms?.slice(0, -1).some(term => term.kind === 'turn');
-        return !continuesAfterTurn && terms?.some(term => term.kind === 'stitch' || term.kind === 'group')
+        return !continuesAfterTurn &&
+          !terms?.some(isAlternativeIncrease) &&
+          terms?.some(term => term.kind === 'stitch' || term.kind === 'group')
           ? terms
           : null;
       });
@@ -106,4 +109,17 @@ function addImplicitRepeat(candidate: Candidate): Candidate[] {
 function findOnlyYarn(term: Term): number | undefined {
   const [stitch, other] = isFill(term) ? term.terms : [];
   return stitch?.kind === 'stitch' && !other ? stitch.yarnIndex : undefined;
+}
+
+/** In "m1 (yo)" the brackets name another method, not a second stitch. */
+function isAlternativeIncrease(term: Term, index: number, terms: readonly Term[]): boolean {
+  const isIncrease = (other: Term | undefined): boolean =>
+    other?.kind === 'stitch' && KNIT_STITCHES[other.stitchId as KnitStitchId].group === 'increase';
+  return (
+    term.kind === 'group' &&
+    term.extent.kind === 'times' &&
+    term.extent.count === 1 &&
+    term.terms.every(isIncrease) &&
+    isIncrease(terms[index - 1])
+  );
 }

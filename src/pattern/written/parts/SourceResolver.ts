@@ -174,10 +174,17 @@ export class SourceResolver {
     const hasBorder = startIndices[1] >= MIN_BORDER_LENGTH;
     const endsWithShaping = this.steps.stitchCount !== this.steps.getEarlierStitchCount(1);
     const isUnbounded = run[0]?.number === null && startIndices.length > (endsWithShaping ? 1 : 2);
-    if (!(hasBorder || isUnbounded) || this.steps.last?.section.repeat) return run.slice();
-    const options = [...(isUnbounded ? startIndices.slice(1).slice(-2).reverse() : [startIndices[1]]), 0].map(
-      index => run.slice(index),
-    );
+    // "Row 3: k2, p2. Repeat for 10 rows." may mean that row alone.
+    const isOnLastRow =
+      Boolean(statement.isInline) &&
+      startIndices.length > 2 &&
+      statement.source?.kind === 'previous' &&
+      !('rowCount' in statement.source);
+    if (!(hasBorder || isUnbounded || isOnLastRow) || this.steps.last?.section.repeat) return run.slice();
+    const options = [
+      ...(isUnbounded || isOnLastRow ? startIndices.slice(1).slice(-2).reverse() : [startIndices[1]]),
+      0,
+    ].map(index => run.slice(index));
     return this.chooseRows(statement, options);
   }
 

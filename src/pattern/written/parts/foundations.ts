@@ -16,7 +16,7 @@ const MAX_TRIED_COUNT = 60;
 const MAX_TRIED_ROW_COUNT = 12;
 const MAX_CHOICE_COUNT = 6;
 
-const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)|(join|joining) ~ (st|twist|twisted|twisting|circle|round)`;
+const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)|end of the? round|k around|(join|joining) ~ (st|twist|twisted|twisting|circle|round)`;
 
 /** Returns null while the count is an unanswered question. */
 export function* chooseFoundation(

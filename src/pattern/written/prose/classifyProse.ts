@@ -84,7 +84,11 @@ function introducesWork(statements: readonly Statement[], headingIndex: number):
   const next = statements
     .slice(headingIndex + 1, headingIndex + MAX_INTRODUCTION_LENGTH)
     .find(({kind}) => kind === 'heading' || kind === 'work' || kind === 'foundation' || kind === 'ending');
-  return next?.kind === 'work' || next?.kind === 'foundation' || (next?.kind === 'ending' && !next.isInline);
+  return (
+    next?.kind === 'work' ||
+    next?.kind === 'foundation' ||
+    (next?.kind === 'ending' && heading.kind === 'heading' && /finish|off$|up$/.test(heading.key))
+  );
 }
 
 /**

@@ -33,7 +33,8 @@ const QUANTITY = phrase`N (more|WORD)? (${ROW}|times|ridges|repeats)|${ROW} N|un
 const OTHER_PIECE = phrase`(pick|picking|k) up ~ st|same (as|way)|as (for|above|before)`;
 const MORE_WORK = phrase`repeat|repeated|repeating|continue|continued|again|until|worked|${ROW}|alternate|alternating`;
 const LASTING_EFFECT = phrase`inc|dec|increasing|decreasing|increased|decreased|cast|co|bind|bo|bound|pick|tog|holder|hold|add|drop|marker|turn|(next|following) N? ${ROW}`;
-const CHANGE = phrase`(change|switch|changing|switching) (to|yarn|yarns)|(join|add|attach|rejoin) ~ (yarn|strand)|(double|halve|drop) the|holder|(begin|start) ~ pattern`;
+const EXCEPTION = phrase`except|omitting|omit|instead|reversing|increasing|decreasing`;
+const CHANGE = phrase`(change|switch|changing|switching) (to|yarn|yarns)|(join|add|attach|rejoin) ~ (yarn|strand)|(double|halve|drop) the|N more|another N|ditto|x N $|split|divide|buttonhole|buttonholes|holder|(begin|start) ~ pattern`;
 
 export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   const words = joinWords(tokens);
@@ -52,6 +53,7 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
     return isLeadingImperative ? 'instruction' : 'doubtful';
   }
   if (isLeadingImperative) return 'work';
+  if (phase === 'rowTail' && EXCEPTION.findIn(words)) return 'instruction';
   if (hasNotation) return isHarmless ? 'doubtful' : 'instruction';
   if (phase !== 'rowTail' && !isImperative && STATIVE_VERB.findIn(words) && !ACTION.findIn(words))
     return 'remark';

@@ -5,7 +5,7 @@ import {skipAside} from '../prose/asides';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {Decisions} from './Decisions';
-import {readFill, type Fill} from './fills';
+import {readFill} from './fills';
 import {readMultiplier} from './multipliers';
 import {
   INSTEAD_OF,
@@ -17,22 +17,10 @@ import {
   STAR_REFERENCE,
   STAR_REPEAT_AHEAD,
 } from './repeatPhrases';
+import type {StitchReader} from './StitchReader';
 import {isFill, reachesEnd, repeatTimes, repeatToEnd} from './termBuilders';
 
-/** One craft's stitches. */
-export interface StitchReader {
-  /** Reads one stitch or action with its count and modifiers. It may return no terms for words without effect. */
-  readStitch(): Term[] | null;
-  /** Reads an extent that only this craft has. */
-  readFill?(): Fill | null;
-  /** Returns the number of live stitches that `terms` use, or null if that is not fixed. */
-  countConsumed(terms: readonly Term[]): number | null;
-  /**
-   * For an `extent` that follows unbracketed `terms`, as in "k1, p1 across", returns the index of the first term that
-   * it repeats.
-   */
-  chooseRepeatStart(terms: readonly Term[], extent: Extent): number;
-}
+export type {StitchReader};
 
 const MAX_DEPTH = 5;
 const MAX_SENTENCE_COUNT = 30;
@@ -166,7 +154,10 @@ export class SequenceParser {
     if (!starReference) scanner.accept(OTHER_REFERENCE);
     const extent = scanner.attempt(() => {
       scanner.acceptWord(',');
-      return this.readExtent(true);
+      // In "*A* B, rep from * to * once" the written pass is not part of the count.
+      return this.readExtent(
+        !starReference || level.openStars.length > 0 || level.terms.at(-1) === level.uncountedGroup,
+      );
     });
     if (isBracketed && !scanner.acceptWord(']')) return false;
     // Other words, as in "repeat until it measures 4 in", make it a repeat of rows.

@@ -1,5 +1,5 @@
 // Reads one sentence as a list of clauses.
-import {NOTATION} from '../prose/cues';
+import {hasCue, NOTATION} from '../prose/cues';
 import {HARMLESS_ACTION, OBSERVATION} from '../prose/remarkPhrases';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
@@ -12,6 +12,7 @@ const CONNECTIVES = phrase`((note|nb|important) (:|-|that)|to (begin|start|finis
 export const SENTENCE_END = phrase`(,|;|:|-)* $ .*`;
 const BRACKETED_RULE = phrase`[ (k|sl|keep|always) ~ (every|each) row .? ]`;
 const CLOSING_STAR = phrase`.? STAR &($)`;
+const MANNER = phrase`~ &((,|;|and|then)+ (join|k|p|work|pm|place))`;
 const TAIL_START = phrase`,|;|:|-|[|and|then|but|so|while|making sure|being|if|which`;
 const COUNT_QUALIFIER = phrase`(,|-|/|[|or|to|plus|and)? N !(x|th|plus|st? (on|per)|inch|cm)|(on|for|at) (each|every|both)|per|plus|(at|for) the? (beginning|end|neck|armhole)`;
 const MIN_TAIL_WORD_COUNT = 3;
@@ -56,6 +57,11 @@ function readEachClause(
     const {content, opensGroup} = readMarkedContent(scanner, context, label, statements);
     if (!content || (previous?.kind === 'work' && isRowFragment(previous, content, isSequenced))) {
       scanner.index = startIndex;
+      const manner = previous?.kind === 'foundation' ? scanner.attempt(() => readManner(scanner)) : null;
+      if (manner) {
+        statements.push({kind: 'remark', tokens: manner, isClause});
+        continue;
+      }
       const tokens = previous && scanner.attempt(() => readProseTail(scanner, previous));
       return tokens ? [...statements, {kind: 'prose', tokens, isClause}] : null;
     }
@@ -118,4 +124,12 @@ function readProseTail(scanner: Scanner, previous: Content): Token[] | null {
   return isSeparate && wordCount >= MIN_TAIL_WORD_COUNT && !NOTATION.findIn(joinWords(tokens))
     ? tokens
     : null;
+}
+
+/** Reads the words between a foundation and the next clause, as in "cast on 90 in your usual way, then join". */
+function readManner(scanner: Scanner): Token[] | null {
+  const startIndex = scanner.index;
+  const tokens =
+    !scanner.isAt(COUNT_QUALIFIER) && scanner.accept(MANNER) ? scanner.sliceFrom(startIndex) : [];
+  return tokens.length > 0 && !hasCue(tokens) ? tokens : null;
 }

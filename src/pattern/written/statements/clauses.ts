@@ -61,7 +61,7 @@ const RULES: Rule<Content>[] = [
       Number(count) > 1 && Number(count) < 1000 ? {kind: 'copies', copyCount: Number(count)} : null,
   ],
   [
-    phrase`(repeat (the? (pattern|instructions))? (for|to make)|make|k|work) (the|a|your)? (second|other|another|2 th) !(side|${ROW}) (WORD|1)? (exactly|in|the same|way|manner|to match|as the? first)* $`,
+    phrase`(repeat (the? (pattern|instructions)|${ROW} 1 (-|to|through) N)? (for|to make)|make|k|work) (the|a|your)? (second|other|another|2 th) !(side|${ROW}) (WORD|1)? (exactly|in|the same|way|manner|to match|as the? first|just like (it|the first)|by repeating ${ROW} 1 (-|to|through) N)* $`,
     () => ({kind: 'copies', copyCount: 2}),
   ],
 ];

@@ -6,6 +6,7 @@ import {getSourceText} from '../text/sourceText';
 import {joinWords, type Token} from '../text/tokens';
 import {findMultiple} from './multiples';
 import {getNameKey} from './names';
+import {SIZE_HEADING} from './sizeBlocks';
 import type {Content} from './statement';
 
 const MAX_NAME_LENGTH = 7;
@@ -17,7 +18,7 @@ const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as
 const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
   |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as|~ ${ROW}))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
 /** A number of stitches or rows makes an instruction, and a size makes a condition. */
-const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|(for|all) ~ (size|sizes)|size _|(cast on|co) N|mm|is|are|was|will|should|every|(needle|hook|marker|scissors) $|same as|=|;|. _|STAR|,`;
+const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|for !(all) ~ (size|sizes)|again|ditto|twice|another|as before|size _|(cast on|co) N|mm|is|are|was|will|should|every|(needle|hook|marker|scissors) $|same as|=|;|. _|STAR|,`;
 const COUNTED_WORK = phrase`(repeat|work|k|p|inc|dec) ~ (N|every|each)|only`;
 
 /** Reads all of `tokens` as a heading, such as "Crown:" or "Ears (make 2)". */
@@ -33,6 +34,8 @@ export function readHeading(
   );
   const nameTokens = suffixIndex < 0 ? tokens : tokens.slice(0, suffixIndex);
   const words = joinWords(nameTokens);
+  if (nameTokens.length > 0 && SIZE_HEADING.matchAt(words))
+    return {kind: 'heading', name: getSourceText(text, nameTokens), key: getNameKey(words)};
   if (nameTokens.length > MAX_NAME_LENGTH || !/[^\d\s!-/:-@]/.test(words)) return null;
   if (
     SENTENCE_START.matchAt(words) ||

@@ -56,7 +56,7 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
     ([count]) => (count ? {printedCount: Number(count)} : {}),
   ],
   [
-    phrase`evenly|plain|only|each &($)|loosely|inclusive|incl|marking the? (beginning|start|end) of the? round|above|as (set|established|before|above|written)
+    phrase`evenly|plain|only|each &($)|loosely|inclusive|incl|alternately|marking the? (beginning|start|end) of the? round|above|as (set|established|before|above|written)
       |in (order|sequence)|(in)? (this|the same) (manner|way|fashion)|(increasing|decreasing) ((each|every) ${ROW}|as (set|established))? &(,? until)`,
     () => ({}),
   ],

@@ -55,5 +55,5 @@ function readList(scanner: Scanner, rules: readonly Rule<number>[]): number[] | 
     for (let number = first; number <= last; number++) numbers.push(number);
     first = scanner.attempt(() => scanner.accept(LIST_SEPARATOR) && readNumber(0));
   }
-  return numbers.length > 0 ? numbers : null;
+  return numbers.length > 0 && numbers.length <= MAX_COUNT ? numbers : null;
 }

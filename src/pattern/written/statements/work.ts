@@ -20,12 +20,15 @@ const LEADING_PASSES = phrase`# {more?} (full|complete)? (repeats|repeat) &(of)`
 const FABRIC_GLOSS = phrase`,? (in|for|of)? garter st?`;
 const FOR_PURPOSE = phrase`${PURPOSE}`;
 const WHEN_MEASURED = phrase`(when|once|after) {~ (measures|is|reaches|reached|reach|have) ~ (${MEASUREMENT}|length|long enough|size) ~} &(,)`;
+/** "Rows 3, 4: knit, purl" may be one row of each, or a rib. */
+const TWO_PLAIN_ROWS = phrase`(k|p) (,|and|then)+ (k|p) $`;
 const EVEN = phrase`even|straight|as (set|established)`;
 
 type Body = Pick<Work, 'source' | 'isRepeatVerb'> & Modifiers;
 
 export function readWork(scanner: Scanner, context: ReaderContext, label: RowLabel | null): Work | null {
   return scanner.attempt(() => {
+    if (label?.numbers.length === 2 && scanner.isAt(TWO_PLAIN_ROWS)) return null;
     const leading = readLeadingModifiers(scanner, context);
     const body =
       scanner.attempt(() => readReferenceBody(scanner, context, label)) ??

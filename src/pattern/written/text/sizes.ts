@@ -24,25 +24,15 @@ interface SizeList {
   isCount: boolean;
 }
 
-export interface SizeSelection {
-  lines: Line[];
-  /** The question is unanswered, and `lines` are those of the first size. */
-  isUndecided: boolean;
-}
-
-/** It yields after each line. */
-export function* selectSize(
-  text: string,
-  lines: Line[],
-  questions: Questions,
-): Generator<void, SizeSelection> {
+/** Returns the lines of the chosen size, or of the first one until there is an answer. It yields after each line. */
+export function* selectSize(text: string, lines: Line[], questions: Questions): Generator<void, Line[]> {
   const allLists: SizeList[] = [];
   for (const line of lines) {
     for (const list of findSizeLists(line)) allLists.push(list);
     yield;
   }
   const first = allLists.find(({isCount, values}) => isCount && values.some(value => value !== values[0]));
-  if (!first) return {lines, isUndecided: false};
+  if (!first) return lines;
   const sizeCount = first.values.length;
   const names = findSizeNames(text, lines, sizeCount) ?? first.values;
   const choices = names.map((label, index) => ({value: String(index), label}));
@@ -56,17 +46,14 @@ export function* selectSize(
     const replacement = {...getRange(tokens), word: values[Number(answer ?? 0)]};
     lineTokens.fill(null, startIndex, startIndex + tokens.length)[startIndex] = replacement;
     // In "80 sts (88, 96)" the unit stays, with an empty range.
-    if (/^[a-z]/.test(tokens[1].word))
+    if (/^(?:st|inch)$/.test(tokens[1].word))
       lineTokens[startIndex + 1] = {word: tokens[1].word, start: replacement.end, end: replacement.end};
     tokensByLine.set(line, lineTokens);
   }
-  return {
-    lines: lines.map(line => ({
-      ...line,
-      tokens: tokensByLine.get(line)?.filter(token => token !== null) ?? line.tokens,
-    })),
-    isUndecided: answer === null,
-  };
+  return lines.map(line => ({
+    ...line,
+    tokens: tokensByLine.get(line)?.filter(token => token !== null) ?? line.tokens,
+  }));
 }
 
 function findSizeLists(line: Line): SizeList[] {

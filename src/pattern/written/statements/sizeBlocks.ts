@@ -1,0 +1,87 @@
+// "Child: knit 4 rows. Adult: knit 8 rows." gives each size its own instructions.
+import type {Questions} from '../Questions';
+import {phrase} from '../text/Phrase';
+import {joinWords} from '../text/tokens';
+import type {Statement} from './statement';
+
+const SIZE_NAME = `(xs|s|m|l|xl|xxl|x|extra|small|medium|large|preemie|newborn|baby|toddler|child|child's|children|kid|kids|teen|youth|adult|adults|woman|women|women's|man|men|men's)`;
+
+/** Matches a whole heading, and captures the names of its sizes. */
+export const SIZE_HEADING = phrase`for? the? (size|sizes)? {${SIZE_NAME} (${SIZE_NAME}|/|-|,|and)*} (size|sizes)? only? (:|-)? $`;
+
+const MAX_SIZE_COUNT = 12;
+
+interface SizeBlock {
+  name: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+/** Turns the instructions of the sizes that were not chosen into details. A size without alternatives is not understood. */
+export function selectSizeBlocks(statements: readonly Statement[], questions: Questions): Statement[] {
+  const result = [...statements];
+  const answersBySubject = new Map<string, string | null>();
+  for (const blocks of findAlternatives(statements)) {
+    const {tokens} = statements[blocks[0].startIndex];
+    const subject = blocks.map(({name}) => name).join('|');
+    if (blocks.length === 1 || blocks.length > MAX_SIZE_COUNT) {
+      const hasFoundation = statements
+        .slice(blocks[0].startIndex, blocks[0].endIndex)
+        .some(({kind}) => kind === 'foundation');
+      const followsWork = statements.findIndex(({kind}) => kind === 'work') < blocks[0].startIndex;
+      if (!hasFoundation && followsWork)
+        result[blocks[0].startIndex] = {kind: 'unknown', isWithinWork: true, tokens};
+      continue;
+    }
+    if (!answersBySubject.has(subject)) {
+      const choices = blocks.flatMap(({startIndex, name}) =>
+        statements[startIndex].kind === 'heading' ? {value: name, label: statements[startIndex].name} : [],
+      );
+      answersBySubject.set(subject, questions.ask({kind: 'size', tokens, choices, subject}));
+    }
+    const chosen = blocks.find(({name}) => name === answersBySubject.get(subject)) ?? blocks[0];
+    for (const block of blocks) {
+      const endIndex = block === chosen ? block.startIndex + 1 : block.endIndex;
+      for (let index = block.startIndex; index < endIndex; index++)
+        result[index] = {kind: 'detail', tokens: statements[index].tokens};
+    }
+  }
+  return result;
+}
+
+/** Groups adjacent blocks that have instructions. A block ends with its heading's line, or else at the next heading. */
+function findAlternatives(statements: readonly Statement[]): SizeBlock[][] {
+  const groups: SizeBlock[][] = [];
+  for (const [startIndex, {kind, tokens}] of statements.entries()) {
+    const name = kind === 'heading' && SIZE_HEADING.matchAt(joinWords(tokens))?.[1];
+    if (!name) continue;
+    const isOneLine = statements[startIndex + 1]?.isInline;
+    let endIndex = startIndex + 1;
+    let hasFoundation = false;
+    for (; endIndex < statements.length; endIndex++) {
+      const next = statements[endIndex];
+      if (next.kind === 'heading' || (isOneLine ? !next.isInline : next.kind === 'ending' && !hasFoundation))
+        break;
+      hasFoundation ||= next.kind === 'foundation';
+    }
+    const kinds = statements.slice(startIndex, endIndex).map(statement => statement.kind);
+    if (!hasFoundation && !kinds.includes('work')) continue;
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    // The last size's block may run on into rows for all sizes, so it is no longer than the block before it.
+    if (group && previous?.endIndex === startIndex) {
+      const isBounded =
+        isOneLine ||
+        statements.slice(previous.startIndex, startIndex).some(other => other.kind === 'ending') ||
+        statements[endIndex]?.kind === 'heading';
+      group.push({
+        name,
+        startIndex,
+        endIndex: isBounded ? endIndex : Math.min(endIndex, 2 * startIndex - previous.startIndex),
+      });
+    } else {
+      groups.push([{name, startIndex, endIndex}]);
+    }
+  }
+  return groups;
+}
