@@ -16,6 +16,7 @@ test.each([
   ['Repeat these 2 rows until row 12.', 6],
   ['Continue in pattern for 4 more rows.', 3],
   ['Repeat from row 1 twice more.', 3],
+  ['Repeat the first two rows once.', 2],
   ['Repeat 1-2 rows four times more.', 5],
   ['These 2 rows form st st. Continue in st st for 4 rows.', 3],
   ['(Knit 1 row, purl 1 row) 3 times.', 4],

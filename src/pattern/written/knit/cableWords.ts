@@ -9,7 +9,7 @@ const LEFT_NEEDLE = '((from|on|off of?) (the|your)? ((left|lh|main) hand? needle
 const JOINER = '(,|;|.|and|then|now)*';
 const DIRECTION = '{f|b|l|r|front|forward|back|left|right}';
 
-const SPELLED_CABLE = phrase`(sl|place|put|move|transfer) the? next? #? st? purlwise? (to|onto|on to?) ${HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|the? st|${HOLDER})?
+const SPELLED_CABLE = phrase`(sl|place|put|move|transfer) the? (next|first)? #? st? purlwise? (to|onto|on to?) ${HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|the? st|${HOLDER})?
   (in|at|to)? the? {front|back|behind} (of? (the|your)? (work|knitting))? ${JOINER} {k|p} the? next? #? st? ${LEFT_NEEDLE}? ${JOINER} {k|p} the? #? (held|slipped)? st? (from|off of?|on) ${HOLDER}`;
 
 /** Each rule lists the meanings of an abbreviation, the usual one first. */

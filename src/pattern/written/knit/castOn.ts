@@ -16,7 +16,7 @@ const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)*
 const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;
 const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely? (on &($|,))?`;
 const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? ${VERB} (another)? &(N)`;
-const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with)`;
+const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with|however many|enough|for the (length|width))`;
 const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
 
 const ENDING_RULES: Rule<Ending>[] = [

@@ -22,6 +22,10 @@ const createRun = (kind: 'previous' | 'following', rowCount?: string): Source =>
 
 const RUN_RULES: Rule<Source>[] = [
   [
+    phrase`the? first # (rows|rounds)`,
+    ([count]) => ({kind: 'numbers', numbers: Array.from({length: Number(count)}, (_, index) => index + 1)}),
+  ],
+  [
     phrase`(the|these)? (following|next) #? -? pattern? (rows|rounds|${ROW}? (pattern|sequence))|the following`,
     ([count]) => createRun('following', count),
   ],
