@@ -34,7 +34,7 @@ export function correctSpelling(token: Token): Token[] {
 }
 
 /** One letter is added, missing, replaced or swapped with its neighbor. A plural is no misspelling. */
-function isOneEditApart(word: string, spelling: string): boolean {
+export function isOneEditApart(word: string, spelling: string): boolean {
   if (word[0] !== spelling[0] || Math.abs(word.length - spelling.length) > 1 || spelling === `${word}s`)
     return false;
   let index = 0;
