@@ -106,10 +106,3 @@ export interface Loop {
   headIndex: number;
   endIndex: number;
 }
-
-/** A finished piece, off the needles, with its right side toward +z. */
-export interface Fabric {
-  strand: Strand;
-  bounds: {min: Vec3; max: Vec3};
-  getLoops(): Loop[];
-}

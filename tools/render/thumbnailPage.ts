@@ -26,7 +26,7 @@ const SUPERSAMPLING = 1.25;
 const WEBP_QUALITY = 0.72;
 
 /** The part of a swatch that its thumbnail shows, which leaves out the edges. */
-const SWATCH_CROP = 0.76;
+const SWATCH_CROP = 0.8;
 
 const TECHNIQUE_BACKGROUNDS: Appearance['backgroundColors'][] = [
   ['#4F6288', '#242E47'],

@@ -30,8 +30,8 @@ import {YarnEnergy} from './yarnEnergy';
 const STRETCH_STIFFNESS = 20;
 const MIN_TENSION = -0.5;
 const MAX_TENSION = 2;
-/** Knitted yarn takes a set, which pulls each point toward its seed. */
-const SET_STIFFNESS = 0.25;
+/** Knitted yarn takes a set, which pulls each point toward its seed. By axis. */
+const SET_STIFFNESSES = [1, 1.3, 0.2];
 const RANDOM_TENSION = 0.2;
 const RANDOM_WEIGHT = 0.5;
 
@@ -117,7 +117,7 @@ export class SampleFabric {
         let deviation = -points[index][axis];
         for (let term = 0; term < TERM_COUNT; term++) deviation += coefficients[offset + term] * terms[term];
         for (let term = 0; term < TERM_COUNT; term++)
-          target[offset + term] += weight * (gradient + SET_STIFFNESS * deviation) * terms[term];
+          target[offset + term] += weight * (gradient + SET_STIFFNESSES[axis] * deviation) * terms[term];
       }
     }
   }

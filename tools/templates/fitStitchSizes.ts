@@ -30,7 +30,7 @@ const PRIORS: Record<keyof SizeTerms, [mean: number, deviation: number]> = {
   ridgeRise: [-1.1, 0.15],
   weltRise: [-0.4, 0.3],
   seedGap: [0.5, 0.2],
-  seedRise: [0, 0.15],
+  seedRise: [-0.1, 0.06],
   mossGap: [-0.2, 0.3],
   mossRise: [0.25, 0.15],
   blockGap: [-0.3, 0.5],

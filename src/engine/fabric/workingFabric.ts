@@ -1,27 +1,19 @@
 // The piece as it hangs from the needles during playback, with its right side toward +z.
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
-import {WORKING_EDGES} from './edgeShape';
-import {completeStrand, getLoopStartIndex, writeClosedCourses, type YarnStyle} from './fabricStrand';
-import {getCourseDirection, type LoopGraph} from './loopGraph';
-import {FEET, HEADS, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
+import {completeStrand, getLoopStartIndex, writeClosedCourses} from './fabricStrand';
+import {getCourseDirection, type WorkingGraph} from './workingGraph';
+import {FEET, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
 import {FRAME_STRIDE, writeMirroredShape} from './nodeFrames';
 import {computeWorkingLayout, type WorkingLayout} from './workingLayout';
-import {lowerSinkers, writeWorkingLegs} from './workingLegs';
+import {lowerSinkers} from './workingLegs';
 
 export interface WorkingFabric extends WorkingLayout {
-  graph: LoopGraph;
+  graph: WorkingGraph;
   frames: Float32Array;
   /** The whole piece from the tail. Its last course is live and all others are closed. */
   strand: Strand;
 }
-
-const WORKING_STYLE: YarnStyle = {
-  feet: FEET,
-  heads: HEADS,
-  edges: WORKING_EDGES,
-  writeLegs: writeWorkingLegs,
-};
 
 const LIVE_LEG = [LIVE_PORT, ...LIVE_HEAD];
 
@@ -32,12 +24,12 @@ const TILT_PER_SLANT = 0.68;
 
 /** By loopIndex, the x component of each node's y axis. */
 function computeSlants(
-  {courseCount, courseStarts, courseIndices, children, parentCounts, loopCount}: LoopGraph,
+  {courseCount, courseStarts, courseIndices, firstChildren, parentCounts, nodeCount}: WorkingGraph,
   {nodeX, courseY}: WorkingLayout,
 ): Float32Array {
-  const slants = new Float32Array(loopCount);
+  const slants = new Float32Array(nodeCount);
   for (let loopIndex = 0; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
-    const childIndex = children[loopIndex];
+    const childIndex = firstChildren[loopIndex];
     const rise = courseY[courseIndices[childIndex]] - courseY[courseIndices[loopIndex]];
     const slope = (nodeX[childIndex] - nodeX[loopIndex]) / rise;
     slants[childIndex] += (SLANT_SHARE * slope) / parentCounts[childIndex];
@@ -45,11 +37,11 @@ function computeSlants(
   return slants;
 }
 
-function createFrames(graph: LoopGraph, layout: WorkingLayout): Float32Array {
+function createFrames(graph: WorkingGraph, layout: WorkingLayout): Float32Array {
   const {nodeX, nodeWidths, courseY} = layout;
   const slants = computeSlants(graph, layout);
-  const frames = new Float32Array(graph.loopCount * FRAME_STRIDE);
-  for (let loopIndex = 0; loopIndex < graph.loopCount; loopIndex++) {
+  const frames = new Float32Array(graph.nodeCount * FRAME_STRIDE);
+  for (let loopIndex = 0; loopIndex < graph.nodeCount; loopIndex++) {
     const offset = loopIndex * FRAME_STRIDE;
     frames[offset] = nodeX[loopIndex];
     frames[offset + 1] = courseY[graph.courseIndices[loopIndex]];
@@ -102,13 +94,13 @@ export function writeLiveCourse(
   }
 }
 
-export function buildWorkingFabric(graph: LoopGraph): WorkingFabric {
+export function buildWorkingFabric(graph: WorkingGraph): WorkingFabric {
   const layout = computeWorkingLayout(graph);
   const lastCourseIndex = graph.courseCount - 1;
-  const strand = createStrand(getLoopStartIndex(graph, lastCourseIndex, graph.loopCount));
+  const strand = createStrand(getLoopStartIndex(graph, lastCourseIndex, graph.nodeCount));
   const frames = createFrames(graph, layout);
   const fabric = {...layout, graph, frames, strand};
-  writeClosedCourses({points: strand.points, frames}, graph, WORKING_STYLE);
+  writeClosedCourses({points: strand.points, frames}, graph);
   const liveStartIndex = getLoopStartIndex(graph, lastCourseIndex, graph.courseStarts[lastCourseIndex]);
   writeLiveCourse(fabric, lastCourseIndex, strand.points, liveStartIndex);
   completeStrand(strand);

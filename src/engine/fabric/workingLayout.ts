@@ -2,8 +2,9 @@
 import {MathUtils} from 'three';
 
 import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
-import {fitIsotonic} from './isotonicRegression';
-import {getCourseDirection, NO_LOOP, type LoopGraph} from './loopGraph';
+import {NO_NODE} from '../graph/stitchGraph';
+import {fitIsotonic} from '../layout/isotonicRegression';
+import {getCourseDirection, type WorkingGraph} from './workingGraph';
 
 /** A loop's lean is the x distance from its node to its child's. Up to this lean it needs no extra height. */
 const FREE_LEAN = 2.1;
@@ -39,10 +40,10 @@ export interface WorkingLayout {
 
 /** Sets each course's nodes `spacing` apart, shifted so that the loops below have no mean lean. */
 function packCourses(
-  {loopCount, courseCount, courseStarts, children}: LoopGraph,
+  {nodeCount, courseCount, courseStarts, firstChildren}: WorkingGraph,
   spacing: number,
 ): Float32Array {
-  const nodeX = new Float32Array(loopCount);
+  const nodeX = new Float32Array(nodeCount);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     const startIndex = courseStarts[courseIndex];
     const parentStartIndex = courseStarts[Math.max(courseIndex - 1, 0)];
@@ -50,7 +51,7 @@ function packCourses(
     let startX = 0;
     for (let loopIndex = parentStartIndex; loopIndex < startIndex; loopIndex++) {
       startX +=
-        (nodeX[loopIndex] - (children[loopIndex] - startIndex) * step) / (startIndex - parentStartIndex);
+        (nodeX[loopIndex] - (firstChildren[loopIndex] - startIndex) * step) / (startIndex - parentStartIndex);
     }
     for (let loopIndex = startIndex; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
       nodeX[loopIndex] = startX + (loopIndex - startIndex) * step;
@@ -63,16 +64,16 @@ function getExcessLean(lean: number): number {
   return lean > LEAN_TOLERANCE ? lean - LEAN_TOLERANCE : lean < -LEAN_TOLERANCE ? lean + LEAN_TOLERANCE : 0;
 }
 
-function getMaxLean({courseCount, courseStarts, children}: LoopGraph, nodeX: Float32Array): number {
+function getMaxLean({courseCount, courseStarts, firstChildren}: WorkingGraph, nodeX: Float32Array): number {
   let maxLean = 0;
   for (let loopIndex = courseStarts[courseCount - 1] - 1; loopIndex >= 0; loopIndex--) {
-    maxLean = Math.max(maxLean, Math.abs(nodeX[children[loopIndex]] - nodeX[loopIndex]));
+    maxLean = Math.max(maxLean, Math.abs(nodeX[firstChildren[loopIndex]] - nodeX[loopIndex]));
   }
   return maxLean;
 }
 
 /** By courseIndex, how strongly a course is tied to the one below. It is 0 beyond the piece's two ends. */
-function getCourseStiffnesses({courseCount, courseStarts, parentCounts}: LoopGraph): number[] {
+function getCourseStiffnesses({courseCount, courseStarts, parentCounts}: WorkingGraph): number[] {
   return Array.from({length: courseCount + 1}, (_, courseIndex) => {
     if (courseIndex === 0 || courseIndex === courseCount) return 0;
     const counts = parentCounts.subarray(courseStarts[courseIndex], courseStarts[courseIndex + 1]);
@@ -81,15 +82,15 @@ function getCourseStiffnesses({courseCount, courseStarts, parentCounts}: LoopGra
 }
 
 /** Opens gaps between nodes so that a steep lean is shared with the courses above and below. */
-function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
-  const {loopCount, courseCount, courseStarts, children, firstParents, parentCounts} = graph;
-  const sharesChild = new Uint8Array(loopCount);
+function spreadLean(graph: WorkingGraph, nodeX: Float32Array): void {
+  const {nodeCount, courseCount, courseStarts, firstChildren, firstParents, parentCounts} = graph;
+  const sharesChild = new Uint8Array(nodeCount);
   for (let loopIndex = 1; loopIndex < courseStarts[courseCount - 1]; loopIndex++) {
-    if (children[loopIndex] === children[loopIndex - 1]) sharesChild[loopIndex] = 1;
+    if (firstChildren[loopIndex] === firstChildren[loopIndex - 1]) sharesChild[loopIndex] = 1;
   }
   const stiffnesses = getCourseStiffnesses(graph);
   // A node's distance along its course, less LOOP_SPACING for each node before it.
-  const offsets = new Float32Array(loopCount);
+  const offsets = new Float32Array(nodeCount);
   for (let visitIndex = 0; visitIndex < SPREAD_SWEEP_COUNT * courseCount; visitIndex++) {
     const courseIndex = visitIndex % courseCount;
     const startIndex = courseStarts[courseIndex];
@@ -99,10 +100,10 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
     const childGain = 1 - parentGain;
     for (let loopIndex = startIndex; loopIndex < endIndex; loopIndex++) {
       const x = nodeX[loopIndex];
-      const childIndex = children[loopIndex];
+      const childIndex = firstChildren[loopIndex];
       const parentIndex = firstParents[loopIndex];
-      let pull = childIndex === NO_LOOP ? 0 : childGain * getExcessLean(nodeX[childIndex] - x);
-      if (parentIndex !== NO_LOOP) {
+      let pull = childIndex === NO_NODE ? 0 : childGain * getExcessLean(nodeX[childIndex] - x);
+      if (parentIndex !== NO_NODE) {
         pull +=
           parentGain *
           getExcessLean((nodeX[parentIndex] + nodeX[parentIndex - parentCounts[loopIndex] + 1]) / 2 - x);
@@ -118,10 +119,10 @@ function spreadLean(graph: LoopGraph, nodeX: Float32Array): void {
 
 /** Edge nodes and decreases keep their width, which the selvedges and the crossing legs depend on. */
 function widenNodes(
-  {loopCount, courseCount, courseStarts, parentCounts}: LoopGraph,
+  {nodeCount, courseCount, courseStarts, parentCounts}: WorkingGraph,
   nodeX: Float32Array,
 ): Float32Array {
-  const nodeWidths = new Float32Array(loopCount).fill(1);
+  const nodeWidths = new Float32Array(nodeCount).fill(1);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     for (
       let loopIndex = courseStarts[courseIndex] + 1;
@@ -137,13 +138,13 @@ function widenNodes(
   return nodeWidths;
 }
 
-function stackCourses(graph: LoopGraph, nodeX: Float32Array): Float32Array {
-  const {courseCount, courseStarts, children, faces, parentCounts} = graph;
+function stackCourses(graph: WorkingGraph, nodeX: Float32Array): Float32Array {
+  const {courseCount, courseStarts, firstChildren, faces, parentCounts} = graph;
   const courseY = new Float32Array(courseCount);
   for (let courseIndex = 1; courseIndex < courseCount; courseIndex++) {
     let maxExtraHeight = 0;
     for (let loopIndex = courseStarts[courseIndex - 1]; loopIndex < courseStarts[courseIndex]; loopIndex++) {
-      const childIndex = children[loopIndex];
+      const childIndex = firstChildren[loopIndex];
       const lean = Math.abs(nodeX[childIndex] - nodeX[loopIndex]);
       let extraHeight = lean > FREE_LEAN ? (lean - FREE_LEAN) * HEIGHT_PER_LEAN : 0;
       if (lean > LONG_LEAN) extraHeight += (lean - LONG_LEAN) * HEIGHT_PER_LONG_LEAN;
@@ -161,7 +162,7 @@ function stackCourses(graph: LoopGraph, nodeX: Float32Array): Float32Array {
   return courseY;
 }
 
-export function computeWorkingLayout(graph: LoopGraph): WorkingLayout {
+export function computeWorkingLayout(graph: WorkingGraph): WorkingLayout {
   const maxLean = getMaxLean(graph, packCourses(graph, LOOP_SPACING));
   const widthFactor = MathUtils.clamp(
     1 + (maxLean - LOOP_SPACING) * WIDTH_FACTOR_PER_LEAN,

@@ -1,6 +1,6 @@
 // Routes the legs of the working fabric's closed loops.
 import {POINT_STRIDE} from '../types';
-import {isBesideCrossing, passesSinker, type LoopGraph} from './loopGraph';
+import {isBesideCrossing, passesSinker, type WorkingGraph} from './workingGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT, type Shape} from './loopShape';
 import {FRAME_STRIDE, getLateralOffset, getNodeDistance, writeShape, type ShapeTarget} from './nodeFrames';
 
@@ -26,7 +26,7 @@ const SINKER_SAG = 0.6;
 /** Adjusts the feet of the live or closed loop that starts at startIndex. */
 export function lowerSinkers(
   points: Float32Array,
-  graph: LoopGraph,
+  graph: WorkingGraph,
   loopIndex: number,
   startIndex: number,
 ): void {
@@ -38,7 +38,7 @@ export function lowerSinkers(
 
 /** `side` is the sign of the leg's x. */
 function needsDetour(
-  graph: LoopGraph,
+  graph: WorkingGraph,
   loopIndex: number,
   direction: number,
   lean: number,
@@ -49,13 +49,13 @@ function needsDetour(
 
 export function writeWorkingLegs(
   target: ShapeTarget,
-  graph: LoopGraph,
+  graph: WorkingGraph,
   loopIndex: number,
   startIndex: number,
   direction: number,
 ): void {
   const {points, frames} = target;
-  const childIndex = graph.children[loopIndex];
+  const childIndex = graph.firstChildren[loopIndex];
   const headCount = graph.parentCounts[childIndex];
   const footFace = graph.faces[loopIndex];
   const headFace = graph.faces[childIndex];

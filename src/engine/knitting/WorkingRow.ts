@@ -1,7 +1,7 @@
 import {getArcLengths} from '../curve';
 import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {getLoopStartIndex, SELVEDGE_POINT_COUNT} from '../fabric/fabricStrand';
-import {getCourseDirection} from '../fabric/loopGraph';
+import {getCourseDirection} from '../fabric/workingGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from '../fabric/loopShape';
 import {writeLiveCourse, type WorkingFabric} from '../fabric/workingFabric';
 import {createStrand} from '../strand';

@@ -1,7 +1,7 @@
 import type {ChartGrid} from '@chart/types';
 
 import {listLoops} from '../fabric/fabricStrand';
-import {buildLoopGraph} from '../fabric/loopGraph';
+import {buildWorkingGraph} from '../fabric/workingGraph';
 import {buildWorkingFabric} from '../fabric/workingFabric';
 import {WORKING_SPEED} from '../playback';
 import {findFloorIndex} from '../search';
@@ -37,7 +37,7 @@ function computePhaseFrame(
 
 /** Knits a valid chart, one stitch per step, starting with the cast-on on the left needle. */
 export function createChartMotion(grid: ChartGrid, {colorsYarnOvers = false} = {}): ChartMotion {
-  const graph = buildLoopGraph(grid);
+  const graph = buildWorkingGraph(grid);
   const scene = new KnittingScene(buildWorkingFabric(graph), colorsYarnOvers);
   const castOnCount = graph.courseStarts[1];
   const operations = graph.operations.slice(castOnCount);

@@ -2,7 +2,8 @@ import {createClipMotion} from '../clip/createClipMotion';
 import type {Clip} from '../clip/types';
 import {blendTransform, deformPoint} from '../deformation';
 import {POINT_STRIDE, type Motion} from '../types';
-import {createSwatchStrand, SwatchPose} from './swatch';
+import {SwatchPose} from './swatch';
+import {createSwatchStrand} from './swatchStrand';
 import {JOINT_POINT_COUNT} from './WorkingRow';
 import {appendLead} from './workingYarn';
 

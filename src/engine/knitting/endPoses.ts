@@ -1,7 +1,7 @@
 import type {Operation} from '@chart/types';
 
 import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
-import {DRAW_DIRECTIONS, PARENT_LAYERS} from '../fabric/loopGraph';
+import {DRAW_DIRECTIONS, PARENT_LAYERS} from './operationLayers';
 import {addVectors, subtractVectors, type Vec3} from '../vec3';
 import {getClosedHead, getLiveLoop} from './restShapes';
 import {getRestYarn, RIGHT_REST_NODE, YARN_SIDES} from './stage';

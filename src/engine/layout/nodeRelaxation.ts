@@ -11,7 +11,6 @@ const SHEAR_WEIGHT = 0.7;
 const OVER_RELAXATION = 1.3;
 /** How far a gap may fall short of its rest length. */
 const MAX_GAP_LOSS = 1;
-const MIN_RISE = 3.5;
 /** Legs that lean by more than this lie close together, and need more rise. */
 const FREE_LEAN = 5;
 const RISE_PER_LEAN = 0.5;
@@ -63,7 +62,7 @@ export function relaxNodes(
 
 function addForces(system: SpringSystem, poses: Float32Array, courseIndex: number, gapScale: number): void {
   const {graph, forcesX, forcesY, spareGaps, spareRises} = system;
-  const {gaps, gapWeights, rises, leans, waleWeights} = system.shape;
+  const {gaps, gapWeights, rises, minRises, leans, waleWeights} = system.shape;
   const {courseStarts, firstChildren} = graph;
   const direction = graph.courseDirections[courseIndex];
   const linkedEndIndex = getLinkedEndIndex(graph, courseIndex);
@@ -109,7 +108,7 @@ function addForces(system: SpringSystem, poses: Float32Array, courseIndex: numbe
       const lean = deltaX * tangentX + deltaY * tangentY + deltaZ * tangentZ;
       const rise = deltaX * bitangentX + deltaY * bitangentY + deltaZ * bitangentZ;
       const crowding = (lean < 0 ? -lean : lean) - FREE_LEAN;
-      spareRises[nodeIndex] = rise - MIN_RISE - (crowding > 0 ? RISE_PER_LEAN * crowding : 0);
+      spareRises[nodeIndex] = rise - minRises[nodeIndex] - (crowding > 0 ? RISE_PER_LEAN * crowding : 0);
       const pullX = weight * SHEAR_WEIGHT * (lean - leans[nodeIndex]);
       const pullY = weight * (rise - rises[nodeIndex]);
       forcesX[childIndex] -= pullX;

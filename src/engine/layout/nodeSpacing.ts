@@ -1,5 +1,5 @@
 // Springs let nodes pass each other where a pattern's stitches do not fit. This pass keeps them in order.
-import {fitIsotonic} from '../fabric/isotonicRegression';
+import {fitIsotonic} from './isotonicRegression';
 import type {StitchGraph} from '../graph/stitchGraph';
 
 /** A node that is raised takes its neighbors along, each by this much less. */

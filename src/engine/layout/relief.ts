@@ -16,6 +16,10 @@ const RIDGE_CURL = 0.36;
 /** The distance of a loop's legs from its nodes, and how far a float pushes a slipped loop's legs out. */
 const LEG_DEPTH = 1.2;
 const SLIP_BULGE = 0.6;
+/** A float that crosses a loop's knit face presses its legs into the fabric. */
+const PRESSED_SLIP_BULGE = 1.25;
+/** Where the legs slope in depth, the float moves away from them by this share of their climb. */
+const SLOPE_RETREAT = 0.25;
 
 /** The pull toward depth 0, which sets how far from a change of face the fabric flattens. */
 const GROUND_WEIGHT = 0.14;
@@ -53,8 +57,10 @@ export function alignSlips(
     const upperIndex = faces[firstChildren[nodeIndex]] ? firstChildren[nodeIndex] : lowerIndex;
     const lowerDepth = depths[lowerIndex] + LEG_DEPTH * getLegSide(lowerIndex);
     const upperDepth = depths[upperIndex] + LEG_DEPTH * getLegSide(upperIndex);
-    depths[nodeIndex] =
-      (lowerDepth + upperDepth) / 2 - side * (isSlip(kinds[lowerIndex]) ? LEG_DEPTH : LEG_DEPTH - SLIP_BULGE);
+    const isPressed = faces[lowerIndex] === -side && faces[upperIndex] === -side;
+    const bulge = isSlip(kinds[lowerIndex]) ? 0 : isPressed ? PRESSED_SLIP_BULGE : SLIP_BULGE;
+    const retreat = SLOPE_RETREAT * Math.abs(upperDepth - lowerDepth);
+    depths[nodeIndex] = (lowerDepth + upperDepth) / 2 + side * (bulge - LEG_DEPTH - retreat);
   }
 }
 

@@ -18,6 +18,8 @@ const MAX_HELD_GROWTH = 4;
 const MAX_HELD_STRAIN = 0.08;
 /** The rest of a sudden increase stretches the body. */
 const HELD_SHARE = 0.85;
+/** The deepest ruffle still takes this share of its length. */
+const MIN_WIDTH_SHARE = 0.4;
 /** A tube cannot be narrower than its fabric is thick. */
 const MIN_CIRCUMFERENCE = 18;
 
@@ -51,7 +53,9 @@ export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
     fractions,
     shears: new Float32Array(nodeCount),
     restLengths,
-    widths: isCircular ? widths.map(width => Math.max(width, MIN_CIRCUMFERENCE)) : widths,
+    widths: widths.map((width, index) =>
+      Math.max(width, MIN_WIDTH_SHARE * restLengths[index], isCircular ? MIN_CIRCUMFERENCE : 0),
+    ),
     heights: new Float32Array(courseCount),
     meanLeans: new Float32Array(courseCount),
     centers: new Float32Array(courseCount),

@@ -18,11 +18,13 @@ export class FinishedPiece implements Piece {
   readonly upperIndices: Int32Array;
   readonly tiles: Tile[];
   private readonly tiling: Tiling;
+  private readonly yarnTask: SlicedTask<PieceYarn>;
   private yarn: PieceYarn | null = null;
 
   constructor(readonly layout: Layout) {
     const {graph} = layout;
     this.tiling = createTiling(layout);
+    this.yarnTask = createPieceYarn(layout, this.tiling);
     this.tiles = this.tiling.tiles;
     this.bounds = mergeBounds(this.tiles.map(tile => tile.bounds));
     this.isCircular = graph.isCircular;
@@ -40,7 +42,13 @@ export class FinishedPiece implements Piece {
     return yield* yarn.buildTile(tileIndex);
   }
 
+  /** Traces the yarn's path. A task that is abandoned leaves its progress to the next. */
   *loadYarn(): SlicedTask<PieceYarn> {
-    return (this.yarn ??= yield* createPieceYarn(this.layout, this.tiling));
+    while (!this.yarn) {
+      const step = this.yarnTask.next();
+      if (step.done) this.yarn = step.value;
+      yield;
+    }
+    return this.yarn;
   }
 }

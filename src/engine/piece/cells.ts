@@ -7,7 +7,7 @@ import {CELL_KINDS, CELL_OFFSETS, CELL_STRIDE} from './types';
 const {kind: KIND, width: WIDTH, yarnIndex: YARN_INDEX, height: HEIGHT, rowIndex: ROW_INDEX} = CELL_OFFSETS;
 
 /** The last course lies on its side, so its cells reach only as high as its yarn. */
-const LAST_CENTER_SHARE = -0.2;
+const LAST_CENTER_SHARE = 0.25;
 
 /** Returns one cell per node, which reaches from the node to its child. */
 export function createCells(layout: Layout): Float32Array {

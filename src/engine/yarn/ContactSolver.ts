@@ -15,6 +15,8 @@ const MIN_DISTANCE = 1e-3;
 const DEPTH_BIAS = 4;
 /** Bounds the work at a knot that does not converge. */
 const MAX_ROUND_COUNT = 120;
+/** A knot that is still tight after many rounds gets more yarn. */
+const SPAN_GROWTH_PER_ROUND = 0.003;
 /** Counts searched spheres and listed contacts. */
 const WORK_PER_SLICE = 3000;
 
@@ -37,6 +39,7 @@ export class ContactSolver {
   private readonly isFrozen: Uint8Array;
   private readonly tracker: DriftTracker;
   private readonly approach = createApproach();
+  private maxSpan = MAX_SPAN;
   private normal: Vec3 = [0, 0, 1];
 
   constructor(private readonly spheres: Float32Array) {
@@ -69,6 +72,7 @@ export class ContactSolver {
         workCount = contacts.length;
         yield;
       }
+      this.maxSpan = MAX_SPAN + round * SPAN_GROWTH_PER_ROUND;
       this.separatePairs(contacts);
       pendingRanges = this.tracker.removeDriftedSpheres();
     }
@@ -121,8 +125,8 @@ export class ContactSolver {
     const y = (approach.y = spheres[end + 1] - spheres[start + 1]);
     const z = (approach.z = spheres[end + 2] - spheres[start + 2]);
     const length = Math.sqrt(x * x + y * y + z * z);
-    if (length <= MAX_SPAN) return;
-    const amount = Math.min((length - MAX_SPAN) / 2 + OVERSHOOT, MAX_PUSH);
+    if (length <= this.maxSpan) return;
+    const amount = Math.min((length - this.maxSpan) / 2 + OVERSHOOT, MAX_PUSH);
     this.pushYarn(point, amount, length);
     this.pushYarn(point + 1, amount, -length);
   }

@@ -2,7 +2,7 @@ import type {SphereGrid, SphereRange} from './SphereGrid';
 import {SPHERE_STRIDE, writeSpheres} from './spheres';
 
 /** Yarn is searched again once it has moved this far. Two such moves stay within CLEARANCE's margin of 0.1. */
-const MAX_DRIFT = 0.04;
+const MAX_DRIFT = 0.03;
 /** Less than half of CLEARANCE, so that yarn cannot pass through other yarn between two searches. */
 const MAX_UNSEARCHED_MOVE = 0.55;
 /** The share of a sphere's move that the yarn of an adjacent sphere follows. */

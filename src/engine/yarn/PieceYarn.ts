@@ -27,12 +27,12 @@ export function* createPieceYarn(layout: Layout, tiling: Tiling): SlicedTask<Pie
   const placed = yield* placePath(layout, yield* traceKnitPath(layout.graph));
   const runsByTile = yield* groupRuns(placed, tiling.tileIndices, tiling.tiles.length);
   yield;
-  return new PieceYarn(layout, tiling, placed, runsByTile);
+  const controlPoints = new Float32Array(placed.pointStarts[placed.path.arcCount] * CONTROL_STRIDE);
+  yield;
+  return new PieceYarn(layout, tiling, placed, runsByTile, controlPoints);
 }
 
 export class PieceYarn {
-  /** CONTROL_STRIDE floats per control point. Only those of built tiles are final. */
-  readonly controlPoints: Float32Array;
   private readonly coefficients = createCoefficientTable(optimized.coefficients);
   private readonly solver: ContactSolver;
   private readonly arcStates: Uint8Array;
@@ -43,11 +43,11 @@ export class PieceYarn {
     private readonly tiling: Tiling,
     readonly placed: PlacedPath,
     private readonly runsByTile: ArcRun[][],
+    /** CONTROL_STRIDE floats per control point. Only those of built tiles are final. */
+    readonly controlPoints: Float32Array,
   ) {
-    const {arcCount} = placed.path;
-    this.controlPoints = new Float32Array(placed.pointStarts[arcCount] * CONTROL_STRIDE);
-    this.solver = new ContactSolver(this.controlPoints);
-    this.arcStates = new Uint8Array(arcCount);
+    this.solver = new ContactSolver(controlPoints);
+    this.arcStates = new Uint8Array(placed.path.arcCount);
   }
 
   *buildTile(tileIndex: number): SlicedTask<TileYarn> {

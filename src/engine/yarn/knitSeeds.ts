@@ -32,7 +32,7 @@ function createFoot(parentCount: number): TemplateSeed {
   const [front, back] = [getLayerDepth(parentCount, 0), getPurlFaceDepth(parentCount)];
   // prettier-ignore
   return {points: parentCount === 1
-    ? [[1.05, 1.15, 1.15], [0.8, -0.6, -0.25], [2.15, -2, -1.4]]
+    ? [[0.95, 1.15, 1.1], [0.8, -0.6, -0.25], [2.25, -2, -1.4]]
     : [[1.05, 1.3, 1.2 + front], [0.8, -0.3, front - 0.1], [0.85, -0.7, -0.5 - back], [2.2, -1.6, -1.5 - back]]};
 }
 
@@ -40,7 +40,7 @@ function createFoot(parentCount: number): TemplateSeed {
 function createHead(parentCount: number, layer: number): TemplateSeed {
   // prettier-ignore
   const points: Vec3[] = [
-    [-2, -1.2, 1.2], [-2.2, 0.6, -0.2], [-0.85, 2, -1.4], [0.85, 2, -1.4], [2.2, 0.6, -0.2], [2, -1.2, 1.2],
+    [-2.05, -1.15, 1.1], [-2.2, 0.6, -0.25], [-0.75, 2.05, -1.4], [0.75, 2.05, -1.4], [2.2, 0.6, -0.25], [2.05, -1.15, 1.1],
   ];
   return {points: shiftDepth(points, getLayerDepth(parentCount, layer)), isSymmetric: true};
 }
@@ -49,8 +49,8 @@ function createHead(parentCount: number, layer: number): TemplateSeed {
 function createTwistedHead(parentCount: number, layer: number): TemplateSeed {
   // prettier-ignore
   const points: Vec3[] = [
-    [0.1, -2.2, 0.6], [2, -0.9, 0.9], [2.1, 0.8, -0.45], [0, 1.7, -1.45],
-    [-2.1, 0.8, -0.3], [-1.9, -0.8, 1.4], [0.1, -2, 2.15],
+    [0.1, -2.5, 0.5], [1.7, -0.6, 0.9], [2, 1.2, -0.5], [0, 2, -1.45],
+    [-2, 1.2, -0.3], [-1.6, -0.4, 1.5], [0.1, -2.4, 2],
   ];
   return {points: shiftDepth(points, getLayerDepth(parentCount, layer))};
 }
@@ -85,8 +85,8 @@ export const KNIT_SEEDS: Record<string, TemplateSeed> = {
   openFoot: {points: [[1.5, 1.1, 0], [2.4, -0.6, 0]]},
   // Between two yarn overs the yarn stays up under their children, as one arch.
   archFoot: {points: [[2.2, 3, 0]]},
-  slipLeg: {points: [[1.9, -0.2, 1.1]], isFixed: true},
-  slipFloat: {points: [[1.2, -0.2, -2]], isFixed: true},
+  slipLeg: {points: [[1.75, -0.2, 1.25]], isFixed: true},
+  slipFloat: {points: [[1.2, -0.2, -1.2]], isFixed: true},
   // A loop worked in front and back surrounds its first child, then passes in front of the second and round it.
   forkHead: {points: [[-2, -1.2, 1.1], [-2.15, 0.8, -0.4], [0, 1.7, -1.45], [2.1, 1, 0], [2.6, -0.7, 1.7]]},
   forkBar: {points: [

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, NEEDLE_RADIUS, YARN_RADIUS} from '@engine/dimensions';
 import {getLoopStartIndex, listLoops} from '@engine/fabric/fabricStrand';
-import {buildLoopGraph, getCourseDirection, NO_LOOP} from '@engine/fabric/loopGraph';
+import {buildWorkingGraph, getCourseDirection} from '@engine/fabric/workingGraph';
+import {NO_NODE} from '@engine/graph/stitchGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {buildWorkingFabric, writeLiveCourse, type WorkingFabric} from '@engine/fabric/workingFabric';
 import {getControlPoints, sampleCentreline} from '@engine/strand';
@@ -14,9 +15,9 @@ import {findMisreadStitches} from '../../support/yarn/stitchReading';
 import {SPECIAL_CHARTS, tileChart} from './fixtures';
 
 const texture = buildWorkingFabric(
-  buildLoopGraph(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
+  buildWorkingGraph(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
 );
-const lace = buildWorkingFabric(buildLoopGraph(createRandomChart({seed: 2, width: 20, height: 10})));
+const lace = buildWorkingFabric(buildWorkingGraph(createRandomChart({seed: 2, width: 20, height: 10})));
 
 /** The piece at the moment when courseIndex is on the needle. */
 function getStrandAtCourse(fabric: WorkingFabric, courseIndex: number) {
@@ -32,12 +33,12 @@ function getStrandAtCourse(fabric: WorkingFabric, courseIndex: number) {
   return {...strand, points, pointCount, endIndex: pointCount - 1};
 }
 
-function listGaps({graph: {courseIndices, children}, nodeX}: WorkingFabric) {
+function listGaps({graph: {courseIndices, firstChildren}, nodeX}: WorkingFabric) {
   return [...courseIndices].flatMap((courseIndex, index) =>
     courseIndex === courseIndices[index + 1]
       ? {
           width: (nodeX[index + 1] - nodeX[index]) * getCourseDirection(courseIndex),
-          isInDecrease: children[index] !== NO_LOOP && children[index] === children[index + 1],
+          isInDecrease: firstChildren[index] !== NO_NODE && firstChildren[index] === firstChildren[index + 1],
         }
       : [],
   );
@@ -57,7 +58,7 @@ function listLiveHeadPoints(fabric: WorkingFabric, courseIndex: number) {
 }
 
 describe.each(SPECIAL_CHARTS)('%s', (_, grid) => {
-  const fabric = buildWorkingFabric(buildLoopGraph(grid));
+  const fabric = buildWorkingFabric(buildWorkingGraph(grid));
   const centrelines = Array.from(fabric.courseY, (_y, courseIndex) =>
     sampleCentreline([getStrandAtCourse(fabric, courseIndex)]),
   );
@@ -78,12 +79,12 @@ describe('random charts', () => {
   const grids = fc.sample(getValidChartArbitrary({maxWidth: 24, maxHeight: 8}), {seed: 3, numRuns: 20});
 
   test.each(grids)('$width×$height is clear of itself', grid => {
-    const {strand} = buildWorkingFabric(buildLoopGraph(grid));
+    const {strand} = buildWorkingFabric(buildWorkingGraph(grid));
     expect(getYarnClearance(sampleCentreline([strand]).points)).toBeGreaterThan(1.2);
   });
 
   test.each(grids)('$width×$height reads back', grid => {
-    const {graph, strand} = buildWorkingFabric(buildLoopGraph(grid));
+    const {graph, strand} = buildWorkingFabric(buildWorkingGraph(grid));
     expect(findMisreadStitches(grid, sampleCentreline([strand]), listLoops(graph))).toEqual([]);
   });
 });
@@ -100,7 +101,7 @@ test('knits and purls lie on a regular grid', () => {
 describe('Old Shale, which moves loops three stitches sideways', () => {
   const plainRow = '.'.repeat(18);
   const grid = tileChart(`${'-'.repeat(18)} ///.o.o.o.o.o.o/// ${plainRow} ${plainRow}`, 2, 3);
-  const {nodeX, courseY} = buildWorkingFabric(buildLoopGraph(grid));
+  const {nodeX, courseY} = buildWorkingFabric(buildWorkingGraph(grid));
 
   test('is less than 30% wider than stockinette', () => {
     expect(Math.max(...nodeX) - Math.min(...nodeX)).toBeLessThan(1.3 * grid.width * LOOP_SPACING);

@@ -8,7 +8,7 @@ import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
 import type {Part} from '@pattern/model';
 
 import {SAMPLE_PIECES} from '../../../tools/render/samplePieces';
-import {createKnitPart, repeatRows} from '../../../tools/templates/knitParts';
+import {createKnitPart, repeatRows, type Construction} from '../../../tools/templates/knitParts';
 import {createRandomRows, DRAWABLE_STITCH_IDS} from '../../../tools/templates/randomRows';
 import {createRandomChart} from '../../support/randomCharts';
 import {getYarnClearance} from '../../support/yarn/clearance';
@@ -42,6 +42,16 @@ function createRandomPart(seed: number, isCircular: boolean, yarnCount: number):
   });
 }
 
+const REPEATS: Record<string, [rowTexts: string[], construction?: Construction]> = {
+  'linen stitch': [['[k1, sl1 wyif] 5 times', '[p1, sl1 wyib] 5 times']],
+  'an i-cord edge': [['k6, [sl1 wyif] 3 times']],
+  'an i-cord': [['k3'], {isCircular: true}],
+  'a gathered tube': [['k48'], {isCircular: true, isGathered: true}],
+  'a spiral mesh': [['[yo, k2tog] 16 times'], {isCircular: true}],
+  'one-row stripes': [['k8', 'p8 B', 'k8 C']],
+  'eight colors in a row': [['[k1, k1 B, k1 C, k1 D, k1 E, k1 F, k1 G, k1 H] 2 times']],
+};
+
 const CASES: (readonly [string, () => Part])[] = [
   ...SPECIAL_CHARTS.map(([name, grid]) => [name, () => getChartPart(grid)] as const),
   ...STITCH_PATTERN_IDS.map(id => [id, () => getChartPart(getStitchPatternChart(id))] as const),
@@ -49,6 +59,14 @@ const CASES: (readonly [string, () => Part])[] = [
   ...['stranded-hat', 'aran-panel', 'mosaic-square', 'ruffled-disc', 'frill'].map(
     name => [name, SAMPLE_PIECES[name]] as const,
   ),
+  ...Object.entries(REPEATS).map(
+    ([name, [rowTexts, construction]]) =>
+      [name, () => createKnitPart(repeatRows(rowTexts, 10), construction)] as const,
+  ),
+  [
+    'a row that moves every loop far sideways',
+    () => createKnitPart(repeatRows(['[cdd] 10 times, [yo] 20 times', 'p30'])),
+  ],
   ...SEEDS.flatMap(seed => [
     [`random chart ${seed}`, () => getChartPart(createRandomChart({seed, width: 16, height: 8}))] as const,
     [`random rows ${seed}`, () => createRandomPart(seed, false, 1)] as const,
@@ -74,6 +92,13 @@ describe.each(CASES)('%s', (_, createPart) => {
   test('every stitch reads back', () => {
     expect(misreadNodes).toEqual([]);
   });
+});
+
+test('a random chart of the largest size is clear of itself', () => {
+  const {points} = samplePiece(
+    createPiece(getChartPart(createRandomChart({seed: 5, width: 60, height: 80}))).piece!,
+  );
+  expect(getYarnClearance(points)).toBeGreaterThan(MIN_CLEARANCE);
 });
 
 test.each([

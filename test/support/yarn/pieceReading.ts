@@ -1,8 +1,8 @@
 // Compares a finished piece's centerline with its stitch graph.
-import {isSlip, STITCH} from '@engine/graph/stitchGraph';
+import {BACK_FLOAT_SLIP, isSlip, STITCH} from '@engine/graph/stitchGraph';
 import type {PieceCenterline} from '@engine/piece/centerline';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
-import {getCentroid, getDotProduct, subtractVectors, type Vec3} from '@engine/vec3';
+import {getCentroid, getDistance, getDotProduct, subtractVectors, type Vec3} from '@engine/vec3';
 
 import {getLinkStrength, type LoopCurve} from './stitchReading';
 
@@ -35,7 +35,35 @@ function listNodeLoops({layout: {graph}}: FinishedPiece, {points, loops}: PieceC
   return nodeLoops;
 }
 
-/** Lists the stitches that are not linked as the graph says, and the decreases and cables in the wrong order. */
+/** Reads the float of each single slip between two stitches of its own yarn. */
+function findMisplacedFloats({layout: {graph}, normals}: FinishedPiece, loops: NodeLoop[]): string[] {
+  const {kinds, yarnIndices} = graph;
+  return loops.slice(0, -1).flatMap(({points, headIndex}, nodeIndex) => {
+    const isStitch = (index: number): boolean =>
+      !isSlip(kinds[index]) && yarnIndices[index] === yarnIndices[nodeIndex];
+    const isInterior = !graph.courseStarts.some(start => start === nodeIndex || start === nodeIndex + 1);
+    const isLifted = graph.barStitches.has(nodeIndex - 1) || graph.barStitches.has(nodeIndex);
+    if (
+      !isSlip(kinds[nodeIndex]) ||
+      !isInterior ||
+      isLifted ||
+      !isStitch(nodeIndex - 1) ||
+      !isStitch(nodeIndex + 1)
+    )
+      return [];
+    const float = getCentroid([loops[nodeIndex - 1].points.at(-1)!, loops[nodeIndex + 1].points[0]]);
+    const legs = [points.slice(0, headIndex), points.slice(headIndex)].map(leg =>
+      leg.reduce((best, point) => (getDistance(point, float) < getDistance(best, float) ? point : best)),
+    );
+    const [x, y, z] = normals.subarray(3 * nodeIndex);
+    const isBehind = getDotProduct(subtractVectors(float, getCentroid(legs)), [x, y, z]) < 0;
+    return isBehind === (kinds[nodeIndex] === BACK_FLOAT_SLIP)
+      ? []
+      : `the float at nodeIndex=${nodeIndex} is on the wrong side`;
+  });
+}
+
+/** Lists the stitches that are not linked as the graph says, and the decreases, cables and floats in the wrong order. */
 export function findMisreadNodes(piece: FinishedPiece, centerline: PieceCenterline): string[] {
   const {kinds, faces, twists, parents, parentStarts, firstChildren, lastChildren, crossings} =
     piece.layout.graph;
@@ -78,6 +106,7 @@ export function findMisreadNodes(piece: FinishedPiece, centerline: PieceCenterli
   );
   return [
     ...problems,
+    ...findMisplacedFloats(piece, loops),
     ...wrongCrossings.map(({startIndex}) => `the crossing at nodeIndex=${startIndex} is reversed`),
   ];
 }

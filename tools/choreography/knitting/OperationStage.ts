@@ -1,6 +1,6 @@
 import type {Operation} from '@chart/types';
 import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, YARN_RADIUS} from '@engine/dimensions';
-import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/fabric/loopGraph';
+import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/knitting/operationLayers';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {getEndPose} from '@engine/knitting/endPoses';
 import {getLiveLoop} from '@engine/knitting/restShapes';

@@ -1,4 +1,4 @@
-import {fitIsotonic} from '@engine/fabric/isotonicRegression';
+import {fitIsotonic} from '@engine/layout/isotonicRegression';
 
 test('values that decrease are replaced with their mean', () => {
   const values = Float32Array.of(0, 5, 6, 1, 7);
