@@ -76,10 +76,12 @@ export class RecordRepository {
   saveCollection(name: CollectionName, records: RecordMap): void {
     const saved = this.savedRecords.get(name)!;
     const ids = Object.keys(records);
-    for (const id of ids) {
-      if (records[id] === saved.get(id)) continue;
-      this.storage.set(...this.serializeRecord(name, id, records[id]));
-      saved.set(id, records[id]);
+    const values = Object.values(records);
+    // Each count runs this loop over every project. Without a JIT, indexing is faster than `records[id]`.
+    for (let index = 0; index < ids.length; index++) {
+      if (values[index] === saved.get(ids[index])) continue;
+      this.storage.set(...this.serializeRecord(name, ids[index], values[index]));
+      saved.set(ids[index], values[index]);
     }
     if (saved.size === ids.length) return;
     for (const id of saved.keys()) {

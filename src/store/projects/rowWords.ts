@@ -10,16 +10,19 @@ import type {PatternPosition} from './position';
 
 type PatternRow = Pick<PatternPosition, 'model' | 'patternPart' | 'row'>;
 
-/** The passes of a repeat share their RowStitches, so each distinct row is grouped once. */
-const groupsByStitches = new WeakMap<RowStitches, Partial<Record<Language, RowGroup[]>>>();
+interface RowTexts {
+  groups?: RowGroup[];
+  spokenText?: string;
+}
+
+/** The passes of a repeat share their RowStitches, so each distinct row is worded once. */
+const textsByStitches = new WeakMap<RowStitches, Partial<Record<Language, RowTexts>>>();
 
 /** Returns the row in the app's own notation. It is empty when the stitches are unknown. */
 export function getRowGroups({model, row: {stitches}}: PatternRow, language: Language): RowGroup[] {
   if (!stitches) return [];
   const {operations} = stitches;
-  const groupsByLanguage = groupsByStitches.get(stitches) ?? {};
-  groupsByStitches.set(stitches, groupsByLanguage);
-  return (groupsByLanguage[language] ??= listRowGroups(stitches, {
+  return (getCachedTexts(stitches, language).groups ??= listRowGroups(stitches, {
     language,
     hasUkTerms: model.hasUkTerms,
     shouldNameYarns: operations.some(operation => operation.yarnIndex !== operations[0].yarnIndex),
@@ -55,9 +58,19 @@ export function listRemarks(
 
 /** An author's rows are English, so other languages get the app's notation where the stitches are known. */
 export function formatSpokenRow(patternRow: PatternRow, language: Language): string {
-  const text =
-    (language !== 'en' && formatNotation(patternRow, language)) || formatRowWords(patternRow, language);
-  return expandAbbreviations(text, language, patternRow.model.hasUkTerms);
+  const {stitches} = patternRow.row;
+  const texts = stitches ? getCachedTexts(stitches, language) : {};
+  return (texts.spokenText ??= expandAbbreviations(
+    (language !== 'en' && formatNotation(patternRow, language)) || formatRowWords(patternRow, language),
+    language,
+    patternRow.model.hasUkTerms,
+  ));
+}
+
+function getCachedTexts(stitches: RowStitches, language: Language): RowTexts {
+  const textsByLanguage = textsByStitches.get(stitches) ?? {};
+  textsByStitches.set(stitches, textsByLanguage);
+  return (textsByLanguage[language] ??= {});
 }
 
 function formatNotation(patternRow: PatternRow, language: Language): string {
