@@ -15,6 +15,7 @@ export function moveCountToPart(data: unknown): unknown {
       ? null
       : {partIndex: 0, startRow: 1, repeatCount, copyNumber: 1, rowShift: 0, repeatEnds: [], lostRow: null};
   const count = {targetRow, currentRow, isRowFinished, stitchCount, historyText, reminders};
+  const isComplete = link ? isRowFinished : targetRow !== null && currentRow > targetRow;
   return {
     ...project,
     parts: [{id: 0, name: null, unit: 'row', firstSide: 'right', link, ...count, extraCounters: []}],
@@ -26,7 +27,7 @@ export function moveCountToPart(data: unknown): unknown {
     tool: '',
     gauge: '',
     startedAt: parseTime(project.createdAt),
-    finishedAt: isRowFinished ? parseTime(project.updatedAt) : null,
+    finishedAt: isComplete ? parseTime(project.updatedAt) : null,
   };
 }
 

@@ -32,7 +32,7 @@ const extraCounterSchema = z.object({
 /** The pattern row that was being worked when an edit left it without a counterpart. */
 const lostRowSchema = z.object({
   number: z.int().nullable(),
-  text: z.string().nullable(),
+  text: z.string(),
   repeatIndex: countSchema,
   /** The length of `getPartRows` before the edit. */
   partRowCount: positiveCountSchema,

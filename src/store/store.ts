@@ -57,7 +57,12 @@ function reduceAppState(state: RootState | undefined, action: UnknownAction): Ro
   if (recordsImported.match(action)) return mergeRecords(nextState, freeze(action.payload, true));
   const editedPattern = isPatternEdit(action) && state?.patterns[action.payload.id];
   if (!editedPattern) return nextState;
-  const projects = relocateProjects(nextState.projects, editedPattern, nextState.patterns[editedPattern.id]);
+  const projects = relocateProjects(
+    nextState.projects,
+    editedPattern,
+    nextState.patterns[editedPattern.id],
+    nextState.settings.language,
+  );
   return {...nextState, projects};
 }
 

@@ -78,7 +78,7 @@ test('a project without a pattern can count rounds', async () => {
   await renderCounter({currentRow: 10});
   await press('Pattern');
   await press('Rounds', 'radio');
-  expect(screen.getByText('Round 10')).toBeOnTheScreen();
+  expect(screen.getByText('In the round')).toBeOnTheScreen();
 });
 
 test('a detail is stored', async () => {

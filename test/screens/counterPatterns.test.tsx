@@ -1,5 +1,6 @@
 import {configure, fireEvent, screen} from '@testing-library/react-native';
 import {parseChartText} from '@chart/chartText';
+import * as instructionItemModule from '@components/chart/InstructionItem';
 import {patternChartChanged} from '@store/patternsSlice';
 import {createProjectPattern, indexById} from '../../dev/samples/projects';
 import {SAMPLE_TEXTS} from '../../dev/samples/writtenPatterns';
@@ -20,9 +21,14 @@ test("a round shows the author's words and its stitch count, and no side", async
 
 test('"Finish repeating" replaces the condition with the last row of the repeat', async () => {
   await renderCounter({text: SCARF_TEXT, currentRow: 13});
-  expect(screen.getByText(/20 cm/)).toBeOnTheScreen();
+  expect(screen.getByText('Repeat until 20 cm')).toBeOnTheScreen();
   await press('Finish repeating');
   expect(screen.getByText('The repeat ends with row 14')).toBeOnTheScreen();
+});
+
+test("a qualified length keeps the author's words", async () => {
+  await renderCounter({text: SCARF_TEXT.replace('20 cm', '20 cm from the cast-on edge'), currentRow: 13});
+  expect(screen.getByText(/20 cm from the cast-on edge/)).toBeOnTheScreen();
 });
 
 test('a repeat can end with the row that was just finished', async () => {
@@ -32,10 +38,13 @@ test('a repeat can end with the row that was just finished', async () => {
   expect(screen.getByText('Row 15 of 18')).toBeOnTheScreen();
 });
 
-test('an abbreviation opens its lesson', async () => {
-  const app = await renderCounter({text: SAMPLE_TEXTS.bear, currentRow: 3});
-  await press('inc');
-  expect(app.navigationRef.getCurrentRoute().params).toEqual({source: {lessonId: 'crochet-increase'}});
+test.each([
+  ['inc', 3, 'crochet-increase'],
+  ['dec', 12, 'crochet-decrease'],
+])('"%s" opens its lesson', async (term, currentRow, lessonId) => {
+  const app = await renderCounter({text: SAMPLE_TEXTS.bear, currentRow});
+  await press(term);
+  expect(app.navigationRef.getCurrentRoute().params).toEqual({source: {lessonId}});
 });
 
 test('text without stitches offers no 3D', async () => {
@@ -57,6 +66,7 @@ test.each([
 test('after its row is removed, the project continues on the chosen row with the same count', async () => {
   const app = await renderCounter({chartText: createStockinetteText(10), currentRow: 9});
   await app.dispatch(patternChartChanged(PATTERN_ID, parseChartText(createStockinetteText(4))));
+  expect(screen.getByRole('alert')).toHaveTextContent(/Row 9: k4$/);
   await press('Choose where to continue');
   await press(/Row 3/, 'radio');
   await press('Continue');
@@ -86,6 +96,17 @@ describe('the follow view', () => {
     await press('Next row');
     const [markedRow] = screen.UNSAFE_getAllByProps({isHighlighted: true});
     expect(markedRow.props.row.stitchText).toBe('k2, p8, k2');
+  });
+
+  test('renders only the two rows that a count changes', async () => {
+    const renderSpy = jest.spyOn(instructionItemModule, 'InstructionItem');
+    await renderCounter({text: SCARF_TEXT, currentRow: 6, isFollowing: true, followFormat: 'text'});
+    renderSpy.mockClear();
+    await press('Next row');
+    expect(renderSpy.mock.calls.map(([props]) => props.instruction.label)).toEqual([
+      'Row 6 (WS)',
+      'Row 7 (RS)',
+    ]);
   });
 
   test('opens the Player at the marked stitches', async () => {

@@ -51,8 +51,11 @@ test('a version 1 history can be undone', () => {
   ]);
 });
 
-test('a completed version 1 project is finished as of its last change', () => {
-  const project = openStore({currentRow: 200, isRowFinished: true}).getState().projects[scarf.id];
+test.each([
+  {currentRow: 200, isRowFinished: true},
+  {patternId: null, targetRow: 40, currentRow: 41},
+])('a version 1 project with %j is finished as of its last change', fields => {
+  const project = openStore(fields).getState().projects[scarf.id];
   expect(project.finishedAt).toBe(Date.parse(scarf.updatedAt));
 });
 

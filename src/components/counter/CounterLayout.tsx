@@ -5,9 +5,11 @@ import {getCounterArrangement} from './counterMetrics';
 
 /** In dp. In a shorter window, a side column has room for the row or the notes, not both. */
 const MIN_HEIGHT_FOR_CARD_AND_NOTES = 600;
+/** Relative to the tools' factor of 1, so that they scroll only once the card has its minimum height. */
+const CARD_SHRINK_FACTOR = 1000;
 
 interface CounterLayoutProps {
-  /** Fills the background, behind `face` and a stacked `card`. */
+  /** Fills the background of `face`. */
   zones: ReactNode;
   face: ReactNode;
   card: ReactNode;
@@ -33,6 +35,17 @@ export function CounterLayout({
   const arrangement = getCounterArrangement(dimensions);
   const padding = {paddingLeft: left, paddingRight: right, paddingBottom: bottom};
 
+  // Only the tint continues behind the cards: VoiceOver activates a zone by touching its center.
+  const counter = (
+    <>
+      <View className="absolute bottom-0 left-[37%] right-0 top-0 bg-tint100" />
+      <View className="min-h-32 flex-1">
+        {zones}
+        {face}
+      </View>
+    </>
+  );
+
   if (arrangement === 'sideBySide') {
     return (
       <View className="flex-1 flex-row bg-surface" style={padding}>
@@ -43,12 +56,11 @@ export function CounterLayout({
               <ScrollView style={{flex: 1}}>{notes}</ScrollView>
             )}
           </View>
-          {tools}
           {panelBar}
         </View>
         <View className="flex-1">
-          {zones}
-          {face}
+          {counter}
+          {tools}
         </View>
       </View>
     );
@@ -57,16 +69,19 @@ export function CounterLayout({
   return (
     <View className="flex-1 bg-surface" style={padding}>
       <View className="flex-1">
-        {zones}
-        {face}
+        {counter}
         {card && (
           <View
-            className="max-h-[62%] w-full max-w-2xl shrink self-center px-3 pb-2"
-            style={{height: cardHeight * dimensions.fontScale}}>
+            className="max-h-[62%] min-h-20 w-full max-w-2xl self-center px-3 pb-2"
+            style={{height: cardHeight * dimensions.fontScale, flexShrink: CARD_SHRINK_FACTOR}}>
             {card}
           </View>
         )}
-        {tools}
+        {tools && (
+          <ScrollView alwaysBounceVertical={false} style={{flexGrow: 0}}>
+            {tools}
+          </ScrollView>
+        )}
       </View>
       {arrangement === 'stacked' && panelBar}
     </View>

@@ -8,6 +8,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import type {ProjectSummary} from '@store/projects/summary';
 import {mergeClasses} from '@styles/mergeClasses';
 
+/** The status stays on one line, so that a count never changes the height. */
 export function ProgressHeader({summary}: {summary: ProjectSummary}): ReactElement | null {
   const {t} = useTranslation('projects');
   const {language} = useTheme();
@@ -37,6 +38,8 @@ export function ProgressHeader({summary}: {summary: ProjectSummary}): ReactEleme
           {...textProps}
           variant={isLongStatus ? 'caption' : 'label'}
 
+          numberOfLines={1}
+          adjustsFontSizeToFit
           className="flex-1">
           {formatDetailedStatus(t, summary, language)}
         </AppText>

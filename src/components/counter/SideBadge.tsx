@@ -17,7 +17,7 @@ const TONES = {
 } as const;
 
 /** Names the side that faces the knitter, if there is one. Its arrow points the way that the chart row is read. */
-export function SideBadge({summary}: {summary: ProjectSummary}): ReactElement {
+export function SideBadge({summary}: {summary: ProjectSummary}): ReactElement | null {
   const {t} = useTranslation('projects');
   const {colors} = useTheme();
   const {currentRow, unit, inPattern} = summary.position;
@@ -29,9 +29,10 @@ export function SideBadge({summary}: {summary: ProjectSummary}): ReactElement {
   function getLabel(): string {
     if (isComplete) return formatStatus(t, summary);
     if (currentRow === 0) return t(`${unit}.startHint`);
-    return side ? t(`counter.${side}Side`) : t(`${unit}.current`, {row: currentRow});
+    return side ? t(`counter.${side}Side`) : t('counter.inTheRound');
   }
 
+  if (!isComplete && !side && unit === 'row' && currentRow > 0) return null;
   const label = getLabel();
   return (
     <View

@@ -6,7 +6,7 @@ export const FIGURE_HEIGHT_EM = 1.2;
 export const GLYPH_SIZE = 60;
 export const GLYPH_MARGIN = 6;
 export const ROW_CARD_HEIGHT = 264;
-export const OPEN_REPEAT_HEIGHT = 56;
+export const OPEN_REPEAT_HEIGHT = 72;
 
 const NUMBER_MARGIN = 12;
 const MAX_FONT_SIZE = 260;

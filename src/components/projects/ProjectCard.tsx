@@ -32,14 +32,14 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
   const progress = finishedAt === null ? getProjectProgress(project, pattern) : 1;
   const secondaryColor = progress === 1 ? 'onPrimary' : 'muted';
 
-  function getSubtitle(): string | undefined {
+  function formatDetail(): string | undefined {
     if (finishedAt !== null)
       return t('list.finishedOn', {date: formatDate(new Date(finishedAt).toISOString(), language)});
     if (hasSeveralParts(summary)) return formatPartTitle(t, summary, part);
     return pattern?.name === project.name ? undefined : pattern?.name;
   }
 
-  const subtitle = getSubtitle();
+  const detail = formatDetail();
   return (
     <View className="w-full max-w-2xl self-center px-4 pt-4">
       <SwipeToDelete testID={`project-${project.id}`} onDelete={onDelete}>
@@ -64,9 +64,9 @@ export function ProjectCard({summary, onOpen, onShowMenu, onDelete}: ProjectCard
               onPress={onShowMenu}
             />
           }>
-          {subtitle ? (
+          {detail ? (
             <AppText variant="label" color={secondaryColor} isUserText numberOfLines={1}>
-              {subtitle}
+              {detail}
             </AppText>
           ) : null}
         </ListCard>

@@ -60,6 +60,8 @@ export function changeRepeatCount(id: string, repeatCount: number): AppThunk {
 function storeCount(id: string, changes: Partial<ProjectPart>): AppThunk {
   return editProject(id, project => ({
     ...changePart(project, getActivePart(project).id, changes),
+    // Rows added to the pattern leave a project finished until the user counts on.
+    ...(getActivePart(project).isRowFinished && !changes.isRowFinished && {finishedAt: null}),
     ...(project.timerStartedAt !== null && startTimer(project, Date.now())),
   }));
 }

@@ -62,11 +62,12 @@ export function linkPattern(
 export function linkPart(part: ProjectPart, model: PatternModel, partIndex: number): ProjectPart {
   const patternPart = model.parts[partIndex];
   const isPastEnd = !hasOpenRepeat(patternPart) && part.currentRow > getPartRows(patternPart).length;
-  const patternUnit = patternPart.sections[0].isCircular ? 'round' : 'row';
+  const {isCircular, firstSide = 'right'} = patternPart.sections[0];
   return {
     ...part,
     name: part.name ?? getPartName(patternPart),
-    unit: part.currentRow === 0 ? patternUnit : part.unit,
+    // These apply again if the pattern is unlinked.
+    ...(part.currentRow === 0 && {unit: isCircular ? 'round' : 'row', firstSide}),
     link: createLink({partIndex, startRow: isPastEnd ? part.currentRow : 1}),
     isRowFinished: false,
   };

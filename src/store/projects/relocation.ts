@@ -2,6 +2,7 @@
 import isEqual from 'fast-deep-equal';
 import {getChartTextSize} from '@chart/chartText';
 import {getPartRows} from '@chart/part/partRows';
+import type {Language} from '@constants/languages';
 import type {Part, Row} from '@pattern/model';
 import type {WorkedRow} from '@pattern/workedRows';
 import type {RecordMap} from '@storage/collection';
@@ -14,6 +15,7 @@ import {addPatternParts, unlinkPart} from './linking';
 import {getPartPosition, type PatternPosition} from './position';
 import {endEarlierRepeats} from './repeats';
 import {getRowSequence, type RowSequence} from './RowSequence';
+import {formatRowWords} from './rowWords';
 
 /** A row as written, which may be worked several times. */
 interface RowEntry {
@@ -21,16 +23,17 @@ interface RowEntry {
   sectionIndex: number;
 }
 
-/** Returns `projects` itself when none of them changes. */
+/** Returns `projects` itself when none of them changes. A lost row of a chart is recorded in `language`. */
 export function relocateProjects(
   projects: RecordMap<Project>,
   previous: Pattern,
   next: Pattern,
+  language: Language,
 ): RecordMap<Project> {
   if (hasSameChartHeight(previous, next)) return projects;
   const changedEntries = Object.values(projects).flatMap(project => {
     const parts =
-      project.patternId === next.id ? relocateParts(project.parts, previous, next) : project.parts;
+      project.patternId === next.id ? relocateParts(project.parts, previous, next, language) : project.parts;
     return isEqual(parts, project.parts) ? [] : [[project.id, {...project, parts}]];
   });
   return changedEntries.length === 0 ? projects : {...projects, ...Object.fromEntries(changedEntries)};
@@ -57,7 +60,12 @@ function hasSameChartHeight(previous: Pattern, next: Pattern): boolean {
   );
 }
 
-function relocateParts(parts: ProjectPart[], previous: Pattern, next: Pattern): ProjectPart[] {
+function relocateParts(
+  parts: ProjectPart[],
+  previous: Pattern,
+  next: Pattern,
+  language: Language,
+): ProjectPart[] {
   const partIndices = mapPartIndices(previous, next);
   const relocatedParts = parts.map(part => {
     const position = getPartPosition(part, previous).inPattern;
@@ -68,7 +76,10 @@ function relocateParts(parts: ProjectPart[], previous: Pattern, next: Pattern): 
     if (link.lostRow) return recoverLostRow({...part, link}, next);
     return {
       ...part,
-      link: position.stage === 'before' ? {...link, repeatEnds: []} : relocateLink(link, position, next),
+      link:
+        position.stage === 'before'
+          ? {...link, repeatEnds: []}
+          : relocateLink(link, position, next, language),
     };
   });
   return addPatternParts(relocatedParts, getPatternModel(next), partIndices);
@@ -88,7 +99,12 @@ function mapPartIndices(previous: Pattern, next: Pattern): (number | null)[] {
     .map((nextIndex, index) => nextIndex ?? claimIndex(index));
 }
 
-function relocateLink(link: PatternLink, position: PatternPosition, next: Pattern): PatternLink {
+function relocateLink(
+  link: PatternLink,
+  position: PatternPosition,
+  next: Pattern,
+  language: Language,
+): PatternLink {
   const {row, repeatIndex} = position;
   const nextPart = getPatternModel(next).parts[link.partIndex];
   const mapEntry = createEntryMapper(position, next, nextPart);
@@ -105,7 +121,10 @@ function relocateLink(link: PatternLink, position: PatternPosition, next: Patter
   const sequenceIndex = (entry && findSequenceIndex(sequence, entry, row)) ?? lastIndex;
   if (sequenceIndex === null) {
     const partRowCount = getPartRows(position.patternPart).length;
-    return {...link, lostRow: {number: row.number, text: row.row.text, repeatIndex, partRowCount}};
+    return {
+      ...link,
+      lostRow: {number: row.number, text: formatRowWords(position, language), repeatIndex, partRowCount},
+    };
   }
   const rowCountDelta =
     (sequence.rowCount ?? 0) - (getRowSequence(position.patternPart, link.repeatEnds).rowCount ?? 0);
@@ -164,6 +183,7 @@ function findSequenceIndex(sequence: RowSequence, entry: RowEntry, previousRow: 
 function recoverLostRow(part: ProjectPart, pattern: Pattern): ProjectPart {
   const {link, row, patternPart} = getPartPosition(part, pattern).inPattern!;
   const isRestored =
-    getPartRows(patternPart).length === link.lostRow?.partRowCount && row.row.text === link.lostRow.text;
+    getPartRows(patternPart).length === link.lostRow?.partRowCount &&
+    (isDrawnPattern(pattern) || row.row.text === link.lostRow.text);
   return isRestored ? {...part, link: {...link, lostRow: null}} : part;
 }

@@ -50,6 +50,15 @@ describe('a chart', () => {
     });
   });
 
+  test('that grows after the project was finished reopens it on the next count', () => {
+    const counter = createCounter({chartText: createStockinetteText(4), currentRow: 4});
+    counter.runCommands('increment');
+    counter.dispatch(resizeChart(6));
+    expect(counter.getProject().finishedAt).not.toBeNull();
+    counter.runCommands('increment');
+    expect(counter.getProject()).toMatchObject({finishedAt: null, parts: [{currentRow: 5}]});
+  });
+
   test('that regains the removed row asks nothing', () => {
     const counter = createCounter({chartText: createStockinetteText(10), currentRow: 9});
     counter.dispatch(resizeChart(4));

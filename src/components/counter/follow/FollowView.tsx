@@ -8,6 +8,7 @@ import {getDisplayGrid} from '@store/patternGrids';
 import {mergeClasses} from '@styles/mergeClasses';
 import {getCounterArrangement, OPEN_REPEAT_HEIGHT} from '../counterMetrics';
 import {ExtraCounterRow} from '../CounterTools';
+import {hasStageNotice} from '../row/StageNotice';
 import type {PanelProps, PatternRowProps} from '../types';
 import {FollowChart} from './FollowChart';
 import {FollowText} from './FollowText';
@@ -15,6 +16,9 @@ import {RowStepper} from './RowStepper';
 
 /** In dp at the default text size. */
 const STEPPER_HEIGHT = 152;
+const MAX_STEPPER_HEIGHT_RATIO = 0.27;
+/** In dp. A shorter window would have no room left for the pattern. */
+const MIN_HEIGHT_FOR_STEPPER = 480;
 
 interface FollowViewProps extends PatternRowProps, Pick<PanelProps, 'onEdit'> {
   counter: ReactNode;
@@ -31,9 +35,10 @@ export function FollowView({counter, onEdit, ...rowProps}: FollowViewProps): Rea
   const {pattern, link, patternPart} = inPattern;
   const grid = useMemo(() => getDisplayGrid(pattern, link.partIndex), [pattern, link.partIndex]);
   const isChartShown = grid !== null && project.followFormat === 'chart';
+  const hasStepper = isSideBySide || dimensions.height >= MIN_HEIGHT_FOR_STEPPER || hasStageNotice(inPattern);
   const stepperHeight = Math.min(
     (STEPPER_HEIGHT + (hasOpenRepeat(patternPart) ? OPEN_REPEAT_HEIGHT : 0)) * dimensions.fontScale,
-    dimensions.height / 4,
+    dimensions.height * MAX_STEPPER_HEIGHT_RATIO,
   );
 
   const formatControl = grid && (
@@ -69,13 +74,15 @@ export function FollowView({counter, onEdit, ...rowProps}: FollowViewProps): Rea
         )}
       </View>
       <View className={isSideBySide ? 'w-80 border-l border-border' : 'border-t border-border'}>
-        <View style={isSideBySide ? {flex: 1} : {height: stepperHeight}}>
-          <RowStepper
-            key={`${part.id} ${part.currentRow} ${inPattern.stage}`}
-            {...rowProps}
-            isChartShown={isChartShown}
-          />
-        </View>
+        {hasStepper && (
+          <View style={isSideBySide ? {flex: 1} : {height: stepperHeight}}>
+            <RowStepper
+              key={`${part.id} ${part.currentRow} ${inPattern.stage}`}
+              {...rowProps}
+              isChartShown={isChartShown}
+            />
+          </View>
+        )}
         {part.extraCounters.length > 0 && (
           <View className="px-3 pb-2">
             <ExtraCounterRow summary={summary} />

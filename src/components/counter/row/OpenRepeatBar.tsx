@@ -8,6 +8,9 @@ import {useTheme} from '@providers/ThemeProvider';
 import {getOpenRepeat} from '@store/projects/repeats';
 import type {PatternRowProps} from '../types';
 
+/** A length alone would misstate "10 cm from the armhole" or "5 cm less than the foot". */
+const QUALIFIER_PATTERN = /\b(?:from|above|past|beyond|less|more|before|short|stretched|wide|across|or)\b/i;
+
 /** The condition of the open repeat that is being worked, and the button that ends it. */
 export function OpenRepeatBar({
   summary,
@@ -30,8 +33,7 @@ export function OpenRepeatBar({
 
   function formatCondition(): string {
     if (hasEnd) return t(`${unit}.repeatEnd`, {row: currentRow + remainingRowCount});
-    // The author's words say from where the length is measured.
-    if (text) return text;
+    if (text && (!length || QUALIFIER_PATTERN.test(text))) return text;
     return length
       ? t(`repeat.until.${length.unit}`, {length: length.value.toLocaleString(language)})
       : t('repeat.anyLength');
@@ -43,20 +45,21 @@ export function OpenRepeatBar({
     else onCount({repeatEnd: hasEnd ? null : 'currentRow'});
   }
 
+  const condition = formatCondition();
   return (
-    <View className="flex-row items-center gap-2 rounded-lg bg-tint50 py-0.5 pl-2.5 pr-1.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-lg bg-tint50 py-0.5 pl-2.5 pr-1.5">
       <AppText
         variant="label"
         color="onTint"
-        isUserText={!hasEnd && text !== undefined}
+        isUserText={condition === text}
         maxFontSizeMultiplier={1.3}
-        className="flex-1">
-        {formatCondition()}
+        className="grow basis-40 py-0.5">
+        {condition}
       </AppText>
       <Chip
         label={t(hasEnd ? 'repeat.resume' : 'repeat.finish')}
         onPress={toggleEnd}
-        className="max-w-[55%]"
+        className="max-w-full"
       />
     </View>
   );

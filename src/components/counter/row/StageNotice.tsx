@@ -31,8 +31,10 @@ function LostRowNotice({summary, inPattern, onShowOverlay}: PatternRowProps): Re
   return (
     <>
       <View accessible role="alert">
-        <AppText weight="bold">{t('lost.title')}</AppText>
-        <AppText variant="label" color="muted">
+        <AppText weight="bold" maxFontSizeMultiplier={1.4}>
+          {t('lost.title')}
+        </AppText>
+        <AppText variant="label" color="muted" maxFontSizeMultiplier={1.4}>
           {t('lost.message')}
         </AppText>
         <AppText weight="semibold" isUserText>

@@ -16,7 +16,9 @@ export function mapRowLessons(
   const lessonIdsByTerm = new Map<string, LessonId>();
   for (const {stitchId} of new Set(stitches?.operations)) {
     const lessonId = LESSON_IDS.find(id => id === STITCHES[stitchId].lessonId);
-    if (lessonId) lessonIdsByTerm.set(getStitchAbbreviation(stitchId, language, model.hasUkTerms), lessonId);
+    const isCalledDec = stitchId.endsWith('c2tog') && /\bdec\b/i.test(row.text ?? '');
+    const term = isCalledDec ? 'dec' : getStitchAbbreviation(stitchId, language, model.hasUkTerms);
+    if (lessonId) lessonIdsByTerm.set(term, lessonId);
   }
   const backLoopTerm = fillTemplate(loops.back, {stitch: ''}).trim();
   const ringTerm = fillTemplate(targets.ring, {stitches: ''}).trim();
