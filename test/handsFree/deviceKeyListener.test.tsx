@@ -1,4 +1,4 @@
-import {render} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {useKeyEventListener} from 'expo-key-event';
 import {Platform} from 'react-native';
 import {DeviceKeyListener} from '@services/handsFree/DeviceKeyListener';
@@ -13,7 +13,7 @@ function sendKeyEvents(...events) {
   useKeyEventListener.mockReturnValue(controls);
   render(<DeviceKeyListener onKeyPress={onKeyPress} />);
   const [listener] = useKeyEventListener.mock.lastCall;
-  events.forEach(event => listener(event));
+  act(() => events.forEach(event => listener(event)));
   return {...controls, onKeyPress};
 }
 
@@ -24,5 +24,5 @@ test('a held pedal is reported once', () => {
 
 test('on Android the listener retakes the focus after an arrow key', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  expect(sendKeyEvents({key: 'ArrowRight', repeat: false}).startListening).toHaveBeenCalledTimes(1);
+  expect(sendKeyEvents({key: 'ArrowRight', repeat: false}).startListening).toHaveBeenCalledTimes(2);
 });
