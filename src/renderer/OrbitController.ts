@@ -125,9 +125,9 @@ export class OrbitController {
     this.startTransition({...this.pose, ...lockAngles({yaw: 0, pitch}), yaw, pitch: 0}, isAnimated);
   }
 
-  /** Turns to face the fabric's right side or its wrong side, keeping the zoom. */
-  showSide(isRightSide: boolean, isAnimated: boolean): void {
-    this.startTransition({...this.pose, yaw: isRightSide ? 0 : Math.PI, pitch: 0}, isAnimated);
+  /** Turns to angles relative to the default view's, keeping the zoom. */
+  turnView(yaw: number, pitch: number, isAnimated: boolean): void {
+    this.startTransition({...this.pose, yaw, pitch}, isAnimated);
   }
 
   private startTransition(end: Pose, isAnimated: boolean): void {

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {RecordMap} from '@storage/collection';
 import type {FabricViewOptions} from '@storage/fabricViewsCollection';
-import {patternDeleted} from './patternsSlice';
+import {patternDeleted, patternDuplicated} from './patternsSlice';
 
 interface FabricViewChange {
   /** A pattern id or a lesson id. */
@@ -23,6 +23,9 @@ export const fabricViewsSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(patternDeleted, (views, {payload: patternId}) => {
       delete views[patternId];
+    });
+    builder.addCase(patternDuplicated, (views, {payload: {id}, meta: {sourceId}}) => {
+      if (views[sourceId]) views[id] = views[sourceId];
     });
   },
   selectors: {selectFabricViewOptions: (views, sourceId: string) => views[sourceId] ?? DEFAULT_OPTIONS},

@@ -1,7 +1,9 @@
 import {buildEditableChart} from '@chart/part/editableGrid';
 import {getPartGrid} from '@chart/part/partGrid';
+import {getPartRows} from '@chart/part/partRows';
 import type {ChartGrid, DisplayGrid} from '@chart/types';
 import {isChartValid} from '@chart/validation';
+import {selectDrawableRows} from '@engine/graph/drawableRows';
 import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternGrid, getPatternModel} from './patternsSlice';
 
@@ -12,7 +14,13 @@ export function getDisplayGrid(pattern: Pattern, partIndex: number): DisplayGrid
   return isDrawnPattern(pattern) ? getPatternGrid(pattern) : getPartGrid(getPatternModel(pattern), partIndex);
 }
 
-/** Decides where 3D is offered. */
+/** True if the fabric view can draw at least the first row of the part. */
+export function canViewFabric(pattern: Pattern, partIndex: number): boolean {
+  const part = getPatternModel(pattern).parts[partIndex];
+  return selectDrawableRows(getPartRows(part).slice(0, 1)).rows.length > 0;
+}
+
+/** True if the Player can play the pattern. */
 export function canShowIn3d(pattern: Pattern): boolean {
   return getKnittableGrid(pattern) !== null;
 }

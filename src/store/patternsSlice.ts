@@ -87,6 +87,7 @@ export const patternsSlice = createSlice({
     patternDuplicated: {
       prepare: (source: Pattern, identity: PatternIdentity) => ({
         payload: {...source, ...identity, ...createTimestamps()},
+        meta: {sourceId: source.id},
       }),
       reducer: storePattern,
     },

@@ -11,13 +11,34 @@ export const ROLE_COLORS = {
   workingYarn: '#FFD23F',
 };
 
+/** The fabric view's palette, in pairs of a lighter and a darker color. */
 export const YARN_COLORS = {
+  white: '#F7F5F0',
   cream: SCENE_COLORS.yarn,
-  coral: '#F08A76',
+  beige: '#D9C5A3',
+  tan: '#C49A6C',
+  yellow: '#F3CF4E',
   mustard: '#E8B850',
-  sage: '#9DC29A',
-  sky: '#8DB6E2',
+  orange: '#EE8C3A',
+  rust: '#A84E28',
+  pink: '#F0A3B8',
+  coral: '#F08A76',
+  red: '#BF332F',
+  burgundy: '#7B2438',
   lilac: '#C3A5E0',
+  purple: '#7650A8',
+  sky: '#8DB6E2',
+  blue: '#3C68B0',
+  teal: '#20767A',
+  navy: '#233560',
+  mint: '#A9DCC3',
+  green: '#42784A',
+  sage: '#9DC29A',
+  olive: '#77793A',
+  grey: '#A3A6AC',
+  charcoal: '#45484F',
+  brown: '#7A5238',
+  black: '#26262B',
 };
 
 export type YarnColorName = keyof typeof YARN_COLORS;

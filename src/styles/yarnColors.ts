@@ -1,31 +1,12 @@
 import {CHART_COLORS} from './chartColors';
+import {YARN_COLORS} from './sceneColors';
 
 const COLORS_BY_WORD: Record<string, string> = {
-  white: '#f7f5f0',
-  cream: '#f1e6cf',
-  ivory: '#f4eedc',
-  beige: '#d9c5a3',
-  tan: '#c49a6c',
-  brown: '#7a5238',
-  black: '#26262b',
-  charcoal: '#45484f',
-  grey: '#a3a6ac',
-  gray: '#a3a6ac',
-  red: '#bf332f',
-  burgundy: '#7b2438',
-  rust: '#a84e28',
-  pink: '#f0a3b8',
-  orange: '#ee8c3a',
-  yellow: '#f3cf4e',
-  gold: '#d9a62e',
-  mustard: '#d1a12c',
-  green: '#42784a',
-  mint: '#a9dcc3',
-  teal: '#20767a',
-  blue: '#3c68b0',
-  navy: '#233560',
-  purple: '#7650a8',
-  lilac: '#c3addf',
+  ...YARN_COLORS,
+  ivory: YARN_COLORS.cream,
+  camel: YARN_COLORS.tan,
+  gold: YARN_COLORS.mustard,
+  gray: YARN_COLORS.grey,
 };
 
 const COLOR_WORD = new RegExp(`\\b(?:${Object.keys(COLORS_BY_WORD).join('|')})\\b`);

@@ -41,7 +41,7 @@ export function useCountField(initialCount: number | null, rule: CountRule): Fie
   };
 }
 
-function useField<Value>(
+export function useField<Value>(
   initialText: string,
   parse: (text: string) => Value | undefined,
   errorMessage: string,

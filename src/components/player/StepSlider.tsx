@@ -1,15 +1,9 @@
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
-import {useTheme} from '@providers/ThemeProvider';
+import {clamp, useSharedValue} from 'react-native-reanimated';
+import {Slider} from '@components/common/Slider';
 import type {PlaybackController} from '@store/PlaybackController';
 import type {SliderRange} from './sliderRange';
-
-const THUMB_SIZE = 22;
-const TRACK_HEIGHT = 8;
 
 interface StepSliderProps {
   playback: PlaybackController;
@@ -26,70 +20,33 @@ export function StepSlider({
   valueText,
 }: StepSliderProps): ReactElement {
   const {t} = useTranslation('player');
-  const {colors} = useTheme();
-  const [trackWidth, setTrackWidth] = useState(1);
-  const thumbOffset = useSharedValue(0);
-  const offsetStyle = useAnimatedStyle(() => ({transform: [{translateX: thumbOffset.get()}]}));
-  const pointsPerStep = trackWidth / (end - start);
+  const fraction = useSharedValue(0);
+  const length = end - start;
 
   useEffect(() => {
-    const moveThumb = (): void =>
-      thumbOffset.set((clamp(playback.getPosition(), start, end) - start) * pointsPerStep);
+    const moveThumb = (): void => fraction.set(clamp((playback.getPosition() - start) / length, 0, 1));
     moveThumb();
     return playback.subscribe(moveThumb);
-  }, [playback, thumbOffset, start, end, pointsPerStep]);
+  }, [playback, fraction, start, length]);
 
-  const gesture = useMemo(() => {
-    const scrubToPointer = ({x}: {x: number}): void =>
-      playback.scrubPosition(clamp(start + (x - THUMB_SIZE / 2) / pointsPerStep, start, end));
-    return Gesture.Pan()
-      .withTestId('scrub')
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin(scrubToPointer)
-      .onUpdate(scrubToPointer)
-      .onFinalize(() => playback.seekPosition(playback.getPosition()));
-  }, [playback, start, end, pointsPerStep]);
+  const handleScrub = useCallback(
+    (value: number) => playback.scrubPosition(start + value * length),
+    [playback, start, length],
+  );
+  const handleScrubEnd = useCallback(() => playback.seekPosition(playback.getPosition()), [playback]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('position')}
-        aria-valuemin={1}
-        aria-valuemax={playback.motion.stepCount}
-        aria-valuenow={stepIndex + 1}
-        aria-valuetext={valueText}
-        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={({nativeEvent}) =>
-          playback.seekPosition(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        onLayout={({nativeEvent}) => setTrackWidth(Math.max(nativeEvent.layout.width - THUMB_SIZE, 1))}
-        collapsable={false}
-        style={{flex: 1, height: 44, justifyContent: 'center', paddingHorizontal: THUMB_SIZE / 2}}>
-        <View className="overflow-hidden rounded-full bg-tint200" style={{height: TRACK_HEIGHT}}>
-          <Animated.View
-            style={[{height: TRACK_HEIGHT, left: -trackWidth, backgroundColor: colors.primary}, offsetStyle]}
-          />
-          <Svg width={trackWidth} height={TRACK_HEIGHT} style={{position: 'absolute'}}>
-            <Path
-              d={ticks
-                .map(tick => `M${((tick - start) * pointsPerStep).toFixed(1)} 0v${TRACK_HEIGHT}`)
-                .join('')}
-              stroke={colors.surface}
-              strokeWidth={ticks.length > 30 ? 1 : 2}
-            />
-          </Svg>
-        </View>
-        <Animated.View style={[{position: 'absolute', left: 0}, offsetStyle]}>
-          <View
-            className="rounded-full border-[3px] border-surface bg-accent"
-            style={{width: THUMB_SIZE, height: THUMB_SIZE}}
-          />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <Slider
+      fraction={fraction}
+      tickFractions={ticks.map(tick => (tick - start) / length)}
+      aria-label={t('position')}
+      aria-valuemin={1}
+      aria-valuemax={playback.motion.stepCount}
+      aria-valuenow={stepIndex + 1}
+      aria-valuetext={valueText}
+      onScrub={handleScrub}
+      onScrubEnd={handleScrubEnd}
+      onStep={direction => playback.seekPosition(stepIndex + direction)}
+    />
   );
 }

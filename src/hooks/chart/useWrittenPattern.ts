@@ -22,6 +22,7 @@ interface WrittenPatternState {
   instructions: Instruction[];
   highlightedRowIndex: number | undefined;
   handlers: PartActionHandlers;
+  viewFabric: () => void;
   enlargeChart: () => void;
   startProject: () => void;
 }
@@ -55,8 +56,8 @@ export function useWrittenPattern(
       onEditChart: grid =>
         createPattern({name: formatCopyName(pattern.name, language, MAX_PATTERN_NAME_LENGTH), grid}),
       onWatch: rowIndex => navigation.navigate('Player', {source: {patternId}, rowIndex, projectId}),
-      onViewFabric: () => navigation.navigate('FabricView', {source: {patternId}, projectId}),
     },
+    viewFabric: () => navigation.navigate('FabricView', {source: {patternId}, partIndex, projectId}),
     enlargeChart: () => navigation.navigate('PartChart', {patternId, partIndex, rowIndex: currentRowIndex}),
     startProject: () => startProject({patternId, name: pattern.name}),
   };

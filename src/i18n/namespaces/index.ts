@@ -1,6 +1,7 @@
 export {chart} from './chart';
 export {common} from './common';
 export {editor} from './editor';
+export {fabric} from './fabric';
 export {gallery} from './gallery';
 export {galleryErrors} from './galleryErrors';
 export {handsFree} from './handsFree';

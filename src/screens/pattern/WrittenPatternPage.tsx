@@ -79,7 +79,7 @@ export function WrittenPatternPage({pattern, params}: WrittenPatternPageProps): 
         windowSize={7}
         ListHeaderComponent={
           <View className="w-full max-w-2xl gap-4 self-center px-4 pb-2.5 pt-4">
-            <PartSummary pattern={pattern} partIndex={partIndex} />
+            <PartSummary pattern={pattern} partIndex={partIndex} onViewFabric={actions.viewFabric} />
             <PartActions pattern={pattern} partIndex={partIndex} {...handlers} />
             {grid && <PartChartCard grid={grid} onEnlarge={actions.enlargeChart} />}
             <SectionHeading title={t('instructions')} />

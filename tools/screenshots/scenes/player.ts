@@ -67,12 +67,4 @@ export const scenes: Scene[] = [
     },
   },
   {name: 'unavailable', arrange: app => app.navigate('Player', {source: {patternId: 'deleted'}})},
-  {
-    name: 'fabric',
-    extraSizes: ['landscape', 'tablet'],
-    async arrange(app) {
-      await app.navigate('FabricView', {source: {lessonId: 'old-shale'}});
-      await waitForScene(app);
-    },
-  },
 ];

@@ -6,7 +6,7 @@ import {Section} from '@components/common/Section';
 import {Sheet} from '@components/common/Sheet';
 import {NeedleLookPicker} from '@components/looks/NeedleLookPicker';
 import {YarnLookPicker} from '@components/looks/YarnLookPicker';
-import {canShowIn3d} from '@store/patternGrids';
+import {canViewFabric} from '@store/patternGrids';
 import type {PanelProps} from '../types';
 
 interface LooksPanelProps extends PanelProps {
@@ -15,7 +15,10 @@ interface LooksPanelProps extends PanelProps {
 
 export function LooksPanel({
   isVisible,
-  summary: {project, pattern},
+  summary: {
+    project,
+    position: {inPattern},
+  },
   onEdit,
   onViewFabric,
   onClose,
@@ -29,7 +32,7 @@ export function LooksPanel({
       <Section title={t('looks:needle')}>
         <NeedleLookPicker value={project.needleLook} onChange={needleLook => onEdit({needleLook})} />
       </Section>
-      {pattern && canShowIn3d(pattern) && (
+      {inPattern && canViewFabric(inPattern.pattern, inPattern.link.partIndex) && (
         <PillButton tone="secondary" icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />
       )}
     </Sheet>

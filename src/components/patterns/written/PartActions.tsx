@@ -1,7 +1,6 @@
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Shirt from 'lucide-react-native/icons/shirt';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +18,6 @@ export interface PartActionHandlers {
   onEditText: (isPreview: boolean) => void;
   onEditChart: (grid: ChartGrid) => void;
   onWatch: (rowIndex?: number) => void;
-  onViewFabric: () => void;
 }
 
 interface PartActionsProps extends PartActionHandlers {
@@ -33,13 +31,11 @@ export function PartActions({
   onEditText,
   onEditChart,
   onWatch,
-  onViewFabric,
 }: PartActionsProps): ReactElement {
   const {t} = useTranslation(['patterns', 'paste', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const warning = usePatternWarning(pattern);
   const chart = useMemo(() => buildEditableChart(getPatternModel(pattern), partIndex), [partIndex, pattern]);
-  const has3d = canShowIn3d(pattern);
   return (
     <>
       <RowGroup>
@@ -62,8 +58,9 @@ export function PartActions({
             onPress={() => (chart.hasSetUpRow ? setIsConfirming(true) : onEditChart(chart.grid))}
           />
         )}
-        {has3d && <ListRow hasChevron icon={Play} label={t('knit')} onPress={() => onWatch()} />}
-        {has3d && <ListRow hasChevron icon={Shirt} label={t('common:viewFabric')} onPress={onViewFabric} />}
+        {canShowIn3d(pattern) && (
+          <ListRow hasChevron icon={Play} label={t('knit')} onPress={() => onWatch()} />
+        )}
       </RowGroup>
       {chart && (
         <ConfirmDialog

@@ -1,28 +1,33 @@
+import Shirt from 'lucide-react-native/icons/shirt';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {getPartRows} from '@chart/part/partRows';
 import {formatPartName, listDetails, listPartFacts} from '@chart/patternSummary';
 import {formatExceededLimit} from '@chart/problemText';
 import {AppText} from '@components/common/AppText';
 import {Card} from '@components/common/Card';
+import {PillButton} from '@components/common/PillButton';
 import {useHasLargeText} from '@components/common/useHasLargeText';
 import {findExceededLimit} from '@pattern/partLimits';
 import {useTheme} from '@providers/ThemeProvider';
 import type {WrittenPattern} from '@storage/patternsCollection';
+import {canViewFabric} from '@store/patternGrids';
 import {getPatternModel} from '@store/patternsSlice';
 import {FactList} from '../FactList';
 import {PatternThumbnail} from '../PatternThumbnail';
 
 const MAX_PICTURE_SIZE = 160;
 
-/** A part's picture and facts, and the pattern's details. */
-export function PartSummary({
-  pattern,
-  partIndex,
-}: {
+interface PartSummaryProps {
   pattern: WrittenPattern;
   partIndex: number;
-}): ReactElement {
+  onViewFabric: () => void;
+}
+
+/** A part's picture and facts, the link to its finished piece, and the pattern's details. */
+export function PartSummary({pattern, partIndex, onViewFabric}: PartSummaryProps): ReactElement {
+  const {t} = useTranslation();
   const {language} = useTheme();
   const {width} = useWindowDimensions();
   const hasLargeText = useHasLargeText();
@@ -47,6 +52,9 @@ export function PartSummary({
           <FactList facts={listPartFacts(part, language)} />
         </View>
       </View>
+      {canViewFabric(pattern, partIndex) && (
+        <PillButton tone="secondary" icon={Shirt} label={t('viewFabric')} onPress={onViewFabric} />
+      )}
       {details.length > 0 && (
         <View className="gap-2 border-t border-border pt-3">
           {details.map(({label, value}) => (

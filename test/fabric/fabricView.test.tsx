@@ -9,6 +9,11 @@ function openFabric() {
   return openScene('FabricView', {source: {lessonId: 'seed'}});
 }
 
+async function chooseMohair() {
+  await press('Yarn', 'radio');
+  await press('Mohair', 'radio');
+}
+
 test('the finished fabric is one tap from the Player, off the needles', async () => {
   const app = await openLesson('seed');
   await press('Finished fabric');
@@ -43,8 +48,8 @@ test('a drag stops orbiting when a second finger lands', async () => {
 
 test('the fabric is redrawn in the chosen yarn and colour', async () => {
   const app = await openFabric();
-  await press('Mohair', 'radio');
   await press('Cream', 'radio');
+  await chooseMohair();
   await advanceTime(50);
   expect(app.getLastDraw().appearance).toMatchObject({yarnLook: 'mohair', yarnColor: YARN_COLORS.cream});
 });
@@ -57,8 +62,8 @@ describe('the chosen yarn and color', () => {
 
   async function reopenAfterChoosing(lessonId) {
     const app = await openFabric();
-    await press('Mohair', 'radio');
     await press('Cream', 'radio');
+    await chooseMohair();
     const relaunched = await app.relaunch();
     await relaunched.navigate('FabricView', {source: {lessonId}});
     await layOutScene();
@@ -85,7 +90,7 @@ describe('the chosen yarn and color', () => {
 
   test("change the project's yarn when opened from a project", async () => {
     const app = await openScene('FabricView', {source, projectId: project.id}, {records});
-    await press('Mohair', 'radio');
+    await chooseMohair();
     expect(app.store.getState().projects[project.id].yarnLook).toBe('mohair');
   });
 });

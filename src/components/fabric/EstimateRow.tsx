@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@components/common/AppText';
+import {formatSize, formatTotalYarnLength} from '@i18n/formatLength';
+import {useTheme} from '@providers/ThemeProvider';
+import type {FabricPanelProps} from './types';
+
+/** The piece's width, height and total yarn, side by side. */
+export function EstimateRow({summary, options: {unitSystem}}: FabricPanelProps): ReactElement {
+  const {t} = useTranslation('fabric');
+  const {language} = useTheme();
+  const yarnLengthsCm = summary.yarns.map(yarn => yarn.lengthCm);
+  const estimates = [
+    [summary.isCircular ? 'circumference' : 'width', formatSize(summary.widthCm, unitSystem, language)],
+    ['height', formatSize(summary.heightCm, unitSystem, language)],
+    ['yarn', formatTotalYarnLength(yarnLengthsCm, unitSystem, language)],
+  ] as const;
+  return (
+    <View className="flex-row">
+      {estimates.map(([name, value]) => (
+        <View key={name} accessible className="grow items-center">
+          <AppText variant="heading" isTabular maxFontSizeMultiplier={1.15}>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+            {t(`estimates.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

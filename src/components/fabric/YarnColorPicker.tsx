@@ -1,0 +1,58 @@
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, View, type LayoutChangeEvent} from 'react-native';
+import {mergeClasses} from '@styles/mergeClasses';
+import {YARN_COLORS, type YarnColorName} from '@styles/sceneColors';
+import {YarnDot} from './YarnDot';
+
+const COLOR_NAMES = Object.keys(YARN_COLORS) as YarnColorName[];
+const SWATCH_SIZE = 44;
+
+interface YarnColorPickerProps {
+  /** A CSS hex color. */
+  value: string;
+  rowCount: number;
+  onChange: (color: string) => void;
+}
+
+/** Scrolls horizontally, and starts with `value` in view. */
+export function YarnColorPicker({value, rowCount, onChange}: YarnColorPickerProps): ReactElement {
+  const {t} = useTranslation('fabric');
+  const scrollRef = useRef<ScrollView>(null);
+
+  function centerSelection({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    const columnIndex = Math.floor(COLOR_NAMES.findIndex(name => YARN_COLORS[name] === value) / rowCount);
+    scrollRef.current?.scrollTo({
+      x: Math.max((columnIndex + 1) * SWATCH_SIZE - layout.width / 2, 0),
+      animated: false,
+    });
+  }
+
+  return (
+    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} onLayout={centerSelection}>
+      <View
+        role="radiogroup"
+        aria-label={t('yarnColor')}
+        className="mx-3 flex-wrap"
+        style={{
+          width: Math.ceil(COLOR_NAMES.length / rowCount) * SWATCH_SIZE,
+          height: rowCount * SWATCH_SIZE,
+        }}>
+        {COLOR_NAMES.map(name => (
+          <Pressable
+            key={name}
+            role="radio"
+            aria-label={t(`colors.${name}`)}
+            aria-checked={YARN_COLORS[name] === value}
+            onPress={() => onChange(YARN_COLORS[name])}
+            className={mergeClasses(
+              'h-11 w-11 items-center justify-center rounded-full border-2 active:opacity-70',
+              YARN_COLORS[name] === value ? 'border-accent' : 'border-transparent',
+            )}>
+            <YarnDot color={YARN_COLORS[name]} size={34} />
+          </Pressable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import {getLocales} from 'expo-localization';
+import {useMemo} from 'react';
+import type {FabricOptions} from '@components/fabric/types';
+import type {FabricViewOptions} from '@storage/fabricViewsCollection';
+import {fabricViewChanged, selectFabricViewOptions} from '@store/fabricViewsSlice';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {editProject} from '@store/projects/editProject';
+import {useSceneLooks} from '../useSceneLooks';
+import {resolveGauge} from './gaugeChoice';
+import type {FabricSource} from './useFabricSource';
+
+export function useFabricOptions(
+  {id: sourceId, model, defaultColors}: FabricSource,
+  partIndex: number,
+  projectId: string | undefined,
+): FabricOptions {
+  const dispatch = useAppDispatch();
+  const stored = useAppSelector(state => selectFabricViewOptions(state, sourceId));
+  const looks = useSceneLooks(projectId);
+  const {craft} = model.parts[partIndex];
+  const partOptions = stored.parts?.[partIndex];
+
+  function changeOptions(changes: FabricViewOptions): void {
+    dispatch(fabricViewChanged({sourceId, changes}));
+  }
+
+  return {
+    // A project has a yarn look of its own, which all of its 3D views share.
+    yarnLook: projectId ? looks.yarnLook : (stored.yarnLook ?? looks.yarnLook),
+    yarnColors: useMemo(
+      () => defaultColors.map((color, yarnIndex) => stored.yarnColors?.[yarnIndex] ?? color),
+      [defaultColors, stored.yarnColors],
+    ),
+    isBlocked: partOptions?.isBlocked ?? false,
+    gauge: useMemo(() => resolveGauge(model, craft, stored.gauge), [craft, model, stored.gauge]),
+    hasPatternGauge: model.gauge !== undefined,
+    unitSystem: stored.unitSystem ?? (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),
+    repeatRowCounts: partOptions?.repeatRowCounts,
+    changeOptions,
+    changePartOptions: changes =>
+      changeOptions({parts: {...stored.parts, [partIndex]: {...partOptions, ...changes}}}),
+    setYarnLook(yarnLook) {
+      if (projectId) dispatch(editProject(projectId, () => ({yarnLook})));
+      else changeOptions({yarnLook});
+    },
+    setYarnColor: (yarnIndex, color) =>
+      changeOptions({yarnColors: {...stored.yarnColors, [yarnIndex]: color}}),
+  };
+}
