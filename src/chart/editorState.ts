@@ -1,17 +1,22 @@
 import {areChartsEqual, copyRectangle, paintLine, resizeChart} from './editing';
 import {MAX_UNDO_STEP_COUNT} from './limits';
-import {getDragSelection, isCommandEnabled, SELECTION_COMMANDS, type SelectionCommandName} from './selection';
+import {applyCommand, getDragSelection, isCommandEnabled, type SelectionCommandName} from './selection';
 import type {CellPosition, CellRectangle, ChartGrid, ChartSize, StitchCode} from './types';
 
 export type EditorTool = 'paint' | 'select' | 'move';
+
+interface Snapshot {
+  grid: ChartGrid;
+  selection: CellRectangle | null;
+}
 
 export interface EditorState {
   /** The chart on screen, including the stroke in progress. */
   grid: ChartGrid;
   /** The chart after the last completed edit. */
   committedGrid: ChartGrid;
-  undoStack: ChartGrid[];
-  redoStack: ChartGrid[];
+  undoStack: Snapshot[];
+  redoStack: Snapshot[];
   tool: EditorTool;
   stitchCode: StitchCode;
   stroke: {
@@ -28,7 +33,7 @@ export type EditorAction =
   | {type: 'strokeStarted' | 'strokeMoved'; position: CellPosition; isOnRuler?: boolean}
   | {type: 'strokeEnded' | 'strokeCancelled' | 'undone' | 'redone' | 'selectionCopied'}
   | {type: 'toolSelected'; tool: EditorTool}
-  | {type: 'stitchSelected'; stitchCode: StitchCode}
+  | {type: 'stitchSelected' | 'fillStitchSelected'; stitchCode: StitchCode}
   | {type: 'selectionChanged'; selection: CellRectangle}
   | {type: 'commandApplied'; name: SelectionCommandName}
   | {type: 'resized'; size: ChartSize};
@@ -90,16 +95,16 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
     case 'undone':
       if (undoStack.length === 0) return state;
       return {
-        ...replaceGrid(state, undoStack[0]),
+        ...restoreSnapshot(state, undoStack[0]),
         undoStack: undoStack.slice(1),
-        redoStack: [committedGrid, ...redoStack],
+        redoStack: [{grid: committedGrid, selection}, ...redoStack],
       };
     case 'redone':
       if (redoStack.length === 0) return state;
       return {
-        ...replaceGrid(state, redoStack[0]),
+        ...restoreSnapshot(state, redoStack[0]),
         redoStack: redoStack.slice(1),
-        undoStack: [committedGrid, ...undoStack],
+        undoStack: [{grid: committedGrid, selection}, ...undoStack],
       };
     case 'toolSelected':
       return {...state, tool: action.tool, selection: action.tool === 'paint' ? null : selection};
@@ -110,13 +115,20 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
         tool: 'paint',
         selection: state.tool === 'paint' ? selection : null,
       };
+    case 'fillStitchSelected':
+      return {...state, stitchCode: action.stitchCode};
     case 'selectionChanged':
       return {...state, selection: action.selection};
     case 'selectionCopied':
       return selection ? {...state, clipboard: copyRectangle(grid, selection)} : state;
-    case 'commandApplied':
+    case 'commandApplied': {
       if (!selection || !isCommandEnabled(action.name, {...state, selection})) return state;
-      return commitGrid(state, SELECTION_COMMANDS[action.name].editGrid({...state, selection}));
+      const result = applyCommand(action.name, {...state, selection});
+      return {
+        ...commitGrid(state, result.grid),
+        selection: hasShrunk(grid, result.grid) ? null : result.selection,
+      };
+    }
     case 'resized':
       return commitGrid(state, resizeChart(grid, action.size));
   }
@@ -133,11 +145,22 @@ function extendStroke(state: EditorState, end: CellPosition): EditorState {
 /** An edit that changes no cell is not an undo step. */
 function commitGrid(state: EditorState, grid: ChartGrid): EditorState {
   if (areChartsEqual(grid, state.committedGrid)) return replaceGrid(state, state.committedGrid);
-  const undoStack = [state.committedGrid, ...state.undoStack].slice(0, MAX_UNDO_STEP_COUNT);
+  const snapshot = {grid: state.committedGrid, selection: state.selection};
+  const undoStack = [snapshot, ...state.undoStack].slice(0, MAX_UNDO_STEP_COUNT);
   return {...replaceGrid(state, grid), undoStack, redoStack: []};
 }
 
+/** A snapshot without a selection leaves the current one. */
+function restoreSnapshot(state: EditorState, {grid, selection}: Snapshot): EditorState {
+  const restoredState = replaceGrid(state, grid);
+  return {...restoredState, selection: selection ?? restoredState.selection};
+}
+
 function replaceGrid(state: EditorState, grid: ChartGrid): EditorState {
-  const hasShrunk = grid.width < state.grid.width || grid.height < state.grid.height;
-  return {...state, grid, committedGrid: grid, stroke: null, selection: hasShrunk ? null : state.selection};
+  const selection = hasShrunk(state.grid, grid) ? null : state.selection;
+  return {...state, grid, committedGrid: grid, stroke: null, selection};
+}
+
+function hasShrunk(previous: ChartSize, next: ChartSize): boolean {
+  return next.width < previous.width || next.height < previous.height;
 }

@@ -9,6 +9,7 @@ import {
   type Instruction,
   type InstructionOptions,
 } from './instructions';
+import {preventBreaksInTerms} from './lineBreaks';
 import {formatChartSize, formatPartName, formatPatternSummary, listDetails} from './patternSummary';
 import {renderChart, renderLegendSample} from './printableChart';
 import type {DisplayGrid} from './types';
@@ -37,8 +38,8 @@ const STYLE_SHEET = `
   .legend svg { flex: none; }
   .legend span { font-size: 12px; white-space: pre-line; }
   table { width: 100%; border-collapse: collapse; }
-  td { padding: 4px 0; border-bottom: 1px solid #ddd; vertical-align: top; }
-  td + td { padding-left: 12px; color: #555; text-align: right; white-space: nowrap; }
+  td { padding: 4px 10px 4px 0; border-bottom: 1px solid #ddd; vertical-align: top; }
+  td + td { width: 1%; padding: 4px 0 4px 10px; border-left: 1px solid #ddd; color: #555; text-align: right; white-space: nowrap; }
   td { overflow-wrap: anywhere; }
   .part { margin-top: 24px; font-size: 18px; break-after: avoid; }
   .foundation, .heading, .repeat { font-weight: bold; }
@@ -100,12 +101,13 @@ function renderInstruction(instruction: Instruction, language: Language): string
   if (instruction.kind !== 'row') {
     return `<tr><td colspan="2" class="${instruction.kind}">${escapeHtml(instruction.text)}</td></tr>`;
   }
-  const {label, text, stitchCount} = instruction;
+  const {label, text, isUserText, stitchCount} = instruction;
+  const words = text.slice(label.length);
   const problemText = formatInstructionProblem(instruction, language);
   const problem = problemText ? `<div class="error">${problemText}</div>` : '';
   const count =
     stitchCount === null ? '' : i18n.getFixedT(language, 'chart')('stitchCount', {count: stitchCount});
-  return `<tr><td><b>${label}</b>${escapeHtml(text.slice(label.length))}${problem}</td><td>${count}</td></tr>`;
+  return `<tr><td><b>${label}</b>${escapeHtml(isUserText ? words : preventBreaksInTerms(words))}${problem}</td><td>${count}</td></tr>`;
 }
 
 function escapeHtml(text: string): string {

@@ -12,10 +12,20 @@ export interface SelectionContext {
 interface SelectionCommand {
   isEnabled?: (context: SelectionContext) => boolean;
   editGrid: (context: SelectionContext) => ChartGrid;
+  /** By default the selection is unchanged. */
+  getNextSelection?: (context: SelectionContext) => CellRectangle;
 }
 
 const canInsertRow = ({grid}: SelectionContext): boolean => grid.height < MAX_CHART_HEIGHT;
 const canInsertColumn = ({grid}: SelectionContext): boolean => grid.width < MAX_CHART_WIDTH;
+
+/** Selects the tiled area, so that tiling in the other direction repeats all of it. */
+function createTileCommand(getTarget: (context: SelectionContext) => CellRectangle): SelectionCommand {
+  return {
+    editGrid: context => tileRectangle(context.grid, context.selection, getTarget(context)),
+    getNextSelection: getTarget,
+  };
+}
 
 export const SELECTION_COMMANDS = {
   fill: {editGrid: ({grid, selection, stitchCode}) => fillRectangle(grid, selection, stitchCode)},
@@ -29,13 +39,11 @@ export const SELECTION_COMMANDS = {
   },
   tileHorizontally: {
     isEnabled: ({grid, selection}) => selection.width < grid.width,
-    editGrid: ({grid, selection}) =>
-      tileRectangle(grid, selection, {...selection, columnIndex: 0, width: grid.width}),
+    ...createTileCommand(({grid, selection}) => ({...selection, columnIndex: 0, width: grid.width})),
   },
   tileVertically: {
     isEnabled: ({grid, selection}) => selection.rowIndex + selection.height < grid.height,
-    editGrid: ({grid, selection}) =>
-      tileRectangle(grid, selection, {...selection, height: grid.height - selection.rowIndex}),
+    ...createTileCommand(({grid, selection}) => ({...selection, height: grid.height - selection.rowIndex})),
   },
   insertRowAbove: {
     isEnabled: canInsertRow,
@@ -68,6 +76,17 @@ export type SelectionCommandName = keyof typeof SELECTION_COMMANDS;
 export function isCommandEnabled(name: SelectionCommandName, context: SelectionContext): boolean {
   const command: SelectionCommand = SELECTION_COMMANDS[name];
   return command.isEnabled?.(context) ?? true;
+}
+
+export function applyCommand(
+  name: SelectionCommandName,
+  context: SelectionContext,
+): Pick<SelectionContext, 'grid' | 'selection'> {
+  const command: SelectionCommand = SELECTION_COMMANDS[name];
+  return {
+    grid: command.editGrid(context),
+    selection: command.getNextSelection?.(context) ?? context.selection,
+  };
 }
 
 /** A drag that starts beside the chart selects whole rows; one that starts above or below it, whole columns. */

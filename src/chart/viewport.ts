@@ -60,6 +60,19 @@ export function zoomViewport(
   );
 }
 
+/** Keeps row 1 and stitch 1, the bottom right corner, in position when the chart's size changes. */
+export function anchorFirstStitch(
+  {x, y, cellSize}: Viewport,
+  previous: ChartSize,
+  next: ChartSize,
+): Viewport {
+  return {
+    x: x - (next.width - previous.width) * cellSize,
+    y: y - (next.height - previous.height) * cellSize,
+    cellSize,
+  };
+}
+
 export function centerRow(viewport: Viewport, layout: ViewportLayout, rowIndex: number): Viewport {
   const y = layout.frame.height / 2 - (layout.chart.height - rowIndex - 0.5) * viewport.cellSize;
   return clampViewport({...viewport, y}, layout);

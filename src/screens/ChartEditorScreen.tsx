@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getRowBounds} from '@chart/editing';
+import type {StitchCode} from '@chart/types';
 import {IconButton} from '@components/common/IconButton';
 import {PillButton} from '@components/common/PillButton';
 import {Screen} from '@components/common/Screen';
@@ -57,6 +58,11 @@ function ChartEditor({pattern}: {pattern: DrawnPattern}): ReactElement {
       dispatch({type: 'selectionChanged', selection: getRowBounds(chartViewport.layout.chart, rowIndex)});
     },
     [chartViewport, dispatch],
+  );
+
+  const selectStitch = useCallback(
+    (stitchCode: StitchCode) => dispatch({type: 'stitchSelected', stitchCode}),
+    [dispatch],
   );
 
   const openFabric = useCallback(
@@ -113,7 +119,7 @@ function ChartEditor({pattern}: {pattern: DrawnPattern}): ReactElement {
                 <StitchPalette
                   selectedCode={state.tool === 'paint' ? state.stitchCode : null}
                   isWrapped={isLandscape}
-                  dispatch={dispatch}
+                  onSelect={selectStitch}
                 />
               )}
             </View>

@@ -9,5 +9,12 @@ export const patternDraftSchema = z.object({
 
 export type PatternDraft = z.infer<typeof patternDraftSchema>;
 
+const namedDraftSchema = patternDraftSchema.extend({
+  /** As typed, so it may be invalid. Absent until the user changes the proposed name. */
+  typedName: z.string().optional(),
+});
+
+export type NamedDraft = z.infer<typeof namedDraftSchema>;
+
 /** Written text that has not been saved yet, keyed by its pattern's id or by "new". */
-export const patternDraftsCollection: Collection = {getSchema: () => patternDraftSchema};
+export const patternDraftsCollection: Collection = {getSchema: () => namedDraftSchema};

@@ -87,6 +87,17 @@ describe.each([
   });
 });
 
+test('tiling across and then up fills the chart', () => {
+  const commands = [applyCommand('tileHorizontally'), applyCommand('tileVertically')];
+  expect(editText('.... ...-', selectCells(0, 2, 2, 1), commands)).toBe('.-.- .-.-');
+});
+
+test.each(Object.keys(SELECTION_COMMANDS))('undoing %s restores the selection', name => {
+  const action = selectCells(1, 3, 2, 1);
+  const {selection} = reduceActions('...... ...o/. -.....', [action, applyCommand(name), UNDO]);
+  expect(selection).toEqual(action.selection);
+});
+
 test('paste starts at the first selected stitch and clips at the edge', () => {
   const actions = [
     selectCells(0, 1, 3, 1),

@@ -38,3 +38,7 @@ test.each([
 ])('the file name of %j is %j', (name, expected) => {
   expect(getPdfFileName(name)).toBe(expected);
 });
+
+test('a Japanese term has word joiners, so that no line breaks inside it', () => {
+  expect(buildHtml('Eyelets', undefined, 'ja')).toContain('表\u20601\u2060目');
+});

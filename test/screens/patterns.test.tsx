@@ -83,6 +83,23 @@ describe('pattern menu', () => {
     expect(getLatestPattern(app)).toMatchObject({name: 'Eyelets copy', chartText: PAINTED_TEXT});
   });
 
+  test('a second copy is numbered', async () => {
+    const app = await createPattern();
+    await chooseMenuAction('Duplicate');
+    await chooseMenuAction('Duplicate');
+    expect(getLatestPattern(app).name).toBe('Eyelets copy 2');
+  });
+
+  test('the fill stitch changes without clearing the selection', async () => {
+    const app = await createPattern({width: 4, height: 2});
+    await press('Select', 'radio');
+    await dragAlongRow(app, 1, 1, 2);
+    await press('Change stitch');
+    await press('Yarn over', 'radio');
+    await press('Fill');
+    expect(getLatestPattern(app).chartText).toBe('....\n..oo');
+  });
+
   test('Start a project links the new project to the pattern', async () => {
     const app = await createPattern();
     await chooseMenuAction('Start a project');
@@ -124,6 +141,14 @@ describe('Instructions', () => {
     await press('Instructions');
     await press('Copy instructions');
     expect(setStringAsync).toHaveBeenCalledWith('Eyelets\nCast on 4\nRow 1 (RS): p2, k2\nRow 2 (WS): p4');
+  });
+
+  test('Copy warns of count errors', async () => {
+    const app = await createPattern({width: 4, height: 2});
+    await paintStitches(app, 'Yarn over', 2, 1);
+    await press('Instructions');
+    await press('Copy instructions');
+    expect(screen.getByText(/Copied, but some rows don.t add up/)).toBeOnTheScreen();
   });
 
   test('Group repeats is remembered', async () => {

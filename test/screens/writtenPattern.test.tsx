@@ -59,6 +59,15 @@ describe('typing', () => {
     expect(screen.getByLabelText('Written pattern')).toHaveDisplayValue('Row 1: k4');
   });
 
+  test('a name typed in the preview survives a killed process', async () => {
+    const app = await previewPattern('Row 1: k4');
+    typeText('Name', 'Gift');
+    await advanceTime(1000);
+    await (await app.relaunch()).navigate('PastePattern');
+    await press('Preview');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gift');
+  });
+
   test('leaving discards the text only after confirmation', async () => {
     const app = await typePattern('Row 1: kfb');
     await press('Back');

@@ -2,7 +2,14 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import type {ChartSize} from '@chart/types';
-import {centerRow, clampViewport, zoomViewport, type Viewport, type ViewportLayout} from '@chart/viewport';
+import {
+  anchorFirstStitch,
+  centerRow,
+  clampViewport,
+  zoomViewport,
+  type Viewport,
+  type ViewportLayout,
+} from '@chart/viewport';
 
 /** The space in dp between the canvas's edges and the cells, which holds the row and stitch numbers. */
 export const FRAME_INSETS = {top: 8, right: 24, bottom: 22, left: 24};
@@ -30,6 +37,11 @@ export function useChartViewport({width, height}: ChartSize, initialCellSize = 0
     y: -Infinity,
     cellSize: initialCellSize,
   });
+  const [previousSize, setPreviousSize] = useState({width, height});
+  if (previousSize.width !== width || previousSize.height !== height) {
+    setPreviousSize({width, height});
+    commitViewport(anchorFirstStitch(requestedViewport, previousSize, {width, height}));
+  }
   const layout = useMemo(
     () => ({frame: frame ?? {width: MIN_FRAME_SIZE, height: MIN_FRAME_SIZE}, chart: {width, height}}),
     [frame, width, height],

@@ -1,6 +1,5 @@
-import {memo, type Dispatch, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {EditorAction} from '@chart/editorState';
 import {STITCH_CODES, type StitchCode} from '@chart/types';
 import {StitchSymbol} from '@components/chart/StitchSymbol';
 import {ToolTile} from './ToolTile';
@@ -9,13 +8,13 @@ import {ToolTileList} from './ToolTileList';
 interface StitchPaletteProps {
   selectedCode: StitchCode | null;
   isWrapped: boolean;
-  dispatch: Dispatch<EditorAction>;
+  onSelect: (stitchCode: StitchCode) => void;
 }
 
 export const StitchPalette = memo(function StitchPalette({
   selectedCode,
   isWrapped,
-  dispatch,
+  onSelect,
 }: StitchPaletteProps): ReactElement {
   const {t} = useTranslation('chart');
   return (
@@ -28,7 +27,7 @@ export const StitchPalette = memo(function StitchPalette({
           label={t(`stitches.${stitchCode}`)}
           isSelected={stitchCode === selectedCode}
           isWrapped={isWrapped}
-          onPress={() => dispatch({type: 'stitchSelected', stitchCode})}>
+          onPress={() => onSelect(stitchCode)}>
           <StitchSymbol code={stitchCode} size={34} />
         </ToolTile>
       ))}

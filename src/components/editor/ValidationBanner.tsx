@@ -17,6 +17,8 @@ const BANNER_HEIGHT = 44;
 const MAX_FONT_SCALE = 1.3;
 /** The width in dp of the error count and the margins. */
 const MESSAGE_INSET = 72;
+/** The same for a hint, which is followed by the fabric button. */
+const HINT_INSET = 104;
 const MIN_WIDTH_FOR_CHIP = 360;
 
 interface ValidationBannerProps {
@@ -77,10 +79,10 @@ export const ValidationBanner = memo(function ValidationBanner({
             role="button"
             accessibilityHint={t('showRow')}
             className="min-h-11 justify-center active:opacity-60"
-            style={{maxWidth: hasErrors ? width - MESSAGE_INSET : undefined}}
+            style={{maxWidth: width - (hasErrors ? MESSAGE_INSET : HINT_INSET)}}
             onPress={() => onPressRow(rowIndex)}>
             <AppText
-              variant="label"
+              variant={hasErrors ? 'label' : 'caption'}
               weight="semibold"
               color={hasErrors ? 'error' : 'foreground'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -30,7 +30,9 @@ export function useInstructions(pattern: DrawnPattern): InstructionsModel {
       const rowTexts = getRowInstructions(grid, language, {shouldGroupRepeats}).map(row => row.text);
       const text = [pattern.name, t('chart:castOn', {total: getCastOnCount(grid)}), ...rowTexts].join('\n');
       const isCopied = await setStringAsync(text).catch(() => false);
-      showToast(t(isCopied ? 'copied' : 'copyFailed'), isCopied ? 'success' : 'error');
+      if (!isCopied) showToast(t('copyFailed'), 'error');
+      else if (isValid) showToast(t('copied'), 'success');
+      else showToast(t('copiedWithErrors'), 'error');
     },
   };
 }

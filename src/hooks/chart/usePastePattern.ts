@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {getStringAsync} from 'expo-clipboard';
 import {randomUUID} from 'expo-crypto';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useToast} from '@components/common/ToastProvider';
@@ -21,8 +21,8 @@ const EMPTY_DRAFT: PatternDraft = {text: '', answers: {}};
 export interface PastePatternModel {
   /** undefined for a new pattern. */
   savedName: string | undefined;
-  /** null until the user changes the proposed name. */
-  typedName: string | null;
+  /** undefined until the user changes the proposed name. */
+  typedName: string | undefined;
   changeName: (name: string) => void;
   draft: PatternDraft;
   changeText: (text: string) => void;
@@ -44,22 +44,25 @@ export function usePastePattern(params: RootStackParamList['PastePattern']): Pas
   const showToast = useToast();
   const {discardDialog, confirmAction} = useDiscardDialog();
   const [isPreviewing, setIsPreviewing] = useState(params?.isPreview ?? false);
-  const [typedName, changeName] = useState<string | null>(null);
   const hasSavedRef = useRef(false);
 
   const draftId = params?.patternId ?? NEW_DRAFT_ID;
   const storedPattern = useAppSelector(state => selectPatternById(state, draftId));
   const pattern = storedPattern && !isDrawnPattern(storedPattern) ? storedPattern : undefined;
   const savedDraft = pattern ?? EMPTY_DRAFT;
-  const draft = useAppSelector(state => selectPatternDraft(state, draftId)) ?? savedDraft;
-  const {text, answers} = draft;
+  const storedDraft = useAppSelector(state => selectPatternDraft(state, draftId));
+  const {text, answers} = storedDraft ?? savedDraft;
+  const typedName = storedDraft?.typedName;
+  // It excludes `typedName`, so typing a name does not run the reader.
+  const draft = useMemo(() => ({text, answers}), [answers, text]);
   const result = useReading(draft, isPreviewing);
   const hasChanges =
     text !== savedDraft.text ||
+    (typedName !== undefined && typedName !== pattern?.name) ||
     (text !== '' && JSON.stringify(answers) !== JSON.stringify(savedDraft.answers));
 
   function changeText(newText: string): void {
-    dispatch(draftChanged(draftId, {text: newText, answers: newText === '' ? {} : answers}));
+    dispatch(draftChanged(draftId, newText === '' ? EMPTY_DRAFT : {text: newText, answers, typedName}));
   }
 
   usePreventRemove(hasChanges, ({data: {action}}) => {
@@ -71,7 +74,7 @@ export function usePastePattern(params: RootStackParamList['PastePattern']): Pas
   return {
     savedName: pattern?.name,
     typedName,
-    changeName,
+    changeName: name => dispatch(draftChanged(draftId, {...draft, typedName: name})),
     draft,
     changeText,
     async pasteClipboard() {
@@ -81,8 +84,8 @@ export function usePastePattern(params: RootStackParamList['PastePattern']): Pas
     },
     answerQuestion: useCallback(
       (questionId, value) =>
-        dispatch(draftChanged(draftId, {text, answers: {...answers, [questionId]: value}})),
-      [answers, dispatch, draftId, text],
+        dispatch(draftChanged(draftId, {text, answers: {...answers, [questionId]: value}, typedName})),
+      [answers, dispatch, draftId, text, typedName],
     ),
     isPreviewing,
     openPreview() {

@@ -7,17 +7,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Share} from 'react-native';
-import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
 import type {MenuAction} from '@components/common/ActionMenu';
 import {useToast} from '@components/common/ToastProvider';
 import {YarnIcon} from '@components/common/YarnIcon';
 import type {PatternMenuProps} from '@components/patterns/PatternMenu';
 import {useStartProject} from '@hooks/useStartProject';
-import {formatCopyName} from '@i18n/formatCopyName';
-import {useTheme} from '@providers/ThemeProvider';
 import {isDrawnPattern, type Pattern, type WrittenPattern} from '@storage/patternsCollection';
 import {useAppDispatch} from '@store/hooks';
 import {patternDeleted, patternDuplicated, patternRenamed} from '@store/patternsSlice';
+import {useCopyName} from './useCopyName';
 import {useSharePattern} from './useSharePattern';
 
 interface PatternMenuModel {
@@ -30,7 +28,7 @@ interface PatternMenuModel {
 /** The actions that every screen with a pattern offers. `onBeforeDelete` lets the pattern's own screen close. */
 export function usePatternMenu(onBeforeDelete?: () => void): PatternMenuModel {
   const {t} = useTranslation(['patterns', 'common']);
-  const {language} = useTheme();
+  const getCopyName = useCopyName();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const sharePattern = useSharePattern();
@@ -40,7 +38,7 @@ export function usePatternMenu(onBeforeDelete?: () => void): PatternMenuModel {
   const [target, setTarget] = useState<{pattern: Pattern; lastAction?: MenuAction}>();
 
   function duplicatePattern(pattern: Pattern): void {
-    const name = formatCopyName(pattern.name, language, MAX_PATTERN_NAME_LENGTH);
+    const name = getCopyName(pattern);
     dispatch(patternDuplicated(pattern, {id: randomUUID(), name}));
     showToast(t('duplicated'), 'success');
   }

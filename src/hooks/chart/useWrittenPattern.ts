@@ -1,18 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {findInstructionRowIndex, listInstructions, type Instruction} from '@chart/instructions';
-import {MAX_PATTERN_NAME_LENGTH} from '@chart/limits';
 import {getPartGrid} from '@chart/part/partGrid';
 import type {DisplayGrid} from '@chart/types';
 import type {PartActionHandlers} from '@components/patterns/written/PartActions';
 import {useCreatePattern} from '@hooks/useCreatePattern';
 import {useStartProject} from '@hooks/useStartProject';
-import {formatCopyName} from '@i18n/formatCopyName';
 import type {RootNavigation, RootStackParamList} from '@navigation/types';
 import type {PatternModel} from '@pattern/model';
 import {useTheme} from '@providers/ThemeProvider';
 import type {WrittenPattern} from '@storage/patternsCollection';
 import {getPatternModel} from '@store/patternsSlice';
+import {useCopyName} from './useCopyName';
 
 interface WrittenPatternState {
   model: PatternModel;
@@ -35,6 +34,7 @@ export function useWrittenPattern(
   const navigation = useNavigation<RootNavigation>();
   const {language} = useTheme();
   const createPattern = useCreatePattern();
+  const getCopyName = useCopyName();
   const startProject = useStartProject();
   const [selectedIndex, selectPart] = useState(currentPartIndex);
   const model = getPatternModel(pattern);
@@ -53,8 +53,7 @@ export function useWrittenPattern(
       currentRowIndex === undefined ? undefined : findInstructionRowIndex(part, currentRowIndex),
     handlers: {
       onEditText: isPreview => navigation.navigate('PastePattern', {patternId, isPreview}),
-      onEditChart: grid =>
-        createPattern({name: formatCopyName(pattern.name, language, MAX_PATTERN_NAME_LENGTH), grid}),
+      onEditChart: grid => createPattern({name: getCopyName(pattern), grid}),
       onWatch: rowIndex => navigation.navigate('Player', {source: {patternId}, rowIndex, projectId}),
     },
     viewFabric: () => navigation.navigate('FabricView', {source: {patternId}, partIndex, projectId}),
