@@ -9,7 +9,7 @@ import type {Uniforms} from '../types';
 import {getChunkIndex} from './chunkGeometry';
 import {ChunkMesh} from './ChunkMesh';
 import {ChunkTree} from './ChunkTree';
-import type {DetailLevel} from './detailLevels';
+import {NEAR_CHUNK_COUNT, type DetailLevel} from './detailLevels';
 import {createYarnMaterials} from './materials';
 import {STATE_OFFSETS, STATE_VECTOR_COUNT, STRAND_VERTEX_SHADER} from './vertexShader';
 
@@ -23,7 +23,12 @@ export const ROLE_ORDER: readonly YarnRole[] = ['oldLoop', 'newLoop', 'workingYa
 
 /** One strand's GPU state: its control points as a texture, and one draw call each for its core and halo. */
 export class StrandMesh {
-  readonly mesh: ChunkMesh;
+  /** The last NEAR_CHUNK_COUNT selected chunks, and those before them. */
+  readonly near: ChunkMesh;
+  readonly far: ChunkMesh;
+  private readonly nearSideCount = {value: 0};
+  private readonly farSideCount = {value: 0};
+  private readonly nearIndices = new Uint16Array(NEAR_CHUNK_COUNT);
   private readonly pointTexture: FloatTexture;
   private readonly state = new Float32Array(STATE_VECTOR_COUNT * 4);
   private readonly chunkIndices: Uint16Array;
@@ -40,15 +45,15 @@ export class StrandMesh {
     this.pointTexture = new FloatTexture(capacity);
     this.chunkIndices = new Uint16Array(getChunkIndex(capacity) + 1);
     this.chunkTree = new ChunkTree(strand, this.chunkIndices);
-    this.mesh = new ChunkMesh(
-      this.chunkIndices,
-      1,
-      createYarnMaterials(look, STRAND_VERTEX_SHADER, {
-        ...sharedUniforms,
-        pointTexture: {value: this.pointTexture},
-        state: {value: this.state},
-      }),
-    );
+    const uniforms = {
+      ...sharedUniforms,
+      pointTexture: {value: this.pointTexture},
+      state: {value: this.state},
+    };
+    const createMesh = (chunks: Uint16Array, sideCount: {value: number}): ChunkMesh =>
+      new ChunkMesh(chunks, 1, createYarnMaterials(look, STRAND_VERTEX_SHADER, {...uniforms, sideCount}));
+    this.near = createMesh(this.nearIndices, this.nearSideCount);
+    this.far = createMesh(this.chunkIndices, this.farSideCount);
   }
 
   /** Selects the chunks of the drawn range that `projection` may show, and returns their count. */
@@ -70,31 +75,36 @@ export class StrandMesh {
     return this.chunkCount;
   }
 
-  /** Prepares the selected chunks for drawing at `level`. */
-  update(level: DetailLevel, isEndFaded: boolean): void {
-    this.mesh.setChunks(this.chunkCount, level);
+  /** Prepares the selected chunks for drawing. */
+  update(nearLevel: DetailLevel, farLevel: DetailLevel, isEndFaded: boolean): void {
+    const farCount = Math.max(this.chunkCount - NEAR_CHUNK_COUNT, 0);
+    this.nearIndices.set(this.chunkIndices.subarray(farCount, this.chunkCount));
+    this.near.setChunks(this.chunkCount - farCount, nearLevel);
+    this.far.setChunks(farCount, farLevel);
+    this.nearSideCount.value = nearLevel.core.sideCount;
+    this.farSideCount.value = farLevel.core.sideCount;
     if (this.chunkCount === 0) return;
     if (this.uploadedVersion !== this.strand.version) {
       this.pointTexture.texels.set(this.strand.points);
       this.pointTexture.needsUpdate = true;
       this.uploadedVersion = this.strand.version;
     }
-    this.packState(level.core.sideCount, isEndFaded);
+    this.packState(isEndFaded);
   }
 
   dispose(): void {
-    this.mesh.dispose();
+    this.near.dispose();
+    this.far.dispose();
     this.pointTexture.dispose();
   }
 
-  private packState(sideCount: number, isEndFaded: boolean): void {
+  private packState(isEndFaded: boolean): void {
     const {matrix, deformation, pointCount, roles} = this.strand;
     const {gaps, gapApexY, rightMatrix} = deformation ?? NO_DEFORMATION;
     matrix.toArray(this.state, STATE_OFFSETS.matrix * 4);
     rightMatrix.toArray(this.state, STATE_OFFSETS.rightMatrix * 4);
     this.setVector(STATE_OFFSETS.gaps, gaps[0], gaps[1], gaps[2], gaps[3]);
-    this.setVector(STATE_OFFSETS.scalars, pointCount - 1, roles.length, sideCount, gapApexY);
-    this.state[STATE_OFFSETS.fade * 4] = Number(isEndFaded);
+    this.setVector(STATE_OFFSETS.scalars, pointCount - 1, roles.length, Number(isEndFaded), gapApexY);
     roles.forEach(({role, startIndex, endIndex, strength}, index) => {
       this.setVector(
         STATE_OFFSETS.roles + index,

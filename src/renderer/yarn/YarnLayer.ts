@@ -5,7 +5,7 @@ import {ROLE_COLORS} from '@styles/sceneColors';
 
 import type {OrbitCamera} from '../OrbitCamera';
 import type {Appearance, SceneFrame, Uniforms} from '../types';
-import {selectDetailLevel} from './detailLevels';
+import {selectDetailLevels} from './detailLevels';
 import {ROLE_ORDER, StrandMesh} from './StrandMesh';
 
 const projection = new Matrix4();
@@ -14,7 +14,7 @@ function isDrawn({startIndex, endIndex}: Strand): boolean {
   return endIndex > startIndex;
 }
 
-/** Draws a motion's strands as one yarn. They share a detail level, so that their end rings coincide. */
+/** Draws a motion's strands as one yarn. Their near chunks share a detail level, so that their end rings coincide. */
 export class YarnLayer {
   private readonly strands: readonly Strand[];
   private readonly isYarnCut: boolean;
@@ -36,19 +36,18 @@ export class YarnLayer {
       pixelAngle: this.pixelAngle,
     };
     this.meshes = strands.map(strand => new StrandMesh(strand, yarnLook, uniforms));
-    this.meshes.forEach(({mesh}) => parent.add(mesh.core, mesh.halo));
+    this.meshes.forEach(({near, far}) => parent.add(near.core, near.halo, far.core, far.halo));
   }
 
   update(camera: OrbitCamera, detail: number): void {
     projection.multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse).scale(this.parent.scale);
     const firstIndex = this.strands.findIndex(isDrawn);
     const lastIndex = this.strands.findLastIndex(isDrawn);
-    const chunkCount = this.meshes.reduce(
-      (sum, mesh, index) => sum + mesh.selectChunks(projection, index === firstIndex, index === lastIndex),
-      0,
+    const chunkCounts = this.meshes.map((mesh, index) =>
+      mesh.selectChunks(projection, index === firstIndex, index === lastIndex),
     );
-    const level = selectDetailLevel(chunkCount, camera.pixelsPerUnit, detail);
-    this.meshes.forEach((mesh, index) => mesh.update(level, index === lastIndex && !this.isYarnCut));
+    const {near, far} = selectDetailLevels(chunkCounts, camera.pixelsPerUnit, detail);
+    this.meshes.forEach((mesh, index) => mesh.update(near, far, index === lastIndex && !this.isYarnCut));
     this.pixelAngle.value = camera.getPixelAngle();
   }
 

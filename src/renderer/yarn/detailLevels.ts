@@ -46,8 +46,25 @@ export function findDetailLevel(
   );
 }
 
-/** Returns the finest level that draws `chunkCount` chunks of a motion's yarn within the vertex budget. */
-export function selectDetailLevel(chunkCount: number, pixelsPerUnit: number, detail: number): DetailLevel {
-  const vertexBudget = (MAX_VERTEX_COUNT - TOOL_VERTEX_COUNT) * detail;
-  return findDetailLevel(DETAIL_LEVELS, vertexBudget / chunkCount, pixelsPerUnit * detail);
+/** A strand's last chunks, which are the rows next to the needles. */
+export const NEAR_CHUNK_COUNT = 48;
+const NEAR_BUDGET_SHARE = 0.4;
+
+/** Returns the levels of a motion's near chunks and of the others, which together keep within the vertex budget. */
+export function selectDetailLevels(
+  chunkCounts: readonly number[],
+  pixelsPerUnit: number,
+  detail: number,
+): {near: DetailLevel; far: DetailLevel} {
+  const budget = (MAX_VERTEX_COUNT - TOOL_VERTEX_COUNT) * detail;
+  const totalCount = chunkCounts.reduce((sum, count) => sum + count, 0);
+  const nearCount = chunkCounts.reduce((sum, count) => sum + Math.min(count, NEAR_CHUNK_COUNT), 0);
+  const findLevel = (maxVertexCount: number): DetailLevel =>
+    findDetailLevel(DETAIL_LEVELS, maxVertexCount, pixelsPerUnit * detail);
+  const common = findLevel(budget / totalCount);
+  if (nearCount >= NEAR_BUDGET_SHARE * totalCount) return {near: common, far: common};
+  const near = findLevel((NEAR_BUDGET_SHARE * budget) / nearCount);
+  const farVertexCount = (budget - nearCount * getLevelVertexCount(near)) / (totalCount - nearCount);
+  const far = findLevel(farVertexCount);
+  return getLevelVertexCount(far) <= farVertexCount ? {near, far} : {near: common, far: common};
 }

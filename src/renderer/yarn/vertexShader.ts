@@ -19,12 +19,10 @@ export const STATE_OFFSETS = {
   gaps: 8,
   /** The first and last span of the drawn range, then the same with its caps. */
   spans: 9,
-  /** The last valid point index, the role count, the side count and gapApexY. */
+  /** The last valid point index, the role count, 1 if the strand's end fades out, and gapApexY. */
   scalars: 10,
-  /** 1 if the strand's end fades out, else 0. */
-  fade: 11,
   /** Per role: startIndex, endIndex, strength and the index of its colour. */
-  roles: 12,
+  roles: 11,
 } as const;
 
 export const STATE_VECTOR_COUNT = STATE_OFFSETS.roles + MAX_ROLE_COUNT;
@@ -36,6 +34,7 @@ function readMatrix(offset: number): string {
 export const STRAND_VERTEX_SHADER = /* glsl */ `
 ${declareFloats({SPANS_PER_CHUNK, BEND_START_X, BEND_END_X, BEND_SPREAD_PER_DEPTH, GAP_APEX_WIDTH, GAP_WIDTH_PER_DEPTH})}
 uniform vec4 state[${STATE_VECTOR_COUNT}];
+uniform float sideCount;
 uniform vec3 colors[4];
 #define STRAND_MATRIX ${readMatrix(STATE_OFFSETS.matrix)}
 #define RIGHT_MATRIX ${readMatrix(STATE_OFFSETS.rightMatrix)}
@@ -43,9 +42,8 @@ uniform vec3 colors[4];
 #define SPANS state[${STATE_OFFSETS.spans}]
 #define LAST_POINT_INDEX state[${STATE_OFFSETS.scalars}].x
 #define ROLE_COUNT int(state[${STATE_OFFSETS.scalars}].y)
-#define SIDE_COUNT state[${STATE_OFFSETS.scalars}].z
 #define GAP_APEX_Y state[${STATE_OFFSETS.scalars}].w
-#define IS_END_FADED (state[${STATE_OFFSETS.fade}].x > 0.5)
+#define IS_END_FADED (state[${STATE_OFFSETS.scalars}].z > 0.5)
 
 // The chunk's index.
 in float chunk;
@@ -94,7 +92,7 @@ void main() {
   float latitude = (unclampedT - t) * TAU / 4.0;
 
   Span span = getSpan(spanIndex);
-  vec3 point = extrudeYarn(span, Ring(t, latitude, 1.0, SIDE_COUNT, false, span.start.w));
+  vec3 point = extrudeYarn(span, Ring(t, latitude, 1.0, sideCount, false, span.start.w));
   albedo = getAlbedo(spanIndex + t, span.chordLengths.y);
   yarnOpacity = getOpacity(spanIndex, point);
   vec3 eye = getDirection(-viewPosition) * mat3(modelViewMatrix);
