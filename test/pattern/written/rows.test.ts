@@ -54,6 +54,8 @@ test.each([
   ['CO 8\nRow 1 - knit\nRow 2 - 4 knit, 4 purl', 'k8|k4, p4'],
   ['CO 4\nRound1: knit\nRound2 purl\n3-4. knit', 'k4|p4|k4|k4'],
   ['CO 5 sts and knit across', 'k5'],
+  ['CO 4\n1 rnd: knit\n2 rnd: purl\n3 to 4 rnds: knit', 'k4|p4|k4|k4'],
+  ['CO 4\nRow 1: *k1, p1; repeat from\n* once more', 'k1, p1, k1, p1'],
   ['CO 4\nKnit 1 row\nDecrease:\nRow 1: k2tog, k2', 'k4|k2tog, k2'],
   ['CO 2\nBegin seed stitch.\nRow 1: p1, k1\nRow 2: k1, p1', 'p1, k1|k1, p1'],
   ['- Cast on 4\n- knit across\n* purl across\n- bind off', 'k4|p4'],

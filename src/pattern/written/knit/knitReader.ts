@@ -3,7 +3,7 @@ import type {Term} from '../../terms';
 import type {Candidate, CraftReader, Fabric, Grammar, GrammarContext, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {SequenceParser} from '../row/SequenceParser';
-import {isFill, repeatToEnd} from '../row/termBuilders';
+import {isFill, repeatTimes, repeatToEnd} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Token} from '../text/tokens';
@@ -101,7 +101,7 @@ function addImplicitRepeat(candidate: Candidate): Candidate[] {
   const allowsPartialPass = terms.length === 2 && terms.every(term => isPlain(term, MAX_RIB_WIDTH));
   return [
     candidate,
-    {terms: [...terms, ...terms, repeatToEnd(terms, {allowsPartialPass})], isFallback: true},
+    {terms: [repeatTimes(terms, 2), repeatToEnd(terms, {allowsPartialPass})], isFallback: true},
   ];
 }
 

@@ -30,7 +30,7 @@ const GENERAL_RULE = phrase`(every|each|all|alternate|odd|even) (other|N th?|${S
 const RULE_ACTION = phrase`k|p|sl|slipped|slipping|purled|knitted|inc|dec|increasing|decreasing|increased|decreased|garter|seed|twisted|back loop
   |change|changing|alternate|alternating|ch|chain|turn`;
 const QUANTITY = phrase`N (more|WORD)? (${ROW}|times|ridges|repeats)|${ROW} N|until ~ (measures|${MEASUREMENT}|N st (remaining|left) !(on)|length)|(for|to) approximately? ${MEASUREMENT}|chart|(cast on|co|ch|chain) N|repeat from|across|to end`;
-const OTHER_PIECE = phrase`(pick|picking|k) up ~ st|same (as|way)|as (for|above|before)`;
+const OTHER_PIECE = phrase`(pick|picking|k) up ~ st|same (as|way)|as given? (for|above|before)`;
 const MORE_WORK = phrase`repeat|repeated|repeating|continue|continued|again|until|worked|${ROW}|alternate|alternating`;
 const LASTING_EFFECT = phrase`inc|dec|increasing|decreasing|increased|decreased|cast|co|bind|bo|bound|pick|tog|holder|hold|add|drop|marker|turn|(next|following) N? ${ROW}`;
 const EXCEPTION = phrase`except|omitting|omit|instead|reversing|increasing|decreasing`;

@@ -87,7 +87,7 @@ export class SequenceParser {
     const {scanner} = this;
     const stitchTerms = this.stitches.readStitch();
     if (stitchTerms) {
-      level.terms.push(...stitchTerms);
+      for (let index = 0; index < stitchTerms.length; index++) level.terms.push(stitchTerms[index]);
       if (stitchTerms.length > 0 && scanner.peek() !== ',')
         this.readImplicitRepeat(level, stitchTerms.length);
       return true;

@@ -12,6 +12,7 @@ const ADJECTIVE = `(next|last|final|following|set up|setup|foundation|base|prepa
 const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|before|join|${ROW})`;
 
 const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
+const NUMBERS_FIRST = phrase`(N (row|round)|N (-|to|and) N ${ROW}) :`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
 const NAMED_ROW = phrase`(for|on|1 more)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
 const SET_UP = phrase`(set up|setup) &(: _)`;
@@ -76,6 +77,8 @@ function readHead(scanner: Scanner, nextNumber: number | undefined): RowLabel | 
       : readNumberList(scanner);
     return numbers && {numbers, name: getNameKey(numberedHead[0]) || undefined};
   }
+  const leadingNumbers = scanner.index === 0 && scanner.isAt(NUMBERS_FIRST) ? readNumberList(scanner) : null;
+  if (leadingNumbers) return scanner.accept(ROW_WORD) && {numbers: leadingNumbers};
   const nextRows = scanner.accept(NEXT_ROWS);
   if (nextRows) return {numbers: [], rowCount: Number(nextRows[0])};
   if (scanner.accept(SIDE_HEAD)) {

@@ -16,7 +16,8 @@ export function* iterateLines(text: string): Generator<Line> {
   for (const {1: line, index} of text.matchAll(LINE_PATTERN)) {
     const tokens = removeEmphasis(tokenizeLine(line, index));
     const hasBullet = BULLET_PATTERN.test(line);
-    const hasStarBullet = previous.at(-1)?.word !== ',' && startsWithStarBullet(tokens);
+    const hasStarBullet =
+      !/^(?:,|from|to|repeat|between)$/.test(previous.at(-1)?.word ?? '') && startsWithStarBullet(tokens);
     if (hasStarBullet || (hasBullet && BULLET_WORDS.includes(tokens[0]?.word))) tokens.shift();
     if (tokens.length > 0) yield {tokens, isDetached: hasBullet || hasStarBullet || previous.length === 0};
     previous = tokens;
