@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {activateKeepAwakeAsync} from 'expo-keep-awake';
 import {Share} from 'react-native';
+import Svg from 'react-native-svg';
 import {MAX_TEXT_LENGTH} from '@pattern/limits';
 import * as reader from '@pattern/written/readPattern';
 import {SAMPLE_PATTERNS} from '../../dev/samples/patterns';
@@ -201,7 +202,7 @@ describe('a saved pattern', () => {
     const chart = screen.getByRole('img', {name: 'Chart, 398 stitches by 248 rows'});
     fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 390, height: 640}}});
     await advanceTime(20);
-    const areas = chart.findAllByType('RNSVGSvgView').map(({props}) => props.bbWidth * props.bbHeight);
+    const areas = chart.findAllByType(Svg).map(({props}) => props.width * props.height);
     expect(areas).not.toEqual([]);
     expect(Math.max(...areas)).toBeLessThan(390 * 640);
   });
