@@ -1,6 +1,8 @@
 import {listAbbreviations} from '@chart/descriptions';
 import {listInstructions} from '@chart/instructions';
 import {getPartGrid} from '@chart/part/partGrid';
+import {parseChartText} from '@chart/chartText';
+import {buildGridPicture} from '@chart/picture/gridPicture';
 import {buildPartPicture} from '@chart/picture/partPicture';
 import {buildPrintableHtml} from '@chart/printableHtml';
 import {createTextOnlyModel} from '@pattern/singlePartModel';
@@ -70,6 +72,16 @@ describe('pictures', () => {
     const layers = buildPartPicture(readModel(SAMPLE_TEXTS[sampleName]), 0, PICTURE_COLORS);
     expect(layers).not.toEqual([]);
     expect(layers.filter(({d, transform}) => /NaN|Infinity/.test(d + transform))).toEqual([]);
+  });
+
+  test('no-stitch cells are left unpainted', () => {
+    const triangle = {
+      ...parseChartText('.... ....'),
+      cells: ['NONE', 'NONE', 'NONE', 'K', 'K', 'K', 'K', 'K'],
+    };
+    const getFills = grid => buildGridPicture(grid, PICTURE_COLORS).filter(layer => layer.fill);
+    expect(getFills(triangle)).toMatchObject([{fill: 'yarn'}]);
+    expect(getFills(triangle)).not.toEqual(getFills(parseChartText('.... ....')));
   });
 
   test('a multicolor part shows each yarn', () => {
