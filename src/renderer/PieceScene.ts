@@ -1,11 +1,13 @@
 import type {Bounds, Piece} from '@engine/piece/types';
 
 import {createPieceFrame} from './pieceFrame';
-import type {Orbit} from './types';
+import type {Orbit, SceneFrame} from './types';
 import {Viewport} from './Viewport';
 
 /** Radians from the horizon at which the camera looks into a circular piece. */
 const INSIDE_PITCH = 1;
+/** The share of the viewport's height, at its top, that a flat piece leaves free for the overlaid controls. */
+const TOP_INSET_SHARE = 0.12;
 
 /** Shows a finished piece. The camera and the GL surface outlive a change of piece. */
 export class PieceScene {
@@ -16,10 +18,7 @@ export class PieceScene {
 
   constructor(private piece: Piece) {
     this.panBounds = {...piece.bounds};
-    this.viewport = new Viewport(
-      (_, aspect) => createPieceFrame(this.piece, aspect, this.visibleRowCount),
-      this.panBounds,
-    );
+    this.viewport = new Viewport((_, aspect) => this.computeFrame(aspect), this.panBounds);
   }
 
   setPiece(piece: Piece): void {
@@ -44,6 +43,16 @@ export class PieceScene {
   isRightSideShown({yaw, pitch}: Orbit): boolean {
     if (!this.piece.isCircular) return Math.cos(yaw) >= 0;
     return (this.getDefaultPitch() + pitch) / this.getInsidePitch() < 0.6;
+  }
+
+  private computeFrame(aspect: number): SceneFrame {
+    const insetShare = this.piece.isCircular ? 0 : TOP_INSET_SHARE;
+    const insetAspect = aspect / (1 - insetShare);
+    const frame = createPieceFrame(this.piece, insetAspect, this.visibleRowCount);
+    // A view's radius is half of the viewport's shorter side.
+    const halfHeight = frame.view.radius / Math.min(insetAspect, 1) / (1 - insetShare);
+    const radius = halfHeight * Math.min(aspect, 1);
+    return {...frame, view: {...frame.view, radius, y: frame.view.y + insetShare * halfHeight}};
   }
 
   private getDefaultPitch(): number {

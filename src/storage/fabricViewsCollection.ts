@@ -19,13 +19,10 @@ const fabricViewSchema = z.object({
   yarnLook: z.enum(YARN_LOOKS).optional(),
   /** CSS hex colors, keyed by yarn index. */
   yarnColors: z.record(indexKeySchema, z.string().regex(/^#[0-9a-f]{6}$/i)).optional(),
-  /** A yarn weight stands for its usual gauge. Counts are per 10 cm. */
-  gauge: z
-    .union([
-      z.enum(YARN_WEIGHTS),
-      z.object({stitchCount: gaugeCountSchema, rowCount: gaugeCountSchema.optional()}),
-    ])
-    .optional(),
+  /** A yarn weight stands for its usual gauge. */
+  gaugeSource: z.enum(['user', ...YARN_WEIGHTS]).optional(),
+  /** Per 10 cm. It is kept while another source is chosen. */
+  userGauge: z.object({stitchCount: gaugeCountSchema, rowCount: gaugeCountSchema.optional()}).optional(),
   unitSystem: z.enum(UNIT_SYSTEMS).optional(),
   /** Keyed by part index. */
   parts: z.record(indexKeySchema, partOptionsSchema).optional(),

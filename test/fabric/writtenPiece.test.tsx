@@ -148,6 +148,15 @@ describe('size', () => {
     expect(screen.getAllByText('16 cm')).not.toHaveLength(0);
   });
 
+  test("keeps the user's gauge while a yarn weight is chosen", async () => {
+    await openSizeSheet(SCARF);
+    await press('My gauge', 'radio');
+    await saveField('Stitches', '12.5');
+    await press('Bulky', 'radio');
+    await press('My gauge', 'radio');
+    expect(screen.getByLabelText('Stitches')).toHaveDisplayValue('12.5');
+  });
+
   test('rejects a gauge of zero', async () => {
     const app = await openSizeSheet(SCARF);
     await press('My gauge', 'radio');

@@ -33,7 +33,7 @@ export function GaugeSection({options}: {options: FabricOptions}): ReactElement 
           <Chip
             {...getRadioProps('pattern')}
             label={t('gauge.pattern')}
-            onPress={() => changeOptions({gauge: undefined})}
+            onPress={() => changeOptions({gaugeSource: undefined})}
           />
         )}
         <Chip
@@ -47,14 +47,14 @@ export function GaugeSection({options}: {options: FabricOptions}): ReactElement 
             key={weight}
             {...getRadioProps(weight)}
             label={t(`weights.${weight}`)}
-            onPress={() => changeOptions({gauge: weight})}
+            onPress={() => changeOptions({gaugeSource: weight})}
           />
         ))}
       </View>
       {isEditing && (
         <GaugeDialog
-          gauge={gauge}
-          onSave={typedGauge => changeOptions({gauge: typedGauge})}
+          gauge={options.userGauge ?? gauge}
+          onSave={userGauge => changeOptions({gaugeSource: 'user', userGauge})}
           onClose={() => setIsEditing(false)}
         />
       )}

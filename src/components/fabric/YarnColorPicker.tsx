@@ -1,12 +1,13 @@
-import {useRef, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View, type LayoutChangeEvent} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import {mergeClasses} from '@styles/mergeClasses';
 import {YARN_COLORS, type YarnColorName} from '@styles/sceneColors';
 import {YarnDot} from './YarnDot';
 
 const COLOR_NAMES = Object.keys(YARN_COLORS) as YarnColorName[];
 const SWATCH_SIZE = 44;
+const MARGIN = 12;
 
 interface YarnColorPickerProps {
   /** A CSS hex color. */
@@ -19,23 +20,33 @@ interface YarnColorPickerProps {
 export function YarnColorPicker({value, rowCount, onChange}: YarnColorPickerProps): ReactElement {
   const {t} = useTranslation('fabric');
   const scrollRef = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  // The last visible column is cut in half, which shows that the list scrolls.
+  const columnWidth = Math.max(
+    visibleWidth / (Math.floor(visibleWidth / SWATCH_SIZE - 0.5) + 0.5),
+    SWATCH_SIZE,
+  );
 
-  function centerSelection({nativeEvent: {layout}}: LayoutChangeEvent): void {
+  function centerSelection(): void {
     const columnIndex = Math.floor(COLOR_NAMES.findIndex(name => YARN_COLORS[name] === value) / rowCount);
-    scrollRef.current?.scrollTo({
-      x: Math.max((columnIndex + 1) * SWATCH_SIZE - layout.width / 2, 0),
-      animated: false,
-    });
+    const hiddenCount = Math.max(columnIndex - Math.floor(visibleWidth / columnWidth / 2), 0);
+    scrollRef.current?.scrollTo({x: hiddenCount * columnWidth, animated: false});
   }
 
   return (
-    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} onLayout={centerSelection}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={event => setVisibleWidth(event.nativeEvent.layout.width - MARGIN)}
+      onContentSizeChange={centerSelection}>
       <View
         role="radiogroup"
         aria-label={t('yarnColor')}
-        className="mx-3 flex-wrap"
+        className="flex-wrap content-around"
         style={{
-          width: Math.ceil(COLOR_NAMES.length / rowCount) * SWATCH_SIZE,
+          width: Math.ceil(COLOR_NAMES.length / rowCount) * columnWidth,
+          marginHorizontal: MARGIN,
           height: rowCount * SWATCH_SIZE,
         }}>
         {COLOR_NAMES.map(name => (

@@ -15,6 +15,7 @@ export interface FabricOptions extends Pick<FabricPartOptions, 'repeatRowCounts'
   yarnColors: string[];
   isBlocked: boolean;
   gauge: GaugeChoice;
+  userGauge: Gauge | undefined;
   hasPatternGauge: boolean;
   unitSystem: UnitSystem;
   changeOptions: (changes: FabricViewOptions) => void;

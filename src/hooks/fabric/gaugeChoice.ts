@@ -3,14 +3,15 @@ import type {Craft, PatternModel} from '@pattern/model';
 import {findYarnWeight, USUAL_STITCH_COUNTS} from '@pattern/yarnWeights';
 import type {FabricViewOptions} from '@storage/fabricViewsCollection';
 
-/** Takes `chosenGauge`, else the pattern's gauge, else that of the yarn weight that it names, else DK's. */
+/** Takes the chosen source, else the pattern's gauge, else that of the yarn weight that it names, else DK's. */
 export function resolveGauge(
   model: PatternModel,
   craft: Craft,
-  chosenGauge: FabricViewOptions['gauge'],
+  {gaugeSource, userGauge}: Pick<FabricViewOptions, 'gaugeSource' | 'userGauge'>,
 ): GaugeChoice {
-  if (typeof chosenGauge === 'object') return {...chosenGauge, source: 'user'};
-  if (!chosenGauge && model.gauge) return {...model.gauge, source: 'pattern'};
-  const weight = chosenGauge ?? findYarnWeight(model.details.yarn ?? '') ?? 'dk';
+  if (gaugeSource === 'user' && userGauge) return {...userGauge, source: 'user'};
+  const chosenWeight = gaugeSource === 'user' ? undefined : gaugeSource;
+  if (!chosenWeight && model.gauge) return {...model.gauge, source: 'pattern'};
+  const weight = chosenWeight ?? findYarnWeight(model.details.yarn ?? '') ?? 'dk';
   return {stitchCount: USUAL_STITCH_COUNTS[craft][weight], source: weight};
 }

@@ -18,6 +18,7 @@ export function useFabricOptions(
   const stored = useAppSelector(state => selectFabricViewOptions(state, sourceId));
   const looks = useSceneLooks(projectId);
   const {craft} = model.parts[partIndex];
+  const {gaugeSource, userGauge} = stored;
   const partOptions = stored.parts?.[partIndex];
 
   function changeOptions(changes: FabricViewOptions): void {
@@ -32,7 +33,11 @@ export function useFabricOptions(
       [defaultColors, stored.yarnColors],
     ),
     isBlocked: partOptions?.isBlocked ?? false,
-    gauge: useMemo(() => resolveGauge(model, craft, stored.gauge), [craft, model, stored.gauge]),
+    gauge: useMemo(
+      () => resolveGauge(model, craft, {gaugeSource, userGauge}),
+      [craft, gaugeSource, model, userGauge],
+    ),
+    userGauge,
     hasPatternGauge: model.gauge !== undefined,
     unitSystem: stored.unitSystem ?? (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),
     repeatRowCounts: partOptions?.repeatRowCounts,
