@@ -78,7 +78,8 @@ export function useProjects(): ProjectsState {
     openProject: ({id}) => navigation.navigate('ProjectDetail', {projectId: id}),
     renameProject: ({id}, name) => dispatch(projectEdited({id, changes: {name}})),
     duplicateProject(project) {
-      const copyName = formatCopyName(project.name, language, MAX_PROJECT_NAME_LENGTH);
+      const existingNames = sortedProjects.map(({name}) => name);
+      const copyName = formatCopyName(project.name, language, MAX_PROJECT_NAME_LENGTH, existingNames);
       dispatch(projectCreated(createProject({...project, id: randomUUID(), name: copyName}, Date.now())));
       showToast(t('list.duplicated'));
     },

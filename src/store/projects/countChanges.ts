@@ -38,6 +38,7 @@ export function getCountChange(
   const createStep = (kind: 'up' | 'down', row: number): CountChange => ({
     kind,
     count: createCount(row, recoverStitchCount(part.historyText, kind, row, now)),
+    link: getLinkAtRow(row),
   });
 
   switch (command) {
@@ -68,7 +69,9 @@ export function getCountChange(
       : {kind: 'stitch', count: {currentRow, stitchCount, isRowFinished: part.isRowFinished}};
   }
   assertInRange('row', command.row, maxRow);
-  return command.row === currentRow ? null : {kind: 'set', count: createCount(command.row)};
+  return command.row === currentRow
+    ? null
+    : {kind: 'set', count: createCount(command.row), link: getLinkAtRow(command.row)};
 }
 
 function getRepeatChange(
@@ -92,6 +95,11 @@ function getRepeatChange(
     count: hasNextRow ? createCount(currentRow) : createFinishedCount(currentRow - 1),
     link: {repeatEnds},
   };
+}
+
+/** Work that is unravelled to row 0 starts again on the pattern's first row, whatever edits shifted it. */
+function getLinkAtRow(row: number): CountChange['link'] {
+  return row === 0 ? {rowShift: 0} : undefined;
 }
 
 function createCount(currentRow: number, stitchCount = 0): Count {

@@ -66,12 +66,15 @@ describe('a chart', () => {
     expect(counter.getPosition().inPattern).toMatchObject({stage: 'working', rowIndex: 8});
   });
 
-  test('starts from its first row after a resize and a reset', () => {
-    const counter = createCounter({chartText: createStockinetteText(4), repeatCount: 3, currentRow: 7});
-    counter.dispatch(resizeChart(6));
-    counter.runCommands('reset', 'increment');
-    expect(counter.getPosition()).toMatchObject({totalRowCount: 18, inPattern: {rowIndex: 0}});
-  });
+  test.each([[['reset']], [[{row: 0}]], [[{row: 1}, 'decrement']]])(
+    'starts from its first row after a resize and %j',
+    commands => {
+      const counter = createCounter({chartText: createStockinetteText(4), repeatCount: 3, currentRow: 7});
+      counter.dispatch(resizeChart(6));
+      counter.runCommands(...commands, 'increment');
+      expect(counter.getPosition()).toMatchObject({totalRowCount: 18, inPattern: {rowIndex: 0}});
+    },
+  );
 
   test('resized after a reset returns to its row when the reset is undone', () => {
     const counter = createCounter({chartText: createStockinetteText(4), currentRow: 3});

@@ -53,7 +53,7 @@ export function OpenRepeatBar({
         color="onTint"
         isUserText={condition === text}
         maxFontSizeMultiplier={1.3}
-        className="grow basis-40 py-0.5">
+        className={condition === text ? 'grow basis-40 py-0.5' : 'grow basis-24 py-0.5'}>
         {condition}
       </AppText>
       <Chip
