@@ -1,5 +1,6 @@
 // Where each node's neighbors lie when nothing pulls on them, in the plane of the fabric.
 import {continuesSpiral, GATHER, STITCH, type StitchGraph} from '../graph/stitchGraph';
+import {clamp} from '../scalars';
 import {addDecrease, addNodeKind, addSharedParent} from './stitchFeatures';
 import {STITCH_HEIGHT, STITCH_WIDTH, type SizeTerms} from './stitchSizes';
 
@@ -9,8 +10,11 @@ export const RIDGE_BELOW = 2;
 
 const MIN_RISE = 3.5;
 const RIDGE_END_SHARE = 0.3;
-const GATHERED_LOOP_WIDTH = 1.8;
-const MIN_GATHERED_LENGTH = 4;
+/** The more loops a tail gathers, the less tightly it can draw them. */
+const GATHER_GAP_PER_LOOP = 0.045;
+const MIN_GATHER_GAP = 1.4;
+const MAX_GATHER_GAP = 2.1;
+const MIN_GATHERED_LENGTH = 18;
 
 /** Arrays are indexed by nodeIndex. A gap leads to nodeIndex + 1, and a rise and a lean to the first child. */
 export interface RestShape {
@@ -82,7 +86,8 @@ function addCourseFeatures(
   const startIndex = courseStarts[courseIndex];
   const endIndex = courseStarts[courseIndex + 1];
   if (kinds[startIndex] === GATHER) {
-    shape.gaps.fill(GATHERED_LOOP_WIDTH + MIN_GATHERED_LENGTH / (endIndex - startIndex), startIndex);
+    const gap = clamp((endIndex - startIndex) * GATHER_GAP_PER_LOOP, MIN_GATHER_GAP, MAX_GATHER_GAP);
+    shape.gaps.fill(Math.max(gap, MIN_GATHERED_LENGTH / (endIndex - startIndex)), startIndex);
     return;
   }
   const linkedEndIndex = getLinkedEndIndex(graph, courseIndex);

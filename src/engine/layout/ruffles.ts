@@ -1,6 +1,6 @@
 // A course that is longer than the surface is wide waves out of it. Its direction swings as a sine of its arc
 // length, so Bessel functions of the swing give its width, its amplitude and its nodes' spacing.
-import type {StitchGraph} from '../graph/stitchGraph';
+import {GATHER, type StitchGraph} from '../graph/stitchGraph';
 import {limitSlope, smoothInterior} from './sequences';
 import type {Sheet} from './sheet';
 import {STITCH_HEIGHT, STITCH_WIDTH} from './stitchSizes';
@@ -8,7 +8,10 @@ import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from './surfaceSampling';
 
 /** Fabric compresses to this share of its length before it buckles. */
 const BUCKLING_STRETCH = 0.86;
+/** Less excess than this cannot form a fold. */
+const MIN_EXCESS_LENGTH = 2.5 * STITCH_WIDTH;
 const WAVELENGTH = 20 * STITCH_WIDTH;
+const GATHER_WAVELENGTH = 11 * STITCH_WIDTH;
 const MIN_CIRCULAR_WAVE_COUNT = 3;
 /** In radians. Adjacent folds would touch at about 2.1. */
 const MAX_SWING = 1.7;
@@ -37,14 +40,14 @@ export function addRuffles(
   poses: Float32Array,
 ): void {
   const {restLengths, heights} = sheet;
-  const swings = smoothInterior(courseStretches.slice()).map(stretch =>
-    stretch < BUCKLING_STRETCH
+  const swings = smoothInterior(courseStretches.slice()).map((stretch, courseIndex) =>
+    (BUCKLING_STRETCH - stretch) * restLengths[courseIndex] > MIN_EXCESS_LENGTH
       ? Math.min(invertBesselJ0(Math.max(stretch, 0) / BUCKLING_STRETCH), MAX_SWING)
       : 0,
   );
   const maxLength = Math.max(0, ...restLengths.filter((_, courseIndex) => swings[courseIndex] > 0));
   const waveCount = Math.max(
-    Math.round(maxLength / WAVELENGTH),
+    Math.round(maxLength / (graph.kinds[graph.nodeCount - 1] === GATHER ? GATHER_WAVELENGTH : WAVELENGTH)),
     graph.isCircular ? MIN_CIRCULAR_WAVE_COUNT : 1,
   );
   const frequency = 2 * Math.PI * waveCount;

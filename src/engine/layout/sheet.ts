@@ -1,5 +1,5 @@
 // The piece's own coordinates: a node lies at a fraction of its course, from the -x end.
-import type {StitchGraph} from '../graph/stitchGraph';
+import {GATHER, type StitchGraph} from '../graph/stitchGraph';
 import type {RestShape} from './restShape';
 import {limitSlope, smoothInterior} from './sequences';
 import {STITCH_HEIGHT} from './stitchSizes';
@@ -18,6 +18,8 @@ const MAX_HELD_GROWTH = 4;
 const MAX_HELD_STRAIN = 0.08;
 /** The rest of a sudden increase stretches the body. */
 const HELD_SHARE = 0.85;
+/** The tail stretches this many of a crown's last rounds. */
+const FREE_CROWN_COURSE_COUNT = 5;
 /** The deepest ruffle still takes this share of its length. */
 const MIN_WIDTH_SHARE = 0.4;
 /** A tube cannot be narrower than its fabric is thick. */
@@ -49,6 +51,7 @@ export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
   if (!isCircular && Math.max(...widths) < MIN_FAN_RATIO * Math.min(...widths))
     removeSuddenGrowth(removeSuddenGrowth(widths).reverse()).reverse();
   limitSlope(widths, (isCircular ? MAX_CIRCULAR_GROWTH : MAX_FLAT_GROWTH) * STITCH_HEIGHT);
+  if (graph.kinds[nodeCount - 1] === GATHER) limitToDome(widths);
   const sheet = {
     fractions,
     shears: new Float32Array(nodeCount),
@@ -63,6 +66,16 @@ export function measureSheet(graph: StitchGraph, shape: RestShape): Sheet {
   for (let courseIndex = 0; courseIndex < courseCount - 1; courseIndex++)
     alignNextCourse(graph, shape, sheet, courseIndex);
   return sheet;
+}
+
+/** A crown takes the profile of an inflated Mylar balloon, whose meridians are taut and whose excess width gathers. */
+function limitToDome(widths: Float32Array): void {
+  const maxWidth = Math.max(...widths);
+  for (let index = widths.length - 2 - FREE_CROWN_COURSE_COUNT; index >= 0; index--) {
+    const upperWidth = widths[index + 1];
+    const slope = Math.sqrt(Math.max(1 - (upperWidth / maxWidth) ** 4, 0));
+    widths[index] = Math.min(widths[index], upperWidth + 2 * Math.PI * STITCH_HEIGHT * slope);
+  }
 }
 
 function removeSuddenGrowth(widths: Float32Array): Float32Array {

@@ -19,6 +19,7 @@ const SHARED_PARENT_SPANS = [0, 5.2, 8];
 const LIFTED_BAR_GAP = 1;
 const TWIST_GAP = -0.2;
 const TWIST_RISE = 0.5;
+const MIN_TWISTED_RISE = 4.5;
 /** A float is shorter than a stitch is wide, and a slipped loop draws its rows together. */
 const SLIP_GAP = -0.5;
 const SLIP_RISE = -0.7;
@@ -37,8 +38,10 @@ export function addNodeKind(graph: StitchGraph, terms: SizeTerms, shape: RestSha
 
 function addTwist(graph: StitchGraph, shape: RestShape, nodeIndex: number): void {
   widenNode(shape, nodeIndex, TWIST_GAP);
-  if (graph.kinds[nodeIndex] === BAR_STITCH) widenGapBelow(graph, shape, nodeIndex, LIFTED_BAR_GAP);
-  else shape.rises[graph.parents[graph.parentStarts[nodeIndex]]] += TWIST_RISE;
+  if (graph.kinds[nodeIndex] === BAR_STITCH) return widenGapBelow(graph, shape, nodeIndex, LIFTED_BAR_GAP);
+  const parentIndex = graph.parents[graph.parentStarts[nodeIndex]];
+  shape.rises[parentIndex] += TWIST_RISE;
+  shape.minRises[parentIndex] = Math.max(shape.minRises[parentIndex], MIN_TWISTED_RISE);
 }
 
 function addSlip(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nodeIndex: number): void {

@@ -7,7 +7,7 @@ import type {Sheet} from './sheet';
 import type {SurfaceGrid} from './surfaceGrid';
 
 /** A grid of n vertices gets ITERATION_SCALE / sqrt(n) iterations, so coarse grids settle the long waves. */
-const ITERATION_SCALE = 260;
+const ITERATION_SCALE = 230;
 const MIN_ITERATION_COUNT = 2;
 const MAX_ITERATION_COUNT = 40;
 const OVER_RELAXATION = 1.6;

@@ -1,4 +1,7 @@
-import {SPHERE_STRIDE} from './spheres';
+import {CLEARANCE, SPHERE_STRIDE} from './spheres';
+
+/** A result below this squared distance is checked against the spheres' other segments. */
+const MIN_UNCHECKED_SQUARED_DISTANCE = (CLEARANCE + 0.13) ** 2;
 
 /** The closest points of two runs of yarn. */
 export interface Approach {
@@ -17,8 +20,7 @@ export function createApproach(): Approach {
 
 /**
  * Returns the squared distance between the segments that meet at two spheres, and fills `result`. Of each sphere's
- * two segments it takes the one toward the closest point of the two tangent lines, or the other if that one
- * proves to lead closer.
+ * two segments it first takes the one toward the closest point of the two tangent lines.
  */
 export function measureApproach(
   spheres: Float32Array,
@@ -49,7 +51,8 @@ export function measureApproach(
   let firstStep = uv * alongV > (vx * vx + vy * vy + vz * vz) * alongU ? 1 : -1;
   let secondStep = (ux * ux + uy * uy + uz * uz) * alongV > uv * alongU ? 1 : -1;
 
-  for (let attempt = 0; ; attempt++) {
+  let minSquaredDistance = Infinity;
+  for (let attempt = 0; attempt < 4; attempt++) {
     const firstEnd = first + firstStep * SPHERE_STRIDE;
     const secondEnd = second + secondStep * SPHERE_STRIDE;
     ux = spheres[firstEnd] - firstX;
@@ -69,27 +72,21 @@ export function measureApproach(
     t = t < 0 ? 0 : t > 1 ? 1 : t;
     s = (t * uv - alongU) / uu;
     s = s < 0 ? 0 : s > 1 ? 1 : s;
-    result.firstPosition = firstSphere + s * firstStep;
-    result.secondPosition = secondSphere + t * secondStep;
-    const gapX = (result.x = x + s * ux - t * vx);
-    const gapY = (result.y = y + s * uy - t * vy);
-    const gapZ = (result.z = z + s * uz - t * vz);
-    const firstOther = first - firstStep * SPHERE_STRIDE;
-    const secondOther = second - secondStep * SPHERE_STRIDE;
-    const isFirstFlipped =
-      s === 0 &&
-      (spheres[firstOther] - firstX) * gapX +
-        (spheres[firstOther + 1] - firstY) * gapY +
-        (spheres[firstOther + 2] - firstZ) * gapZ <
-        0;
-    const isSecondFlipped =
-      t === 0 &&
-      (spheres[secondOther] - secondX) * gapX +
-        (spheres[secondOther + 1] - secondY) * gapY +
-        (spheres[secondOther + 2] - secondZ) * gapZ >
-        0;
-    if (attempt === 1 || !(isFirstFlipped || isSecondFlipped)) return gapX * gapX + gapY * gapY + gapZ * gapZ;
-    if (isFirstFlipped) firstStep = -firstStep;
-    if (isSecondFlipped) secondStep = -secondStep;
+    const gapX = x + s * ux - t * vx;
+    const gapY = y + s * uy - t * vy;
+    const gapZ = z + s * uz - t * vz;
+    const squaredDistance = gapX * gapX + gapY * gapY + gapZ * gapZ;
+    if (squaredDistance < minSquaredDistance) {
+      minSquaredDistance = squaredDistance;
+      result.firstPosition = firstSphere + s * firstStep;
+      result.secondPosition = secondSphere + t * secondStep;
+      result.x = gapX;
+      result.y = gapY;
+      result.z = gapZ;
+    }
+    if (minSquaredDistance > MIN_UNCHECKED_SQUARED_DISTANCE) break;
+    if (attempt & 1) firstStep = -firstStep;
+    else secondStep = -secondStep;
   }
+  return minSquaredDistance;
 }

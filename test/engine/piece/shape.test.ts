@@ -91,6 +91,12 @@ describe('a hat', () => {
   });
 });
 
+test('a tube that is gathered without decreases domes', () => {
+  const piece = knitRows(['k72'], {rowCount: 40, isCircular: true, isGathered: true});
+  const [lower, upper] = [30, 39].map(rowIndex => getCentroid(getRowNodes(piece, rowIndex))[1]);
+  expect(upper - lower).toBeGreaterThan(3 * STITCH_HEIGHT);
+});
+
 test('eight increases in every other round make a flat disc', () => {
   const disc = createSample('disc');
   expect(
