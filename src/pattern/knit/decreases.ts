@@ -46,14 +46,14 @@ export const DECREASES = {
   },
   'k2tog tbl': {
     group: 'decrease',
-    aliases: [],
+    aliases: ['k2togtbl', 'k2togb'],
     counterpart: 'p2tog tbl',
     primitives: [drawTwistedLoop('knit', [0, 1])],
     symbol: addTwistMark(LEFT_LEAN),
   },
   'p2tog tbl': {
     group: 'decrease',
-    aliases: [],
+    aliases: ['p2togtbl', 'p2togb'],
     counterpart: 'k2tog tbl',
     primitives: [drawTwistedLoop('purl', [0, 1])],
     symbol: addPurlMark(addTwistMark(LEFT_LEAN)),

@@ -1,9 +1,7 @@
-import {KNIT_STITCHES, type KnitStitch, type KnitStitchId} from '../../knit/registry';
-import type {Extent, StitchTerm, Term} from '../../terms';
-import {peekBracketed} from '../prose/asides';
+import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
+import type {Extent, Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import {readFill} from '../row/fills';
-import {readMultiplier} from '../row/multipliers';
 import type {StitchReader} from '../row/SequenceParser';
 import {createStitch, isFill, mapStitches, repeatToEnd} from '../row/termBuilders';
 import {ROW} from '../text/fragments';
@@ -11,38 +9,40 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {isInteger} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
-import type {Yarns} from '../Yarns';
 import {getStandardAbbreviations, type Abbreviations} from './Abbreviations';
+import {ACTION_RULES, WITHOUT_EFFECT} from './actionWords';
 import {readCable} from './cableWords';
+import {readGloss} from './glosses';
+import {readMultipleIncrease} from './multipleIncreases';
 import {readPatternRun} from './patternRuns';
 import {readUnnamedShaping} from './shaping';
-import {createSlip, readSlip, type SlipStyle} from './slips';
+import {createSlip, readSlip, readYarnForward, type Slip, type SlipStyle} from './slips';
 import {COMPOUND_RULES, SPELLED_RULES} from './stitchWords';
+import type {StitchYarns} from './StitchYarns';
+import {countConsumed, getStitch} from './termQueries';
 
 export interface KnitVocabulary {
   definitions: Abbreviations;
   slipStyle: SlipStyle;
-  yarns: Yarns;
+  yarns: StitchYarns;
 }
 
 const MAX_EDGE_WIDTH = 2;
 
 const TERM_ENDS = createWordSet(', ; ] .');
+const UNNAMED_SHAPING = createWordSet('inc dec');
 const COMPOUND_STARTS = createWordSet('sl s yo wyib yfwd yf wfwd [ k p');
 
 const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)? # !(times|x !(N)|more (times|${ROW})|th|more? garter? (ridge|ridges)|(plain|full|additional)? ${ROW}|inch|cm) (more|edge|border)? st?
   |(in|into)? the? (next|first|last remaining?|final|1 th|center|middle) st|a st`;
 const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
-const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(these|those) st? &($)|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)`;
+const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(these|those) st? &($)|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)|(back|the? st) &($|across|to end)`;
 const ROW_END = phrase`$|[ N|- N`;
-const TARGET = phrase`(in|into|with) the? (next|first|last|same|1 &(st)) #? st`;
+const TARGET = phrase`(in|into|with) the? (next|first|last|1 &(st)) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
-const YARN_PREPOSITION = phrase`{[?} (in|with|using)?`;
-const YARN_CHANGE = phrase`with|using|in|(change|switch) to|join`;
-const WITHOUT_EFFECT = phrase`[? (slipping|sl|move|moving) (all|the|other|st)* marker (as (you (come to them|go|pass them)|they (occur|come)))? ]?|to (create|make|form) (a|an)? (new st|eyelet|hole|buttonhole)
-  |at (neck|armhole) edge|yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move) the? yarn to the? front &(,? and? p)`;
 
 export class KnitStitchReader implements StitchReader {
+  readonly countConsumed = countConsumed;
   /** The yarn that "with B" has chosen for the rest of the row. */
   yarnIndex: number | undefined;
   /** The yarn of the previous stitch, which floats past a slipped one. */
@@ -70,7 +70,8 @@ export class KnitStitchReader implements StitchReader {
       scanner.peek(-1) !== 'st'
     )
       terms = null;
-    if (terms && !TERM_ENDS.has(scanner.peek())) terms = this.readSuffixes(terms);
+    if (terms && !TERM_ENDS.has(scanner.peek()))
+      terms = this.readSuffixes(terms, UNNAMED_SHAPING.has(scanner.tokens[startIndex].word));
     if (!terms) {
       scanner.index = startIndex;
       return this.readYarnChange();
@@ -81,19 +82,6 @@ export class KnitStitchReader implements StitchReader {
       terms = [...terms, createStitch('k')];
     const {yarnIndex} = this;
     return yarnIndex === undefined ? terms : mapStitches(terms, stitch => ({yarnIndex, ...stitch}));
-  }
-
-  countConsumed(terms: readonly Term[]): number | null {
-    let total = 0;
-    for (const term of terms) {
-      if (term.kind === 'stitch') total += term.count * getStitch(term).consumedCount;
-      if (term.kind === 'asItAppears') total++;
-      if (term.kind !== 'group') continue;
-      const count = this.countConsumed(term.terms);
-      if (count === null || term.extent.kind !== 'times') return null;
-      total += count * term.extent.count;
-    }
-    return total;
   }
 
   chooseRepeatStart(terms: readonly Term[], extent: Extent): number {
@@ -135,13 +123,12 @@ export class KnitStitchReader implements StitchReader {
     const {scanner, decisions} = this;
     const word = scanner.peek();
     const isPlain = word === 'k' || word === 'p';
+    const startsLoopList =
+      word === '[' || (isPlain && (scanner.peek(1) === '1' || !isInteger(scanner.peek(1))));
+    const increase = startsLoopList ? readMultipleIncrease(scanner) : undefined;
+    if (increase !== undefined) return increase;
     // Most terms of most rows are like "k3,", and need no phrase.
-    if (
-      isPlain &&
-      TERM_ENDS.has(scanner.peek(2)) &&
-      isInteger(scanner.peek(1)) &&
-      (scanner.peek(1) !== '1' || scanner.peek(3) !== 'yo')
-    ) {
+    if (isPlain && TERM_ENDS.has(scanner.peek(2)) && isInteger(scanner.peek(1))) {
       this.previousFace = word;
       scanner.index += 2;
       return [createStitch(word, scanner.peek(-1))];
@@ -154,20 +141,24 @@ export class KnitStitchReader implements StitchReader {
         : null;
     if (compound) return compound;
     if (word === '[') return scanner.accept(WITHOUT_EFFECT) && [];
+    const forwardSlip = readYarnForward(scanner, decisions);
+    if (forwardSlip) return forwardSlip.count === 0 ? [] : [this.createSlip(forwardSlip)];
     const defined = this.vocabulary.definitions.read(scanner);
     if (defined !== undefined) return defined;
     const isSpelled = word === 'm' || word === 'yf' || word === 'yfwd';
     const terms =
       (isSpelled ? null : getStandardAbbreviations().read(scanner)) ??
       scanner.acceptRule(SPELLED_RULES) ??
+      scanner.acceptRule(ACTION_RULES) ??
       readPatternRun(scanner, decisions) ??
       readUnnamedShaping(scanner, decisions, this.previousFace);
     if (terms) return terms;
     if (isPlain || word === 'knitting' || word === 'purling') return this.readPlain(word[0] as 'k' | 'p');
     const cableId = readCable(scanner, decisions);
     if (cableId) return [createStitch(cableId)];
+    const slip = readSlip(scanner, this.stitchCount === 0);
+    if (slip) return [this.createSlip(slip)];
     return (
-      this.readSlip() ??
       getStandardAbbreviations().read(scanner) ??
       (this.stitchCount > 0 && scanner.accept(WITHOUT_EFFECT) ? [] : null)
     );
@@ -198,9 +189,7 @@ export class KnitStitchReader implements StitchReader {
       : [repeatToEnd(terms)];
   }
 
-  private readSlip(): Term[] | null {
-    const slip = readSlip(this.scanner);
-    if (!slip) return null;
+  private createSlip(slip: Slip): Term {
     // Unless the pattern says otherwise, the yarn stays behind the work, or in front among wrong-side purls.
     const nextWord = this.scanner.peek(this.scanner.peek() === ',' ? 1 : 0);
     const face =
@@ -209,11 +198,11 @@ export class KnitStitchReader implements StitchReader {
       {yarnSide: face === 'p' ? 'wrongSide' : 'back', ...this.vocabulary.slipStyle, ...slip},
       slip.count,
     );
-    return [this.carriedYarnIndex === undefined ? term : {...term, yarnIndex: this.carriedYarnIndex}];
+    return this.carriedYarnIndex === undefined ? term : {...term, yarnIndex: this.carriedYarnIndex};
   }
 
   /** Reads "tbl", "(a gloss)", "in each st" and a yarn. */
-  private readSuffixes(baseTerms: Term[]): Term[] | null {
+  private readSuffixes(baseTerms: Term[], isUnnamed = false): Term[] | null {
     const {scanner} = this;
     let terms = baseTerms;
     const [stitch] = terms;
@@ -222,8 +211,8 @@ export class KnitStitchReader implements StitchReader {
       const twistedId = `${stitch.stitchId}${stitch.stitchId.length === 1 ? '1' : ''} tbl`;
       if (backLoop && (!(twistedId in KNIT_STITCHES) || (backLoop[0] && !scanner.acceptWord(']'))))
         return null;
-      const term = backLoop ? {...stitch, stitchId: twistedId as KnitStitchId} : {...stitch};
-      this.skipGloss(term);
+      const written = backLoop ? {...stitch, stitchId: twistedId as KnitStitchId} : stitch;
+      const term = {...readGloss(scanner, written, {isUnnamed, readStitch: () => this.readBase()})};
       const isCounted =
         term.stitchId === 'yo' &&
         isInteger(scanner.peek()) &&
@@ -237,49 +226,16 @@ export class KnitStitchReader implements StitchReader {
           ? [repeatToEnd(this.readSuffixes([term]) ?? [], readFill(scanner) ?? {})]
           : [term];
     }
-    const yarnIndex = scanner.attempt(() => {
-      const isBracketed = scanner.accept(YARN_PREPOSITION)![0] !== '';
-      const index = this.vocabulary.yarns.readYarn(scanner);
-      return !isBracketed || scanner.acceptWord(']') ? index : null;
-    });
+    const yarnIndex = this.vocabulary.yarns.readSuffix(scanner);
     if (yarnIndex === null) return terms;
     this.carriedYarnIndex = yarnIndex;
     return mapStitches(terms, term => ({...term, yarnIndex}));
   }
 
-  /** "k2tog (knit two together)" is one stitch, whereas "k2tog (k2tog) twice" is three. */
-  private skipGloss(term: StitchTerm): void {
-    const {scanner} = this;
-    const previous = scanner.tokens[scanner.index - 1];
-    const last = peekBracketed(scanner)?.at(-1);
-    if (!last) return;
-    scanner.attempt(() => {
-      scanner.index++;
-      const [gloss] = this.readBase() ?? [];
-      const isSame =
-        gloss?.kind === 'stitch' && gloss.stitchId === term.stitchId && gloss.count === term.count;
-      if (!isSame || !scanner.acceptWord(']')) return null;
-      const isSpelledAlike =
-        last.word === previous.word && last.end - last.start === previous.end - previous.start;
-      return isSpelledAlike &&
-        getStitch(term).group !== 'plain' &&
-        (readMultiplier(scanner) ?? readFill(scanner))
-        ? null
-        : true;
-    });
-  }
-
   private readYarnChange(): Term[] | null {
-    const {scanner} = this;
-    const yarnIndex = scanner.attempt(
-      () => scanner.accept(YARN_CHANGE) && this.vocabulary.yarns.readYarn(scanner),
-    );
+    const yarnIndex = this.vocabulary.yarns.readChange(this.scanner);
     if (yarnIndex === null) return null;
     this.yarnIndex = this.carriedYarnIndex = yarnIndex;
     return [];
   }
-}
-
-function getStitch({stitchId}: StitchTerm): KnitStitch {
-  return KNIT_STITCHES[stitchId as KnitStitchId];
 }

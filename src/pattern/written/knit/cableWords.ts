@@ -5,30 +5,42 @@ import type {Rule, Scanner} from '../text/Scanner';
 
 const HOLDER =
   '((the|a|your)? (cn|cable (needle|holder|hook)|dpn|spare needle|double pointed needle) ([ ~ ])?)';
+const ONTO_HOLDER = `((to|onto|on to?) ${HOLDER})`;
 const LEFT_NEEDLE = '((from|on|off of?) (the|your)? ((left|lh|main) hand? needle|ln))';
 const JOINER = '(,|;|.|and|then|now)*';
 const DIRECTION = '{f|b|l|r|front|forward|back|left|right}';
 
-const SPELLED_CABLE = phrase`(sl|place|put|move|transfer) the? (next|first)? #? st? purlwise? (to|onto|on to?) ${HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|the? st|${HOLDER})?
-  (in|at|to)? the? {front|back|behind} (of? (the|your)? (work|knitting))? ${JOINER} {k|p} the? next? #? st? ${LEFT_NEEDLE}? ${JOINER} {k|p} the? #? (held|slipped)? st? (from|off of?|on) ${HOLDER}`;
+const SPELLED_CABLE = phrase`(sl|place|put|move|transfer|hold) the? (next|first)? #? st? (purlwise|pwise)? (${ONTO_HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|(the|these)? st|${HOLDER})?)?
+  (in|at|to)? the? {front|back|behind} (of? (the|your)? (work|knitting))? ${ONTO_HOLDER}? ${JOINER} {k|p} the? next? #? st? ${LEFT_NEEDLE}? ${JOINER} {k|p} the? #? (held|slipped)? st? (from|off of?|on) ${HOLDER}`;
+
+const PURL_CROSSES_BY_WIDTH: Record<string, string[]> = {
+  2: ['1/1'],
+  3: ['2/1'],
+  4: ['2/2', '3/1'],
+  5: ['3/2', '4/1'],
+};
 
 /** Each rule lists the meanings of an abbreviation, the usual one first. */
 const ABBREVIATION_RULES: Rule<string[]>[] = [
   [phrase`(c|cable) # st? ${DIRECTION}`, ([count, direction]) => listKnitCrosses(Number(count), direction)],
-  [phrase`{cf|cb} #`, ([name, count]) => listKnitCrosses(Number(count), name[1])],
+  [phrase`{cf|cb|lc|rc} #`, ([name, count]) => listKnitCrosses(Number(count), name.replace('c', ''))],
   [phrase`# -? st {rc|lc}`, ([count, name]) => listKnitCrosses(Number(count), name).slice(0, 1)],
   [
-    phrase`(t|tw|cr) {3|4} ${DIRECTION}`,
-    ([count, direction]) => [`2/${Number(count) - 2} ${getLean(direction)}PC`],
+    phrase`{t|tw|cr} {3|4|5} ${DIRECTION}`,
+    ([name, count, direction]) =>
+      listPurlCrosses(count, direction).slice(0, name === 't' && count === '4' ? 1 : 2),
   ],
+  [phrase`{2|3|4|5} -? st {rpc|lpc}`, ([count, name]) => listPurlCrosses(count, name)],
   [
     phrase`(t|tw|cr) 2 ${DIRECTION}`,
     ([direction]) => [`1/1 ${getLean(direction)}C`, `1/1 ${getLean(direction)}PC`],
   ],
   [phrase`{rt|lt|right twist|left twist}`, ([name]) => [`1/1 ${getLean(name)}C`]],
   [
-    phrase`# / # {right|left|rt|lt} {p?} (cross|cable)?`,
-    ([front, back, direction, purl]) => [`${front}/${back} ${getLean(direction)}${purl.toUpperCase()}C`],
+    phrase`c? # (/|x|-|over) # {(right|left|rt|lt|r|l) (p !(N))?|rc|lc|rpc|lpc|rp|lp} (cross|cable)?`,
+    ([front, back, crossing]) => [
+      `${front}/${back} ${getLean(crossing)}${crossing.includes('p') ? 'P' : ''}C`,
+    ],
   ],
 ];
 
@@ -69,6 +81,10 @@ function listKnitCrosses(count: number, direction: string): string[] {
   return [`${Math.ceil(count / 2)}/${Math.floor(count / 2)}`, `${count}/${count}`].map(
     counts => `${counts} ${getLean(direction)}C`,
   );
+}
+
+function listPurlCrosses(count: string, direction: string): string[] {
+  return PURL_CROSSES_BY_WIDTH[count].map(counts => `${counts} ${getLean(direction)}PC`);
 }
 
 /** Stitches that are held in front move left. */

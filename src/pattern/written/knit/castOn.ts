@@ -12,10 +12,16 @@ const STRANDS =
 const VERB =
   '(very? loosely)? ((cast|casting|casted) on ([ co ])?|co ([ cast on ])?|c / o|cast &(N st ~ (on|onto))) loosely? :?';
 
+const EDGE = '((edge|border|selvedge|selvage) st|st? for the? (edges|border|borders))';
+
 const CAST_ON = phrase`((${METHOD}|${STRANDS}) (,|to)?|long tail|provisionally)* ${VERB}`;
 const PICK_UP = phrase`pick up (and k)? # st (evenly? (along|around|across|from) ~ &($|,|;))?`;
-const COUNT = phrase`(a total of|count of)? # !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus|inch|cm|mm) st? !((at|for) the? (beginning|end|start)|on each|per) loosely? (on &($|,))?`;
-const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? ${VERB} (another)? &(N)`;
+const COUNT = phrase`(a total of|count of)? # {(hundred (and? N)?)?} !(n|(or|to|-|/) N|[ N (,|]|;|:|-|/)|plus N !(${EDGE})|inch|cm|mm) more? st? loosely? (on &($|,))?`;
+/** Words after which the count is not that of a part's first row. */
+const COUNT_QUALIFIER = phrase`(at|for) the? (beginning|end|start)|(on|onto|to|for) each|per|twice|times|dozen|x N|(in|with|of) color? WORD ,? and N st`;
+const PER_NEEDLE = phrase`(on|onto) each of (the|your)? # (needle|dpns|double pointed needle)`;
+const MARKER = phrase`,? (pm|place a? marker) ,? (and|then)? (${VERB} another? &(N)|&(N more))`;
+const ADDEND = phrase`,? (plus # ${EDGE}|(and|then)+ ${VERB}? (another # st?|# more st?) &($|,))`;
 const VAGUE_COUNT = phrase`(approximately N|N ((or|to|-|plus) N)+|(any|the|your|a)? (desired|required)? (number|amount) of|as many) st? (as (you (like|want|need|wish)|desired|needed))?|(the|your)? st|&($|,|using|with|however many|enough|for the (length|width))`;
 const TRAILING_METHOD = phrase`${METHOD}|,? ${STRANDS}`;
 
@@ -26,7 +32,7 @@ const ENDING_RULES: Rule<Ending>[] = [
     () => ({}),
   ],
   [
-    phrase`((cut|break) ~)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through !(the? (last|final) (st|loop)) (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|b and t tightly?|gather up? (the|remaining)* st`,
+    phrase`((cut|break) ~|(with|using) (a|the|your)? (yarn|tapestry|darning) needle ,?)? (thread|draw|pull|run|pass|weave|slide|feed|sl|bring|sew) ~ through !(the? (last|final) (st|loop)) (all|the|of|your|these|remaining|last|live|final|N)* (st|loop) (on the? needle)?|b and t tightly?|gather up? (the|remaining)* st`,
     () => ({isGathered: true}),
   ],
   [
@@ -42,9 +48,10 @@ export function readCastOn(scanner: Scanner): FoundationReading | null {
     if (!scanner.accept(CAST_ON)) return null;
     const counts: number[] = [];
     do {
-      const count = scanner.accept(COUNT);
-      if (count) counts.push(Number(count[0]));
+      const count = readCount(scanner);
+      if (count !== null) counts.push(count);
     } while (counts.length > 0 && scanner.accept(MARKER));
+    if (counts.length > 0 && scanner.isAt(COUNT_QUALIFIER)) return null;
     if (counts.length === 0 && !readMultiple(scanner) && !scanner.accept(VAGUE_COUNT)) return null;
     if (counts.length === 0) readMultiple(scanner);
     scanner.accept(TRAILING_METHOD);
@@ -54,6 +61,15 @@ export function readCastOn(scanner: Scanner): FoundationReading | null {
 
 export function readBindOff(scanner: Scanner): Ending | null {
   return scanner.acceptRule(ENDING_RULES);
+}
+
+/** Reads "40 sts", "one hundred and ten", "10 sts on each of 3 needles" or "20 sts plus 2 edge sts". */
+function readCount(scanner: Scanner): number | null {
+  const captures = scanner.accept(COUNT);
+  if (!captures) return null;
+  const [digits, hundreds] = captures;
+  const count = hundreds ? 100 * Number(digits) + Number(hundreds.replace(/\D/g, '')) : Number(digits);
+  return count * Number(scanner.accept(PER_NEEDLE)?.[0] ?? 1) + Number(scanner.accept(ADDEND)?.join('') ?? 0);
 }
 
 /** `counts` are the runs of stitches between markers. */

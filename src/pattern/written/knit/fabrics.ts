@@ -14,6 +14,9 @@ const FIRST_ROW = phrase`,? {[?} (starting|beginning|begin|start|commencing) (wi
 /** A gloss that only spells the fabric out has no count above 1. */
 const GLOSS = phrase`(k|p|knitting|purling|plain|ie|1|a|on|all|every|each|the|st|row|rows|round|rounds|rs|ws|right|wrong|side|next|and|then|alternate|alternating|,|;|.|/|-)+`;
 
+const PURL_FIRST = phrase`(ie|1 (row|round))? (p|purling) !((on|all|the|every)* (ws|wrong))`;
+const WHOLE_ROW = phrase`(across|to the? end) (of? the? (row|round))? &($|for|until)`;
+
 const fillRow = (...terms: Term[]): Term[] => [repeatToEnd(terms, {allowsPartialPass: true})];
 
 function createRow(...alternatives: Term[][]): RowReading {
@@ -50,7 +53,7 @@ const RULES: Rule<Fabric>[] = [
     ([knitCount, purlCount]) => createRib(['k', knitCount, 'p', purlCount]),
   ],
   [
-    phrase`(1 x 1)? twisted ${RIB} [ STAR? k 1? tbl , p 1 STAR? ]`,
+    phrase`(1 x 1)? twisted ${RIB} [ STAR? k 1? tbl , p 1 STAR? ]|(STAR|[)? k 1? tbl ,? p 1 (STAR|])? twisted? ${RIB}`,
     () => ({
       listRows: isCircular =>
         isCircular ? [createRow(fillRow(createStitch('k1 tbl'), createStitch('p')))] : [],
@@ -92,22 +95,29 @@ export function readFabric(scanner: Scanner): Fabric | null {
   const fabric = stockinette ? null : scanner.acceptRule(RULES);
   if (!stockinette && !fabric) return null;
   const gloss = peekBracketed(scanner);
-  if (gloss && gloss.every(token => GLOSS.matchAt(joinWords([token])))) {
-    const glossWords = joinWords(gloss);
-    scanner.index += gloss.length + 2;
-    // "Garter stitch (purl every row)" and "(purl 1 round, knit 1 round)" start with a purl row.
-    if (fabric?.listRows(false)[0] === KNIT_ROW && /^p/.test(glossWords)) {
-      return {listRows: isCircular => (isCircular ? [PURL_ROW, KNIT_ROW] : [PURL_ROW])};
-    }
-  }
-  return fabric ?? readStockinette(scanner, stockinette![0] !== '');
+  const glossWords = gloss?.every(token => GLOSS.matchAt(joinWords([token]))) ? joinWords(gloss) : '';
+  const startsWithPurl = PURL_FIRST.matchAt(glossWords) !== null;
+  const isGarter = fabric?.listRows(false)[0] === KNIT_ROW;
+  const isPlainStockinette = stockinette?.[0] === '';
+  // A gloss that starts any other fabric with a purl is left unread, so that its statement is refused.
+  const isConsistent =
+    !startsWithPurl ||
+    isGarter ||
+    (stockinette && !(isPlainStockinette && / (?:rs|right) /.test(glossWords)));
+  if (glossWords && isConsistent) scanner.index += gloss!.length + 2;
+  scanner.accept(WHOLE_ROW);
+  if (isGarter && startsWithPurl)
+    return {listRows: isCircular => (isCircular ? [PURL_ROW, KNIT_ROW] : [PURL_ROW])};
+  return fabric ?? readStockinette(scanner, !isPlainStockinette, isPlainStockinette && startsWithPurl);
 }
 
-function readStockinette(scanner: Scanner, isReverse: boolean): Fabric {
-  const firstRow = scanner.attempt(() => {
-    const captures = scanner.accept(FIRST_ROW);
-    return captures && (!captures[0] || scanner.acceptWord(']')) ? captures[1] : null;
-  });
+function readStockinette(scanner: Scanner, isReverse: boolean, startsWithPurl: boolean): Fabric {
+  const firstRow = startsWithPurl
+    ? 'p'
+    : scanner.attempt(() => {
+        const captures = scanner.accept(FIRST_ROW);
+        return captures && (!captures[0] || scanner.acceptWord(']')) ? captures[1] : null;
+      });
   if (firstRow) {
     const startsWithKnit = firstRow.length === 1 ? firstRow === 'k' : firstRow.startsWith('r') !== isReverse;
     return {

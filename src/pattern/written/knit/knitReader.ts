@@ -16,6 +16,7 @@ import {KnitStitchReader, type KnitVocabulary} from './KnitStitchReader';
 import {addSelvedge} from './selvedges';
 import {readShapingRow} from './shaping';
 import {readSelvedgeRule, readSlipRule, type Selvedge} from './standingRules';
+import {StitchYarns} from './StitchYarns';
 
 const STITCH_COUNT = phrase`# (total|live)? st`;
 const ONLY_EDGE_WORK = phrase`(bo|(bind|cast) off) !(the? (next|first)? N|WORD? , !(WORD WORD WORD|then|and|leaving|cut|break|weave|block))`;
@@ -35,8 +36,8 @@ class KnitGrammar implements Grammar {
   private vocabulary: KnitVocabulary;
   private selvedge: Selvedge | null = null;
 
-  constructor({yarns}: GrammarContext) {
-    this.vocabulary = {definitions: new Abbreviations(), slipStyle: {}, yarns};
+  constructor(context: GrammarContext) {
+    this.vocabulary = {definitions: new Abbreviations(), slipStyle: {}, yarns: new StitchYarns(context)};
   }
 
   readRow(scanner: Scanner): RowReading | null {

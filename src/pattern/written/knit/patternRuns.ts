@@ -12,14 +12,14 @@ import {JOINER} from './stitchWords';
 export const MATCHING: AsItAppearsTerm = {kind: 'asItAppears'};
 export const INVERTED: AsItAppearsTerm = {kind: 'asItAppears', isInverted: true};
 
-const KNITS = '((over|into|all|the)+ (knits|k) st?|knits)';
-const PURLS = '((over|into|all|the)+ (purls|p) st?|purls)';
+const KNITS = "((over|into|all|the)+ (knits|k|k's|ks) st?|knits)";
+const PURLS = "((over|into|all|the)+ (purls|p|p's|ps) st?|purls)";
 const MATCHED = `(k ${KNITS} ${JOINER} p ${PURLS}|p ${PURLS} ${JOINER} k ${KNITS})`;
 
-const AS_THEY_APPEAR = phrase`${MATCHED} (as they (appear|face you))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ]|(-|,|:) ${MATCHED})?`;
+const AS_THEY_APPEAR = phrase`${MATCHED} (as (they (appear|face you|present themselves)|you (see|come to) them))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ]|(-|,|:) ${MATCHED})?`;
 const OPPOSITE = phrase`k ${PURLS} ${JOINER} p ${KNITS}|p ${KNITS} ${JOINER} k ${PURLS}`;
 const YARN_OVERS = phrase`(,|;)? and? {k|p|knitting|purling} (all|each|the)* (yo|yos|yo's|yarn (over|overs))`;
-const IN_PATTERN = phrase`(work|continue)? ((in|the|established)* {pattern|rib|ribbing|(seed|moss) st} (as (set|established))?|as (set|established)|even)`;
+const IN_PATTERN = phrase`(work (all|the)* st &(as|in)|work|continue)? ((in|the|established)* {pattern|rib|ribbing|(seed|moss) st} (as (set|established))?|as (set|established)|even)`;
 const RUN_LENGTH = phrase`(for|over|across)? the? next? # !(more|times|x|${ROW}|inch|in|cm|-|:) st?`;
 
 export function readPatternRun(scanner: Scanner, decisions: Decisions): Term[] | null {

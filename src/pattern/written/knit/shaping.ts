@@ -7,20 +7,45 @@ import {createStitch, repeatTimes, repeatToEnd} from '../row/termBuilders';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
+import {createWordSet} from '../text/vocabulary';
 import {findEstablishedTerm} from './patternRuns';
 
 const THE_ROW = '((the|this)? next? (row|round))';
 const BASE = `({k|p} (1 (row|round)|across|around|to end)? ,? (and|while)?)?`;
 const CHANGE = '{inc|dec|increasing|decreasing}';
 
-const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|th|in|into|with|]|;|STAR|$)) (1 !(times) (st|th)?)? !(N !(times|x))`;
+const SINGLE = phrase`{inc|dec} !(N? st? (evenly|at|each)|${ROW}|N !(times|x) !(,|st|th|in|into|with|[|]|;|STAR|$)) (1 !(times) (st|th)?)? !(N !(times|x))`;
 const DOUBLE_DECREASE = phrase`dd|(dbl|double) dec`;
+const PURLS_AHEAD = phrase`((in|into) the? first st)? , p (to|across|until)`;
 const ADD_ONE = phrase`add (1 st?|a st)`;
 const IN_STITCH = phrase`(once|k wise|kwise|knitwise)? &((in|into|with) (the|next|first|last|each|every))`;
 const SPACED = phrase`${BASE} evenly? ${CHANGE} evenly? {(to|by)?} # st ,? (evenly|spaced|distributed|at (even|regular) intervals)* ((across|around|along|over|in|on|throughout) ${THE_ROW}?)?`;
 const AT_EDGES = phrase`${BASE} {inc|dec|increasing|decreasing|k 2 tog} (1|a|once)? st? (at|on|in|into)? {(each|both|either) &(end|ends|side|sides|edge|edges)|the? (beginning|start) and at? the? end|the? first and the? last st|the? beginning|the? end} (end|ends|side|sides|edge|edges)? (of (${THE_ROW} !(and|, then)|the? needle))? (of &(every row|the? next N))?`;
 
+const SPACING_WORDS = createWordSet('evenly intervals');
+
 const WHOLE_ROW_RULES: Rule<RowReading>[] = [
+  [
+    phrase`(all|plain) {k|p} &($)`,
+    ([face]) => createReading(() => [repeatToEnd([createStitch(face as 'k' | 'p')])]),
+  ],
+  [
+    phrase`(inc (1 st?|once)?|kfb) (in|into) the? first st? and the? last st`,
+    () =>
+      createReading(state => {
+        const plain = findEstablishedTerm(state);
+        return plain && [createStitch('kfb'), repeatToEnd([plain], {reservedCount: 1}), createStitch('kfb')];
+      }),
+  ],
+  [
+    phrase`(k ,? (inc|increasing)|kfb) (in|into) every (other|second|# th) st (across|around|to end)?`,
+    ([interval]) => createIntervalReading(Number(interval || 2) - 1, 'kfb'),
+  ],
+  [
+    phrase`k every # th and # th st tog (across|around|to end)?`,
+    ([first, second]) =>
+      Number(second) === Number(first) + 1 ? createIntervalReading(Number(first) - 1, 'k2tog') : null,
+  ],
   [
     phrase`k the? first #? st? and the? last # st (,|;)? and? p (all|the)* (remaining st|other st|others|rest|st in? between)`,
     ([firstCount, lastCount]) =>
@@ -49,14 +74,14 @@ const WHOLE_ROW_RULES: Rule<RowReading>[] = [
 export function readUnnamedShaping(
   scanner: Scanner,
   decisions: Decisions,
-  previousFace = 'k',
+  previousFace: string | undefined,
 ): Term[] | null {
   if (scanner.accept(DOUBLE_DECREASE))
     return [createStitch(decisions.choose('double dec', ['cdd', 'sk2p', 'k3tog']))];
   if (scanner.accept(ADD_ONE)) return [createStitch(decisions.choose('add', ['yo', 'm1l']))];
   const change = scanner.accept(SINGLE)?.[0];
   if (!change) return null;
-  const isPurl = previousFace === 'p';
+  const isPurl = previousFace ? previousFace === 'p' : scanner.isAt(PURLS_AHEAD);
   if (change === 'dec') return [createStitch(isPurl ? 'p2tog' : 'k2tog')];
   const isInStitch = scanner.accept(IN_STITCH) !== null || decisions.choose('inc', [true, false]);
   return [createStitch(isInStitch ? (isPurl ? 'pfb' : 'kfb') : isPurl ? 'm1p' : 'm1l')];
@@ -69,7 +94,7 @@ export function readShapingRow(scanner: Scanner): RowReading | null {
   const startIndex = scanner.index;
   const edges = scanner.accept(AT_EDGES);
   const spaced = edges ? null : scanner.accept(SPACED);
-  if (!edges && !scanner.sliceFrom(startIndex).some(({word}) => word === 'evenly' || word === 'intervals')) {
+  if (!edges && !scanner.sliceFrom(startIndex).some(({word}) => SPACING_WORDS.has(word))) {
     scanner.index = startIndex;
     return null;
   }
@@ -99,6 +124,11 @@ function createReading(listTerms: (state: RowState) => Term[] | null): RowReadin
       return terms ? [{terms}] : [];
     },
   };
+}
+
+function createIntervalReading(knitCount: number, stitchId: 'kfb' | 'k2tog'): RowReading | null {
+  const terms = [createStitch('k', knitCount), createStitch(stitchId)];
+  return knitCount > 0 ? createReading(() => [repeatToEnd(terms, {allowsPartialPass: true})]) : null;
 }
 
 function createShapingStitch(isIncrease: boolean, face: string, state: RowState): Term {

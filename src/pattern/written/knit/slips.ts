@@ -1,13 +1,18 @@
 import type {KnitStitchId} from '../../knit/registry';
 import type {StitchTerm} from '../../terms';
+import type {Decisions} from '../row/Decisions';
 import {createStitch} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {KNITWISE, PURLWISE, YARN_IN_BACK, YARN_IN_FRONT} from './stitchWords';
+import {JOINER, KNITWISE, PURLWISE, YARN_IN_BACK, YARN_IN_FRONT} from './stitchWords';
 
 export interface SlipStyle {
   isKnitwise?: boolean;
   yarnSide?: 'front' | 'back' | 'wrongSide';
+}
+
+export interface Slip extends SlipStyle {
+  count: number;
 }
 
 const STYLE_RULES: Rule<SlipStyle>[] = [
@@ -21,23 +26,51 @@ const STYLE_RULES: Rule<SlipStyle>[] = [
   ],
 ];
 
-const FORWARD = '(yf|yfwd|bring? the? yarn (forward|to the? front))';
-const BACK = '(yb|ybk|(bring|take)? the? yarn (to the?)? back)';
-const SLIP = phrase`{(${YARN_IN_FRONT} ,?|${FORWARD} ,? &(sl N? WORD? WORD? ,? ${BACK}))?} {((${YARN_IN_BACK}|${BACK}) ,?)?}
+const MOVE = '((bring|move|take|put|pass)? (the|your)? working? yarn)';
+const BACK = `(yb|ybk|${MOVE} (back to the back|(to the?)? back) (of the? work)?)`;
+const FORWARD = phrase`(yf|yfwd|yfd|${MOVE} forward) ${JOINER} &(sl|s N|p)`;
+const PURLS_AND_RETURN = phrase`p N? st? ${JOINER} ${BACK}`;
+const SLIP = phrase`{((${YARN_IN_FRONT}|${MOVE} to the? front (of the? work)?) ,? and?)?} {((${YARN_IN_BACK}|${BACK}) ,? and?)?}
   {sl|s &(N)|slyf|slyb|slwyif|slwyib} (the|a)? (next|first|last|1 th)? #? st? {((k|p) &(,|;|]|STAR|$|wyif|wyib))?} {(wyif|wyib)?}`;
-const YARN_RETURN = phrase`,? ${BACK}`;
+const YARN_RETURN = phrase`(,|and|then)* ${BACK}`;
+const NO_KNIT_AHEAD = phrase`(,|and|then)* (p|turn|$)`;
+const PASS_OVER_AHEAD = phrase`~ (psso|sso|pass)`;
 
-/** Reads "sl1", "slip 2 purlwise with yarn in front" or "yf, sl1, yb". */
-export function readSlip(scanner: Scanner): (SlipStyle & {count: number}) | null {
+/** Reads "sl1" or "slip 2 purlwise with yarn in front". As a whole row, "sl1 purl" is a slip and then purls. */
+export function readSlip(scanner: Scanner, isRowStart: boolean): Slip | null {
   const captures = scanner.accept(SLIP);
   if (!captures) return null;
   const [front, back, name, count, direction, suffix] = captures;
-  const style: SlipStyle = direction ? {isKnitwise: direction === 'k'} : {};
-  if (front || name.endsWith('f') || suffix === 'wyif') style.yarnSide = 'front';
-  if (back || name.endsWith('b') || suffix === 'wyib') style.yarnSide = 'back';
+  const isRestOfRow = isRowStart && direction !== '' && !suffix && scanner.isAtSentenceEnd;
+  if (isRestOfRow) scanner.index--;
+  const style: SlipStyle = direction && !isRestOfRow ? {isKnitwise: direction === 'k'} : {};
   Object.assign(style, readSlipStyle(scanner));
+  // In "wyif, sl1, wyib" the second position is that of the stitches after the slip.
+  if (back || name.endsWith('b') || suffix === 'wyib') style.yarnSide = 'back';
+  if (front || name.endsWith('f') || suffix === 'wyif') style.yarnSide = 'front';
   if (front) scanner.accept(YARN_RETURN);
   return {...style, count: Number(count || 1)};
+}
+
+/**
+ * Reads a "yarn forward" that makes no yarn over, because no knit stitch takes the yarn back over the needle.
+ * Returns the slip that follows it, with a `count` of 0 if purls follow.
+ */
+export function readYarnForward(scanner: Scanner, decisions: Decisions): Slip | null {
+  if (!scanner.isAt(FORWARD)) return null;
+  return scanner.attempt(() => {
+    scanner.accept(FORWARD);
+    if (scanner.peek() === 'p')
+      return scanner.isAt(PURLS_AND_RETURN) || decisions.choose('yf purl', [false, true], 1)
+        ? {count: 0}
+        : null;
+    const slip = readSlip(scanner, false);
+    const isPosition =
+      scanner.accept(YARN_RETURN) !== null ||
+      scanner.isAt(NO_KNIT_AHEAD) ||
+      (!scanner.isAt(PASS_OVER_AHEAD) && decisions.choose('yf slip', [false, true]));
+    return slip && isPosition ? {...slip, yarnSide: 'front'} : null;
+  });
 }
 
 export function readSlipStyle(scanner: Scanner): SlipStyle {

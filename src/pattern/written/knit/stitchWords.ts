@@ -15,9 +15,6 @@ export const YARN_IN_BACK =
   '(wyib|wyb|yib|yarn in back|(with|holding|keeping) the? working? yarn held? ((in|at|to) the? back (of the? work)?|behind))';
 export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
 
-/** What follows a stitch in the app's own notation. */
-const TERM_END = '&((a|b|c|d|e|f|g|h)? (,|]|$))';
-const ONE_STITCH = '((in|into) the? (next|first|last|same|1) st?)';
 const SLIP_ONE = `(wyib? (sl|s) the? next? 1? st? ([? (${KNITWISE}|${PURLWISE}) ]?|k &(,))? wyib?)`;
 const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
 const FRONT_AND_BACK =
@@ -33,7 +30,7 @@ function listStitch(id: string, count: string | number = 1): Term[] | null {
 }
 
 export const FRONT_AND_BACK_RULE: Rule<Term[]> = [
-  phrase`(inc 1? st? by)? {k|p|knitting|purling} 1? (${FRONT_AND_BACK}|f (and|/) b|twice &(in|into))`,
+  phrase`(inc 1? st? by)? {k|p|knitting|purling} 1? -? (${FRONT_AND_BACK}|f (and|/) b|twice &(in|into))`,
   ([face]) => listStitch(`${face[0]}fb`),
 ];
 
@@ -42,12 +39,14 @@ export const COMPOUND_RULES: Rule<Term[]>[] = [
   createRule(`${SLIP_ONE} ${JOINER} k 2 st? tog ${JOINER} ${PASS_OVER}`, 'sk2p'),
   createRule(`${SLIP_ONE} ${JOINER} k 1? st? ${JOINER} ${PASS_OVER}`, 'ssk'),
   createRule(`(sl|s) the? next? 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
-  [phrase`sl ${JOINER} sl ${JOINER} {k|p} !(N)`, ([face]) => listStitch(`ss${face}`)],
+  [
+    phrase`${SLIP_ONE} ${JOINER} ${SLIP_ONE} ${JOINER} {k|p} ((the|these|those|both|them)* 2? slipped? st? tog (tbl|through the? back loop)?|!(N|to|across|until))`,
+    ([face]) => listStitch(`ss${face}`),
+  ],
+  createRule(`${SLIP_ONE} ${JOINER} ssk ${JOINER} ${PASS_OVER}`, 'sssk'),
   [phrase`yo twice &(a|b|c|d|e|f|g|h)`, () => listStitch('yo', 2)],
   // Before a purl, bringing the yarn forward is part of the one yarn over.
   createRule(`(yfwd|yf|wfwd) ${JOINER} (yrn|wrn) &(${JOINER} p)`, 'yo'),
-  createRule(`[? k 1? ,? yo ,? k 1? ]? all? ${ONE_STITCH}`, 'kyok'),
-  createRule(`[? p 1? ,? yo ,? p 1? ]? all? ${ONE_STITCH}`, 'pyop'),
   // Each loop of a double yarn over is one stitch, so this is not an increase.
   [
     phrase`[ {k|p} 1 ,? {k|p} 1 ] (in|into) the? next? (double|dbl) (yo|yarn over)`,
@@ -57,8 +56,8 @@ export const COMPOUND_RULES: Rule<Term[]>[] = [
 
 export const SPELLED_RULES: Rule<Term[]>[] = [
   [
-    phrase`{k|p} the? (next|first|last|remaining)? # st? -? tog`,
-    ([face, count]) => listStitch(`${face}${count}tog`),
+    phrase`(dec 1? st? by)? {k|p|knitting|purling} (the? (next|first|last|remaining)? # st? -? tog (as 1)?|tog the? (next|first|last) # st)`,
+    ([face, ...counts]) => listStitch(`${face[0]}${counts.join('')}tog`),
   ],
   FRONT_AND_BACK_RULE,
   createRule(
@@ -66,35 +65,18 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
     'yo',
   ),
   [phrase`(double|2) (yo|yarn over)|# (yarn (over|overs)|yo)`, ([count]) => listStitch('yo', count || 2)],
+  [
+    phrase`(wrap|wind) the? yarn {(once|twice|N times)?} (around|round|over) the? (right hand?)? needle`,
+    ([times]) => listStitch('yo', times === 'twice' ? 2 : parseInt(times, 10) || 1),
+  ],
   createRule('(centered|centred|central|center) (double|dbl) dec', 'cdd'),
   [
-    phrase`(make|m) (1|a &(st)) !(lp|rp|pl|pr) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} st?`,
+    phrase`(make|m) (1|a &(st)) !(lp|rp|pl|pr) st? -? {(left|right|l|r)?} {(p !(N|to|across)|${PURLWISE})?} ${KNITWISE}? st?`,
     ([lean, purl]) => listStitch(lean[0] === 'r' ? (purl ? 'm1rp' : 'm1r') : purl ? 'm1p' : 'm1l'),
   ],
   [phrase`(make|work)? # {k|p|knits|purls} !(N|${ROW}) st?`, ([count, face]) => listStitch(face[0], count)],
-  [phrase`# (edge|selvedge|selvage) st in garter st?`, ([count]) => listStitch('k', count)],
   [
-    phrase`(pm|(place|put) (a|the)? (st|new)? (marker|m !(N))) !(to (mark|indicate)|,? and? join|and (work|begin)|for|at|on)`,
-    () => [{kind: 'placeMarker'}],
+    phrase`#? (edge|selvedge|selvage) st (in garter st?|&(,|;|STAR|$))`,
+    ([count]) => listStitch('k', count || 1),
   ],
-  [phrase`sm|slm|sl the? st? (marker|m !(N))`, () => [{kind: 'slipMarker'}]],
-  [phrase`rm|remove the? st? (marker|m !(N))`, () => [{kind: 'removeMarker'}]],
-  [phrase`w (and|/) t|wrap (the? next st)? (and|,) turn|turn (the|your)? work?`, () => [{kind: 'turn'}]],
-  [
-    phrase`(bo|(bind|cast) ([ (bind|cast) ])? off) (the? (next|first|last|center)? # st? (${KNITWISE}|loosely)?|${TERM_END} !(.|, (leaving|then|and|cut|weave|break)))`,
-    ([count]) => listStitch('bo', count || 1),
-  ],
-  [
-    phrase`(co|cast on) (# (new|more)? st? ((using|with|by) ${CAST_ON_METHOD})?|${TERM_END})`,
-    ([count]) => listStitch('co', count || 1),
-  ],
-  [phrase`(pu|puk|pick up and k) #? st?`, ([count]) => listStitch('pu', count || 1)],
-  [
-    phrase`hold ${TERM_END}|(place|put|sl|transfer|move) the? (next|these)? # WORD? st (on to?|onto|to) a? (st? holder|hold|(piece of)? (waste|scrap) yarn)`,
-    ([count]) => listStitch('hold', count || 1),
-  ],
-  createRule(
-    `drop (${TERM_END}|the? (next|1)? (st|yo|yarn over) ((from|of) the? previous (row|round))?)`,
-    'drop',
-  ),
 ];
