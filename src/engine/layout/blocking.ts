@@ -6,14 +6,14 @@ export const BLOCKED_FOLD_SHARE = 0.45;
 export const BLOCKED_DEPTH_SCALE = 0.6;
 export const BLOCKED_THICKNESS = 0.84;
 
-const STRETCH = 1.06;
+/** Knitting stretches mostly along its courses. */
+const GAP_STRETCH = 1.15;
 const EYELET_GAP = 1.3;
 const EYELET_RISE = 1.2;
 
 export function stretchRestShape({nodeCount, kinds}: StitchGraph, {gaps, rises}: RestShape): void {
   for (let nodeIndex = 0; nodeIndex < nodeCount; nodeIndex++) {
-    gaps[nodeIndex] *= STRETCH;
-    rises[nodeIndex] *= STRETCH;
+    gaps[nodeIndex] *= GAP_STRETCH;
     if (kinds[nodeIndex] !== YARN_OVER) continue;
     gaps[nodeIndex - 1] += EYELET_GAP;
     gaps[nodeIndex] += EYELET_GAP;

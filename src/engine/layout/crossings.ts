@@ -9,12 +9,18 @@ const NARROW_SEPARATION = 3.4;
 const WIDE_SEPARATION = 5;
 const RIGHT_SIDE_SHARE = 0.65;
 /** The shares of a node's offset that the next nodes in its wale follow. */
-const FADE_SHARES = [0.6, 0.25];
+const FADE_SHARES = [0.75, 0.4];
 /** Per stitch beyond two, the overlap in the courses next to those of the crossing. */
-const ADJACENT_OVERLAP = 0.5;
+const ADJACENT_OVERLAP = 0.6;
 /** The stitch count at which the overlap would be zero. */
 const FREE_STITCH_COUNT = 1.35;
 const OVERLAP_WEIGHT = 3;
+/** The gaps beside a crossing give way, so that a rope narrows there. */
+const FLANK_WEIGHT = 0.35;
+/** The loops below and above a crossing continue its diagonal by this share of the overlap. */
+const ADJACENT_LEAN_SHARE = 0.2;
+/** Added to a loop that passes more than two others, which would otherwise lie level. */
+const WIDE_CROSSING_RISE = 2.5;
 const CROSSING_WALE_WEIGHT = 1.5;
 /** How far the middle of a crossing leg bows away from the other group, and more per unit of missing depth. */
 const LEG_BOW = 0.3;
@@ -76,9 +82,15 @@ export function applyCrossings(
       shape.leans[nodeIndex] = sign * direction * (passedCount * STITCH_WIDTH - overlap);
       // A long crossing draws yarn from the loops above and below it.
       const shortening = terms.crossingRise * (passedCount > 1 ? 1 : 0.5);
-      shape.rises[nodeIndex] += shortening;
-      if (isCrossed[getParent(nodeIndex)] === 0) shape.rises[getParent(nodeIndex)] += shortening;
-      shape.rises[getChild(nodeIndex)] += shortening;
+      const [parentIndex, childIndex] = [getParent(nodeIndex), getChild(nodeIndex)];
+      const adjacentLean = sign * direction * overlap * ADJACENT_LEAN_SHARE;
+      shape.rises[nodeIndex] += passedCount > 2 ? WIDE_CROSSING_RISE : shortening;
+      shape.rises[childIndex] += shortening;
+      if (isCrossed[childIndex] === 0) shape.leans[childIndex] += adjacentLean;
+      if (isCrossed[parentIndex] === 0) {
+        shape.rises[parentIndex] += shortening;
+        shape.leans[parentIndex] += adjacentLean;
+      }
       shape.waleWeights[nodeIndex] = CROSSING_WALE_WEIGHT;
       legBows[nodeIndex] = sign * bow;
     }
@@ -172,5 +184,6 @@ function overlapGroups(
     depthShare;
   gaps[middleIndex - 1] = STITCH_WIDTH - overlap;
   gapWeights[middleIndex - 1] = OVERLAP_WEIGHT;
+  if (overlap > STITCH_WIDTH) gapWeights[startIndex - 1] = gapWeights[endIndex - 1] = FLANK_WEIGHT;
   return overlap;
 }

@@ -20,6 +20,8 @@ import {computeThicknesses} from './thickness';
 const SWEEP_BUDGET = 20_000;
 const MIN_SWEEP_COUNT = 2;
 const MAX_SWEEP_COUNT = 8;
+/** A larger piece slides its nodes in one sweep, and leaves the rest to the contact solver. */
+const LARGE_NODE_COUNT = 40_000;
 /** relaxNodes takes adjacent nodes' axes to be parallel. After a greater shift it is repeated from the result. */
 const MAX_LINEAR_SHIFT = 7;
 
@@ -67,7 +69,7 @@ export function computeLayout(
     legBows,
     thicknesses: computeThicknesses(sheet, isBlocked),
   };
-  let shifts = relaxNodes(graph, shape, sheet, poses, sweepCount);
+  let shifts = relaxNodes(graph, shape, sheet, poses, graph.nodeCount > LARGE_NODE_COUNT ? 1 : sweepCount);
   if (shifts.maxShift > MAX_LINEAR_SHIFT && sweepCount > MIN_SWEEP_COUNT) {
     moveNodes({...layout, depths: new Float32Array(graph.nodeCount)}, shifts);
     shifts = {

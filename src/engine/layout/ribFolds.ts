@@ -6,13 +6,16 @@ import {STITCH_HEIGHT} from './stitchSizes';
 
 /** The greatest change in a rib's width per course. */
 const FLAT_FLARE = 1.2 * STITCH_HEIGHT;
-const CIRCULAR_FLARE = 2.4 * STITCH_HEIGHT;
-const MIN_FOLD_SHARE = 0.2;
+const CIRCULAR_FLARE = 7 * STITCH_HEIGHT;
+/** The share of its folds that a rib keeps next to plain fabric, which it gathers. */
+const MIN_FLAT_FOLD_SHARE = 0.2;
+const MIN_CIRCULAR_FOLD_SHARE = 0.5;
 
 /** Narrows `gaps` by their folds. Returns each course's share of its folds, at most `maxFoldShare`. */
 export function foldRibs(graph: StitchGraph, {gaps, folds}: RestShape, maxFoldShare: number): Float32Array {
   const {courseCount, courseStarts, isCircular} = graph;
   const flare = isCircular ? CIRCULAR_FLARE : FLAT_FLARE;
+  const minShare = isCircular ? MIN_CIRCULAR_FOLD_SHARE : MIN_FLAT_FOLD_SHARE;
   const totals = new Float32Array(courseCount);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     let total = 0;
@@ -24,8 +27,7 @@ export function foldRibs(graph: StitchGraph, {gaps, folds}: RestShape, maxFoldSh
   const shares = new Float32Array(courseCount).fill(1);
   for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
     if (totals[courseIndex] === 0) continue;
-    const share =
-      maxFoldShare * (MIN_FOLD_SHARE + ((1 - MIN_FOLD_SHARE) * limits[courseIndex]) / totals[courseIndex]);
+    const share = maxFoldShare * (minShare + ((1 - minShare) * limits[courseIndex]) / totals[courseIndex]);
     shares[courseIndex] = share;
     for (let index = courseStarts[courseIndex], end = courseStarts[courseIndex + 1]; index < end; index++)
       gaps[index] -= share * folds[index];

@@ -49,9 +49,10 @@ function addSlip(graph: StitchGraph, terms: SizeTerms, shape: RestShape, nodeInd
   const {gaps, rises, ridges, waleWeights} = shape;
   const parentIndex = parents[parentStarts[nodeIndex]];
   const nextKind = kinds[nodeIndex + 1];
-  widenNode(shape, nodeIndex, SLIP_GAP);
+  const isInRidge = ridges[nodeIndex - 1] || ridges[nodeIndex + 1];
+  if (!isInRidge) widenNode(shape, nodeIndex, SLIP_GAP);
   if (isSlip(nextKind)) gaps[nodeIndex] += nextKind === kinds[nodeIndex] ? -SLIP_GAP : WOVEN_FLOAT_GAP;
-  let rise = ridges[nodeIndex - 1] || ridges[nodeIndex + 1] ? terms.ridgeRise : SLIP_RISE;
+  let rise = isInRidge ? terms.ridgeRise : SLIP_RISE;
   if (twists[nodeIndex]) rise = TWIST_RISE;
   if (twists[firstChildren[nodeIndex]]) rise = TWISTED_SLIP_RISE;
   rises[nodeIndex] = rises[parentIndex] = STITCH_HEIGHT + rise;

@@ -1,4 +1,4 @@
-import {BACK_FLOAT_SLIP, FRONT_FLOAT_SLIP, NO_NODE, YARN_OVER} from '../graph/stitchGraph';
+import {BACK_FLOAT_SLIP, FRONT_FLOAT_SLIP, YARN_OVER} from '../graph/stitchGraph';
 import type {Layout} from '../layout/layout';
 import {STITCH_HEIGHT, STITCH_WIDTH} from '../layout/stitchSizes';
 import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from '../layout/surfaceSampling';
@@ -24,30 +24,39 @@ function writeCourseCells({graph, poses}: Layout, courseIndex: number, cells: Fl
   const lastIndex = courseStarts[courseIndex + 1] - 1;
   const direction = graph.courseDirections[courseIndex];
   const rowIndex = Math.min(courseIndex, graph.rowCount) - 1;
+  const isLastCourse = courseIndex === graph.courseCount - 1;
+  const centerShare = isLastCourse ? LAST_CENTER_SHARE : 0.5;
   let previousGap = STITCH_WIDTH;
   for (let nodeIndex = startIndex; nodeIndex <= lastIndex; nodeIndex++) {
     const own = nodeIndex * POSE_STRIDE;
     const cell = nodeIndex * CELL_STRIDE;
-    const childIndex = firstChildren[nodeIndex];
     const next = nodeIndex < lastIndex ? own + POSE_STRIDE : own;
-    const centerShare = childIndex === NO_NODE ? LAST_CENTER_SHARE : 0.5;
-    let gap = 0;
-    for (let axis = 0; axis < 3; axis++) {
-      const position = poses[own + axis];
-      const height =
-        childIndex === NO_NODE
-          ? poses[own + BITANGENT_OFFSET + axis] * STITCH_HEIGHT
-          : poses[childIndex * POSE_STRIDE + axis] - position;
-      gap += (poses[next + axis] - position) * poses[own + TANGENT_OFFSET + axis] * direction;
-      cells[cell + axis] = position + height * centerShare;
-      cells[cell + HEIGHT + axis] = height;
-    }
+    const x = poses[own];
+    const y = poses[own + 1];
+    const z = poses[own + 2];
+    const tangentX = poses[own + TANGENT_OFFSET];
+    const tangentY = poses[own + TANGENT_OFFSET + 1];
+    const tangentZ = poses[own + TANGENT_OFFSET + 2];
+    const top = isLastCourse ? own + BITANGENT_OFFSET : firstChildren[nodeIndex] * POSE_STRIDE;
+    const heightX = (cells[cell + HEIGHT] = isLastCourse ? poses[top] * STITCH_HEIGHT : poses[top] - x);
+    const heightY = (cells[cell + HEIGHT + 1] = isLastCourse
+      ? poses[top + 1] * STITCH_HEIGHT
+      : poses[top + 1] - y);
+    const heightZ = (cells[cell + HEIGHT + 2] = isLastCourse
+      ? poses[top + 2] * STITCH_HEIGHT
+      : poses[top + 2] - z);
+    cells[cell] = x + heightX * centerShare;
+    cells[cell + 1] = y + heightY * centerShare;
+    cells[cell + 2] = z + heightZ * centerShare;
     // Where nodes are closer than a stitch's width, as in ribs and cables, their cells overlap.
+    const gap =
+      direction *
+      ((poses[next] - x) * tangentX + (poses[next + 1] - y) * tangentY + (poses[next + 2] - z) * tangentZ);
     const width = gap + previousGap > 2 * STITCH_WIDTH ? (gap + previousGap) / 2 : STITCH_WIDTH;
     previousGap = gap;
-    cells[cell + WIDTH] = poses[own + TANGENT_OFFSET] * width;
-    cells[cell + WIDTH + 1] = poses[own + TANGENT_OFFSET + 1] * width;
-    cells[cell + WIDTH + 2] = poses[own + TANGENT_OFFSET + 2] * width;
+    cells[cell + WIDTH] = tangentX * width;
+    cells[cell + WIDTH + 1] = tangentY * width;
+    cells[cell + WIDTH + 2] = tangentZ * width;
     const kind = kinds[nodeIndex];
     cells[cell + KIND] =
       kind === YARN_OVER ? eyelet : faces[nodeIndex] < 0 || kind === FRONT_FLOAT_SLIP ? purl : knit;
