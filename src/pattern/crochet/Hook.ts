@@ -4,7 +4,7 @@ import {decodeEdge, reverseSlots, type Edge, type EdgeKind, type Slot} from './e
 import type {Insertion} from './placement';
 import {CROCHET_STITCHES} from './registry';
 import {RowBuilder} from './RowBuilder';
-import {TargetCursor} from './TargetCursor';
+import {countSlots, TargetCursor} from './TargetCursor';
 import {flattenTerms, isTargetedTerm} from './termQueries';
 import type {CrochetStitchTerm, JoinTerm, Target, TurningChainTerm} from './terms';
 
@@ -27,10 +27,13 @@ export class Hook {
   private readonly startsWithTurn: boolean;
   /** The row's first stitch goes into a chain that hangs from the hook. */
   private readonly startsOnChain: boolean;
+  private readonly startsWithSkip: boolean;
   private readonly firstTarget: Target | undefined;
   private lastInsertion: Insertion | null = null;
   private hasStitches = false;
   private isTurned = false;
+  /** The row's start has moved to a target in which neither a stitch nor a counted chain stands. */
+  private isStartFree = false;
   private endKind: EdgeKind = 'open';
 
   constructor(
@@ -40,7 +43,9 @@ export class Hook {
     const edge = (this.edge = decodeEdge(context.edge));
     const flatTerms = flattenTerms(terms);
     const firstAction = flatTerms.find(term => term.kind === 'turn' || isTargetedTerm(term));
-    this.firstTarget = flatTerms.find(isTargetedTerm)?.target;
+    const firstTerm = flatTerms.find(isTargetedTerm);
+    this.firstTarget = firstTerm?.target;
+    this.startsWithSkip = firstTerm?.kind === 'skip';
     this.startsWithTurn = firstAction?.kind === 'turn' && !edge.isTurned && edge.kind !== 'counted';
     this.startsOnChain =
       this.firstTarget?.kind === 'chainFromHook' || (edge.slots.length === 0 && edge.kind === 'open');
@@ -70,6 +75,8 @@ export class Hook {
       row.turningChain.push({rowOffset: 0, index: row.operations.length});
       row.addAuxiliary('ch', term.yarnIndex ?? this.context.yarnIndex, 'turningChain');
     }
+    const isAhead = !/^(?:same|first|gap|groupGap|turningChain)/.test(firstTarget?.kind ?? '');
+    if (this.isStartFree && isAhead && !term.countsAs && !term.spaceChainCount) this.rowCursor.releaseStart();
     if (!term.countsAs || this.startsOnChain) return;
     const standsInFirstTarget = firstTarget?.kind === 'ring' || firstTarget?.kind === 'sameSpace';
     this.lastInsertion = this.rowCursor.resolve(standsInFirstTarget ? firstTarget : {kind: 'same'});
@@ -115,14 +122,17 @@ export class Hook {
     const insertion = cursor.resolve(target);
     if (!insertion) return false;
     if (isSlipped) {
-      const length =
-        insertion.kind === 'space' ? insertion.chains.length : Number(insertion.kind === 'stitch');
-      for (const operation of cursor.sequence.listSlots({start, end: cursor.offset - length})) {
+      for (const operation of cursor.sequence.listSlots({
+        start,
+        end: cursor.offset - countSlots(insertion),
+      })) {
         row.addAuxiliary('sl st', context.yarnIndex, 'travel', {kind: 'stitch', operation, loop: 'both'});
       }
       row.addAuxiliary('sl st', context.yarnIndex, 'travel', insertion);
     }
     cursor.restartRow();
+    this.isStartFree =
+      !this.startsWithSkip && (context.isCircular || (!isSlipped && target.kind === 'first'));
     return true;
   }
 

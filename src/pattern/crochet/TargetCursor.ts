@@ -27,6 +27,7 @@ export class TargetCursor {
   private maxImpliedCount = 0;
   private maxSkippedCount = 0;
   private undersideOffset = Infinity;
+  private lastSkippedOffset = -1;
   private isTurningChainUsed = false;
 
   constructor(private readonly options: CursorOptions) {
@@ -61,6 +62,7 @@ export class TargetCursor {
     const {offset, skippedCount} = this;
     if (this.current === RING || !this.findInsertion(target)) return false;
     this.skippedCount = skippedCount + this.sequence.countStitches(offset, this.offset);
+    this.lastSkippedOffset = this.offset - 1;
     return true;
   }
 
@@ -73,11 +75,16 @@ export class TargetCursor {
   /** Makes the current target the start of the row. A round then ends just before it. */
   restartRow(): void {
     const {current, sequence} = this;
-    const length = current?.kind === 'space' ? current.chains.length : Number(current?.kind === 'stitch');
     if (this.options.isCircular)
-      sequence.endOffset = this.offset - Math.max(length, 1) + sequence.slots.length;
+      sequence.endOffset = this.offset - Math.max(countSlots(current), 1) + sequence.slots.length;
     this.first = current;
     this.skippedCount = this.maxImpliedCount = this.maxSkippedCount = 0;
+  }
+
+  /** Makes the target at which the row starts the next one again. */
+  releaseStart(): void {
+    this.offset -= countSlots(this.current);
+    this.first = this.current = null;
   }
 
   /** Returns the space in which a round started, to finish its first corner. */
@@ -89,9 +96,10 @@ export class TargetCursor {
   /** Appends the other side of the foundation chain, once its first side is used up. */
   startOtherSide(includesEndChain: boolean): boolean {
     const {sequence, first} = this;
+    if (this.undersideOffset !== Infinity) return true;
     const firstOffset = first?.kind === 'stitch' ? sequence.slots.indexOf(first.operation as Slot) : -1;
     const isOnFoundation = firstOffset >= 0 && sequence.getSlot(-1).code === LOOSE_CHAIN;
-    if (!isOnFoundation || !this.isExhausted || this.undersideOffset !== Infinity) return false;
+    if (!isOnFoundation || !this.isExhausted) return false;
     this.undersideOffset = sequence.slots.length;
     sequence.slots.push(...sequence.slots.slice(firstOffset, includesEndChain ? undefined : -1).reverse());
     sequence.endOffset = sequence.slots.length;
@@ -124,6 +132,10 @@ export class TargetCursor {
         return current === this.first || !current ? this.findInsertion({kind: 'same'}) : this.returnToFirst();
       case 'last':
         return this.takeLast();
+      case 'skipped':
+        return this.lastSkippedOffset < 0
+          ? null
+          : {kind: 'stitch', operation: sequence.getSlot(this.lastSkippedOffset), loop: 'both'};
       case 'ring':
         return options.kind === 'magicRing' || options.kind === 'chainRing' ? RING : this.getChainAsRing();
       case 'gap':
@@ -240,6 +252,10 @@ export class TargetCursor {
     this.maxImpliedCount = Math.max(this.maxImpliedCount, count);
     this.offset = Math.max(this.offset, offset);
   }
+}
+
+export function countSlots(insertion: Insertion | null): number {
+  return insertion?.kind === 'space' ? insertion.chains.length : Number(insertion?.kind === 'stitch');
 }
 
 function isSameOperation(first: Slot, second: Slot): boolean {

@@ -26,7 +26,8 @@ type PostCount = (typeof POST_COUNTS)[number];
 /** A decrease has its posts in consecutive targets. A cluster (a bobble or a puff) and a popcorn have them in one. */
 export type CompoundFamily = 'decrease' | 'cluster' | 'popcorn';
 
-export type SingleStitchId = BasicStitchId | 'ch' | 'sl st' | 'inv dec' | 'rev sc';
+export type SingleStitchId =
+  BasicStitchId | 'ch' | 'sl st' | 'inv dec' | 'rev sc' | 'split sc' | 'esc' | 'ehdc' | 'edc' | 'hhdc';
 
 /** What the crocheter makes, by its US abbreviation. Stored patterns refer to these ids. */
 export type CrochetStitchId =
@@ -67,7 +68,30 @@ const SPECIAL_STITCHES: Record<Exclude<SingleStitchId, BasicStitchId>, CrochetSt
     lessonId: 'crochet-decrease',
   },
   'rev sc': defineBasic('sc'),
+  'split sc': defineBasic('sc'),
+  esc: defineExtended('sc'),
+  ehdc: defineExtended('hdc'),
+  edc: defineExtended('dc'),
+  hhdc: {
+    ...defineBasic('hdc'),
+    primitives: [
+      {type: 'yarnOver'},
+      {type: 'insertHook', targetIndex: 0},
+      {type: 'drawUp'},
+      {type: 'slipThrough'},
+      {type: 'drawThrough', loopCount: 2},
+    ],
+  },
 };
+
+/** An extended stitch has one chain at the foot of its post. */
+function defineExtended(baseId: BasicStitchId): CrochetStitchDefinition {
+  const basic = defineBasic(baseId);
+  const primitives = basic.primitives.flatMap((primitive): CrochetPrimitive[] =>
+    primitive.type === 'drawUp' ? [primitive, {type: 'drawThrough', loopCount: 1}] : [primitive],
+  );
+  return {...basic, primitives};
+}
 
 function defineBasic(baseId: BasicStitchId): CrochetStitchDefinition {
   const base = BASIC_STITCHES[baseId];

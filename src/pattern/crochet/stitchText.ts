@@ -23,6 +23,11 @@ const UK_MEANINGS: Partial<Record<CrochetStitchId, string>> = {
   tr: 'double treble',
   dtr: 'triple treble',
   'rev sc': 'reverse double crochet (crab stitch)',
+  'split sc': 'split double crochet (waistcoat stitch)',
+  esc: 'extended double crochet',
+  ehdc: 'extended half treble',
+  edc: 'extended treble',
+  hhdc: 'herringbone half treble',
 };
 
 export function getCrochetAbbreviation(stitchId: CrochetStitchId, options: CrochetTextOptions): string {

@@ -24,6 +24,8 @@ const targetSchema = z.discriminatedUnion('kind', [
       'first',
       /** The row's last stitch. */
       'last',
+      /** The stitch last skipped, for a crossed stitch. */
+      'skipped',
       'ring',
       /** Between the stitch last used and the next one. */
       'gap',

@@ -8,17 +8,21 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
 import type {Yarns} from '../Yarns';
-import {ACTION_RULES, OTHER_SIDE, readChainCount, readJoin} from './actions';
+import {ACTION_RULES, readChainCount, readOtherSide} from './actions';
 import {skipCaption} from './captions';
-import {readChainNote, type ChainNote} from './chainNotes';
-import {BASIC, FROM_HOOK, IN} from './fragments';
+import {readChainNote, readPostNote, type ChainNote} from './chainNotes';
+import {ANY_STITCH, BASIC, FROM_HOOK, IN, parseOrdinal, SINGLE_STITCH} from './fragments';
+import {skipHandling} from './handling';
+import {readJoin} from './joins';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
+import {readPicot} from './picots';
 import {isAtPrintedCount} from './printedCounts';
-import {SHORT_PASS} from './rowEnds';
+import {SHORT_PASS, startOnChain} from './rowEnds';
+import {STARTING_IN} from './rowOpening';
+import {readSkip} from './skips';
 import type {StitchNames} from './StitchNames';
 import {readCrochetFill} from './stitchPhrases';
-import {readNounPhrase} from './targets';
 import {createChain, mapTerms, setLoop} from './termBuilders';
 
 /** What a text's rows have in common. */
@@ -33,9 +37,9 @@ export interface Vocabulary {
 
 /** Most items start so, and no action does. */
 const PLAIN_STITCH = phrase`N? (${BASIC} (,|]|in (next|each|same))|inc|dec)`;
-const LIST_START = phrase`the? next? :? [`;
-const SKIP_VERB = phrase`skip over?`;
-const FROM_THE_HOOK = phrase`${FROM_HOOK}`;
+const SEPARATOR = phrase`(:|/|plus) &([? N? (${ANY_STITCH}|ch N)|STAR|repeat)`;
+const STANDING_STITCH = phrase`with a? standing? &(${SINGLE_STITCH} ${IN})`;
+const TRAILING_YARN = phrase`{[?} {in|with|using|}`;
 const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color|yarn)? to|with|using|in|}`;
 const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of the? (row|round))?)`;
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
@@ -55,6 +59,9 @@ export class CrochetStitchReader implements StitchReader {
   yarnIndex: number | undefined;
   ownNote: ChainNote | undefined;
   nextNote: ChainNote | undefined;
+  isFlat = false;
+  /** The chain of a branch in which the next stitch is worked. */
+  private branchOrdinal: number | null = null;
   private hasStitches = false;
   private isFinished = false;
   private itemCount = 0;
@@ -75,10 +82,11 @@ export class CrochetStitchReader implements StitchReader {
     if (this.isFinished || ++this.itemCount > MAX_ITEM_COUNT) return null;
     if (scanner.peek(-1) === 'then' && scanner.accept(EXTRA_SHORT_PASS)) return [SHORT_PASS];
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
+    if (this.hasStitches && (scanner.accept(SEPARATOR) ?? this.readBranchStart())) return [];
     const terms =
       (scanner.isAt(PLAIN_STITCH) ? null : this.readAction()) ??
-      scanner.attempt(() => this.readSkip()) ??
-      this.motifs.readStitches() ??
+      this.readSkip() ??
+      this.readMotif() ??
       this.readScope();
     if (!terms) return null;
     this.hasStitches ||= terms.some(term => term.kind === 'group' || isStitchTerm(term));
@@ -93,16 +101,24 @@ export class CrochetStitchReader implements StitchReader {
       this[this.followsChain ? 'nextNote' : 'ownNote'] = note;
       return [];
     }
+    const postNote = this.hasStitches && !this.followsChain ? readPostNote(scanner) : null;
+    if (postNote) {
+      this.ownNote = postNote;
+      return [];
+    }
+    const picot = this.hasStitches && !this.isFinished ? readPicot(scanner) : null;
+    if (picot) return picot;
     const chainCount = readChainCount(scanner);
     this.followsChain ||= chainCount !== null;
     if (chainCount !== null) return [createChain(chainCount)];
-    if (this.hasStitches && skipCaption(scanner)) return [];
-    const join = this.readYarnJoin() ?? readJoin(scanner, this.vocabulary.names, this.hasStitches);
+    if (!this.hasStitches && this.readStandingStitch()) return [];
+    if ((this.hasStitches && skipCaption(scanner)) || skipHandling(scanner)) return [];
+    const join = this.hasStitches
+      ? (this.readYarnJoin() ?? readJoin(scanner, this.vocabulary.names, this.isFlat))
+      : null;
     this.isFinished ||= join !== null;
     if (join) return [join];
-    if (this.hasStitches && scanner.accept(OTHER_SIDE)) {
-      return [{kind: 'otherSide', includesEndChain: this.decisions.choose('end chain', [false, true], 1)}];
-    }
+    if (this.hasStitches && readOtherSide(scanner)) return [this.motifs.createOtherSide()];
     const terms = scanner.acceptRule(ACTION_RULES);
     // A branch turns on its own chain, within the row.
     this.isFinished ||= this.hasStitches && terms?.[0]?.kind === 'turn' && !scanner.isAt(BRANCH_AHEAD);
@@ -135,33 +151,59 @@ export class CrochetStitchReader implements StitchReader {
   private readYarnJoin(): Term | null {
     const {scanner, vocabulary} = this;
     return scanner.attempt(() => {
-      const yarnIndex =
-        this.hasStitches && scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
-      const join = yarnIndex === null ? null : readJoin(scanner, vocabulary.names, true);
+      const yarnIndex = scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
+      const join = yarnIndex === null ? null : readJoin(scanner, vocabulary.names);
       if (join) this.yarnIndex = yarnIndex!;
       return join;
     });
   }
 
   private readSkip(): Term[] | null {
-    const {scanner} = this;
-    if (!scanner.accept(SKIP_VERB)) return null;
-    if (scanner.accept(LIST_START)) return this.readSkippedList();
-    scanner.acceptWord('a');
-    const where = readNounPhrase(scanner, this.vocabulary.names);
-    if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
-    scanner.accept(FROM_THE_HOOK);
-    const isFirst = where.position === 'first' && !this.hasStitches && where.target.kind !== 'space';
-    this.motifs.lastTermCount = 1;
-    return [{kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target}];
+    const skip = readSkip(this.scanner, this.vocabulary.names, this.motifs, !this.hasStitches);
+    if (skip) this.motifs.lastTermCount = 1;
+    return skip;
   }
 
-  /** Reads the rest of "skip next (dc, ch 1, dc)". */
-  private readSkippedList(): Term[] | null {
-    const list = this.motifs.readList();
-    if (!list || !this.scanner.acceptWord(']') || list.some(({kind}) => kind === 'group')) return null;
-    const count = list.reduce((sum, term) => sum + ('count' in term ? term.count : 0), 0);
-    return [{kind: 'skip', count, target: {kind: 'next'}}];
+  private readMotif(): Term[] | null {
+    const terms = this.motifs.readStitches();
+    if (!terms) return null;
+    this.readTrailingYarn();
+    const ordinal = this.branchOrdinal;
+    this.branchOrdinal = null;
+    return ordinal === null ? terms : startOnChain(terms, ordinal);
+  }
+
+  /** Reads the "starting in the 2nd ch from the hook" that follows a chain within the row. */
+  private readBranchStart(): boolean {
+    const ordinal = this.followsChain && this.scanner.accept(STARTING_IN)?.[0];
+    if (ordinal) this.branchOrdinal = parseOrdinal(ordinal);
+    return Boolean(ordinal);
+  }
+
+  /** Reads the start of "join B with sc in next st", after skipped stitches. */
+  private readStandingStitch(): boolean {
+    const {scanner} = this;
+    const captures = scanner.attempt(() => {
+      if (!scanner.acceptWord('join')) return null;
+      const yarnIndex = this.vocabulary.yarns.readYarn(scanner);
+      scanner.acceptWord('yarn');
+      const stitch = scanner.accept(STANDING_STITCH);
+      if (stitch) this.yarnIndex = yarnIndex ?? this.yarnIndex;
+      return stitch;
+    });
+    return captures !== null;
+  }
+
+  /** Reads the yarn of "3 sc in white," or "3 sc (white),". */
+  private readTrailingYarn(): void {
+    const {scanner} = this;
+    if (!/^(?:\[|in|with|using)$/.test(scanner.peek())) return;
+    const yarnIndex = scanner.attempt(() => {
+      const [bracket] = scanner.accept(TRAILING_YARN)!;
+      const index = this.vocabulary.yarns.readYarn(scanner);
+      return (!bracket || scanner.acceptWord(']')) && !/^[\w:]/.test(scanner.peek()) ? index : null;
+    });
+    this.yarnIndex = yarnIndex ?? this.yarnIndex;
   }
 
   /** Reads the "**" of "..., ending last rep at **". */

@@ -6,15 +6,19 @@ import {phrase} from '../text/Phrase';
 import type {Captures, Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {readChainCount} from './actions';
+import {skipLimb} from './captions';
+import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, FROM_HOOK, IN, ORDINAL, SHELL} from './fragments';
+import {BASIC, CLUSTER, IN, ORDINAL, SHELL} from './fragments';
 import {readLoop} from './loops';
+import type {TargetPhrase} from './nounPhrases';
+import {readPicot} from './picots';
+import {readSpelledStitch} from './spelledStitches';
 import {PENDING_MOTIF} from './StitchNames';
 import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
-import {readTarget, type TargetPhrase} from './targets';
+import {FABRIC_EDGE, readTarget} from './targets';
 import {
   createChain,
-  createPicot,
   createStitch,
   gatherPosts,
   NEXT_STITCH,
@@ -27,23 +31,24 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
-const LEADING_COUNT = phrase`# (x|more)?`;
+const VERB = phrase`((start|begin) (with|by)|continue (to|with|by)|close (it|the WORD)? &(with))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
+const LEADING_COUNT = phrase`# (x|more|additional)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
 const TRAILING_COUNT = phrase`${TIMES}|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|ch !(N)) st?`;
 const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
+const BEGINNING_POST = phrase`(beginning|starting) -? (${BASIC} N tog|((N -?)? ${BASIC} -?)? ${CLUSTER})`;
 const EVENLY = phrase`evenly in? &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
 const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
 const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? ${IN}`;
-const SPELLED_PICOT = phrase`ch # (,|.|and)* slst ${IN} the? ${ORDINAL} ch ${FROM_HOOK} ((-|[) picot made? ]? &(,|.))?`;
 const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
-const COUNT_IN_RING = phrase`st? &(${IN} (the|a|your)? (mr|ring|circle))`;
-const ALL_STITCHES = phrase`all the? st? !(WORD)`;
+/** The count of "6 in a magic ring" names no stitch. */
+const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of))`;
+const ALL_STITCHES = phrase`all the? st? !(WORD)|even &([|$|,)`;
 const ELIDED_START = phrase`${IN}|each|the? next`;
 const ACROSS = phrase`(across|around|to the? end)`;
-const BUNDLE_SEPARATORS = createWordSet(', ; . and plus then - work');
+const BUNDLE_SEPARATORS = createWordSet(', ; . / and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
 const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};
 
@@ -53,6 +58,8 @@ export class MotifReader {
   /** A name's question is unanswered, so the terms are incomplete. */
   isPending = false;
   lastTermCount = 0;
+  /** The note on a turning chain within a motif: "(ch 3 (counts as dc), 2 dc) in same sp". */
+  chainNote: ChainNote | undefined;
   private lastMotif: CountedMotif | null = null;
 
   constructor(
@@ -63,7 +70,9 @@ export class MotifReader {
 
   readStitches(): Term[] | null {
     const {scanner} = this;
+    const spelledId = readSpelledStitch(scanner);
     const terms =
+      (spelledId && [createStitch(spelledId)]) ??
       scanner.attempt(() => this.readUnbracketedBundle()) ??
       scanner.attempt(() => this.readMotifFirst()) ??
       scanner.attempt(() => this.readTargetFirst());
@@ -102,8 +111,9 @@ export class MotifReader {
     const counted = isBundle ? this.readBundle() : this.readCountedMotif();
     if (!counted) return null;
     scanner.accept(ALL_IN);
+    if (!isBundle && skipLimb(scanner)) return repeatMotif(counted.motif, counted.count);
     const where = /^[a-z[]/.test(scanner.peek()) ? readTarget(scanner, this.vocabulary.names) : null;
-    if (isEven) return this.buildTerms(counted, {target: {kind: 'fabricEdge'}, count: 1});
+    if (isEven) return this.buildTerms(counted, FABRIC_EDGE);
     if (where || scanner.accept(ALL_STITCHES)) return this.buildTerms(counted, where ?? EACH_STITCH);
     return isBundle ? null : setLoop(this.buildUntargetedTerms(counted), readLoop(scanner));
   }
@@ -142,7 +152,12 @@ export class MotifReader {
       this.vocabulary.names.define(name.split(' '), repeatInTarget(counted.motif, counted.count));
     const continuesAcross = where.target.kind === 'chainFromHook' && scanner.isAt(ACROSS);
     const rest = continuesAcross ? this.buildTerms(counted, EACH_STITCH)! : [];
-    return setLoop([...terms, ...rest], where.loop ?? readLoop(scanner));
+    const side = where.isOnOtherSide ? [this.createOtherSide()] : [];
+    return setLoop([...side, ...terms, ...rest], where.loop ?? readLoop(scanner));
+  }
+
+  createOtherSide(): Term {
+    return {kind: 'otherSide', includesEndChain: this.decisions.choose('end chain', [false, true], 1)};
   }
 
   /** "2 sc" is two stitches in some patterns and an increase in others. */
@@ -172,15 +187,18 @@ export class MotifReader {
     const {scanner} = this;
     const motif: Term[] = [];
     for (let hasStitch = false; ; scanner.skipWords(BUNDLE_SEPARATORS)) {
-      const picot = scanner.accept(SPELLED_PICOT);
+      const picot = readPicot(scanner);
       if (picot) {
-        motif.push(...createPicot(Number(picot[0])));
+        motif.push(...picot);
         continue;
       }
       const chainCount = readChainCount(scanner);
       const part = chainCount === null ? scanner.attempt(() => this.readCountedMotif()) : null;
-      if (chainCount !== null) motif.push(createChain(chainCount));
-      else if (!part) return hasStitch ? motif : null;
+      if (chainCount !== null) {
+        if (motif.length === 0)
+          this.chainNote = readChainNote(scanner, this.vocabulary.names) ?? this.chainNote;
+        motif.push(createChain(chainCount));
+      } else if (!part) return hasStitch ? motif : null;
       else {
         const terms = gatherPosts(part.motif, SAME_TARGET);
         motif.push(...repeatInTarget(hasStitch ? setTarget(terms, SAME_TARGET) : terms, part.count));
@@ -199,7 +217,7 @@ export class MotifReader {
       loop ??= readLoop(scanner);
       motif =
         this.readName() ??
-        (scanner.accept(COUNT_IN_RING) || /^m[rc]$/.test(scanner.peek(-2))
+        (scanner.accept(COUNT_IN_TARGET) || /^m[rc]$/.test(scanner.peek(-2))
           ? [createStitch(this.vocabulary.names.defaultBaseId)]
           : null);
     }
@@ -214,6 +232,7 @@ export class MotifReader {
     const {scanner} = this;
     const {names} = this.vocabulary;
     const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
+    if (scanner.isAt(BEGINNING_POST)) this.chainNote = {isCounted: false};
     if (
       !scanner.isAt(STITCH_THEN_SHAPING) ||
       !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)

@@ -1,47 +1,35 @@
-import {flattenTerms, isStitchTerm} from '../../crochet/termQueries';
 import type {FoundationReading, RowReading} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
-import {readJoin} from './actions';
-import type {ChainNote} from './chainNotes';
+import {Carryovers, createCarryover, type Carryover} from './Carryovers';
+import {detectCircular, findFoundation, findStartOrdinal, type ParsedRow} from './construction';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, FIRST, IN} from './fragments';
+import {BASIC, FASTEN_OFF, FIRST, IN} from './fragments';
+import {readEvenRow, readFoundationRow} from './impliedRows';
+import {readJoin} from './joins';
 import {readRowBody, type RowBody} from './rowBody';
-import {listRowCandidates, type RowParts} from './rowCandidates';
+import {listRowCandidates} from './rowCandidates';
 import {readOpening, type Opening} from './rowOpening';
 import type {RowRules} from './standingRules';
+import {listTargets} from './termBuilders';
 import type {TurningChains} from './TurningChains';
 
-/** What a row, or a sentence between two rows, leaves for the next row. */
-interface Carryover {
-  /** Where its words end in the text. */
-  end: number;
-  chainCount: number;
-  note?: ChainNote;
-  opening?: Opening;
-  hasSpaces: boolean;
-  foundation?: FoundationReading;
-  /** It is a row that was neither turned nor joined. */
+export interface CrochetRowReading extends RowReading {
+  /** The row is worked outside the previous one, so its stitches are not computed. */
+  isEdging?: boolean;
+  /** The row's words neither turn, join nor count it. */
   isOpen?: boolean;
-  parts?: Pick<RowParts, 'isJoinImplied'>;
-}
-
-interface ParsedRow {
-  opening: Opening;
-  body: RowBody;
-  carryover: Carryover;
-  tokens: Token[];
-  isFirst: boolean;
 }
 
 const MAX_LABEL_LENGTH = 8;
+/** A longer chain at the start of a piece is its foundation. */
 const MAX_RING_CHAIN_COUNT = 5;
-const LABEL_NUMBER = phrase`(row|rows|round|rounds|r)? #`;
-const JOIN_END = phrase`$|[|(,|and)+ (fasten|finish|fo)`;
+const MAX_DETACHED_CHAIN_COUNT = 4;
+const LABEL = phrase`{row|rows|round|rounds|r|} # (th {row|round})?`;
+const JOIN_END = phrase`$|[|(,|;|and)+ (${FASTEN_OFF}|ch 1)`;
 const ROW_GAP = /^[ .,;]{0,8}$/;
-const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
 /** In "ch 2, 6 sc in first ch" the first chain is the one made first. */
 const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC} !(1|2|3) N times?) ${IN} the? ${FIRST} (ch|st)`;
 
@@ -49,7 +37,7 @@ const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC
 export class RowReader {
   /** What standing rules have said so far. */
   rules: RowRules = {};
-  private readonly carryovers: Carryover[] = [{end: 0, chainCount: 0, hasSpaces: false}];
+  private readonly carryovers = new Carryovers();
 
   constructor(
     private readonly vocabulary: Vocabulary,
@@ -62,19 +50,18 @@ export class RowReader {
     const startIndex = scanner.index;
     const {endIndex, ...opening} = readOpening(scanner, this.vocabulary);
     scanner.index = endIndex;
-    const isTurn = opening.terms.some(({kind}) => kind === 'turn');
-    if (
-      !scanner.isAtSentenceEnd ||
+    const hasEffect = opening.terms.length > 0 || opening.startOrdinal || opening.chainCount === 1;
+    const isFoundation =
       opening.foundation ||
-      (opening.terms.length === 0 && !opening.startOrdinal) ||
-      (isTurn && opening.chainCount > 3)
-    ) {
+      (opening.chainCount >= MAX_DETACHED_CHAIN_COUNT && !opening.terms.some(term => 'target' in term));
+    if (!scanner.isAtSentenceEnd || !hasEffect || isFoundation) {
       scanner.index = startIndex;
       return false;
     }
-    const previous = this.findCarryover(scanner.tokens[startIndex]);
-    this.carryovers.push({
+    const previous = this.carryovers.findBefore(scanner.tokens[startIndex]);
+    this.carryovers.add({
       ...previous,
+      isOpen: false,
       opening: mergeOpenings(previous.opening, opening),
       end: scanner.tokens[endIndex - 1].end,
     });
@@ -83,111 +70,117 @@ export class RowReader {
 
   /** Reads a join that stands apart from its round. */
   readDetachedJoin(scanner: Scanner): boolean {
-    const parts = scanner.isAtEnd ? undefined : this.findCarryover(scanner.tokens[scanner.index]).parts;
-    const join =
-      parts &&
+    if (scanner.isAtEnd) return false;
+    const {row, isFlat} = this.carryovers.findBefore(scanner.tokens[scanner.index]);
+    const isJoin =
+      row &&
       scanner.attempt(
-        () => readJoin(scanner, this.vocabulary.names, true) && (scanner.isAt(JOIN_END) || null),
+        () => (readJoin(scanner, this.vocabulary.names, isFlat) && scanner.isAt(JOIN_END)) || null,
       );
-    if (join) parts.isJoinImplied = true;
-    return Boolean(join);
+    if (isJoin) row.parts.isJoinImplied = true;
+    return Boolean(isJoin);
   }
 
   /** Returns the chain that directly precedes the cursor, if no row has been worked on it. */
   findUnworkedChain(scanner: Scanner): FoundationReading | null {
-    const foundation = scanner.isAtEnd
-      ? undefined
-      : this.findCarryover(scanner.tokens[scanner.index]).foundation;
+    if (scanner.isAtEnd) return null;
+    const {foundation} = this.carryovers.findBefore(scanner.tokens[scanner.index]);
     return foundation?.kind === 'chain' ? foundation : null;
   }
 
   /** Forgets the chains with which the last row ended, after a foundation or a fastening off in `tokens`. */
   endRows(tokens: readonly Token[], foundation?: FoundationReading): void {
-    const {hasSpaces} = this.findCarryover(tokens[0]);
-    this.carryovers.push({end: tokens[tokens.length - 1].end, chainCount: 0, hasSpaces, foundation});
+    const {hasSpaces, isFlat} = this.carryovers.findBefore(tokens[0]);
+    this.carryovers.add({
+      end: tokens[tokens.length - 1].end,
+      chainCount: 0,
+      hasSpaces,
+      foundation,
+      isFlat: isFlat && !foundation,
+    });
   }
 
-  readRow(scanner: Scanner): RowReading | null {
+  readRow(scanner: Scanner): CrochetRowReading | null {
+    if (scanner.isAtEnd) return null;
+    const token = scanner.tokens[scanner.index];
+    const carryover = this.carryovers.findBefore(token);
+    // Stitches that directly follow an open row are the rest of that row, and not another one.
+    if (carryover.isOpen && ROW_GAP.test(this.text.slice(carryover.end, token.start))) return null;
+    return (
+      readEvenRow(scanner, carryover) ??
+      readFoundationRow(scanner, this.vocabulary.names) ??
+      scanner.attempt(() => this.readWrittenRow(scanner, carryover))
+    );
+  }
+
+  private readWrittenRow(scanner: Scanner, carryover: Carryover): CrochetRowReading | null {
     const {vocabulary} = this;
     const startIndex = scanner.index;
-    if (scanner.isAtEnd) return null;
-    const carryover = this.findCarryover(scanner.tokens[startIndex]);
-    // Stitches that directly follow an open row are the rest of that row, and not another one.
-    if (carryover.isOpen && ROW_GAP.test(this.text.slice(carryover.end, scanner.tokens[startIndex].start)))
-      return null;
+    const label = LABEL.matchAt(joinWords(scanner.tokens.slice(0, Math.min(startIndex, MAX_LABEL_LENGTH))));
+    const isFirst = !label || Number(label[2]) <= 1;
+    const isRound = label?.[0].includes('round') ?? false;
     const opening = mergeOpenings(carryover.opening, readOpening(scanner, vocabulary));
-    const looseCount =
-      opening.chainCount || (carryover.foundation?.kind === 'chain' && carryover.foundation.stitchCount);
-    if (
-      looseCount &&
-      looseCount <= MAX_RING_CHAIN_COUNT &&
-      scanner.isAt(ROUND_IN_FIRST_CHAIN) &&
-      isFirstRow(scanner, startIndex)
-    ) {
-      opening.startOrdinal = looseCount;
-    }
+    opening.isFlat = carryover.isFlat && !isRound && !opening.foundation;
+    locateOnChain(scanner, opening, carryover, isFirst);
     const defaultBaseId = vocabulary.names.findFirstBasicId(scanner) ?? vocabulary.names.defaultBaseId;
     const bodies: RowBody[] = [];
-    const reading = readCandidates(scanner, decisions => {
+    const bodyReading = readCandidates(scanner, decisions => {
       vocabulary.names.defaultBaseId = defaultBaseId;
       const body = readRowBody(scanner, decisions, vocabulary, opening);
       if (body && bodies.length === 0) bodies.push(body);
       return body && body.terms;
     });
-    if (!reading) {
-      scanner.index = startIndex;
-      return null;
-    }
+    if (!bodyReading) return null;
     const [body] = bodies;
     const tokens = scanner.sliceFrom(startIndex);
-    this.carryovers.push(createCarryover(body, tokens, carryover));
+    const next = createCarryover(body, tokens[tokens.length - 1].end, carryover);
+    this.carryovers.add(next);
     if (body.terms.length === 0) return {listCandidates: () => null};
-    return this.createReading(reading, {
-      opening: {...opening, chainCount: opening.chainCount + body.leadingChainCount},
-      body,
-      carryover,
-      tokens,
-      isFirst: isFirstRow(scanner, startIndex),
-    });
+    const wholeOpening = {
+      ...opening,
+      terms: [...opening.terms, ...body.leadingMoves],
+      chainCount: opening.chainCount + body.leadingChainCount,
+    };
+    const reading = this.createReading(
+      bodyReading,
+      {opening: wholeOpening, body, carryover, tokens, isFirst},
+      next,
+    );
+    const foundation = reading.foundation ?? carryover.foundation;
+    next.isFlat =
+      !isRound && !(reading.isCircular ?? !(foundation ? foundation.kind === 'chain' : carryover.isFlat));
+    return reading;
   }
 
-  private createReading(
-    bodyReading: RowReading,
-    {opening, body, carryover, tokens, isFirst}: ParsedRow,
-  ): RowReading {
+  /** Also records the row in `next`, its own carryover. */
+  private createReading(bodyReading: RowReading, row: ParsedRow, next: Carryover): CrochetRowReading {
+    const {opening, body, carryover, tokens} = row;
     const {isJoined = false, chainCount: ruleCount = 0} = this.rules;
-    const {target} = flattenTerms(body.terms).find(isStitchTerm)!;
-    const ordinal = target.kind === 'chainFromHook' ? target.ordinal : null;
-    const isChainStart = ordinal !== null && opening.chainCount >= ordinal && isFirst;
-    const isInEndChain = ordinal === (isChainStart ? opening.chainCount : carryover.foundation?.stitchCount);
+    const ordinal = findStartOrdinal(row);
+    const foundation = findFoundation(row);
     const impliedCount = ordinal === null && carryover.chainCount === 0 ? ruleCount : 0;
-    const ownCount = isChainStart ? 0 : opening.chainCount || impliedCount;
-    const resolveChain = this.turningChains.createResolver({
-      ownCount,
-      chainCount: ordinal === null ? ownCount + carryover.chainCount : ordinal - 1,
-      note: opening.note ?? body.ownNote ?? carryover.note,
-      body: body.terms,
-      tokens,
-    });
-    const parts = {opening, resolveChain, followsSpaces: carryover.hasSpaces, isJoinImplied: isJoined};
-    this.carryovers[this.carryovers.length - 1].parts = parts;
+    const ownCount = foundation?.kind === 'chain' ? 0 : opening.chainCount || impliedCount;
+    const chainCount = ordinal === null ? ownCount + carryover.chainCount : ordinal - 1;
+    const note = body.ownNote ?? opening.note ?? carryover.note;
+    const parts = {
+      opening,
+      resolveChain: this.turningChains.createResolver({ownCount, chainCount, note, body: body.terms, tokens}),
+      followsSpaces: carryover.hasSpaces,
+      followsRing: (foundation ?? carryover.foundation)?.kind === 'chainRing',
+      followsRound: carryover.row !== undefined && !carryover.isFlat,
+      startsWithPost: this.turningChains.isPost(chainCount),
+      isJoinImplied: isJoined,
+    };
+    next.row = {parts, body};
     return {
-      listCandidates: state =>
-        listRowCandidates({...parts, bodies: bodyReading.listCandidates(state) ?? []}, state),
-      foundation: findFoundation(opening, body, isChainStart),
-      isCircular:
-        detectCircular(opening, body) ??
-        (isInEndChain || AROUND.findIn(joinWords(tokens)) ? true : undefined),
+      listCandidates: state => listRowCandidates(parts, bodyReading.listCandidates(state) ?? [], state),
+      foundation,
+      isCircular: detectCircular(row, foundation),
       nextYarnIndex: body.nextYarnIndex,
       printedCount: body.printedCount,
+      isEdging: listTargets(body.terms).some(({kind}) => kind === 'fabricEdge'),
+      isOpen: next.isOpen,
     };
-  }
-
-  /** Drops what an abandoned reading of `firstToken` and the words after it left. */
-  private findCarryover(firstToken: Token): Carryover {
-    const {carryovers} = this;
-    while (carryovers[carryovers.length - 1].end > firstToken.start) carryovers.pop();
-    return carryovers[carryovers.length - 1];
   }
 }
 
@@ -201,48 +194,18 @@ function mergeOpenings(detached: Opening | undefined, own: Opening): Opening {
   };
 }
 
-function createCarryover(
-  {terms, nextNote, nextMoves, printedCount}: RowBody,
-  tokens: readonly Token[],
-  previous: Carryover,
-): Carryover {
-  const lastStitchIndex = terms.findLastIndex(
-    ({kind}) => kind === 'group' || kind === 'crochetStitch' || kind === 'join',
-  );
-  return {
-    end: tokens[tokens.length - 1].end,
-    chainCount: terms
-      .slice(lastStitchIndex + 1)
-      .reduce((sum, term) => sum + (term.kind === 'chain' ? term.count : 0), 0),
-    note: nextNote,
-    isOpen:
-      printedCount === undefined &&
-      !terms.slice(lastStitchIndex).some(({kind}) => kind === 'turn' || kind === 'join'),
-    opening: nextMoves && {terms: nextMoves, chainCount: 0},
-    hasSpaces:
-      previous.hasSpaces ||
-      flattenTerms(terms.slice(0, lastStitchIndex + 1)).some(({kind}) => kind === 'chain'),
-  };
-}
-
-/** A chain at the start of a later row extends that row, and is no foundation. */
-function isFirstRow({tokens}: Scanner, startIndex: number): boolean {
-  const label = LABEL_NUMBER.matchAt(joinWords(tokens.slice(0, Math.min(startIndex, MAX_LABEL_LENGTH))));
-  return !label || Number(label[1]) <= 1;
-}
-
-function findFoundation(
+/** Marks `opening` if its row is the first on a chain. The cursor is at the row's first stitch. */
+function locateOnChain(
+  scanner: Scanner,
   opening: Opening,
-  body: RowBody,
-  isChainStart: boolean,
-): FoundationReading | undefined {
-  if (isChainStart) return {kind: 'chain', stitchCount: opening.chainCount};
-  return opening.foundation ?? (body.hasMagicRing ? {kind: 'magicRing', stitchCount: 0} : undefined);
-}
-
-function detectCircular(opening: Opening, {terms}: RowBody): boolean | undefined {
-  const flatTerms = flattenTerms([...opening.terms, ...terms]);
-  if (flatTerms.some(({kind}) => kind === 'join' || kind === 'otherSide')) return true;
-  if (flatTerms.some(({kind}) => kind === 'turn')) return false;
-  return opening.foundation ? true : undefined;
+  {foundation, row}: Carryover,
+  isFirst: boolean,
+): void {
+  const followsChain = foundation?.kind === 'chain';
+  const looseCount = opening.chainCount || (followsChain ? (foundation.stitchCount ?? 0) : 0);
+  if (looseCount === 0 || opening.foundation || opening.terms.some(term => 'target' in term)) return;
+  if (looseCount <= MAX_RING_CHAIN_COUNT && isFirst && scanner.isAt(ROUND_IN_FIRST_CHAIN))
+    opening.startOrdinal = looseCount;
+  const makesChain = isFirst && !foundation && !row && looseCount > MAX_RING_CHAIN_COUNT && !opening.note;
+  opening.isOnChain = makesChain || (followsChain && opening.chainCount === 0);
 }

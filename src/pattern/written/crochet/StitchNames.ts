@@ -2,16 +2,18 @@ import {
   BASIC_STITCH_IDS,
   BASIC_STITCHES,
   findCompoundId,
+  isCrochetStitchId,
   type BasicStitchId,
   type CompoundFamily,
 } from '../../crochet/registry';
+import type {Loop} from '../../crochet/terms';
 import type {Term} from '../../terms';
 import type {Questions} from '../Questions';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {BASIC, CLUSTER, POST_STITCH, SHELL} from './fragments';
 import {createIncrease, createPicot, createStitch, repeatInTarget, setLoop} from './termBuilders';
-import {listUsualForms} from './usualForms';
+import {createBeginningForm, listUsualForms} from './usualForms';
 
 const MAX_NAME_LENGTH = 5;
 const MAX_PREVIEW_LENGTH = 40;
@@ -20,9 +22,11 @@ const BASIC_WORD = new RegExp(`^${BASIC}$`);
 /** Stands for a stitch whose question is unanswered, so that the rest of its row can be read. */
 export const PENDING_MOTIF = [createStitch('sc')];
 
+const LOOPS_BY_PREFIX: Record<string, Loop> = {bl: 'back', fl: 'front', bp: 'backPost', fp: 'frontPost'};
+
 const BASIC_NAME = phrase`{${BASIC}} st?`;
-const USUAL_NAME = phrase`{shell|${CLUSTER}|v -? st} st? &(in|into|,|])`;
-const SPELLED_DECREASE = phrase`(draw|pull) up a loop in each of the? (next|first|last)? # (st|${BASIC}) (.|,) (yo|yarn over) (,|and)+ (draw|pull) through all N? loop on hook (- ${BASIC} N tog ([ ${BASIC} N tog ])? made)?`;
+const USUAL_NAME = phrase`({2|3|4|5|6|7} -? &(${BASIC} -? cluster))? ({${BASIC}} -?)? {shell|${CLUSTER}|v -? st} st? (of {2|3|4|5|6|7} {${BASIC}})? &(in|into|,|;|]|x|STAR|. _)`;
+const BEGINNING = phrase`(beginning|starting) -?`;
 const INCREASE = '(inc|increases)';
 const DECREASE = '(dec|decreases)';
 
@@ -39,16 +43,31 @@ export class StitchNames {
     [phrase`slst`, () => [createStitch('sl st')]],
     [
       phrase`inv -? ${BASIC}? ${DECREASE}`,
-      () => (this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : null),
+      () =>
+        this.defaultBaseId === 'sc' ? [createStitch('inv dec')] : this.createCompound('decrease', '', '2'),
+    ],
+    [phrase`inv sc 2 tog|sc inv dec`, () => [createStitch('inv dec')]],
+    [phrase`{esc|ehdc|edc|ehtr|etr}`, ([word]) => this.createExtendedStitch(word.slice(1))],
+    [phrase`hhdc`, () => [createStitch('hhdc')]],
+    [phrase`splsc`, () => [createStitch('split sc')]],
+    [
+      phrase`({${BASIC}} {blo|flo}|{${POST_STITCH}}) # tog`,
+      ([name, loop, postName, count]) => {
+        const motif = this.createCompound('decrease', name || postName.slice(2), count);
+        return motif && setLoop(motif, LOOPS_BY_PREFIX[(loop || postName).slice(0, 2)]);
+      },
     ],
     [phrase`(reverse|rev) ${BASIC}|rsc|crab st`, () => [createStitch('rev sc')]],
     [
-      phrase`{${BASIC}} -? the? (next|first|last)? # st? -? tog`,
+      phrase`{${BASIC}} -? the? (next|first|last)? # (st|${BASIC})? -? tog`,
       ([name, count]) => this.createCompound('decrease', name, count),
     ],
-    [phrase`# -? {${BASIC}} st? -? tog`, ([count, name]) => this.createCompound('decrease', name, count)],
     [
-      phrase`# -? {${BASIC}} -? {${CLUSTER}} st?`,
+      phrase`(dec by)? # -? {${BASIC}?} st? -? tog !(with)`,
+      ([count, name]) => this.createCompound('decrease', name, count),
+    ],
+    [
+      phrase`# -? {${BASIC}} -? {puff|bobble|popcorn} st?`,
       ([count, name, kind]) => this.createCompound(kind === 'popcorn' ? kind : 'cluster', name, count),
     ],
     [phrase`# -? {${BASIC}} -? ${SHELL}`, ([count, name]) => this.createIncreaseOf(name, Number(count))],
@@ -56,10 +75,10 @@ export class StitchNames {
     [phrase`{fp|bp} -? {${BASIC}}`, ([side, name]) => this.createPostStitch(side, name)],
     [phrase`(ch - #)? picot`, ([count]) => createPicot(Number(count || 3))],
     [
-      phrase`(shell|fan|group) of # {${BASIC}}`,
+      phrase`(shell|fan|group|set) of # {${BASIC}}`,
       ([count, name]) => this.createIncreaseOf(name, Number(count)),
     ],
-    [SPELLED_DECREASE, ([count]) => this.createCompound('decrease', this.hasUkTerms ? 'dc' : 'sc', count)],
+    [phrase`inc by {2} {${BASIC}?} st?`, ([count, name]) => this.createIncreaseOf(name, Number(count))],
     [
       phrase`({${BASIC}} -?)? dec &(over the? (next|first|last) {3})`,
       ([name, count]) => this.createCompound('decrease', name, count),
@@ -105,12 +124,21 @@ export class StitchNames {
 
   readMotif(scanner: Scanner): Term[] | null {
     return scanner.attempt(() => {
-      const defined = this.motifsByName.size > 0 ? this.readDefinedName(scanner) : undefined;
+      const defined =
+        this.nameWords.has(scanner.peek().replace(/s$/, '')) || this.nameWords.has(scanner.peek())
+          ? this.readDefinedName(scanner)
+          : undefined;
       if (defined !== undefined) return defined;
+      if (scanner.accept(BEGINNING)) return this.readBeginningForm(scanner);
       const motif = scanner.acceptRule(this.rules) ?? this.readUsualName(scanner);
       const baseId = motif ? null : this.readBasic(scanner);
       return baseId ? [createStitch(baseId)] : motif;
     });
+  }
+
+  private readBeginningForm(scanner: Scanner): Term[] | null {
+    const motif = scanner.isAt(BEGINNING) ? null : this.readMotif(scanner);
+    return motif?.length && motif !== PENDING_MOTIF ? createBeginningForm(motif) : motif;
   }
 
   private readDefinedName(scanner: Scanner): Term[] | null | undefined {
@@ -127,11 +155,17 @@ export class StitchNames {
   /** Asks what a name means that the pattern uses without defining it. */
   private readUsualName(scanner: Scanner): Term[] | null {
     const startIndex = scanner.index;
-    const words = scanner.accept(USUAL_NAME)?.[0];
-    if (!words) return null;
-    const name = normalizeName(words.split(' '));
+    const captures = scanner.accept(USUAL_NAME);
+    if (!captures) return null;
+    const [leadingCount, leadingStitch, words, trailingCount, trailingStitch] = captures;
+    const [postCount, stitch] = [leadingCount || trailingCount, leadingStitch || trailingStitch];
+    const kind = normalizeName(words.split(' '));
+    const baseId = stitch ? this.findBasicId(stitch) : kind === 'puff' ? 'hdc' : 'dc';
+    if (!baseId) return null;
+    const name = [postCount, stitch, kind].filter(Boolean).join(' ');
     if (!this.answersByName.has(name)) {
-      const forms = listUsualForms(name, this.hasUkTerms);
+      const forms = listUsualForms(kind, baseId, this.hasUkTerms, Number(postCount) || undefined);
+      if (forms.length === 1) return forms[0].motif;
       const choices = forms.map(({label}, index) => ({value: String(index), label}));
       const answer = this.questions.ask({
         kind: 'stitches',
@@ -155,9 +189,14 @@ export class StitchNames {
     return baseId && count > 1 ? createIncrease(baseId, count) : null;
   }
 
+  private createExtendedStitch(name: string): Term[] | null {
+    const stitchId = `e${this.findBasicId(name)}`;
+    return isCrochetStitchId(stitchId) ? [createStitch(stitchId)] : null;
+  }
+
   private createPostStitch(side: string, name: string): Term[] | null {
     const baseId = this.findBasicId(name);
-    return baseId && setLoop([createStitch(baseId)], side.startsWith('f') ? 'frontPost' : 'backPost');
+    return baseId && setLoop([createStitch(baseId)], LOOPS_BY_PREFIX[side.slice(0, 2)]);
   }
 }
 

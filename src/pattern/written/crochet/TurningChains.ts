@@ -41,6 +41,11 @@ export class TurningChains {
     this.notes.set(chainCount, note);
   }
 
+  /** True if a note says that `chainCount` chains are the first post of the stitch after them. */
+  isPost(chainCount: number): boolean {
+    return this.notes.get(chainCount)?.isPost ?? false;
+  }
+
   /** Applies the notes that the text has given so far. */
   createResolver(start: RowStart): TurningChainResolver {
     const {ownCount, chainCount, body} = start;
@@ -53,15 +58,20 @@ export class TurningChains {
     const isOnChain = stitch.target.kind === 'chainFromHook';
     const hasSpaces = terms.slice(0, terms.findLastIndex(isStitchTerm)).some(({kind}) => kind === 'chain');
     // With a cluster in the same target, the chain is that cluster's first post.
-    const isClusterPost = family === 'cluster' && /same|ring|first/.test(stitch.target.kind);
+    const isClusterPost =
+      (family === 'cluster' || family === 'popcorn') && /same|ring|first/.test(stitch.target.kind);
     if (start.note) this.addNote(start.note, chainCount);
     const generalNote =
       chainCount > 1 && !(hasSpaces && extraCount > 0) ? this.notes.get(undefined) : undefined;
-    const note = isClusterPost ? start.note : (this.notes.get(chainCount) ?? generalNote);
+    const inheritsNote = !isClusterPost && !(isOnChain && chainCount === 1);
+    const note = inheritsNote ? (this.notes.get(chainCount) ?? generalNote) : start.note;
     if (note && chainCount > 0) {
+      if (!note.isCounted) return () => (start.note || note.isPost ? [uncounted] : [uncounted, counted]);
       const {countsAs = counted.countsAs, spaceChainCount} = note;
-      const stated = note.isCounted ? {...counted, countsAs, spaceChainCount, isStated: true} : uncounted;
-      return () => (start.note ? [stated] : [stated, note.isCounted ? uncounted : counted]);
+      const exact = {...counted, countsAs, spaceChainCount};
+      const stated = {...exact, isStated: true};
+      if (start.note) return () => [stated];
+      return fits => (fits && !fits(exact) && fits(uncounted) ? [uncounted] : [stated, uncounted]);
     }
     if (chainCount <= 1) return () => [uncounted];
     if (counted.countsAs === 'sc' && extraCount > 1 && hasSpaces && !isOnChain) {

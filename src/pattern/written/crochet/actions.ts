@@ -1,23 +1,12 @@
-// The items of a row that are not stitches in the previous row: chains, joins, turns and handling.
+// The items of a row that are not stitches in the previous row: chains, turns and the foundation's other side.
 import type {Term} from '../../terms';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {
-  BASIC,
-  CLUSTER,
-  FIRST,
-  IN,
-  OF_PREVIOUS_ROW,
-  ORDINAL,
-  POST_STITCH,
-  SIZED_CHAIN,
-  TURNING_CHAIN,
-  TURNING_CHAIN_TOP,
-} from './fragments';
-import {joinWords} from '../text/tokens';
-import type {StitchNames} from './StitchNames';
+import {createWordSet} from '../text/vocabulary';
+import {BASIC, FIRST, IN, OF_PREVIOUS_ROW, SIZED_CHAIN} from './fragments';
+import {readWordRun} from './wordRuns';
 
-const CHAIN_RUN = phrase`(make|work|do|crochet)? (ch (-|x)? # !(-? (sp|loop)|th) (more|st|times)*|# (more|x)? turning? ch !(-? sp|N) st?|a? ch (once|&(,|]|and|$))) loosely? !(sp)`;
+const CHAIN_RUN = phrase`(make|work|do|crochet)? (ch (-|x|up|another)? # !(-? (sp|loop)|th) (more|st|times)*|# (more|x|extra)? turning? ch !(-? sp|N) st?|a? ch (once|&(,|]|and|$))) loosely? !(sp)`;
 
 /** Reads "ch 3" or "3 ch", and returns the count. */
 export function readChainCount(scanner: Scanner): number | null {
@@ -25,7 +14,7 @@ export function readChainCount(scanner: Scanner): number | null {
   return captures && Number(captures.join('') || 1);
 }
 
-export const TURN = phrase`to? turn ((the|your)? (work|piece))? (around|over)? !(WORD? (right|inside|out))`;
+export const TURN = phrase`to? turn ((the|your)? (work|piece|project))? (around|over)? !(WORD? (right|inside|out))`;
 
 const MARKER = '((a|the|your|this)? st? marker)';
 const RING = `((the|your)? (mr|ring|circle|loop|center|hole))`;
@@ -39,49 +28,24 @@ export const ACTION_RULES: Rule<Term[]>[] = [
   [TURN, () => [{kind: 'turn'}]],
   [NO_EFFECT, () => []],
   [
-    phrase`(leave|leaving) (the|all|last|remaining|rest|of|other|N)* (st|row|round|${BASIC}|${SIZED_CHAIN})? ${UNWORKED}|skip (the|all)? (remaining|rest of the) (st|${BASIC}|row|round)`,
+    phrase`(leave|leaving) (the|all|last|next|remaining|rest|of|other|N)* (st|row|round|${BASIC}|${SIZED_CHAIN})? ${UNWORKED}|skip (the|all)? (remaining|rest of the) (st|${BASIC}|row|round)`,
     () => [{kind: 'leaveRest'}],
   ],
 ];
 
-const FOUNDATION_CHAIN = '((the|your)? (foundation|starting|beginning|base)? ch)';
-export const OTHER_SIDE = phrase`((rotate|rotating|turn|pivot) ((the|your)? (work|piece))? (180 (degrees|°))? (,|and|to|then)*)? (continue|continuing)? (work|working|crochet)? back? (on|along|down|up|across|around|${IN}|to)?
-  (the? (free|unused|remaining) loop (on|of|along))? the? (((other|opposite|second|back|bottom) side|underside) (of ${FOUNDATION_CHAIN})?|(free|unused|remaining) loop of ${FOUNDATION_CHAIN}) !(of) :?`;
+const OTHER_SIDE_WORDS =
+  createWordSet(`rotate rotating turn pivot continue continuing work working crochet crocheting the your piece N degrees ° , and then
+  now to so you are can back on along down up across around in into free unused remaining loop of other opposite second bottom side edge underside
+  foundation starting beginning base original initial ch st`);
+const OTHER_SIDE_START = phrase`rotate|rotating|turn|pivot|continue|continuing|work|working|crochet|crocheting|on|along|down|up|across|other|opposite`;
+const OTHER_SIDE = phrase`(other|opposite|second|back|bottom) (side|edge)|underside|(free|unused|remaining) loop (of|on|along) ~ ch|rotate|pivot`;
 
-const FIRST_STITCH = `((the? (top|(front|back|both) loop) of)? (the|your)? very? (${FIRST}|beginning|starting|initial|standing)+ (${BASIC} (N tog)? st?|${POST_STITCH}|${CLUSTER} st?|st|slst))`;
-const START = `(${IN}|to|at|with) ({${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|the? ${ORDINAL} ch !(from)|the? ch (-? N|&(at))}|${FIRST_STITCH}|the? (beginning|start) &(of the? round)) (-? sp)? (you? made)? ${OF_PREVIOUS_ROW}?`;
-const JOIN =
-  '((join|joining|close|connect) ((at? the? end of)? (the|this)? (round|ring|circle|row)|at the? end)? tog? (as (before|usual))?)';
-const WITH_SLIP_STITCH = `((with|using|by (making|working)?|w /) (a|1)? slst)`;
-const TO_JOIN = `((to|and) (${JOIN}|(finish|complete|end) ((the|this)? round|&($))|form a? (ring|circle)))`;
-const SLIP = `((make|work)? (a|1)? slst)`;
-
-const JOINS = [
-  phrase`${JOIN} (${WITH_SLIP_STITCH}|slst)? ${START} ${WITH_SLIP_STITCH}? ${TO_JOIN}?`,
-  phrase`${SLIP} ${TO_JOIN} (${START})?`,
-  phrase`${SLIP} ${START} ${TO_JOIN}`,
-  phrase`${JOIN} (${WITH_SLIP_STITCH} ${TO_JOIN}? !(${IN}|to)|&($|,|;|[|]|-|=|and|then|N|ch|turn))`,
-];
-const IMPLIED_JOIN = phrase`${SLIP} (${START}|&((,|and|.)* (ch N|N ch) (,? and? turn)? ($|[)))`;
-const YARN_JOIN = phrase`${WITH_SLIP_STITCH} ${START}`;
-const STITCH_JOIN = phrase`(join (with|by)? (a|1)? {${BASIC}} ${START}|1? {${BASIC}} ${START} &(to (join|form|close))) (to (join|close|form (the|last|final|a)* ${SIZED_CHAIN}? corner? (sp|loop)?))?`;
-
-/** Reads the join at a round's end. Without `isAfterStitches`, "sl st in first st" is an ordinary stitch. */
-export function readJoin(scanner: Scanner, names: StitchNames, isAfterStitches: boolean): Term | null {
-  if (!isAfterStitches) return null;
-  const startIndex = scanner.index;
-  const stitchCaptures = scanner.accept(STITCH_JOIN);
-  if (stitchCaptures)
-    return {kind: 'join', stitchId: names.findBasicId(stitchCaptures[0] || stitchCaptures[2]) ?? undefined};
-  for (const join of [...JOINS, IMPLIED_JOIN, YARN_JOIN]) {
-    const captures = scanner.accept(join);
-    if (!captures) continue;
-    const namesStart = /\b(?:first|th|beginning|starting|initial) /.test(
-      joinWords(scanner.sliceFrom(startIndex)),
-    );
-    return captures[0] || namesStart
-      ? {kind: 'join', isInTurningChain: Boolean(captures[0])}
-      : {kind: 'join'};
-  }
-  return null;
+/** Reads "rotate and work along the other side of the chain". */
+export function readOtherSide(scanner: Scanner): boolean {
+  if (!scanner.isAt(OTHER_SIDE_START)) return false;
+  const match = scanner.attempt(() => {
+    const words = readWordRun(scanner, OTHER_SIDE_WORDS);
+    return scanner.peek() === 'of' ? null : OTHER_SIDE.findIn(words);
+  });
+  return match !== null;
 }

@@ -4,16 +4,15 @@ import {COLOR_NAME} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
-import {BASIC, CLUSTER, IN, ORDINAL, POST_STITCH, SHELL} from './fragments';
+import {ANY_STITCH, IN, ORDINAL} from './fragments';
 
 const MAX_COMMENT_LENGTH = 30;
 
-const STITCH = `(${BASIC}|${POST_STITCH}|${CLUSTER}|${SHELL}|slst|inc|dec|picot)`;
 const LINKS =
   'a an the this that your each all of on in into to at for from with by as and first second other last next is are be will you it work working make';
 const LINK_WORDS = createWordSet(LINKS);
 const STITCH_WORDS = createWordSet(
-  `${STITCH.replace(/\W+/g, ' ').replace(' st ', ' ')} ch skip turn join repeat mr x times`,
+  `${ANY_STITCH.replace(/\W+/g, ' ').replace(' st ', ' ')} ch skip turn join repeat mr x times`,
 );
 const ROW_WORDS =
   createWordSet(`${LINKS} ${[...STITCH_WORDS].join(' ')} ${`${ORDINAL} ${COLOR_NAME}`.replace(/\W+/g, ' ')}
@@ -21,14 +20,19 @@ const ROW_WORDS =
   around across along between through over end ending until then more once twice total row rows round rounds counts count does do not change color yarn
   mc cc b c d e fasten finish off fo evenly or plus any made skipped`);
 
-/** An unknown stitch, such as "esc". */
-const STITCH_ABBREVIATION = /^[a-z]{0,4}(?:sc|dc|tr|tog)(?:[bf][lp]o?)?$/;
+/** An unknown stitch, such as "lnkdc". */
+const STITCH_ABBREVIATION = /^[a-z]{0,4}(?:sc|dc|tr|tog)(?:t?[bf][lp]o?)?$/;
 const GLOSS_START = /^(?:the|this|that|you)$/;
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
-const INSTRUCTION = phrase`${STITCH} st? (${IN}|around|across|N)|N ${STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
+const INSTRUCTION = phrase`${ANY_STITCH} st? (${IN}|around|across|N)|N ${ANY_STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
   |${ORDINAL} ch|increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
-const STITCH_START = phrase`(and|work|make)* (${STITCH}|ch|turn|N|N? WORD st? ${IN} the? (next|each|same|first|last|N))`;
+const STITCH_START = phrase`(and|work|make)* (${ANY_STITCH}|ch|turn|N|N? WORD st? ${IN} the? (next|each|same|first|last|N))`;
+
+/** True for a word of the row grammar, or an abbreviation that may be a stitch's. */
+export function isRowWord(word: string): boolean {
+  return ROW_WORDS.has(word) || STITCH_ABBREVIATION.test(word);
+}
 
 /** Lists ways to take the comments out of `tokens`, from the fewest words to the most. */
 export function listCommentSets(
@@ -38,8 +42,7 @@ export function listCommentSets(
   const glossStarts = new Set(
     tokens.filter(({word}, index) => GLOSS_START.test(word) && tokens[index - 1]?.word === '['),
   );
-  const isUnknown = (word: string): boolean =>
-    /^[a-z]/.test(word) && !ROW_WORDS.has(word) && !STITCH_ABBREVIATION.test(word) && !isKnownWord(word);
+  const isUnknown = (word: string): boolean => /^[a-z]/.test(word) && !isKnownWord(word);
   const isForeign = (token: Token): boolean => glossStarts.has(token) || isUnknown(token.word);
   const extents = splitClauses(tokens)
     .filter(clause => clause.some(isForeign))

@@ -1,8 +1,6 @@
 import type {CraftReader, Grammar, GrammarContext, RowReading} from '../grammar';
-import {repeatToEnd} from '../row/termBuilders';
-import {readLabel} from '../statements/labels';
 import {phrase} from '../text/Phrase';
-import {Scanner} from '../text/Scanner';
+import type {Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
 import {NO_EFFECT} from './actions';
@@ -10,30 +8,29 @@ import {readChainNote} from './chainNotes';
 import {CommentedRowReader} from './CommentedRowReader';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
-import {readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
-import {BASIC, CLUSTER, IN, POST_STITCH, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
-import {readStitchCount} from './printedCounts';
+import {readEnding, readFinishingStitch} from './endings';
+import {readCord, readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
+import {BASIC, CLAUSE_END, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {isRemark} from './handling';
+import {createEvenRow} from './impliedRows';
+import {isAtPrintedCount, readStitchCount} from './printedCounts';
+import {findRowLabel, MAX_LABEL_LENGTH} from './rowLabels';
 import {RowReader} from './RowReader';
 import {normalizeLine} from './spelling';
 import {readRowRules} from './standingRules';
 import {StitchNames} from './StitchNames';
-import {createStitch} from './termBuilders';
 import {detectUkTerms} from './terminology';
 import {TurningChains} from './TurningChains';
 import {continuesRow} from './wrappedRows';
 
-const MAX_LABEL_LENGTH = 14;
-const BASIC_WORDS = new RegExp(`\\b${BASIC}\\b`, 'g');
-const TEXTURE = phrase`blo|flo|(front|back) loop|sp|${CLUSTER}|${POST_STITCH}`;
 const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
-const ENDING = phrase`(fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|fo|f / o|(cut|break) (the|your)? (yarn|thread)`;
-/** It smooths the step at a spiral's end, and makes no row. */
-const FINAL_SLIP_STITCH = phrase`(work|make)? (a|1)? slst ((${IN}|to) the? next (st|${BASIC})?)? (to (finish|close|end))? &($|(,|;|and|then)+ (fasten|finish|fo|cut|tie|leave))`;
-const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|through ~ (remaining|last) ~ (st|loop|round) ~ pull)`;
+const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
 export const crochetReader: CraftReader = {
-  cueWords: createWordSet('sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo'),
+  cueWords: createWordSet(
+    'sc dc hdc tr htr dtr ch chs chain crochet hook treble slst mr fpdc bpdc blo fsc fhdc fdc',
+  ),
   normalizeLine,
   createGrammar,
 };
@@ -60,6 +57,8 @@ function createGrammar(context: GrammarContext): Grammar {
     evenRow: createEvenRow(words, vocabulary.names),
     readRow(scanner) {
       const isLabeled = followsLabel(scanner);
+      // In "Fasten off. 12 dc." the last words are the row's count.
+      if (!isLabeled && scanner.peek(-1) === '.' && isAtPrintedCount(scanner)) return null;
       const reading = commentedRows.readRow(scanner, isLabeled);
       if (reading && hasUkTerms === null) return {...reading, listCandidates: () => null};
       return reading && !isLabeled ? requireFit(reading) : reading;
@@ -74,9 +73,9 @@ function createGrammar(context: GrammarContext): Grammar {
     },
     readEnding(scanner) {
       const startIndex = scanner.index;
-      if (!scanner.accept(ENDING)) return null;
-      rows.endRows(scanner.sliceFrom(startIndex));
-      return {isGathered: scanner.isAt(GATHERING)};
+      const ending = readEnding(scanner);
+      if (ending) rows.endRows(scanner.sliceFrom(startIndex));
+      return ending;
     },
     readFabric: () => null,
     readStandingRule(scanner) {
@@ -90,20 +89,21 @@ function createGrammar(context: GrammarContext): Grammar {
         skipOtherStart(scanner) ||
         rows.readDetachedJoin(scanner) ||
         rows.readDetachedOpening(scanner) ||
-        (scanner.accept(NO_EFFECT) ?? scanner.accept(FINAL_SLIP_STITCH)) !== null
+        readFinishingStitch(scanner) ||
+        readCord(scanner) ||
+        scanner.attempt(() => (scanner.accept(NO_EFFECT) && scanner.isAt(AT_CLAUSE_END)) || null) !== null
       );
     },
     readStitchCount,
     continuesRow,
+    isRemark,
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),
     getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
   };
 }
 
 function followsLabel({tokens, index}: Scanner): boolean {
-  return (
-    index > 0 && index <= MAX_LABEL_LENGTH && readLabel(new Scanner(tokens.slice(0, index + 1))) !== null
-  );
+  return index > 0 && index <= MAX_LABEL_LENGTH && findRowLabel(tokens.slice(0, index + 1)) !== null;
 }
 
 /** Stitches without a label or a printed count are a row only if they fit. Otherwise they may be a strap or a seam. */
@@ -115,16 +115,5 @@ function requireFit(reading: RowReading): RowReading {
       const isChecked = state.stitchCount !== null && state.printedCount === null;
       return isChecked && candidates?.every(({terms}) => !state.fits(terms)) ? [] : candidates;
     },
-  };
-}
-
-/** "Work even" continues the text's only basic stitch, or else that of the last row without shaping. */
-function createEvenRow(words: string, names: StitchNames): RowReading {
-  const stitchIds = [...new Set(words.match(BASIC_WORDS))].flatMap(word => names.findBasicId(word) ?? []);
-  const candidates = stitchIds.map(stitchId => ({terms: [repeatToEnd([createStitch(stitchId)])]}));
-  const hasTexture = TEXTURE.findIn(words) !== null;
-  return {
-    listCandidates: ({isEstablished}) =>
-      candidates.filter(({terms}) => !hasTexture && (stitchIds.length === 1 || isEstablished(terms))),
   };
 }

@@ -2,26 +2,33 @@ import {MAX_COUNT} from '@constants/projects';
 import type {FoundationReading} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL} from './fragments';
+import {createWordSet} from '../text/vocabulary';
+import {BASIC, FASTEN_OFF, FROM_HOOK, IN, ORDINAL} from './fragments';
+import {readWordRun} from './wordRuns';
 
 const SLIP_KNOT =
   '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
 const VERB =
   '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
-const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? (mr|mc &(N))(,? or (ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
+const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? (mr|mc &(N|with N|of N))(,? or (ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
 const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) !(-? sp|th|inch|cm|at|does|counts|is|before|after|between)`;
 const EXTRA_CHAINS = phrase`,? plus # (extra|extras|more|additional|turning|ch)* ((for|to) (the|your)? (turn|turning) ch?)?`;
 
-const TO_FORM_RING = `((to (form|make|create|close)|forming|making|creating|${IN}) (a|the)? (large|small|foundation)? (ring|circle|loop|round))`;
-const END_CHAIN = `((${IN}|to|with) (the|your)? ((${FIRST}|beginning|starting) (ch st?|st) made?|(${ORDINAL}|last) ch ${FROM_HOOK}))`;
-const SLIP = `((with|using|w /|make)? (a|1)? slst)`;
+const RING_JOIN_WORDS =
+  createWordSet(`N , join joining close connect it them ends tog with using w / by make making a an the your slst sl in into to and
+  first last th beginning starting second third fourth fifth sixth ch st sc of made from hook form forming create creating large small base foundation
+  center ring circle loop round`);
+const RING_JOIN_START = phrase`join|close|connect|(with|using|make)? (a|1)? slst|(to? (form|make|create)|forming|making|creating|${IN}) (a|the)? (ring|circle|loop)`;
+const RING_EVIDENCE = phrase`join|close|connect|ring|circle|loop|(first|1 th|1 st|beginning|starting) (ch|st)|ch from the? hook !(_)`;
+const RING_JOIN_END = phrase`!(${IN}|to|with|WORD? (color|yarn)|(,|and)+ ${IN}? the? (next|each))`;
 const NOT_TWISTED =
   '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
-const RING_JOIN = phrase`(,|;|.|and|then)* ${NOT_TWISTED}? (&(join|close|connect|${TO_FORM_RING}|${SLIP}|form a (ring|circle)) (join|close|connect|(the? ends)|tog|,? ${SLIP}|${END_CHAIN}|,? ${TO_FORM_RING}|(to|and) join|form a (ring|circle))+) !(${IN}|to|with|WORD? (color|yarn))`;
+const RING_JOIN_LEAD = phrase`(,|;|.|and|then)* ${NOT_TWISTED}?`;
+const CORD_END = phrase`([ ~ ])? (,|;|.|and|then)* (${FASTEN_OFF}|leave a)`;
 
 const EARLIER_WORK = phrase`(,|;|and|then)+ (skip ~ st|N? (slst|${BASIC}) (${IN} the? (same|next (st|sp|${BASIC})|each (st|${BASIC}))|around))`;
-const OTHER_WAY = `(or|alternate|alternative|alternatively) ~ (ch (2|3|4|5)|mr)`;
+const OTHER_WAY = `(or|alternate|alternative|alternatively) ~ (ch (2|3|4|5|6)|mr)`;
 const OTHER_START = phrase`[ ${OTHER_WAY} ~ ~ ]|${OTHER_WAY} ~ ~ $`;
 
 /** Reads a magic ring, or a chain that is joined into a ring. */
@@ -35,14 +42,26 @@ export function readRing(scanner: Scanner): FoundationReading | null {
 
 /** Reads the words that join `chain` into a ring. */
 export function readRingJoin(scanner: Scanner, chain: FoundationReading): FoundationReading | null {
-  return scanner.accept(RING_JOIN) && {...chain, kind: 'chainRing', isCircular: true};
+  return scanner.attempt(() => {
+    scanner.accept(RING_JOIN_LEAD);
+    if (!scanner.isAt(RING_JOIN_START)) return null;
+    const words = readWordRun(scanner, RING_JOIN_WORDS);
+    const isRing =
+      RING_EVIDENCE.findIn(words) && !/(?:2 th|second) ch/.test(words) && scanner.isAt(RING_JOIN_END);
+    return isRing ? {...chain, kind: 'chainRing', isCircular: true} : null;
+  });
+}
+
+/** Reads a chain that is fastened off without a row: a tie, a drawstring or a tail. */
+export function readCord(scanner: Scanner): boolean {
+  return scanner.attempt(() => (readChain(scanner) && scanner.isAt(CORD_END)) || null) !== null;
 }
 
 /** A chain is no foundation if its sentence goes on in the stitches of earlier work. */
 export function readFoundationChain(scanner: Scanner): FoundationReading | null {
   return scanner.attempt(() => {
     const chain = readChain(scanner);
-    return scanner.isAt(EARLIER_WORK) ? null : chain;
+    return scanner.isAt(EARLIER_WORK) || scanner.isAt(CORD_END) ? null : chain;
   });
 }
 

@@ -1,33 +1,51 @@
-import {phrase} from '../text/Phrase';
+import {phrase, type Phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
-import {BASIC, CLUSTER, IN, ORDINAL, POST_STITCH, SHELL, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
+import {joinWords} from '../text/tokens';
+import {BASIC, CLUSTER, IN, ORDINAL, SHELL, SINGLE_STITCH, SIZED_CHAIN, TURNING_CHAIN} from './fragments';
 
-const STITCH_UNIT = `(total? ((${BASIC}|${POST_STITCH}|slst) st?|st))`;
-const OTHER_UNIT = `((N -?)? ${BASIC}? -? (${CLUSTER} st?|${SHELL} st?|group|corners) (of N ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|ch !(N)|petals|corners|picots|points|spokes)`;
+const STITCH_UNIT = `(total? (${SINGLE_STITCH} (N tog)? st?|st))`;
+const OTHER_UNIT = `(([ ~ ]|(N -?)? ${BASIC}? -?) (${CLUSTER} st?|${SHELL} st?|group|sets|corners) (of N -? ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|total? ch !(N)|petals|corners|picots|points|spokes)`;
 const ITEM = `(N (-|x)? (${OTHER_UNIT}|${STITCH_UNIT}))`;
-const NOTE = `((total|made|around|across|now|in (total|all)|(per|in each|each|for each) (row|round)|remaining|((at|by) the? end of|on) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
-  |,? (including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
+const NOTE = `((total|made|around|across|now|in (total|all)|(per|in (each|the|this)?|each|for each) (row|round) !(N)|remaining|((at|by) the? end of|on) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
+  |,? (not? including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
 const ITEMS = `(${ITEM} ((,|;|and|plus|/|with)+ ${ITEM})* ${NOTE})`;
-const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|end up with) now? (a total of)?|(for a)? total (of|:)?|st count :?|N (rows|rounds) of)`;
+const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|have? (end|ended) up with) now? (a total of)?|(for a)? total (st? count)? (of|:)?|st count :?|N (rows|rounds) of)`;
 const ROW_END = `($|(,|;)? (turn|join|slst|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
 
-const COUNT_LIST = phrase`!(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
+const TYPED_COUNT = new RegExp(
+  `(?:^|[,;/[] |and |plus |have |of )(\\d+) ${SINGLE_STITCH} (?!- [a-z]|${CLUSTER}|shell|group)`,
+  'g',
+);
+
+const COUNT_LIST = phrase`(ending with)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
 const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
 const BARE_COUNT = phrase`# $`;
 const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
 const FINAL_COUNT = phrase`!(N _ (around|across)) ${ITEMS} (${ROW_END}|[ !(N ]))`;
 
-/** Reads "24 sts" or "12 dc, 4 ch-2 sps", and returns the first number. The interpreter knows each convention. */
+/** Reads "24 sts" or "12 dc, 4 ch-2 sps". The interpreter knows each convention of counting. */
 export function readStitchCount(scanner: Scanner): number | null {
-  const captures = scanner.accept(COUNT_LIST);
-  return captures && Number(captures[0]);
+  return readTotal(scanner, COUNT_LIST);
 }
 
 /** Reads the count after a row's stitches: "(24)", "- 24", "= 12 dc" or "you should have 24 sts". */
 export function readRowCount(scanner: Scanner): number | null {
-  const captures =
-    scanner.accept(ROW_COUNT) ?? (/^[-=:.]$/.test(scanner.peek(-1)) ? scanner.accept(BARE_COUNT) : null);
-  return captures && Number(captures.join(''));
+  return (
+    readTotal(scanner, ROW_COUNT) ??
+    (/^[-=:.]$/.test(scanner.peek(-1)) ? readTotal(scanner, BARE_COUNT) : null)
+  );
+}
+
+/** Returns the list's first number, or the sum if the list starts with several kinds of stitch. */
+function readTotal(scanner: Scanner, list: Phrase): number | null {
+  const startIndex = scanner.index;
+  const captures = scanner.accept(list);
+  if (!captures) return null;
+  const firstCount = Number(captures.join(''));
+  const counts = Array.from(joinWords(scanner.sliceFrom(startIndex)).matchAll(TYPED_COUNT), match =>
+    Number(match[1]),
+  );
+  return counts[0] === firstCount ? counts.reduce((sum, count) => sum + count) : firstCount;
 }
 
 /** After a row's stitches, "(12 dc)" and "- 12 dc" are its count and not more stitches. */

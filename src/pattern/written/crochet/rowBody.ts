@@ -13,18 +13,22 @@ import type {ChainNote} from './chainNotes';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
 import {boundFills} from './fills';
 import {skipOtherStart} from './foundations';
-import {BASIC, POST_STITCH} from './fragments';
+import {SINGLE_STITCH} from './fragments';
 import {readLoop} from './loops';
 import {readRowCount} from './printedCounts';
-import {expandShortPasses, leaveReserved, omitLastStitches, startOnChain} from './rowEnds';
-import {readSlips, type Opening} from './rowOpening';
-import {listTargets, mapTargets, setLoop} from './termBuilders';
+import {expandShortPasses, leaveReserved, omitLastStitches} from './rowEnds';
+import {readSlips} from './rowMoves';
+import type {Opening} from './rowOpening';
+import {applyOpening, splitLeadingSlip} from './rowStarts';
+import {listTargets, setLoop} from './termBuilders';
 
 export interface RowBody {
   /** Empty while the question about a stitch's name is unanswered. */
   terms: Term[];
   /** The turning chain that stands within the first motif, as in "(ch 3, 2 dc) in same sp". */
   leadingChainCount: number;
+  /** The slip stitch that precedes that chain within the motif. */
+  leadingMoves: Term[];
   hasMagicRing: boolean;
   printedCount?: number;
   nextYarnIndex?: number;
@@ -39,7 +43,7 @@ const MAX_CLOSING_ITEM_COUNT = 12;
 const SEPARATORS = createWordSet(', ; : . - = and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
 const FINAL_STARS = phrase`STAR !(_)`;
-const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${BASIC}|${POST_STITCH}|slst|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
+const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${SINGLE_STITCH}|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
 
 export function readRowBody(
   scanner: Scanner,
@@ -52,28 +56,36 @@ export function readRowBody(
   const {motifs} = reader;
   reader.loop = opening.loop ?? null;
   reader.yarnIndex = opening.yarnIndex;
+  reader.isFlat = opening.isFlat ?? false;
   const written = new SequenceParser(scanner, decisions, reader).readRow();
-  const terms = written && expandShortPasses(written);
+  const slip = written && opening.chainCount === 0 ? splitLeadingSlip(written) : null;
+  const terms = written && expandShortPasses(slip?.terms ?? written);
   if (!terms || !flattenTerms(terms).some(isStitchTerm)) return null;
+  const tokens = scanner.sliceFrom(startIndex);
   // A stitch's name alone, such as "sc" or "inc", fills the row.
-  const isBareName = !scanner.sliceFrom(startIndex).some(({word}) => /^(?:\d|in$|into$)/.test(word));
+  const isBareName = !tokens.some(({word}) => /^(?:\d|in$|into$)/.test(word));
   const isFilled = isBareName && terms.length === motifs.lastTermCount && terms.every(isStitchTerm);
   const leadingChainCount = terms[0].kind === 'chain' && opening.chainCount === 0 ? terms[0].count : 0;
   const body: RowBody = {
     terms: isFilled ? [repeatToEnd(terms)] : terms.slice(leadingChainCount > 0 ? 1 : 0),
     leadingChainCount,
+    leadingMoves: slip ? [slip.move] : [],
     hasMagicRing: motifs.hasMagicRing,
   };
   readClosing(scanner, reader, body);
-  if (opening.isEdging) body.terms = mapTargets(body.terms, () => ({kind: 'fabricEdge'}));
-  if (opening.startOrdinal) body.terms = startOnChain(body.terms, opening.startOrdinal);
+  body.terms = applyOpening(body.terms, opening, tokens, decisions);
   if (
     ![body.printedCount, opening.chainCount + leadingChainCount].every(isSmall) ||
     !body.terms.every(isInRange)
   )
     return null;
   body.terms = motifs.isPending ? [] : leaveReserved(boundFills(body.terms));
-  return {...body, nextYarnIndex: reader.yarnIndex, ownNote: reader.ownNote, nextNote: reader.nextNote};
+  return {
+    ...body,
+    nextYarnIndex: reader.yarnIndex,
+    ownNote: reader.ownNote ?? motifs.chainNote,
+    nextNote: reader.nextNote,
+  };
 }
 
 function isInRange(term: Term): boolean {

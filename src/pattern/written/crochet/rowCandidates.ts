@@ -5,25 +5,24 @@ import type {Candidate, RowState} from '../grammar';
 import {closeRound} from './rowEnds';
 import type {Opening} from './rowOpening';
 import type {TurningChainResolver} from './TurningChains';
-import {listVariants} from './variants';
+import {listVariants, type RowSituation} from './variants';
 
-export interface RowParts {
+export interface RowParts extends RowSituation {
   opening: Opening;
   resolveChain: TurningChainResolver;
-  bodies: readonly Candidate[];
-  /** An earlier row has chain spaces. */
-  followsSpaces: boolean;
   isJoinImplied: boolean;
 }
 
 /** Returns null while the question about the turning chain is unanswered. */
-export function listRowCandidates(parts: RowParts, state: RowState): Candidate[] | null {
-  const {opening, followsSpaces, isJoinImplied} = parts;
-  const variants = parts.bodies.flatMap(({terms, isFallback}) =>
-    listVariants(
-      {terms: state.isCircular ? closeRound(terms, isJoinImplied) : terms, isFallback},
-      {followsSpaces, hasPrintedCount: state.printedCount !== null},
-    ),
+export function listRowCandidates(
+  parts: RowParts,
+  bodies: readonly Candidate[],
+  state: RowState,
+): Candidate[] | null {
+  const {opening, isJoinImplied} = parts;
+  const context = {...parts, hasPrintedCount: state.printedCount !== null, isCircular: state.isCircular};
+  const variants = bodies.flatMap(({terms, isFallback}) =>
+    listVariants({terms: state.isCircular ? closeRound(terms, isJoinImplied) : terms, isFallback}, context),
   );
   const fits = (chain: TurningChainTerm): boolean =>
     variants.some(({terms, isFallback}) => !isFallback && state.fits(joinParts(opening, chain, terms)));

@@ -1,18 +1,21 @@
 // What precedes a row's first stitch: a ring, a turn, new yarn, slip stitches to a space, and the turning chain.
-import type {Loop, Target} from '../../crochet/terms';
+import type {Loop} from '../../crochet/terms';
 import type {Term} from '../../terms';
 import type {FoundationReading} from '../grammar';
 import {skipAside} from '../prose/asides';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
-import {NO_EFFECT, readChainCount, TURN} from './actions';
+import {NO_EFFECT, readChainCount, readOtherSide, TURN} from './actions';
+import {skipCaption} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {readRing} from './foundations';
 import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
+import {skipHandling} from './handling';
 import {readLoop} from './loops';
-import {readNounPhrase, readTarget, type TargetPhrase} from './targets';
+import {readPlace, readPlaceSuffix} from './places';
+import {readAttachment, readSlips} from './rowMoves';
 
 export interface Opening {
   /** Turns and moves of the row's start. */
@@ -26,30 +29,24 @@ export interface Opening {
   startOrdinal?: number;
   /** The row is worked along an edge or into earlier fabric, and not into the previous row. */
   isEdging?: boolean;
+  /** The row continues flat rows. */
+  isFlat?: boolean;
+  /** The row is worked along a foundation chain, and has no turning chain of its own. */
+  isOnChain?: boolean;
 }
 
 const MAX_ITEM_COUNT = 12;
 const MAX_TURNING_CHAIN_COUNT = 6;
-const MAX_SLIP_COUNT = 8;
-const SEPARATORS = createWordSet(', ; : . - and then now');
+const SEPARATORS = createWordSet(', ; : . - / and then now plus');
 const PUNCTUATION = createWordSet(', : .');
-const IN_ANY = phrase`${IN} any`;
-const SLIP_ACROSS = phrase`${IN} each (st|${BASIC}) across? &(to|until)`;
-const ATTACH = phrase`(join|attach|rejoin|reattach) (in &(WORD (${IN}|to|with)))?`;
-const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|} (color yarn?|yarn)`;
-const WITH_SLIP_STITCH = phrase`(with|using) a? standing? slst`;
-const WITH_STITCH = phrase`with a? standing? &(${BASIC} ${IN})`;
-const SLIP = phrase`1? slst ((across|over|along) &(to))?`;
-const THEN_SLIP = phrase`(,|and|then)+ (slst|${IN})`;
-const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch)`;
-const STARTING_IN = phrase`(start|starting|beginning|begin|working) (row 1)? (${IN}|from|at|with) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
+export const STARTING_IN = phrase`((start|starting|beginning|begin|working|work|crochet) (row 1)? (${IN}|from|at|with)|from) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
 const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
 const ROW_TITLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)`;
-const EDGING = phrase`(turn to)? (work|working) ((along|across|around|down|up|${IN}) (the|WORD)? (side|sides|edge|edges|row ends|ends of rows)+ (of the? WORD)? &(,|:)|through both (thicknesses|layers)
-  |${IN} the? (remaining|unworked|unused|free) (front|back)? loop (only)? (of|from) (${ORDINAL} (row|round)|(row|round) N))`;
-const EARLIER_LOOP = phrase`(to|${IN}) (the|any|${FIRST})* (remaining|unworked|unused|free) (front|back)? loop (of (the|any|${FIRST})* (st|${BASIC}))? (of|from) (${ORDINAL} (row|round)|(row|round) N)`;
-const FABRIC_EDGE: TargetPhrase = {target: {kind: 'fabricEdge'}, count: 1};
+const WORKING = phrase`(turn to)? (work|working)`;
+const EARLIER_LOOPS = phrase`(work|working)? ${IN} the? (remaining|unworked|unused|free) (front|back)? loop only? &((of|from) (${ORDINAL}|row|round))`;
+const OTHER_PIECE = phrase`with the? (rs|ws|(right|wrong) (side|sides)) (of !(the? work) ~ facing|tog)
+  |(fold|flatten|pinch|press|hold|holding) (!(and|then|N|${BASIC}|slst) _)* (half|flat|tog|closed|opening|top) (of the? WORD)? (tog|flat|closed|in half)? &(,|and|then|. N? ${BASIC})`;
 const REVERSED = phrase`working from left to right (,? instead of from right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
@@ -87,7 +84,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
     if (moves) return opening.terms.push(...moves) >= 0;
   }
   if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(ROW_TITLE) || scanner.accept(REVERSED)) return true;
-  if (scanner.accept(EDGING)) return (opening.isEdging = true);
+  if (readEdging(scanner)) return (opening.isEdging = true);
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
   if (ordinal) return (opening.startOrdinal = parseOrdinal(ordinal)) > 0;
@@ -97,62 +94,21 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       : null;
   if (skipped) return (opening.startOrdinal = Number(skipped[0] || 1) + 1) > 0;
   const loop = readLoop(scanner);
-  if (loop) opening.loop = loop;
-  return loop !== null || scanner.accept(NO_EFFECT) !== null;
+  if (!loop)
+    return (
+      skipHandling(scanner) ||
+      scanner.accept(NO_EFFECT) !== null ||
+      (scanner.peek() === '[' && skipCaption(scanner))
+    );
+  opening.loop = loop;
+  if (readPlaceSuffix(scanner)) opening.isEdging = true;
+  return true;
 }
 
-/** Reads "join B with a sl st in any corner sp". */
-function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): Term[] | null {
-  // The document layer reads a row's leading "join B" as its yarn.
-  const followsVerb = [-2, -3, -4].some(distance => /^(?:join|attach)$/.test(scanner.peek(distance)));
-  if (!scanner.accept(ATTACH) && !followsVerb && !scanner.isAt(IN_ANY)) return null;
-  const namedIndex = vocabulary.yarns.readYarn(scanner);
-  const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
-  const setYarn = (): void => {
-    opening.yarnIndex =
-      (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ??
-      undefined;
-  };
-  // In "join B with sc in first st" the row's first stitch attaches the yarn.
-  if (scanner.accept(WITH_STITCH)) {
-    setYarn();
-    return [];
-  }
-  scanner.accept(WITH_SLIP_STITCH);
-  const where = scanner.accept(EARLIER_LOOP) ? FABRIC_EDGE : readDestination(scanner, vocabulary);
-  if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
-  scanner.accept(WITH_SLIP_STITCH);
-  setYarn();
-  return [
-    {kind: 'attachYarn', target: where.target.kind === 'turningChain' ? {kind: 'first'} : where.target},
-  ];
-}
-
-/** Slip stitches move a row's start if they follow the last round's join, or its turning chain follows them. */
-export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin = false): Term[] | null {
-  const targets: Target[] = [];
-  while (targets.length < MAX_SLIP_COUNT && (scanner.accept(SLIP) || targets.length > 0)) {
-    scanner.accept(SLIP_ACROSS);
-    const where =
-      readDestination(scanner, vocabulary) ??
-      (scanner.peek(-1) === 'and' ? readNounPhrase(scanner, vocabulary.names) : null);
-    if (!where || where.count === 'all' || where.count > MAX_SLIP_COUNT) return null;
-    for (let index = 0; index < where.count; index++) {
-      targets.push(
-        index === 0 && where.position === 'first' && where.target.kind === 'stitch'
-          ? {kind: 'first'}
-          : where.target,
-      );
-    }
-    if (followsJoin ? !scanner.isAt(THEN_SLIP) : scanner.isAt(THEN_CHAIN))
-      return targets.map(target => ({kind: 'slipTo', target}));
-    scanner.skipWords(SEPARATORS);
-  }
-  return null;
-}
-
-function readDestination(scanner: Scanner, {names}: Vocabulary): TargetPhrase | null {
-  return scanner.acceptWord('to') || scanner.acceptWord('at')
-    ? readNounPhrase(scanner, names)
-    : readTarget(scanner, names);
+/** Reads words that put the whole row outside the previous one: "working along the edge", "fold in half and". */
+function readEdging(scanner: Scanner): boolean {
+  if (scanner.accept(EARLIER_LOOPS)) readPlaceSuffix(scanner);
+  else if (!scanner.accept(OTHER_PIECE) && !readOtherSide(scanner))
+    return scanner.attempt(() => (scanner.accept(WORKING) && readPlace(scanner)) || null) !== null;
+  return true;
 }

@@ -1,19 +1,20 @@
-// Gives each crochet term one spelling, and drops the glosses that only restate one: "Sc (single crochet)" is "sc".
+// Gives each crochet term one spelling.
 import {phrase} from '../text/Phrase';
 import {Scanner, type Rule} from '../text/Scanner';
 import type {Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
+import {dropGlosses} from './glosses';
 
 const SPELLINGS_BY_WORDS: Record<string, string> = {
   ch: "chain chains chs ch's chn chaining",
-  sp: 'space spaces sps spc',
+  sp: 'space spaces sps spc spcs',
   sc: "scs sc's",
   hdc: "hdcs hdc's",
   dc: "dcs dc's",
   tr: "trs tr's tc trc treble trebles",
   htr: 'htrs htc',
-  slst: 'ss slsts slipstitch sls',
-  skip: 'sk skp miss skipping',
+  slst: 'ss slsts slipstitch slipstitches slipst sls sst',
+  skip: 'sk skp miss skipping missing',
   inc: 'incs',
   dec: 'decs',
   inv: 'invisible invis',
@@ -31,35 +32,41 @@ const SPELLINGS_BY_WORDS: Record<string, string> = {
   next: 'nxt',
   yo: 'yoh yrh',
   blo: 'bl blp tbl',
-  flo: 'fl flp',
+  flo: 'fl flp tfl',
   fptr: 'fptc fptrc trfp',
   bptr: 'bptc bptrc trbp',
+  esc: 'exsc',
+  ehdc: 'exhdc',
+  edc: 'exdc',
+  hhdc: 'hbhdc',
   'ch sp': 'chsp chspace',
   'inv dec': 'invdec idec',
   'v st': 'vst',
-  'sc blo': 'scbl scblo blsc',
-  'sc flo': 'scfl scflo flsc',
-  'hdc blo': 'hdcbl hdcblo blhdc',
-  'dc blo': 'dcbl dcblo bldc',
-  'hdc flo': 'hdcfl hdcflo flhdc',
-  'dc flo': 'dcfl dcflo fldc',
-  fpsc: 'scfp',
-  bpsc: 'scbp',
-  fphdc: 'hdcfp',
-  bphdc: 'hdcbp',
-  fpdc: 'dcfp',
-  bpdc: 'dcbp',
 };
 
-const WORDS_BY_SPELLING = new Map(
-  Object.entries(SPELLINGS_BY_WORDS).flatMap(([words, spellings]) =>
+const LOOP_AFFIXES = {blo: ['bl', 'blo', 'blp', 'tbl'], flo: ['fl', 'flo', 'flp', 'tfl']};
+
+/** Lists the abbreviations that join `stitch` to a modifier, such as "hdctbl" and "scinc". */
+function listCompounds(stitch: string): [string, string[]][] {
+  return [
+    ...Object.entries(LOOP_AFFIXES).flatMap(([loop, affixes]) =>
+      affixes
+        .flatMap(affix => [stitch + affix, affix + stitch])
+        .map((spelling): [string, string[]] => [spelling, [stitch, loop]]),
+    ),
+    ...['inc', 'dec', 'tog'].map((suffix): [string, string[]] => [stitch + suffix, [stitch, suffix]]),
+    ...['fp', 'bp'].map((side): [string, string[]] => [stitch + side, [side + stitch]]),
+  ];
+}
+
+const WORDS_BY_SPELLING = new Map([
+  ...Object.entries(SPELLINGS_BY_WORDS).flatMap(([words, spellings]) =>
     spellings.split(' ').map(spelling => [spelling, words.split(' ')] as const),
   ),
-);
+  ...['sc', 'hdc', 'dc', 'htr', 'tr', 'slst'].flatMap(listCompounds),
+]);
 
 const CROCHET = '(-? (crochet|crochets))';
-const NAME =
-  '(sc|hdc|dc|tr|htr|dtr|fpdc|bpdc|slst|ch|st|sp|inc|dec|skip|round|row|repeat|yo|mr|blo|flo|fo|beginning|hook)';
 
 const NAME_RULES: Rule<string>[] = [
   [phrase`single ${CROCHET}`, () => 'sc'],
@@ -71,10 +78,14 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`(tr|triple) ${CROCHET}`, () => 'tr'],
   [phrase`sl (-|/)? st`, () => 'slst'],
   [
-    phrase`(magic|magical|adjustable|sliding) -? (ring|circle|loop) (/ magic? (ring|circle|loop))?`,
+    phrase`(magic|magical|adjustable|sliding|amigurumi)+ -? (ring|circle|loop|knot) (/ WORD? (ring|circle|loop))?|magic round`,
     () => 'mr',
   ],
   [phrase`{front|back} -? post -? {sc|hdc|dc|tr}`, ([side, name]) => `${side[0]}p${name}`],
+  [phrase`(extended|ext) {sc|hdc|dc|htr|tr}`, ([name]) => `e${name}`],
+  [phrase`herringbone (hdc|htr)`, () => 'hhdc'],
+  [phrase`split sc|waistcoat st`, () => 'splsc'],
+  [phrase`foundation {sc|hdc|dc|htr|tr}`, ([name]) => `f${name}`],
   [phrase`[ {STAR} ]`, ([stars]) => stars],
   [phrase`t &($|[)`, () => 'turn'],
   [phrase`yarn (over|round) hook`, () => 'yo'],
@@ -82,23 +93,25 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`ch (l|i) &(,|$)`, () => 'ch 1'],
 ];
 const NAME_STARTS = createWordSet(
-  'single half double triple tr sl magic magical adjustable sliding front back ch [ t yarn in',
+  'single half double triple tr sl magic magical adjustable sliding amigurumi front back ch [ t yarn in extended ext herringbone split waistcoat foundation',
 );
 
-const GLOSS = phrase`[ (or|abbreviated|aka)? ({${NAME}} st?|s|es|(back|front) loop only|crab st) ]`;
-const PADDING = phrase`loosely|tightly !($)|[ (r DECIMAL|(see)? (photo|photos|pic|picture|image|fig|figure) .? (DECIMAL|WORD|-|,|and)*) ]`;
-const STAR_MULTIPLIER = phrase`STAR &(N (times|[|,|=|-|$))`;
+/** A name that starts with one of these may end in another, as "front post double crochet" does. */
+const PREFIXES = createWordSet('post extended ext herringbone split foundation');
 
 export function normalizeLine(tokens: readonly Token[]): Token[] {
-  const respelled = tokens.flatMap(token => splitToken(token, WORDS_BY_SPELLING.get(token.word)));
-  // "Front post double crochet" takes two passes.
+  const respelled: Token[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const words = WORDS_BY_SPELLING.get(tokens[index].word);
+    if (words) respelled.push(...splitToken(tokens[index], words));
+    else respelled.push(tokens[index]);
+  }
   const joined = joinNames(respelled);
-  return dropGlosses(joined.some(({word}) => word === 'post') ? joinNames(joined) : joined);
+  return dropGlosses(joined.some(({word}) => PREFIXES.has(word)) ? joinNames(joined) : joined);
 }
 
 /** Each word but the last takes one character of the token's range. */
-function splitToken(token: Token, words: readonly string[] | undefined): Token[] {
-  if (!words) return [token];
+export function splitToken(token: Token, words: readonly string[]): Token[] {
   const {start, end} = token;
   return words.map((word, index) => ({
     word,
@@ -115,30 +128,6 @@ function joinNames(tokens: readonly Token[]): Token[] {
     const words = NAME_STARTS.has(token.word) ? scanner.acceptRule(NAME_RULES) : null;
     if (words === null) result.push(tokens[scanner.index++]);
     else result.push(...splitToken({...token, end: tokens[scanner.index - 1].end}, words.split(' ')));
-  }
-  return result;
-}
-
-/** Also respells the asterisk of "(sc, inc) * 6" as a multiplication sign. */
-function dropGlosses(tokens: readonly Token[]): Token[] {
-  const scanner = new Scanner(tokens);
-  const result: Token[] = [];
-  let hasStar = false;
-  while (!scanner.isAtEnd) {
-    const token = tokens[scanner.index++];
-    const hasGloss =
-      scanner.peek() === '[' &&
-      scanner.attempt(() => {
-        const name = scanner.accept(GLOSS)?.[0];
-        const isLoopName = /^[bf]lo$/.test(token.word) === (scanner.peek(-2) === 'only');
-        return name === token.word || (name === '' && isLoopName) ? true : null;
-      });
-    const isPadded = /^(?:\[|loosely|tightly)$/.test(scanner.peek()) && scanner.accept(PADDING);
-    result.push(hasGloss || isPadded ? {...token, end: tokens[scanner.index - 1].end} : token);
-    hasStar ||= token.word === '*';
-    const mayMultiply = scanner.peek() === '*' && /^(?:\]|inc|dec)$/.test(token.word) && !hasStar;
-    if (mayMultiply && scanner.accept(STAR_MULTIPLIER))
-      result.push({...tokens[scanner.index - 1], word: 'x'});
   }
   return result;
 }

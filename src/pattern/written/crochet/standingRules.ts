@@ -1,7 +1,8 @@
 // Sentences that say how every later row or round is worked.
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
-import {BASIC, FIRST, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {createWordSet} from '../text/vocabulary';
+import {readWordRun} from './wordRuns';
 
 export interface RowRules {
   /** Each round is joined, also where its words do not say so. */
@@ -12,7 +13,6 @@ export interface RowRules {
 
 const EACH_ROW =
   '(((at|after|before|on|for) (the? (end|beginning|start) of)?)? (each|every|all) new? (row|rows|round|rounds))';
-const JOIN_DETAILS = `((with|using) a? slst|(${IN}|to) (${TURNING_CHAIN_TOP}|${TURNING_CHAIN}|(the? top of)? the? ${FIRST} (st|${BASIC})) (of the round)?|to join|${EACH_ROW})`;
 const SUBJECT =
   "((this|the|all|each|these)? WORD? WORD? (is|are|will be)|(you|we) (will|are) be?|(you'll|we'll) be?)";
 const SPIRAL =
@@ -22,24 +22,44 @@ const NO_JOIN = `((do not|don't|without|no|no need to) (join|joining|turn|turnin
 
 const RULES: Rule<RowRules>[] = [
   [
-    phrase`&(~ (each|every|all) (round|rounds)) (${EACH_ROW} ,?)? (join|close|slst) ${JOIN_DETAILS}+ ((,|and|then)+ ch #)? ${UNLESS}? $`,
-    ([count]) => ({isJoined: true, ...(count && {chainCount: Number(count)})}),
-  ],
-  [
     phrase`${SUBJECT}? (work|worked|working|crochet|crocheted|crocheting|made) in joined rounds $`,
     () => ({isJoined: true}),
   ],
   [
-    phrase`${SUBJECT}? (work|worked|working|crochet|crocheted|crocheting|made|continue) continuously? in ${SPIRAL} (,? in ${SPIRAL})? ((,|;|-|so|and|[)* ${NO_JOIN} ]?)? ${UNLESS}? $`,
-    () => ({}),
+    phrase`${SUBJECT}? (work|worked|working|crochet|crocheted|crocheting|made|continue) continuously? in {${SPIRAL}} (,? in ${SPIRAL})? ((,|;|-|so|and|[)* ${NO_JOIN} ]?)? ${UNLESS}? $`,
+    ([spiral]) => (/spiral|continuous|unjoined/.test(spiral) ? {isJoined: false, chainCount: 0} : {}),
   ],
   [phrase`${NO_JOIN} ${UNLESS}? $`, () => ({})],
-  [
-    phrase`(always|remember to)? (ch # (,|and)+ turn|turn (,|and)+ ch #) ${EACH_ROW}|${EACH_ROW} ,? ch # (,|and)+ turn`,
-    counts => ({chainCount: Number(counts.join(''))}),
-  ],
 ];
 
+const RULE_WORDS =
+  createWordSet(`N , - always remember to you will we join joined joining close closed slst with using a the and then ch turn turning work your
+  each every all new row rows round rounds is are be at after before on for end ends beginning begin begins start starts of in into top first th third st sc hdc dc tr
+  unless otherwise stated noted specified indicated instructed directed`);
+const RULE_START = phrase`always|remember|you|we|join|close|slst|ch|turn|each|every|all|rounds|at|after|before|begin|start|end`;
+const RULE_SCOPE = phrase`(each|every|all) (the|new)? (row|rows|round|rounds)|rounds are joined|before turning`;
+const RULE_JOIN = phrase`join|joined|joining|close|closed|slst (to|in|into) the? (first|top|1 th)`;
+
 export function readRowRules(scanner: Scanner): RowRules | null {
-  return scanner.acceptRule(RULES);
+  return scanner.acceptRule(RULES) ?? scanner.attempt(() => readRuleForEachRow(scanner));
+}
+
+/** Reads "Join and ch 1 at the end of each round", in any word order. */
+function readRuleForEachRow(scanner: Scanner): RowRules | null {
+  const isBracketed = scanner.acceptWord('[');
+  if (!scanner.isAt(RULE_START)) return null;
+  const words = readWordRun(scanner, RULE_WORDS, true);
+  const makesStitches = /(?<!first |th )\b(?:sc|hdc|dc|tr) /.test(words);
+  if (
+    (isBracketed && !scanner.acceptWord(']')) ||
+    !scanner.isAtSentenceEnd ||
+    makesStitches ||
+    !RULE_SCOPE.findIn(words)
+  )
+    return null;
+  const chainCount = /(?<!of |the |beginning )\bch (\d) /.exec(words)?.[1];
+  const isJoined = RULE_JOIN.findIn(words) !== null;
+  // A turn in each round would change the side of each round.
+  if ((!isJoined && !chainCount) || (isJoined && /\bturn/.test(words))) return null;
+  return {...(isJoined && {isJoined}), ...(chainCount && {chainCount: Number(chainCount)})};
 }

@@ -8,21 +8,24 @@ import {readFill, type Fill} from '../row/fills';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {BASIC, SIZED_CHAIN} from './fragments';
-import type {TargetPhrase} from './targets';
+import type {TargetPhrase} from './nounPhrases';
 import {gatherPosts, NEXT_STITCH, repeatInTarget, repeatMotif, setTarget} from './termBuilders';
 
-const ITEM = 'hat|bag|basket|body|head|piece|work';
+const ITEM = 'hat|bag|basket|body|head|piece|work|square|motif|circle';
 const UNTIL = '((across|around|along)? up? (to|until) (you (reach|get to|come to)|within)? the?)';
-const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? sp?|${SIZED_CHAIN} -? {corner?} sp|sp)`;
+const TO_SPACE = phrase`${UNTIL} (next|first)? ({corner} (${SIZED_CHAIN} -?)? (sp|st|${BASIC})?|${SIZED_CHAIN} -? {corner?} sp|sp)`;
 const ALONG_SIDE = phrase`(along|across) (this|the) (next|last|first)? side (of the? WORD)?`;
-const TO_LAST = phrase`${UNTIL} (last|final) #? (${BASIC}|ch !(-? N? sp)) st?`;
+const TO_LAST = phrase`${UNTIL} (last|final) #? (st|${BASIC}|ch !(-? N? sp)) st? !(of|in|on|before)`;
+/** The text does not say where these end. */
+const TO_UNKNOWN = phrase`${UNTIL} (N (st|${BASIC}) before the?)? (next|first)? marked (st|${BASIC})|${UNTIL} N (st|${BASIC}) before the? next? corner|until ~ (closed|closes)`;
 const REPEAT_AHEAD = phrase`(,|;|.|STAR)* repeat from STAR around`;
-const TO_END = phrase`to end? (around|across)|for (the? (whole|entire)) (row|round)|around (and around)+|around the (${ITEM})|(across|around|along|down) (the? length of)? the? (ch !(N|-)|ring|circle)|${UNTIL} (end of the? ch|(last|final) ${SIZED_CHAIN} -? sp|turning ch)`;
+const TO_END = phrase`to end? (around|across)|for (the? (whole|entire)) (row|round)|around (and around)+|around the (${ITEM})|(across|around|along|down) (the? length of)? the? (ch !(N|-)|ring|circle)|${UNTIL} (end of the? ch|(second to)? (last|final) turning? (${SIZED_CHAIN} -?)? sp|(turning|beginning) ch)|back? (across|along|down) &(,)|back (to|towards) the? (body|base)`;
 
 /** Reads the extents that only crochet has, such as "to the corner" and "to last 3 ch". */
 export function readCrochetFill(scanner: Scanner): Fill | null {
   if (scanner.accept(TO_END)) return {kind: 'toEnd', reservedCount: 0};
   if (scanner.accept(ALONG_SIDE)) return {kind: 'toCorner', reservedCount: 0};
+  if (scanner.accept(TO_UNKNOWN)) return {kind: 'toMarker', reservedCount: 0};
   const space = scanner.accept(TO_SPACE);
   if (space) return {kind: space.join('') ? 'toCorner' : 'toSpace', reservedCount: 0};
   const last = scanner.accept(TO_LAST);
@@ -44,6 +47,7 @@ export function buildStitchTerms(
   decisions: Decisions,
 ): Term[] | null {
   const {target} = where;
+  if (target.kind === 'fabricEdge') return repeatInTarget(setTarget(motif, target), count);
   if (where.count === 'all') {
     const fill = readCrochetFill(scanner) ?? readFill(scanner);
     // In "*shell in sp, sc in each sc; repeat from *" each pass takes one.

@@ -1,0 +1,63 @@
+// What a row's words show about its piece: how it starts, and whether it is worked in the round.
+import {CROCHET_STITCHES} from '../../crochet/registry';
+import {flattenTerms, isStitchTerm} from '../../crochet/termQueries';
+import type {Term} from '../../terms';
+import type {FoundationReading} from '../grammar';
+import {phrase} from '../text/Phrase';
+import {joinWords, type Token} from '../text/tokens';
+import type {Carryover} from './Carryovers';
+import type {RowBody} from './rowBody';
+import type {Opening} from './rowOpening';
+import {listTargets} from './termBuilders';
+
+export interface ParsedRow {
+  opening: Opening;
+  body: RowBody;
+  carryover: Carryover;
+  tokens: Token[];
+  /** The row has no number above 1. */
+  isFirst: boolean;
+}
+
+const MAGIC_RING: FoundationReading = {kind: 'magicRing', stitchCount: 0};
+const AROUND = phrase`around !(the? (next|post|posts|each|first|last|same|front|back))`;
+
+/** Returns 2 for a row that starts in the 2nd chain from the hook, and null if it starts elsewhere. */
+export function findStartOrdinal({body}: ParsedRow): number | null {
+  const {target} = flattenTerms(body.terms).find(isStitchTerm)!;
+  return target.kind === 'chainFromHook' ? target.ordinal : null;
+}
+
+/** Returns the foundation that the row itself makes. A chain at the start of a later row only extends that row. */
+export function findFoundation(row: ParsedRow): FoundationReading | undefined {
+  const {opening, body, carryover, isFirst} = row;
+  const ordinal = findStartOrdinal(row);
+  if (ordinal !== null && opening.chainCount >= ordinal && isFirst)
+    return {kind: 'chain', stitchCount: opening.chainCount};
+  const impliesRing =
+    isFirst && !carryover.foundation && !carryover.row && listTargets(body.terms)[0].kind === 'ring';
+  return opening.foundation ?? (body.hasMagicRing || impliesRing ? MAGIC_RING : undefined);
+}
+
+export function detectCircular(row: ParsedRow, foundation = row.carryover.foundation): boolean | undefined {
+  const {opening, body, tokens} = row;
+  const terms = flattenTerms([...opening.terms, ...body.terms]);
+  if (terms.some(({kind}) => kind === 'join' || kind === 'otherSide')) return true;
+  if (terms.some(({kind}) => kind === 'turn')) return false;
+  if (opening.foundation || AROUND.findIn(joinWords(tokens))) return true;
+  const ordinal = findStartOrdinal(row);
+  if (ordinal === null || !foundation?.stitchCount) return undefined;
+  // A round lies in one chain, or on both sides of all but the end chain.
+  const chainCount = foundation.stitchCount - ordinal + 1;
+  return chainCount === 1 || countTargets(body.terms) === 2 * chainCount - 1 ? true : undefined;
+}
+
+function countTargets(terms: readonly Term[]): number {
+  return terms.reduce((sum, term) => {
+    if (term.kind === 'group')
+      return sum + countTargets(term.terms) * (term.extent.kind === 'times' ? term.extent.count : NaN);
+    return isStitchTerm(term) && term.target.kind !== 'same'
+      ? sum + term.count * CROCHET_STITCHES[term.stitchId].targetCount
+      : sum;
+  }, 0);
+}

@@ -1,0 +1,83 @@
+// Rewrites a row that failed into words of the same meaning: without typing errors, filler and stray marks.
+import {phrase} from '../text/Phrase';
+import {Scanner, type Rule} from '../text/Scanner';
+import {isOneEditApart} from '../text/spelling';
+import type {Token} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+import {ANY_STITCH, IN} from './fragments';
+import {splitToken} from './spelling';
+
+/** One wrong letter in these leaves the intended word plain. */
+const CORRECTED_WORDS =
+  'next each skip first last same times around across repeat from join turn ring into second chain space stitch'.split(
+    ' ',
+  );
+const CANONICAL_WORDS: Record<string, string> = {
+  chain: 'ch',
+  space: 'sp',
+  stitch: 'st',
+  stitches: 'st',
+  sts: 'st',
+};
+/** English words that are one letter from one of CORRECTED_WORDS. */
+const REAL_WORDS = createWordSet(
+  'neat nest skin ship fist list lost least some sane save safe tiles timer frog form torn rings rung rang intro spare spice chin chair switch',
+);
+const JOINED_WORDS = createWordSet(
+  'in into the of to and next each same first last from around across sc hdc dc tr ch st sts stitch stitches chain sp skip turn join with hook',
+);
+
+const REWRITES: Rule<string>[] = [
+  [
+    phrase`(continue|keep going) (like this|in (this|the same|the)? (pattern|way|manner)|this pattern?|the pattern|as established)? &(all|around|across|(to|until) the? end|for the? (whole|entire|rest))`,
+    () => 'repeat',
+  ],
+  [
+    phrase`(you|we) (will|are going to|need to)? &(work|make|do|put|N|ch|${ANY_STITCH})|(you'll|we'll) &(work|make|do|ch|${ANY_STITCH})|go ahead and|at this point|to (start|begin) ((the|this|a)? new? (row|round))? &(,|work|ch|make)`,
+    () => '',
+  ],
+  [
+    phrase`simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
+    () => '',
+  ],
+  [phrase`{work|make} ,`, ([verb]) => verb],
+  [phrase`each if`, () => 'each of'],
+];
+
+/** `isKnownWord` protects the words of the grammar and of the text's own definitions. */
+export function correctRow(tokens: readonly Token[], isKnownWord: (word: string) => boolean): Token[] {
+  const scanner = new Scanner(tokens);
+  const result: Token[] = [];
+  while (!scanner.isAtEnd) {
+    const token = tokens[scanner.index];
+    const words = scanner.acceptRule(REWRITES) ?? correctWord(tokens[scanner.index++].word, isKnownWord);
+    if (words === token.word) result.push(token);
+    else if (words) result.push(...splitToken(token, words.split(' ')));
+  }
+  return removeStrayMarks(result);
+}
+
+function correctWord(word: string, isKnownWord: (word: string) => boolean): string {
+  if (!/^[a-z]{3,16}$/.test(word) || isKnownWord(word) || REAL_WORDS.has(word)) return word;
+  const getCanonical = (part: string): string => CANONICAL_WORDS[part] ?? part;
+  for (let length = 2; length < word.length - 1; length++) {
+    const parts = [word.slice(0, length), word.slice(length)];
+    // Two abbreviations in one word, such as "scdc", are the name of another stitch.
+    if (parts.every(part => JOINED_WORDS.has(part)) && /[aeiou]/.test(word))
+      return parts.map(getCanonical).join(' ');
+  }
+  const matches = CORRECTED_WORDS.filter(intended => isOneEditApart(intended, word));
+  return matches.length === 1 ? getCanonical(matches[0]) : word;
+}
+
+/** Removes a closing bracket without an opening one, and an only asterisk to which nothing refers. */
+function removeStrayMarks(tokens: readonly Token[]): Token[] {
+  const marks = tokens.filter(({word}) => /^(?:\*+|repeat|repeating|times|twice|x)$/.test(word));
+  const strayStar = marks.length === 1 && marks[0].word === '*' ? marks[0] : null;
+  let depth = 0;
+  return tokens.filter(token => {
+    if (token.word === ']' && depth === 0) return false;
+    depth += Number(token.word === '[') - Number(token.word === ']');
+    return token !== strayStar;
+  });
+}

@@ -1,0 +1,25 @@
+// What follows a piece's last row and makes no row of its own.
+import type {Ending} from '../grammar';
+import {COLOR_NAME, ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {BASIC, FASTEN_OFF, FIRST, IN, STITCH} from './fragments';
+
+const ENDING = phrase`(at the? end of (the? last ${ROW}|${ROW} N) ,?)? ((fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|knot &(and)|fo|f / o|(cut|break) (the|your)? (yarn|thread))
+  (color? (a|b|c|d|e|mc|cc|${COLOR_NAME}) &($|,|and))? ((at the? end of|after) (the? last ${ROW}|a? ${ROW} N|N th ${ROW}))?`;
+const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|sew (closed|shut)|through ~ (remaining|last|final) ~ (st|loop|round) ~ (pull|draw))`;
+
+const BEFORE_ENDING = `&($|(,|;|and|then)+ (${FASTEN_OFF}|leave|ch 1))`;
+/** A slip stitch smooths the step at a spiral's end, and a chain locks the last loop. */
+const LAST_STITCH = phrase`((work|make|finish with|end with)? (a|1)? slst ((${IN}|to) the? next (st|${BASIC})?)? (to (finish|close|end))?|ch 1) ${BEFORE_ENDING}`;
+const HANGING_LOOP = phrase`ch !(1|2|3|4) N (for the? hanging? loop)? (,|.|and|then)* (slst|join with a? slst) back? (${IN}|to) the? (same (${STITCH}|sp|place)|(top of)? the? last ${STITCH}|base of the? ch|${FIRST} ${BASIC})
+  ([ hanging? loop made? ]|(to (form|make|create)|for) (a|the)? hanging? loop)? &((,|;|.|and|then)+ ${FASTEN_OFF})`;
+
+export function readEnding(scanner: Scanner): Ending | null {
+  return scanner.accept(ENDING) && {isGathered: scanner.isAt(GATHERING)};
+}
+
+/** Reads a last slip stitch or chain, or a hanging loop. */
+export function readFinishingStitch(scanner: Scanner): boolean {
+  return (scanner.accept(HANGING_LOOP) ?? scanner.accept(LAST_STITCH)) !== null;
+}

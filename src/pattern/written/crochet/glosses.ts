@@ -1,0 +1,58 @@
+// Drops the words that only restate the one before them, as in "sc (single crochet)". That token then covers them.
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import {Scanner} from '../text/Scanner';
+import {joinWords, type Token} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+import {findRowLabel} from './rowLabels';
+
+const GLOSS_STARTS = createWordSet('[ loosely tightly very at in on');
+const MEANINGS = new Map(
+  Object.entries({
+    rs: 'right side',
+    ws: 'wrong side',
+    pm: 'marker',
+    yo: 'yarn over',
+    mc: 'mr',
+    'back loop only': 'blo',
+    'front loop only': 'flo',
+    'crab st': 'sc',
+  }),
+);
+
+const BRACKETED_NAME = phrase`[ (or|abbreviated|aka)? {WORD (N tog|WORD WORD?)?} ] !(x N|N times|twice|around)`;
+const PADDING = phrase`very? (loosely|tightly !($))|[ (s|es|r DECIMAL|(see)? (photo|photos|pic|picture|pictures|image|fig|figure) .? (DECIMAL|WORD|-|,|and)*) ]`;
+const YARN_CHANGE = phrase`(join|joining|change|changing|switch|switching) color? to? color? _ !(_)`;
+const AT_ROW_END = phrase`(at|in|on) the? (end|last st) of (the? (last|this) ${ROW}|${ROW} #|# th ${ROW})`;
+const STAR_MULTIPLIER = phrase`STAR &(N (times|[|,|;|=|-|$))`;
+
+/** Also respells the asterisk of "(sc, inc) * 6" as a multiplication sign. */
+export function dropGlosses(tokens: readonly Token[]): Token[] {
+  const scanner = new Scanner(tokens);
+  const result: Token[] = [];
+  let hasStar = false;
+  while (!scanner.isAtEnd) {
+    const token = tokens[scanner.index++];
+    const hasGloss = GLOSS_STARTS.has(scanner.peek()) && scanner.attempt(() => readGloss(scanner) || null);
+    result.push(hasGloss ? {...token, end: tokens[scanner.index - 1].end} : token);
+    hasStar ||= token.word === '*';
+    const mayMultiply = scanner.peek() === '*' && /^(?:\]|inc|dec|sc|tog)$/.test(token.word) && !hasStar;
+    if (mayMultiply && scanner.accept(STAR_MULTIPLIER))
+      result.push({...tokens[scanner.index - 1], word: 'x'});
+  }
+  return result;
+}
+
+function readGloss(scanner: Scanner): boolean {
+  const earlierWords = joinWords(scanner.sliceFrom(Math.max(scanner.index - 5, 0)));
+  if (scanner.accept(PADDING)) return true;
+  const name = scanner.accept(BRACKETED_NAME)?.[0];
+  if (name)
+    return [name, name.replace(/ st$/, ''), MEANINGS.get(name)].some(words =>
+      ` ${earlierWords}`.endsWith(` ${words} `),
+    );
+  // A change of yarn that follows a row takes effect at that row's end anyway.
+  const number = scanner.accept(AT_ROW_END)?.join('');
+  if (number === undefined || !YARN_CHANGE.findIn(earlierWords)) return false;
+  return number === '' || Number(number) === findRowLabel(scanner.tokens)?.numbers.at(-1);
+}

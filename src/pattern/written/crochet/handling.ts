@@ -1,0 +1,87 @@
+// Words about markers, stuffing, yarn ends and what the maker sees. They are harmless unless they also name work.
+import {peekBracketed} from '../prose/asides';
+import {ROW, SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import {Scanner} from '../text/Scanner';
+import {joinWords, type Token} from '../text/tokens';
+import {ANY_STITCH, CLAUSE_END, FASTEN_OFF} from './fragments';
+
+const MAX_CLAUSE_LENGTH = 30;
+const MAX_SENTENCE_LENGTH = 80;
+
+const NOT = "(do not|don't|dont|did not|didn't|without|no need to|never)";
+const OMITTED_ACTION = `(join|joining|turn|turning|fastening off|cut|cutting|break|ch (1|up)?|${FASTEN_OFF})`;
+const IN_SPIRAL =
+  '((continue|continuing)? to? (work|working|worked|crochet|crocheting|crocheted) continuously? in (a|the|1)? (continuous|spiral|spirals))';
+const DETERMINER =
+  '(the|your|this|that|these|those|of|first|last|final|next|previous|each|every|any|center|middle|marked|beginning|starting|turning|between|th)';
+
+/** Uses of the words of WORK that make nothing. */
+const IDIOM = phrase`as (you|we|the? work) (work|crochet|go|continue|progresses)|${NOT} ${OMITTED_ACTION} ((or|and) ${OMITTED_ACTION})?|${IN_SPIRAL}
+  |turn WORD? WORD? (inside|right side|wrong side) out|work in (the|your|all)* (ends|tails)|(the|your|of|my|keep|keeping) work|work (should|will|measures|with)|of working
+  |continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note))|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
+  |(change|switch) to _? _? _? _? hook|${DETERMINER} (N -?)? ((${ANY_STITCH} (N tog)?)+|ch (-? N)?|st|${ROW}|join)
+  |N WORD? (st|${ROW}) (apart|below|above|between|in between|away|from)`;
+const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice|x N|turn|join|rejoin|${FASTEN_OFF}|blo|flo|(front|back|third) (loop|post)
+  |increasing|decreasing|instead|except|omit|(count|counts) as|(change|changing|switch|switching) (to|color|yarn)|attach WORD? WORD? (yarn|color)
+  |work|working|worked|crochet|crocheting|k|make|continue|do|proceed|(N|more|extra|additional|another|few) (st|${ROW}) !(marker)`;
+
+const HANDLING_START = phrase`(but|always|do)? ((place|placing|put|putting|insert|add|use|using|move|moving|replace|remove|removing|sl) (!(${ANY_STITCH}) WORD)? WORD? WORD? (marker|pin)
+  |pm|mark|marking|(move|moving) it? up|i? ${NOT} ${OMITTED_ACTION}|no turning? (ch|join)|${IN_SPIRAL}|(pull|tighten|cinch) !(up|through|WORD? WORD? (through|loop))
+  |(break|cut|drop|carry|carrying) !(the? (loop|st))|(being|be|taking|take|making) (careful|care|sure)|keeping ~ flat|as (shown|pictured)|with? the? ${SIDE} facing
+  |now? you (should|will)? now? (be (back|at)|have|see|notice|end up)|(this|that|which) (is|will|forms|makes|creates|completes|gives|closes))`;
+/** These say how the fabric is held while the stitches are made. */
+const POSITION = phrase`(work|working) (behind|over|in (front|back) of)|holding &(~ (behind|in front|forward))`;
+const GLOSS_START = phrase`(the|this|that|these|it|which|where|ie|at|see|you|your|we|middle|corner|center|top of|work should|${SIDE}) !(~ (below|down|loop|not))`;
+const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
+
+const TOPIC = phrase`stuff|stuffing|stuffed|fill|filling|fiberfill|polyfill|eye|eyes|nose|mouth|embroider|embroidery|sew|sewing|sewn|whipstitch|glue|felt|weave|weaving
+  |needle|marker|pm|mark|photo|photos|picture|pictures|video|fringe|tassel|tassels|pompom|button|buttons|seam|st ~ (to|onto) the? (body|head)|to _? _? _? _? hook|in (brackets|[ brackets|parentheses)
+  |${NOT} ${OMITTED_ACTION}|${IN_SPIRAL}`;
+/** Says how a color is changed, and not where. */
+const COLOR_TECHNIQUE = phrase`((note|notes|tip) :|N .)? ((to (change|join)|when (changing|joining)) (a|new)* color|(carry|drop) (the|old|unused)* (color|yarn)) !(~ (every|N ${ROW}))`;
+const PROGRESS = phrase`[? (first? N ${ROW} (of WORD WORD?)? (in? total)? ((is|are|have been)? now? (complete|completed|worked)|in? total) .? ]? $
+  |(for (my WORD|mine) ,?)? i usually? (completed|did|made|worked|stopped at|go to) (N ${ROW}|${ROW} N) !(of))`;
+
+/** True if any of `tokens` may make, skip, repeat or color stitches. */
+function namesWork(tokens: readonly Token[]): boolean {
+  const scanner = new Scanner(tokens);
+  while (!scanner.isAtEnd) {
+    if (scanner.accept(IDIOM)) continue;
+    if (scanner.isAt(WORK)) return true;
+    scanner.index++;
+  }
+  return false;
+}
+
+/** Skips one harmless clause or bracketed gloss of a row. */
+export function skipHandling(scanner: Scanner): boolean {
+  if (scanner.peek() === '[') return skipGloss(scanner);
+  const startIndex = scanner.index;
+  if (!scanner.accept(POSITION) && !scanner.isAt(HANDLING_START)) return false;
+  const wordsIndex = scanner.index;
+  const isAtEnd = (): boolean =>
+    scanner.isAt(AT_CLAUSE_END) && !(scanner.peek() === '-' && scanner.peek(-1) === 'ch');
+  while (!isAtEnd() && scanner.index < startIndex + MAX_CLAUSE_LENGTH) scanner.index++;
+  const isHarmless = isAtEnd() && !namesWork(scanner.sliceFrom(wordsIndex));
+  if (!isHarmless) scanner.index = startIndex;
+  return isHarmless;
+}
+
+function skipGloss(scanner: Scanner): boolean {
+  scanner.index++;
+  const hasStart = scanner.isAt(GLOSS_START) || scanner.isAt(HANDLING_START);
+  scanner.index--;
+  const tokens = hasStart ? peekBracketed(scanner) : null;
+  if (!tokens || namesWork(tokens)) return false;
+  scanner.index += tokens.length + 2;
+  return true;
+}
+
+/** True for a sentence about assembly or handling that names no work. */
+export function isRemark(tokens: readonly Token[]): boolean {
+  if (tokens.length > MAX_SENTENCE_LENGTH) return false;
+  const words = joinWords(tokens);
+  if (COLOR_TECHNIQUE.matchAt(words) ?? PROGRESS.matchAt(words)) return true;
+  return TOPIC.findIn(words) !== null && !namesWork(tokens);
+}

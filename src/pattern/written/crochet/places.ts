@@ -1,0 +1,33 @@
+// Places outside the previous row: row ends, another piece, an earlier row or a marker. Their stitches are not computed.
+import {ROW} from '../text/fragments';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {ANY_STITCH, IN} from './fragments';
+import {findRowLabel} from './rowLabels';
+
+const ALONG = '(across|around|along|alongside|down|up)';
+const EDGE =
+  '(edge|edges|sides|perimeter|row -? (end|ends)|layers|thicknesses|leg|legs|piece|pieces|opening|ribbing)';
+const ITEM =
+  '(blanket|cloth|dishcloth|washcloth|scarf|afghan|throw|shawl|potholder|brim|band|holder|elastic|hair tie)';
+const MODIFIER = `(!(${ANY_STITCH}|st|ch|sp|and|then|with|to|until|for|blo|flo|loop|ring|mr|turn|join|${ALONG}|(other|opposite|right|wrong|this) side) (WORD|N th?))`;
+const MODIFIERS = `${MODIFIER}? ${MODIFIER}? ${MODIFIER}? ${MODIFIER}?`;
+const REST = `(!(and|then|working|having|with|making|placing|putting|join|turn|ch|until|skip|repeat|fasten|N? ${ANY_STITCH}) (WORD|N)|(the|each|next|first|last) ${ANY_STITCH})*`;
+
+const PLACE = phrase`(evenly spaced? (all? (the way)? ${ALONG} ${REST})?
+  |(all (the way)?)? (${IN}|${ALONG}|between) ((each|every|all|the|N)+ st (of|on|around))? ${MODIFIERS} (${EDGE}|${ITEM}|side|marker|marked|(next|each|every|same) (other|N)? (row|rows) !(below|$ !(_))) ${REST} ${REST})`;
+const PLACE_SUFFIX = phrase`((of|on|in|from|through|${ALONG}) ${MODIFIERS} (${EDGE}|${ITEM})|[? from? N ${ROW} (below|down) ]?|with the? marker|evenly) ${REST}`;
+const ROW_SUFFIX = phrase`(of|from|on|in) the? ((row|round|r) #|# th (row|round))`;
+
+/** Reads "evenly along the edge" or "through both layers". */
+export function readPlace(scanner: Scanner): boolean {
+  return scanner.accept(PLACE) !== null;
+}
+
+/** Reads the "of the first leg" or "of round 3" after a target. Returns true if that is not the previous row. */
+export function readPlaceSuffix(scanner: Scanner): boolean {
+  const number = scanner.accept(ROW_SUFFIX)?.join('');
+  const isEarlierRow =
+    number !== undefined && Number(number) + 1 !== findRowLabel(scanner.tokens)?.numbers[0];
+  return scanner.accept(PLACE_SUFFIX) !== null || isEarlierRow;
+}

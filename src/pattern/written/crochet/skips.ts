@@ -1,0 +1,47 @@
+import type {Term} from '../../terms';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {CHAIN_SPACE, CLAUSE_END, CLUSTER, FROM_HOOK, OF_PREVIOUS_ROW, STITCH} from './fragments';
+import type {MotifReader} from './MotifReader';
+import {readNounPhrase} from './nounPhrases';
+import type {StitchNames} from './StitchNames';
+
+const MAX_NOUN_COUNT = 6;
+
+const SKIP_VERB = phrase`skip over?`;
+const LIST_START = phrase`the? next? :? [`;
+const ROW_ENDS = phrase`the? next? N? (row|rows)`;
+const DESCRIPTION = phrase`${FROM_HOOK}|${OF_PREVIOUS_ROW}`;
+/** "Skip 1, sc" has a stitch after its comma, so a further noun needs "next" or is no stitch's name. */
+const FURTHER_NOUN = phrase`(, and?|and) &((the? next N? (${STITCH}|${CLUSTER} st?)|the? next? ${CHAIN_SPACE}) ${CLAUSE_END})`;
+
+/** Reads "skip next 2 sts", "skip next dc and ch-1 sp" or "skip next (dc, ch 1, dc)". */
+export function readSkip(
+  scanner: Scanner,
+  names: StitchNames,
+  motifs: MotifReader,
+  isAtRowStart: boolean,
+): Term[] | null {
+  return scanner.attempt(() => {
+    if (!scanner.accept(SKIP_VERB)) return null;
+    if (scanner.accept(LIST_START)) return readSkippedList(scanner, motifs);
+    if (scanner.accept(ROW_ENDS)) return [{kind: 'skip', count: 1, target: {kind: 'fabricEdge'}}];
+    const terms: Term[] = [];
+    do {
+      scanner.acceptWord('a');
+      const where = readNounPhrase(scanner, names);
+      if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
+      scanner.accept(DESCRIPTION);
+      const isFirst = where.position === 'first' && isAtRowStart && where.target.kind !== 'space';
+      terms.push({kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target});
+    } while (terms.length < MAX_NOUN_COUNT && scanner.accept(FURTHER_NOUN));
+    return terms;
+  });
+}
+
+function readSkippedList(scanner: Scanner, motifs: MotifReader): Term[] | null {
+  const list = motifs.readList();
+  if (!list || !scanner.acceptWord(']') || list.some(({kind}) => kind === 'group')) return null;
+  const count = list.reduce((sum, term) => sum + ('count' in term ? term.count : 0), 0);
+  return [{kind: 'skip', count, target: {kind: 'next'}}];
+}

@@ -1,0 +1,73 @@
+// A decrease, cluster, puff or popcorn that is spelled out loop by loop.
+import {findCompoundId, type BasicStitchId, type CrochetStitchId} from '../../crochet/registry';
+import {phrase} from '../text/Phrase';
+import type {Scanner} from '../text/Scanner';
+import {isInteger, joinWords} from '../text/tokens';
+import {createWordSet} from '../text/vocabulary';
+
+const MAX_SPELLING_LENGTH = 80;
+
+export const INSERTION = /\binsert|\bhook (?:in|into|through) |\b(?:draw|pull) up (?:a )?loop/;
+const YARN_OVER = /\b(?:yo|yarn over|yarn round)\b/;
+const DOUBLE_YARN_OVER = /\b(?:yo|yarn over)(?: hook)? (?:\] )?(?:twice|2 times)/;
+const PARTIAL_DRAW = /through (?:the )?(?:first )?2 /;
+const LOOP_COUNT =
+  /through (?:all )?(?:the )?(?:remaining )?([3-9]|1\d) |([3-9]|1\d) loop (?:remaining )?on (?:the |your )?hook/g;
+const TARGET_COUNT = /\bin (?:each of )?(?:the )?(?:next |first |last )?([2-7]) (?:st|sc|hdc|dc|tr) /;
+const BRACKETED_REPEAT = /\[ ([^[\]]*)\] (?:(twice)|([2-7]) times) /g;
+const SAME_TARGET = /\bsame (?:st|sp|place)/;
+const SEVERAL_TARGETS = /\bnext .*\b(?:next|times|twice|repeat)\b/;
+
+const SPELLING_START = phrase`[? (yo|yarn over|insert (the|your)? hook|(draw|pull) up a? loop in)`;
+const SPELLING_WORDS = createWordSet(
+  '[ ] , . ; yo yarn over and then insert hook in into draw pull up a loop each of the your next first last same st sc hdc dc through on twice times',
+);
+const LAST_DRAW = phrase`through (all the? N?|(the? remaining)? (3|4|5|6|7|8|9)) loop (on (the|your)? hook)? (- ~ made|[ ~ made ])?`;
+
+/** The yarn overs before the first insertion give the post, and the loops of the last draw the number of posts. */
+export function findSpelledStitch(words: string, hasOneTarget = false): CrochetStitchId | null {
+  const insertionIndex = words.search(INSERTION);
+  if (insertionIndex < 0 || /\b(?:post|skip|below|eye|bar)\b/.test(words)) return null;
+  const baseId = findPost(words.slice(0, insertionIndex), PARTIAL_DRAW.test(words));
+  const loopCount = Math.max(
+    0,
+    ...Array.from(words.matchAll(LOOP_COUNT), match => Number(match[1] ?? match[2])),
+  );
+  const postCount = loopCount > 0 ? (loopCount - 1) / (baseId === 'hdc' ? 2 : 1) : countInsertions(words);
+  const isSpread =
+    TARGET_COUNT.test(words) || (SEVERAL_TARGETS.test(words) && !SAME_TARGET.test(words) && !hasOneTarget);
+  return findCompoundId(isSpread ? 'decrease' : 'cluster', baseId, postCount);
+}
+
+/** Reads such a stitch within a row, where it is worked into the next stitches. */
+export function readSpelledStitch(scanner: Scanner): CrochetStitchId | null {
+  if (!scanner.isAt(SPELLING_START)) return null;
+  const startIndex = scanner.index;
+  return scanner.attempt(() => {
+    for (let depth = 0; depth !== 0 || !scanner.accept(LAST_DRAW); scanner.index++) {
+      const word = scanner.peek();
+      if (!(SPELLING_WORDS.has(word) || isInteger(word)) || scanner.index > startIndex + MAX_SPELLING_LENGTH)
+        return null;
+      depth += Number(word === '[') - Number(word === ']');
+    }
+    const words = joinWords(scanner.sliceFrom(startIndex));
+    return /\b(?:next|same|each)\b/.exec(words)?.[0] === 'same' ? null : findSpelledStitch(words);
+  });
+}
+
+/** Returns 0 if the words do not settle the number. */
+function countInsertions(words: string): number {
+  if (!/through all /.test(words) || /\brepeat\b/.test(words)) return 0;
+  const targetCount = TARGET_COUNT.exec(words)?.[1];
+  if (targetCount) return Number(targetCount);
+  const expanded = words.replace(BRACKETED_REPEAT, (_, pass: string, twice: string, count: string) =>
+    pass.repeat(twice ? 2 : Number(count)),
+  );
+  return /\btimes\b/.test(expanded) ? 0 : (expanded.match(/\bup (?:a )?loop/g)?.length ?? 0);
+}
+
+function findPost(wordsBeforeInsertion: string, hasPartialDraw: boolean): BasicStitchId {
+  if (DOUBLE_YARN_OVER.test(wordsBeforeInsertion)) return 'tr';
+  if (!YARN_OVER.test(wordsBeforeInsertion)) return 'sc';
+  return hasPartialDraw ? 'dc' : 'hdc';
+}
