@@ -47,8 +47,11 @@ export class Hook {
     this.firstTarget = firstTerm?.target;
     this.startsWithSkip = firstTerm?.kind === 'skip';
     this.startsWithTurn = firstAction?.kind === 'turn' && !edge.isTurned && edge.kind !== 'counted';
+    const startsFromHook = this.firstTarget?.kind === 'chainFromHook';
     this.startsOnChain =
-      this.firstTarget?.kind === 'chainFromHook' || (edge.slots.length === 0 && edge.kind === 'open');
+      edge.slots.length === 0
+        ? edge.kind === 'open' || startsFromHook
+        : startsFromHook && !context.isCircular;
     const slots = edge.isTurned || this.startsWithTurn ? reverseSlots(edge) : edge.slots;
     if (this.startsOnChain) slots.unshift(...[...edge.looseChains].reverse());
     else this.row.turningChain = [...edge.looseChains];
@@ -154,7 +157,7 @@ export class Hook {
       kind: this.endKind,
       isCircular: this.context.isCircular,
       isTurned: this.isTurned,
-      endsInFirstTarget: first === current && first?.kind === 'space',
+      endsInFirstTarget: first === current && (first?.kind === 'space' || this.row.endsInSpace),
     });
     return {...stitches, startsWithTurn: this.startsWithTurn};
   }
@@ -162,7 +165,8 @@ export class Hook {
   /** Makes the chains at the hook the next targets: the row's own at its start, else a branch. */
   private turnOnChain(): void {
     const slots = this.row.claimLastChains('branch').reverse();
-    if (this.hasStitches) {
+    if (this.hasStitches || !this.startsOnChain) {
+      if (!this.hasStitches) this.row.turningChain = [];
       if (slots.length > 0)
         this.branchCursor = new TargetCursor({slots, turningChain: [], kind: 'open', isCircular: false});
     } else {

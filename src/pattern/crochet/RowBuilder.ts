@@ -51,6 +51,12 @@ export class RowBuilder {
     });
   }
 
+  /** True if a chain space precedes the round's join. */
+  get endsInSpace(): boolean {
+    const joinIndex = this.placements.findLastIndex(({role}) => role === 'join');
+    return joinIndex > 0 && this.placements[joinIndex - 1].role === 'space';
+  }
+
   /** Gives `role` to the chains that end at the hook, and returns them in the order made. */
   claimLastChains(role: OperationRole): Slot[] {
     const chains: Slot[] = [];

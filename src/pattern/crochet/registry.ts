@@ -27,7 +27,19 @@ type PostCount = (typeof POST_COUNTS)[number];
 export type CompoundFamily = 'decrease' | 'cluster' | 'popcorn';
 
 export type SingleStitchId =
-  BasicStitchId | 'ch' | 'sl st' | 'inv dec' | 'rev sc' | 'split sc' | 'esc' | 'ehdc' | 'edc' | 'hhdc';
+  | BasicStitchId
+  | 'ch'
+  | 'sl st'
+  | 'inv dec'
+  | 'rev sc'
+  | 'split sc'
+  | 'esc'
+  | 'ehdc'
+  | 'edc'
+  | 'hhdc'
+  | 'special sc'
+  | 'special hdc'
+  | 'special dc';
 
 /** What the crocheter makes, by its US abbreviation. Stored patterns refer to these ids. */
 export type CrochetStitchId =
@@ -69,6 +81,10 @@ const SPECIAL_STITCHES: Record<Exclude<SingleStitchId, BasicStitchId>, CrochetSt
   },
   'rev sc': defineBasic('sc'),
   'split sc': defineBasic('sc'),
+  // A pattern's own way of making one stitch in one stitch.
+  'special sc': defineBasic('sc'),
+  'special hdc': defineBasic('hdc'),
+  'special dc': defineBasic('dc'),
   esc: defineExtended('sc'),
   ehdc: defineExtended('hdc'),
   edc: defineExtended('dc'),

@@ -68,7 +68,7 @@ test('every stitch is worked into operations that were made before it', () => {
   checkTexts(3, text => readPattern(text).model.parts.forEach(expectEarlierTargets));
 });
 
-test.each(['zq', 'esc', 'spike'])('the unknown word "%s" is never accepted silently', word => {
+test.each(['zq', 'lnkdc', 'spike'])('the unknown word "%s" is never accepted silently', word => {
   const words = 'ch 1 , * sc in next 2 sts , 2 sc in next st ; rep from * around , join ( 16 )'.split(' ');
   const silentRows = words
     .map((_, index) => [...words.slice(0, index), word, ...words.slice(index)].join(' '))

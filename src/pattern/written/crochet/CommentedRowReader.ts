@@ -6,18 +6,30 @@ import {joinWords, type Token} from '../text/tokens';
 import {isDoubtful, isRowWord, listCommentSets} from './comments';
 import {correctRow} from './corrections';
 import {ANY_STITCH, FASTEN_OFF, IN} from './fragments';
-import type {RowReader} from './RowReader';
+import type {CrochetRowReading, RowReader} from './RowReader';
 import {expandSectionRepeat} from './sectionRepeats';
 import type {StitchNames} from './StitchNames';
 
 const MAX_ROW_LENGTH = 300;
 /** A row with more doubtful comments is prose, and is not understood. */
 const MAX_QUESTION_COUNT = 3;
+const MAX_COMMENT_COUNT = 10;
 const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 
 const ROW_END = phrase`(,|;|-|and|then)* ($|${FASTEN_OFF}|until|for N|repeat (row|rows|round|rounds|this|last))`;
 const ROW_CONTENT = phrase`${ANY_STITCH}|ch N|turn|join|[ N|repeat|around|across|times`;
 const FURTHER_STITCHES = phrase`${ANY_STITCH} st? ${IN} the? (next|each|last|same)|repeat from STAR`;
+
+const EDGING_START = phrase`join|attach|working`;
+
+/** A reading of a row without its `comments`. */
+interface Variant {
+  reading: CrochetRowReading;
+  comments: Token[][];
+  /** The tokens that it read, and the first one that it did not. */
+  tokens: Token[];
+  nextToken: Token | undefined;
+}
 
 /** Reads a row as it stands, or else corrected and without its comments. */
 export class CommentedRowReader {
@@ -35,22 +47,22 @@ export class CommentedRowReader {
     const {tokens, index: startIndex} = scanner;
     const direct = this.rows.readRow(scanner);
     if (scanner.index >= tokens.length - 1 && scanner.isAtSentenceEnd) return direct;
-    if ((!direct && !isLabeled) || tokens.length > MAX_ROW_LENGTH) return direct;
+    const needsEdging = !direct && !isLabeled;
+    if ((needsEdging && !scanner.isAt(EDGING_START)) || tokens.length > MAX_ROW_LENGTH) return direct;
 
     const directEndIndex = scanner.index;
     const isDirectWhole =
       direct !== null && (scanner.isAt(ROW_END) || !/^\w/.test(scanner.peek()) || scanner.peek() === 'and');
     const findIndex = (token?: Token): number =>
       token ? tokens.findIndex(({end}) => end > token.start) : tokens.length;
-    for (const {variant, comments} of this.listVariants(tokens, startIndex)) {
-      const reading = this.rows.readRow(variant);
-      if (!reading || !variant.isAt(ROW_END)) continue;
-      const endIndex = findIndex(variant.tokens[variant.index - 1]) + 1;
-      const extension = variant
-        .sliceFrom(startIndex)
-        .filter(({start}) => start >= tokens[directEndIndex].start);
-      if (endIndex < directEndIndex || (isDirectWhole && !ROW_CONTENT.findIn(joinWords(extension)))) continue;
-      scanner.index = Math.max(endIndex, findIndex(variant.tokens[variant.index]));
+    for (const variant of this.iterateVariants(tokens, startIndex)) {
+      const {reading, comments} = variant;
+      const endIndex = findIndex(variant.tokens.at(-1)) + 1;
+      const extension = variant.tokens.filter(({start}) => start >= tokens[directEndIndex].start);
+      const isUseless =
+        endIndex < directEndIndex || (isDirectWhole && !ROW_CONTENT.findIn(joinWords(extension)));
+      if (isUseless || (needsEdging && !reading.isEdging)) continue;
+      scanner.index = Math.max(endIndex, findIndex(variant.nextToken));
       // An edging has no computed stitches, so no answer would change it.
       const doubts = comments.filter(
         comment =>
@@ -66,21 +78,36 @@ export class CommentedRowReader {
     return this.rows.readRow(scanner);
   }
 
-  /** Lists the forms of the row at `startIndex`, from the least changed one. Each scanner stands at the row's start. */
-  private listVariants(
-    tokens: readonly Token[],
-    startIndex: number,
-  ): {variant: Scanner; comments: Token[][]}[] {
+  /** Reads the corrected row at `startIndex` without more and more of its words. */
+  private *iterateVariants(tokens: readonly Token[], startIndex: number): Generator<Variant> {
     const isKnownWord = (word: string): boolean => isRowWord(word) || this.names.isNameWord(word);
     const written = tokens.slice(startIndex);
     const corrected = expandSectionRepeat(correctRow(written, isKnownWord));
+    const readWithout = (comments: Token[][]): Variant | null => {
+      const scanner = new Scanner([...tokens.slice(0, startIndex), ...removeComments(corrected, comments)]);
+      scanner.index = startIndex;
+      const reading = this.rows.readRow(scanner);
+      if (!reading || !scanner.isAt(ROW_END)) return null;
+      return {
+        reading,
+        comments,
+        tokens: scanner.sliceFrom(startIndex),
+        nextToken: scanner.tokens[scanner.index],
+      };
+    };
     const commentSets = listCommentSets(corrected, isKnownWord);
     if (joinWords(corrected) !== joinWords(written)) commentSets.unshift([]);
-    return commentSets.map(comments => {
-      const variant = new Scanner([...tokens.slice(0, startIndex), ...removeComments(corrected, comments)]);
-      variant.index = startIndex;
-      return {variant, comments};
-    });
+    for (const comments of commentSets.filter(({length}) => length <= MAX_COMMENT_COUNT)) {
+      const variant = readWithout(comments);
+      if (!variant) continue;
+      // The words that the grammar reads in their place are no comment.
+      const neededComments = comments.reduce((needed, comment) => {
+        const others = needed.filter(other => other !== comment);
+        const trial = readWithout(others);
+        return trial && trial.nextToken === variant.nextToken ? others : needed;
+      }, comments);
+      yield readWithout(neededComments) ?? variant;
+    }
   }
 
   private addQuestions(reading: RowReading, comments: readonly Token[][]): RowReading {

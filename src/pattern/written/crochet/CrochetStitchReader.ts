@@ -4,6 +4,7 @@ import type {Extent, Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import type {Fill} from '../row/fills';
 import type {StitchReader} from '../row/SequenceParser';
+import {isFill, reachesEnd, repeatToEnd} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
@@ -17,13 +18,14 @@ import {readJoin} from './joins';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
 import {readPicot} from './picots';
+import {readPieceJoin} from './places';
 import {isAtPrintedCount} from './printedCounts';
 import {SHORT_PASS, startOnChain} from './rowEnds';
 import {STARTING_IN} from './rowOpening';
 import {readSkip} from './skips';
 import type {StitchNames} from './StitchNames';
 import {readCrochetFill} from './stitchPhrases';
-import {createChain, mapTerms, setLoop} from './termBuilders';
+import {createChain, createStitch, mapTerms, setLoop} from './termBuilders';
 
 /** What a text's rows have in common. */
 export interface Vocabulary {
@@ -82,7 +84,7 @@ export class CrochetStitchReader implements StitchReader {
     if (this.isFinished || ++this.itemCount > MAX_ITEM_COUNT) return null;
     if (scanner.peek(-1) === 'then' && scanner.accept(EXTRA_SHORT_PASS)) return [SHORT_PASS];
     if (scanner.peek()[0] === '*') return this.readLastPassEnd();
-    if (this.hasStitches && (scanner.accept(SEPARATOR) ?? this.readBranchStart())) return [];
+    if ((this.hasStitches && scanner.accept(SEPARATOR)) || this.readBranchStart()) return [];
     const terms =
       (scanner.isAt(PLAIN_STITCH) ? null : this.readAction()) ??
       this.readSkip() ??
@@ -111,6 +113,7 @@ export class CrochetStitchReader implements StitchReader {
     const chainCount = readChainCount(scanner);
     this.followsChain ||= chainCount !== null;
     if (chainCount !== null) return [createChain(chainCount)];
+    if (readPieceJoin(scanner)) return [createStitch('sl st', {kind: 'fabricEdge'})];
     if (!this.hasStitches && this.readStandingStitch()) return [];
     if ((this.hasStitches && skipCaption(scanner)) || skipHandling(scanner)) return [];
     const join = this.hasStitches
@@ -165,12 +168,30 @@ export class CrochetStitchReader implements StitchReader {
   }
 
   private readMotif(): Term[] | null {
-    const terms = this.motifs.readStitches();
-    if (!terms) return null;
+    const written = this.motifs.readStitches();
+    if (!written) return null;
+    // Within a repeat, a fill ends at the next space, or with its branch.
+    const isNested = written.some(reachesEnd) && this.isWithinRepeat();
+    const terms = isNested
+      ? written.map(term =>
+          isFill(term) && reachesEnd(term) ? repeatToEnd(term.terms, {kind: 'toSpace'}) : term,
+        )
+      : written;
     this.readTrailingYarn();
     const ordinal = this.branchOrdinal;
     this.branchOrdinal = null;
     return ordinal === null ? terms : startOnChain(terms, ordinal);
+  }
+
+  private isWithinRepeat(): boolean {
+    const {tokens, index} = this.scanner;
+    const starCount = tokens
+      .slice(Math.max(index - MAX_PASS_LENGTH, 0), index)
+      .filter(({word}) => word === '*').length;
+    return (
+      starCount % 2 === 1 &&
+      joinWords(tokens.slice(index, index + MAX_PASS_LENGTH)).includes('repeat from * ')
+    );
   }
 
   /** Reads the "starting in the 2nd ch from the hook" that follows a chain within the row. */
@@ -235,7 +256,7 @@ export class CrochetStitchReader implements StitchReader {
   readYarnChange(): Term[] | null {
     const {scanner} = this;
     return scanner.attempt(() => {
-      const followsSeparator = /^(?:[,;.[*]|and|then)/.test(scanner.peek(-1));
+      const followsSeparator = /^(?:[,;:.[*]|and|then)/.test(scanner.peek(-1));
       const [bracket, verb] = scanner.accept(YARN_CHANGE)!;
       const isChange = verb.endsWith('to') || (followsSeparator && (bracket || verb) !== '');
       const yarnIndex = isChange ? this.vocabulary.yarns.readYarn(scanner) : null;

@@ -2,21 +2,32 @@ import {CROCHET_STITCHES} from '../../crochet/registry';
 import {isStitchTerm} from '../../crochet/termQueries';
 import type {Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
+import {repeatToEnd} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
-import type {Captures, Scanner} from '../text/Scanner';
+import {Scanner, type Captures} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {readChainCount} from './actions';
 import {skipLimb} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, CLUSTER, IN, ORDINAL, SHELL} from './fragments';
+import {
+  BASIC,
+  CLAUSE_END,
+  CLUSTER,
+  EVERY_NTH,
+  IN,
+  ORDINAL,
+  parseInterval,
+  POST_STITCH,
+  SHELL,
+} from './fragments';
 import {readLoop} from './loops';
 import type {TargetPhrase} from './nounPhrases';
 import {readPicot} from './picots';
 import {readSpelledStitch} from './spelledStitches';
 import {PENDING_MOTIF} from './StitchNames';
 import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
-import {FABRIC_EDGE, readTarget} from './targets';
+import {FABRIC_EDGE, ON_OTHER_SIDE, readTarget} from './targets';
 import {
   createChain,
   createStitch,
@@ -40,11 +51,14 @@ const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
 const BEGINNING_POST = phrase`(beginning|starting) -? (${BASIC} N tog|((N -?)? ${BASIC} -?)? ${CLUSTER})`;
 const EVENLY = phrase`evenly in? &(${BASIC})`;
 const ALL_IN = phrase`all &(${IN})`;
-const LISTED_STITCH = `((work|1|2|3|4|5)* ${BASIC})`;
-const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? ${IN}`;
+const LISTED_STITCH = `((work|1|2|3|4|5)* (${BASIC}|${POST_STITCH}))`;
+/** After its target, as in "in next corner: 3 dc, ch 2, 3 dc". */
+const TRAILING_BUNDLE = phrase`${LISTED_STITCH} ((,|and)* (ch N|N ch) (,|and)* ${LISTED_STITCH} !(${IN}|N))+ &(${CLAUSE_END})`;
+const AT_INTERVAL = phrase`${EVERY_NTH} (around|across)?`;
+const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? (${IN}|around the? next)`;
 const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
 /** The count of "6 in a magic ring" names no stitch. */
-const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of))`;
+const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of))|st &((in|into) (each !(row|round)|the? (next|same|corner)))`;
 const ALL_STITCHES = phrase`all the? st? !(WORD)|even &([|$|,)`;
 const ELIDED_START = phrase`${IN}|each|the? next`;
 const ACROSS = phrase`(across|around|to the? end)`;
@@ -92,7 +106,7 @@ export class MotifReader {
     const where = motif && readTarget(scanner, this.vocabulary.names);
     if (!where) return null;
     const hasChain = words.includes('ch');
-    const isMixed = new Set(motif.filter(isStitchTerm).map(({stitchId}) => stitchId)).size > 1;
+    const isMixed = new Set(motif.filter(isStitchTerm).map(({stitchId, loop}) => stitchId + loop)).size > 1;
     // "Sc, 2 sc in next st" is a stitch and an increase.
     if (!isAll && ((!hasChain && !isMixed) || (where.count !== 1 && where.count !== 'all'))) return null;
     const isLikely = /space|ring|group|hook/i.test(where.target.kind)
@@ -111,7 +125,8 @@ export class MotifReader {
     const counted = isBundle ? this.readBundle() : this.readCountedMotif();
     if (!counted) return null;
     scanner.accept(ALL_IN);
-    if (!isBundle && skipLimb(scanner)) return repeatMotif(counted.motif, counted.count);
+    const run = isBundle ? null : this.readRun(counted);
+    if (run) return run;
     const where = /^[a-z[]/.test(scanner.peek()) ? readTarget(scanner, this.vocabulary.names) : null;
     if (isEven) return this.buildTerms(counted, FABRIC_EDGE);
     if (where || scanner.accept(ALL_STITCHES)) return this.buildTerms(counted, where ?? EACH_STITCH);
@@ -128,11 +143,40 @@ export class MotifReader {
     const counted = scanner.attempt(() => {
       if (!followsAnd || !lastMotif) scanner.skipWords(LEAD_PUNCTUATION);
       scanner.accept(VERB);
+      const list = scanner.isAt(TRAILING_BUNDLE) ? this.readTrailingBundle() : null;
+      if (list) return {motif: list, count: 1};
       if (scanner.peek() === '[') return followsAnd && lastMotif ? null : this.readBundle();
       return this.readCountedMotif();
     });
     const motif = counted ?? (followsAnd ? lastMotif : null);
     return motif && this.buildTerms(motif, where);
+  }
+
+  private readTrailingBundle(): Term[] | null {
+    const {scanner} = this;
+    const startIndex = scanner.index;
+    scanner.accept(TRAILING_BUNDLE);
+    return new MotifReader(
+      new Scanner(scanner.sliceFrom(startIndex)),
+      this.decisions,
+      this.vocabulary,
+    ).readList();
+  }
+
+  /** Reads the words that place a run of stitches: "on the other side", "in every 3rd st", "with the first arm". */
+  private readRun({motif, count}: CountedMotif): Term[] | null {
+    const {scanner} = this;
+    if (skipLimb(scanner)) return repeatMotif(motif, count);
+    if (scanner.accept(ON_OTHER_SIDE))
+      return [this.createOtherSide(), ...(count > 1 ? repeatMotif(motif, count) : [repeatToEnd(motif)])];
+    const interval = motif.length * count > 1 && scanner.accept(AT_INTERVAL)?.[0];
+    if (!interval) return null;
+    return [
+      repeatToEnd([
+        ...repeatMotif(motif.slice(0, 1), parseInterval(interval) - 1),
+        ...repeatInTarget(motif, count),
+      ]),
+    ];
   }
 
   private buildTerms(counted: CountedMotif, where: TargetPhrase): Term[] | null {

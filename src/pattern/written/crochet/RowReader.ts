@@ -13,7 +13,7 @@ import {readRowBody, type RowBody} from './rowBody';
 import {listRowCandidates} from './rowCandidates';
 import {readOpening, type Opening} from './rowOpening';
 import type {RowRules} from './standingRules';
-import {listTargets} from './termBuilders';
+import {isEdging} from './termBuilders';
 import type {TurningChains} from './TurningChains';
 
 export interface CrochetRowReading extends RowReading {
@@ -26,7 +26,7 @@ export interface CrochetRowReading extends RowReading {
 const MAX_LABEL_LENGTH = 8;
 /** A longer chain at the start of a piece is its foundation. */
 const MAX_RING_CHAIN_COUNT = 5;
-const MAX_DETACHED_CHAIN_COUNT = 4;
+const MAX_DETACHED_CHAIN_COUNT = 3;
 const LABEL = phrase`{row|rows|round|rounds|r|} # (th {row|round})?`;
 const JOIN_END = phrase`$|[|(,|;|and)+ (${FASTEN_OFF}|ch 1)`;
 const ROW_GAP = /^[ .,;]{0,8}$/;
@@ -50,15 +50,21 @@ export class RowReader {
     const startIndex = scanner.index;
     const {endIndex, ...opening} = readOpening(scanner, this.vocabulary);
     scanner.index = endIndex;
-    const hasEffect = opening.terms.length > 0 || opening.startOrdinal || opening.chainCount === 1;
-    const isFoundation =
-      opening.foundation ||
-      (opening.chainCount >= MAX_DETACHED_CHAIN_COUNT && !opening.terms.some(term => 'target' in term));
-    if (!scanner.isAtSentenceEnd || !hasEffect || isFoundation) {
+    const previous =
+      endIndex > startIndex &&
+      scanner.isAtSentenceEnd &&
+      this.carryovers.findBefore(scanner.tokens[startIndex]);
+    if (
+      !previous ||
+      !startsRow(
+        opening,
+        previous,
+        previous.end > scanner.tokens[0].start || scanner.words.includes('repeat row'),
+      )
+    ) {
       scanner.index = startIndex;
       return false;
     }
-    const previous = this.carryovers.findBefore(scanner.tokens[startIndex]);
     this.carryovers.add({
       ...previous,
       isOpen: false,
@@ -178,10 +184,23 @@ export class RowReader {
       isCircular: detectCircular(row, foundation),
       nextYarnIndex: body.nextYarnIndex,
       printedCount: body.printedCount,
-      isEdging: listTargets(body.terms).some(({kind}) => kind === 'fabricEdge'),
+      isEdging: isEdging([...opening.terms, ...body.terms]),
       isOpen: next.isOpen,
     };
   }
+}
+
+/** A chain on its own is a foundation, unless it is short and follows a ring or a row on its line. */
+function startsRow(
+  {terms, chainCount, foundation, startOrdinal, note}: Opening,
+  previous: Carryover,
+  isInline: boolean,
+): boolean {
+  if (foundation) return false;
+  if ((note && chainCount > 0) || terms.some(term => 'target' in term)) return true;
+  if (chainCount === 0) return terms.length > 0 || startOrdinal !== undefined;
+  const followsWork = Boolean(previous.foundation?.isCircular) || (isInline && previous.row !== undefined);
+  return chainCount === 1 || (chainCount <= MAX_DETACHED_CHAIN_COUNT && (terms.length > 0 || followsWork));
 }
 
 function mergeOpenings(detached: Opening | undefined, own: Opening): Opening {

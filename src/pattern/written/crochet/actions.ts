@@ -6,7 +6,7 @@ import {createWordSet} from '../text/vocabulary';
 import {BASIC, FIRST, IN, OF_PREVIOUS_ROW, SIZED_CHAIN} from './fragments';
 import {readWordRun} from './wordRuns';
 
-const CHAIN_RUN = phrase`(make|work|do|crochet)? (ch (-|x|up|another)? # !(-? (sp|loop)|th) (more|st|times)*|# (more|x|extra)? turning? ch !(-? sp|N) st?|a? ch (once|&(,|]|and|$))) loosely? !(sp)`;
+const CHAIN_RUN = phrase`(make|work|do|crochet|(begin|start) with)? (ch (-|x|up|another)? # !(-? (sp|loop)|th) (more|st|times)*|# (more|x|extra)? turning? ch !(-? sp|N) st?|a? ch (once|&(,|]|and|$))) loosely? !(sp)`;
 
 /** Reads "ch 3" or "3 ch", and returns the count. */
 export function readChainCount(scanner: Scanner): number | null {

@@ -5,6 +5,7 @@ import {phrase} from '../text/Phrase';
 import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
 import {ANY_STITCH, IN, ORDINAL} from './fragments';
+import {isRemark} from './handling';
 
 const MAX_COMMENT_LENGTH = 30;
 
@@ -54,7 +55,7 @@ export function listCommentSets(
 
 /** False for a comment that is plainly a remark, such as "stuff firmly". */
 export function isDoubtful(comment: readonly Token[]): boolean {
-  return judgeProse(comment, 'rowTail') !== 'remark';
+  return !isRemark(comment) && judgeProse(comment, 'rowTail') !== 'remark';
 }
 
 /** A comment is its foreign words alone, or with the words that lead to them, those that follow, or both. */

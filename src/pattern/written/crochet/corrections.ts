@@ -4,7 +4,7 @@ import {Scanner, type Rule} from '../text/Scanner';
 import {isOneEditApart} from '../text/spelling';
 import type {Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
-import {ANY_STITCH, IN} from './fragments';
+import {ANY_STITCH, IN, SINGLE_STITCH} from './fragments';
 import {splitToken} from './spelling';
 
 /** One wrong letter in these leaves the intended word plain. */
@@ -39,6 +39,14 @@ const REWRITES: Rule<string>[] = [
   [
     phrase`simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
     () => '',
+  ],
+  [
+    phrase`repeat (for|in|on) (the|each|all|of)* (remaining|other)? N? (corner|corners|side|sides)`,
+    () => 'repeat around',
+  ],
+  [
+    phrase`(alternate|alternating) between? (1|a)? {${SINGLE_STITCH}} (and|,|with|/) (1|a)? {${SINGLE_STITCH}} (${IN} each st)?`,
+    ([first, second]) => `[ ${first} , ${second} ]`,
   ],
   [phrase`{work|make} ,`, ([verb]) => verb],
   [phrase`each if`, () => 'each of'],

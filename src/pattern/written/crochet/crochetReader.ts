@@ -10,7 +10,7 @@ import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
 import {readEnding, readFinishingStitch} from './endings';
 import {readCord, readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
-import {BASIC, CLAUSE_END, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
+import {BASIC, CLAUSE_END, FASTEN_OFF, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {isRemark} from './handling';
 import {createEvenRow} from './impliedRows';
 import {isAtPrintedCount, readStitchCount} from './printedCounts';
@@ -25,6 +25,8 @@ import {continuesRow} from './wrappedRows';
 
 const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
+const MAX_LOOKBACK_LENGTH = 60;
+const FASTENING = phrase`${FASTEN_OFF}|make N ]`;
 const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
 export const crochetReader: CraftReader = {
@@ -65,6 +67,15 @@ function createGrammar(context: GrammarContext): Grammar {
     },
     readFoundation(scanner) {
       const startIndex = scanner.index;
+      const label = startIndex > 0 ? findRowLabel(scanner.tokens) : null;
+      // A chain within a later row is that row's.
+      if (
+        label &&
+        !label.isListItem &&
+        label.numbers[0] > 1 &&
+        !FASTENING.findIn(joinWords(scanner.sliceFrom(Math.max(startIndex - MAX_LOOKBACK_LENGTH, 0))))
+      )
+        return null;
       const chain = rows.findUnworkedChain(scanner);
       const foundation =
         (chain && readRingJoin(scanner, chain)) ?? readRing(scanner) ?? readFoundationChain(scanner);

@@ -1,5 +1,5 @@
 // A pattern's own stitches: "Shell: 5 dc in same st", or a bobble spelled out loop by loop.
-import {CROCHET_STITCHES, findCompoundId} from '../../crochet/registry';
+import {CROCHET_STITCHES, findCompoundId, isCrochetStitchId} from '../../crochet/registry';
 import type {Term} from '../../terms';
 import {Decisions} from '../row/Decisions';
 import {phrase} from '../text/Phrase';
@@ -23,6 +23,9 @@ const ONE_TARGET = phrase`(all|worked)* (${IN} (the|a|1|same|next|indicated|spec
 const PICOT = phrase`ch # (,|and|then)* slst (${IN}|to) the? (${FIRST} ch|${ORDINAL} ch ${FROM_HOOK}|top of)`;
 const POPCORN = phrase`# {${BASIC}} ~ .? ~ (drop|remove|take)`;
 
+const OWN_FORM_NAME =
+  /^(?:[a-z]{1,4}?(hdc|htr|sc|dc|tr)|(sc|hdc|dc)[a-z]{2,3}|(?:long|spike|linked|split|herringbone|twisted) (sc|hdc|dc)) $/;
+const SEVERAL_STITCHES = phrase`skip|tog|inc|dec|${CLUSTER}|${SHELL}|cross|crossed|foundation|ch|same|times|twice|repeat|!(1) N (st|${BASIC})`;
 const ONE_TARGET_NAME = phrase`puff|bobble|popcorn`;
 
 /** Records a glossary entry. Returns false if `name` is not a stitch's. */
@@ -35,7 +38,9 @@ export function defineStitch(
   const words = joinWords(meaning);
   if (STANDARD_NAME.matchAt(nameWords)) return !/^\d/.test(words) || /tog|inc/.test(nameWords);
   const motif =
-    readListedMotif(new Scanner(meaning), vocabulary) ?? readSpelledMotif(words, nameWords, vocabulary);
+    readListedMotif(new Scanner(meaning), vocabulary) ??
+    readSpelledMotif(words, nameWords, vocabulary) ??
+    findOwnForm(words, nameWords, vocabulary);
   const isShaping = SHAPING_NAME.matchAt(nameWords) !== null;
   const isStitch =
     INSERTION.test(words) ||
@@ -47,6 +52,16 @@ export function defineStitch(
       motif,
     );
   return motif !== null || isShaping || isStitch;
+}
+
+/** "Lnkdc = linked double crochet: ..." is one stitch in one stitch, however it is made. */
+function findOwnForm(words: string, nameWords: string, {names}: Vocabulary): Term[] | null {
+  const name = OWN_FORM_NAME.exec(nameWords)?.slice(1).join('');
+  const isDescribed = name !== undefined && (words.includes(`${name} `) || INSERTION.test(words));
+  const stitchId = `special ${isDescribed && names.findBasicId(name)}`;
+  return isCrochetStitchId(stitchId) && !SEVERAL_STITCHES.findIn(nameWords + words)
+    ? [createStitch(stitchId)]
+    : null;
 }
 
 function readListedMotif(scanner: Scanner, vocabulary: Vocabulary): Term[] | null {

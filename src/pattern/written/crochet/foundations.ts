@@ -15,6 +15,10 @@ const FOUNDATION = '(foundation|starting|base|beginning)';
 const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) !(-? sp|th|inch|cm|at|does|counts|is|before|after|between)`;
 const EXTRA_CHAINS = phrase`,? plus # (extra|extras|more|additional|turning|ch)* ((for|to) (the|your)? (turn|turning) ch?)?`;
 
+const MULTIPLE = phrase`[ (or|a|any)* (multiple|multiples) of ~ ]`;
+/** After one of these, "ch 3" names a chain that has been made. */
+const NOUN_LEADS = createWordSet('the of initial next last each same skip');
+
 const RING_JOIN_WORDS =
   createWordSet(`N , join joining close connect it them ends tog with using w / by make making a an the your slst sl in into to and
   first last th beginning starting second third fourth fifth sixth ch st sc of made from hook form forming create creating large small base foundation
@@ -71,9 +75,11 @@ export function skipOtherStart(scanner: Scanner): boolean {
 }
 
 function readChain(scanner: Scanner): FoundationReading | null {
+  if (NOUN_LEADS.has(scanner.peek(-1))) return null;
   return scanner.attempt(() => {
     const stitchCount = Number(scanner.accept(CHAINS)?.join(''));
     const extraCount = Number(scanner.accept(EXTRA_CHAINS)?.[0] ?? 0);
+    scanner.accept(MULTIPLE);
     return stitchCount > 1 && stitchCount + extraCount <= MAX_COUNT
       ? {kind: 'chain', stitchCount: stitchCount + extraCount}
       : null;

@@ -1,4 +1,4 @@
-// Parts of phrases that the crochet grammar's modules share, in the spellings of spelling.ts. None of them captures.
+// Parts of phrases that the crochet grammar's modules share, in the spellings of spelling.ts. Only EVERY_NTH captures.
 
 export const IN = '(into|in to|inside of?|in|onto|on|through)';
 
@@ -35,7 +35,15 @@ export const CLAUSE_END = '($|,|;|:|[|]|=|- N|STAR|and|then|but)';
 export const FASTEN_OFF =
   '(fasten|(finish|tie|end|cast|bind) off|fo|f / o|(cut|break) (the|your)? (yarn|thread))';
 
+/** Captures the ordinal of "in every 3rd st". */
+export const EVERY_NTH = `((in|into|on)? every {${ORDINAL}|other} ${STITCH})`;
+
 const ORDINAL_WORDS = ['second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
+
+/** `words` is the capture of EVERY_NTH. */
+export function parseInterval(words: string): number {
+  return words === 'other' ? 2 : parseOrdinal(words);
+}
 
 /** `words` starts with a match of ORDINAL. */
 export function parseOrdinal(words: string): number {

@@ -23,7 +23,7 @@ const MEANINGS = new Map(
 const BRACKETED_NAME = phrase`[ (or|abbreviated|aka)? {WORD (N tog|WORD WORD?)?} ] !(x N|N times|twice|around)`;
 const PADDING = phrase`very? (loosely|tightly !($))|[ (s|es|r DECIMAL|(see)? (photo|photos|pic|picture|pictures|image|fig|figure) .? (DECIMAL|WORD|-|,|and)*) ]`;
 const YARN_CHANGE = phrase`(join|joining|change|changing|switch|switching) color? to? color? _ !(_)`;
-const AT_ROW_END = phrase`(at|in|on) the? (end|last st) of (the? (last|this) ${ROW}|${ROW} #|# th ${ROW})`;
+const AT_ROW_END = phrase`(at|in|on) the? (end|last st) of (the? (last|this) ${ROW}|${ROW} #|# th ${ROW}|the? ${ROW} &($|,))|(in|on) the? last st $`;
 const STAR_MULTIPLIER = phrase`STAR &(N (times|[|,|;|=|-|$))`;
 
 /** Also respells the asterisk of "(sc, inc) * 6" as a multiplication sign. */

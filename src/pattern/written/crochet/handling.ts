@@ -13,13 +13,16 @@ const NOT = "(do not|don't|dont|did not|didn't|without|no need to|never)";
 const OMITTED_ACTION = `(join|joining|turn|turning|fastening off|cut|cutting|break|ch (1|up)?|${FASTEN_OFF})`;
 const IN_SPIRAL =
   '((continue|continuing)? to? (work|working|worked|crochet|crocheting|crocheted) continuously? in (a|the|1)? (continuous|spiral|spirals))';
+/** Names the part that the next rows make. */
+const NEXT_PART =
+  '((continue|proceed|move|go) on? (with|to|for|from|onto) (make|making|crochet|crocheting)? the? (first|second|N th)? (body|head|neck|leg|legs|brim|border|edging|crown) &($|,|:))';
 const DETERMINER =
   '(the|your|this|that|these|those|of|first|last|final|next|previous|each|every|any|center|middle|marked|beginning|starting|turning|between|th)';
 
 /** Uses of the words of WORK that make nothing. */
 const IDIOM = phrase`as (you|we|the? work) (work|crochet|go|continue|progresses)|${NOT} ${OMITTED_ACTION} ((or|and) ${OMITTED_ACTION})?|${IN_SPIRAL}
-  |turn WORD? WORD? (inside|right side|wrong side) out|work in (the|your|all)* (ends|tails)|(the|your|of|my|keep|keeping) work|work (should|will|measures|with)|of working
-  |continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note))|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
+  |turn WORD? WORD? (inside|right side|wrong side) out|work in (the|your|all)* (ends|tails)|(work|working|crochet|crocheting) (in|into|through) both loop !(of)|(the|your|of|my|keep|keeping) work|work (should|will|measures|with)|of working
+  |${NEXT_PART}|(good|the|this|each|is|it's) times|(every|halfway through) few? ${ROW}|continue &(as you)|st in the? ends|(you|to) (cut|break) the yarn|continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note))|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
   |(change|switch) to _? _? _? _? hook|${DETERMINER} (N -?)? ((${ANY_STITCH} (N tog)?)+|ch (-? N)?|st|${ROW}|join)
   |N WORD? (st|${ROW}) (apart|below|above|between|in between|away|from)`;
 const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice|x N|turn|join|rejoin|${FASTEN_OFF}|blo|flo|(front|back|third) (loop|post)
@@ -35,9 +38,9 @@ const POSITION = phrase`(work|working) (behind|over|in (front|back) of)|holding 
 const GLOSS_START = phrase`(the|this|that|these|it|which|where|ie|at|see|you|your|we|middle|corner|center|top of|work should|${SIDE}) !(~ (below|down|loop|not))`;
 const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
-const TOPIC = phrase`stuff|stuffing|stuffed|fill|filling|fiberfill|polyfill|eye|eyes|nose|mouth|embroider|embroidery|sew|sewing|sewn|whipstitch|glue|felt|weave|weaving
+const TOPIC = phrase`both loop|stuff|stuffing|stuffed|fill|filling|fiberfill|polyfill|eye|eyes|nose|mouth|embroider|embroidery|sew|sewing|sewn|whipstitch|glue|felt|weave|weaving
   |needle|marker|pm|mark|photo|photos|picture|pictures|video|fringe|tassel|tassels|pompom|button|buttons|seam|st ~ (to|onto) the? (body|head)|to _? _? _? _? hook|in (brackets|[ brackets|parentheses)
-  |${NOT} ${OMITTED_ACTION}|${IN_SPIRAL}`;
+  |${NOT} ${OMITTED_ACTION}|${IN_SPIRAL}|${NEXT_PART}|in (the|your)? ends|(inch|cm|long|yarn) tail`;
 /** Says how a color is changed, and not where. */
 const COLOR_TECHNIQUE = phrase`((note|notes|tip) :|N .)? ((to (change|join)|when (changing|joining)) (a|new)* color|(carry|drop) (the|old|unused)* (color|yarn)) !(~ (every|N ${ROW}))`;
 const PROGRESS = phrase`[? (first? N ${ROW} (of WORD WORD?)? (in? total)? ((is|are|have been)? now? (complete|completed|worked)|in? total) .? ]? $

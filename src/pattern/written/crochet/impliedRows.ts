@@ -8,6 +8,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Carryover} from './Carryovers';
 import {BASIC, CLUSTER, POST_STITCH} from './fragments';
+import {readJoin} from './joins';
 import {listRowCandidates} from './rowCandidates';
 import type {StitchNames} from './StitchNames';
 import {createStitch} from './termBuilders';
@@ -15,8 +16,9 @@ import {createStitch} from './termBuilders';
 const BASIC_WORDS = new RegExp(`\\b${BASIC}\\b`, 'g');
 const TEXTURE = phrase`blo|flo|(front|back) loop|sp|${CLUSTER}|${POST_STITCH}`;
 const EVEN = phrase`(even|straight|plain) !(in|${BASIC})`;
+const SEPARATORS = phrase`(,|;|.|and|then)*`;
 const FOUNDATION_STITCH = '(fsc|fhdc|fdc|fhtr|ftr)';
-const FOUNDATION_ROW = phrase`((start|begin) with|work|make|crochet)? (# {${FOUNDATION_STITCH}}|{${FOUNDATION_STITCH}} #) st?`;
+const FOUNDATION_ROW = phrase`(ch (2|3|4) , (beginning|starting) in ~ hook ,)? ((start|begin) with|work|make|crochet)? (# {${FOUNDATION_STITCH}}|{${FOUNDATION_STITCH}} #) st?`;
 
 /** Reads "even" as the row before it without its shaping, if that row has one plain stitch. */
 export function readEvenRow(scanner: Scanner, {row}: Carryover): RowReading | null {
@@ -59,7 +61,12 @@ export function readFoundationRow(scanner: Scanner, names: StitchNames): RowRead
     const stitchCount = Number(captures[0] || captures[3]);
     const stitchId = names.findBasicId((captures[1] || captures[2]).slice(1));
     if (!stitchId || stitchCount < 1 || stitchCount > MAX_COUNT) return null;
-    const terms = [createStitch(stitchId, {kind: 'chain'}, stitchCount)];
-    return {listCandidates: () => [{terms}], foundation: {kind: 'chain', stitchCount}};
+    const join = scanner.attempt(() => scanner.accept(SEPARATORS) && readJoin(scanner, names));
+    const terms = [createStitch(stitchId, {kind: 'chain'}, stitchCount), ...(join ? [join] : [])];
+    return {
+      listCandidates: () => [{terms}],
+      foundation: {kind: 'chain', stitchCount},
+      isCircular: join ? true : undefined,
+    };
   });
 }

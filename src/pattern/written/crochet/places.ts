@@ -15,9 +15,16 @@ const MODIFIERS = `${MODIFIER}? ${MODIFIER}? ${MODIFIER}? ${MODIFIER}?`;
 const REST = `(!(and|then|working|having|with|making|placing|putting|join|turn|ch|until|skip|repeat|fasten|N? ${ANY_STITCH}) (WORD|N)|(the|each|next|first|last) ${ANY_STITCH})*`;
 
 const PLACE = phrase`(evenly spaced? (all? (the way)? ${ALONG} ${REST})?
-  |(all (the way)?)? (${IN}|${ALONG}|between) ((each|every|all|the|N)+ st (of|on|around))? ${MODIFIERS} (${EDGE}|${ITEM}|side|marker|marked|(next|each|every|same) (other|N)? (row|rows) !(below|$ !(_))) ${REST} ${REST})`;
-const PLACE_SUFFIX = phrase`((of|on|in|from|through|${ALONG}) ${MODIFIERS} (${EDGE}|${ITEM})|[? from? N ${ROW} (below|down) ]?|with the? marker|evenly) ${REST}`;
+  |per row|(${IN}|over|around) _ _? _? N ${ROW} (below|down)|(all (the way)?)? (${IN}|${ALONG}|between) ((each|every|all|the|N)+ st (of|on|around))? ${MODIFIERS} (${EDGE}|${ITEM}|side|marker|marked|(next|each|every|same) (other|N)? (row|rows) !(below|$ !(_))) ${REST} ${REST})`;
+const PLACE_SUFFIX = phrase`((of|on|in|from|through|${ALONG}) ${MODIFIERS} (${EDGE}|${ITEM})|((over|of|in) _ _? _?)? from? N ${ROW} (below|down)|with the? marker|evenly) ${REST}`;
+const WITH_STITCH = '(with (a|1)? (slst|sc))';
+const PIECE_JOIN = phrase`(join|attach|connect) it? ${WITH_STITCH}? (to|with|${IN})? (the|your)? (first|second|other|N th|both|2)? (leg|legs|piece|pieces) tog? ${WITH_STITCH}?`;
 const ROW_SUFFIX = phrase`(of|from|on|in) the? ((row|round|r) #|# th (row|round))`;
+
+/** Reads "join to the first leg with a sc". */
+export function readPieceJoin(scanner: Scanner): boolean {
+  return scanner.accept(PIECE_JOIN) !== null;
+}
 
 /** Reads "evenly along the edge" or "through both layers". */
 export function readPlace(scanner: Scanner): boolean {

@@ -18,7 +18,7 @@ const TYPED_COUNT = new RegExp(
 );
 
 const COUNT_LIST = phrase`(ending with)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
-const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)`;
+const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)|for a total (st? count)? of # &(,|$)`;
 const BARE_COUNT = phrase`# $`;
 const FINAL_BRACKETED_COUNT = phrase`[? ${ITEMS} .? ] !(,? (x|N (times|x)|STAR|twice|in|into|all|repeat|around|across|to)|, !(${ROW_END}))`;
 const FINAL_COUNT = phrase`!(N _ (around|across)) ${ITEMS} (${ROW_END}|[ !(N ]))`;

@@ -11,16 +11,16 @@ import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {ChainNote} from './chainNotes';
 import {CrochetStitchReader, type Vocabulary} from './CrochetStitchReader';
-import {boundFills} from './fills';
+import {boundFills, hasIdleFill, mergeFills} from './fills';
 import {skipOtherStart} from './foundations';
-import {SINGLE_STITCH} from './fragments';
+import {EVERY_NTH, parseInterval, SINGLE_STITCH} from './fragments';
 import {readLoop} from './loops';
 import {readRowCount} from './printedCounts';
-import {expandShortPasses, leaveReserved, omitLastStitches} from './rowEnds';
+import {expandShortPasses, increaseAtInterval, leaveReserved, omitLastStitches} from './rowEnds';
 import {readSlips} from './rowMoves';
 import type {Opening} from './rowOpening';
 import {applyOpening, splitLeadingSlip} from './rowStarts';
-import {listTargets, setLoop} from './termBuilders';
+import {isEdging, listTargets, mapTargets, setLoop} from './termBuilders';
 
 export interface RowBody {
   /** Empty while the question about a stitch's name is unanswered. */
@@ -42,6 +42,9 @@ export interface RowBody {
 const MAX_CLOSING_ITEM_COUNT = 12;
 const SEPARATORS = createWordSet(', ; : . - = and then');
 const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (with|by)`;
+/** The maker decides where these go. */
+const EVEN_SHAPING = phrase`(increasing|decreasing|(making|working|with) &(N (inc|dec|increases|decreases))) (by|to)? N (st|${SINGLE_STITCH}|inc|dec|increases|decreases)? evenly spaced? ((around|across) (the? (row|round|hat))?)?`;
+const PERIODIC_INCREASE = phrase`increasing (1 st?)? ${EVERY_NTH} (around|across)?`;
 const FINAL_STARS = phrase`STAR !(_)`;
 const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${SINGLE_STITCH}|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
 
@@ -73,7 +76,8 @@ export function readRowBody(
     hasMagicRing: motifs.hasMagicRing,
   };
   readClosing(scanner, reader, body);
-  body.terms = applyOpening(body.terms, opening, tokens, decisions);
+  body.terms = mergeFills(applyOpening(body.terms, opening, tokens, decisions));
+  if (hasIdleFill(body.terms) && !isEdging(body.terms)) return null;
   if (
     ![body.printedCount, opening.chainCount + leadingChainCount].every(isSmall) ||
     !body.terms.every(isInRange)
@@ -129,6 +133,9 @@ function readClosingItem(scanner: Scanner, reader: CrochetStitchReader, body: Ro
 function readLastTerms(scanner: Scanner, reader: CrochetStitchReader, terms: Term[]): Term[] | null {
   const omission = scanner.accept(OMISSION);
   if (omission) return omitLastStitches(terms, Number(omission[0] || 1));
+  if (scanner.accept(EVEN_SHAPING)) return mapTargets(terms, () => ({kind: 'fabricEdge'}));
+  const interval = scanner.accept(PERIODIC_INCREASE)?.[0];
+  if (interval) return increaseAtInterval(terms, parseInterval(interval));
   // Asterisks that end a row mark a span of rows for a later reference.
   if (scanner.accept(FINAL_STARS)) return terms;
   const loop = readLoop(scanner);

@@ -2,6 +2,8 @@
 import {CROCHET_STITCHES} from '../../crochet/registry';
 import {isStitchTerm, isTargetedTerm} from '../../crochet/termQueries';
 import type {GroupTerm, Term} from '../../terms';
+import {isFill} from '../row/termBuilders';
+import {SAME_TARGET} from './termBuilders';
 
 /** Gives the first stitch its chain, after "starting in the 2nd ch" or "skip 3 ch". */
 export function startOnChain(terms: Term[], ordinal: number): Term[] {
@@ -25,6 +27,23 @@ export function omitLastStitches(terms: readonly Term[], stitchCount: number): T
   return [
     ...terms.slice(0, -1),
     {...group, terms: [...shortPass, {kind: 'lastPassEnd'}, {...last, count: stitchCount}]},
+  ];
+}
+
+/** Applies "increasing in every 3rd st" to the plain fill that ends `terms`. Returns null if there is none. */
+export function increaseAtInterval(terms: readonly Term[], interval: number): Term[] | null {
+  const fill = terms.at(-1);
+  if (!fill || !isFill(fill) || fill.terms.length > 1 || !isStitchTerm(fill.terms[0])) return null;
+  const [stitch] = fill.terms;
+  return [
+    ...terms.slice(0, -1),
+    {
+      ...fill,
+      terms: [
+        {...stitch, count: interval},
+        {...stitch, target: SAME_TARGET},
+      ],
+    },
   ];
 }
 

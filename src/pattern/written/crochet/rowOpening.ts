@@ -14,7 +14,7 @@ import {readRing} from './foundations';
 import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
 import {skipHandling} from './handling';
 import {readLoop} from './loops';
-import {readPlace, readPlaceSuffix} from './places';
+import {readPieceJoin, readPlace, readPlaceSuffix} from './places';
 import {readAttachment, readSlips} from './rowMoves';
 
 export interface Opening {
@@ -39,13 +39,14 @@ const MAX_ITEM_COUNT = 12;
 const MAX_TURNING_CHAIN_COUNT = 6;
 const SEPARATORS = createWordSet(', ; : . - / and then now plus');
 const PUNCTUATION = createWordSet(', : .');
-export const STARTING_IN = phrase`((start|starting|beginning|begin|working|work|crochet) (row 1)? (${IN}|from|at|with)|from) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
+export const STARTING_IN = phrase`((start|starting|beginning|begin|working|work|crochet) (row 1)? (${IN}|from|at|with)|from|&(the? ${ORDINAL} ch ${FROM_HOOK} (,|:|and))) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
 const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
-const ROW_TITLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)`;
+/** A row's title, its hook, or where on the piece it lies. */
+const PREAMBLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)|(and|with|using) (a|an|the|size)* _? _? hook|(beginning|starting) at the? (lower edge|top|bottom|base|crown|center) (of the? WORD)? &(,)`;
 const WORKING = phrase`(turn to)? (work|working)`;
 const EARLIER_LOOPS = phrase`(work|working)? ${IN} the? (remaining|unworked|unused|free) (front|back)? loop only? &((of|from) (${ORDINAL}|row|round))`;
-const OTHER_PIECE = phrase`with the? (rs|ws|(right|wrong) (side|sides)) (of !(the? work) ~ facing|tog)
+const OTHER_PIECE = phrase`(hold|holding|with|fold|folding) (!(N ${BASIC}|${BASIC} ${IN}) ~ ~ ~) working through (both|all) (layers|thicknesses) ~ &(,)|with the? (rs|ws|(right|wrong) (side|sides)) (of !(the? work) ~ facing|tog)
   |(fold|flatten|pinch|press|hold|holding) (!(and|then|N|${BASIC}|slst) _)* (half|flat|tog|closed|opening|top) (of the? WORD)? (tog|flat|closed|in half)? &(,|and|then|. N? ${BASIC})`;
 const REVERSED = phrase`working from left to right (,? instead of from right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
@@ -83,7 +84,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
-  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(ROW_TITLE) || scanner.accept(REVERSED)) return true;
+  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(PREAMBLE) || scanner.accept(REVERSED)) return true;
   if (readEdging(scanner)) return (opening.isEdging = true);
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];
@@ -108,7 +109,7 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
 /** Reads words that put the whole row outside the previous one: "working along the edge", "fold in half and". */
 function readEdging(scanner: Scanner): boolean {
   if (scanner.accept(EARLIER_LOOPS)) readPlaceSuffix(scanner);
-  else if (!scanner.accept(OTHER_PIECE) && !readOtherSide(scanner))
+  else if (!scanner.accept(OTHER_PIECE) && !readOtherSide(scanner) && !readPieceJoin(scanner))
     return scanner.attempt(() => (scanner.accept(WORKING) && readPlace(scanner)) || null) !== null;
   return true;
 }

@@ -1,8 +1,9 @@
 // Gives each crochet term one spelling.
 import {phrase} from '../text/Phrase';
 import {Scanner, type Rule} from '../text/Scanner';
-import type {Token} from '../text/tokens';
+import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
+import {ANY_STITCH} from './fragments';
 import {dropGlosses} from './glosses';
 
 const SPELLINGS_BY_WORDS: Record<string, string> = {
@@ -76,7 +77,7 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`double ${CROCHET}`, () => 'dc'],
   [phrase`triple tr ${CROCHET}?`, () => 'trtr'],
   [phrase`(tr|triple) ${CROCHET}`, () => 'tr'],
-  [phrase`sl (-|/)? st`, () => 'slst'],
+  [phrase`sl (-|/)? (st|stitching)|sl &(to (join|close|the? (top|first))|in|into)`, () => 'slst'],
   [
     phrase`(magic|magical|adjustable|sliding|amigurumi)+ -? (ring|circle|loop|knot) (/ WORD? (ring|circle|loop))?|magic round`,
     () => 'mr',
@@ -89,25 +90,46 @@ const NAME_RULES: Rule<string>[] = [
   [phrase`[ {STAR} ]`, ([stars]) => stars],
   [phrase`t &($|[)`, () => 'turn'],
   [phrase`yarn (over|round) hook`, () => 'yo'],
+  // The letter of a hook's size is no yarn's name.
+  [phrase`(c|d|e|f|g|h|j|k) ((/|-) DECIMAL)? crochet? hook`, () => 'hook'],
   [phrase`in in`, () => 'in'],
   [phrase`ch (l|i) &(,|$)`, () => 'ch 1'],
 ];
 const NAME_STARTS = createWordSet(
-  'single half double triple tr sl magic magical adjustable sliding amigurumi front back ch [ t yarn in extended ext herringbone split waistcoat foundation',
+  'single half double triple tr sl magic magical adjustable sliding amigurumi front back ch [ t yarn in extended ext herringbone split waistcoat foundation c d e f g h j k',
 );
 
 /** A name that starts with one of these may end in another, as "front post double crochet" does. */
 const PREFIXES = createWordSet('post extended ext herringbone split foundation');
 
+const STOPPED_WORDS = createWordSet('sc hdc dc tr ch');
+const SENTENCE_START = phrase`N (${ANY_STITCH}|st|th (row|round|to|and)|[)`;
+
 export function normalizeLine(tokens: readonly Token[]): Token[] {
   const respelled: Token[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const words = WORDS_BY_SPELLING.get(tokens[index].word);
-    if (words) respelled.push(...splitToken(tokens[index], words));
+    if (hasSwallowedStop(tokens, index)) respelled.push(...splitStop(tokens[index]));
+    else if (words) respelled.push(...splitToken(tokens[index], words));
     else respelled.push(tokens[index]);
   }
   const joined = joinNames(respelled);
   return dropGlosses(joined.some(({word}) => PREFIXES.has(word)) ? joinNames(joined) : joined);
+}
+
+/** The tokenizer takes a full stop between "sc" and a digit for the abbreviation's, also in "in first sc. 12 sc". */
+function hasSwallowedStop(tokens: readonly Token[], index: number): boolean {
+  const {word, start, end} = tokens[index];
+  if (end - start !== word.length + 1 || !STOPPED_WORDS.has(word)) return false;
+  const isNoun = word !== 'ch' || /^(?:\d+|of|each|next|last|first)$/.test(tokens[index - 1]?.word ?? '');
+  return isNoun && SENTENCE_START.matchAt(joinWords(tokens.slice(index + 1, index + 4))) !== null;
+}
+
+function splitStop({word, start, end}: Token): Token[] {
+  return [
+    {word, start, end: end - 1},
+    {word: '.', start: end - 1, end},
+  ];
 }
 
 /** Each word but the last takes one character of the token's range. */

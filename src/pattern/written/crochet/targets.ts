@@ -62,7 +62,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`the? (same ch as|ch where) the? ${FIRST} N? ${BASIC} (was? (made|worked))?`, {kind: 'last'}),
   createRule(`(the? (center|middle) of)? (the|a|an|your)? (mr|mc)`, {kind: 'ring'}, {isMagicRing: true}),
   createRule(
-    `(the? (center|middle) of)? (the|a|your|this)? (center|same|foundation|starting|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)`,
+    `(the? (center|middle) of)? (the|a|your|this)? (center|same|foundation|starting|${SIZED_CHAIN})? (ring|circle)|the (center !(of|WORD)|loop)|it`,
     {kind: 'ring'},
   ),
   [
@@ -74,7 +74,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
     }),
   ],
   createRule(
-    `(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|ch !(-? N? sp)))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? (joining (st|slst)|join|slst !(WORD))|the? (last ${STITCH} worked|${STITCH} just worked) (in|into)?`,
+    `(the|that|this)? same (${ANY_NOUN}? ${AS_JOIN}|${FIRST}? (${STITCH}|place|spot|ch !(-? N? sp)))|the? (st at the?)? base of the? (${TURNING_CHAIN}|${SIZED_CHAIN})|the? (joining (st|slst)|join|slst !(WORD))|the? (last ${STITCH} worked|${STITCH} just worked) (in|into)?|that ${STITCH}`,
     {kind: 'same'},
   ),
   createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {
@@ -111,7 +111,7 @@ const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the?
 /** Words after a target that identify it no further. */
 const DESCRIPTION = phrase`(of each st|of (the|your)? (beginning|foundation|starting)? ch (- N)? !(-? N? sp))? ${OF_PREVIOUS_ROW}?`;
 const BETWEEN_GROUPS = phrase`between (the|2)* (N -?)? ${BASIC}? -? (${SHELL}|${CLUSTER}|group|${STITCH})`;
-const ON_OTHER_SIDE = phrase`(on|along|of|down) the? (other|opposite) side (of the? (foundation|starting)? ch)? !(of)`;
+export const ON_OTHER_SIDE = phrase`(on|in|into|along|across|of|down|up) the? (other|opposite) side (of the? (foundation|starting)? ch)? !(of)`;
 
 export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
   if (readPlace(scanner)) return FABRIC_EDGE;
@@ -128,6 +128,7 @@ export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase |
 
 function readPrepositionalTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
   const loop = readLoop(scanner);
+  if (loop && readPlaceSuffix(scanner)) return FABRIC_EDGE;
   if (!(loop && scanner.acceptWord('of')) && !scanner.accept(PREPOSITION)) return null;
   const where = readUniqueTarget(scanner) ?? readNounPhrase(scanner, names);
   return where && loop ? {...where, loop} : where;

@@ -75,6 +75,11 @@ export function listTargets(terms: readonly Term[]): Target[] {
     .map(({target}) => target);
 }
 
+/** True if some stitch is worked outside the previous row. */
+export function isEdging(terms: readonly Term[]): boolean {
+  return flattenTerms(terms).some(term => 'target' in term && term.target.kind === 'fabricEdge');
+}
+
 export function mapTargets(terms: readonly Term[], replace: (target: Target) => Target): Term[] {
   return mapTerms(terms, term => (isTargetedTerm(term) ? {...term, target: replace(term.target)} : term));
 }

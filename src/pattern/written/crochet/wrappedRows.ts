@@ -10,7 +10,7 @@ const LABEL_WORD = new RegExp(`^${ROW}$`);
 const ROW_ITEM = phrase`(STAR|[|then)* ((work|make)? (a|N)? ${ANY_STITCH} !(:|=|-|$ !(_)|[ make)|(ch N|N ch) (.|,|[|and|then)+ _|ch 1|skip|turn|join (with|to|in|WORD with)
   |(close|join) the? round|working ${IN}|(end|ending) with N|repeat (this|around|across|(the|from)? ~ STAR))`;
 const ROW_END = phrase`(turn (the|your)? work?|${FASTEN_OFF} ~|join (with|to|in|WORD with|$) ~|to join ~) .? (N WORD .?)? !(_)|([ N WORD? ]|(.|-|=) N WORD) .? !(_)`;
-const FILL_END = phrase`(around|across) .? !(_)`;
+const FILL_END = phrase`(around|across|inc x N|dec x N|mr) .? !(_)`;
 const CLOSING_ITEM = phrase`turn|join|close|slst|end|ending|repeat`;
 /** No instruction ends in one of these words, or starts with one of those. */
 const UNFINISHED_END = phrase`(a|in|all|back|front|first|same|having|working|skip|repeat|through|top|(in|of) next N|(,|.) ch) !(_)`;
