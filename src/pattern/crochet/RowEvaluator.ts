@@ -150,7 +150,7 @@ export class RowEvaluator {
     if (cursor.current?.kind === 'ring') this.abortRow({kind: 'missingTarget'});
     this.activeFill = run;
     while (cursor.offset < endOffset && run.passCount < passLimit && !this.failure) {
-      const startOffset = cursor.offset;
+      const {offset: startOffset, current: startInsertion} = cursor;
       for (let index = 0; index < terms.length; index++) {
         const term = terms[index];
         if (term.kind === 'lastPassEnd' && run.passCount === passLimit - 1) break;
@@ -163,8 +163,9 @@ export class RowEvaluator {
         this.workTerm(term);
       }
       if (this.failure) break;
-      if (cursor.offset === startOffset && run.passCount < passLimit - 1)
-        this.abortRow({kind: 'missingTarget'});
+      const hasAdvanced =
+        cursor.offset > startOffset || (cursor.current?.kind === 'gap' && cursor.current !== startInsertion);
+      if (!hasAdvanced && run.passCount < passLimit - 1) this.abortRow({kind: 'missingTarget'});
       run.passCount++;
     }
     this.activeFill = outerFill;

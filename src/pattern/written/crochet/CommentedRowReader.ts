@@ -7,7 +7,7 @@ import {isDoubtful, isRowWord, listCommentSets} from './comments';
 import {correctRow} from './corrections';
 import {ANY_STITCH, FASTEN_OFF, IN} from './fragments';
 import type {CrochetRowReading, RowReader} from './RowReader';
-import {expandSectionRepeat} from './sectionRepeats';
+import {rewriteRepeats} from './repeatRewrites';
 import type {StitchNames} from './StitchNames';
 
 const MAX_ROW_LENGTH = 300;
@@ -82,7 +82,7 @@ export class CommentedRowReader {
   private *iterateVariants(tokens: readonly Token[], startIndex: number): Generator<Variant> {
     const isKnownWord = (word: string): boolean => isRowWord(word) || this.names.isNameWord(word);
     const written = tokens.slice(startIndex);
-    const corrected = expandSectionRepeat(correctRow(written, isKnownWord));
+    const corrected = rewriteRepeats(correctRow(written, isKnownWord));
     const readWithout = (comments: Token[][]): Variant | null => {
       const scanner = new Scanner([...tokens.slice(0, startIndex), ...removeComments(corrected, comments)]);
       scanner.index = startIndex;

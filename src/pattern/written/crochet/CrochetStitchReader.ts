@@ -143,6 +143,8 @@ export class CrochetStitchReader implements StitchReader {
         ? term.extent.kind !== 'times'
         : term.kind !== 'chain' && !(isTargetedTerm(term) && !/first|Hook|ring/.test(term.target.kind));
     let startIndex = terms.findLastIndex(isUnrepeatable) + 1;
+    const previous = terms[startIndex - 1];
+    if (previous && isStitchTerm(previous) && previous.target.kind === 'first') return terms.length;
     const isInSameTarget = (term?: Term): boolean =>
       term?.kind === 'crochetStitch' && term.target.kind.startsWith('same');
     while (isInSameTarget(terms[startIndex])) startIndex++;

@@ -20,6 +20,7 @@ import {
   parseInterval,
   POST_STITCH,
   SHELL,
+  SINGLE_STITCH,
 } from './fragments';
 import {readLoop} from './loops';
 import type {TargetPhrase} from './nounPhrases';
@@ -42,7 +43,7 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by)|continue (to|with|by)|close (it|the WORD)? &(with))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
+const VERB = phrase`((start|begin) (with|by)|continue (to|with|by)|close (it|the WORD)? &(with))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a? standing|a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
 const LEADING_COUNT = phrase`# (x|more|additional)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
 const TIMES_IN = phrase`${TIMES}`;
@@ -58,10 +59,12 @@ const AT_INTERVAL = phrase`${EVERY_NTH} (around|across)?`;
 const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? (${IN}|around the? next)`;
 const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
 /** The count of "6 in a magic ring" names no stitch. */
-const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of))|st &((in|into) (each !(row|round)|the? (next|same|corner)))`;
-const ALL_STITCHES = phrase`all the? st? !(WORD)|even &([|$|,)`;
-const ELIDED_START = phrase`${IN}|each|the? next`;
+const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of|the? next))|st &((in|into) (each !(row|round)|the? (next|same|corner)))`;
+const ALL_STITCHES = phrase`all the? st? !(WORD)|(even|straight) &([|$|,)`;
+const ELIDED_START = phrase`${IN}|each|every|the? next`;
 const ACROSS = phrase`(across|around|to the? end)`;
+const BUNDLE_END = phrase`(,|.) (N? ${SINGLE_STITCH}|[|skip|ch|join|turn)|$ !(. _)|[ N ]`;
+const MORE = phrase`# more st? &(${CLAUSE_END})`;
 const BUNDLE_SEPARATORS = createWordSet(', ; . / and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
 const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};
@@ -130,7 +133,15 @@ export class MotifReader {
     const where = /^[a-z[]/.test(scanner.peek()) ? readTarget(scanner, this.vocabulary.names) : null;
     if (isEven) return this.buildTerms(counted, FABRIC_EDGE);
     if (where || scanner.accept(ALL_STITCHES)) return this.buildTerms(counted, where ?? EACH_STITCH);
-    return isBundle ? null : setLoop(this.buildUntargetedTerms(counted), readLoop(scanner));
+    if (isBundle) return this.isBareBundle(counted) ? counted.motif : null;
+    return setLoop(this.buildUntargetedTerms(counted), readLoop(scanner));
+  }
+
+  /** Brackets without a target or a repeat may hold the stitches of one stitch, as in "sc, (hdc, dc, hdc), sc". */
+  private isBareBundle({motif}: CountedMotif): boolean {
+    return (
+      motif.length > 1 && this.scanner.isAt(BUNDLE_END) && this.decisions.choose('bare bundle', [false, true])
+    );
   }
 
   /** Reads "in next sp work 3 dc", or the second half of "sc in 2nd ch from hook and in each ch across". */
@@ -138,6 +149,8 @@ export class MotifReader {
     const {scanner, lastMotif} = this;
     const followsAnd = /^(?:and|then)$/.test(scanner.peek(-1));
     if (followsAnd && lastMotif && scanner.isAt(ACROSS)) return this.buildTerms(lastMotif, EACH_STITCH);
+    const moreCount = followsAnd && lastMotif && scanner.accept(MORE)?.[0];
+    if (moreCount) return this.buildTerms(lastMotif, {target: NEXT_STITCH, count: Number(moreCount)});
     const where = scanner.isAt(ELIDED_START) ? readTarget(scanner, this.vocabulary.names) : null;
     if (!where) return null;
     const counted = scanner.attempt(() => {

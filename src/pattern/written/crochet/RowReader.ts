@@ -31,7 +31,7 @@ const LABEL = phrase`{row|rows|round|rounds|r|} # (th {row|round})?`;
 const JOIN_END = phrase`$|[|(,|;|and)+ (${FASTEN_OFF}|ch 1)`;
 const ROW_GAP = /^[ .,;]{0,8}$/;
 /** In "ch 2, 6 sc in first ch" the first chain is the one made first. */
-const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC} !(1|2|3) N times?) ${IN} the? ${FIRST} (ch|st)`;
+const ROUND_IN_FIRST_CHAIN = phrase`(work|make|do)? (!(1|2|3) N ${BASIC}|${BASIC} !(1|2|3) N times?) ${IN} the? (${FIRST} (ch|st)|ch (furthest|farthest))`;
 
 /** Reads rows in text order. The same words may be read more than once. */
 export class RowReader {
@@ -87,11 +87,11 @@ export class RowReader {
     return Boolean(isJoin);
   }
 
-  /** Returns the chain that directly precedes the cursor, if no row has been worked on it. */
-  findUnworkedChain(scanner: Scanner): FoundationReading | null {
-    if (scanner.isAtEnd) return null;
-    const {foundation} = this.carryovers.findBefore(scanner.tokens[scanner.index]);
-    return foundation?.kind === 'chain' ? foundation : null;
+  /** Returns the foundation that directly precedes the cursor, if no row has been worked on it. */
+  findUnworkedFoundation(scanner: Scanner): FoundationReading | null {
+    return scanner.isAtEnd
+      ? null
+      : (this.carryovers.findBefore(scanner.tokens[scanner.index]).foundation ?? null);
   }
 
   /** Forgets the chains with which the last row ended, after a foundation or a fastening off in `tokens`. */
@@ -149,7 +149,7 @@ export class RowReader {
     };
     const reading = this.createReading(
       bodyReading,
-      {opening: wholeOpening, body, carryover, tokens, isFirst},
+      {opening: wholeOpening, body, carryover, tokens, isFirst, isRestart: isFirst && label !== null},
       next,
     );
     const foundation = reading.foundation ?? carryover.foundation;

@@ -56,7 +56,8 @@ export class TurningChains {
     const counted: TurningChainTerm = {...uncounted, countsAs: baseId ?? 'sc'};
     const extraCount = chainCount - BASIC_STITCHES[counted.countsAs!].chainHeight;
     const isOnChain = stitch.target.kind === 'chainFromHook';
-    const hasSpaces = terms.slice(0, terms.findLastIndex(isStitchTerm)).some(({kind}) => kind === 'chain');
+    const endIndex = body.findLastIndex(term => term.kind === 'group' || isStitchTerm(term)) + 1;
+    const hasSpaces = flattenTerms(body.slice(0, endIndex)).some(({kind}) => kind === 'chain');
     // With a cluster in the same target, the chain is that cluster's first post.
     const isClusterPost =
       (family === 'cluster' || family === 'popcorn') && /same|ring|first/.test(stitch.target.kind);

@@ -8,7 +8,7 @@ const SHAPE = `((a|an|the|your|each|N|${FIRST}|${ORDINAL}|last|next|beginning|ne
 const STITCH_SHAPE = `((a|1|${FIRST}|beginning)* (${SHELL}|${CLUSTER} st?|picot|inc|dec|${BASIC} N tog|(cross|crossed) (st|${BASIC})))`;
 const MADE = '(made|formed|completed|complete|created)';
 const PURPOSE = `((this (is|will be|makes|forms|creates)|for|to (form|make|create)|forming|making|creating|forms|makes) ${SHAPE}|for (a|an) (inc|dec)|to (close|secure) (it|the (opening|top|gap))? &($|[|,))`;
-const CAPTION = phrase`[ (${SHAPE} ${MADE}?|${STITCH_SHAPE} ${MADE}|${PURPOSE}|(for|total of?)? N (row|rows|round|rounds) (in? total|in all)?|end of (row|round)|N (st|${BASIC}) (per|(on|along)? each) side|this = ${STITCH_SHAPE}|(also? known as|this is called) ~) .? ]|(${SHAPE}|${STITCH_SHAPE}) ${MADE}|${PURPOSE}`;
+const CAPTION = phrase`[ (${SHAPE} ${MADE}?|${STITCH_SHAPE} ${MADE}|${PURPOSE}|(for|total of?)? N (row|rows|round|rounds) (in? total|in all)?|end of (row|round)|this = ${STITCH_SHAPE}|(also? known as|this is called|the same as) ~) .? ]|(${SHAPE}|${STITCH_SHAPE}) ${MADE}|${PURPOSE}`;
 /** A limb that is crocheted in leaves the round's own stitches as they are. */
 const WITH_LIMB = phrase`[? (tog? with|through (both)?|(attaching|joining|to attach|to join)) (${BASIC} of)? (the|a|1|${FIRST}|${ORDINAL}|other|left|right)* (arm|fin|wing|ear|tail|flipper) (and the? body)?`;
 const INCREASE_GLOSS = phrase`[ (2 ${BASIC} ${IN} (the|each|1|same|next)+ (st|${BASIC})|${BASIC} 2 tog) ] !(x|N times)`;

@@ -23,7 +23,8 @@ const ROW_WORDS =
 
 /** An unknown stitch, such as "lnkdc". */
 const STITCH_ABBREVIATION = /^[a-z]{0,4}(?:sc|dc|tr|tog)(?:t?[bf][lp]o?)?$/;
-const GLOSS_START = /^(?:the|this|that|you)$/;
+const GLOSS_START =
+  /^(?:the|this|that|you|it|as|same|not|for|to|from|at|on|first|last|top|corner|center|will)$/;
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
 const INSTRUCTION = phrase`${ANY_STITCH} st? (${IN}|around|across|N)|N ${ANY_STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting

@@ -17,6 +17,8 @@ export interface ParsedRow {
   tokens: Token[];
   /** The row has no number above 1. */
   isFirst: boolean;
+  /** The row is numbered 1. */
+  isRestart: boolean;
 }
 
 const MAGIC_RING: FoundationReading = {kind: 'magicRing', stitchCount: 0};
@@ -30,12 +32,15 @@ export function findStartOrdinal({body}: ParsedRow): number | null {
 
 /** Returns the foundation that the row itself makes. A chain at the start of a later row only extends that row. */
 export function findFoundation(row: ParsedRow): FoundationReading | undefined {
-  const {opening, body, carryover, isFirst} = row;
+  const {opening, body, carryover, isFirst, isRestart} = row;
   const ordinal = findStartOrdinal(row);
   if (ordinal !== null && opening.chainCount >= ordinal && isFirst)
     return {kind: 'chain', stitchCount: opening.chainCount};
   const impliesRing =
-    isFirst && !carryover.foundation && !carryover.row && listTargets(body.terms)[0].kind === 'ring';
+    isFirst &&
+    !carryover.foundation &&
+    (isRestart || !carryover.row) &&
+    listTargets(body.terms)[0].kind === 'ring';
   return opening.foundation ?? (body.hasMagicRing || impliesRing ? MAGIC_RING : undefined);
 }
 

@@ -37,7 +37,7 @@ const REWRITES: Rule<string>[] = [
     () => '',
   ],
   [
-    phrase`simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
+    phrase`in a row|simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
     () => '',
   ],
   [
@@ -48,6 +48,7 @@ const REWRITES: Rule<string>[] = [
     phrase`(alternate|alternating) between? (1|a)? {${SINGLE_STITCH}} (and|,|with|/) (1|a)? {${SINGLE_STITCH}} (${IN} each st)?`,
     ([first, second]) => `[ ${first} , ${second} ]`,
   ],
+  [phrase`st , &((all the way)? (across|around|to the? end))`, () => 'st'],
   [phrase`{work|make} ,`, ([verb]) => verb],
   [phrase`each if`, () => 'each of'],
 ];

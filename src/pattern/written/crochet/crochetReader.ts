@@ -9,7 +9,7 @@ import {CommentedRowReader} from './CommentedRowReader';
 import type {Vocabulary} from './CrochetStitchReader';
 import {defineStitch} from './definitions';
 import {readEnding, readFinishingStitch} from './endings';
-import {readCord, readFoundationChain, readRing, readRingJoin, skipOtherStart} from './foundations';
+import {readCord, readFoundation, skipOtherStart} from './foundations';
 import {BASIC, CLAUSE_END, FASTEN_OFF, IN, TURNING_CHAIN, TURNING_CHAIN_TOP} from './fragments';
 import {isRemark} from './handling';
 import {createEvenRow} from './impliedRows';
@@ -76,9 +76,7 @@ function createGrammar(context: GrammarContext): Grammar {
         !FASTENING.findIn(joinWords(scanner.sliceFrom(Math.max(startIndex - MAX_LOOKBACK_LENGTH, 0))))
       )
         return null;
-      const chain = rows.findUnworkedChain(scanner);
-      const foundation =
-        (chain && readRingJoin(scanner, chain)) ?? readRing(scanner) ?? readFoundationChain(scanner);
+      const foundation = readFoundation(scanner, rows.findUnworkedFoundation(scanner));
       if (foundation) rows.endRows(scanner.sliceFrom(startIndex), foundation);
       return foundation;
     },

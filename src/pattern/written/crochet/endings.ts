@@ -11,7 +11,7 @@ const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|g
 
 const BEFORE_ENDING = `&($|(,|;|and|then)+ (${FASTEN_OFF}|leave|ch 1))`;
 /** A slip stitch smooths the step at a spiral's end, and a chain locks the last loop. */
-const LAST_STITCH = phrase`((work|make|finish with|end with)? (a|1)? slst ((${IN}|to) the? next (st|${BASIC})?)? (to (finish|close|end) (the WORD+)?)?|ch 1) ${BEFORE_ENDING}`;
+const LAST_STITCH = phrase`(at the? end of (the? last WORD|${ROW} N) ,)? ((work|make|finish with|end with)? (a|1)? slst (-? only? (${IN}|to) the? (next|${FIRST}) (st|${BASIC})?)? (to (finish|close|end) (the WORD+)?)?|ch 1) ${BEFORE_ENDING}`;
 const HANGING_LOOP = phrase`ch !(1|2|3|4) N (for the? hanging? loop)? (,|.|and|then)* (slst|join with a? slst) back? (${IN}|to) the? (same (${STITCH}|sp|place)|(top of)? the? last ${STITCH}|base of the? ch|${FIRST} ${BASIC})
   ([ hanging? loop made? ]|(to (form|make|create)|for) (a|the)? hanging? loop)? &((,|;|.|and|then)+ ${FASTEN_OFF})`;
 

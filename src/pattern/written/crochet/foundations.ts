@@ -6,11 +6,13 @@ import {createWordSet} from '../text/vocabulary';
 import {BASIC, FASTEN_OFF, FROM_HOOK, IN, ORDINAL} from './fragments';
 import {readWordRun} from './wordRuns';
 
+const MAX_TURNING_CHAIN_COUNT = 4;
+
 const SLIP_KNOT =
   '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
 const VERB =
   '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
-const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? (mr|mc &(N|with N|of N))(,? or (ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
+const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? (mr|mc &(N|with N|of N))((,? or|/) (ch N method|ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
 const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) !(-? sp|th|inch|cm|at|does|counts|is|before|after|between)`;
 const EXTRA_CHAINS = phrase`,? plus # (extra|extras|more|additional|turning|ch)* ((for|to) (the|your)? (turn|turning) ch?)?`;
@@ -45,7 +47,7 @@ export function readRing(scanner: Scanner): FoundationReading | null {
 }
 
 /** Reads the words that join `chain` into a ring. */
-export function readRingJoin(scanner: Scanner, chain: FoundationReading): FoundationReading | null {
+function readRingJoin(scanner: Scanner, chain: FoundationReading): FoundationReading | null {
   return scanner.attempt(() => {
     scanner.accept(RING_JOIN_LEAD);
     if (!scanner.isAt(RING_JOIN_START)) return null;
@@ -61,12 +63,23 @@ export function readCord(scanner: Scanner): boolean {
   return scanner.attempt(() => (readChain(scanner) && scanner.isAt(CORD_END)) || null) !== null;
 }
 
-/** A chain is no foundation if its sentence goes on in the stitches of earlier work. */
-export function readFoundationChain(scanner: Scanner): FoundationReading | null {
-  return scanner.attempt(() => {
-    const chain = readChain(scanner);
-    return scanner.isAt(EARLIER_WORK) || scanner.isAt(CORD_END) ? null : chain;
-  });
+/** `previous` is the foundation that directly precedes the cursor. */
+export function readFoundation(
+  scanner: Scanner,
+  previous: FoundationReading | null,
+): FoundationReading | null {
+  const ring = (previous?.kind === 'chain' ? readRingJoin(scanner, previous) : null) ?? readRing(scanner);
+  return (
+    ring ??
+    scanner.attempt(() => {
+      const chain = readChain(scanner);
+      const isTurningChain =
+        previous?.isCircular &&
+        !scanner.isAtSentenceEnd &&
+        (chain?.stitchCount ?? 0) <= MAX_TURNING_CHAIN_COUNT;
+      return isTurningChain || scanner.isAt(EARLIER_WORK) || scanner.isAt(CORD_END) ? null : chain;
+    })
+  );
 }
 
 /** Skips a second way to make the ring that the text has just given: "or ch 2 and 6 sc in 2nd ch from hook". */

@@ -10,7 +10,7 @@ const MAX_CLAUSE_LENGTH = 30;
 const MAX_SENTENCE_LENGTH = 80;
 
 const NOT = "(do not|don't|dont|did not|didn't|without|no need to|never)";
-const OMITTED_ACTION = `(join|joining|turn|turning|fastening off|cut|cutting|break|ch (1|up)?|${FASTEN_OFF})`;
+const OMITTED_ACTION = `(join|joining|turn|turning|fastening off|cut|cutting|break|(a (starting|turning))? ch (1|up)?|${FASTEN_OFF})`;
 const IN_SPIRAL =
   '((continue|continuing)? to? (work|working|worked|crochet|crocheting|crocheted) continuously? in (a|the|1)? (continuous|spiral|spirals))';
 /** Names the part that the next rows make. */
@@ -22,7 +22,7 @@ const DETERMINER =
 /** Uses of the words of WORK that make nothing. */
 const IDIOM = phrase`as (you|we|the? work) (work|crochet|go|continue|progresses)|${NOT} ${OMITTED_ACTION} ((or|and) ${OMITTED_ACTION})?|${IN_SPIRAL}
   |turn WORD? WORD? (inside|right side|wrong side) out|work in (the|your|all)* (ends|tails)|(work|working|crochet|crocheting) (in|into|through) both loop !(of)|(the|your|of|my|keep|keeping) work|work (should|will|measures|with)|of working
-  |${NEXT_PART}|(good|the|this|each|is|it's) times|(every|halfway through) few? ${ROW}|continue &(as you)|st in the? ends|(you|to) (cut|break) the yarn|continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note))|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
+  |${NEXT_PART}|(good|the|this|each|is|it's) times|(every|halfway through) few? ${ROW}|continue &(as you)|st in the? ends|(you|to) (cut|break) the yarn|continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note)|the (mouth|nose) with)|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
   |(change|switch) to _? _? _? _? hook|${DETERMINER} (N -?)? ((${ANY_STITCH} (N tog)?)+|ch (-? N)?|st|${ROW}|join)
   |N WORD? (st|${ROW}) (apart|below|above|between|in between|away|from)`;
 const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice|x N|turn|join|rejoin|${FASTEN_OFF}|blo|flo|(front|back|third) (loop|post)
@@ -30,7 +30,7 @@ const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice
   |work|working|worked|crochet|crocheting|k|make|continue|do|proceed|(N|more|extra|additional|another|few) (st|${ROW}) !(marker)`;
 
 const HANDLING_START = phrase`(but|always|do)? ((place|placing|put|putting|insert|add|use|using|move|moving|replace|remove|removing|sl) (!(${ANY_STITCH}) WORD)? WORD? WORD? (marker|pin)
-  |pm|mark|marking|(move|moving) it? up|i? ${NOT} ${OMITTED_ACTION}|no turning? (ch|join)|${IN_SPIRAL}|(pull|tighten|cinch) !(up|through|WORD? WORD? (through|loop))
+  |not (in|into|to)? the (turning|beginning)? ch|pm|mark|marking|(move|moving) it? up|i? ${NOT} ${OMITTED_ACTION}|no turning? (ch|join)|${IN_SPIRAL}|(pull|tighten|cinch) !(up|through|WORD? WORD? (through|loop))
   |(break|cut|drop|carry|carrying) !(the? (loop|st))|(being|be|taking|take|making) (careful|care|sure)|keeping ~ flat|as (shown|pictured)|with? the? ${SIDE} facing
   |now? you (should|will)? now? (be (back|at)|have|see|notice|end up)|(this|that|which) (is|will|forms|makes|creates|completes|gives|closes))`;
 /** These say how the fabric is held while the stitches are made. */

@@ -15,11 +15,11 @@ import {boundFills, hasIdleFill, mergeFills} from './fills';
 import {skipOtherStart} from './foundations';
 import {EVERY_NTH, parseInterval, SINGLE_STITCH} from './fragments';
 import {readLoop} from './loops';
-import {readRowCount} from './printedCounts';
+import {findCountAfterEnding, readRowCount, skipTally} from './printedCounts';
 import {expandShortPasses, increaseAtInterval, leaveReserved, omitLastStitches} from './rowEnds';
 import {readSlips} from './rowMoves';
 import type {Opening} from './rowOpening';
-import {applyOpening, splitLeadingSlip} from './rowStarts';
+import {applyOpening, listImpliedMoves, splitLeadingSlip} from './rowStarts';
 import {isEdging, listTargets, mapTargets, setLoop} from './termBuilders';
 
 export interface RowBody {
@@ -72,7 +72,7 @@ export function readRowBody(
   const body: RowBody = {
     terms: isFilled ? [repeatToEnd(terms)] : terms.slice(leadingChainCount > 0 ? 1 : 0),
     leadingChainCount,
-    leadingMoves: slip ? [slip.move] : [],
+    leadingMoves: slip ? [slip.move] : listImpliedMoves(terms, opening),
     hasMagicRing: motifs.hasMagicRing,
   };
   readClosing(scanner, reader, body);
@@ -110,6 +110,7 @@ function readClosing(scanner: Scanner, reader: CrochetStitchReader, body: RowBod
     else if (!skipAside(scanner)) break;
   }
   scanner.index = endIndex;
+  body.printedCount ??= findCountAfterEnding(scanner) ?? undefined;
 }
 
 function readClosingItem(scanner: Scanner, reader: CrochetStitchReader, body: RowBody): boolean {
@@ -118,6 +119,7 @@ function readClosingItem(scanner: Scanner, reader: CrochetStitchReader, body: Ro
     body.printedCount = printedCount;
     return true;
   }
+  if (skipTally(scanner)) return true;
   const isJoined = body.terms.some(({kind}) => kind === 'join');
   const moves = isJoined ? scanner.attempt(() => readSlips(scanner, reader.vocabulary, true)) : null;
   if (moves) {

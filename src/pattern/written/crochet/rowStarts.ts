@@ -41,6 +41,14 @@ function startsInReachedSpace([first]: readonly Term[], opening: Opening, tokens
   return isStitchTerm(first) && first.target.kind === 'space' && (word === 'sp' || word === 'corner');
 }
 
+/** In a round between stitches, "the same sp" at its start is the first gap. */
+export function listImpliedMoves(terms: readonly Term[], opening: Opening): Term[] {
+  const kinds = listTargets(terms).map(({kind}) => kind);
+  const startsInGap =
+    kinds[0] === 'sameSpace' && kinds.includes('gap') && !opening.terms.some(term => 'target' in term);
+  return startsInGap ? [{kind: 'attachYarn', target: {kind: 'gap'}}] : [];
+}
+
 /** Splits "(sl st, ch 3, dc) in next sp" into a move to that space and the rest. Returns null for any other start. */
 export function splitLeadingSlip([first, ...rest]: readonly Term[]): {move: Term; terms: Term[]} | null {
   const [chain, stitch] = rest;

@@ -11,7 +11,7 @@ const MAX_NOUN_COUNT = 6;
 const SKIP_VERB = phrase`skip over?`;
 const LIST_START = phrase`the? next? :? [`;
 const ROW_ENDS = phrase`the? next? N? (row|rows)`;
-const DESCRIPTION = phrase`${FROM_HOOK}|${OF_PREVIOUS_ROW}`;
+const DESCRIPTION = phrase`${FROM_HOOK}|${OF_PREVIOUS_ROW}|(of|from) (row|round) N`;
 /** "Skip 1, sc" has a stitch after its comma, so a further noun needs "next" or is no stitch's name. */
 const FURTHER_NOUN = phrase`(, and?|and) &((the? next N? (${STITCH}|${CLUSTER} st?)|the? next? ${CHAIN_SPACE}) ${CLAUSE_END})`;
 

@@ -26,7 +26,7 @@ const RULES: Rule<RowRules>[] = [
     () => ({isJoined: true}),
   ],
   [
-    phrase`${SUBJECT}? (work|worked|working|crochet|crocheted|crocheting|made|continue) continuously? in {${SPIRAL}} (,? in ${SPIRAL})? ((,|;|-|so|and|[)* ${NO_JOIN} ]?)? ${UNLESS}? $`,
+    phrase`${SUBJECT}? (work|worked|working|crochet|crocheted|crocheting|made|continue) continuously? in {${SPIRAL}} (,? in ${SPIRAL}|throughout|from (now|here) on|(through|until) (row|round) N)? ((,|;|-|so|and|[)* ${NO_JOIN} ]?)? ${UNLESS}? $`,
     ([spiral]) => (/spiral|continuous|unjoined/.test(spiral) ? {isJoined: false, chainCount: 0} : {}),
   ],
   [phrase`${NO_JOIN} ${UNLESS}? $`, () => ({})],

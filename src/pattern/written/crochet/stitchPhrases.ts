@@ -75,7 +75,10 @@ export function buildStitchTerms(
       ...repeatInTarget(setTarget(motif, target), count),
     ];
   if (where.count === 1) {
-    const resolvedTarget = getEndTarget(where, motif);
+    // "3 sc in the same st" may only mean that the three share the next stitch.
+    const isNext =
+      target.kind === 'same' && count * motif.length > 1 && decisions.choose('same', [false, true], 1);
+    const resolvedTarget = isNext ? NEXT_STITCH : getEndTarget(where, motif);
     return repeatInTarget(setTarget(gatherPosts(motif, resolvedTarget), resolvedTarget), count);
   }
 

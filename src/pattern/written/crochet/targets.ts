@@ -44,11 +44,11 @@ const PREPOSITION_RULES: Rule<TargetPhrase>[] = [
   ),
   createRule('mr|ring', {kind: 'ring'}, {isMagicRing: true}),
   [
-    phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first|any) 2|each|the|} (st|posts|${BASIC}) st? !(-? (${SHELL}|${CLUSTER}|group)|and)`,
+    phrase`(${IN} the? {next|each|} (sp|gap)?)? between {the? (next|first|any) 2|each|the|2|} (st|posts|${BASIC}) st? !(-? (${SHELL}|${CLUSTER}|group)|and)`,
     words => ({
       target: {kind: 'gap'},
       count: words.includes('each') ? 'all' : 1,
-      skipsFirst: words[1].endsWith('2'),
+      skipsFirst: words[1].endsWith(' 2'),
     }),
   ],
   [
@@ -66,7 +66,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
     {kind: 'ring'},
   ),
   [
-    phrase`the? {${ORDINAL}} (and ${ORDINAL} &(ch ${FROM_HOOK}))? ({ch} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|sp|-? N sp)`,
+    phrase`the? {${ORDINAL}} (and ${ORDINAL} &(ch ${FROM_HOOK}))? ({ch|loop &(from)} st? ${FROM_HOOK}?|${STITCH}? ${FROM_HOOK}|${STITCH}) !(of|sp|-? N sp)`,
     ([ordinal, chain]) => ({
       target: {kind: 'chainFromHook', ordinal: parseOrdinal(ordinal)},
       count: 1,
@@ -80,6 +80,8 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`((the|that|this)? same|this|that) (corner? ${CHAIN_SPACE}|corner|loop|gap|hole)`, {
     kind: 'sameSpace',
   }),
+  createRule(`the? ch (furthest|farthest) ${FROM_HOOK}`, {kind: 'first'}),
+  createRule(`the? (next|${FIRST})? skipped ${STITCH} &(of|in|from|N|below)`, {kind: 'fabricEdge'}),
   createRule(`the? (skipped|missed) (${STITCH}|ch)|the? ${STITCH} (you|just)+ (skipped|missed)`, {
     kind: 'skipped',
   }),
@@ -107,11 +109,11 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`the? (next|last|${FIRST}) ${SHELL} ${CHAIN_SPACE}?`, {kind: 'groupCenter'}),
 ];
 
-const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same|joining|previous|${POST_STITCH}))|${IN}|under|to &(each|every)|over|across &(the? (next|${FIRST}|last))|&(the? (next|each|${FIRST}|last|same) !(row|round))`;
+const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same|joining|previous|${POST_STITCH}))|${IN}|under|to &(each|every)|over|across &(the? (next|${FIRST}|last|(2|3) ${STITCH}))|&(the? (next|each|${FIRST}|last|same) !(row|round))`;
 /** Words after a target that identify it no further. */
 const DESCRIPTION = phrase`(of each st|of (the|your)? (beginning|foundation|starting)? ch (- N)? !(-? N? sp))? ${OF_PREVIOUS_ROW}?`;
 const BETWEEN_GROUPS = phrase`between (the|2)* (N -?)? ${BASIC}? -? (${SHELL}|${CLUSTER}|group|${STITCH})`;
-export const ON_OTHER_SIDE = phrase`(on|in|into|along|across|of|down|up) the? (other|opposite) side (of the? (foundation|starting)? ch)? !(of)`;
+export const ON_OTHER_SIDE = phrase`(on|in|into|along|across|of|down|up) the? (other|opposite) side (of the? (foundation|starting)? ch (you just (worked into|made))?)? !(of)`;
 
 export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
   if (readPlace(scanner)) return FABRIC_EDGE;

@@ -79,6 +79,14 @@ const workIntoRing: Variation = (terms, {followsRing}) =>
     ? {terms: mapTargets(terms, () => ({kind: 'ring'})), isFallback: true}
     : null;
 
+/** Where no row has chain spaces, a space may be the gap between any two stitches. */
+const workIntoGaps: Variation = (terms, {followsSpaces}) => {
+  const isPlain = (target: Target): boolean =>
+    target.kind === 'space' && !target.chainCount && !target.isCorner;
+  if (followsSpaces || !listTargets(terms).some(isPlain)) return null;
+  return {terms: mapTargets(terms, target => (isPlain(target) ? {kind: 'gap'} : target)), isFallback: true};
+};
+
 /** A repeat may stop within its last pass if the printed count says so, or the round began with that pass's end. */
 const allowPartialPass: Variation = (terms, {hasPrintedCount}) => {
   const fill = terms.findLast(isFill);
@@ -134,6 +142,7 @@ const VARIATIONS = [
   leaveRest,
   skipUnderPost,
   workIntoRing,
+  workIntoGaps,
   allowPartialPass,
 ];
 
