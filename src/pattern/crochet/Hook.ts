@@ -1,4 +1,5 @@
 import type {RowContext, RowStitches} from '../interpreter';
+import {getOperation} from '../stitches';
 import type {Term} from '../terms';
 import {decodeEdge, reverseSlots, type Edge, type EdgeKind, type Slot} from './edge';
 import type {Insertion} from './placement';
@@ -52,7 +53,8 @@ export class Hook {
       edge.slots.length === 0
         ? edge.kind === 'open' || startsFromHook
         : startsFromHook && !context.isCircular;
-    const slots = edge.isTurned || this.startsWithTurn ? reverseSlots(edge) : edge.slots;
+    const {slots} = edge;
+    if (edge.isTurned || this.startsWithTurn) reverseSlots(edge);
     if (this.startsOnChain) slots.unshift(...[...edge.looseChains].reverse());
     else this.row.turningChain = [...edge.looseChains];
     this.rowCursor = new TargetCursor({...edge, slots, isCircular: context.isCircular});
@@ -110,6 +112,30 @@ export class Hook {
     cursor.skippedCount = 0;
     this.isTurned = false;
     return true;
+  }
+
+  /** Makes up to `maxCount` of `term`'s stitches while each goes into the very next slot, and returns their number. */
+  workRun(
+    {stitchId, target, loop = 'both', yarnIndex = this.context.yarnIndex}: CrochetStitchTerm,
+    maxCount: number,
+  ): number {
+    const {rowCursor: cursor} = this;
+    if (target.kind !== 'stitch' || !this.hasStitches || this.branchCursor || this.endKind !== 'open')
+      return 0;
+    const start = cursor.offset;
+    const end =
+      CROCHET_STITCHES[stitchId].targetCount === 1 ? cursor.findRunEnd(target.type, maxCount) : start;
+    if (end <= start) return 0;
+    cursor.current = this.lastInsertion = this.row.addRun(
+      getOperation(stitchId, yarnIndex),
+      loop,
+      cursor.sequence.slots,
+      start,
+      end,
+    );
+    cursor.offset = end;
+    this.isTurned = false;
+    return end - start;
   }
 
   /** Moves the row's start to `target`. With `isSlipped`, it makes a slip stitch there and in each stitch on the way. */

@@ -13,7 +13,7 @@ import {
 } from './edge';
 import type {Insertion, OperationReference, OperationRole, Placement} from './placement';
 import type {CrochetStitchId} from './registry';
-import type {TurningChainTerm} from './terms';
+import type {Loop, TurningChainTerm} from './terms';
 
 export interface RowEnding {
   kind: EdgeKind;
@@ -23,6 +23,9 @@ export interface RowEnding {
   endsInFirstTarget: boolean;
 }
 
+/** Most stitches go into one stitch of the previous row. Rows share those placements, by loop and by that stitch's index. */
+const plainPlacements: Partial<Record<Loop, Placement[]>> = {};
+
 /** Collects a row's operations, and derives its counts and its edge from them. */
 export class RowBuilder {
   readonly operations: Operation[] = [];
@@ -30,10 +33,42 @@ export class RowBuilder {
   /** The chains on which the row turns, in the order made. The first may belong to the previous row. */
   turningChain: OperationReference[] = [];
   turningTerm: TurningChainTerm = {kind: 'turningChain', count: 0};
+  readonly countsByLoop: Partial<Record<Loop, number>> = {};
+  branchCount = 0;
+  /** The edge's code for each operation. */
+  private readonly codes: string[] = [];
 
   add(stitchId: CrochetStitchId, yarnIndex: number, placement: Placement): void {
+    const {role, sharesTarget, insertions} = placement;
+    const code =
+      role === 'stitch' ? CODES_BY_STITCH_ID[stitchId] : role === 'space' ? SPACE_CHAIN : UNWORKABLE;
     this.operations.push(getOperation(stitchId, yarnIndex));
     this.placements.push(placement);
+    this.codes.push(sharesTarget ? code.toUpperCase() : code);
+    if (insertions.length === 0 || insertions[0].kind !== 'stitch') return;
+    if (role === 'branch') this.branchCount++;
+    else this.countLoop(insertions[0].loop, 1);
+  }
+
+  /** Adds one stitch in each of `slots` from `start` up to `end`, and returns the last one's insertion. */
+  addRun(operation: Operation, loop: Loop, slots: readonly Slot[], start: number, end: number): Insertion {
+    const {operations, placements, codes} = this;
+    const code = CODES_BY_STITCH_ID[operation.stitchId as CrochetStitchId];
+    const shared = (plainPlacements[loop] ??= []);
+    let length = operations.length;
+    for (let offset = start; offset < end; offset++, length++) {
+      const {index} = slots[offset];
+      operations[length] = operation;
+      codes[length] = code;
+      placements[length] = shared[index] ??= {
+        role: 'stitch',
+        insertions: [{kind: 'stitch', operation: {rowOffset: 1, index}, loop}],
+        sharesTarget: false,
+        skippedCount: 0,
+      };
+    }
+    this.countLoop(loop, end - start);
+    return placements[length - 1].insertions[0];
   }
 
   /** Adds a chain or a slip stitch that makes no stitch of the row. */
@@ -62,6 +97,7 @@ export class RowBuilder {
     const chains: Slot[] = [];
     for (let index = this.operations.length - 1; this.operations[index]?.stitchId === 'ch'; index--) {
       this.placements[index].role = role;
+      this.codes[index] = UNWORKABLE;
       chains.push({rowOffset: 0, index, code: LOOSE_CHAIN, sharesTarget: false});
     }
     return chains.reverse();
@@ -79,7 +115,7 @@ export class RowBuilder {
     const {operations, placements, turningChain} = this;
     const isSpiral = isCircular && kind === 'open' && !isTurned;
     const looseChains = isSpiral ? [] : this.claimLastChains('turningChain');
-    const ownCodes = this.listCodes();
+    const ownCodes = this.codes;
     for (const {index} of looseChains) ownCodes[index] = LOOSE_CHAIN;
     const carriedCodes: string[] = [];
     for (const [offset, {rowOffset, index}] of turningChain.entries()) {
@@ -125,11 +161,7 @@ export class RowBuilder {
       : ['turningChain', TURNING_CHAIN];
   }
 
-  private listCodes(): string[] {
-    return this.placements.map(({role, sharesTarget}, index) => {
-      if (role !== 'stitch') return role === 'space' ? SPACE_CHAIN : UNWORKABLE;
-      const code = CODES_BY_STITCH_ID[this.operations[index].stitchId as CrochetStitchId];
-      return sharesTarget ? code.toUpperCase() : code;
-    });
+  private countLoop(loop: Loop, stitchCount: number): void {
+    this.countsByLoop[loop] = (this.countsByLoop[loop] ?? 0) + stitchCount;
   }
 }

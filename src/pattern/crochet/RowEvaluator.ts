@@ -110,7 +110,8 @@ export class RowEvaluator {
     const {target} = term;
     if (term.kind === 'skip' && target.kind === 'first')
       return this.requireTarget(hook.cursor.skipFirst(term.count));
-    for (let index = 0; index < term.count && !this.failure; index++) {
+    const runLength = term.kind === 'skip' ? 0 : hook.workRun(term, term.count);
+    for (let index = runLength; index < term.count && !this.failure; index++) {
       const startOffset = hook.rowCursor.offset;
       const canWrap = target.kind === 'space' ? this.groupDepth === 0 : !this.activeFill;
       if (term.kind === 'skip' ? hook.cursor.skip(target) : hook.workStitch(term, canWrap)) continue;

@@ -1,7 +1,7 @@
-import {LOOSE_CHAIN, SPACE_CHAIN, type EdgeKind, type Slot} from './edge';
+import {CODES_BY_TYPE, LOOSE_CHAIN, SPACE_CHAIN, type EdgeKind, type Slot} from './edge';
 import type {Insertion} from './placement';
 import {SlotSequence, type SlotRange} from './SlotSequence';
-import type {Target} from './terms';
+import type {StitchType, Target} from './terms';
 
 const RING: Insertion = {kind: 'ring'};
 
@@ -56,6 +56,19 @@ export class TargetCursor {
     if (this.skippedCount > this.maxSkippedCount) this.maxSkippedCount = this.skippedCount;
     this.first ??= insertion;
     return (this.current = insertion);
+  }
+
+  /** Returns the offset after the next stitches of `type`, at most `maxCount`, that nothing separates. */
+  findRunEnd(type: StitchType | undefined, maxCount: number): number {
+    const {slots, endOffset} = this.sequence;
+    if (this.skippedCount > 0 || this.current === RING) return this.offset;
+    const limit = Math.min(this.offset + maxCount, endOffset, slots.length, this.undersideOffset);
+    const code = type ? CODES_BY_TYPE[type][0] : SPACE_CHAIN;
+    const needsCode = type !== undefined;
+    let offset = this.offset;
+    while (offset < limit && (slots[offset].code === code) === needsCode && slots[offset].rowOffset === 1)
+      offset++;
+    return offset;
   }
 
   skip(target: Target): boolean {

@@ -1,7 +1,6 @@
 // A row's stitch count, and the other numbers that authors print for the same row. The patterns match edge codes.
 import {CODES_BY_TYPE} from './edge';
-import type {Placement} from './placement';
-import type {TurningChainTerm} from './terms';
+import {STITCH_TYPES, type Loop, type StitchType, type TurningChainTerm} from './terms';
 
 const NOT_STITCHES = /[-cfn]+/g;
 const SPACES = /c+/g;
@@ -9,9 +8,13 @@ const SPACES = /c+/g;
 const GROUPS = /[a-z](?:[A-Z]{2,}|[A-Z]*c+[A-Z]+)(?:c+[A-Z]+)*/g;
 /** The stitches between two chain spaces: a granny square's "clusters". */
 const BLOCKS = /[^c]+/g;
+const RUNS_BY_TYPE = Object.fromEntries(
+  STITCH_TYPES.map(type => [type, new RegExp(`[${CODES_BY_TYPE[type]}]+`, 'g')]),
+);
 
 interface CountedRow {
-  placements: readonly Placement[];
+  countsByLoop: Partial<Record<Loop, number>>;
+  branchCount: number;
   turningTerm: TurningChainTerm;
 }
 
@@ -21,18 +24,15 @@ export function countStitches(codes: string): number {
 }
 
 /** A row of one kind of stitch, without chain spaces or shells, has no other count. */
-export function listOtherCounts(codes: string, {placements, turningTerm}: CountedRow): number[] {
+export function listOtherCounts(
+  codes: string,
+  {countsByLoop, branchCount, turningTerm}: CountedRow,
+): number[] {
   const stitchCodes = codes.replace(NOT_STITCHES, '').toLowerCase();
   const stitchCount = stitchCodes.length;
-  const countCodes = (typeCodes: string): number =>
-    [...typeCodes].reduce(
-      (sum, code) => sum + (stitchCodes.includes(code) ? stitchCodes.split(code).length - 1 : 0),
-      0,
-    );
-  const counts = [
-    stitchCount - countCodes(CODES_BY_TYPE['sl st']),
-    ...Object.values(CODES_BY_TYPE).map(countCodes),
-  ];
+  const countType = (type: StitchType): number =>
+    stitchCount - stitchCodes.replace(RUNS_BY_TYPE[type], '').length;
+  const counts = [stitchCount - countType('sl st'), ...STITCH_TYPES.map(countType)];
 
   const spaces: string[] = codes.match(SPACES) ?? [];
   if (spaces.length > 0) {
@@ -44,15 +44,7 @@ export function listOtherCounts(codes: string, {placements, turningTerm}: Counte
   if (groupCount > 1) counts.push(groupCount);
   if (turningTerm.isStated && turningTerm.countsAs) counts.push(stitchCount - 1);
 
-  const loopCounts = {frontPost: 0, backPost: 0};
-  let branchCount = 0;
-  for (let index = 0; index < placements.length; index++) {
-    const insertion = placements[index].insertions[0];
-    if (insertion?.kind !== 'stitch') continue;
-    if (placements[index].role === 'branch') branchCount++;
-    else if (insertion.loop === 'frontPost' || insertion.loop === 'backPost') loopCounts[insertion.loop]++;
-  }
-  const {frontPost, backPost} = loopCounts;
+  const {frontPost = 0, backPost = 0} = countsByLoop;
   counts.push(stitchCount + branchCount, frontPost, backPost, stitchCount - frontPost - backPost);
   return [...new Set(counts)].filter(count => count > 0 && count !== stitchCount);
 }

@@ -68,36 +68,44 @@ export function encodeEdge(record: EdgeRecord): LiveEdge {
   return JSON.stringify(record);
 }
 
+export function decodeEdge(liveEdge: LiveEdge): Edge {
+  const record = JSON.parse(liveEdge) as EdgeRecord;
+  const {kind, turningChainCount = 0, carriedCount = 0, carriedIndex = 0, codes} = record;
+  const slots: Slot[] = [];
+  const turningChain: Slot[] = [];
+  const looseChains: Slot[] = [];
+  const lowerCodes = codes.toLowerCase();
+  const hasSharedTargets = lowerCodes !== codes;
+  const characters = lowerCodes.split('');
+  for (let offset = 0, workableCount = 0, slotCount = 0; offset < characters.length; offset++) {
+    const code = characters[offset];
+    if (code === UNWORKABLE) continue;
+    const slot = {
+      rowOffset: 1,
+      index: offset - carriedCount,
+      code,
+      sharesTarget: hasSharedTargets && code !== codes[offset],
+    };
+    if (offset < carriedCount) Object.assign(slot, {rowOffset: 2, index: carriedIndex + offset});
+    if (workableCount++ < turningChainCount) turningChain.push(slot);
+    if (code === LOOSE_CHAIN) looseChains.push(slot);
+    else if (code !== TURNING_CHAIN) slots[slotCount++] = slot;
+  }
+  return {kind, isTurned: record.isTurned ?? false, slots, turningChain, looseChains};
+}
+
 export function isFlatEdge(liveEdge: LiveEdge): boolean {
   return (JSON.parse(liveEdge) as EdgeRecord).isFlat === true;
 }
 
-export function decodeEdge(liveEdge: LiveEdge): Edge {
-  const record = JSON.parse(liveEdge) as EdgeRecord;
-  const {kind, isTurned = false, turningChainCount = 0, carriedCount = 0, carriedIndex = 0, codes} = record;
-  const edge: Edge = {kind, isTurned, slots: [], turningChain: [], looseChains: []};
-  const lowerCodes = codes.toLowerCase();
-  for (let offset = 0; offset < codes.length; offset++) {
-    const code = lowerCodes[offset];
-    if (code === UNWORKABLE) continue;
-    const isCarried = offset < carriedCount;
-    const index = isCarried ? carriedIndex + offset : offset - carriedCount;
-    const slot = {rowOffset: isCarried ? 2 : 1, index, code, sharesTarget: code !== codes[offset]};
-    if (edge.turningChain.length < turningChainCount) edge.turningChain.push(slot);
-    if (code === LOOSE_CHAIN) edge.looseChains.push(slot);
-    else if (code !== TURNING_CHAIN) edge.slots.push(slot);
+/** Puts `slots` in the opposite direction. A joined round still starts at the stitch in which it was joined. */
+export function reverseSlots({kind, slots}: Edge): void {
+  slots.reverse();
+  for (let offset = 0, sharesTarget = false; offset < slots.length; offset++) {
+    const slot = slots[offset];
+    if (slot.sharesTarget === sharesTarget || slot.code === SPACE_CHAIN) continue;
+    slot.sharesTarget = sharesTarget;
+    sharesTarget = !sharesTarget;
   }
-  return edge;
-}
-
-/** Returns the slots in the opposite direction. A joined round still starts at the stitch in which it was joined. */
-export function reverseSlots({kind, slots}: Edge): Slot[] {
-  const reversed: Slot[] = [];
-  let sharesTarget = false;
-  for (let offset = slots.length - 1; offset >= 0; offset--) {
-    const {rowOffset, index, code} = slots[offset];
-    reversed.push({rowOffset, index, code, sharesTarget: sharesTarget && code !== SPACE_CHAIN});
-    if (code !== SPACE_CHAIN) sharesTarget = slots[offset].sharesTarget;
-  }
-  return kind === 'joined' ? [...reversed.slice(-1), ...reversed.slice(0, -1)] : reversed;
+  if (kind === 'joined') slots.unshift(...slots.splice(-1));
 }

@@ -75,7 +75,7 @@ function listItems(steps: readonly Step[], options: Options): Item[] {
       isUnderside = true;
       addItem({text: notation.otherSide});
     }
-    if (skippedCount > 0 && insertion?.kind !== 'space')
+    if (skippedCount > 0 && insertion?.kind === 'stitch')
       addItem({text: fillTemplate(notation.skip, {total: skippedCount})});
     const endIndex = findItemEnd(steps, index);
     addItem(describeSteps(steps.slice(index, endIndex), options), endIndex - index);

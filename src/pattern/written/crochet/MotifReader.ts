@@ -3,26 +3,33 @@ import {isStitchTerm} from '../../crochet/termQueries';
 import type {Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import {repeatToEnd} from '../row/termBuilders';
-import {phrase} from '../text/Phrase';
 import {Scanner, type Captures} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import {readChainCount} from './actions';
 import {skipLimb} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
-import {
-  BASIC,
-  CLAUSE_END,
-  CLUSTER,
-  EVERY_NTH,
-  IN,
-  ORDINAL,
-  parseInterval,
-  POST_STITCH,
-  SHELL,
-  SINGLE_STITCH,
-} from './fragments';
 import {readLoop} from './loops';
+import {
+  ACROSS,
+  ALL_IN,
+  ALL_STITCHES,
+  AT_INTERVAL,
+  BEGINNING_POST,
+  BUNDLE_END,
+  COUNT_IN_TARGET,
+  ELIDED_START,
+  EVENLY,
+  INLINE_NAME,
+  LEADING_COUNT,
+  MORE,
+  STITCH_THEN_SHAPING,
+  TIMES_IN,
+  TRAILING_BUNDLE,
+  TRAILING_COUNT,
+  UNBRACKETED_BUNDLE,
+  VERB,
+} from './motifPhrases';
 import type {TargetPhrase} from './nounPhrases';
 import {readPicot} from './picots';
 import {readSpelledStitch} from './spelledStitches';
@@ -43,28 +50,6 @@ import {
 
 type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
 
-const VERB = phrase`((start|begin) (with|by)|continue (to|with|by)|close (it|the WORD)? &(with))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a? standing|a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
-const LEADING_COUNT = phrase`# (x|more|additional)?`;
-const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
-const TIMES_IN = phrase`${TIMES}`;
-const TRAILING_COUNT = phrase`${TIMES}|# !(times|x !(N)|more|th|row|rows|round|rounds|inch|cm|${BASIC}|ch !(N)) st?`;
-const STITCH_THEN_SHAPING = phrase`${BASIC} &(inc|dec) !(_ (around|across))`;
-const BEGINNING_POST = phrase`(beginning|starting) -? (${BASIC} N tog|((N -?)? ${BASIC} -?)? ${CLUSTER})`;
-const EVENLY = phrase`evenly in? &(${BASIC})`;
-const ALL_IN = phrase`all &(${IN})`;
-const LISTED_STITCH = `((work|1|2|3|4|5)* (${BASIC}|${POST_STITCH}))`;
-/** After its target, as in "in next corner: 3 dc, ch 2, 3 dc". */
-const TRAILING_BUNDLE = phrase`${LISTED_STITCH} ((,|and)* (ch N|N ch) (,|and)* ${LISTED_STITCH} !(${IN}|N))+ &(${CLAUSE_END})`;
-const AT_INTERVAL = phrase`${EVERY_NTH} (around|across)?`;
-const UNBRACKETED_BUNDLE = phrase`${LISTED_STITCH} ((,|and|then)* (ch N|N ch) (,|and|then)* ${LISTED_STITCH}|(,|and)+ ${LISTED_STITCH})+ (,? all)? (${IN}|around the? next)`;
-const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|completed)`;
-/** The count of "6 in a magic ring" names no stitch. */
-const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of|the? next))|st &((in|into) (each !(row|round)|the? (next|same|corner)))`;
-const ALL_STITCHES = phrase`all the? st? !(WORD)|(even|straight) &([|$|,)`;
-const ELIDED_START = phrase`${IN}|each|every|the? next`;
-const ACROSS = phrase`(across|around|to the? end)`;
-const BUNDLE_END = phrase`(,|.) (N? ${SINGLE_STITCH}|[|skip|ch|join|turn)|$ !(. _)|[ N ]`;
-const MORE = phrase`# more st? &(${CLAUSE_END})`;
 const BUNDLE_SEPARATORS = createWordSet(', ; . / and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
 const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};

@@ -28,7 +28,7 @@ const TYPED_COUNT = new RegExp(
   'g',
 );
 
-const COUNT_LIST = phrase`(ending with)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS}`;
+const COUNT_LIST = phrase`(ending with)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS} !(${IN} the? (next|each|same|last|first) !(row|round))`;
 const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)|for a total (st? count)? of # &(,|$)`;
 const TALLY_START = phrase`[ N`;
 const TALLY = phrase`(per|each) side|sections|blocks|repeats`;
