@@ -1,6 +1,6 @@
 // A row's stitch count, and the other numbers that authors print for the same row. The patterns match edge codes.
 import {CODES_BY_TYPE} from './edge';
-import {STITCH_TYPES, type Loop, type StitchType, type TurningChainTerm} from './terms';
+import type {Loop, TurningChainTerm} from './terms';
 
 const NOT_STITCHES = /[-cfn]+/g;
 const SPACES = /c+/g;
@@ -8,9 +8,8 @@ const SPACES = /c+/g;
 const GROUPS = /[a-z](?:[A-Z]{2,}|[A-Z]*c+[A-Z]+)(?:c+[A-Z]+)*/g;
 /** The stitches between two chain spaces: a granny square's "clusters". */
 const BLOCKS = /[^c]+/g;
-const RUNS_BY_TYPE = Object.fromEntries(
-  STITCH_TYPES.map(type => [type, new RegExp(`[${CODES_BY_TYPE[type]}]+`, 'g')]),
-);
+const TYPE_RUNS = Object.values(CODES_BY_TYPE).map(codes => new RegExp(`[${codes}]+`, 'g'));
+const SLIP_STITCH_RUNS = new RegExp(`${CODES_BY_TYPE['sl st']}+`, 'g');
 
 interface CountedRow {
   countsByLoop: Partial<Record<Loop, number>>;
@@ -30,9 +29,8 @@ export function listOtherCounts(
 ): number[] {
   const stitchCodes = codes.replace(NOT_STITCHES, '').toLowerCase();
   const stitchCount = stitchCodes.length;
-  const countType = (type: StitchType): number =>
-    stitchCount - stitchCodes.replace(RUNS_BY_TYPE[type], '').length;
-  const counts = [stitchCount - countType('sl st'), ...STITCH_TYPES.map(countType)];
+  const countMatches = (runs: RegExp): number => stitchCount - stitchCodes.replace(runs, '').length;
+  const counts = [stitchCount - countMatches(SLIP_STITCH_RUNS), ...TYPE_RUNS.map(countMatches)];
 
   const spaces: string[] = codes.match(SPACES) ?? [];
   if (spaces.length > 0) {

@@ -6,7 +6,14 @@ export type TargetedTerm = Extract<CrochetTerm, {kind: 'crochetStitch' | 'skip'}
 
 /** Lists the terms of every depth in written order, without their groups. */
 export function flattenTerms(terms: readonly Term[]): Term[] {
-  return terms.flatMap(term => (term.kind === 'group' ? flattenTerms(term.terms) : term));
+  const flatTerms: Term[] = [];
+  // On Hermes, flatMap and for-of take several times as long.
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index];
+    if (term.kind === 'group') flatTerms.push(...flattenTerms(term.terms));
+    else flatTerms.push(term);
+  }
+  return flatTerms;
 }
 
 export function isStitchTerm(term: Term): term is CrochetStitchTerm {

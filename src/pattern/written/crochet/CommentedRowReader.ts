@@ -18,6 +18,7 @@ const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
 
 const ROW_END = phrase`(,|;|-|and|then)* ($|${FASTEN_OFF}|until|for N|repeat (row|rows|round|rounds|this|last))`;
 const ROW_CONTENT = phrase`${ANY_STITCH}|ch N|turn|join|[ N|repeat|around|across|times`;
+const ENDING = phrase`(,|;|.|and|then)* ${FASTEN_OFF}`;
 const FURTHER_STITCHES = phrase`${ANY_STITCH} st? ${IN} the? (next|each|last|same)|repeat from STAR`;
 
 const EDGING_START = phrase`join|attach|working`;
@@ -35,6 +36,7 @@ interface Variant {
 export class CommentedRowReader {
   /** The answer for each wording, so that it is asked about once. */
   private readonly verdicts = new Map<string, string | null>();
+  private labeledRow: {start: number; tokens: readonly Token[]} | undefined;
 
   constructor(
     private readonly rows: RowReader,
@@ -42,8 +44,21 @@ export class CommentedRowReader {
     private readonly questions: Questions,
   ) {}
 
-  /** Without `isLabeled`, only words that start as a row are tried without their comments. */
+  /** A labeled row that stops before its other stitches is not understood, also when only its first sentence is offered. */
   readRow(scanner: Scanner, isLabeled: boolean): RowReading | null {
+    const start = scanner.tokens[scanner.index]?.start;
+    if (isLabeled) this.labeledRow = {start, tokens: scanner.tokens};
+    return scanner.attempt(() => {
+      const reading = this.readLongestRow(scanner, isLabeled);
+      if (!reading?.isOpen || this.labeledRow?.start !== start) return reading;
+      const {end} = scanner.tokens[scanner.index - 1];
+      const laterWords = joinWords(this.labeledRow.tokens.filter(token => token.start >= end));
+      return FURTHER_STITCHES.findIn(laterWords) && !ENDING.matchAt(laterWords) ? null : reading;
+    });
+  }
+
+  /** Without `isLabeled`, only words that start as a row or an edging are tried without their comments. */
+  private readLongestRow(scanner: Scanner, isLabeled: boolean): CrochetRowReading | null {
     const {tokens, index: startIndex} = scanner;
     const direct = this.rows.readRow(scanner);
     if (scanner.index >= tokens.length - 1 && scanner.isAtSentenceEnd) return direct;
@@ -71,9 +86,6 @@ export class CommentedRowReader {
       if (doubts.length <= MAX_QUESTION_COUNT) return this.addQuestions(reading, doubts);
     }
     scanner.index = startIndex;
-    // A row that stops before its other stitches is not understood as a whole.
-    if (isLabeled && direct?.isOpen && FURTHER_STITCHES.findIn(joinWords(tokens.slice(directEndIndex))))
-      return null;
     // Reading again restores what the row leaves for the next one.
     return this.rows.readRow(scanner);
   }
@@ -110,7 +122,7 @@ export class CommentedRowReader {
     }
   }
 
-  private addQuestions(reading: RowReading, comments: readonly Token[][]): RowReading {
+  private addQuestions(reading: CrochetRowReading, comments: readonly Token[][]): CrochetRowReading {
     return {
       ...reading,
       listCandidates: state => {

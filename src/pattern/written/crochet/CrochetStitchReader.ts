@@ -12,7 +12,7 @@ import type {Yarns} from '../Yarns';
 import {ACTION_RULES, readChainCount, readOtherSide} from './actions';
 import {skipCaption} from './captions';
 import {readChainNote, readPostNote, type ChainNote} from './chainNotes';
-import {ANY_STITCH, BASIC, FROM_HOOK, IN, parseOrdinal, SINGLE_STITCH} from './fragments';
+import {ANY_STITCH, BASIC, FROM_HOOK, IN, parseOrdinal} from './fragments';
 import {skipHandling} from './handling';
 import {readJoin} from './joins';
 import {readLoop} from './loops';
@@ -26,6 +26,7 @@ import {readSkip} from './skips';
 import type {StitchNames} from './StitchNames';
 import {readCrochetFill} from './stitchPhrases';
 import {createChain, createStitch, mapTerms, setLoop} from './termBuilders';
+import {readStandingStitch, readTrailingYarn, readYarnJoin} from './yarnChanges';
 
 /** What a text's rows have in common. */
 export interface Vocabulary {
@@ -40,8 +41,6 @@ export interface Vocabulary {
 /** Most items start so, and no action does. */
 const PLAIN_STITCH = phrase`N? (${BASIC} (,|]|in (next|each|same))|inc|dec)`;
 const SEPARATOR = phrase`(:|/|plus) &([? N? (${ANY_STITCH}|ch N)|STAR|repeat)`;
-const STANDING_STITCH = phrase`with a? standing? &(${SINGLE_STITCH} ${IN})`;
-const TRAILING_YARN = phrase`{[?} {in|with|using|}`;
 const YARN_CHANGE = phrase`{[?} {(change|changing|switch|switching) back? (color|yarn)? to|with|using|in|}`;
 const IN_LAST_STITCH = phrase`(${IN}|at|with) the? (last (st|${BASIC})|end (of the? (row|round))?)`;
 const LAST_PASS_END = phrase`(end|ending) (the? (last|final) repeat)? at {STAR}`;
@@ -114,11 +113,14 @@ export class CrochetStitchReader implements StitchReader {
     this.followsChain ||= chainCount !== null;
     if (chainCount !== null) return [createChain(chainCount)];
     if (readPieceJoin(scanner)) return [createStitch('sl st', {kind: 'fabricEdge'})];
-    if (!this.hasStitches && this.readStandingStitch()) return [];
+    const change = (this.hasStitches ? readYarnJoin : readStandingStitch)(scanner, this.vocabulary);
+    if (change) {
+      this.yarnIndex = change.yarnIndex ?? this.yarnIndex;
+      this.isFinished ||= this.hasStitches;
+      return change.terms;
+    }
     if ((this.hasStitches && skipCaption(scanner)) || skipHandling(scanner)) return [];
-    const join = this.hasStitches
-      ? (this.readYarnJoin() ?? readJoin(scanner, this.vocabulary.names, this.isFlat))
-      : null;
+    const join = this.hasStitches ? readJoin(scanner, this.vocabulary.names, this.isFlat) : null;
     this.isFinished ||= join !== null;
     if (join) return [join];
     if (this.hasStitches && readOtherSide(scanner)) return [this.motifs.createOtherSide()];
@@ -152,17 +154,6 @@ export class CrochetStitchReader implements StitchReader {
     return this.decisions.choose(`repeat start ${extent.kind}`, [startIndex, terms.length]);
   }
 
-  /** Reads "join B with sl st to first sc". */
-  private readYarnJoin(): Term | null {
-    const {scanner, vocabulary} = this;
-    return scanner.attempt(() => {
-      const yarnIndex = scanner.acceptWord('join') ? vocabulary.yarns.readYarn(scanner) : null;
-      const join = yarnIndex === null ? null : readJoin(scanner, vocabulary.names);
-      if (join) this.yarnIndex = yarnIndex!;
-      return join;
-    });
-  }
-
   private readSkip(): Term[] | null {
     const skip = readSkip(this.scanner, this.vocabulary.names, this.motifs, !this.hasStitches);
     if (skip) this.motifs.lastTermCount = 1;
@@ -179,7 +170,7 @@ export class CrochetStitchReader implements StitchReader {
           isFill(term) && reachesEnd(term) ? repeatToEnd(term.terms, {kind: 'toSpace'}) : term,
         )
       : written;
-    this.readTrailingYarn();
+    this.yarnIndex = readTrailingYarn(this.scanner, this.vocabulary) ?? this.yarnIndex;
     const ordinal = this.branchOrdinal;
     this.branchOrdinal = null;
     return ordinal === null ? terms : startOnChain(terms, ordinal);
@@ -201,32 +192,6 @@ export class CrochetStitchReader implements StitchReader {
     const ordinal = this.followsChain && this.scanner.accept(STARTING_IN)?.[0];
     if (ordinal) this.branchOrdinal = parseOrdinal(ordinal);
     return Boolean(ordinal);
-  }
-
-  /** Reads the start of "join B with sc in next st", after skipped stitches. */
-  private readStandingStitch(): boolean {
-    const {scanner} = this;
-    const captures = scanner.attempt(() => {
-      if (!scanner.acceptWord('join')) return null;
-      const yarnIndex = this.vocabulary.yarns.readYarn(scanner);
-      scanner.acceptWord('yarn');
-      const stitch = scanner.accept(STANDING_STITCH);
-      if (stitch) this.yarnIndex = yarnIndex ?? this.yarnIndex;
-      return stitch;
-    });
-    return captures !== null;
-  }
-
-  /** Reads the yarn of "3 sc in white," or "3 sc (white),". */
-  private readTrailingYarn(): void {
-    const {scanner} = this;
-    if (!/^(?:\[|in|with|using)$/.test(scanner.peek())) return;
-    const yarnIndex = scanner.attempt(() => {
-      const [bracket] = scanner.accept(TRAILING_YARN)!;
-      const index = this.vocabulary.yarns.readYarn(scanner);
-      return (!bracket || scanner.acceptWord(']')) && !/^[\w:]/.test(scanner.peek()) ? index : null;
-    });
-    this.yarnIndex = yarnIndex ?? this.yarnIndex;
   }
 
   /** Reads the "**" of "..., ending last rep at **". */

@@ -1,5 +1,6 @@
 import {CROCHET_STITCHES} from '../../crochet/registry';
 import {isStitchTerm} from '../../crochet/termQueries';
+import type {Target} from '../../crochet/terms';
 import type {Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import {repeatToEnd} from '../row/termBuilders';
@@ -9,6 +10,7 @@ import {readChainCount} from './actions';
 import {skipLimb} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
+import {parseInterval} from './fragments';
 import {readLoop} from './loops';
 import {
   ACROSS,
@@ -23,6 +25,7 @@ import {
   INLINE_NAME,
   LEADING_COUNT,
   MORE,
+  STITCH_IN_NEXT,
   STITCH_THEN_SHAPING,
   TIMES_IN,
   TRAILING_BUNDLE,
@@ -75,11 +78,26 @@ export class MotifReader {
     const spelledId = readSpelledStitch(scanner);
     const terms =
       (spelledId && [createStitch(spelledId)]) ??
+      scanner.attempt(() => this.readStitchInNext()) ??
       scanner.attempt(() => this.readUnbracketedBundle()) ??
       scanner.attempt(() => this.readMotifFirst()) ??
       scanner.attempt(() => this.readTargetFirst());
     if (terms) this.lastTermCount = terms.length;
     return terms;
+  }
+
+  /** Reads "2 sc in next 3 sts" with one phrase, where `readMotifFirst` would try about forty. */
+  private readStitchInNext(): Term[] | null {
+    const captures = this.scanner.accept(STITCH_IN_NEXT);
+    if (!captures) return null;
+    const [count, name, each, targetCount, noun] = captures;
+    const stitchId = this.vocabulary.names.findBasicId(name);
+    const type = this.vocabulary.names.findBasicId(noun);
+    const target: Target = type ? {kind: 'stitch', type} : NEXT_STITCH;
+    const where = {target, count: Number(targetCount || 1), isDistributed: each !== ''};
+    return stitchId && Number(count || 1) > 0
+      ? this.buildTerms({motif: [createStitch(stitchId)], count: Number(count || 1)}, where)
+      : null;
   }
 
   /** Reads "3 dc, ch 2, 3 dc in next sp" as one motif, unless the first stitches are decided to have their own targets. */

@@ -49,6 +49,7 @@ const REWRITES: Rule<string>[] = [
     ([first, second]) => `[ ${first} , ${second} ]`,
   ],
   [phrase`st , &((all the way)? (across|around|to the? end))`, () => 'st'],
+  [phrase`finishing &(the? last repeat)`, () => 'ending'],
   [phrase`{work|make} ,`, ([verb]) => verb],
   [phrase`each if`, () => 'each of'],
 ];

@@ -6,6 +6,7 @@ import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
 import {findRowLabel} from './rowLabels';
 
+const MAX_NAME_LENGTH = 5;
 const GLOSS_STARTS = createWordSet('[ loosely tightly very at in on');
 const MEANINGS = new Map(
   Object.entries({
@@ -44,8 +45,9 @@ export function dropGlosses(tokens: readonly Token[]): Token[] {
 }
 
 function readGloss(scanner: Scanner): boolean {
-  const earlierWords = joinWords(scanner.sliceFrom(Math.max(scanner.index - 5, 0)));
   if (scanner.accept(PADDING)) return true;
+  if (!scanner.isAt(BRACKETED_NAME) && !scanner.isAt(AT_ROW_END)) return false;
+  const earlierWords = joinWords(scanner.sliceFrom(Math.max(scanner.index - MAX_NAME_LENGTH, 0)));
   const name = scanner.accept(BRACKETED_NAME)?.[0];
   if (name)
     return [name, name.replace(/ st$/, ''), MEANINGS.get(name)].some(words =>

@@ -30,12 +30,12 @@ const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice
   |work|working|worked|crochet|crocheting|k|make|continue|do|proceed|(N|more|extra|additional|another|few) (st|${ROW}) !(marker)`;
 
 const HANDLING_START = phrase`(but|always|do)? ((place|placing|put|putting|insert|add|use|using|move|moving|replace|remove|removing|sl) (!(${ANY_STITCH}) WORD)? WORD? WORD? (marker|pin)
-  |not (in|into|to)? the (turning|beginning)? ch|pm|mark|marking|(move|moving) it? up|i? ${NOT} ${OMITTED_ACTION}|no turning? (ch|join)|${IN_SPIRAL}|(pull|tighten|cinch) !(up|through|WORD? WORD? (through|loop))
+  |not (in|into|to)? the (turning|beginning)? ch|(refer|referring) to the? (photo|picture)|pm|mark|marking|(move|moving) it? up|i? ${NOT} ${OMITTED_ACTION}|no turning? (ch|join)|${IN_SPIRAL}|(pull|tighten|cinch) !(up|through|WORD? WORD? (through|loop))
   |(break|cut|drop|carry|carrying) !(the? (loop|st))|(being|be|taking|take|making) (careful|care|sure)|keeping ~ flat|as (shown|pictured)|with? the? ${SIDE} facing
   |now? you (should|will)? now? (be (back|at)|have|see|notice|end up)|(this|that|which) (is|will|forms|makes|creates|completes|gives|closes))`;
 /** These say how the fabric is held while the stitches are made. */
 const POSITION = phrase`(work|working) (behind|over|in (front|back) of)|holding &(~ (behind|in front|forward))`;
-const GLOSS_START = phrase`(the|this|that|these|it|which|where|ie|at|see|you|your|we|middle|corner|center|top of|work should|${SIDE}) !(~ (below|down|loop|not))`;
+const GLOSS_START = phrase`(the|this|that|these|it|which|where|behind|next to|ie|at|see|you|your|we|middle|corner|center|top of|work should|${SIDE}) !(~ (below|down|loop|not))`;
 const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
 const TOPIC = phrase`both loop|stuff|stuffing|stuffed|fill|filling|fiberfill|polyfill|eye|eyes|nose|mouth|embroider|embroidery|sew|sewing|sewn|whipstitch|glue|felt|weave|weaving

@@ -7,12 +7,13 @@ import {
   EVERY_NTH,
   IN,
   ORDINAL,
-  parseInterval,
   POST_STITCH,
   SHELL,
   SINGLE_STITCH,
 } from './fragments';
 
+/** The most common item. */
+export const STITCH_IN_NEXT = phrase`#? {${BASIC}} (in|into) {each of|} the? next #? {st|${BASIC}} &(,|;|.|]|STAR)`;
 export const VERB = phrase`((start|begin) (with|by)|continue (to|with|by)|close (it|the WORD)? &(with))? (with|having|putting|placing|work|working|make|making|create|do|crochet|crocheting|place|put)? (a? standing|a|an|another|the? last &(${BASIC} ${IN} the? (top|${ORDINAL}|turning|beginning)))?`;
 export const LEADING_COUNT = phrase`# (x|more|additional)?`;
 const TIMES = `({once|twice}|x? # more? (times|x)?) &(all? ${IN} !(total|all))`;
@@ -31,7 +32,7 @@ export const INLINE_NAME = phrase`(-|[|,) (1|first|a)? {${SHELL}} (made|formed|c
 /** The count of "6 in a magic ring" names no stitch. */
 export const COUNT_IN_TARGET = phrase`st? &(${IN} ((the|a|your)? (mr|ring|circle)|each of|the? next))|st &((in|into) (each !(row|round)|the? (next|same|corner)))`;
 export const ALL_STITCHES = phrase`all the? st? !(WORD)|(even|straight) &([|$|,)`;
-export const ELIDED_START = phrase`${IN}|each|every|the? next`;
+export const ELIDED_START = phrase`${IN}|each|every|(the|all)? (next|remaining)`;
 export const ACROSS = phrase`(across|around|to the? end)`;
 export const BUNDLE_END = phrase`(,|.) (N? ${SINGLE_STITCH}|[|skip|ch|join|turn)|$ !(. _)|[ N ]`;
 export const MORE = phrase`# more st? &(${CLAUSE_END})`;

@@ -5,25 +5,24 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
 import type {Vocabulary} from './CrochetStitchReader';
-import {BASIC, FIRST, IN, SINGLE_STITCH} from './fragments';
+import {BASIC, FIRST, FROM_HOOK, IN} from './fragments';
 import {skipHandling} from './handling';
 import {readLoop} from './loops';
 import {readNounPhrase, type TargetPhrase} from './nounPhrases';
 import {readPlaceSuffix} from './places';
 import type {Opening} from './rowOpening';
 import {FABRIC_EDGE, readTarget} from './targets';
+import {readYarnName, STANDING_STITCH} from './yarnChanges';
 
 const MAX_SLIP_COUNT = 8;
 const SEPARATORS = createWordSet(', ; . and then');
 const IN_ANY = phrase`${IN} any`;
 const SLIP_ACROSS = phrase`${IN} each (st|${BASIC}) across? &(to|until)`;
 const ATTACH = phrase`(join|attach|rejoin|reattach|connect) (in &(WORD (${IN}|to|with)))?|(draw|pull) up a loop of`;
-const UNNAMED_YARN = phrase`(the|a|your)? {new|next|second|third|another|different|contrasting|} (color yarn?|yarn)`;
 const WITH_SLIP_STITCH = phrase`(with|using) a? standing? slst`;
-const WITH_STITCH = phrase`with a? standing? &(${SINGLE_STITCH} (${IN}|around))`;
 const SLIP = phrase`(work|make)? (a|1)? slst ((across|over|along) &(to))?`;
 const THEN_SLIP = phrase`(,|and|then)+ (slst|${IN})|slst`;
-const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch|beginning)`;
+const THEN_CHAIN = phrase`(,|;|.|and|then|turn|[)* (ch N|N ch|beginning) !(~ ${FROM_HOOK})`;
 const EARLIER_LOOP = phrase`(to|${IN}) (the|any|next|${FIRST})* (remaining|unworked|unused|free|skipped) ((front|back)? loop (of (the|any|${FIRST})* (st|${BASIC}))?|st|${BASIC})`;
 const OUTER_CORNER = phrase`(to|at|${IN}) (the|any|1|a)? (top|bottom|upper|lower|left|right|hand|-)+ corner (of the? WORD)?|(to|at|${IN}) (the|any|1|a)? corner of the? WORD`;
 
@@ -32,16 +31,10 @@ export function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening
   // The document layer reads a row's leading "join B" as its yarn.
   const followsVerb = [-2, -3, -4].some(distance => /^(?:join|attach)$/.test(scanner.peek(distance)));
   if (!scanner.accept(ATTACH) && !followsVerb && !scanner.isAt(IN_ANY)) return null;
-  const namedIndex = vocabulary.yarns.readYarn(scanner);
-  const isNewYarn = namedIndex === null && Boolean(scanner.accept(UNNAMED_YARN)?.[0]);
-  const setYarn = (): void => {
-    opening.yarnIndex =
-      (isNewYarn ? vocabulary.getUnnamedYarn(scanner.tokens[scanner.index - 1].start) : namedIndex) ??
-      undefined;
-  };
+  const getYarnIndex = readYarnName(scanner, vocabulary);
   // In "join B with sc in first st" the row's first stitch attaches the yarn.
-  if (scanner.accept(WITH_STITCH)) {
-    setYarn();
+  if (scanner.accept(STANDING_STITCH)) {
+    opening.yarnIndex = getYarnIndex();
     return [];
   }
   scanner.accept(WITH_SLIP_STITCH);
@@ -50,7 +43,7 @@ export function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening
   const where = isElsewhere ? FABRIC_EDGE : readDestination(scanner, vocabulary);
   if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
   scanner.accept(WITH_SLIP_STITCH);
-  setYarn();
+  opening.yarnIndex = getYarnIndex();
   const isFirst =
     where.target.kind === 'turningChain' || (where.position === 'first' && where.target.kind === 'stitch');
   return [{kind: 'attachYarn', target: isFirst ? {kind: 'first'} : where.target}];
@@ -64,7 +57,13 @@ export function readSlips(scanner: Scanner, vocabulary: Vocabulary, followsJoin 
     const where =
       readDestination(scanner, vocabulary) ??
       (scanner.peek(-1) === 'and' ? readNounPhrase(scanner, vocabulary.names) : null);
-    if (!where || where.count === 'all' || where.count > MAX_SLIP_COUNT) return null;
+    if (
+      !where ||
+      where.count === 'all' ||
+      where.count > MAX_SLIP_COUNT ||
+      where.target.kind === 'chainFromHook'
+    )
+      return null;
     for (let index = 0; index < where.count; index++) {
       targets.push(
         index === 0 && where.position === 'first' && where.target.kind === 'stitch'

@@ -4,14 +4,18 @@ import type {Scanner} from '../text/Scanner';
 import {CHAIN_SPACE, CLAUSE_END, CLUSTER, FROM_HOOK, OF_PREVIOUS_ROW, STITCH} from './fragments';
 import type {MotifReader} from './MotifReader';
 import {readNounPhrase} from './nounPhrases';
+import {readPlaceSuffix} from './places';
 import type {StitchNames} from './StitchNames';
 
 const MAX_NOUN_COUNT = 6;
 
+const ELSEWHERE: Term = {kind: 'skip', count: 1, target: {kind: 'fabricEdge'}};
+
+const SAME_STITCH = phrase`the? (same ${STITCH} as the? (join|joining slst?|slst)|${STITCH} at the? base of the? (ch (-? N)?|turning ch))`;
 const SKIP_VERB = phrase`skip over?`;
 const LIST_START = phrase`the? next? :? [`;
 const ROW_ENDS = phrase`the? next? N? (row|rows)`;
-const DESCRIPTION = phrase`${FROM_HOOK}|${OF_PREVIOUS_ROW}|(of|from) (row|round) N`;
+const DESCRIPTION = phrase`${FROM_HOOK}|${OF_PREVIOUS_ROW}`;
 /** "Skip 1, sc" has a stitch after its comma, so a further noun needs "next" or is no stitch's name. */
 const FURTHER_NOUN = phrase`(, and?|and) &((the? next N? (${STITCH}|${CLUSTER} st?)|the? next? ${CHAIN_SPACE}) ${CLAUSE_END})`;
 
@@ -25,13 +29,16 @@ export function readSkip(
   return scanner.attempt(() => {
     if (!scanner.accept(SKIP_VERB)) return null;
     if (scanner.accept(LIST_START)) return readSkippedList(scanner, motifs);
-    if (scanner.accept(ROW_ENDS)) return [{kind: 'skip', count: 1, target: {kind: 'fabricEdge'}}];
+    if (scanner.accept(ROW_ENDS)) return [ELSEWHERE];
+    if (isAtRowStart && scanner.accept(SAME_STITCH))
+      return [{kind: 'skip', count: 1, target: {kind: 'first'}}];
     const terms: Term[] = [];
     do {
       scanner.acceptWord('a');
       const where = readNounPhrase(scanner, names);
       if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
       scanner.accept(DESCRIPTION);
+      if (readPlaceSuffix(scanner)) return [ELSEWHERE];
       const isFirst = where.position === 'first' && isAtRowStart && where.target.kind !== 'space';
       terms.push({kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target});
     } while (terms.length < MAX_NOUN_COUNT && scanner.accept(FURTHER_NOUN));

@@ -109,7 +109,7 @@ const UNIQUE_RULES: Rule<TargetPhrase>[] = [
   createRule(`the? (next|last|${FIRST}) ${SHELL} ${CHAIN_SPACE}?`, {kind: 'groupCenter'}),
 ];
 
-const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same|joining|previous|${POST_STITCH}))|${IN}|under|to &(each|every)|over|across &(the? (next|${FIRST}|last|(2|3) ${STITCH}))|&(the? (next|each|${FIRST}|last|same) !(row|round))`;
+const PREPOSITION = phrase`{around} (the? (front|back)? (post|posts) of)? &(the? (next|each|${FIRST}|last|same|joining|previous|${POST_STITCH}))|${IN}|under|to &(each|every)|over|across &(the? (next|${FIRST}|last|(2|3) ${STITCH}))|&((the|all &(remaining))? (next|each|every|remaining|${FIRST}|last|same) !(row|round|rows|rounds))`;
 /** Words after a target that identify it no further. */
 const DESCRIPTION = phrase`(of each st|of (the|your)? (beginning|foundation|starting)? ch (- N)? !(-? N? sp))? ${OF_PREVIOUS_ROW}?`;
 const BETWEEN_GROUPS = phrase`between (the|2)* (N -?)? ${BASIC}? -? (${SHELL}|${CLUSTER}|group|${STITCH})`;
