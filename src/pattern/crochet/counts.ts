@@ -8,8 +8,9 @@ const SPACES = /c+/g;
 const GROUPS = /[a-z](?:[A-Z]{2,}|[A-Z]*c+[A-Z]+)(?:c+[A-Z]+)*/g;
 /** The stitches between two chain spaces: a granny square's "clusters". */
 const BLOCKS = /[^c]+/g;
-const TYPE_RUNS = Object.values(CODES_BY_TYPE).map(codes => new RegExp(`[${codes}]+`, 'g'));
-const SLIP_STITCH_RUNS = new RegExp(`${CODES_BY_TYPE['sl st']}+`, 'g');
+const RUNS_BY_CODES = new Map(
+  Object.values(CODES_BY_TYPE).map(codes => [codes, new RegExp(`[${codes}]+`, 'g')]),
+);
 
 interface CountedRow {
   countsByLoop: Partial<Record<Loop, number>>;
@@ -29,8 +30,14 @@ export function listOtherCounts(
 ): number[] {
   const stitchCodes = codes.replace(NOT_STITCHES, '').toLowerCase();
   const stitchCount = stitchCodes.length;
-  const countMatches = (runs: RegExp): number => stitchCount - stitchCodes.replace(runs, '').length;
-  const counts = [stitchCount - countMatches(SLIP_STITCH_RUNS), ...TYPE_RUNS.map(countMatches)];
+  const countCodes = (typeCodes: string): number =>
+    typeCodes.split('').some(code => stitchCodes.includes(code))
+      ? stitchCount - stitchCodes.replace(RUNS_BY_CODES.get(typeCodes)!, '').length
+      : 0;
+  const counts = [
+    stitchCount - countCodes(CODES_BY_TYPE['sl st']),
+    ...Object.values(CODES_BY_TYPE).map(countCodes),
+  ];
 
   const spaces: string[] = codes.match(SPACES) ?? [];
   if (spaces.length > 0) {

@@ -10,6 +10,11 @@ const MAX_ATTEMPT_COUNT = 40;
 /** The most passes that the last fill gives up for the terms after it. */
 const MAX_RELEASED_PASS_COUNT = 12;
 
+const MAX_RESULT_COUNT = 1000;
+
+/** The reader works a row several times to choose its meaning, and again after each edit of the text. */
+const resultsByKey = new Map<string, RowResult>();
+
 export const crochetInterpreter: Interpreter = {
   createFoundationEdge({kind, stitchCount}) {
     if (kind === 'magicRing') return encodeEdge({kind, codes: ''});
@@ -21,7 +26,13 @@ export const crochetInterpreter: Interpreter = {
     });
   },
   createCountedEdge: stitchCount => encodeEdge({kind: 'counted', codes: UNKNOWN_STITCH.repeat(stitchCount)}),
-  workRow,
+  workRow(terms, context) {
+    const key = JSON.stringify([terms, context]);
+    const result = resultsByKey.get(key) ?? workRow(terms, context);
+    if (resultsByKey.size >= MAX_RESULT_COUNT) resultsByKey.clear();
+    resultsByKey.set(key, result);
+    return result;
+  },
 };
 
 interface Attempt {

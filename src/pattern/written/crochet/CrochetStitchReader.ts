@@ -18,7 +18,7 @@ import {readJoin} from './joins';
 import {readLoop} from './loops';
 import {MotifReader} from './MotifReader';
 import {readPicot} from './picots';
-import {readPieceJoin} from './places';
+import {readPieceJoin} from './externalTargets';
 import {isAtPrintedCount} from './printedCounts';
 import {SHORT_PASS, startOnChain} from './rowEnds';
 import {STARTING_IN} from './rowOpening';

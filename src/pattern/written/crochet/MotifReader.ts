@@ -4,11 +4,9 @@ import type {Target} from '../../crochet/terms';
 import type {Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
 import {repeatToEnd} from '../row/termBuilders';
-import {Scanner, type Captures} from '../text/Scanner';
+import {Scanner} from '../text/Scanner';
 import {createWordSet} from '../text/vocabulary';
-import {readChainCount} from './actions';
 import {skipLimb} from './captions';
-import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {parseInterval} from './fragments';
 import {readLoop} from './loops';
@@ -17,61 +15,40 @@ import {
   ALL_IN,
   ALL_STITCHES,
   AT_INTERVAL,
-  BEGINNING_POST,
   BUNDLE_END,
-  COUNT_IN_TARGET,
   ELIDED_START,
   EVENLY,
   INLINE_NAME,
-  LEADING_COUNT,
   MORE,
   STITCH_IN_NEXT,
-  STITCH_THEN_SHAPING,
-  TIMES_IN,
   TRAILING_BUNDLE,
-  TRAILING_COUNT,
   UNBRACKETED_BUNDLE,
   VERB,
 } from './motifPhrases';
 import type {TargetPhrase} from './nounPhrases';
-import {readPicot} from './picots';
 import {readSpelledStitch} from './spelledStitches';
-import {PENDING_MOTIF} from './StitchNames';
-import {buildStitchTerms, type StitchPhrase} from './stitchPhrases';
+import {StitchListReader, type CountedMotif} from './StitchListReader';
+import {buildStitchTerms} from './stitchPhrases';
 import {FABRIC_EDGE, ON_OTHER_SIDE, readTarget} from './targets';
-import {
-  createChain,
-  createStitch,
-  gatherPosts,
-  NEXT_STITCH,
-  repeatInTarget,
-  repeatMotif,
-  SAME_TARGET,
-  setLoop,
-  setTarget,
-} from './termBuilders';
+import {createStitch, NEXT_STITCH, repeatInTarget, repeatMotif, setLoop} from './termBuilders';
 
-type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
-
-const BUNDLE_SEPARATORS = createWordSet(', ; . / and plus then - work');
 const LEAD_PUNCTUATION = createWordSet(', :');
 const EACH_STITCH: TargetPhrase = {target: NEXT_STITCH, count: 'all'};
 
 /** Reads one stitch or bracketed motif with its count and its target: "2 dc in next st", "(dc, ch 1, dc) in sp". */
 export class MotifReader {
   hasMagicRing = false;
-  /** A name's question is unanswered, so the terms are incomplete. */
-  isPending = false;
   lastTermCount = 0;
-  /** The note on a turning chain within a motif: "(ch 3 (counts as dc), 2 dc) in same sp". */
-  chainNote: ChainNote | undefined;
+  readonly lists: StitchListReader;
   private lastMotif: CountedMotif | null = null;
 
   constructor(
     private readonly scanner: Scanner,
     private readonly decisions: Decisions,
     private readonly vocabulary: Vocabulary,
-  ) {}
+  ) {
+    this.lists = new StitchListReader(scanner, decisions, vocabulary);
+  }
 
   readStitches(): Term[] | null {
     const {scanner} = this;
@@ -106,7 +83,7 @@ export class MotifReader {
     scanner.accept(VERB);
     if (!scanner.isAt(UNBRACKETED_BUNDLE)) return null;
     const startIndex = scanner.index;
-    const motif = this.readList();
+    const motif = this.lists.readList();
     const words = scanner.sliceFrom(startIndex).map(({word}) => word);
     const isAll = scanner.accept(ALL_IN) !== null;
     const where = motif && readTarget(scanner, this.vocabulary.names);
@@ -128,7 +105,7 @@ export class MotifReader {
     scanner.accept(VERB);
     const isEven = scanner.accept(EVENLY) !== null;
     const isBundle = scanner.peek() === '[';
-    const counted = isBundle ? this.readBundle() : this.readCountedMotif();
+    const counted = isBundle ? this.lists.readBundle() : this.lists.readCountedMotif();
     if (!counted) return null;
     scanner.accept(ALL_IN);
     const run = isBundle ? null : this.readRun(counted);
@@ -161,8 +138,8 @@ export class MotifReader {
       scanner.accept(VERB);
       const list = scanner.isAt(TRAILING_BUNDLE) ? this.readTrailingBundle() : null;
       if (list) return {motif: list, count: 1};
-      if (scanner.peek() === '[') return followsAnd && lastMotif ? null : this.readBundle();
-      return this.readCountedMotif();
+      if (scanner.peek() === '[') return followsAnd && lastMotif ? null : this.lists.readBundle();
+      return this.lists.readCountedMotif();
     });
     const motif = counted ?? (followsAnd ? lastMotif : null);
     return motif && this.buildTerms(motif, where);
@@ -172,7 +149,7 @@ export class MotifReader {
     const {scanner} = this;
     const startIndex = scanner.index;
     scanner.accept(TRAILING_BUNDLE);
-    return new MotifReader(
+    return new StitchListReader(
       new Scanner(scanner.sliceFrom(startIndex)),
       this.decisions,
       this.vocabulary,
@@ -232,77 +209,4 @@ export class MotifReader {
       isAlone || this.decisions.choose('bare 2', [false, true], this.vocabulary.namesIncreases ? 1 : 2);
     return isIncrease ? repeatInTarget(motif, count) : repeatMotif(motif, count);
   }
-
-  /** Reads a bracketed list of stitches and chains as one motif. */
-  private readBundle(): CountedMotif | null {
-    this.scanner.index++;
-    const motif = this.readList();
-    return motif && this.scanner.acceptWord(']')
-      ? {motif, count: parseCount(this.scanner.accept(TIMES_IN)) ?? 1}
-      : null;
-  }
-
-  /** Reads "2 dc, ch 2, 2 dc" as stitches that share a target. */
-  readList(): Term[] | null {
-    const {scanner} = this;
-    const motif: Term[] = [];
-    for (let hasStitch = false; ; scanner.skipWords(BUNDLE_SEPARATORS)) {
-      const picot = readPicot(scanner);
-      if (picot) {
-        motif.push(...picot);
-        continue;
-      }
-      const chainCount = readChainCount(scanner);
-      const part = chainCount === null ? scanner.attempt(() => this.readCountedMotif()) : null;
-      if (chainCount !== null) {
-        if (motif.length === 0)
-          this.chainNote = readChainNote(scanner, this.vocabulary.names) ?? this.chainNote;
-        motif.push(createChain(chainCount));
-      } else if (!part) return hasStitch ? motif : null;
-      else {
-        const terms = gatherPosts(part.motif, SAME_TARGET);
-        motif.push(...repeatInTarget(hasStitch ? setTarget(terms, SAME_TARGET) : terms, part.count));
-        hasStitch = true;
-      }
-    }
-  }
-
-  private readCountedMotif(): CountedMotif | null {
-    const {scanner} = this;
-    let loop = readLoop(scanner);
-    // A name may start with a number, as "3-dc cluster" does.
-    let motif = this.readName();
-    let count = motif ? null : parseCount(scanner.accept(LEADING_COUNT));
-    if (count !== null) {
-      loop ??= readLoop(scanner);
-      motif =
-        this.readName() ??
-        (scanner.accept(COUNT_IN_TARGET) || /^m[rc]$/.test(scanner.peek(-2))
-          ? [createStitch(this.vocabulary.names.defaultBaseId)]
-          : null);
-    }
-    if (!motif) return null;
-    count ??= parseCount(scanner.accept(TRAILING_COUNT));
-    this.isPending ||= motif === PENDING_MOTIF;
-    return count === 0 ? null : {motif: setLoop(motif, loop), count: count ?? 1};
-  }
-
-  /** "sc inc" is an increase, or a stitch and an increase without their comma. */
-  private readName(): Term[] | null {
-    const {scanner} = this;
-    const {names} = this.vocabulary;
-    const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
-    if (scanner.isAt(BEGINNING_POST)) this.chainNote = {isCounted: false};
-    if (
-      !scanner.isAt(STITCH_THEN_SHAPING) ||
-      !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)
-    )
-      return names.readMotif(scanner);
-    const baseId = names.readBasic(scanner);
-    return baseId && [createStitch(baseId)];
-  }
-}
-
-function parseCount(captures: Captures | null): number | null {
-  return captures && Number(captures.join('').replace('once', '1').replace('twice', '2'));
 }

@@ -7,7 +7,7 @@ import {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import type {Vocabulary} from './CrochetStitchReader';
 import {BASIC, CLUSTER, FIRST, FROM_HOOK, IN, ORDINAL, POST_STITCH, SHELL, VARIANT_STITCH} from './fragments';
-import {MotifReader} from './MotifReader';
+import {StitchListReader} from './StitchListReader';
 import {findSpelledStitch, INSERTION} from './spelledStitches';
 import {createChain, createPicot, createStitch, SAME_TARGET} from './termBuilders';
 
@@ -72,7 +72,7 @@ function readListedMotif(scanner: Scanner, vocabulary: Vocabulary): Term[] | nul
     if (single && scanner.isAtSentenceEnd)
       return /inc|dec/.test(scanner.tokens[startIndex].word) ? null : single;
     scanner.index = startIndex;
-    const motif = new MotifReader(scanner, new Decisions(), vocabulary).readList();
+    const motif = new StitchListReader(scanner, new Decisions(), vocabulary).readList();
     const hasTarget = isBracketed ? scanner.acceptWord(']') : !scanner.isAtSentenceEnd;
     return hasTarget && scanner.accept(ONE_TARGET) ? motif : null;
   };

@@ -83,11 +83,11 @@ export function readRowBody(
     !body.terms.every(isInRange)
   )
     return null;
-  body.terms = motifs.isPending ? [] : leaveReserved(boundFills(body.terms));
+  body.terms = motifs.lists.isPending ? [] : leaveReserved(boundFills(body.terms));
   return {
     ...body,
     nextYarnIndex: reader.yarnIndex,
-    ownNote: reader.ownNote ?? motifs.chainNote,
+    ownNote: reader.ownNote ?? motifs.lists.chainNote,
     nextNote: reader.nextNote,
   };
 }

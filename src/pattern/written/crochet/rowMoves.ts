@@ -9,7 +9,7 @@ import {BASIC, FIRST, FROM_HOOK, IN} from './fragments';
 import {skipHandling} from './handling';
 import {readLoop} from './loops';
 import {readNounPhrase, type TargetPhrase} from './nounPhrases';
-import {readPlaceSuffix} from './places';
+import {readExternalSuffix} from './externalTargets';
 import type {Opening} from './rowOpening';
 import {FABRIC_EDGE, readTarget} from './targets';
 import {readYarnName, STANDING_STITCH} from './yarnChanges';
@@ -39,7 +39,7 @@ export function readAttachment(scanner: Scanner, vocabulary: Vocabulary, opening
   }
   scanner.accept(WITH_SLIP_STITCH);
   const isElsewhere = (scanner.accept(EARLIER_LOOP) ?? scanner.accept(OUTER_CORNER)) !== null;
-  if (isElsewhere) readPlaceSuffix(scanner);
+  if (isElsewhere) readExternalSuffix(scanner);
   const where = isElsewhere ? FABRIC_EDGE : readDestination(scanner, vocabulary);
   if (where?.count !== 1 || where.target.kind === 'chainFromHook') return null;
   scanner.accept(WITH_SLIP_STITCH);
@@ -83,5 +83,5 @@ function readDestination(scanner: Scanner, {names}: Vocabulary): TargetPhrase | 
   if (!scanner.acceptWord('to') && !scanner.acceptWord('at')) return readTarget(scanner, names);
   if (readLoop(scanner)) scanner.acceptWord('of');
   const where = readNounPhrase(scanner, names);
-  return where && readPlaceSuffix(scanner) ? FABRIC_EDGE : where;
+  return where && readExternalSuffix(scanner) ? FABRIC_EDGE : where;
 }

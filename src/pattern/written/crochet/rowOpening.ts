@@ -14,7 +14,7 @@ import {readRing} from './foundations';
 import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
 import {skipHandling} from './handling';
 import {readLoop} from './loops';
-import {readPieceJoin, readPlace, readPlaceSuffix} from './places';
+import {readPieceJoin, readExternalTarget, readExternalSuffix} from './externalTargets';
 import {readAttachment, readSlips} from './rowMoves';
 
 export interface Opening {
@@ -102,14 +102,14 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       (scanner.peek() === '[' && skipCaption(scanner))
     );
   opening.loop = loop;
-  if (readPlaceSuffix(scanner)) opening.isEdging = true;
+  if (readExternalSuffix(scanner)) opening.isEdging = true;
   return true;
 }
 
 /** Reads words that put the whole row outside the previous one: "working along the edge", "fold in half and". */
 function readEdging(scanner: Scanner): boolean {
-  if (scanner.accept(EARLIER_LOOPS)) readPlaceSuffix(scanner);
+  if (scanner.accept(EARLIER_LOOPS)) readExternalSuffix(scanner);
   else if (!scanner.accept(OTHER_PIECE) && !readOtherSide(scanner) && !readPieceJoin(scanner))
-    return scanner.attempt(() => (scanner.accept(WORKING) && readPlace(scanner)) || null) !== null;
+    return scanner.attempt(() => (scanner.accept(WORKING) && readExternalTarget(scanner)) || null) !== null;
   return true;
 }

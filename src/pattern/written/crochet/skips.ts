@@ -4,7 +4,7 @@ import type {Scanner} from '../text/Scanner';
 import {CHAIN_SPACE, CLAUSE_END, CLUSTER, FROM_HOOK, OF_PREVIOUS_ROW, STITCH} from './fragments';
 import type {MotifReader} from './MotifReader';
 import {readNounPhrase} from './nounPhrases';
-import {readPlaceSuffix} from './places';
+import {readExternalSuffix} from './externalTargets';
 import type {StitchNames} from './StitchNames';
 
 const MAX_NOUN_COUNT = 6;
@@ -38,7 +38,7 @@ export function readSkip(
       const where = readNounPhrase(scanner, names);
       if (!where || where.count === 'all' || where.target.kind === 'groupCenter') return null;
       scanner.accept(DESCRIPTION);
-      if (readPlaceSuffix(scanner)) return [ELSEWHERE];
+      if (readExternalSuffix(scanner)) return [ELSEWHERE];
       const isFirst = where.position === 'first' && isAtRowStart && where.target.kind !== 'space';
       terms.push({kind: 'skip', count: where.count, target: isFirst ? {kind: 'first'} : where.target});
     } while (terms.length < MAX_NOUN_COUNT && scanner.accept(FURTHER_NOUN));
@@ -47,7 +47,7 @@ export function readSkip(
 }
 
 function readSkippedList(scanner: Scanner, motifs: MotifReader): Term[] | null {
-  const list = motifs.readList();
+  const list = motifs.lists.readList();
   if (!list || !scanner.acceptWord(']') || list.some(({kind}) => kind === 'group')) return null;
   const count = list.reduce((sum, term) => sum + ('count' in term ? term.count : 0), 0);
   return [{kind: 'skip', count, target: {kind: 'next'}}];

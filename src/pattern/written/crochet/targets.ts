@@ -22,7 +22,7 @@ import {
 import {skipCaption} from './captions';
 import {readLoop} from './loops';
 import {readNounPhrase, type TargetPhrase} from './nounPhrases';
-import {readPlace, readPlaceSuffix} from './places';
+import {readExternalTarget, readExternalSuffix} from './externalTargets';
 import type {StitchNames} from './StitchNames';
 
 const ANY_NOUN = `(${CHAIN_SPACE}|${STITCH}|ch|place|spot|hole|gap|loop|corner)`;
@@ -116,7 +116,7 @@ const BETWEEN_GROUPS = phrase`between (the|2)* (N -?)? ${BASIC}? -? (${SHELL}|${
 export const ON_OTHER_SIDE = phrase`(on|in|into|along|across|of|down|up) the? (other|opposite) side (of the? (foundation|starting)? ch (you just (worked into|made))?)? !(of)`;
 
 export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
-  if (readPlace(scanner)) return FABRIC_EDGE;
+  if (readExternalTarget(scanner)) return FABRIC_EDGE;
   const where =
     scanner.acceptRule(PREPOSITION_RULES) ?? scanner.attempt(() => readPrepositionalTarget(scanner, names));
   if (!where || !/^[a-z\d[]/.test(scanner.peek())) return where;
@@ -124,13 +124,13 @@ export function readTarget(scanner: Scanner, names: StitchNames): TargetPhrase |
   if (where.target.kind === 'space') scanner.accept(BETWEEN_GROUPS);
   scanner.accept(DESCRIPTION);
   const isOnOtherSide = scanner.accept(ON_OTHER_SIDE) !== null;
-  if (readPlaceSuffix(scanner)) return FABRIC_EDGE;
+  if (readExternalSuffix(scanner)) return FABRIC_EDGE;
   return {...where, isOnOtherSide, loop: where.loop ?? readLoop(scanner) ?? undefined};
 }
 
 function readPrepositionalTarget(scanner: Scanner, names: StitchNames): TargetPhrase | null {
   const loop = readLoop(scanner);
-  if (loop && readPlaceSuffix(scanner)) return FABRIC_EDGE;
+  if (loop && readExternalSuffix(scanner)) return FABRIC_EDGE;
   if (!(loop && scanner.acceptWord('of')) && !scanner.accept(PREPOSITION)) return null;
   const where = readUniqueTarget(scanner) ?? readNounPhrase(scanner, names);
   return where && loop ? {...where, loop} : where;

@@ -1,0 +1,119 @@
+import type {Term} from '../../terms';
+import type {Decisions} from '../row/Decisions';
+import type {Captures, Scanner} from '../text/Scanner';
+import {createWordSet} from '../text/vocabulary';
+import {readChainCount} from './actions';
+import {readChainNote, type ChainNote} from './chainNotes';
+import type {Vocabulary} from './CrochetStitchReader';
+import {readLoop} from './loops';
+import {
+  BEGINNING_POST,
+  COUNT_IN_TARGET,
+  LEADING_COUNT,
+  STITCH_THEN_SHAPING,
+  TIMES_IN,
+  TRAILING_COUNT,
+} from './motifPhrases';
+import {readPicot} from './picots';
+import {PENDING_MOTIF} from './StitchNames';
+import type {StitchPhrase} from './stitchPhrases';
+import {
+  createChain,
+  createStitch,
+  gatherPosts,
+  repeatInTarget,
+  SAME_TARGET,
+  setLoop,
+  setTarget,
+} from './termBuilders';
+
+export type CountedMotif = Pick<StitchPhrase, 'motif' | 'count'>;
+
+const BUNDLE_SEPARATORS = createWordSet(', ; . / and plus then - work');
+
+/** Reads stitches without their target: "2 dc", "(dc, ch 1, dc)". */
+export class StitchListReader {
+  /** A name's question is unanswered, so the terms are incomplete. */
+  isPending = false;
+  /** The note on a turning chain within a motif: "(ch 3 (counts as dc), 2 dc) in same sp". */
+  chainNote: ChainNote | undefined;
+
+  constructor(
+    private readonly scanner: Scanner,
+    private readonly decisions: Decisions,
+    private readonly vocabulary: Vocabulary,
+  ) {}
+
+  /** Reads a bracketed list of stitches and chains as one motif. */
+  readBundle(): CountedMotif | null {
+    this.scanner.index++;
+    const motif = this.readList();
+    return motif && this.scanner.acceptWord(']')
+      ? {motif, count: parseCount(this.scanner.accept(TIMES_IN)) ?? 1}
+      : null;
+  }
+
+  /** Reads "2 dc, ch 2, 2 dc" as stitches that share a target. */
+  readList(): Term[] | null {
+    const {scanner} = this;
+    const motif: Term[] = [];
+    for (let hasStitch = false; ; scanner.skipWords(BUNDLE_SEPARATORS)) {
+      const picot = readPicot(scanner);
+      if (picot) {
+        motif.push(...picot);
+        continue;
+      }
+      const chainCount = readChainCount(scanner);
+      const part = chainCount === null ? scanner.attempt(() => this.readCountedMotif()) : null;
+      if (chainCount !== null) {
+        if (motif.length === 0)
+          this.chainNote = readChainNote(scanner, this.vocabulary.names) ?? this.chainNote;
+        motif.push(createChain(chainCount));
+      } else if (!part) return hasStitch ? motif : null;
+      else {
+        const terms = gatherPosts(part.motif, SAME_TARGET);
+        motif.push(...repeatInTarget(hasStitch ? setTarget(terms, SAME_TARGET) : terms, part.count));
+        hasStitch = true;
+      }
+    }
+  }
+
+  readCountedMotif(): CountedMotif | null {
+    const {scanner} = this;
+    let loop = readLoop(scanner);
+    // A name may start with a number, as "3-dc cluster" does.
+    let motif = this.readName();
+    let count = motif ? null : parseCount(scanner.accept(LEADING_COUNT));
+    if (count !== null) {
+      loop ??= readLoop(scanner);
+      motif =
+        this.readName() ??
+        (scanner.accept(COUNT_IN_TARGET) || /^m[rc]$/.test(scanner.peek(-2))
+          ? [createStitch(this.vocabulary.names.defaultBaseId)]
+          : null);
+    }
+    if (!motif) return null;
+    count ??= parseCount(scanner.accept(TRAILING_COUNT));
+    this.isPending ||= motif === PENDING_MOTIF;
+    return count === 0 ? null : {motif: setLoop(motif, loop), count: count ?? 1};
+  }
+
+  /** "sc inc" is an increase, or a stitch and an increase without their comma. */
+  private readName(): Term[] | null {
+    const {scanner} = this;
+    const {names} = this.vocabulary;
+    const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
+    if (scanner.isAt(BEGINNING_POST)) this.chainNote = {isCounted: false};
+    if (
+      !scanner.isAt(STITCH_THEN_SHAPING) ||
+      !this.decisions.choose('missing comma', [false, true], isListed ? 1 : 2)
+    )
+      return names.readMotif(scanner);
+    const baseId = names.readBasic(scanner);
+    return baseId && [createStitch(baseId)];
+  }
+}
+
+function parseCount(captures: Captures | null): number | null {
+  return captures && Number(captures.join('').replace('once', '1').replace('twice', '2'));
+}
