@@ -45,6 +45,8 @@ export function getLessonKind(id: LessonId): LessonKind {
 
 /** Returns the following lesson of the same kind, or null for the last one. */
 export function getNextLessonId(id: LessonId): LessonId | null {
+  // The two cast-ons are alternatives, and either leaves the learner ready to knit.
+  if (id === 'knitted-cast-on') return 'knit';
   const ids = LESSON_IDS_BY_KIND[getLessonKind(id)];
   return ids[ids.indexOf(id) + 1] ?? null;
 }

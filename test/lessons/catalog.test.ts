@@ -19,6 +19,10 @@ test('the next lesson is the following one of the same kind', () => {
   expect(getNextLessonId('knit')).toBe('purl');
 });
 
+test.each(['knitted-cast-on', 'long-tail-cast-on'])('%s is followed by knit', lessonId => {
+  expect(getNextLessonId(lessonId)).toBe('knit');
+});
+
 test('the last lesson of a kind has no next lesson', () => {
   expect(getNextLessonId('bind-off')).toBeNull();
 });
