@@ -19,7 +19,7 @@ import type {SheetRequest, Subject} from './types';
 
 const USAGE = `Usage: npm run sheet -- <lessonId | SAMPLE | FILE.chart | FILE.knit | FILE.ts> --output FILE.png [options]
   SAMPLE                a finished piece: ${Object.keys(SAMPLE_PIECES).join(', ')}
-  FILE.knit             a written pattern, as its first part's finished piece
+  FILE.knit             or FILE.crochet: a written pattern, as its first part's finished piece
   FILE.ts               a module whose default export is a Motion
   --fabric              the chart's finished piece instead of its playback
   --blocked             the finished piece after blocking
@@ -74,7 +74,7 @@ function createChartSubject(grid: ChartGrid): Subject {
 function parseSubject(name: string): Subject {
   if (name.endsWith('.ts')) return {type: 'module'};
   if (name in SAMPLE_PIECES) return createPieceSubject(SAMPLE_PIECES[name]());
-  if (name.endsWith('.knit'))
+  if (name.endsWith('.knit') || name.endsWith('.crochet'))
     return createPieceSubject(readPattern(readFileSync(name, 'utf8')).model.parts[0]);
   if (name.endsWith('.chart')) return createChartSubject(parseChartText(readFileSync(name, 'utf8')));
   if (isStitchPatternId(name)) return createChartSubject(getStitchPatternChart(name));

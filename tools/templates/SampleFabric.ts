@@ -1,18 +1,16 @@
 import {createPiece} from '@engine/piece/createPiece';
+import {countPieceYarn} from '@engine/piece/estimates';
 import {finishTask} from '@engine/piece/slicedTask';
 import {clamp} from '@engine/scalars';
 import {
   CONTROL_STRIDE,
   getTemplateEnd,
-  placePath,
   writeArc,
   writeConnector,
   type PlacedPath,
 } from '@engine/yarn/arcPlacement';
-import {traceKnitPath} from '@engine/yarn/knitPath';
 import {FRAME_STRIDE} from '@engine/yarn/nodeFrames';
 import {COEFFICIENT_STRIDE, TEMPLATES, TERM_COUNT} from '@engine/yarn/templates';
-import {countYarnLengths} from '@engine/yarn/yarnLengths';
 import {
   ARC_FLAGS,
   ARC_NODE,
@@ -44,12 +42,12 @@ export class SampleFabric {
   private readonly terms: Float64Array;
 
   constructor(private readonly sample: Sample) {
-    const {layout} = createPiece(sample.part, sample).piece!;
-    const placed = finishTask(placePath(layout, finishTask(traceKnitPath(layout.graph))));
+    const piece = createPiece(sample.part, sample).piece!;
+    const {placed} = finishTask(piece.loadYarn());
     const strandStarts = placed.path.listStrandStarts().map(arcIndex => placed.pointStarts[arcIndex]);
     this.placed = placed;
     this.terms = new Float64Array(placed.path.arcCount * TERM_COUNT);
-    this.restLength = countYarnLengths(layout.graph).reduce((sum, length) => sum + length);
+    this.restLength = countPieceYarn(piece).reduce((sum, length) => sum + length);
     this.energy = new YarnEnergy(
       new Float32Array(strandStarts.at(-1)! * CONTROL_STRIDE),
       strandStarts.slice(1).map((end, index) => [strandStarts[index] + 1, end - 2]),
@@ -71,7 +69,8 @@ export class SampleFabric {
     const strain = energy.length && energy.length / this.restLength - 1;
     this.writeYarn(coefficients);
     energy.evaluate(
-      sample.isRandom ? RANDOM_TENSION : clamp(STRETCH_STIFFNESS * strain, MIN_TENSION, MAX_TENSION),
+      sample.tension ??
+        (sample.isRandom ? RANDOM_TENSION : clamp(STRETCH_STIFFNESS * strain, MIN_TENSION, MAX_TENSION)),
       shouldSearchPairs,
     );
     for (let arcIndex = 0; arcIndex < placed.path.arcCount; arcIndex++) {
@@ -117,7 +116,10 @@ export class SampleFabric {
         let deviation = -points[index][axis];
         for (let term = 0; term < TERM_COUNT; term++) deviation += coefficients[offset + term] * terms[term];
         for (let term = 0; term < TERM_COUNT; term++)
-          target[offset + term] += weight * (gradient + SET_STIFFNESSES[axis] * deviation) * terms[term];
+          target[offset + term] +=
+            weight *
+            (gradient + (this.sample.setStiffness ?? SET_STIFFNESSES[axis]) * deviation) *
+            terms[term];
       }
     }
   }

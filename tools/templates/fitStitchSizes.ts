@@ -3,7 +3,7 @@ import type {StitchGraph} from '@engine/graph/stitchGraph';
 import {computeLayout} from '@engine/layout/layout';
 import {STITCH_WIDTH, type SizeTerms} from '@engine/layout/stitchSizes';
 import {POSE_STRIDE} from '@engine/layout/surfaceSampling';
-import {createPiece} from '@engine/piece/createPiece';
+import {createKnitPiece} from '@engine/piece/createPiece';
 
 import {createKnitPart, repeatRows} from './knitParts';
 
@@ -70,7 +70,7 @@ export function createErrorFunction(swatches: readonly Swatch[]): (terms: SizeTe
   const all = [STOCKINETTE, ...swatches];
   const graphs = all.map(
     swatch =>
-      createPiece(createKnitPart(repeatRows(swatch.repeatRows, SWATCH_ROW_COUNT))).piece!.layout.graph,
+      createKnitPiece(createKnitPart(repeatRows(swatch.repeatRows, SWATCH_ROW_COUNT))).piece!.layout.graph,
   );
   return terms => {
     const [reference, ...scales] = graphs.map((graph, index) => {

@@ -5,13 +5,13 @@ import {join} from 'node:path';
 
 import {transformSync} from 'esbuild';
 
-import {createPiece} from '@engine/piece/createPiece';
-import {TEMPLATES} from '@engine/yarn/templates';
+import {createKnitPiece} from '@engine/piece/createPiece';
+import {COEFFICIENT_STRIDE, type Template} from '@engine/yarn/templates';
 
 import {getTerms, measureSize} from './fitStitchSizes';
 import {createSeedTable} from './optimizeTemplates';
 import {SampleFabric} from './SampleFabric';
-import {listSamples} from './samples';
+import {listSamples, type Sample} from './samples';
 
 /** Leaves out the comments and formatting of `fileName`, and the last digits of `values`. */
 function hashInputs(fileName: string, values: unknown): string {
@@ -31,17 +31,23 @@ export function getSizeInputHash(): string {
   const samples = listSamples().filter(({part, isRandom}) => !isRandom && !part.sections[0].isCircular);
   return hashInputs(
     'fitStitchSizes.ts',
-    samples.map(({part}) => measureSize(createPiece(part).piece!.layout.graph, getTerms())),
+    samples.map(({part}) => measureSize(createKnitPiece(part).piece!.layout.graph, getTerms())),
   );
 }
 
 /** Covers the samples, their layout, the seeds and the energy through the optimizer's first gradient. */
-export function getTemplateInputHash(): string {
+export function getTemplateInputHash(templates: readonly Template[], samples: Sample[]): string {
   const seeds = createSeedTable();
   const gradients = new Float64Array(seeds.length);
-  const fabrics = listSamples().map(sample => new SampleFabric(sample));
+  const fabrics = samples.map(sample => new SampleFabric(sample));
   // The second pass has a length to compare with the rest length.
   for (const isFirstPass of [true, false])
     for (const fabric of fabrics) fabric.addGradient(seeds, isFirstPass, gradients);
-  return hashInputs('optimizeTemplates.ts', [TEMPLATES, Array.from(gradients)]);
+  // Offsets count from the first of `templates`, so that one craft's seeds do not change the other's hash.
+  const start = templates[0].coefficientOffset;
+  const end = start + COEFFICIENT_STRIDE * templates.flatMap(({points}) => points).length;
+  return hashInputs('optimizeTemplates.ts', [
+    templates.map(template => ({...template, coefficientOffset: template.coefficientOffset - start})),
+    Array.from(gradients.subarray(start, end)),
+  ]);
 }

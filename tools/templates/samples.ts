@@ -9,6 +9,10 @@ export interface Sample {
   isBlocked?: boolean;
   /** Random fabric covers rare neighbors. It counts less, and its yarn length is free. */
   isRandom?: boolean;
+  /** Replaces knitting's pull toward the seeds, on every axis. */
+  setStiffness?: number;
+  /** Replaces the tension that holds the yarn to its rest length. */
+  tension?: number;
 }
 
 const LACE_REPEATS = [

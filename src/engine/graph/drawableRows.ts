@@ -1,3 +1,4 @@
+import type {RowStitches} from '@pattern/interpreter';
 import type {KnitPrimitive} from '@pattern/knit/primitives';
 import {KNIT_STITCH_IDS, KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
 import {MAX_PART_ROW_COUNT, MAX_PART_STITCH_COUNT} from '@pattern/limits';
@@ -21,8 +22,8 @@ export interface DrawableRow {
 export type UndrawableReason =
   'notUnderstood' | 'miscounted' | 'shortRow' | 'edgeWithinRow' | 'tooLarge' | 'crochet';
 
-export interface DrawableRows {
-  rows: DrawableRow[];
+export interface DrawableRows<Row = DrawableRow> {
+  rows: Row[];
   /** The row after `rows`, or null if they are the whole part. */
   firstUndrawable: {row: WorkedRow; reason: UndrawableReason} | null;
 }
@@ -32,28 +33,43 @@ const EDGE_STITCH_IDS = new Set<string>(
   KNIT_STITCH_IDS.filter(id => KNIT_STITCHES[id].primitives.some(({type}) => EDGE_PRIMITIVES.includes(type))),
 );
 
-/** Takes rows up to the first that the stitch graph cannot hold. */
-export function selectDrawableRows(workedRows: Iterable<WorkedRow>): DrawableRows {
-  const rows: DrawableRow[] = [];
-  // The passes of a repeat share their operation arrays, so each array is scanned once.
-  const scannedOperations = new Set<readonly Operation[]>();
+/** Takes rows up to the first that is unreadable, exceeds a limit, or for which `convertRow` returns a reason. */
+export function takeDrawableRows<Row extends object>(
+  workedRows: Iterable<WorkedRow>,
+  maxStitchCount: number,
+  convertRow: (row: WorkedRow, stitches: RowStitches) => Row | UndrawableReason,
+): DrawableRows<Row> {
+  const rows: Row[] = [];
   let totalStitchCount = 0;
   for (const row of workedRows) {
-    const {stitches, side, isCircular, sectionIndex} = row;
+    const {stitches} = row;
     if (!stitches) return {rows, firstUndrawable: {row, reason: 'notUnderstood'}};
-    const {operations, stitchCount} = stitches;
-    if (!isKnitted(operations)) return {rows, firstUndrawable: {row, reason: 'crochet'}};
-    totalStitchCount += stitchCount;
-    const isTooLarge = rows.length === MAX_PART_ROW_COUNT || totalStitchCount > MAX_PART_STITCH_COUNT;
+    totalStitchCount += stitches.stitchCount;
+    const isTooLarge = rows.length === MAX_PART_ROW_COUNT || totalStitchCount > maxStitchCount;
     const isMiscounted = row.problem !== null && row.problem.kind !== 'printedCountMismatch';
-    if (isTooLarge || isMiscounted)
-      return {rows, firstUndrawable: {row, reason: isTooLarge ? 'tooLarge' : 'miscounted'}};
-    const reason = scannedOperations.has(operations) ? null : findUnsupportedShaping(operations, stitchCount);
-    if (reason) return {rows, firstUndrawable: {row, reason}};
-    scannedOperations.add(operations);
-    rows.push({operations, stitchCount, side, isCircular, sectionIndex});
+    const result = isTooLarge ? 'tooLarge' : isMiscounted ? 'miscounted' : convertRow(row, stitches);
+    if (typeof result === 'string') return {rows, firstUndrawable: {row, reason: result}};
+    rows.push(result);
   }
   return {rows, firstUndrawable: null};
+}
+
+/** Takes rows up to the first that the knitting graph cannot hold. */
+export function selectDrawableRows(workedRows: Iterable<WorkedRow>): DrawableRows {
+  // The passes of a repeat share their operation arrays, so each array is scanned once.
+  const scannedOperations = new Set<readonly Operation[]>();
+  return takeDrawableRows<DrawableRow>(
+    workedRows,
+    MAX_PART_STITCH_COUNT,
+    ({side, isCircular, sectionIndex}, {operations, stitchCount}) => {
+      if (!isKnitted(operations)) return 'crochet';
+      const reason = scannedOperations.has(operations)
+        ? null
+        : findUnsupportedShaping(operations, stitchCount);
+      scannedOperations.add(operations);
+      return reason ?? {operations, stitchCount, side, isCircular, sectionIndex};
+    },
+  );
 }
 
 /** A row has one craft. */

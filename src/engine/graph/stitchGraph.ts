@@ -60,6 +60,19 @@ export interface StitchGraph {
   barStitches: Map<number, number[]>;
 }
 
+/** What the graphs of knitting and crochet have in common. */
+export type CourseGraph = Pick<
+  StitchGraph,
+  | 'nodeCount'
+  | 'courseCount'
+  | 'rowCount'
+  | 'yarnCount'
+  | 'isCircular'
+  | 'courseStarts'
+  | 'courseDirections'
+  | 'firstChildren'
+>;
+
 export function isSlip(kind: number): boolean {
   return kind === BACK_FLOAT_SLIP || kind === FRONT_FLOAT_SLIP;
 }

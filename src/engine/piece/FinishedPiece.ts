@@ -1,39 +1,56 @@
+import type {CrochetLayout} from '../crochet/layout/layout';
+import type {DrawableRows} from '../graph/drawableRows';
 import type {Layout} from '../layout/layout';
-import {createPieceYarn, type PieceYarn} from '../yarn/PieceYarn';
+import type {PlacedPath} from '../yarn/arcPlacement';
+import {createPieceYarn, type PieceYarn, type TiledSurface} from '../yarn/PieceYarn';
 import {mergeBounds} from './bounds';
-import {createCells} from './cells';
-import {createTiling, type Tiling} from './tiles';
 import type {Bounds, Piece, SlicedTask, Tile, TileYarn} from './types';
 
+export type PieceLayout = Layout | CrochetLayout;
+
+export type PieceSurface = TiledSurface & Pick<Piece, 'spansPerStitch' | 'cells' | 'normals' | 'depths'>;
+
+export interface PieceResult<CraftLayout extends PieceLayout = PieceLayout> extends Pick<
+  DrawableRows,
+  'firstUndrawable'
+> {
+  /** The rows before `firstUndrawable`. null if that is the first row. */
+  piece: FinishedPiece<CraftLayout> | null;
+}
+
 /** The constructor does only the work of the first picture. */
-export class FinishedPiece implements Piece {
+export class FinishedPiece<CraftLayout extends PieceLayout = PieceLayout> implements Piece {
   readonly bounds: Bounds;
   readonly isCircular: boolean;
   readonly yarnCount: number;
   readonly rowCount: number;
   readonly stitchCount: number;
+  readonly spansPerStitch: number;
   readonly cells: Float32Array;
   readonly normals: Float32Array;
   readonly depths: Float32Array;
   readonly upperIndices: Int32Array;
   readonly tiles: Tile[];
-  private readonly tiling: Tiling;
   private readonly yarnTask: SlicedTask<PieceYarn>;
   private yarn: PieceYarn | null = null;
 
-  constructor(readonly layout: Layout) {
+  constructor(
+    readonly layout: CraftLayout,
+    surface: PieceSurface,
+    pathTask: SlicedTask<PlacedPath>,
+  ) {
     const {graph} = layout;
-    this.tiling = createTiling(layout);
-    this.yarnTask = createPieceYarn(layout, this.tiling);
-    this.tiles = this.tiling.tiles;
+    this.yarnTask = createPieceYarn(surface, pathTask);
+    this.tiles = surface.tiling.tiles;
     this.bounds = mergeBounds(this.tiles.map(tile => tile.bounds));
     this.isCircular = graph.isCircular;
     this.yarnCount = graph.yarnCount;
     this.rowCount = graph.rowCount;
     this.stitchCount = graph.nodeCount;
-    this.cells = createCells(layout);
-    this.normals = layout.normals;
-    this.depths = layout.depths;
+    this.spansPerStitch = surface.spansPerStitch;
+    this.cells = surface.cells;
+    this.normals = surface.normals;
+    this.depths = surface.depths;
     this.upperIndices = graph.firstChildren;
   }
 

@@ -4,27 +4,43 @@ import type {Part} from '@pattern/model';
 import {getPassLength} from '@pattern/repeats';
 import {iterateWorkedRows, type OpenRepeatPolicy} from '@pattern/workedRows';
 
-import {selectDrawableRows, type DrawableRows} from '../graph/drawableRows';
+import {createCrochetPiece} from '../crochet/createCrochetPiece';
+import {selectDrawableRows} from '../graph/drawableRows';
 import {buildKnitGraph} from '../graph/knitGraph';
-import {computeLayout} from '../layout/layout';
-import {FinishedPiece} from './FinishedPiece';
+import {computeLayout, type Layout} from '../layout/layout';
+import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from '../layout/surfaceSampling';
+import type {Vec3} from '../vec3';
+import {placePath, type PlacedPath} from '../yarn/arcPlacement';
+import {traceKnitPath} from '../yarn/knitPath';
+import {createCells} from './cells';
+import {FinishedPiece, type PieceResult, type PieceSurface} from './FinishedPiece';
+import {createKnitTiling} from './tiles';
+import type {SlicedTask} from './types';
+
+export type {PieceResult};
+
+const SPANS_PER_LOOP = 11;
 
 export interface PieceOptions {
+  /** For knitting. */
   isBlocked?: boolean;
+  /** For crochet in the round. By default a part is stuffed if its pattern says so. */
+  isStuffed?: boolean;
   /** By default each open repeat is worked once. */
   getMinRowCount?: OpenRepeatPolicy;
 }
 
-export interface PieceResult extends Pick<DrawableRows, 'firstUndrawable'> {
-  /** The rows before `firstUndrawable`. null if that is the first row. */
-  piece: FinishedPiece | null;
+/** Lays a part out, ready for its first picture. */
+export function createPiece(part: Part, options: PieceOptions = {}): PieceResult {
+  if (part.craft === 'knit') return createKnitPiece(part, options);
+  const {isStuffed = part.isStuffed ?? false, getMinRowCount = getPassLength} = options;
+  return createCrochetPiece(part, iterateWorkedRows(part, getMinRowCount), isStuffed);
 }
 
-/** Lays a part out, ready for its first picture. */
-export function createPiece(
+export function createKnitPiece(
   part: Part,
   {isBlocked, getMinRowCount = getPassLength}: PieceOptions = {},
-): PieceResult {
+): PieceResult<Layout> {
   const {rows, firstUndrawable} = selectDrawableRows(iterateWorkedRows(part, getMinRowCount));
   if (rows.length === 0) return {piece: null, firstUndrawable};
   const isGathered = part.isGathered && !firstUndrawable && rows[rows.length - 1].isCircular;
@@ -32,12 +48,37 @@ export function createPiece(
     castOnYarnIndex: part.foundation?.yarnIndex ?? 0,
     ending: isGathered ? 'gather' : 'bindOff',
   });
-  return {piece: new FinishedPiece(computeLayout(graph, {isBlocked})), firstUndrawable};
+  const layout = computeLayout(graph, {isBlocked});
+  return {
+    piece: new FinishedPiece(layout, createKnitSurface(layout), placeKnitPath(layout)),
+    firstUndrawable,
+  };
+}
+
+function createKnitSurface(layout: Layout): PieceSurface {
+  const {poses, normals, depths} = layout;
+  const getAxis = (offset: number): Vec3 => [poses[offset], poses[offset + 1], poses[offset + 2]];
+  const getAxes = (nodeIndex: number): [Vec3, Vec3] => [
+    getAxis(nodeIndex * POSE_STRIDE + TANGENT_OFFSET),
+    getAxis(nodeIndex * POSE_STRIDE + BITANGENT_OFFSET),
+  ];
+  return {
+    tiling: createKnitTiling(layout),
+    spansPerStitch: SPANS_PER_LOOP,
+    cells: createCells(layout),
+    normals,
+    depths,
+    getAxes,
+  };
+}
+
+function* placeKnitPath(layout: Layout): SlicedTask<PlacedPath> {
+  return yield* placePath(layout, yield* traceKnitPath(layout.graph));
 }
 
 /** Throws a RangeError if the chart is invalid. */
-export function createChartPiece(grid: ChartGrid, options?: PieceOptions): FinishedPiece {
-  const {piece, firstUndrawable} = createPiece(getChartModel(grid).parts[0], options);
+export function createChartPiece(grid: ChartGrid, options?: PieceOptions): FinishedPiece<Layout> {
+  const {piece, firstUndrawable} = createKnitPiece(getChartModel(grid).parts[0], options);
   if (!piece || firstUndrawable)
     throw new RangeError(`rowIndex=${piece?.rowCount ?? 0} cannot be drawn: ${firstUndrawable?.reason}`);
   return piece;

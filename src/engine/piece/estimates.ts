@@ -1,8 +1,10 @@
-// Converts a piece to real lengths. A gauge is taken to be measured over stockinette.
-import type {Part, PatternModel} from '@pattern/model';
+// Converts a piece to real lengths. A gauge is taken to be measured over stockinette or single crochet.
+import type {Craft, Part, PatternModel} from '@pattern/model';
 import {getPassLength} from '@pattern/repeats';
-import {iterateWorkedRows} from '@pattern/workedRows';
+import {iterateWorkedRows, type WorkedRow} from '@pattern/workedRows';
 
+import * as crochetSizes from '../crochet/layout/stitchSizes';
+import {countCrochetYarnLengths, measureCrochetPiece, measureCrochetRows} from '../crochet/measures';
 import {selectDrawableRows} from '../graph/drawableRows';
 import {buildKnitGraph} from '../graph/knitGraph';
 import {measureRestShape} from '../layout/restShape';
@@ -17,6 +19,10 @@ const GAUGE_LENGTH_CM = 10;
 const CM_PER_INCH = 2.54;
 /** The number of rows of an open repeat from which its row height is measured. */
 const SAMPLE_ROW_COUNT = 8;
+const GAUGE_STITCHES: Record<Craft, {width: number; height: number}> = {
+  knit: {width: STITCH_WIDTH, height: STITCH_HEIGHT},
+  crochet: {width: crochetSizes.STITCH_WIDTH, height: crochetSizes.STITCH_HEIGHTS.sc},
+};
 
 export type Gauge = NonNullable<PatternModel['gauge']>;
 
@@ -30,28 +36,33 @@ export interface PieceEstimate {
 }
 
 /** Returns centimeters per yarn radius, along courses and along wales. */
-function getScales({stitchCount, rowCount}: Gauge): {course: number; wale: number} {
-  const course = GAUGE_LENGTH_CM / stitchCount / STITCH_WIDTH;
-  return {course, wale: rowCount ? GAUGE_LENGTH_CM / rowCount / STITCH_HEIGHT : course};
+function getScales({stitchCount, rowCount}: Gauge, craft: Craft): {course: number; wale: number} {
+  const {width, height} = GAUGE_STITCHES[craft];
+  const course = GAUGE_LENGTH_CM / stitchCount / width;
+  return {course, wale: rowCount ? GAUGE_LENGTH_CM / rowCount / height : course};
 }
 
 /** Returns the sizes that PieceEstimate describes, in yarn radii. */
-export function measurePiece({
-  layout: {graph, sheet},
-  bounds,
-}: FinishedPiece): [width: number, height: number] {
+export function measurePiece({layout, bounds}: FinishedPiece): [width: number, height: number] {
+  if ('craft' in layout) return measureCrochetPiece(layout);
+  const {graph, sheet} = layout;
   if (graph.isCircular) return [Math.max(...sheet.widths), sheet.heights[graph.courseCount - 1]];
   const [width, height] = subtractVectors(bounds.max, bounds.min).map(extent => extent - 2 * YARN_REACH);
   return [width + STITCH_WIDTH, height];
 }
 
+/** Returns the length of each yarn, in yarn radii. */
+export function countPieceYarn({layout}: FinishedPiece): number[] {
+  return 'craft' in layout ? countCrochetYarnLengths(layout.graph) : countYarnLengths(layout.graph);
+}
+
 export function estimatePiece(piece: FinishedPiece, gauge: Gauge): PieceEstimate {
-  const {course, wale} = getScales(gauge);
+  const {course, wale} = getScales(gauge, 'craft' in piece.layout ? 'crochet' : 'knit');
   const [width, height] = measurePiece(piece);
   return {
     widthCm: course * width,
     heightCm: wale * height,
-    yarnLengthsCm: countYarnLengths(piece.layout.graph).map(length => (length * (course + wale)) / 2),
+    yarnLengthsCm: countPieceYarn(piece).map(length => (length * (course + wale)) / 2),
   };
 }
 
@@ -68,12 +79,13 @@ export function countOpenRepeatRows(
   const samples = lengths.some(Boolean) ? measureSections(part) : [];
   let totalHeight = 0;
   return part.sections.map((section, sectionIndex) => {
-    const sample = samples[sectionIndex] ?? {rowCount: 1, height: STITCH_HEIGHT};
+    const sample = samples[sectionIndex] ?? {rowCount: 1, height: GAUGE_STITCHES[part.craft].height};
     const rowHeight = sample.height / sample.rowCount;
     const length = lengths[sectionIndex];
     let rowCount = getPassLength(section);
     if (length) {
-      const height = (length.value * (length.unit === 'in' ? CM_PER_INCH : 1)) / getScales(gauge).wale;
+      const height =
+        (length.value * (length.unit === 'in' ? CM_PER_INCH : 1)) / getScales(gauge, part.craft).wale;
       rowCount = Math.max(
         Math.round((height - (length.origin === 'partStart' ? totalHeight : 0)) / rowHeight),
         1,
@@ -87,19 +99,25 @@ export function countOpenRepeatRows(
 
 /** Returns the rest height of each drawable section, with a sample of each open repeat. */
 function measureSections(part: Part): {rowCount: number; height: number}[] {
-  const {rows} = selectDrawableRows(
-    iterateWorkedRows(part, section => Math.max(getPassLength(section), SAMPLE_ROW_COUNT)),
-  );
+  const workedRows = iterateWorkedRows(part, section => Math.max(getPassLength(section), SAMPLE_ROW_COUNT));
+  const rows = part.craft === 'knit' ? measureKnitRows(workedRows) : measureCrochetRows(part, workedRows);
+  const sections: {rowCount: number; height: number}[] = [];
+  for (const {sectionIndex, height} of rows) {
+    const section = (sections[sectionIndex] ??= {rowCount: 0, height: 0});
+    section.rowCount++;
+    section.height += height;
+  }
+  return sections;
+}
+
+function measureKnitRows(workedRows: Iterable<WorkedRow>): {sectionIndex: number; height: number}[] {
+  const {rows} = selectDrawableRows(workedRows);
   if (rows.length === 0) return [];
   const graph = buildKnitGraph(rows, {castOnYarnIndex: 0, ending: 'live'});
   const {heights} = measureSheet(graph, measureRestShape(graph, SIZE_TERMS));
-  const sections: {rowCount: number; height: number}[] = [];
-  rows.forEach(({sectionIndex}, rowIndex) => {
-    const section = (sections[sectionIndex] ??= {rowCount: 0, height: 0});
+  return rows.map(({sectionIndex}, rowIndex) => {
     // The cast-on takes the faces of the first row, so that row's height is read from the second.
     const courseIndex = Math.min(rowIndex || 1, rows.length - 1);
-    section.rowCount++;
-    section.height += heights[courseIndex + 1] - heights[courseIndex];
+    return {sectionIndex, height: heights[courseIndex + 1] - heights[courseIndex]};
   });
-  return sections;
 }

@@ -1,9 +1,9 @@
-import {NO_NODE} from '../graph/stitchGraph';
+import {NO_NODE, type CourseGraph} from '../graph/stitchGraph';
 import type {Layout} from '../layout/layout';
 import {POSE_STRIDE} from '../layout/surfaceSampling';
 import type {Bounds, Tile} from './types';
 
-const TILE_SIZE = 16;
+const KNIT_TILE_SIZE = 16;
 /** How far yarn reaches beyond the nodes that hold it. The yarn's ends reach farthest. */
 export const YARN_REACH = 10;
 
@@ -13,37 +13,44 @@ export interface Tiling {
   tileIndices: Uint16Array;
 }
 
+export function createKnitTiling(layout: Layout): Tiling {
+  return createTiling(layout.graph, KNIT_TILE_SIZE, nodeIndices => measureKnitBounds(layout, nodeIndices));
+}
+
 /** Divides the courses into bands, and each course of a band into the same number of equal parts. */
-export function createTiling(layout: Layout): Tiling {
-  const {nodeCount, courseCount, courseStarts} = layout.graph;
+export function createTiling(
+  {nodeCount, courseCount, courseStarts, courseDirections}: CourseGraph,
+  tileSize: number,
+  measureBounds: (nodeIndices: Int32Array) => Bounds,
+): Tiling {
   const tiles: Tile[] = [];
   const tileIndices = new Uint16Array(nodeCount);
   const sortedNodes = new Int32Array(nodeCount);
-  const bandCount = Math.max(Math.round(courseCount / TILE_SIZE), 1);
+  const bandCount = Math.max(Math.round(courseCount / tileSize), 1);
   for (let band = 0, count = 0; band < bandCount; band++) {
     const startCourse = Math.floor((band * courseCount) / bandCount);
     const endCourse = Math.floor(((band + 1) * courseCount) / bandCount);
     const partCount =
-      Math.ceil((courseStarts[endCourse] - courseStarts[startCourse]) / (TILE_SIZE * TILE_SIZE) - 0.2) || 1;
+      Math.ceil((courseStarts[endCourse] - courseStarts[startCourse]) / (tileSize * tileSize) - 0.2) || 1;
     for (let part = 0; part < partCount; part++) {
       const tileStart = count;
       for (let courseIndex = startCourse; courseIndex < endCourse; courseIndex++) {
         const length = courseStarts[courseIndex + 1] - courseStarts[courseIndex];
-        const workedPart = layout.graph.courseDirections[courseIndex] > 0 ? part : partCount - 1 - part;
+        const workedPart = courseDirections[courseIndex] > 0 ? part : partCount - 1 - part;
         const startIndex = courseStarts[courseIndex] + Math.round((workedPart * length) / partCount);
         const endIndex = courseStarts[courseIndex] + Math.round(((workedPart + 1) * length) / partCount);
         tileIndices.fill(tiles.length, startIndex, endIndex);
         for (let nodeIndex = startIndex; nodeIndex < endIndex; nodeIndex++) sortedNodes[count++] = nodeIndex;
       }
       const stitchIndices = sortedNodes.subarray(tileStart, count);
-      tiles.push({bounds: measureBounds(layout, stitchIndices), stitchIndices});
+      tiles.push({bounds: measureBounds(stitchIndices), stitchIndices});
     }
   }
   return {tiles, tileIndices};
 }
 
 /** A node's loop reaches its child, so the box holds both. */
-function measureBounds({graph: {firstChildren}, poses}: Layout, nodeIndices: Int32Array): Bounds {
+function measureKnitBounds({graph: {firstChildren}, poses}: Layout, nodeIndices: Int32Array): Bounds {
   let [minX, minY, minZ, maxX, maxY, maxZ] = [Infinity, Infinity, Infinity, -Infinity, -Infinity, -Infinity];
   for (let index = 0, count = 2 * nodeIndices.length; index < count; index++) {
     const nodeIndex = index & 1 ? firstChildren[nodeIndices[index >> 1]] : nodeIndices[index >> 1];

@@ -15,8 +15,8 @@ export interface Bounds {
 export const CELL_STRIDE = 12;
 export const CELL_OFFSETS = {kind: 3, width: 4, yarnIndex: 7, height: 8, rowIndex: 11} as const;
 
-/** A cell's kind, as seen from the right side. */
-export const CELL_KINDS = {knit: 0, purl: 1, eyelet: 2} as const;
+/** A cell's kind, as seen from the right side. A post is a tall crochet stitch, and a chain's height runs along it. */
+export const CELL_KINDS = {knit: 0, purl: 1, eyelet: 2, post: 3, chain: 4} as const;
 
 /** A compact patch of about 16×16 stitches. */
 export interface Tile {
@@ -54,6 +54,8 @@ export interface Piece {
   rowCount: number;
   /** The number of cells. */
   stitchCount: number;
+  /** About how many spans of yarn the mean cell has. */
+  spansPerStitch: number;
   /** In working order. */
   cells: Float32Array;
   /** By cell: xyz of the smooth surface's unit normal, toward the right side. */

@@ -1,46 +1,49 @@
 // A piece's yarn, written and made clear of itself one tile at a time.
-import type {Layout} from '../layout/layout';
-import {BITANGENT_OFFSET, POSE_STRIDE, TANGENT_OFFSET} from '../layout/surfaceSampling';
+import crochetTemplates from '../crochet/yarn/templates.json';
 import {doBoundsOverlap} from '../piece/bounds';
 import type {Tiling} from '../piece/tiles';
 import type {Bounds, SlicedTask, TileYarn} from '../piece/types';
 import type {Vec3} from '../vec3';
-import {
-  CONTROL_STRIDE,
-  placePath,
-  PORT_STRIDE,
-  writeArc,
-  writeConnector,
-  type PlacedPath,
-} from './arcPlacement';
+import {CONTROL_STRIDE, PORT_STRIDE, writeArc, writeConnector, type PlacedPath} from './arcPlacement';
 import {ContactSolver, type PointRange} from './ContactSolver';
-import {traceKnitPath} from './knitPath';
 import {createCoefficientTable} from './templates';
-import optimized from './templates.json';
+import knitTemplates from './templates.json';
 import {copyRuns, groupRuns, type ArcRun} from './tileRuns';
 
 /** Values of `arcStates`. */
 const TEMPLATE_WRITTEN = 1;
 const CONNECTOR_WRITTEN = 2;
 
-export function* createPieceYarn(layout: Layout, tiling: Tiling): SlicedTask<PieceYarn> {
-  const placed = yield* placePath(layout, yield* traceKnitPath(layout.graph));
+export interface TiledSurface {
+  tiling: Tiling;
+  /** Returns the unit vectors along the course and up the wale at a node. */
+  getAxes(nodeIndex: number): [Vec3, Vec3];
+}
+
+export function* createPieceYarn(
+  surface: TiledSurface,
+  pathTask: SlicedTask<PlacedPath>,
+): SlicedTask<PieceYarn> {
+  const {tiling} = surface;
+  const placed = yield* pathTask;
   const runsByTile = yield* groupRuns(placed, tiling.tileIndices, tiling.tiles.length);
   yield;
   const controlPoints = new Float32Array(placed.pointStarts[placed.path.arcCount] * CONTROL_STRIDE);
   yield;
-  return new PieceYarn(layout, tiling, placed, runsByTile, controlPoints);
+  return new PieceYarn(surface, placed, runsByTile, controlPoints);
 }
 
 export class PieceYarn {
-  private readonly coefficients = createCoefficientTable(optimized.coefficients);
+  private readonly coefficients = createCoefficientTable({
+    ...knitTemplates.coefficients,
+    ...crochetTemplates.coefficients,
+  });
   private readonly solver: ContactSolver;
   private readonly arcStates: Uint8Array;
   private readonly solvedTiles = new Set<number>();
 
   constructor(
-    private readonly layout: Layout,
-    private readonly tiling: Tiling,
+    private readonly surface: TiledSurface,
     readonly placed: PlacedPath,
     private readonly runsByTile: ArcRun[][],
     /** CONTROL_STRIDE floats per control point. Only those of built tiles are final. */
@@ -56,14 +59,7 @@ export class PieceYarn {
       yield;
       for (const run of runs) this.writeArcs(run.startArc, run.endArc);
       yield;
-      const {poses} = this.layout;
-      const {stitchIndices} = this.tiling.tiles[tileIndex];
-      const pose = stitchIndices[stitchIndices.length >> 1] * POSE_STRIDE;
-      const getAxis = (offset: number): Vec3 => [
-        poses[pose + offset],
-        poses[pose + offset + 1],
-        poses[pose + offset + 2],
-      ];
+      const {stitchIndices} = this.surface.tiling.tiles[tileIndex];
       yield* this.solver.solveRegion({
         // The points that set a run's end tangents are frozen with it.
         ranges: runs.map(run => [
@@ -71,7 +67,7 @@ export class PieceYarn {
           run.lastPoint + (run.isStrandEnd ? 0 : 1),
         ]),
         surroundingRanges: this.writeSurroundings(tileIndex),
-        plane: [getAxis(TANGENT_OFFSET), getAxis(BITANGENT_OFFSET)],
+        plane: this.surface.getAxes(stitchIndices[stitchIndices.length >> 1]),
       });
       this.solvedTiles.add(tileIndex);
     }
@@ -97,7 +93,7 @@ export class PieceYarn {
 
   /** Writes and returns the yarn of other tiles that enters a tile's bounds. */
   private writeSurroundings(tileIndex: number): PointRange[] {
-    const {tiles} = this.tiling;
+    const {tiles} = this.surface.tiling;
     const {bounds} = tiles[tileIndex];
     const ranges: PointRange[] = [];
     tiles.forEach((tile, otherIndex) => {

@@ -8,7 +8,7 @@ export const BOWED = 8;
 /** Integers per arc, and their offsets. */
 export const ARC_STRIDE = 4;
 export const ARC_TEMPLATE = 0;
-/** The node in whose frame the template is written. */
+/** The frame in which the template is written. Frame n is that of node n. */
 export const ARC_NODE = 1;
 export const ARC_FLAGS = 2;
 /** A node near the arc, whose tile draws it. */
@@ -17,17 +17,19 @@ export const ARC_OWNER = 3;
 /** Consecutive arcs of one yarn that appear with one row. It ends where the next section starts. */
 export interface PathSection {
   startArc: number;
+  isStrandStart: boolean;
   yarnIndex: number;
   rowIndex: number;
 }
 
-/** Each yarn in turn, from end to end, as templates placed at nodes. A straight connector joins adjacent arcs. */
+/** Each strand in turn, from end to end, as templates placed at nodes. A straight connector joins adjacent arcs. */
 export class YarnPath {
   arcCount = 0;
   arcs: Int32Array;
   readonly sections: PathSection[] = [];
   /** By node: the first, the head and the last arc of its loop. The head is 0 if the node makes no loop. */
   readonly loopArcs: Int32Array;
+  private isCut = false;
 
   constructor(nodeCount: number) {
     this.arcs = new Int32Array(4 * nodeCount * ARC_STRIDE);
@@ -55,15 +57,20 @@ export class YarnPath {
   /** Assigns the arcs that are added from now on. */
   setSection(yarnIndex: number, rowIndex: number): void {
     const last = this.sections[this.sections.length - 1];
-    if (last?.yarnIndex !== yarnIndex || last.rowIndex !== rowIndex)
-      this.sections.push({startArc: this.arcCount, yarnIndex, rowIndex});
+    const isStrandStart = this.isCut || last?.yarnIndex !== yarnIndex;
+    if (isStrandStart || last.rowIndex !== rowIndex)
+      this.sections.push({startArc: this.arcCount, isStrandStart, yarnIndex, rowIndex});
+    this.isCut = false;
   }
 
-  /** Returns the first arc of each yarn, followed by arcCount. */
+  /** Makes the next section start a strand, even if its yarn is the same. */
+  cutYarn(): void {
+    this.isCut = true;
+  }
+
+  /** Returns the first arc of each strand, followed by arcCount. */
   listStrandStarts(): number[] {
-    const firstSections = this.sections.filter(
-      ({yarnIndex}, index) => yarnIndex !== this.sections[index - 1]?.yarnIndex,
-    );
+    const firstSections = this.sections.filter(({isStrandStart}) => isStrandStart);
     return [...firstSections.map(({startArc}) => startArc), this.arcCount];
   }
 }

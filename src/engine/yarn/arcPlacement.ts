@@ -46,22 +46,32 @@ export interface PlacedPath {
   terms: Float64Array;
 }
 
+/** Places a knitting path in the frames of its layout's nodes. */
 export function* placePath(layout: Layout, path: YarnPath): SlicedTask<PlacedPath> {
   const {nodeCount, courseCount, courseStarts} = layout.graph;
-  const placed = {
-    path,
-    frames: new Float32Array(nodeCount * FRAME_STRIDE),
-    legBows: layout.legBows,
-    ports: new Float32Array(path.arcCount * PORT_STRIDE),
-    pointStarts: new Int32Array(path.arcCount + 1),
-    terms: new Float64Array(TERM_COUNT).fill(1),
-  };
+  const frames = new Float32Array(nodeCount * FRAME_STRIDE);
   for (let courseIndex = 0, sliceStart = 0; courseIndex < courseCount; courseIndex++) {
-    writeCourseFrames(layout, courseIndex, placed.frames);
+    writeCourseFrames(layout, courseIndex, frames);
     if (courseStarts[courseIndex] - sliceStart < NODES_PER_SLICE) continue;
     sliceStart = courseStarts[courseIndex];
     yield;
   }
+  return yield* placeArcs(path, frames, layout.legBows);
+}
+
+export function* placeArcs(
+  path: YarnPath,
+  frames: Float32Array,
+  legBows: Float32Array,
+): SlicedTask<PlacedPath> {
+  const placed = {
+    path,
+    frames,
+    legBows,
+    ports: new Float32Array(path.arcCount * PORT_STRIDE),
+    pointStarts: new Int32Array(path.arcCount + 1),
+    terms: new Float64Array(TERM_COUNT).fill(1),
+  };
   const strandStarts = path.listStrandStarts();
   for (let strandIndex = 0; strandIndex < strandStarts.length - 1; strandIndex++) {
     const endArc = strandStarts[strandIndex + 1];

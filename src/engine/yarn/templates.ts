@@ -1,5 +1,6 @@
 // A template is a short run of control points in a node's frame. Each coordinate is a linear function of the
 // directions to the yarn before and after it, so one template serves upright, leaning and stretched stitches.
+import {CROCHET_SEEDS} from '../crochet/yarn/crochetSeeds';
 import {FLOAT_SEEDS} from './floatSeeds';
 import {KNIT_SEEDS, type TemplateSeed} from './knitSeeds';
 
@@ -13,7 +14,13 @@ export interface Template extends TemplateSeed {
   coefficientOffset: number;
 }
 
-export const TEMPLATES: readonly Template[] = listTemplates({...KNIT_SEEDS, ...FLOAT_SEEDS});
+export const TEMPLATES: readonly Template[] = listTemplates({
+  ...KNIT_SEEDS,
+  ...FLOAT_SEEDS,
+  ...CROCHET_SEEDS,
+});
+export const KNIT_TEMPLATES = TEMPLATES.filter(({name}) => !(name in CROCHET_SEEDS));
+export const CROCHET_TEMPLATES = TEMPLATES.slice(KNIT_TEMPLATES.length);
 
 function listTemplates(seeds: Record<string, TemplateSeed>): Template[] {
   let endOffset = 0;

@@ -50,8 +50,8 @@ function splitSection(
   for (let startArc = sectionStart, endArc = startArc; startArc < sectionEnd; startArc = endArc) {
     const tileIndex = tileIndices[arcs[startArc * ARC_STRIDE + ARC_OWNER]];
     while (endArc < sectionEnd && tileIndices[arcs[endArc * ARC_STRIDE + ARC_OWNER]] === tileIndex) endArc++;
-    const isStrandStart = startArc === sectionStart && sections[sectionIndex - 1]?.yarnIndex !== yarnIndex;
-    const isStrandEnd = endArc === sectionEnd && sections[sectionIndex + 1]?.yarnIndex !== yarnIndex;
+    const isStrandStart = startArc === sectionStart && sections[sectionIndex].isStrandStart;
+    const isStrandEnd = endArc === sectionEnd && (sections[sectionIndex + 1]?.isStrandStart ?? true);
     const firstPoint = pointStarts[startArc] + (isStrandStart ? 1 : 0);
     const lastPoint = pointStarts[endArc] - (isStrandEnd ? 2 : 0);
     runsByTile[tileIndex].push({

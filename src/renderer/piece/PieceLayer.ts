@@ -66,7 +66,7 @@ export class PieceLayer {
     const visibleTiles = listVisibleTiles(this.cache.tiles, projection, visibleRowCount);
     const vertexBudget =
       MAX_VERTEX_COUNT * detail - getCellRange(visibleTiles).count - BACKGROUND_VERTEX_COUNT;
-    const yarnTiles = selectYarnTiles(visibleTiles, camera, vertexBudget);
+    const yarnTiles = selectYarnTiles(visibleTiles, camera, vertexBudget, this.cache.piece.spansPerStitch);
     if (!isProgressive) this.cache.buildTiles(yarnTiles, Infinity);
     else if (!this.isFirstFrame) this.cache.buildTiles(yarnTiles, BUILD_DURATION_MS);
 

@@ -10,7 +10,7 @@ import {PIECE_GLSL} from './pieceShader';
 
 function declareInterface(qualifier: 'in' | 'out'): string {
   return /* glsl */ `
-${declareFloats({KNIT: CELL_KINDS.knit, PURL: CELL_KINDS.purl, EYELET: CELL_KINDS.eyelet})}
+${declareFloats({KNIT: CELL_KINDS.knit, PURL: CELL_KINDS.purl, EYELET: CELL_KINDS.eyelet, CHAIN: CELL_KINDS.chain})}
 // How far a cell extends beyond its parallelogram, in yarn radii. It closes the steps between cells.
 flat ${qualifier} float margin;
 
@@ -61,7 +61,7 @@ void main() {
   VISIBLE_KIND = facing < 0.0 && kind <= PURL ? KNIT + PURL - kind : kind;
   // A purl bump, an eyelet and the cast-on lie around the cell's lower edge.
   if (VISIBLE_KIND == PURL) viewCenter -= 0.2 * viewHeight;
-  if (VISIBLE_KIND == EYELET || heightAndRow.w < 0.0) {
+  if (VISIBLE_KIND == EYELET || (heightAndRow.w < 0.0 && VISIBLE_KIND != CHAIN)) {
     viewCenter -= 0.5 * viewHeight;
     viewHeight *= 2.0;
   }
@@ -95,7 +95,7 @@ float getChevronRise(float across) {
   return VISIBLE_KIND == KNIT ? 0.8 * min(abs(across), 0.5) - 0.1 : 0.0;
 }
 
-// Each of the next two takes a point of the cell in [-0.5, 0.5]. It returns the point's offset from the crest of the
+// Each of the next three takes a point of the cell in [-0.5, 0.5]. It returns the point's offset from the crest of the
 // nearest yarn, whose length is 1 in the crevices.
 vec2 getLegOffset(vec2 point) {
   return vec2(sign(point.x) * (4.2 * abs(point.x) - 1.05 - 1.1 * point.y), 1.1 * point.y);
@@ -106,6 +106,14 @@ vec2 getBumpOffset(vec2 point) {
   vec2 head = vec2(1.6 * point.x, 3.4 * (fract(point.y + 0.8 + 1.2 * point.x * point.x) - 0.5));
   vec2 sinker = vec2(1.6 * sinkerX, 3.4 * (fract(point.y + 0.4 - 1.2 * sinkerX * sinkerX) - 0.5));
   return dot(head, head) < dot(sinker, sinker) ? head : sinker;
+}
+
+// A tall crochet stitch is a column of slanted wraps under its top loops.
+vec2 getPostOffset(vec2 point) {
+  float height = length(viewHeight);
+  float topDistance = (0.5 - point.y) * height;
+  if (topDistance < 2.6) return vec2(1.2 * point.x, 1.0 - topDistance / 1.3);
+  return vec2(2.1 * point.x, 1.6 * (fract(point.y * height / 3.5 - 1.2 * point.x) - 0.5));
 }
 
 // Returns the distance in yarn radii from the edge of an eyelet's hole, which is negative inside it.
@@ -134,9 +142,11 @@ void main() {
   if (outsideDistance > margin) discard;
 
   float holeDistance = VISIBLE_KIND == EYELET ? getHoleDistance(point) : 1e3;
-  vec2 offset = VISIBLE_KIND == EYELET
-    ? normalize(point + 1e-6) * (holeDistance - 1.0)
-    : VISIBLE_KIND == KNIT ? getLegOffset(point - round(point)) : getBumpOffset(point - round(point));
+  vec2 wrappedPoint = point - round(point);
+  vec2 offset = VISIBLE_KIND == KNIT || VISIBLE_KIND == CHAIN ? getLegOffset(wrappedPoint)
+    : VISIBLE_KIND == PURL ? getBumpOffset(wrappedPoint)
+    : VISIBLE_KIND == EYELET ? normalize(point + 1e-6) * (holeDistance - 1.0)
+    : getPostOffset(wrappedPoint);
 
   const vec3 VIEW_AXIS = vec3(0.0, 0.0, 1.0);
   float crest = sqrt(max(1.0 - dot(offset, offset), 0.0));

@@ -3,11 +3,11 @@ import {Frustum, type Matrix4} from 'three';
 import type {OrbitCamera} from '../OrbitCamera';
 import type {CachedTile} from './PieceCache';
 
-/** At the coarsest level: 11 spans of one ribbon segment, and their share of the chunks' ends. */
-const VERTICES_PER_STITCH = 25;
+/** At the coarsest level: one ribbon segment, and its share of the chunks' ends. */
+const VERTICES_PER_SPAN = 25 / 11;
 
-/** In square yarn radii. Stockinette has 29, and textured fabric is denser. */
-const STITCH_AREA = 20;
+/** In square yarn radii. Stockinette has 2.6, and textured fabric and crochet are denser. */
+const SPAN_AREA = 20 / 11;
 
 /** Thinner yarn shimmers, and shows nothing that cells do not. */
 const MIN_PIXELS_PER_UNIT = 1;
@@ -33,12 +33,13 @@ export function selectYarnTiles(
   visibleTiles: readonly CachedTile[],
   camera: OrbitCamera,
   vertexBudget: number,
+  spansPerStitch: number,
 ): CachedTile[] {
-  const maxStitchCount = Math.max(vertexBudget, 0) / VERTICES_PER_STITCH;
-  const stitchCount = visibleTiles.reduce((sum, {cellCount}) => sum + cellCount, 0);
+  const maxSpanCount = Math.max(vertexBudget, 0) / VERTICES_PER_SPAN;
+  const spanCount = spansPerStitch * visibleTiles.reduce((sum, {cellCount}) => sum + cellCount, 0);
   const {x: width, y: height} = camera.viewportSize;
   const minPixelsPerUnit =
-    stitchCount <= maxStitchCount ? 0 : Math.sqrt((width * height) / (maxStitchCount * STITCH_AREA));
+    spanCount <= maxSpanCount ? 0 : Math.sqrt((width * height) / (maxSpanCount * SPAN_AREA));
   const maxDistance = 1 / (Math.max(minPixelsPerUnit, MIN_PIXELS_PER_UNIT) * camera.getPixelAngle());
   return visibleTiles
     .map(tile => ({tile, distance: tile.box.distanceToPoint(camera.position)}))

@@ -1,6 +1,7 @@
+import type {Layout} from '@engine/layout/layout';
 import {POSE_STRIDE} from '@engine/layout/surfaceSampling';
 import type {PieceCenterline} from '@engine/piece/centerline';
-import {createPiece, type PieceOptions} from '@engine/piece/createPiece';
+import {createKnitPiece, type PieceOptions} from '@engine/piece/createPiece';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
 import {getArcLengths} from '@engine/curve';
 import type {Vec3} from '@engine/vec3';
@@ -11,12 +12,12 @@ import {createKnitPart, repeatRows, type Construction} from '../../../tools/temp
 export function knitRows(
   rowTexts: string[],
   {rowCount, ...options}: PieceOptions & Construction & {rowCount?: number} = {},
-): FinishedPiece {
-  return createPiece(createKnitPart(repeatRows(rowTexts, rowCount), options), options).piece!;
+): FinishedPiece<Layout> {
+  return createKnitPiece(createKnitPart(repeatRows(rowTexts, rowCount), options), options).piece!;
 }
 
 /** Returns the positions of a row's nodes, in working order. */
-export function getRowNodes({layout: {graph, poses}}: FinishedPiece, rowIndex: number): Vec3[] {
+export function getRowNodes({layout: {graph, poses}}: FinishedPiece<Layout>, rowIndex: number): Vec3[] {
   const [startIndex, endIndex] = graph.courseStarts.subarray(rowIndex + 1);
   return Array.from({length: endIndex - startIndex}, (_, index) => {
     const [x, y, z] = poses.subarray((startIndex + index) * POSE_STRIDE);

@@ -1,6 +1,6 @@
 import {STITCH_HEIGHT, STITCH_WIDTH} from '@engine/layout/stitchSizes';
 import {samplePiece} from '@engine/piece/centerline';
-import {createChartPiece, createPiece} from '@engine/piece/createPiece';
+import {createChartPiece, createKnitPiece} from '@engine/piece/createPiece';
 import {measurePiece} from '@engine/piece/estimates';
 import {getCentroid, getDistance} from '@engine/vec3';
 import {getStitchPatternChart} from '@lessons/catalog';
@@ -8,7 +8,7 @@ import {getStitchPatternChart} from '@lessons/catalog';
 import {SAMPLE_PIECES} from '../../../tools/render/samplePieces';
 import {getExtent, getRowNodes, knitRows, measureStrands} from './fixtures';
 
-const createSample = (name: string) => createPiece(SAMPLE_PIECES[name]()).piece!;
+const createSample = (name: string) => createKnitPiece(SAMPLE_PIECES[name]()).piece!;
 const measureSwatch = (rowTexts: string[]) => measurePiece(knitRows(rowTexts, {rowCount: 60}));
 
 const [stockinetteWidth, stockinetteHeight] = measureSwatch(['k60', 'p60']);

@@ -1,3 +1,4 @@
+import type {Layout} from '@engine/layout/layout';
 import {samplePiece} from '@engine/piece/centerline';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
 import {getDistance, type Vec3} from '@engine/vec3';
@@ -8,7 +9,7 @@ import {getExtent, getRowNodes, knitRows, listStrands} from './fixtures';
 const MIN_LINK_STRENGTH = 0.4;
 
 /** Returns a row's loops, each with the yarn that leads from it to the next. */
-function getRowLoops(piece: FinishedPiece, rowIndex: number) {
+function getRowLoops(piece: FinishedPiece<Layout>, rowIndex: number) {
   const {points, loops} = samplePiece(piece);
   return loops.flatMap(({startIndex, headIndex, endIndex, ...loop}, index) =>
     loop.rowIndex === rowIndex
@@ -22,7 +23,7 @@ function getRowLoops(piece: FinishedPiece, rowIndex: number) {
 }
 
 /** Returns the radius of the largest hole seen from the front within half a stitch of `center`. */
-function getHoleRadius(piece: FinishedPiece, center: Vec3): number {
+function getHoleRadius(piece: FinishedPiece<Layout>, center: Vec3): number {
   const points = samplePiece(piece).points.filter(point => getDistance(point, center) < 15);
   const offsets = Array.from({length: 25}, (_, index) => (index - 12) / 4);
   const distances = offsets.flatMap(x =>

@@ -1,5 +1,6 @@
 // Compares a finished piece's centerline with its stitch graph.
 import {BACK_FLOAT_SLIP, isSlip, STITCH} from '@engine/graph/stitchGraph';
+import type {Layout} from '@engine/layout/layout';
 import type {PieceCenterline} from '@engine/piece/centerline';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
 import {getCentroid, getDistance, getDotProduct, subtractVectors, type Vec3} from '@engine/vec3';
@@ -15,7 +16,10 @@ interface NodeLoop extends LoopCurve {
 }
 
 /** Returns the loop that each node of a row holds. A slip holds its parent's. */
-function listNodeLoops({layout: {graph}}: FinishedPiece, {points, loops}: PieceCenterline): NodeLoop[] {
+function listNodeLoops(
+  {layout: {graph}}: FinishedPiece<Layout>,
+  {points, loops}: PieceCenterline,
+): NodeLoop[] {
   const nodeLoops: NodeLoop[] = [];
   for (let nodeIndex = 0, loopIndex = 0; nodeIndex < graph.courseStarts[graph.rowCount + 1]; nodeIndex++) {
     if (isSlip(graph.kinds[nodeIndex])) {
@@ -36,7 +40,7 @@ function listNodeLoops({layout: {graph}}: FinishedPiece, {points, loops}: PieceC
 }
 
 /** Reads the float of each single slip between two stitches of its own yarn. */
-function findMisplacedFloats({layout: {graph}, normals}: FinishedPiece, loops: NodeLoop[]): string[] {
+function findMisplacedFloats({layout: {graph}, normals}: FinishedPiece<Layout>, loops: NodeLoop[]): string[] {
   const {kinds, yarnIndices} = graph;
   return loops.slice(0, -1).flatMap(({points, headIndex}, nodeIndex) => {
     const isStitch = (index: number): boolean =>
@@ -64,7 +68,7 @@ function findMisplacedFloats({layout: {graph}, normals}: FinishedPiece, loops: N
 }
 
 /** Lists the stitches that are not linked as the graph says, and the decreases, cables and floats in the wrong order. */
-export function findMisreadNodes(piece: FinishedPiece, centerline: PieceCenterline): string[] {
+export function findMisreadNodes(piece: FinishedPiece<Layout>, centerline: PieceCenterline): string[] {
   const {kinds, faces, twists, parents, parentStarts, firstChildren, lastChildren, crossings} =
     piece.layout.graph;
   const loops = listNodeLoops(piece, centerline);

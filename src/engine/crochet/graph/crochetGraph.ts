@@ -1,0 +1,49 @@
+import type {Foundation} from '@pattern/model';
+
+import {NO_NODE} from '../../graph/stitchGraph';
+import type {CrochetRow} from './drawableRows';
+import {GraphBuilder} from './GraphBuilder';
+import type {Course, CrochetGraph} from './types';
+
+export interface GraphOptions {
+  foundation: Foundation;
+  isGathered: boolean;
+}
+
+export function buildCrochetGraph(
+  rows: readonly CrochetRow[],
+  {foundation, isGathered}: GraphOptions,
+): CrochetGraph {
+  const sides = rows.map(({side}) => (side === 'right' ? 1 : -1));
+  const builder = new GraphBuilder(foundation, sides[0]);
+  const {nodes} = builder;
+  for (const row of rows) builder.addRow(row);
+  // The last row needs no chain to turn on.
+  while (nodes[nodes.length - 1].role === 'turningChain') nodes.pop();
+
+  const courses: Course[] = [
+    {nodes: [], side: nodes[0].side, isRound: foundation.kind !== 'chain'},
+    ...rows.map(({isCircular}, index) => ({nodes: [], side: sides[index], isRound: isCircular})),
+  ];
+  const firstChildren = new Int32Array(nodes.length);
+  let yarnCount = 1;
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index];
+    courses[node.courseIndex].nodes.push(node);
+    firstChildren[index] = (node.opening ?? node.space)?.posts[0].node.index ?? NO_NODE;
+    if (node.yarnIndex >= yarnCount) yarnCount = node.yarnIndex + 1;
+  }
+  return {
+    nodes,
+    courses,
+    isGathered,
+    nodeCount: nodes.length,
+    courseCount: courses.length,
+    rowCount: rows.length,
+    yarnCount,
+    isCircular: rows[0].isCircular,
+    courseStarts: Int32Array.from([...courses.map(course => course.nodes[0].index), nodes.length]),
+    courseDirections: Int8Array.from(courses, ({side}) => -side),
+    firstChildren,
+  };
+}

@@ -1,0 +1,28 @@
+// Gives every node of a crochet graph its pose in space.
+import type {CrochetGraph} from '../graph/types';
+import {placeRounds, placeRows} from './basePoses';
+import {Links} from './links';
+import type {Pose} from './pose';
+import {relaxPoses} from './relaxation';
+import {measureRestShape, type RestNode} from './restShape';
+import {measureSheet, type Sheet} from './sheet';
+
+export interface CrochetLayout {
+  craft: 'crochet';
+  graph: CrochetGraph;
+  sheet: Sheet;
+  /** These two are by node. */
+  shape: RestNode[];
+  poses: Pose[];
+}
+
+export function computeCrochetLayout(graph: CrochetGraph, isStuffed: boolean): CrochetLayout {
+  const shape = measureRestShape(graph);
+  const sheet = measureSheet(graph, shape);
+  const poses =
+    graph.isCircular || graph.courses[0].isRound
+      ? placeRounds(graph, shape, sheet, isStuffed && graph.isCircular)
+      : placeRows(graph, sheet);
+  relaxPoses(poses, new Links(graph, shape, sheet, poses));
+  return {craft: 'crochet', graph, sheet, shape, poses};
+}
