@@ -33,6 +33,9 @@ const extraCounterSchema = z.object({
 const lostRowSchema = z.object({
   number: z.int().nullable(),
   text: z.string(),
+  sectionName: z.string().nullable(),
+  /** The pass through the section, and the repeat of the whole part. */
+  passIndex: countSchema,
   repeatIndex: countSchema,
   /** The length of `getPartRows` before the edit. */
   partRowCount: positiveCountSchema,

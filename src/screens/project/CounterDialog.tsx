@@ -89,8 +89,7 @@ export function CounterDialog({state, onCount}: CounterDialogProps): ReactElemen
       return (
         inPattern && (
           <PatternRowDialog
-            patternPart={inPattern.patternPart}
-            model={inPattern.model}
+            inPattern={inPattern}
             onSelect={rowIndex =>
               state.editPart(() => ({link: alignLink(inPattern, row, rowIndex), isRowFinished: false}))
             }

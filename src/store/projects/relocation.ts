@@ -45,10 +45,29 @@ export function alignLink(
   currentRow: number,
   rowIndex: number,
 ): PatternLink {
-  const rows = getPartRows(patternPart);
-  const index = (link.lostRow?.repeatIndex ?? 0) * rows.length + rowIndex;
-  const repeatEnds = endEarlierRepeats(patternPart, rows[rowIndex].sectionIndex, []);
+  const row = getPartRows(patternPart)[rowIndex];
+  const {lostRow} = link;
+  const {name, repeat} = patternPart.sections[row.sectionIndex];
+  // `getPartRows` lists an open repeat once, so the pass is that of the lost row.
+  const passIndex =
+    repeat?.kind === 'open' && lostRow?.sectionName === name ? lostRow.passIndex : row.passIndex;
+  const earlierEnds = link.repeatEnds.filter(end => end.sectionIndex < row.sectionIndex);
+  const repeatEnds = endEarlierRepeats(patternPart, row.sectionIndex, earlierEnds);
+  const sequence = getRowSequence(patternPart, repeatEnds);
+  const sequenceIndex = findSequenceIndex(sequence, row, {...row, passIndex}) ?? rowIndex;
+  const index = (lostRow?.repeatIndex ?? 0) * (sequence.rowCount ?? 0) + sequenceIndex;
   return {...link, repeatEnds, rowShift: index - (currentRow - link.startRow), lostRow: null};
+}
+
+/** Returns the index in `getPartRows` of the row with the lost row's section and number, in the nearest pass, or -1. */
+export function suggestRowIndex({patternPart, link: {lostRow}}: PatternPosition): number {
+  if (!lostRow || lostRow.number === null) return -1;
+  return getPartRows(patternPart).findLastIndex(
+    ({number, sectionIndex, passIndex}) =>
+      number === lostRow.number &&
+      passIndex <= lostRow.passIndex &&
+      patternPart.sections[sectionIndex].name === lostRow.sectionName,
+  );
 }
 
 /** Painting moves no row, and must not build a model on each stroke. */
@@ -123,7 +142,14 @@ function relocateLink(
     const partRowCount = getPartRows(position.patternPart).length;
     return {
       ...link,
-      lostRow: {number: row.number, text: formatRowWords(position, language), repeatIndex, partRowCount},
+      lostRow: {
+        number: row.number,
+        text: formatRowWords(position, language),
+        sectionName: position.patternPart.sections[row.sectionIndex].name,
+        passIndex: row.passIndex,
+        repeatIndex,
+        partRowCount,
+      },
     };
   }
   const rowCountDelta =

@@ -2,6 +2,7 @@ import {parseChartText} from '@chart/chartText';
 import {readPattern} from '@pattern/written/readPattern';
 import {patternChartChanged, writtenPatternSaved} from '@store/patternsSlice';
 import {findCounterpart} from '@store/projects/findCounterpart';
+import {alignLink, suggestRowIndex} from '@store/projects/relocation';
 import {SAMPLE_TEXTS} from '../../../dev/samples/writtenPatterns';
 import {createStockinetteText, PATTERN_ID, SCARF_TEXT} from '../../support/projects';
 import {createCounter} from './createCounter';
@@ -131,6 +132,19 @@ describe('a written pattern', () => {
     counter.dispatch(editText(SCARF_TEXT.replace('Rows 1-4', 'Purl 2 rows.\nRows 1-4')));
     counter.runCommands('undo');
     expect(counter.getRowText()).toBe('k4, p4, k4');
+  });
+
+  test('continues in the same pass of an open repeat when the suggested row is chosen', () => {
+    const counter = createCounter({text: SCARF_TEXT, currentRow: 19});
+    counter.dispatch(
+      editText(SCARF_TEXT.replace('Rows 1-4', 'Purl 2 rows.\nRows 1-4').replace('k3, p6, k3', 'k1, p10, k1')),
+    );
+    const {inPattern} = counter.getPosition();
+    expect(inPattern.stage).toBe('lost');
+    counter.editProject(() => ({
+      parts: [{...counter.getPart(), link: alignLink(inPattern, 19, suggestRowIndex(inPattern))}],
+    }));
+    expect(counter.getPosition().inPattern.row).toMatchObject({number: 7, passIndex: 3});
   });
 
   test('asks where to continue when the row is removed', () => {

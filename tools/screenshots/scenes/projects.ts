@@ -106,7 +106,16 @@ function createWrittenScene(
 
 const lostScarf = {
   ...scarf,
-  link: createLink({lostRow: {number: 11, text: '[k5, p3] twice, k5', repeatIndex: 0, partRowCount: 12}}),
+  link: createLink({
+    lostRow: {
+      number: 11,
+      text: '[k5, p3] twice, k5',
+      sectionName: null,
+      passIndex: 0,
+      repeatIndex: 0,
+      partRowCount: 12,
+    },
+  }),
 };
 
 export const scenes: Scene[] = [

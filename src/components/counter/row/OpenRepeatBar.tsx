@@ -9,7 +9,8 @@ import {getOpenRepeat} from '@store/projects/repeats';
 import type {PatternRowProps} from '../types';
 
 /** A length alone would misstate "10 cm from the armhole" or "5 cm less than the foot". */
-const QUALIFIER_PATTERN = /\b(?:from|above|past|beyond|less|more|before|short|stretched|wide|across|or)\b/i;
+const QUALIFIER_PATTERN =
+  /\b(?:from(?! (?:the )?(?:cast|beg))|above|past|beyond|less|more|before|short|stretched|wide|across|or)\b/i;
 
 /** The condition of the open repeat that is being worked, and the button that ends it. */
 export function OpenRepeatBar({
@@ -28,11 +29,12 @@ export function OpenRepeatBar({
     remainingRowCount,
     canEndOnPreviousRow,
   } = openRepeat;
-  const {currentRow, unit} = summary.position;
+  const {unit} = summary.position;
   const hasEnd = remainingRowCount !== null;
 
   function formatCondition(): string {
-    if (hasEnd) return t(`${unit}.repeatEnd`, {row: currentRow + remainingRowCount});
+    if (remainingRowCount === 0) return t(`${unit}.lastOfRepeat`);
+    if (hasEnd) return t('repeat.remaining', {total: remainingRowCount});
     if (text && (!length || QUALIFIER_PATTERN.test(text))) return text;
     return length
       ? t(`repeat.until.${length.unit}`, {length: length.value.toLocaleString(language)})

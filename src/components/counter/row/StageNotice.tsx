@@ -26,8 +26,14 @@ export function StageNotice(props: PatternRowProps): ReactElement {
 
 function LostRowNotice({summary, inPattern, onShowOverlay}: PatternRowProps): ReactElement {
   const {t} = useTranslation('projects');
-  const {number, text} = inPattern.link.lostRow!;
-  const label = number !== null && t(`${summary.position.unit}.current`, {row: number});
+  const {number, text, sectionName, passIndex} = inPattern.link.lostRow!;
+  const label = [
+    sectionName,
+    number !== null && t(`${summary.position.unit}.current`, {row: number}),
+    passIndex > 0 && t('status.pass', {repeat: passIndex + 1}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       <View accessible role="alert">
@@ -72,7 +78,11 @@ function CompletionNotice({summary, inPattern, onStartNextPart}: PatternRowProps
             {t(`${summary.position.unit}.allWorked`)}
           </AppText>
         </View>
-        <AppText className="text-center" variant="title" isUserText={closingTexts.length > 0}>
+        <AppText
+          {...(closingTexts.length > 2
+            ? {className: 'self-stretch'}
+            : {className: 'text-center', variant: 'title'})}
+          isUserText={closingTexts.length > 0}>
           {closingTexts.join('\n') || t(`pattern.defaultEnding.${inPattern.patternPart.craft}`)}
         </AppText>
       </View>
