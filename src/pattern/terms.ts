@@ -47,6 +47,8 @@ const extentSchema = z.discriminatedUnion('kind', [
     reservedCount: countSchema,
     /** Passes every marker but the last. */
     isLastMarker: z.boolean().optional(),
+    /** With `toMarker`, stops before the middle stitch of an odd count instead of at a marker. */
+    isCenter: z.boolean().optional(),
     /** The last pass may stop between two stitches, as "k1, p1 across" does on an odd count. */
     allowsPartialPass: z.boolean().optional(),
   }),

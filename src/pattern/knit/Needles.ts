@@ -57,6 +57,11 @@ export class Needles {
     return offsets[isLast ? offsets.length - 1 : 0];
   }
 
+  /** An even count has no middle stitch. */
+  findCenterOffset(): number | undefined {
+    return this.availableCount % 2 === 1 ? (this.availableCount - 1) / 2 : undefined;
+  }
+
   workStitches(stitchId: KnitStitchId, count: number): void {
     const {consumedCount, group} = KNIT_STITCHES[stitchId];
     const newLoops = NEW_LOOPS[this.side][stitchId];

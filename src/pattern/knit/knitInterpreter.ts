@@ -97,7 +97,9 @@ class KnitRowEvaluator {
     const limitOffset =
       extent.kind === 'toEnd'
         ? needles.availableCount
-        : (needles.findMarkerOffset(extent.isLastMarker) ?? roundEndOffset);
+        : extent.isCenter
+          ? needles.findCenterOffset()
+          : (needles.findMarkerOffset(extent.isLastMarker) ?? roundEndOffset);
     if (limitOffset === undefined) return this.abortRow({kind: 'missingMarker'});
     const endOffset = limitOffset - extent.reservedCount;
     if (!this.selvedge && !needles.hasMarkers && terms.every(isFixedStitch))

@@ -71,3 +71,16 @@ test.each([
 ])('"Cast on %s" makes %i stitches', (words, expected) => {
   expect(readPattern(`Cast on ${words}\nKnit 2 rows`).model.parts[0].foundation?.stitchCount).toBe(expected);
 });
+
+test.each([
+  ['knit, dropping the yarn overs', 'k6, drop, k2'],
+  ['purl, purling the yo tbl', 'p6, p1 tbl, p2'],
+])('%j finds the yarn overs of the previous row', (row, expected) => {
+  expect(readRows(createPattern(`k2, yo, k6\nRow 2: ${row}`))).toBe(`k2, yo, k6|${expected}`);
+});
+
+test('the center stitch stays in the middle as a repeated row grows', () => {
+  expect(readRows('Cast on 3\nRows 1-2: k to center st, yo, k1, yo, k to end')).toBe(
+    'k1, yo, k1, yo, k1|k2, yo, k1, yo, k2',
+  );
+});

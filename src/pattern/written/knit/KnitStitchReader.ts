@@ -1,7 +1,7 @@
 import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
 import type {Extent, Term} from '../../terms';
 import type {Decisions} from '../row/Decisions';
-import {readFill} from '../row/fills';
+import {readFill, type Fill} from '../row/fills';
 import type {StitchReader} from '../row/SequenceParser';
 import {createStitch, isFill, mapStitches, repeatToEnd} from '../row/termBuilders';
 import {ROW} from '../text/fragments';
@@ -12,8 +12,10 @@ import {createWordSet} from '../text/vocabulary';
 import {getStandardAbbreviations, type Abbreviations} from './Abbreviations';
 import {ACTION_RULES, WITHOUT_EFFECT} from './actionWords';
 import {readCable} from './cableWords';
+import {readKnitFill} from './extents';
 import {readGloss} from './glosses';
 import {readMultipleIncrease} from './multipleIncreases';
+import {readPanel} from './panels';
 import {readPatternRun} from './patternRuns';
 import {readUnnamedShaping} from './shaping';
 import {createSlip, readSlip, readYarnForward, type Slip, type SlipStyle} from './slips';
@@ -45,6 +47,7 @@ export class KnitStitchReader implements StitchReader {
   readonly countConsumed = countConsumed;
   /** The yarn that "with B" has chosen for the rest of the row. */
   yarnIndex: number | undefined;
+  readonly panelNames: string[] = [];
   /** The yarn of the previous stitch, which floats past a slipped one. */
   private carriedYarnIndex: number | undefined;
   private previousFace: string | undefined;
@@ -82,6 +85,10 @@ export class KnitStitchReader implements StitchReader {
       terms = [...terms, createStitch('k')];
     const {yarnIndex} = this;
     return yarnIndex === undefined ? terms : mapStitches(terms, stitch => ({yarnIndex, ...stitch}));
+  }
+
+  readFill(): Fill | null {
+    return readKnitFill(this.scanner);
   }
 
   chooseRepeatStart(terms: readonly Term[], extent: Extent): number {
@@ -145,12 +152,17 @@ export class KnitStitchReader implements StitchReader {
     if (forwardSlip) return forwardSlip.count === 0 ? [] : [this.createSlip(forwardSlip)];
     const defined = this.vocabulary.definitions.read(scanner);
     if (defined !== undefined) return defined;
+    const panel = isPlain ? null : readPanel(scanner, decisions, this.stitchCount === 0);
+    if (panel) {
+      this.panelNames.push(panel.name);
+      return panel.terms;
+    }
     const isSpelled = word === 'm' || word === 'yf' || word === 'yfwd';
     const terms =
       (isSpelled ? null : getStandardAbbreviations().read(scanner)) ??
       scanner.acceptRule(SPELLED_RULES) ??
       scanner.acceptRule(ACTION_RULES) ??
-      readPatternRun(scanner, decisions) ??
+      readPatternRun(scanner, decisions, this.stitchCount === 0) ??
       readUnnamedShaping(scanner, decisions, this.previousFace);
     if (terms) return terms;
     if (isPlain || word === 'knitting' || word === 'purling') return this.readPlain(word[0] as 'k' | 'p');
@@ -176,7 +188,7 @@ export class KnitStitchReader implements StitchReader {
     if (this.stitchCount > 0 && scanner.isAt(ROWS_AHEAD)) return null;
     const terms = this.readSuffixes([createStitch(face)]);
     if (!terms || isFill(terms[0])) return terms;
-    const fill = readFill(scanner);
+    const fill = readKnitFill(scanner);
     if (fill) return [repeatToEnd(terms, fill)];
     // A bare "k" in a list is one stitch, whereas "knit" at either end of a row is the rest of that row.
     const isInList =

@@ -48,7 +48,7 @@ export const ACTION_RULES: Rule<Term[]>[] = [
     'hold',
   ),
   createCountedRule(
-    `drop (${TERM_END}|the? next? {(N|both)?} (st|yo|yos|yo's|yarn (over|overs)) (off the? needle)? ${PREVIOUS_ROW})`,
+    `drop (1? ${TERM_END}|the? next? {(N|both)?} (st|yo|yos|yo's|yarn (over|overs)) (off the? needle)? ${PREVIOUS_ROW})`,
     'drop',
   ),
 ];
@@ -57,4 +57,4 @@ export const ACTION_RULES: Rule<Term[]>[] = [
 export const WITHOUT_EFFECT = phrase`[? ((slipping|sl|move|moving) (all|the|other|st)* marker|(picking up|hiding|working in) (and (knitting|purling|working))? (all|the|any)* (wrap|wraps))
     ((as|when) (you (come to (them|it)|go|(pass|reach) them)|they (occur|come|appear)))? ]?
   |to (create|make|form) (a|an)? (new st|eyelet|hole|buttonhole)
-  |at (neck|armhole) edge|yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move)? the? yarn to the? front &(,? and? p)`;
+  |(begin|start) the? pattern (;|:|,) &(STAR|[)|at (neck|armhole) edge|yb|ybk|(bring|take|move)? the? yarn (back|to the? back)|(bring|move)? the? yarn to the? front &(,? and? p)`;

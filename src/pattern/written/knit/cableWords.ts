@@ -28,7 +28,10 @@ const ABBREVIATION_RULES: Rule<string[]>[] = [
   [
     phrase`{t|tw|cr} {3|4|5} ${DIRECTION}`,
     ([name, count, direction]) =>
-      listPurlCrosses(count, direction).slice(0, name === 't' && count === '4' ? 1 : 2),
+      listPurlCrosses(count, direction).slice(
+        0,
+        name === 't' && count === '4' && /^[fb]/.test(direction) ? 1 : 2,
+      ),
   ],
   [phrase`{2|3|4|5} -? st {rpc|lpc}`, ([count, name]) => listPurlCrosses(count, name)],
   [
@@ -50,7 +53,7 @@ export function readCable(scanner: Scanner, decisions: Decisions): KnitStitchId 
     scanner.attempt(() => {
       const ids = scanner.acceptRule(ABBREVIATION_RULES)?.filter(isStitchId) ?? [];
       // An even width has a usual meaning, and its other one is taken only if the counts demand it.
-      const hasUsualMeaning = ids.length > 1 && ids[0][0] === ids[0][2] && ids[0][0] !== ids[1][0];
+      const hasUsualMeaning = ids.length > 1 && ids[0][0] === ids[0][2] && !ids[1].includes('P');
       return ids.length === 0
         ? null
         : ids[

@@ -77,7 +77,7 @@ const RULES: Rule<Fabric>[] = [
       }),
   ],
   [
-    phrase`seed st? pattern? !(N !(row|rows|round|rounds)|to (end|last))`,
+    phrase`seed st? pattern? !(st|N !(row|rows|round|rounds)|to (end|last))`,
     () => ({listRows: () => [createRow(SINGLE_RIB), INVERTED_ROW]}),
   ],
   // British moss stitch is seed stitch. The American one shifts on every second row.

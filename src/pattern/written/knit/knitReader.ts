@@ -1,6 +1,16 @@
+import {EDGE_STITCHES} from '../../knit/edgeStitches';
 import {KNIT_STITCHES, type KnitStitchId} from '../../knit/registry';
 import type {Term} from '../../terms';
-import type {Candidate, CraftReader, Fabric, Grammar, GrammarContext, RowReading} from '../grammar';
+import type {
+  Candidate,
+  CraftReader,
+  Ending,
+  Fabric,
+  FoundationReading,
+  Grammar,
+  GrammarContext,
+  RowReading,
+} from '../grammar';
 import {readCandidates} from '../row/Decisions';
 import {SequenceParser} from '../row/SequenceParser';
 import {isFill, repeatTimes, repeatToEnd} from '../row/termBuilders';
@@ -13,10 +23,11 @@ import {readBindOff, readCastOn} from './castOn';
 import {defineStitch} from './definitions';
 import {EVEN_ROW, readFabric} from './fabrics';
 import {KnitStitchReader, type KnitVocabulary} from './KnitStitchReader';
-import {addSelvedge} from './selvedges';
+import {SelvedgeRules} from './SelvedgeRules';
 import {readShapingRow} from './shaping';
-import {readSelvedgeRule, readSlipRule, type Selvedge} from './standingRules';
+import {readSlipRule} from './standingRules';
 import {StitchYarns} from './StitchYarns';
+import {readYarnOverRow} from './yarnOverRows';
 
 const STITCH_COUNT = phrase`# (total|live)? st`;
 const ONLY_EDGE_WORK = phrase`(bo|(bind|cast) off) !(the? (next|first)? N|WORD? , !(WORD WORD WORD|then|and|leaving|cut|break|weave|block))`;
@@ -30,26 +41,27 @@ export const knitReader: CraftReader = {
 class KnitGrammar implements Grammar {
   readonly craft = 'knit';
   readonly evenRow = EVEN_ROW;
-  readonly readFoundation = readCastOn;
-  readonly readEnding = readBindOff;
-  // Both are replaced and never changed, since a row is parsed again after later rules have been read.
+  /** Replaced and never changed, since a row is parsed again after later rules have been read. */
   private vocabulary: KnitVocabulary;
-  private selvedge: Selvedge | null = null;
+  private readonly selvedges = new SelvedgeRules();
 
   constructor(context: GrammarContext) {
     this.vocabulary = {definitions: new Abbreviations(), slipStyle: {}, yarns: new StitchYarns(context)};
   }
 
   readRow(scanner: Scanner): RowReading | null {
-    const {vocabulary, selvedge} = this;
+    const {vocabulary} = this;
     if (scanner.isAt(ONLY_EDGE_WORK)) return null;
     let nextYarnIndex: number | undefined;
+    let panelNames: string[] | undefined;
     const reading =
+      readYarnOverRow(scanner) ??
       readShapingRow(scanner) ??
       readCandidates(scanner, decisions => {
         const stitches = new KnitStitchReader(scanner, decisions, vocabulary);
         const terms = new SequenceParser(scanner, decisions, stitches).readRow();
         nextYarnIndex = stitches.yarnIndex ?? (terms?.length === 1 ? findOnlyYarn(terms[0]) : undefined);
+        if (stitches.panelNames.length > 0) panelNames = stitches.panelNames;
         const continuesAfterTurn = terms?.slice(0, -1).some(term => term.kind === 'turn');
         return !continuesAfterTurn &&
           !terms?.some(isAlternativeIncrease) &&
@@ -60,26 +72,39 @@ class KnitGrammar implements Grammar {
     if (!reading) return null;
     const listCandidates: RowReading['listCandidates'] = state =>
       reading.listCandidates(state)?.flatMap(addImplicitRepeat) ?? null;
-    return addSelvedge({nextYarnIndex, listCandidates}, selvedge);
+    this.selvedges.recordRow(getLastOffset(scanner));
+    return this.selvedges.applyRules({nextYarnIndex, panelNames, listCandidates});
+  }
+
+  readFoundation(scanner: Scanner): FoundationReading | null {
+    const foundation = readCastOn(scanner);
+    if (foundation?.stitchCount) this.selvedges.recordCastOn(getLastOffset(scanner));
+    return foundation;
+  }
+
+  readEnding(scanner: Scanner): Ending | null {
+    const ending = readBindOff(scanner);
+    if (ending) this.selvedges.recordBindOff(getLastOffset(scanner));
+    return ending;
   }
 
   readFabric(scanner: Scanner): Fabric | null {
-    const {selvedge} = this;
     const fabric = readFabric(scanner);
-    return (
-      fabric && {
-        ...fabric,
-        listRows: isCircular => fabric.listRows(isCircular).map(row => addSelvedge(row, selvedge)),
-      }
-    );
+    if (!fabric) return null;
+    this.selvedges.recordRow(getLastOffset(scanner));
+    const listRows = (isCircular: boolean): RowReading[] => {
+      const rows = fabric.listRows(isCircular);
+      // Identical readings stay identical, so that they become one row entry.
+      const edgedRows = rows.map(row => this.selvedges.applyRules(row));
+      return rows.map(row => edgedRows[rows.indexOf(row)]);
+    };
+    return {...fabric, listRows};
   }
 
   readStandingRule(scanner: Scanner): boolean {
     const slipStyle = readSlipRule(scanner);
-    const selvedge = slipStyle ? null : readSelvedgeRule(scanner);
     if (slipStyle) this.vocabulary = {...this.vocabulary, slipStyle};
-    if (selvedge) this.selvedge = {...this.selvedge, ...selvedge};
-    return Boolean(slipStyle ?? selvedge);
+    return slipStyle !== null || this.selvedges.readRule(scanner);
   }
 
   readStitchCount(scanner: Scanner): number | null {
@@ -92,12 +117,22 @@ class KnitGrammar implements Grammar {
   }
 }
 
+/** Returns the text offset of the token before the cursor. */
+function getLastOffset({tokens, index}: Scanner): number {
+  return tokens[index - 1].start;
+}
+
 /** "k1, p1" on 8 stitches repeats across the row. Only a rib may stop within a pass. */
 function addImplicitRepeat(candidate: Candidate): Candidate[] {
   const {terms} = candidate;
   const isPlain = (term: Term, maxCount: number): boolean =>
     term.kind === 'stitch' && term.stitchId.length === 1 && term.count <= maxCount;
-  if (terms.some(term => term.kind === 'group') || (terms.length === 1 && isPlain(terms[0], Infinity)))
+  const isEdgeWork = terms.every(term => term.kind === 'stitch' && term.stitchId in EDGE_STITCHES);
+  if (
+    isEdgeWork ||
+    terms.some(term => term.kind === 'group') ||
+    (terms.length === 1 && isPlain(terms[0], Infinity))
+  )
     return [candidate];
   const allowsPartialPass = terms.length === 2 && terms.every(term => isPlain(term, MAX_RIB_WIDTH));
   return [

@@ -3,10 +3,10 @@ import type {AsItAppearsTerm, Term} from '../../terms';
 import type {RowState} from '../grammar';
 import type {Decisions} from '../row/Decisions';
 import {readFill} from '../row/fills';
-import {repeatTimes, repeatToEnd} from '../row/termBuilders';
-import {ROW} from '../text/fragments';
+import {createStitch, repeatTimes, repeatToEnd} from '../row/termBuilders';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
+import {readRunExtent} from './extents';
 import {JOINER} from './stitchWords';
 
 export const MATCHING: AsItAppearsTerm = {kind: 'asItAppears'};
@@ -19,10 +19,16 @@ const MATCHED = `(k ${KNITS} ${JOINER} p ${PURLS}|p ${PURLS} ${JOINER} k ${KNITS
 const AS_THEY_APPEAR = phrase`${MATCHED} (as (they (appear|face you|present themselves)|you (see|come to) them))?|(work|k)? (all|each|the)* st? as (they (appear|face you|present themselves|lie)|it appears) ([ ${MATCHED} ]|(-|,|:) ${MATCHED})?`;
 const OPPOSITE = phrase`k ${PURLS} ${JOINER} p ${KNITS}|p ${KNITS} ${JOINER} k ${PURLS}`;
 const YARN_OVERS = phrase`(,|;)? and? {k|p|knitting|purling} (all|each|the)* (yo|yos|yo's|yarn (over|overs))`;
-const IN_PATTERN = phrase`(work (all|the)* st &(as|in)|work|continue)? ((in|the|established)* {pattern|rib|ribbing|(seed|moss) st} (as (set|established))?|as (set|established)|even)`;
-const RUN_LENGTH = phrase`(for|over|across)? the? next? # !(more|times|x|${ROW}|inch|in|cm|-|:) st?`;
+const FABRIC =
+  '{pattern|(rib|ribbing) pattern?|(seed|moss) st|garter st?|(reverse|rev)? (stockinette st?|st st)}';
+const FABRIC_RUN = phrase`(work (all|the)* st &(as|in)|work|continue)? ((in|the|established)* ${FABRIC} (as (set|established))?|as (set|established)|even)`;
+const COUNTED_RUN = phrase`work? the? (next|first|last)? # st (in|of) ${FABRIC} (as (set|established))?`;
+const MARKER_AHEAD = phrase`pm|place`;
 
-export function readPatternRun(scanner: Scanner, decisions: Decisions): Term[] | null {
+const ALTERNATING_LOOPS = /kpk|pkp/;
+const RIBBED_LOOPS = /kp+k+p|pk+p+k/;
+
+export function readPatternRun(scanner: Scanner, decisions: Decisions, isRowStart: boolean): Term[] | null {
   if (scanner.accept(AS_THEY_APPEAR)) {
     const fill = readFill(scanner) ?? {};
     const yarnOverStitchId = scanner.accept(YARN_OVERS)?.[0][0] as 'k' | 'p' | undefined;
@@ -30,14 +36,27 @@ export function readPatternRun(scanner: Scanner, decisions: Decisions): Term[] |
   }
   if (scanner.accept(OPPOSITE)) return [repeatToEnd([INVERTED], readFill(scanner) ?? {})];
   return scanner.attempt(() => {
-    if (!scanner.accept(IN_PATTERN)) return null;
-    const length = scanner.accept(RUN_LENGTH);
-    const fill = length ? null : readFill(scanner);
-    if (!length && !fill) return null;
+    const isFirst = isRowStart || scanner.peek(-1) === '[';
+    const counted = scanner.accept(COUNTED_RUN);
+    // On its own, "20 sts in stockinette" is a gauge or a gloss.
+    if (counted && isFirst && scanner.peek() !== ',' && !scanner.isAt(MARKER_AHEAD)) return null;
+    const name = counted?.[1] ?? scanner.accept(FABRIC_RUN)?.[0];
+    const extent = name === undefined ? null : counted ? Number(counted[0]) : readRunExtent(scanner);
+    if (extent === null) return null;
     const state = decisions.getState();
-    const term = state ? findEstablishedTerm(state) : MATCHING;
-    return term && [fill ? repeatToEnd([term], fill) : repeatTimes([term], Number(length))];
+    const term = state ? findFabricTerm(name!, state) : MATCHING;
+    return term && [typeof extent === 'number' ? repeatTimes([term], extent) : repeatToEnd([term], extent)];
   });
+}
+
+/** Rib and seed stitch can only continue from stitches that already alternate. */
+function findFabricTerm(name: string, state: RowState): Term | null {
+  const edge = state.edge ?? '';
+  if (name.startsWith('rib')) return RIBBED_LOOPS.test(edge) ? MATCHING : null;
+  if (/^(?:seed|moss)/.test(name)) return ALTERNATING_LOOPS.test(edge) ? INVERTED : null;
+  if (name.startsWith('garter')) return state.isCircular ? null : createStitch('k');
+  if (name.startsWith('rev')) return {...createStitch('p'), wrongSideStitchId: 'k'};
+  return name.startsWith('st') ? {...createStitch('k'), wrongSideStitchId: 'p'} : findEstablishedTerm(state);
 }
 
 /** Returns the term that continues stockinette, rib, garter or seed stitch, or null for any other fabric. */

@@ -10,8 +10,18 @@ const MAX_SELVEDGE_WIDTH = 30;
 const REMINDER = '((remember|be sure|make sure) to)?';
 const ALL_SLIPS = phrase`(always? sl (all|the)* (slipped|sl)? st|(all|the)* (slipped|sl)? st (are|should be) always? (slipped|worked))`;
 const EXCEPTION = phrase`(,? (unless otherwise WORD|unless WORD otherwise|throughout))?`;
-const EDGE = phrase`${REMINDER} {always?} {sl|k|p|keep|work} the? {(first|1 th) N? st? and the? last|first|1 th|last} #? st`;
-const EDGE_PAIR = phrase`keep # st (at|on) (each|both|either) (end|ends|side|sides|edge|edges) in garter st?`;
+const EDGES = 'the? {(first|1 th) N? st? and the? last|first|1 th|last} #? st';
+const EDGE = phrase`${REMINDER} {always?} {sl|k|p|keep|work|slipping|knitting|keeping|maintaining} ${EDGES}`;
+const PASSIVE_EDGE = phrase`${EDGES} (of|on|in) (every|each|all) ${ROW} (is|are|should be|will be) always? {slipped|k|knitted}`;
+const BOTH_EDGES = '((at|on) (each|both|either) (end|ends|side|sides|edge|edges))';
+const EDGE_PAIR = phrase`(keep|keeping|maintain|maintaining) (# st ${BOTH_EDGES} in garter st?|a # -? st garter st? (edge|border) ${BOTH_EDGES})
+  |(begin|start) and end (every|each) row with k #`;
+const VERBS_BY_FORM: Record<string, string> = {
+  slipping: 'sl',
+  slipped: 'sl',
+  keeping: 'keep',
+  maintaining: 'keep',
+};
 const EVERY_ROW = phrase`((at the? (beginning|start|end))? (of|on|in|for) (every|each|all) ${ROW}|throughout)+`;
 const IN_GARTER = phrase`in garter st?`;
 const AND = phrase`,? and|,`;
@@ -20,6 +30,12 @@ const AND = phrase`,? and|,`;
 export interface Selvedge {
   listFirstStitchIds?(isBesidePurl: boolean): KnitStitchId[];
   listLastStitchIds?(isBesidePurl: boolean): KnitStitchId[];
+}
+
+export interface SelvedgeRule {
+  selvedge: Selvedge;
+  /** 'sentence' for "knit 4 rows, slipping the first stitch of each row". */
+  scope: 'sentence' | 'onward' | 'everyRow';
 }
 
 /** Reads "Slip all stitches purlwise with the yarn in back". */
@@ -31,28 +47,33 @@ export function readSlipRule(scanner: Scanner): SlipStyle | null {
 }
 
 /** Reads "Slip the first stitch of every row" or "Keep the first and last 2 sts in garter stitch". */
-export function readSelvedgeRule(scanner: Scanner): Selvedge | null {
-  const width = Number(
-    scanner.attempt(
-      () => scanner.accept(EDGE_PAIR)?.find(count => Number(count) <= MAX_SELVEDGE_WIDTH) ?? null,
-    ),
+export function readSelvedgeRule(scanner: Scanner): SelvedgeRule | null {
+  return (
+    scanner.attempt(() => readGarterEdges(scanner)) ??
+    scanner.attempt(() => {
+      const first = readEdge(scanner);
+      const second = first && scanner.attempt(() => scanner.accept(AND) && readEdge(scanner));
+      return first && (first.isGeneral || second?.isGeneral)
+        ? {selvedge: {...first.selvedge, ...second?.selvedge}, scope: first.scope}
+        : null;
+    })
   );
-  if (width > 0) {
-    scanner.accept(EVERY_ROW);
-    const listKnits = (): KnitStitchId[] => Array(width).fill('k');
-    return {listFirstStitchIds: listKnits, listLastStitchIds: listKnits};
-  }
-  return scanner.attempt(() => {
-    const first = readEdge(scanner);
-    const second = first && scanner.attempt(() => scanner.accept(AND) && readEdge(scanner));
-    return first?.isGeneral || second?.isGeneral ? {...first?.selvedge, ...second?.selvedge} : null;
-  });
 }
 
-function readEdge(scanner: Scanner): {selvedge: Selvedge; isGeneral: boolean} | null {
-  const captures = scanner.accept(EDGE);
+function readGarterEdges(scanner: Scanner): SelvedgeRule | null {
+  const width = Number(scanner.accept(EDGE_PAIR)?.join(''));
+  if (!(width > 0 && width <= MAX_SELVEDGE_WIDTH)) return null;
+  scanner.accept(EVERY_ROW);
+  const listKnits = (): KnitStitchId[] => Array(width).fill('k');
+  return {selvedge: {listFirstStitchIds: listKnits, listLastStitchIds: listKnits}, scope: 'onward'};
+}
+
+function readEdge(scanner: Scanner): (SelvedgeRule & {isGeneral: boolean}) | null {
+  const passive = scanner.accept(PASSIVE_EDGE);
+  const captures = passive ? ['always', passive[2], passive[0], passive[1]] : scanner.accept(EDGE);
   if (!captures) return null;
-  const [always, verb, edges, count] = captures;
+  const [always, form, edges, count] = captures;
+  const verb = VERBS_BY_FORM[form] ?? form;
   const style = readSlipStyle(scanner);
   let isGeneral = scanner.accept(EVERY_ROW) !== null || always !== '' || verb === 'keep';
   if ((verb === 'keep' || verb === 'work') && !scanner.accept(IN_GARTER)) return null;
@@ -68,6 +89,7 @@ function readEdge(scanner: Scanner): {selvedge: Selvedge; isGeneral: boolean} | 
       ...(edges !== 'last' && {listFirstStitchIds: listStitchIds}),
       ...(edges.endsWith('last') && {listLastStitchIds: listStitchIds}),
     },
+    scope: verb === 'keep' ? 'onward' : form.endsWith('ing') ? 'sentence' : 'everyRow',
     isGeneral,
   };
 }

@@ -1,3 +1,4 @@
+import type {Side} from '../../model';
 import type {RowReading} from '../grammar';
 import type {Token} from '../text/tokens';
 
@@ -12,6 +13,8 @@ export interface RowDefinition {
   yarnIndex?: number;
   /** The label calls the row a round. */
   isRound?: boolean;
+  /** The side that the label states. */
+  side?: Side;
 }
 
 /** The rows of one heading, or of one run of numbers. */
@@ -29,6 +32,8 @@ export class RowLibrary {
   private readonly groups: RowGroup[];
   private headingKey = '';
   private current: RowGroup | null = null;
+  private repeatedRows: readonly RowDefinition[] = [];
+  private readonly ownRows = new Set<RowDefinition>();
 
   constructor(inherited?: RowLibrary) {
     this.groups = inherited?.groups.slice(-MAX_SEARCHED_GROUP_COUNT) ?? [];
@@ -52,7 +57,20 @@ export class RowLibrary {
     ) {
       this.current = this.createGroup(this.headingKey);
     }
+    if (this.current.rows.length > 0)
+      for (const repeated of this.repeatedRows) this.current.rows.push(repeated);
+    this.repeatedRows = [];
+    this.ownRows.add(row);
     addToGroup(this.current, row, number);
+  }
+
+  /** The rows of a repeat are part of a stitch pattern only if a written row follows them. */
+  addRepeated(rows: readonly RowDefinition[]): void {
+    this.repeatedRows = this.repeatedRows.concat(rows);
+  }
+
+  includes(row: RowDefinition): boolean {
+    return this.ownRows.has(row);
   }
 
   /** Numbers that continue across headings are looked up in each of them. */
@@ -76,12 +94,12 @@ export class RowLibrary {
       this.findGroup(({key, rows}) => key === name && Boolean(rows[0].isRound) === isCircular) ??
       this.findGroup(({key}) => key === name) ??
       (isExact ? undefined : this.findGroup(({key}) => matchesName(key, name)));
-    return group?.rows.slice() ?? null;
+    return group ? listPassRows(group) : null;
   }
 
   /** Returns the rows of the only stitch pattern, if there is exactly one. */
   findOnly(): RowDefinition[] | null {
-    return this.groups.length === 1 ? this.groups[0].rows : this.findNamed('', true);
+    return this.groups.length === 1 ? listPassRows(this.groups[0]) : this.findNamed('', true);
   }
 
   private findGroup(isMatch: (group: RowGroup) => boolean): RowGroup | undefined {
@@ -93,6 +111,11 @@ export class RowLibrary {
     this.groups.push(group);
     return group;
   }
+}
+
+/** Returns null if a set-up row precedes row 1, since the rows are then not one repeat. */
+function listPassRows({rows, rowsByNumber}: RowGroup): RowDefinition[] | null {
+  return (rowsByNumber.get(1) ?? rows[0]) === rows[0] ? rows.slice() : null;
 }
 
 function addToGroup(group: RowGroup, row: RowDefinition, number: number | null): void {

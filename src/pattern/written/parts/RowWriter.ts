@@ -7,6 +7,7 @@ import type {TextRange} from '../reading';
 import {getRange, type Token} from '../text/tokens';
 import {chooseCandidate} from './chooseCandidate';
 import type {Findings} from './Findings';
+import type {PanelPositions, Panels} from './Panels';
 import type {RowDefinition} from './RowLibrary';
 import type {StepList} from './StepList';
 
@@ -26,6 +27,7 @@ export class RowWriter {
     private readonly context: ReaderContext,
     private readonly steps: StepList,
     private readonly findings: Findings,
+    private readonly panels: Panels,
   ) {}
 
   get stitchCount(): number | null {
@@ -104,18 +106,27 @@ export class RowWriter {
 
   private resolveRow(
     statement: WorkStatement,
-    {reading, tokens}: RowDefinition,
+    definition: RowDefinition,
     base: Row,
     recentRowCount: number,
   ): Row {
+    const {reading, tokens} = definition;
     if (!reading || statement.isSuspended) return base;
-    const {steps, isCircular, answers} = this;
+    const {steps, isCircular, answers, panels} = this;
     const stitchCount = base.startCount === undefined ? steps.stitchCount : base.startCount;
     const preview = (row: Row): WorkedRow[] => steps.preview({name: null, isCircular, rows: [row]});
+    const positions: PanelPositions = new Map();
+    const isAdvanced = statement.source?.kind === 'established';
     const state: RowState = {
       stitchCount,
       printedCount: base.printedCount ?? null,
       isCircular,
+      side: steps.getNextSide(isCircular),
+      edge: base.startCount === undefined ? (steps.workedRows.at(-1)?.stitches?.edge ?? null) : null,
+      textOffset: statement.tokens[statement.tokens.length - 1].start,
+      isStitchPattern: panels.isPatternRow(definition),
+      findPanelTerms: (name, number) =>
+        panels.findTerms({name, number: isAdvanced ? undefined : number, state, positions}),
       fits: terms => preview({...base, terms}).every(({problem}) => !problem),
       isEstablished: terms => steps.isEstablished(terms, recentRowCount),
     };
@@ -124,7 +135,7 @@ export class RowWriter {
     // Without live stitches, the text that lost them is the one to mark.
     if (candidates.length === 0 && (stitchCount !== null || !steps.last))
       this.findings.notUnderstood.add(statement.tokens);
-    return chooseCandidate(base, candidates, {
+    const row = chooseCandidate(base, candidates, {
       ...this.context.grammar.getModelFields?.(),
       preview,
       ask: choices => {
@@ -133,12 +144,14 @@ export class RowWriter {
         return answers.get(tokens) ?? null;
       },
     });
+    return panels.addRow(row, positions, {text: this.context.text, isAdvanced});
   }
 }
 
 /** Returns the number of consecutive definitions from `startIndex` that one row entry can stand for. */
 function countAlike(definitions: readonly RowDefinition[], startIndex: number): number {
   const {reading, number, tokens} = definitions[startIndex];
+  if (reading?.panelNames) return 1;
   let count = 1;
   for (let next = definitions[startIndex + 1]; next; next = definitions[startIndex + ++count]) {
     if (

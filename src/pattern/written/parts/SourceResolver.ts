@@ -84,6 +84,7 @@ export class SourceResolver {
       tokens,
       yarnIndex,
       isRound: label?.isRound,
+      side: offset === 0 ? label?.side : undefined,
     }));
   }
 
@@ -99,6 +100,11 @@ export class SourceResolver {
     }
   }
 
+  /** Records the last `rowCount` worked rows, which a counted repeat without a label has made. */
+  addRepeatedRows(rowCount: number): void {
+    if (rowCount > 0) this.library.addRepeated(this.steps.listLastDefinitions(rowCount));
+  }
+
   setRepeatedRows(rows: RowDefinition[], isClosed: boolean): void {
     this.run = rows.slice();
     this.isRunClosed = isClosed;
@@ -111,6 +117,8 @@ export class SourceResolver {
         return this.chooseKnitMeaning(statement, this.define(statement, source.reading), isCircular);
       case 'numbers':
         if (!source.isOpenEnded) return this.library.findNumbered(source.numbers, source.name);
+        // After a repeat, `run` has only that repeat's rows.
+        if (this.isRunClosed) return null;
         return this.run.filter(({number}) => number !== null && number >= source.numbers[0]);
       case 'named': {
         const defined = source.name
@@ -139,6 +147,11 @@ export class SourceResolver {
 
   private findEstablishedRows(statement: WorkStatement): RowDefinition[] | null {
     const {run, steps} = this;
+    // One flat row does not show what surrounds its panels on the other side.
+    if (this.patterns && run.some(({reading}) => reading?.panelNames))
+      return run.length % 2 === 0 || steps.last?.section.isCircular
+        ? this.continuePass(this.chooseRun(statement))
+        : null;
     const pattern = this.patterns?.findOnly();
     if (
       pattern &&

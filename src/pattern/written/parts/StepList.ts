@@ -44,6 +44,10 @@ export class StepList {
     return getLiveStitchCount(this.getState());
   }
 
+  getNextSide(isCircular: boolean): Side {
+    return this.forcedSide ?? getNextSide(this.getState().previous, isCircular);
+  }
+
   /** Returns the stitch count before the last `rowCount` rows. */
   getEarlierStitchCount(rowCount: number): number | null {
     return getLiveStitchCount(this.getState(Math.max(this.workedRows.length - rowCount, 0)));
@@ -102,8 +106,7 @@ export class StepList {
   alignSide(side: Side, certainty: Exclude<SideCertainty, 'none'>): boolean {
     const canFlip =
       this.sideCertainty === 'none' || (this.sideCertainty === 'conventional' && certainty === 'stated');
-    const isAligned = (): boolean =>
-      (this.forcedSide ?? getNextSide(this.getState().previous, false)) === side;
+    const isAligned = (): boolean => this.getNextSide(false) === side;
     const isFlat = this.last !== undefined && !this.workedRows[0].isCircular && !this.last.section.isCircular;
     if (!isAligned() && canFlip && isFlat && !this.isSideLost) {
       this.reworkFrom(0, {firstSide: OPPOSITE_SIDES[this.workedRows[0].side]});

@@ -1,11 +1,12 @@
 import {MAX_COUNT} from '@constants/projects';
 import type {Repeat, Section, Side} from '../../model';
 import {OPPOSITE_SIDES} from '../../workedRows';
-import {createNumberChoices} from '../Questions';
 import type {ReaderContext, Source, Statement, WorkStatement} from '../statements/statement';
 import {getSourceText} from '../text/sourceText';
 import type {Token} from '../text/tokens';
+import {chooseRowCount} from './chooseRowCount';
 import type {Findings} from './Findings';
+import type {Panels} from './Panels';
 import {
   createConditionalRepeat,
   findLastRowOffset,
@@ -13,7 +14,15 @@ import {
   listRowCounts,
   type RepeatSituation,
 } from './repeatLengths';
-import {announcesRows, applyRepeat, getFirstFaceSide, isEndless, isSuperseded} from './workRules';
+import {
+  announcesRows,
+  applyRepeat,
+  findEndingNumber,
+  findFaceSide,
+  getFirstFaceSide,
+  isEndless,
+  isSuperseded,
+} from './workRules';
 import type {RowDefinition} from './RowLibrary';
 import type {RowWriter} from './RowWriter';
 import type {SourceResolver} from './SourceResolver';
@@ -25,12 +34,15 @@ export interface PartState {
   writer: RowWriter;
   sources: SourceResolver;
   findings: Findings;
+  panels: Panels;
 }
 
 /** Adds the rows of each work statement to a part. */
 export class WorkSequencer {
   /** The last numbered row, and the number of rows worked up to it. */
   private numbering: {number: number; rowCount: number} | null = null;
+  /** The text gives odd and even rows their sides, so a row that it calls a round is flat unless it is joined. */
+  private hasAlternatingSides = false;
 
   constructor(private readonly part: PartState) {}
 
@@ -41,7 +53,7 @@ export class WorkSequencer {
     const reading = source?.kind === 'stitches' ? source.reading : undefined;
     const side = label?.side ?? statement.side ?? getFirstFaceSide(statement);
     writer.isCircular =
-      label?.isRound ??
+      (this.hasAlternatingSides ? undefined : label?.isRound) ??
       statement.isCircular ??
       reading?.isCircular ??
       (writer.isCircular && side !== 'wrong');
@@ -66,6 +78,7 @@ export class WorkSequencer {
   /** States the side of the next row, or of the rows whose number has `parity`. */
   stateSide(tokens: readonly Token[], side: Side, parity?: number): void {
     const {steps, writer, findings} = this.part;
+    this.hasAlternatingSides ||= parity !== undefined && side === 'wrong';
     const nextSide =
       parity === undefined ||
       (this.getNextNumber() ?? (steps.workedRows.at(-1)?.number ?? 0) + 1) % 2 === parity
@@ -112,7 +125,7 @@ export class WorkSequencer {
   }
 
   private addSource(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
-    const {sources, steps, writer, context} = this.part;
+    const {sources, steps, writer, panels, context} = this.part;
     if (statement.isRetrospective && steps.last?.section.repeat?.kind === 'open' && !steps.last.isImplicit)
       return true;
     if (announcesRows(statement, source, next)) {
@@ -128,9 +141,18 @@ export class WorkSequencer {
       (source.kind === 'stitches' && statement.passes && !statement.interval && !statement.openness)
     )
       return false;
-    if (statement.lastNumber !== undefined && findLastRowOffset(statement, definitions) < 0) return false;
+    const pass = panels.expandPass(definitions, writer.isCircular);
+    if (!pass) return false;
+    const lastNumber = statement.lastNumber ?? findEndingNumber(next);
+    const lastRowOffset =
+      pass === definitions || lastNumber === undefined
+        ? findLastRowOffset({...statement, lastNumber}, definitions)
+        : panels.findRowOffset(lastNumber, pass.length);
+    if (statement.lastNumber !== undefined && lastRowOffset < 0) return false;
     const situation = {
       definitions,
+      pass,
+      lastRowOffset,
       isAdjacent: this.isAdjacent(statement, definitions),
       workedRowCount: steps.workedRows.length,
     };
@@ -143,6 +165,8 @@ export class WorkSequencer {
       writer.addRemark(statement);
       return true;
     }
+    if (!situation.isAdjacent && panels.isPatternRow(definitions[0]))
+      this.alignPattern(statement, definitions);
     const repeat = createConditionalRepeat(
       isImplicit ? {...statement, openness: 'implicit'} : statement,
       situation,
@@ -179,7 +203,10 @@ export class WorkSequencer {
       );
     } else {
       this.addRepeat(statement, situation, (section, writtenCount) => {
-        const rowCount = this.chooseRowCount(statement, next, {
+        const rowCount = chooseRowCount(statement, next, {
+          steps,
+          questions: context.questions,
+          firstNumber: this.getNextNumber(),
           section,
           writtenCount,
           rowCounts,
@@ -188,8 +215,18 @@ export class WorkSequencer {
         return {kind: 'counted', text, rowCount};
       });
     }
-    if (statement.lastSide) this.stateSide(statement.tokens, OPPOSITE_SIDES[statement.lastSide]);
+    const lastSide = findFaceSide(statement, steps.workedRows.slice(-2));
+    if (lastSide) this.stateSide(statement.tokens, OPPOSITE_SIDES[lastSide]);
     return true;
+  }
+
+  /** Puts the first row of a stitch pattern on the side that the pattern's labels give it. */
+  private alignPattern({tokens}: WorkStatement, definitions: readonly RowDefinition[]): void {
+    const {steps, writer} = this.part;
+    const index = definitions.findIndex(({side}) => side);
+    const side = definitions[index]?.side;
+    if (side) this.stateSide(tokens, index % 2 === 0 ? side : OPPOSITE_SIDES[side]);
+    else if (!writer.isCircular && definitions[0].number === 1) steps.alignSide('right', 'conventional');
   }
 
   /** True if `definitions` are the rows just written, and are to be worked again in the same yarn. */
@@ -211,7 +248,7 @@ export class WorkSequencer {
   /** Makes the rows just written the repeat's first pass where possible. `writtenCount` is then their number. */
   private addRepeat(
     statement: WorkStatement,
-    {definitions, isAdjacent, workedRowCount}: RepeatSituation,
+    {definitions, pass, isAdjacent, workedRowCount}: RepeatSituation,
     createRepeat: (section: Section, writtenCount: number) => Repeat,
   ): void {
     const {steps, writer, sources, findings} = this.part;
@@ -219,19 +256,23 @@ export class WorkSequencer {
       writer.startCount === undefined &&
       writer.isCircular === steps.last?.section.isCircular &&
       writer.sectionName === steps.last.section.name;
-    const writtenPass = isAdjacent && isSameWork ? steps.popPass(definitions.length) : null;
+    const writtenPass =
+      isAdjacent && isSameWork && pass === definitions ? steps.popPass(definitions.length) : null;
     const section =
-      writtenPass ?? writer.createSection(statement, definitions, {recentRowCount: sources.run.length});
+      writtenPass ?? writer.createSection(statement, pass, {recentRowCount: sources.run.length});
     const repeat = createRepeat(section, writtenPass ? definitions.length : 0);
+    if (repeat.kind !== 'counted' && statement.lastFace)
+      repeat.lastSide = findFaceSide(statement, steps.preview(section));
     const isImplicit = repeat.kind === 'open' && statement.openness !== 'conditional';
     if (repeat.kind !== 'counted' || repeat.rowCount > 0)
-      steps.push({section: applyRepeat(section, repeat, definitions.length), definitions, isImplicit});
+      steps.push({section: applyRepeat(section, repeat, pass.length), definitions: pass, isImplicit});
 
     if (getLabelSpan(statement) > 1 && repeat.kind === 'counted') {
       sources.addWrittenRows(statement, steps.listLastDefinitions(steps.workedRows.length - workedRowCount));
     } else {
       if (statement.source?.kind === 'stitches' || statement.label)
         sources.addWrittenRows(statement, definitions.slice(0, 1));
+      else if (repeat.kind === 'counted') sources.addRepeatedRows(steps.workedRows.length - workedRowCount);
       sources.setRepeatedRows(definitions.slice(), !isImplicit);
     }
     if (repeat.kind === 'untilStitchCount' && writer.stitchCount !== repeat.stitchCount) {
@@ -240,35 +281,5 @@ export class WorkSequencer {
       writer.startCount = repeat.stitchCount;
     }
     if (statement.printedCount !== undefined) writer.applyCount(statement.tokens, statement.printedCount);
-  }
-
-  /** Returns the section's total of rows. The next row's number or a printed count decides before the user is asked. */
-  private chooseRowCount(
-    {tokens, printedCount}: WorkStatement,
-    next: Statement | undefined,
-    options: {section: Section; writtenCount: number; rowCounts: number[]; passLength: number},
-  ): number {
-    const {steps, context} = this.part;
-    const {section, writtenCount, passLength} = options;
-    const totals = options.rowCounts.map(count => count + writtenCount);
-    if (totals.length === 1) return totals[0];
-    const nextNumber = next?.kind === 'work' ? next.label?.numbers[0] : undefined;
-    const byNumber = totals.filter(total => this.numbering && this.getNextNumber()! + total === nextNumber);
-    const byCount = totals.filter(
-      rowCount =>
-        printedCount !== undefined &&
-        rowCount > 0 &&
-        steps.preview({...section, repeat: {kind: 'counted', rowCount}}).pop()?.stitchCount === printedCount,
-    );
-    const decided = [byNumber, byCount].find(list => list.length === 1);
-    if (decided) return decided[0];
-    const unit = passLength > 1 && totals.every(total => total % passLength === 0) ? passLength : 1;
-    const choices = createNumberChoices(totals.map(total => total / unit));
-    return (
-      Number(
-        context.questions.ask({kind: unit === 1 ? 'rowCount' : 'passCount', tokens, choices}) ??
-          choices[0].value,
-      ) * unit
-    );
   }
 }

@@ -3,6 +3,7 @@ import type {WorkedRow} from '../../workedRows';
 import {isStandingRule} from '../prose/remarks';
 import type {ReaderContext, Statement} from '../statements/statement';
 import {Findings} from './Findings';
+import {Panels} from './Panels';
 import {RowLibrary} from './RowLibrary';
 import {RowWriter} from './RowWriter';
 import {SourceResolver} from './SourceResolver';
@@ -50,12 +51,14 @@ export function* buildPart(
   const steps = new StepList({craft, foundation});
   const findings = new Findings();
   const library = new RowLibrary(options.library);
-  const writer = new RowWriter(context, steps, findings);
+  const panels = new Panels(options.patterns, steps);
+  const writer = new RowWriter(context, steps, findings, panels);
   const state = {
     context,
     steps,
     writer,
     findings,
+    panels,
     sources: new SourceResolver(context, library, steps, options.patterns),
   };
   const sequencer = new WorkSequencer(state);

@@ -16,7 +16,7 @@ const MAX_TRIED_COUNT = 60;
 const MAX_TRIED_ROW_COUNT = 12;
 const MAX_CHOICE_COUNT = 6;
 
-const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)|end of the? round|k around|(join|joining) ~ (st|twist|twisted|twisting|circle|round)`;
+const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)|end of the? round|dpn|dpns|double pointed|magic loop|(form|close) (a|the)? (circle|ring|tube)|each of N needle|k around|(join|joining) ~ (st|twist|twisted|twisting|circle|round)`;
 
 /** Returns null while the count is an unanswered question. */
 export function* chooseFoundation(
@@ -77,9 +77,13 @@ export function chooseConstruction(statements: readonly Statement[], {questions}
           statement.label?.side ??
           (statement === opening.at(-1) ? statement.isCircular : undefined)) !== undefined),
   );
+  // Wide flat pieces are also knitted on a circular needle, but they are not drawn closed.
+  const isGathered = statements.some(statement => statement.kind === 'ending' && statement.ending.isGathered);
+  const isHint = (words: string): boolean =>
+    Boolean(IN_THE_ROUND.findIn(words)) || (isGathered && words.includes('circular'));
   const hint = isStated
     ? undefined
-    : opening.find(({kind, tokens}) => kind !== 'detail' && IN_THE_ROUND.findIn(joinWords(tokens)));
+    : opening.find(({kind, tokens}) => kind !== 'detail' && isHint(joinWords(tokens)));
   const choices = [{value: 'flat'}, {value: 'circular'}];
   return hint !== undefined && questions.ask({kind: 'construction', tokens: hint.tokens, choices}) !== 'flat';
 }

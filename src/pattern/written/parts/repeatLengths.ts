@@ -5,6 +5,10 @@ import type {RowDefinition} from './RowLibrary';
 export interface RepeatSituation {
   /** One pass. */
   definitions: readonly RowDefinition[];
+  /** `definitions`, repeated until their panels are back at the same row. */
+  pass: readonly RowDefinition[];
+  /** The index within `pass` of the row to end with, or -1. */
+  lastRowOffset: number;
   /** The pass has just been written, so a count may include it. */
   isAdjacent: boolean;
   /** The rows of the part so far. */
@@ -19,11 +23,10 @@ export function getLabelSpan({label}: WorkStatement): number {
 /** Returns the repeat that ends on a condition, if the statement has one. */
 export function createConditionalRepeat(
   statement: WorkStatement,
-  {definitions}: RepeatSituation,
+  {lastRowOffset}: RepeatSituation,
   text: string,
 ): Repeat | null {
   const {targetStitchCount, openness, length, lastSide, passes, rows, label} = statement;
-  const lastRowOffset = findLastRowOffset(statement, definitions);
   const ending = {text, ...(lastRowOffset >= 0 && {lastRowOffset}), ...(lastSide && {lastSide})};
   if (targetStitchCount !== undefined)
     return {kind: 'untilStitchCount', stitchCount: targetStitchCount, ...ending};
@@ -67,6 +70,8 @@ function listWholeCounts(
   const writtenCount = isAdjacent ? passLength : 0;
   const span = getLabelSpan(statement);
   const namesRows = source?.kind === 'numbers' || source?.kind === 'previous' || source?.kind === 'group';
+  // "Rows 1-4: knit 1 row, purl 1 row" are not four knit rows.
+  if (span > 1 && source?.kind === 'stitches' && rows?.count === 1) return [];
   if (span > 1)
     return source?.kind === 'numbers' && span % passLength !== 0 && span < 2 * passLength ? [] : [span];
   const lastNumber = definitions[passLength - 1].number;

@@ -1,5 +1,5 @@
 import {getNameKey} from '../statements/names';
-import type {Statement} from '../statements/statement';
+import type {Statement, WorkStatement} from '../statements/statement';
 import {joinWords} from '../text/tokens';
 
 export interface PartGroups {
@@ -10,16 +10,18 @@ export interface PartGroups {
 
 export function splitParts(statements: readonly Statement[]): PartGroups {
   const groups = splitAtFoundations(statements);
-  const references = statements.flatMap(statement =>
-    statement.kind === 'work' && !statement.label ? [statement] : [],
-  );
+  const references = groups
+    .filter(group => group.some(isPartBoundary))
+    .flat()
+    .flatMap(statement =>
+      statement.kind === 'work' &&
+      (!statement.label || statement.source?.kind === 'named' || hasPanels(statement))
+        ? [statement]
+        : [],
+    );
   const referenceWords = ` ${getNameKey(references.map(({tokens}) => joinWords(tokens)).join(''))} `;
   const isDefinition = (group: Statement[], index: number): boolean => {
-    if (
-      groups.length === 1 ||
-      group.some(statement => hasFoundation(statement) || statement.kind === 'ending')
-    )
-      return false;
+    if (groups.length === 1 || group.some(isPartBoundary)) return false;
     if (
       group.some(
         statement =>
@@ -29,7 +31,10 @@ export function splitParts(statements: readonly Statement[]): PartGroups {
       return true;
     return (
       index === 0 &&
-      groups[1].some(statement => statement.kind === 'work' && statement.source?.kind !== 'stitches')
+      groups[1].some(
+        statement =>
+          statement.kind === 'work' && (statement.source?.kind !== 'stitches' || hasPanels(statement)),
+      )
     );
   };
   const result: PartGroups = {parts: [], definitions: []};
@@ -99,6 +104,14 @@ function findIntroductionStart(
   )
     index--;
   return index;
+}
+
+function isPartBoundary(statement: Statement): boolean {
+  return hasFoundation(statement) || statement.kind === 'ending';
+}
+
+function hasPanels({source}: WorkStatement): boolean {
+  return source?.kind === 'stitches' && source.reading.panelNames !== undefined;
 }
 
 function getFirstNumber(statement: Statement | undefined): number | undefined {

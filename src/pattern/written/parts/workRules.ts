@@ -1,5 +1,5 @@
 import type {Repeat, Section, Side} from '../../model';
-import {OPPOSITE_SIDES} from '../../workedRows';
+import {OPPOSITE_SIDES, type WorkedRow} from '../../workedRows';
 import type {Source, Statement, WorkStatement} from '../statements/statement';
 import {joinWords} from '../text/tokens';
 
@@ -9,21 +9,42 @@ export function getFirstFaceSide({firstFace, source}: WorkStatement): Side | und
   return firstFace && purlSide ? (firstFace === 'p' ? purlSide : OPPOSITE_SIDES[purlSide]) : undefined;
 }
 
+/** Returns the side of "ending with a purl row": that of the `rows` which are mostly purled, if they share one. */
+export function findFaceSide(
+  {lastFace, lastSide}: WorkStatement,
+  rows: readonly WorkedRow[],
+): Side | undefined {
+  if (!lastFace) return lastSide;
+  const sides = new Set<Side>();
+  for (const {stitches, side} of rows) {
+    const operations = stitches?.operations ?? [];
+    if (2 * operations.filter(({stitchId}) => stitchId === lastFace).length > operations.length)
+      sides.add(side);
+  }
+  return sides.size === 1 ? Array.from(sides)[0] : lastSide;
+}
+
+/** "Bind off after row 4" ends a repeat that has gone on for as long as the maker likes. "On row 4" replaces that row. */
+export function findEndingNumber(next: Statement | undefined): number | undefined {
+  const match = next?.kind === 'ending' && /(on )?(?:a )?(?:row|round) (\d+)/.exec(joinWords(next.tokens));
+  return match ? Number(match[2]) - (match[1] ? 1 : 0) : undefined;
+}
+
 /** A repeat without a count is worked once more, unless nothing follows it or the next sentence says how long. */
 export function isEndless(statement: WorkStatement, source: Source, next: Statement | undefined): boolean {
   if (statement.openness || statement.label || source.kind === 'stitches') return false;
   if (
     source.kind === 'established' ||
     (source.kind === 'named' &&
-      !/^(?:row|round)$/.test(statement.tokens.findLast(({word}) => word !== '.')!.word))
+      !/^(?:row|round|border|edging|section)$/.test(
+        statement.tokens.findLast(({word}) => word !== '.')!.word,
+      ))
   )
     return true;
   const isContinued = next?.kind === 'work' && !next.label && next.source?.kind === 'established';
-  // "Bind off after row 4" ends a repeat that has gone on for as long as the maker likes.
-  const endsOnRow = next?.kind === 'ending' && /(?:row|round) \d/.test(joinWords(next.tokens));
   return (
     isContinued ||
-    endsOnRow ||
+    findEndingNumber(next) !== undefined ||
     (!next && statement.isRepeatVerb === true) ||
     statement.lastNumber !== undefined ||
     statement.lastSide !== undefined

@@ -1,6 +1,6 @@
 // How long rows are worked: a number of rows, until a stitch count, or until the maker decides.
 import {readMultiplier, type Multiplier} from '../row/multipliers';
-import {AMOUNT, MEASUREMENT, ROW} from '../text/fragments';
+import {AMOUNT, COLOR_NAME, MEASUREMENT, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import type {Rule, Scanner} from '../text/Scanner';
 import {joinWords} from '../text/tokens';
@@ -41,9 +41,13 @@ const ROW_COUNT_RULES: Rule<Modifiers>[] = [
 ];
 
 const OTHER_RULES: Rule<Modifiers>[] = [
+  [
+    phrase`until (the|your)? st count (is|reaches|equals) #|${UNTIL} a single st is? (remaining|left)?|to # st $`,
+    counts => ({targetStitchCount: Number(counts.join('') || 1)}),
+  ],
   [phrase`(${UNTIL}|through) ${DONE}? (row|round) # &($|,)`, ([number]) => ({finalNumber: Number(number)})],
   [
-    phrase`${UNTIL} # total? (st|&(remaining|left|on)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*`,
+    phrase`${UNTIL} # total? (st|loop &(on (the|your)? needle)|&((are|is)? (remaining|left)|on|$)) !(per|on each|each|in each|between|before) (are|is|remaining|left|in? (total|all)|on (the|your)? needle|again|across)*`,
     ([count]) => ({targetStitchCount: Number(count)}),
   ],
   [
@@ -66,13 +70,15 @@ const OTHER_RULES: Rule<Modifiers>[] = [
   ],
 ];
 
-const CONDITION_START = phrase`for (another|an|a few) inch|or (it|you|can|however|whatever|more|so|the|your)|or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|required|preferred|length)
+const CONDITION_START = phrase`for (another|an|a few) inch|or (it|you|can|however|whatever|more|so|the|your)|or? (until|for? as (many|long|often|desired|needed|required|necessary)|(to (obtain|reach|get|achieve)?|for)? (the|your|a)? (desired|desire|required|preferred|length)
   |(for|to)? (approximately|another|a further|an additional|at least|a total of|around)* ${AMOUNT} more? -? (inch|in !(each|next|the)|cm|feet))`;
 const CONDITION_END = phrase`$|;|:|, !(or|from|measured|measures|when|whichever|unstretched|approximately|slightly|including|depending)
   |(-|[)? (and|but)? (then|ending|finishing|end (with|on|after|by|rs|ws)|making sure|of course)|(work|k) N ${ROW}
-  |(-|and) (k|p|work|change|switch|start|begin|finish|end|bind|bo|cast off|fasten)`;
+  |(-|and) (k|p|work|change|switch|start|begin|finish|end|bind|bo|cast off|fasten)
+  |stopping|followed by|with the? ${SIDE} facing|in (stockinette|st st|garter|seed|moss|reverse|rib|ribbing|N x N|(k|p) N|WORD WORD? pattern)
+  |(with|using|in) (mc|cc|color (a|b|c|d|N)|b|c|${COLOR_NAME}) &($|,)`;
 /** The maker reads the condition, so it may hold any words but those that change the stitches or count them. */
-const CHANGES_STITCHES = phrase`N more? st|(k|p) N|increasing|decreasing|while|same times|except|every|alternating|changing|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
+const CHANGES_STITCHES = phrase`N more? st|(k|p) N|(before|and) (working|knitting|add|adding|do) N ${ROW}|increasing|decreasing|while|same times|except|every|alternating|changing|until (the|next|last|first|second|you|reach)* marker|all ~ st`;
 const LENGTH = phrase`{DECIMAL} {(-? N / N|DECIMAL)?} more? -? {inch|in|cm}`;
 const RELATIVE_LENGTH = phrase`less|short|shorter|before|left|remaining|from (the|your)? (desired|end|top)|${MEASUREMENT} of yarn|wide|across`;
 const FROM_START = phrase`from (the|your)? (cast|co|beginning|start|bottom)|(piece|work|it|scarf|hat|blanket|cowl|cloth|dishcloth|knitting) (measures|is|reaches) !(~ from)`;

@@ -11,13 +11,13 @@ const ADJECTIVE = `(next|last|final|following|set up|setup|foundation|base|prepa
   |border|pattern|cable|turning|rib|ribbing|short|shaping|buttonhole|picot|plain|starting|beginning)`;
 const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|before|join|${ROW})`;
 
-const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N :))? &(N)`;
+const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N (:|-)))? &(N)`;
 const NUMBERS_FIRST = phrase`(N (row|round)|N (-|to|and) N ${ROW}) :`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
 const NAMED_ROW = phrase`(for|on|1 more)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
 const SET_UP = phrase`(set up|setup) &(: _)`;
 const SIDE_HEAD = phrase`(then|on|the|following|next|[)* &(${SIDE} (row|round)? ]? (:|-|, (k|p|STAR)))`;
-const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD))|step &(N)`;
+const LIST_ITEM = phrase`step? &(N ((-|,|and|to|through)+ N)* (.|:|]|- WORD|(blo|flo) (-|:)))|step &(N)`;
 const PLAIN_ROW_STARTS = createWordSet('k p sl yo ssk *');
 const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
@@ -179,6 +179,7 @@ function readBracketedQualifiers(scanner: Scanner): Partial<RowLabel> | null {
   if (fields.rule && !isOpenEnded) fields.rule.isQualifier = true;
   scanner.accept(QUALIFIER_FILLER);
   const side = readSide(scanner);
+  if (side && scanner.peek() === 'only') fields.rule ??= {step: 2, isQualifier: true};
   scanner.accept(QUALIFIER_FILLER);
   return scanner.acceptWord(']') ? {...fields, ...(side && {side})} : null;
 }

@@ -15,11 +15,11 @@ export const TOOL = `(${TOOL_WORD}* ${TOOL_WORD}* (needle|dpn|dpns|dpn's|circula
 const WITH_TOOL = phrase`(with|using|on|and|(change|switch|changing|switching|moving) to) ${TOOL} ((when|as|if) (necessary|needed|required))?`;
 const WITH_YARN = phrase`{[?} (still|continuing|starting|continue|working)? {with|using|in|of|use|and|(change|switch|changing|switching) back? (color|yarn)? to|join in?|attach|} (N strands? of)?`;
 const YARN_END = phrase`only? &(,|:|;|-|.|and|STAR|[|]|WORD|N|$)`;
-const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row ]))`;
+const FACING = phrase`[? (with|on)? the? &(${SIDE} (of the? work)? (facing|]|row ]))|(starting|beginning) (on|with) (the|a)? &(${SIDE})`;
 const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
 const SIDE_NOTE = phrase`[ (this is (the|a|your)|on the?)? &(${SIDE} row? ])|on the? &(${SIDE} $)`;
-const ENDING = phrase`{[?} (and|but)? ((making|make|being|be) sure (to|you)|always)? (end|ending|ended|finish|finishing|stopping|last ${ROW} worked? &(is)) {(the? (last|final) repeat)?} (with|on|after|at|by|is|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
-const ENDING_ROW = phrase`${ROW} # (of the? WORD? (pattern st?|repeat))?`;
+const ENDING = phrase`{[?} (and|but)? ((making|make|being|be) sure (to|you)|always)? (end|ending|ended|finish|finishing|stopping|last ${ROW} worked? &(is)|&(with the? ${SIDE} facing for)) {(the? (last|final) repeat)?} (with|on|after|at|by|is|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
+const ENDING_ROW = phrase`${ROW} # (of the? WORD? WORD? (pattern st?|repeat|panel|st))?`;
 const OTHER_ENDING_ROWS = phrase`(, N)* ,? or ${ROW}? N`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
@@ -177,8 +177,11 @@ function readEndingRow(scanner: Scanner): Modifiers | null {
   const lastNumber = readOrdinal(scanner);
   if (lastNumber !== null) return scanner.accept(ROW_WORD) && {lastNumber};
   // In stockinette, the purl rows are the wrong side.
+  const lastFace = /^[kp]$/.test(scanner.peek()) ? scanner.peek() : undefined;
   const side =
     readSide(scanner) ?? (scanner.acceptWord('p') ? 'wrong' : scanner.acceptWord('k') ? 'right' : null);
   if (side && scanner.accept(NEXT_ROW_FACING)) return {lastSide: side === 'right' ? 'wrong' : 'right'};
-  return side && (scanner.accept(ROW_WORD) || scanner.peek(-1).length > 1) ? {lastSide: side} : null;
+  return side && (scanner.accept(ROW_WORD) || scanner.peek(-1).length > 1)
+    ? {lastSide: side, lastFace}
+    : null;
 }

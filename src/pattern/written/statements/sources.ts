@@ -43,7 +43,7 @@ const RUN_RULES: Rule<Source>[] = [
   ],
 ];
 
-const ESTABLISHED = phrase`(the|this|that|your|same|established|set|above|entire|whole)* (st? pattern (st|repeat|rows|rounds)?|sequence|manner|way|fashion) !(N !(times|more|x))|like this|(this|that) &(until|for)`;
+const ESTABLISHED = phrase`(the|this|that|your|same|established|set|above|entire|whole)* (st? pattern (st|repeat|rows|rounds)?|sequence|manner|way|fashion) !(N !(times|more|x))|like this|the above !(N|${ROW})|(this|that) &(until|for)`;
 
 /** Reads "rows 1-4", "border rows 1 and 2", "1st and 2nd rows" or "the last 2 rows". */
 export function readRowReference(scanner: Scanner): Source | null {

@@ -68,6 +68,8 @@ export interface Modifiers {
   /** "Ending the last repeat with row 3". */
   shortensLastPass?: boolean;
   lastSide?: Side;
+  /** "Ending with a purl row", for which `lastSide` is that of stockinette. */
+  lastFace?: string;
   /** "Even" or "straight": without shaping. */
   isEven?: boolean;
   side?: Side;
