@@ -11,7 +11,7 @@ const BUCKLING_STRETCH = 0.86;
 /** Less excess than this cannot form a fold. */
 const MIN_EXCESS_LENGTH = 2.5 * STITCH_WIDTH;
 const WAVELENGTH = 20 * STITCH_WIDTH;
-const GATHER_WAVELENGTH = 11 * STITCH_WIDTH;
+const GATHER_WAVELENGTH = 8 * STITCH_WIDTH;
 const MIN_CIRCULAR_WAVE_COUNT = 3;
 /** In radians. Adjacent folds would touch at about 2.1. */
 const MAX_SWING = 1.7;
