@@ -11,6 +11,14 @@ type ProjectsById = Record<string, Project>;
 type ProjectPayload<Fields> = Fields & {id: string};
 type ProjectAction<Fields> = PayloadAction<Timestamped<ProjectPayload<Fields>>>;
 
+/** These leave `updatedAt` unchanged, so that a copy that was only viewed does not win a restore. */
+const VIEW_FIELDS = new Set<string>([
+  'isFollowing',
+  'followFormat',
+  'followCellSize',
+  'activePartId',
+] satisfies (keyof Project)[]);
+
 const initialState: ProjectsById = {};
 
 export const projectsSlice = createSlice({
@@ -58,7 +66,9 @@ function updateProject(
   now: number,
 ): ProjectsById {
   const storedProjects = original(projects)!;
-  const project = freeze({...storedProjects[id], ...changes, updatedAt: new Date(now).toISOString()}, true);
+  const isViewChange = Object.keys(changes).every(field => VIEW_FIELDS.has(field));
+  const updatedAt = isViewChange ? storedProjects[id].updatedAt : new Date(now).toISOString();
+  const project = freeze({...storedProjects[id], ...changes, updatedAt}, true);
   return freeze({...storedProjects, [id]: project});
 }
 

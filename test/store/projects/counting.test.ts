@@ -172,6 +172,16 @@ test.each([
   expect(counter.getProject()).toMatchObject({patternId: null, parts: [{link: null, currentRow: 17}]});
 });
 
+test.each([{isFollowing: true}, {followFormat: 'text'}, {followCellSize: 20}, {activePartId: 0}])(
+  'the view change %j does not make the project newer',
+  changes => {
+    const counter = createCounter();
+    const {updatedAt} = counter.getProject();
+    counter.editProject(() => changes);
+    expect(counter.getProject()).toMatchObject({...changes, updatedAt});
+  },
+);
+
 test('a count writes only its own project', () => {
   const counter = createCounter({chartText: FOUR_ROWS});
   counter.dispatch(recordsImported({projects: indexById([createSampleProject(2), createSampleProject(3)])}));
