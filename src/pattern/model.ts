@@ -81,12 +81,18 @@ const partSchema = z.object({
   isStuffed: z.boolean().optional(),
 });
 
+const definitionSchema = z.object({term: z.string(), meaning: z.string()});
+
 export const patternModelSchema = z.object({
   parts: z.array(partSchema).min(1),
   /** The author's name for each yarnIndex. Empty when the pattern names none. */
   yarnNames: z.array(z.string()).max(MAX_YARN_COUNT),
   /** In the author's words. */
   details: z.object({yarn: z.string(), tool: z.string(), gauge: z.string(), size: z.string()}).partial(),
+  /** The chosen size: the author's name for it, or else its first number. */
+  sizeName: z.string().optional(),
+  /** The stitches that the pattern explains, in the author's words. */
+  definitions: z.array(definitionSchema).optional(),
   /** Per 10 cm. */
   gauge: z
     .object({stitchCount: z.number().positive(), rowCount: z.number().positive().optional()})
@@ -99,6 +105,7 @@ export type Row = z.infer<typeof rowSchema>;
 export type Repeat = z.infer<typeof repeatSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 export type Foundation = z.infer<typeof foundationSchema>;
+export type Definition = z.infer<typeof definitionSchema>;
 export type Part = z.infer<typeof partSchema>;
 export type Craft = Part['craft'];
 export type PatternModel = z.infer<typeof patternModelSchema>;

@@ -1,5 +1,5 @@
 import {MAX_TEXT_LENGTH} from '../limits';
-import type {Part} from '../model';
+import type {Definition, Part} from '../model';
 import {findExceededLimit} from '../partLimits';
 import {createTextOnlyModel} from '../singlePartModel';
 import {detectCraft} from './crafts';
@@ -10,7 +10,7 @@ import {Questions} from './Questions';
 import type {Answers, Problem, Reading, RowSource} from './reading';
 import {listSpans} from './spans';
 import {readStatements} from './statements/readStatements';
-import {selectSizeBlocks} from './statements/sizeBlocks';
+import {findSizeName, selectSizeBlocks} from './statements/sizeBlocks';
 import {collectDetails, findTitle} from './summary';
 import {iterateLines, type Line} from './text/lines';
 import {selectSize} from './text/sizes';
@@ -41,10 +41,11 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   }
   const questions = new Questions(answers);
   const yarns = new Yarns(text);
-  const lines = yield* selectSize(text, allLines, questions);
+  const {lines, sizedText} = yield* selectSize(text, allLines, questions);
   const grammarContext = {text, lines: lines.map(line => line.tokens), yarns, questions};
   const grammar = craftReader.createGrammar(grammarContext);
-  const context = {...grammarContext, grammar};
+  const definitions: Definition[] = [];
+  const context = {...grammarContext, grammar, sizedText, definitions};
   const statements = yield* classifyProse(
     selectSizeBlocks(yield* readStatements(lines, context), questions),
     context,
@@ -53,6 +54,7 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
 
   const isUndecided = questions.asked.some(({kind, answer}) => kind === 'size' && answer === null);
   const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));
+  const sizeName = findSizeName(questions.asked);
   const sortedQuestions = sortByRange(questions.asked);
   const notUnderstood = new Set(builtParts.flatMap(({findings}) => Array.from(findings.notUnderstood)));
   const spans = listSpans(text, statements, notUnderstood, sortedQuestions);
@@ -75,6 +77,8 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
       parts: parts.length > 0 ? parts : [{...createTextOnlyModel(text).parts[0], craft: grammar.craft}],
       yarnNames: yarns.listNames(),
       ...collectDetails(text, statements),
+      ...(sizeName && {sizeName}),
+      ...(definitions.length > 0 && {definitions}),
       ...grammar.getModelFields?.(),
     },
     title: findTitle(statements),

@@ -1,7 +1,7 @@
 import type {Row} from '../../model';
 import type {Term} from '../../terms';
 import type {RowState} from '../grammar';
-import {getSourceText} from '../text/sourceText';
+import type {SizedText} from '../text/SizedText';
 import type {RowDefinition, RowLibrary} from './RowLibrary';
 import type {StepList} from './StepList';
 
@@ -34,6 +34,7 @@ export class Panels {
   constructor(
     private readonly patterns: RowLibrary | null,
     private readonly steps: StepList,
+    private readonly sizedText: SizedText,
   ) {}
 
   isPatternRow(definition: RowDefinition): boolean {
@@ -56,12 +57,12 @@ export class Panels {
   }
 
   /** Records the panels of `row`, and adds their words to it. With `isAdvanced`, its own row numbers are outdated. */
-  addRow(row: Row, positions: PanelPositions, {text, isAdvanced}: {text: string; isAdvanced: boolean}): Row {
+  addRow(row: Row, positions: PanelPositions, isAdvanced: boolean): Row {
     if (positions.size === 0 || !row.terms) return row;
     this.positionsByTerms.set(row.terms, positions);
     for (const firstRow of positions.keys()) this.startedPanels.add(firstRow);
     const panelTexts = Array.from(positions.values(), ({rows, index}) =>
-      getSourceText(text, rows[index].tokens),
+      this.sizedText.getWords(rows[index].tokens),
     );
     return {
       ...row,

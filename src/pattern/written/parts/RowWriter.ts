@@ -2,7 +2,6 @@ import type {Row, Section} from '../../model';
 import type {WorkedRow} from '../../workedRows';
 import type {RowState} from '../grammar';
 import type {ReaderContext, Statement, WorkStatement} from '../statements/statement';
-import {getSourceText} from '../text/sourceText';
 import type {TextRange} from '../reading';
 import {getRange, type Token} from '../text/tokens';
 import {chooseCandidate} from './chooseCandidate';
@@ -42,7 +41,7 @@ export class RowWriter {
   }
 
   takeRemarks(): string[] {
-    const texts = this.remarks.map(range => getSourceText(this.context.text, [range]).replace(/^[,;] ?/, ''));
+    const texts = this.remarks.map(range => this.context.sizedText.getWords([range]).replace(/^[,;] ?/, ''));
     this.remarks = [];
     return texts;
   }
@@ -144,7 +143,7 @@ export class RowWriter {
         return answers.get(tokens) ?? null;
       },
     });
-    return panels.addRow(row, positions, {text: this.context.text, isAdvanced});
+    return panels.addRow(row, positions, isAdvanced);
   }
 }
 

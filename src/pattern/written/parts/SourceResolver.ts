@@ -2,7 +2,6 @@ import type {Fabric, RowReading} from '../grammar';
 import {isFill} from '../row/termBuilders';
 import type {ReaderContext, Source, WorkStatement} from '../statements/statement';
 import {phrase} from '../text/Phrase';
-import {getSourceText} from '../text/sourceText';
 import {joinWords} from '../text/tokens';
 import {extendProgression} from './progressions';
 import {getLabelSpan} from './repeatLengths';
@@ -74,7 +73,7 @@ export class SourceResolver {
   /** Defines the rows that a statement writes out, one per number of its label. */
   define(statement: WorkStatement, reading: RowReading | null, rowCount = 1): RowDefinition[] {
     const {tokens, labelLength, label, yarnIndex} = statement;
-    const text = getSourceText(this.context.text, tokens.slice(labelLength)).replace(/^[,;:] ?/, '');
+    const text = this.context.sizedText.getWords(tokens.slice(labelLength)).replace(/^[,;:] ?/, '');
     const firstNumber = label?.numbers[0];
     const isNumbered = firstNumber !== undefined && rowCount <= label!.numbers.length;
     return Array.from({length: rowCount}, (_, offset) => ({
@@ -243,7 +242,7 @@ export class SourceResolver {
 
   private describeRows(rows: readonly RowDefinition[]): string {
     const ends = new Set([rows[0].tokens, rows[rows.length - 1].tokens]);
-    return Array.from(ends, tokens => getSourceText(this.context.text, tokens)).join(' … ');
+    return Array.from(ends, tokens => this.context.sizedText.getWords(tokens)).join(' … ');
   }
 
   private defineFabric(

@@ -2,7 +2,6 @@ import {MAX_COUNT} from '@constants/projects';
 import type {Repeat, Section, Side} from '../../model';
 import {OPPOSITE_SIDES} from '../../workedRows';
 import type {ReaderContext, Source, Statement, WorkStatement} from '../statements/statement';
-import {getSourceText} from '../text/sourceText';
 import type {Token} from '../text/tokens';
 import {chooseRowCount} from './chooseRowCount';
 import type {Findings} from './Findings';
@@ -156,7 +155,7 @@ export class WorkSequencer {
       isAdjacent: this.isAdjacent(statement, definitions),
       workedRowCount: steps.workedRows.length,
     };
-    const text = getSourceText(context.text, statement.tokens).replace(/^[,;] ?/, '');
+    const text = context.sizedText.getWords(statement.tokens).replace(/^[,;] ?/, '');
     const isImplicit = isEndless(statement, source, next);
     if (
       (isImplicit || statement.openness === 'implicit') &&

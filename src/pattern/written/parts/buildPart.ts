@@ -51,7 +51,7 @@ export function* buildPart(
   const steps = new StepList({craft, foundation});
   const findings = new Findings();
   const library = new RowLibrary(options.library);
-  const panels = new Panels(options.patterns, steps);
+  const panels = new Panels(options.patterns, steps, context.sizedText);
   const writer = new RowWriter(context, steps, findings, panels);
   const state = {
     context,

@@ -1,4 +1,3 @@
-import type {Grammar} from '../grammar';
 import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import type {Token} from '../text/tokens';
@@ -15,11 +14,7 @@ const COMMON_ENTRY = phrase`(st|repeat|round|rs|ws|beginning|remaining|continue|
   |(STAR|[|]|-|.)* =|STAR (-|:) repeat`;
 
 /** Offers the entries of a block to `grammar`. If the block is part of a glossary, consumes it and returns true. */
-export function readGlossary(
-  scanner: Scanner,
-  {text, grammar}: ReaderContext,
-  followsGlossary: boolean,
-): boolean {
+export function readGlossary(scanner: Scanner, context: ReaderContext, followsGlossary: boolean): boolean {
   const hasHeading = scanner.accept(HEADING) !== null;
   const isCommon =
     scanner.isAt(COMMON_ENTRY) &&
@@ -27,14 +22,14 @@ export function readGlossary(
   // A table separates a name from its meaning with a tab.
   const tabIndex = scanner.tokens
     .slice(0, MAX_TABULATED_NAME_LENGTH)
-    .findIndex(({end}) => text[end] === '\t');
+    .findIndex(({end}) => context.text[end] === '\t');
   if (followsGlossary && tabIndex >= 0 && tabIndex < scanner.tokens.length - 1) {
-    grammar.define(scanner.tokens.slice(0, tabIndex + 1), scanner.tokens.slice(tabIndex + 1));
+    defineNames([scanner.tokens.slice(0, tabIndex + 1)], scanner.tokens.slice(tabIndex + 1), context);
   }
   let isGlossary = hasHeading || isCommon || (followsGlossary && tabIndex >= 0);
   if (isGlossary || scanner.isAt(ENTRY_START)) {
     for (const entry of splitEntries(scanner)) {
-      isGlossary = defineEntry(entry, grammar) || isGlossary;
+      isGlossary = defineEntry(entry, context) || isGlossary;
       if (!isGlossary) break;
     }
   }
@@ -52,7 +47,7 @@ function splitEntries(scanner: Scanner): Token[][] {
 }
 
 /** "C4F (cable 4 front): ..." defines both names. */
-function defineEntry(entry: readonly Token[], grammar: Grammar): boolean {
+function defineEntry(entry: readonly Token[], context: ReaderContext): boolean {
   const head = entry.slice(0, MAX_NAME_LENGTH + 1);
   const strongIndex = head.findIndex(({word}) => word === ':' || word === '=');
   const separatorIndex = strongIndex > 0 ? strongIndex : head.findIndex(({word}) => word === '-');
@@ -63,5 +58,18 @@ function defineEntry(entry: readonly Token[], grammar: Grammar): boolean {
     if (/^(?:[[\]-]|or)$/.test(token.word)) names.push([]);
     else names[names.length - 1].push(token);
   }
-  return names.filter(name => name.length > 0 && grammar.define(name, meaning)).length > 0;
+  return defineNames(names, meaning, context);
+}
+
+/** A meaning of one word, as in "k = knit", explains nothing and is not recorded. */
+function defineNames(
+  names: readonly Token[][],
+  meaning: readonly Token[],
+  {grammar, sizedText, definitions}: ReaderContext,
+): boolean {
+  const [firstName] = names.filter(name => name.length > 0 && grammar.define(name, meaning));
+  if (!firstName) return false;
+  const words = sizedText.getWords(meaning).replace(/[,;]$/, '');
+  if (words.includes(' ')) definitions.push({term: sizedText.getWords(firstName), meaning: words});
+  return true;
 }

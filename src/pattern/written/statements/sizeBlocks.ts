@@ -1,7 +1,8 @@
 // "Child: knit 4 rows. Adult: knit 8 rows." gives each size its own instructions.
 import type {Questions} from '../Questions';
+import type {Question} from '../reading';
 import {phrase} from '../text/Phrase';
-import {joinWords} from '../text/tokens';
+import {joinWords, tokenizeLine} from '../text/tokens';
 import type {Statement} from './statement';
 
 const SIZE_NAME = `(xs|s|m|l|xl|xxl|x|extra|small|medium|large|preemie|newborn|baby|toddler|child|child's|children|kid|kids|teen|youth|adult|adults|woman|women|women's|man|men|men's)`;
@@ -15,13 +16,37 @@ interface SizeBlock {
   name: string;
   startIndex: number;
   endIndex: number;
+  /** The block ends with its line, or at a heading for other sizes. */
+  isDelimited: boolean;
 }
 
-/** Turns the instructions of the sizes that were not chosen into details. A size without alternatives is not understood. */
+/** Returns the label of the first size that the user chose. */
+export function findSizeName(questions: readonly Question[]): string | undefined {
+  const question = questions.find(({kind}) => kind === 'size');
+  return question?.choices.find(({value}) => value === question.answer)?.label;
+}
+
+/** Turns the instructions of the sizes that were not chosen into details. A lone block for an unlisted size is not understood. */
 export function selectSizeBlocks(statements: readonly Statement[], questions: Questions): Statement[] {
   const result = [...statements];
   const answersBySubject = new Map<string, string | null>();
+  const listQuestion = questions.asked.find(({kind}) => kind === 'size');
+  const listedKeys =
+    listQuestion?.choices.map(({label = ''}) => getSizeKey(joinWords(tokenizeLine(label, 0)))) ?? [];
+  const selectBlock = ({startIndex, endIndex}: SizeBlock, isChosen: boolean): void => {
+    for (let index = startIndex; index < (isChosen ? startIndex + 1 : endIndex); index++)
+      result[index] = {kind: 'detail', tokens: statements[index].tokens};
+  };
   for (const blocks of findAlternatives(statements)) {
+    const keyLists = blocks.map(({name}) => name.split(/ (?:, and|[,/]|and) /).map(getSizeKey));
+    if (
+      blocks.every(({isDelimited}) => isDelimited) &&
+      keyLists.flat().every(key => listedKeys.includes(key))
+    ) {
+      const chosenKey = listedKeys[Number(listQuestion?.answer ?? 0)];
+      blocks.forEach((block, index) => selectBlock(block, keyLists[index].includes(chosenKey)));
+      continue;
+    }
     const {tokens} = statements[blocks[0].startIndex];
     const subject = blocks.map(({name}) => name).join('|');
     if (blocks.length === 1 || blocks.length > MAX_SIZE_COUNT) {
@@ -40,13 +65,17 @@ export function selectSizeBlocks(statements: readonly Statement[], questions: Qu
       answersBySubject.set(subject, questions.ask({kind: 'size', tokens, choices, subject}));
     }
     const chosen = blocks.find(({name}) => name === answersBySubject.get(subject)) ?? blocks[0];
-    for (const block of blocks) {
-      const endIndex = block === chosen ? block.startIndex + 1 : block.endIndex;
-      for (let index = block.startIndex; index < endIndex; index++)
-        result[index] = {kind: 'detail', tokens: statements[index].tokens};
-    }
+    for (const block of blocks) selectBlock(block, block === chosen);
   }
   return result;
+}
+
+/** Returns "xl" for "XL", "X-Large" and "extra large". */
+function getSizeKey(words: string): string {
+  return words
+    .replace(/extra/g, 'x')
+    .replace(/small|medium|large/g, name => name[0])
+    .replace(/[ -]/g, '');
 }
 
 /** Groups adjacent blocks that have instructions. A block ends with its heading's line, or else at the next heading. */
@@ -66,6 +95,9 @@ function findAlternatives(statements: readonly Statement[]): SizeBlock[][] {
     }
     const kinds = statements.slice(startIndex, endIndex).map(statement => statement.kind);
     if (!hasFoundation && !kinds.includes('work')) continue;
+    const after = statements[endIndex];
+    const isDelimited =
+      Boolean(isOneLine) || (after?.kind === 'heading' && /\bsizes? /.test(joinWords(after.tokens)));
     const group = groups.at(-1);
     const previous = group?.at(-1);
     // The last size's block may run on into rows for all sizes, so it is no longer than the block before it.
@@ -76,11 +108,12 @@ function findAlternatives(statements: readonly Statement[]): SizeBlock[][] {
         statements[endIndex]?.kind === 'heading';
       group.push({
         name,
+        isDelimited,
         startIndex,
         endIndex: isBounded ? endIndex : Math.min(endIndex, 2 * startIndex - previous.startIndex),
       });
     } else {
-      groups.push([{name, startIndex, endIndex}]);
+      groups.push([{name, isDelimited, startIndex, endIndex}]);
     }
   }
   return groups;

@@ -1,10 +1,15 @@
-import type {PatternModel, Repeat, Side} from '../../model';
+import type {Definition, PatternModel, Repeat, Side} from '../../model';
 import type {Ending, Fabric, FoundationReading, Grammar, GrammarContext, RowReading} from '../grammar';
 import type {Multiplier} from '../row/multipliers';
+import type {SizedText} from '../text/SizedText';
 import type {Token} from '../text/tokens';
 
 export interface ReaderContext extends GrammarContext {
   grammar: Grammar;
+  /** Gives the words that the model stores. */
+  sizedText: SizedText;
+  /** Receives the glossary's entries. */
+  definitions: Definition[];
 }
 
 /** The rows that "all even rows" or "every row" stands for. */

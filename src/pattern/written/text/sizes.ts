@@ -3,15 +3,17 @@ import type {Questions} from '../Questions';
 import type {Line} from './lines';
 import {phrase} from './Phrase';
 import {Scanner} from './Scanner';
+import {SizedText, type Substitution} from './SizedText';
 import {getSourceText} from './sourceText';
 import {getRange, isInteger, joinWords, type Token} from './tokens';
 import {createWordSet} from './vocabulary';
 
-const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? inch?|-)';
+const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? (inch|in|cm)?|-)';
 const BRACKETED = `([ [? ${VALUE} ((,|;|:|/|-) ${VALUE})* ((,|;|:|/|-) ${VALUE})* ] (] &(and|st|$))?)`;
 const AUDIENCE = '(for (!(or|and) WORD)+|[ WORD+ ])';
-const SIZE_LIST = phrase`DECIMAL (inch|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)|N st ${AUDIENCE} ((,|;)? (or|and)? N st? ${AUDIENCE})+`;
+const SIZE_LIST = phrase`DECIMAL (N / N|¼|½|¾)? (inch|in|cm|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)|N st ${AUDIENCE} ((,|;)? (or|and)? N st? ${AUDIENCE})+`;
 const SIZE_NAMES = phrase`(finished|available)? (size|sizes|to fit) (:|-)?`;
+const LIST_UNITS = createWordSet('st inch in cm');
 const COUNT_LEADS = createWordSet('on co ch chain');
 const COUNT_UNITS = createWordSet('st times rows rounds more');
 
@@ -24,20 +26,31 @@ interface SizeList {
   isCount: boolean;
 }
 
-/** Returns the lines of the chosen size, or of the first one until there is an answer. It yields after each line. */
-export function* selectSize(text: string, lines: Line[], questions: Questions): Generator<void, Line[]> {
+export interface SizeSelection {
+  lines: Line[];
+  /** Keeps every size's numbers until there is an answer. */
+  sizedText: SizedText;
+}
+
+/** Selects the chosen size, or the first one until there is an answer. It yields after each line. */
+export function* selectSize(
+  text: string,
+  lines: Line[],
+  questions: Questions,
+): Generator<void, SizeSelection> {
   const allLists: SizeList[] = [];
   for (const line of lines) {
     for (const list of findSizeLists(line)) allLists.push(list);
     yield;
   }
   const first = allLists.find(({isCount, values}) => isCount && values.some(value => value !== values[0]));
-  if (!first) return lines;
+  if (!first) return {lines, sizedText: new SizedText(text)};
   const sizeCount = first.values.length;
   const names = findSizeNames(text, lines, sizeCount) ?? first.values;
   const choices = names.map((label, index) => ({value: String(index), label}));
   const answer = questions.ask({kind: 'size', tokens: first.tokens, choices, subject: String(sizeCount)});
 
+  const substitutions: Substitution[] = [];
   const tokensByLine = new Map<Line, (Token | null)[]>();
   for (const {line, startIndex, tokens, values} of allLists.filter(
     list => list.values.length === sizeCount,
@@ -46,14 +59,24 @@ export function* selectSize(text: string, lines: Line[], questions: Questions): 
     const replacement = {...getRange(tokens), word: values[Number(answer ?? 0)]};
     lineTokens.fill(null, startIndex, startIndex + tokens.length)[startIndex] = replacement;
     // In "80 sts (88, 96)" the unit stays, with an empty range.
-    if (/^(?:st|inch)$/.test(tokens[1].word))
-      lineTokens[startIndex + 1] = {word: tokens[1].word, start: replacement.end, end: replacement.end};
+    const unitIndex = tokens.findIndex(({word}) => LIST_UNITS.has(word));
+    if (unitIndex > 0)
+      lineTokens[startIndex + 1] = {
+        word: tokens[unitIndex].word,
+        start: replacement.end,
+        end: replacement.end,
+      };
     tokensByLine.set(line, lineTokens);
+    const unitText = unitIndex > 0 ? text.slice(tokens[unitIndex - 1].end, tokens[unitIndex].end) : '';
+    substitutions.push({...getRange(tokens), words: replacement.word + unitText});
   }
-  return lines.map(line => ({
-    ...line,
-    tokens: tokensByLine.get(line)?.filter(token => token !== null) ?? line.tokens,
-  }));
+  return {
+    lines: lines.map(line => ({
+      ...line,
+      tokens: tokensByLine.get(line)?.filter(token => token !== null) ?? line.tokens,
+    })),
+    sizedText: new SizedText(text, answer === null ? [] : substitutions),
+  };
 }
 
 function findSizeLists(line: Line): SizeList[] {
@@ -81,7 +104,9 @@ function findSizeLists(line: Line): SizeList[] {
       stitchWords.some(token => token.word !== lead) ||
       (stitchWords.length > 0 && /^(?:\d|x|twice)/.test(scanner.peek()));
     const isFraction = tokens[1].word === '/' && values.length === 2 && !isCount;
-    if (isRepeat || isFraction || isDistribution(values)) continue;
+    const isConversion =
+      new Set(tokens.map(token => token.word).filter(unit => LIST_UNITS.has(unit))).size > 1;
+    if (isRepeat || isFraction || isConversion || isDistribution(values)) continue;
     lists.push({line, startIndex, tokens, values, isCount});
     startIndex = scanner.index - 1;
   }
@@ -94,6 +119,8 @@ function canContinueList(word: string, nextWord: string): boolean {
     word === '[' ||
     nextWord === '[' ||
     nextWord === 'for' ||
+    nextWord === '/' ||
+    '¼½¾'.includes(word) ||
     (isInteger(nextWord) && (word === '/' || word === ',' || word === 'or'))
   );
 }
@@ -101,9 +128,12 @@ function canContinueList(word: string, nextWord: string): boolean {
 /** A dash in place of a number means none for that size. */
 function listValues(tokens: readonly Token[]): string[] {
   const words = joinWords(tokens)
-    .replace(/(\d) (?:1 \/ 2|½)/g, '$1.5')
-    .replace(/(\d) (?:1 \/ 4|¼)/g, '$1.25')
-    .replace(/(\d) (?:3 \/ 4|¾)/g, '$1.75')
+    .replace(/(\d) ½/g, '$1.5')
+    .replace(/(\d) ¼/g, '$1.25')
+    .replace(/(\d) ¾/g, '$1.75')
+    .replace(/(\d+) ([1357]) \/ ([248])\b/g, (_, whole, numerator, denominator) =>
+      String(Number(whole) + numerator / denominator),
+    )
     .replace(/([[,;:]) -/g, '$1 0');
   return words.match(/[\d.]+/g) ?? [];
 }
