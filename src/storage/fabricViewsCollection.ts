@@ -10,6 +10,7 @@ export const gaugeCountSchema = z.number().min(MIN_GAUGE_COUNT).max(MAX_GAUGE_CO
 
 const partOptionsSchema = z.object({
   isBlocked: z.boolean().optional(),
+  isStuffed: z.boolean().optional(),
   /** The least number of rows of each open repeat, keyed by section index. */
   repeatRowCounts: z.record(indexKeySchema, z.int().min(1).max(MAX_PART_ROW_COUNT).optional()).optional(),
 });

@@ -1,9 +1,8 @@
 import {buildEditableChart} from '@chart/part/editableGrid';
 import {getPartGrid} from '@chart/part/partGrid';
-import {getPartRows} from '@chart/part/partRows';
 import type {ChartGrid, DisplayGrid} from '@chart/types';
 import {isChartValid} from '@chart/validation';
-import {selectDrawableRows} from '@engine/graph/drawableRows';
+import {canDrawPart} from '@engine/piece/canDrawPart';
 import {isDrawnPattern, type Pattern} from '@storage/patternsCollection';
 import {getPatternGrid, getPatternModel} from './patternsSlice';
 
@@ -16,8 +15,7 @@ export function getDisplayGrid(pattern: Pattern, partIndex: number): DisplayGrid
 
 /** True if the fabric view can draw at least the first row of the part. */
 export function canViewFabric(pattern: Pattern, partIndex: number): boolean {
-  const part = getPatternModel(pattern).parts[partIndex];
-  return selectDrawableRows(getPartRows(part).slice(0, 1)).rows.length > 0;
+  return canDrawPart(getPatternModel(pattern).parts[partIndex]);
 }
 
 /** True if the Player can play the pattern. */

@@ -116,6 +116,22 @@ test('Blocked is not offered without eyelets', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
+test('a crochet part starts stuffed only if its pattern stuffs it', async () => {
+  await openText(SAMPLE_TEXTS.bear);
+  expect(screen.getByRole('switch', {name: 'Stuffed'})).toBeChecked();
+  await press(/Ear/, 'tab');
+  await layOutScene();
+  expect(screen.getByRole('switch', {name: 'Stuffed'})).not.toBeChecked();
+});
+
+test('Stuffed changes the shape', async () => {
+  const app = await openText(SAMPLE_TEXTS.bear);
+  const stuffedBounds = app.getLastDraw().frame.piece.bounds;
+  await press('Stuffed', 'switch');
+  await advanceTime(50);
+  expect(app.getLastDraw().frame.piece.bounds).not.toEqual(stuffedBounds);
+});
+
 test('a piece that stops early says where and why', async () => {
   await openText(SAMPLE_TEXTS.mistakes);
   expect(screen.getByText("Shown up to row 4, because the next one wasn't understood.")).toBeOnTheScreen();

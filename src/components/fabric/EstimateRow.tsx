@@ -17,10 +17,10 @@ export function EstimateRow({summary, options: {unitSystem}}: FabricPanelProps):
     ['yarn', formatTotalYarnLength(yarnLengthsCm, unitSystem, language)],
   ] as const;
   return (
-    <View className="flex-row">
+    <View className="flex-row gap-1.5">
       {estimates.map(([name, value]) => (
         <View key={name} accessible className="grow items-center">
-          <AppText variant="heading" isTabular maxFontSizeMultiplier={1.15}>
+          <AppText variant="heading" isTabular maxFontSizeMultiplier={1.05}>
             {value}
           </AppText>
           <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>

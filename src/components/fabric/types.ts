@@ -14,6 +14,7 @@ export interface FabricOptions extends Pick<FabricPartOptions, 'repeatRowCounts'
   /** CSS hex colors, by yarnIndex. */
   yarnColors: string[];
   isBlocked: boolean;
+  isStuffed: boolean;
   gauge: GaugeChoice;
   userGauge: Gauge | undefined;
   hasPatternGauge: boolean;

@@ -17,7 +17,7 @@ export function useFabricOptions(
   const dispatch = useAppDispatch();
   const stored = useAppSelector(state => selectFabricViewOptions(state, sourceId));
   const looks = useSceneLooks(projectId);
-  const {craft} = model.parts[partIndex];
+  const {craft, isStuffed = false} = model.parts[partIndex];
   const {gaugeSource, userGauge} = stored;
   const partOptions = stored.parts?.[partIndex];
 
@@ -33,6 +33,7 @@ export function useFabricOptions(
       [defaultColors, stored.yarnColors],
     ),
     isBlocked: partOptions?.isBlocked ?? false,
+    isStuffed: partOptions?.isStuffed ?? isStuffed,
     gauge: useMemo(
       () => resolveGauge(model, craft, {gaugeSource, userGauge}),
       [craft, gaugeSource, model, userGauge],

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import type {AdjustableRepeat, FabricOptions} from '@components/fabric/types';
+import type {Craft} from '@pattern/model';
 import {planOpenRepeats} from './openRepeats';
 import {useFabricOptions} from './useFabricOptions';
 import type {FabricSource} from './useFabricSource';
@@ -7,6 +8,7 @@ import {usePieceLoader, type PieceLoader} from './usePieceLoader';
 import {useProjectPosition} from './useProjectPosition';
 
 export interface FabricView {
+  craft: Craft;
   loader: PieceLoader;
   options: FabricOptions;
   repeats: AdjustableRepeat[];
@@ -28,7 +30,7 @@ export function useFabricView(
     () => planOpenRepeats(part, options.gauge, options.repeatRowCounts, position),
     [options.gauge, options.repeatRowCounts, part, position],
   );
-  const loader = usePieceLoader(part, minRowCounts, options.isBlocked);
+  const loader = usePieceLoader(part, minRowCounts, options);
   const projectRowCount = position?.stage === 'working' ? position.sequenceIndex + 1 : null;
-  return {loader, options, repeats, yarnNames, projectRowCount};
+  return {craft: part.craft, loader, options, repeats, yarnNames, projectRowCount};
 }

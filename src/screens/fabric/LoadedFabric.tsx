@@ -1,15 +1,13 @@
-import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FabricPanel} from '@components/fabric/FabricPanel';
+import {FinishSwitch} from '@components/fabric/FinishSwitch';
 import {GrowthSlider} from '@components/fabric/GrowthSlider';
-import {OverlaySwitch} from '@components/fabric/OverlaySwitch';
 import {PartialPieceNotice} from '@components/fabric/PartialPieceNotice';
 import {SideSelector} from '@components/fabric/SideSelector';
 import {SceneLayout} from '@components/player/SceneLayout';
 import {SceneView} from '@components/player/SceneView';
 import type {FinishedPiece} from '@engine/piece/FinishedPiece';
-import {hasEyelets} from '@engine/piece/hasEyelets';
 import type {FabricView} from '@hooks/fabric/useFabricView';
 import {usePieceScene} from '@hooks/fabric/usePieceScene';
 import {usePieceSummary} from '@hooks/fabric/usePieceSummary';
@@ -24,11 +22,9 @@ const styles = StyleSheet.create({
 });
 
 export function LoadedFabric({piece, view}: {piece: FinishedPiece; view: FabricView}): ReactElement {
-  const {t} = useTranslation('fabric');
   const {loader, options, projectRowCount} = view;
   const {scene, appearance, isRightSide, showSide, handleOrbitChange} = usePieceScene(piece, options);
   const summary = usePieceSummary(piece, view);
-  const isLace = useMemo(() => hasEyelets(piece), [piece]);
   const reason = loader.result?.firstUndrawable?.reason;
   return (
     <SceneLayout
@@ -43,14 +39,7 @@ export function LoadedFabric({piece, view}: {piece: FinishedPiece; view: FabricV
       topOverlay={
         <View style={styles.controls}>
           <SideSelector isCircular={piece.isCircular} isRightSide={isRightSide} onChange={showSide} />
-          {(isLace || options.isBlocked) && (
-            <OverlaySwitch
-              label={t('blocked')}
-              value={options.isBlocked}
-              isBusy={loader.isLoading}
-              onChange={isBlocked => options.changePartOptions({isBlocked})}
-            />
-          )}
+          <FinishSwitch piece={piece} craft={view.craft} options={options} isBusy={loader.isLoading} />
         </View>
       }
       bottomOverlay={reason && <PartialPieceNotice piece={piece} reason={reason} />}

@@ -41,6 +41,7 @@ export const scenes: Scene[] = [
     },
   },
   createPatternScene('hat', 'hat'),
+  createPatternScene('crochet', 'bear'),
   createPatternScene('inside', 'hat', app => selectOption(app, 'sides.inside')),
   createPatternScene('yarn', 'shawl', app => selectOption(app, 'tabs.yarn')),
   createPatternScene('partial', 'mistakes', app => selectOption(app, 'tabs.size')),
