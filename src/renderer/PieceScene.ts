@@ -6,8 +6,9 @@ import {Viewport} from './Viewport';
 
 /** Radians from the horizon at which the camera looks into a circular piece. */
 const INSIDE_PITCH = 1;
-/** The share of the viewport's height, at its top, that a flat piece leaves free for the overlaid controls. */
+/** The share of the viewport's height, at its top, that an upright piece leaves free for the overlaid controls. */
 const TOP_INSET_SHARE = 0.12;
+const MAX_UPRIGHT_PITCH = 0.5;
 
 /** Shows a finished piece. The camera and the GL surface outlive a change of piece. */
 export class PieceScene {
@@ -46,7 +47,7 @@ export class PieceScene {
   }
 
   private computeFrame(aspect: number): SceneFrame {
-    const insetShare = this.piece.isCircular ? 0 : TOP_INSET_SHARE;
+    const insetShare = this.getDefaultPitch() > MAX_UPRIGHT_PITCH ? 0 : TOP_INSET_SHARE;
     const insetAspect = aspect / (1 - insetShare);
     const frame = createPieceFrame(this.piece, insetAspect, this.visibleRowCount);
     // A view's radius is half of the viewport's shorter side.

@@ -86,6 +86,11 @@ test("recoloring one yarn leaves the others in the chart's colors", async () => 
   ]);
 });
 
+test("a single yarn has the color in the pattern's yarn line", async () => {
+  const app = await openText(SCARF.replace('Gauge', 'Yarn: wool in moss green\nGauge'));
+  expect(app.getLastDraw().appearance.yarnColor).toBe(YARN_COLORS.green);
+});
+
 test('the slider limits the rows that are drawn', async () => {
   const app = await openText(SCARF);
   await dragSlider(0.2);

@@ -196,6 +196,14 @@ describe('a saved pattern', () => {
     expect(getLatestPattern(app).chartText).toBe('\\o\\o\n....\n....');
   });
 
+  test('the page names the chosen size', async () => {
+    await previewPattern(SAMPLE_TEXTS.sizes);
+    fireEvent.press(screen.getByText('M'));
+    await advanceTime(50);
+    await press('Save');
+    expect(screen.getByText('Size: M')).toBeOnTheScreen();
+  });
+
   test('no Svg of the largest chart exceeds the screen', async () => {
     await openSample('blanket');
     await press('Enlarge chart');

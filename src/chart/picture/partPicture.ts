@@ -12,7 +12,7 @@ const OPEN_REPEAT_ROW_COUNT = 32;
 const TEXT_LINE_COUNT = 6;
 const FULL_LINE_LENGTH = 40;
 
-/** Draws a part from its chart, else from its stitch counts, else as lines of text. */
+/** Draws a flat part from its chart. Any other is drawn from its stitch counts, else as lines of text. */
 export function buildPartPicture(
   model: PatternModel,
   partIndex: number,
@@ -23,8 +23,10 @@ export function buildPartPicture(
   const rows = isOpen
     ? listWorkedRows(part, section => Math.max(getPassLength(section), OPEN_REPEAT_ROW_COUNT))
     : getPartRows(part);
-  const grid = isOpen ? buildPartGrid(part, rows, model.yarnNames) : getPartGrid(model, partIndex);
-  if (grid) return buildGridPicture(grid, colors);
+  if (!rows.every(row => row.isCircular)) {
+    const grid = isOpen ? buildPartGrid(part, rows, model.yarnNames) : getPartGrid(model, partIndex);
+    if (grid) return buildGridPicture(grid, colors);
+  }
   return rows.some(row => row.stitchCount)
     ? buildOutlinePicture(rows, model.yarnNames, colors)
     : drawTextLines(rows, colors);

@@ -33,7 +33,9 @@ export function useFabricSource(source: SceneSource): FabricSource | null {
   return useMemo(() => {
     if (pattern) {
       const model = getPatternModel(pattern);
-      const defaultColors = listYarnColors(model.yarnNames);
+      const defaultColors = listYarnColors(
+        model.yarnNames.length > 0 ? model.yarnNames : [model.details.yarn ?? ''],
+      );
       return {id: pattern.id, title: pattern.name, isUserTitle: true, model, defaultColors};
     }
     if (!lessonId || !isStitchPatternId(lessonId)) return null;

@@ -27,7 +27,7 @@ interface PartSummaryProps {
 
 /** A part's picture and facts, the link to its finished piece, and the pattern's details. */
 export function PartSummary({pattern, partIndex, onViewFabric}: PartSummaryProps): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'patterns']);
   const {language} = useTheme();
   const {width} = useWindowDimensions();
   const hasLargeText = useHasLargeText();
@@ -49,6 +49,11 @@ export function PartSummary({pattern, partIndex, onViewFabric}: PartSummaryProps
               ? formatPartName({...part, copyCount: 1}, partIndex, language)
               : pattern.name}
           </AppText>
+          {pattern.sizeName ? (
+            <AppText variant="label" weight="semibold" color="accent" isUserText>
+              {t('patterns:facts.chosenSize', {name: pattern.sizeName})}
+            </AppText>
+          ) : null}
           <FactList facts={listPartFacts(part, language)} />
         </View>
       </View>
