@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {estimatePiece} from '@engine/piece/estimates';
 import {patternDuplicated} from '@store/patternsSlice';
 import {YARN_COLORS} from '@styles/sceneColors';
 import {listYarnColors} from '@styles/yarnColors';
@@ -154,6 +155,15 @@ describe('size', () => {
     await openText(SAMPLE_TEXTS.hat);
     await press('Size', 'radio');
     expect(screen.getByText('27 cm')).toBeOnTheScreen();
+  });
+
+  test('counts the yarn of every copy of a part', async () => {
+    const app = await openText(SAMPLE_TEXTS.bear.replace('make 2', 'make 10'));
+    await press(/Ear/, 'tab');
+    await layOutScene();
+    await press('Size', 'radio');
+    const [lengthCm] = estimatePiece(app.getLastDraw().frame.piece, {stitchCount: 16}).yarnLengthsCm;
+    expect(screen.getByText(`${Math.ceil((10 * lengthCm) / 100)} m`)).toBeOnTheScreen();
   });
 
   test('is converted to inches', async () => {

@@ -37,6 +37,7 @@ export interface YarnUsage {
   yarnIndex: number;
   name: string;
   color: string;
+  /** For all copies of the part. */
   lengthCm: number;
 }
 

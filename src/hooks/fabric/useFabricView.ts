@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {AdjustableRepeat, FabricOptions} from '@components/fabric/types';
-import type {Craft} from '@pattern/model';
+import type {Part} from '@pattern/model';
 import {planOpenRepeats} from './openRepeats';
 import {useFabricOptions} from './useFabricOptions';
 import type {FabricSource} from './useFabricSource';
@@ -8,7 +8,7 @@ import {usePieceLoader, type PieceLoader} from './usePieceLoader';
 import {useProjectPosition} from './useProjectPosition';
 
 export interface FabricView {
-  craft: Craft;
+  part: Part;
   loader: PieceLoader;
   options: FabricOptions;
   repeats: AdjustableRepeat[];
@@ -32,5 +32,5 @@ export function useFabricView(
   );
   const loader = usePieceLoader(part, minRowCounts, options);
   const projectRowCount = position?.stage === 'working' ? position.sequenceIndex + 1 : null;
-  return {craft: part.craft, loader, options, repeats, yarnNames, projectRowCount};
+  return {part, loader, options, repeats, yarnNames, projectRowCount};
 }

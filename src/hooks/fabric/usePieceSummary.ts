@@ -7,7 +7,7 @@ import type {FabricView} from './useFabricView';
 
 export function usePieceSummary(
   piece: FinishedPiece,
-  {loader, options, repeats, yarnNames}: FabricView,
+  {part, loader, options, repeats, yarnNames}: FabricView,
 ): PieceSummary {
   const {t} = useTranslation('chart');
   const {widthCm, heightCm, yarnLengthsCm} = useMemo(
@@ -19,7 +19,7 @@ export function usePieceSummary(
       yarnIndex,
       name: yarnNames[yarnIndex] || t('yarnNumber', {number: yarnIndex + 1}),
       color: options.yarnColors[yarnIndex],
-      lengthCm,
+      lengthCm: lengthCm * part.copyCount,
     }))
     .filter(yarn => yarn.lengthCm > 0);
   const isPartial = Boolean(loader.result?.firstUndrawable);

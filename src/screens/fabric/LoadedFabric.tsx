@@ -39,7 +39,7 @@ export function LoadedFabric({piece, view}: {piece: FinishedPiece; view: FabricV
       topOverlay={
         <View style={styles.controls}>
           <SideSelector isCircular={piece.isCircular} isRightSide={isRightSide} onChange={showSide} />
-          <FinishSwitch piece={piece} craft={view.craft} options={options} isBusy={loader.isLoading} />
+          <FinishSwitch piece={piece} craft={view.part.craft} options={options} isBusy={loader.isLoading} />
         </View>
       }
       bottomOverlay={reason && <PartialPieceNotice piece={piece} reason={reason} />}
