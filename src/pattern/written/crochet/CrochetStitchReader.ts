@@ -151,6 +151,7 @@ export class CrochetStitchReader implements StitchReader {
       term?.kind === 'crochetStitch' && term.target.kind.startsWith('same');
     while (isInSameTarget(terms[startIndex])) startIndex++;
     if (startIndex >= terms.length - this.motifs.lastTermCount) return terms.length;
+    if (this.scanner.sliceFrom(0).some(({word}) => word === 'alternate')) return startIndex;
     return this.decisions.choose(`repeat start ${extent.kind}`, [startIndex, terms.length]);
   }
 

@@ -12,6 +12,7 @@ import {readJoin} from './joins';
 import {readRowBody, type RowBody} from './rowBody';
 import {listRowCandidates} from './rowCandidates';
 import {readOpening, type Opening} from './rowOpening';
+import {readSeamRow} from './seams';
 import type {RowRules} from './standingRules';
 import {isEdging} from './termBuilders';
 import type {TurningChains} from './TurningChains';
@@ -114,6 +115,7 @@ export class RowReader {
     if (carryover.isOpen && ROW_GAP.test(this.text.slice(carryover.end, token.start))) return null;
     return (
       readEvenRow(scanner, carryover) ??
+      readSeamRow(scanner) ??
       readFoundationRow(scanner, this.vocabulary.names) ??
       scanner.attempt(() => this.readWrittenRow(scanner, carryover))
     );
@@ -192,12 +194,12 @@ export class RowReader {
 
 /** A chain on its own is a foundation, unless it is short and follows a ring or a row on its line. */
 function startsRow(
-  {terms, chainCount, foundation, startOrdinal, note}: Opening,
+  {terms, chainCount, foundation, startOrdinal, note, joinsLegs}: Opening,
   previous: Carryover,
   isInline: boolean,
 ): boolean {
   if (foundation) return false;
-  if ((note && chainCount > 0) || terms.some(term => 'target' in term)) return true;
+  if (joinsLegs || (note && chainCount > 0) || terms.some(term => 'target' in term)) return true;
   if (chainCount === 0) return terms.length > 0 || startOrdinal !== undefined;
   const followsWork = Boolean(previous.foundation?.isCircular) || (isInline && previous.row !== undefined);
   return chainCount === 1 || (chainCount <= MAX_DETACHED_CHAIN_COUNT && (terms.length > 0 || followsWork));

@@ -15,7 +15,7 @@ import {
   TRAILING_COUNT,
 } from './motifPhrases';
 import {readPicot} from './picots';
-import {PENDING_MOTIF} from './StitchNames';
+import {PENDING_MOTIF, TRIPLE_SHAPING} from './StitchNames';
 import type {StitchPhrase} from './stitchPhrases';
 import {
   createChain,
@@ -86,11 +86,7 @@ export class StitchListReader {
     let count = motif ? null : parseCount(scanner.accept(LEADING_COUNT));
     if (count !== null) {
       loop ??= readLoop(scanner);
-      motif =
-        this.readName() ??
-        (scanner.accept(COUNT_IN_TARGET) || /^m[rc]$/.test(scanner.peek(-2))
-          ? [createStitch(this.vocabulary.names.defaultBaseId)]
-          : null);
+      motif = this.readName() ?? this.readImpliedName();
     }
     if (!motif) return null;
     count ??= parseCount(scanner.accept(TRAILING_COUNT));
@@ -98,11 +94,19 @@ export class StitchListReader {
     return count === 0 ? null : {motif: setLoop(motif, loop), count: count ?? 1};
   }
 
+  /** The counts of "6 in a magic ring" and "MR 6" are of the row's usual stitch. */
+  private readImpliedName(): Term[] | null {
+    const {scanner} = this;
+    const followsRing = /^m[rc]$/.test(scanner.peek(-2));
+    return followsRing || scanner.accept(COUNT_IN_TARGET) ? [createStitch(this.vocabulary.names.defaultBaseId)] : null;
+  }
+
   /** "sc inc" is an increase, or a stitch and an increase without their comma. */
   private readName(): Term[] | null {
     const {scanner} = this;
     const {names} = this.vocabulary;
     const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
+    if (scanner.isAt(TRIPLE_SHAPING) && this.decisions.choose('triple shaping', [false, true], 1)) return names.readTripleShaping(scanner);
     if (scanner.isAt(BEGINNING_POST)) this.chainNote = {isCounted: false};
     if (
       !scanner.isAt(STITCH_THEN_SHAPING) ||

@@ -26,6 +26,7 @@ const LOOPS_BY_PREFIX: Record<string, Loop> = {bl: 'back', fl: 'front', bp: 'bac
 
 const BASIC_NAME = phrase`{${BASIC}} st?`;
 const USUAL_NAME = phrase`({2|3|4|5|6|7} -? &(${BASIC} -? cluster))? ({${BASIC}} -?)? {shell|${CLUSTER}|v -? st} st? (of {2|3|4|5|6|7} {${BASIC}})? &(in|into|,|;|]|x|STAR|. _)`;
+export const TRIPLE_SHAPING = phrase`{inc|dec} 3 !(times)`;
 const BEGINNING = phrase`(beginning|starting) -?`;
 const INCREASE = '(inc|increases)';
 const DECREASE = '(dec|decreases)';
@@ -78,6 +79,8 @@ export class StitchNames {
       phrase`(shell|fan|group|set) of # {${BASIC}}`,
       ([count, name]) => this.createIncreaseOf(name, Number(count)),
     ],
+    [phrase`triple inc|3 - inc|inc - 3 &(,|])`, () => this.createIncreaseOf('', 3)],
+    [phrase`triple dec|dec - 3 &(,|]|[)`, () => this.createCompound('decrease', '', '3')],
     [phrase`inc by {2} {${BASIC}?} st?`, ([count, name]) => this.createIncreaseOf(name, Number(count))],
     [
       phrase`({${BASIC}} -?)? dec &(over the? (next|first|last) {3})`,
@@ -134,6 +137,13 @@ export class StitchNames {
       const baseId = motif ? null : this.readBasic(scanner);
       return baseId ? [createStitch(baseId)] : motif;
     });
+  }
+
+  /** Reads "inc3" as three stitches in one, and "dec3" as three together. */
+  readTripleShaping(scanner: Scanner): Term[] | null {
+    const name = scanner.accept(TRIPLE_SHAPING)?.[0];
+    if (!name) return null;
+    return name === 'inc' ? this.createIncreaseOf('', 3) : this.createCompound('decrease', '', '3');
   }
 
   private readBeginningForm(scanner: Scanner): Term[] | null {

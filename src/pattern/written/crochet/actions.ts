@@ -19,6 +19,7 @@ export const TURN = phrase`to? turn ((the|your)? (work|piece|project))? (around|
 const MARKER = '((a|the|your|this)? st? marker)';
 const RING = `((the|your)? (mr|ring|circle|loop|center|hole))`;
 export const NO_EFFECT = phrase`(do not|don't|without) (join|turn|joining|turning|fasten off|finish off|cut yarn|break yarn) ((or|and) (do not)? (join|turn))? ((the|your)? (round|rounds|work))?
+  |stop here &(,? and? leave)|no (inc|increases) &($|[)
   |(work|working|continue) in (a? continuous (rounds|round|spiral)|a? spiral)
   |(pm|(place|move|add|insert|replace|sl) ${MARKER} up? ((each|every) (round|row))?|mark &(the? (${FIRST}|last|beginning))) here? ((${IN}|at|to mark?|for)? (the|this)? ((${FIRST}|last) (st|${BASIC}) made?|beginning|end|st) ${OF_PREVIOUS_ROW}?)?
   |(pull|draw) on? (${RING}|the? yarn? (tail|end))? (tight|taut|tightly|closed|shut|to (close|tighten) ${RING}?)+|(tighten|close) ${RING} !(with|by)|(end|drop) color WORD|at the? end (of (the|this|each)? (row|round) !(N))? &(,? (change|switch|join|ch|turn|slst))`;

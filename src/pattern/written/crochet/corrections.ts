@@ -4,7 +4,7 @@ import {Scanner, type Rule} from '../text/Scanner';
 import {isOneEditApart} from '../text/spelling';
 import type {Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
-import {ANY_STITCH, IN, SINGLE_STITCH} from './fragments';
+import {ANY_STITCH, BASIC, IN, ORDINAL, parseOrdinal, SINGLE_STITCH, STITCH} from './fragments';
 import {splitToken} from './spelling';
 
 /** One wrong letter in these leaves the intended word plain. */
@@ -37,7 +37,7 @@ const REWRITES: Rule<string>[] = [
     () => '',
   ],
   [
-    phrase`in a row|simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
+    phrase`in a row|for height|simply|also|still|please|finally|lastly|exactly|regular|normal|as (usual|normal)|next ,|just &(N|work|make|${ANY_STITCH})|again &(N|${IN}|work|${ANY_STITCH})`,
     () => '',
   ],
   [
@@ -51,15 +51,42 @@ const REWRITES: Rule<string>[] = [
   [phrase`st , &((all the way)? (across|around|to the? end))`, () => 'st'],
   [phrase`finishing &(the? last repeat)`, () => 'ending'],
   [phrase`{work|make} ,`, ([verb]) => verb],
+  [phrase`x &(twice)`, () => ''],
+  [phrase`(repeat at|continue) &(STAR (all|around|across|to))`, () => 'repeat from'],
+  [phrase`repeat # &($|,|[|=)`, ([count]) => `repeat ${count} times`],
+  [phrase`per &(st|${BASIC})`, () => 'in each'],
+  [phrase`so &(in the? (next|each) (N|ch|${STITCH}))`, () => 'sc'],
+  [phrase`doc`, () => 'dc'],
+  [phrase`is &(the? (next|same) ${STITCH})`, () => 'in'],
+  [phrase`double (every|each) st`, () => 'inc in each st'],
+  [phrase`double &(every (${ORDINAL}|other))`, () => 'inc'],
+  [phrase`(crochet|work) every 2 st tog`, () => 'dec around'],
+  [
+    phrase`(crochet|work) every {${ORDINAL}} and ${ORDINAL} st tog`,
+    ([ordinal]) => `[ 1 in each of next ${parseOrdinal(ordinal) - 1} st , dec ] around`,
+  ],
+  [phrase`across &(in each)`, () => ''],
+  [phrase`counts and`, () => 'counts as'],
+  [phrase`cc &(to)`, () => 'change'],
+  [phrase`${IN} (the|an)? ar`, () => 'in mr'],
+  [phrase`[ reverse ]`, () => 'reverse'],
   [phrase`each if`, () => 'each of'],
 ];
+
+const STITCH_IN_TARGET = phrase`${BASIC} (once|twice|N times?)? ${IN}`;
+/** The second count of "hdc once in next st and twice in the next" names no stitch. */
+const BARE_COUNT = phrase`(once|twice|N times?) (in|into) (each|the? (next|same|last|second|third))`;
+const CLAUSE_LINKS = createWordSet(', and then');
 
 /** `isKnownWord` protects the words of the grammar and of the text's own definitions. */
 export function correctRow(tokens: readonly Token[], isKnownWord: (word: string) => boolean): Token[] {
   const scanner = new Scanner(tokens);
   const result: Token[] = [];
+  let stitchName = '';
   while (!scanner.isAtEnd) {
     const token = tokens[scanner.index];
+    if (scanner.isAt(STITCH_IN_TARGET)) stitchName = token.word;
+    if (stitchName && CLAUSE_LINKS.has(scanner.peek(-1)) && scanner.isAt(BARE_COUNT)) result.push({...token, word: stitchName});
     const words = scanner.acceptRule(REWRITES) ?? correctWord(tokens[scanner.index++].word, isKnownWord);
     if (words === token.word) result.push(token);
     else if (words) result.push(...splitToken(token, words.split(' ')));

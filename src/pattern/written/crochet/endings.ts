@@ -5,14 +5,14 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {BASIC, FASTEN_OFF, FIRST, IN, STITCH} from './fragments';
 
-const ENDING = phrase`(at the? end of (the? last ${ROW}|${ROW} N) ,?)? ((fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|knot &(and)|fo|f / o|(cut|break) (the|your)? (yarn|thread))
+const ENDING = phrase`(at the? end of (the? last ${ROW}|${ROW} N) ,?)? ((fasten|finish|tie|bind|cast|end|break|knot) -? off (the? yarn)?|(fasten|end) &($)|(knot|fasten) &(and)|fo|f / o|(cut|break) (the|your)? (yarn|thread))
   (color? (a|b|c|d|e|mc|cc|${COLOR_NAME}) &($|,|and))? ((at the? end of|after) (the? last ${ROW}|a? ${ROW} N|N th ${ROW}))?`;
 const GATHERING = phrase`~ .? ~ .? ~ (close (up? the|remaining)? (hole|opening|gap)|(hole|opening) (closed|shut)|sew (closed|shut)|through ~ (remaining|last|final) ~ (st|loop|round) ~ (pull|draw))`;
 
 const BEFORE_ENDING = `&($|(,|;|and|then)+ (${FASTEN_OFF}|leave|ch 1))`;
 /** A slip stitch smooths the step at a spiral's end, and a chain locks the last loop. */
 const LAST_STITCH = phrase`(at the? end of (the? last WORD|${ROW} N) ,)? ((work|make|finish with|end with)? (a|1)? slst (-? only? (${IN}|to) the? (next|${FIRST}) (st|${BASIC})?)? (to (finish|close|end) (the WORD+)?)?|ch 1) ${BEFORE_ENDING}`;
-const HANGING_LOOP = phrase`ch !(1|2|3|4) N (for the? hanging? loop)? (,|.|and|then)* (slst|join with a? slst) back? (${IN}|to) the? (same (${STITCH}|sp|place)|(top of)? the? last ${STITCH}|base of the? ch|${FIRST} ${BASIC})
+const HANGING_LOOP = phrase`ch !(1|2|3|4) N (for the? hanging? loop)? (,|.|and|then)* (skip (the|next|1)* ${STITCH} (,|and)*)? (slst|join with a? slst) back? (${IN}|to) the? ((same|next|second) (${STITCH}|sp|place)|(top of)? the? last ${STITCH}|base of the? ch|${FIRST} ${BASIC})
   ([ hanging? loop made? ]|(to (form|make|create)|for) (a|the)? hanging? loop)? &((,|;|.|and|then)+ ${FASTEN_OFF})`;
 
 export function readEnding(scanner: Scanner): Ending | null {

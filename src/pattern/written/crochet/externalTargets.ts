@@ -19,9 +19,17 @@ const EXTERNAL_TARGET = phrase`(evenly spaced? (all? (the way)? ${ALONG} ${REST}
 const EXTERNAL_SUFFIX = phrase`((of|on|in|from|through|${ALONG}) ${MODIFIERS} (${EDGE}|${ITEM})|((over|of|in) _ _? _?)? from? N ${ROW} (below|down)|with the? marker|evenly) ${REST}`;
 const WITH_STITCH = '(with (a|1)? (slst|sc))';
 const PIECE_JOIN = phrase`(join|attach|connect) it? ${WITH_STITCH}? (to|with|${IN})? (the|your)? (first|second|other|N th|both|2)? (leg|legs|piece|pieces) tog? ${WITH_STITCH}?`;
+const LEG = '((the|your)? (first|second|other|N th) leg|leg (1|2))';
+const LEG_JOIN = phrase`(continue|continuing|working|still)? (from|with|on) ${LEG} (still? on (the|your) hook)? &((,|and) make? (ch N|N ch))
+  |((join|attach|connect) it? ${WITH_STITCH}?|slst) (to|with|${IN}) (the? (first|last|next|any) st (of|on))? ${LEG} ${WITH_STITCH}?`;
 const ROW_SUFFIX = phrase`(of|from|on|in) the? ((row|round|r) #|# th (row|round)|{first} (row|round))`;
 
-/** Reads "join to the first leg with a sc". */
+/** Reads "from the second leg" before a chain, or "join to the first leg with a sc". */
+export function readLegJoin(scanner: Scanner): boolean {
+  return scanner.accept(LEG_JOIN) !== null;
+}
+
+/** Reads "join both pieces with a sc". */
 export function readPieceJoin(scanner: Scanner): boolean {
   return scanner.accept(PIECE_JOIN) !== null;
 }

@@ -12,7 +12,7 @@ const SLIP_KNOT =
   '((make|start with|begin with|tie)? a? (sl knot|slipknot) (on (the|your) hook)? (,|.|and|then)*)';
 const VERB =
   '(((start|begin|starting|beginning) off? (with|by)?)? (make|making|create|creating|form|work|crochet|do|with|using)?)';
-const MAGIC = phrase`${VERB} ${IN}? (a|an|the|your)? (mr|mc &(N|with N|of N))((,? or|/) (ch N method|ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
+const MAGIC = phrase`${VERB} (ch 2 or ${VERB})? ${IN}? (a|an|the|your)? (mr|mc &(N|with N|of N))((,? or|/) (ch N method|ch 2 &($)|${ORDINAL} ch ${FROM_HOOK}))?`;
 const FOUNDATION = '(foundation|starting|base|beginning)';
 const CHAINS = phrase`${SLIP_KNOT}? ${VERB} loosely? (a? ${FOUNDATION}? (ch|chaining) (of|-|:)? # (st|ch)?|# ${FOUNDATION}? ch st?) !(-? sp|th|inch|cm|at|does|counts|is|before|after|between)`;
 const EXTRA_CHAINS = phrase`,? plus # (extra|extras|more|additional|turning|ch)* ((for|to) (the|your)? (turn|turning) ch?)?`;
@@ -27,14 +27,14 @@ const RING_JOIN_WORDS =
   center ring circle loop round`);
 const RING_JOIN_START = phrase`join|close|connect|(with|using|make)? (a|1)? slst|(to? (form|make|create)|forming|making|creating|${IN}) (a|the)? (ring|circle|loop)`;
 const RING_EVIDENCE = phrase`join|close|connect|ring|circle|loop|(first|1 th|1 st|beginning|starting) (ch|st)|ch from the? hook !(_)`;
-const RING_JOIN_END = phrase`!(${IN}|to|with|WORD? (color|yarn)|(,|and)+ ${IN}? the? (next|each))`;
+const RING_JOIN_END = phrase`!(${IN}|to|with|leg|legs|piece|pieces|body|head|WORD? (color|yarn)|(,|and)+ ${IN}? the? (next|each))`;
 const NOT_TWISTED =
   '([? (being|be|taking|making) (careful|care|sure) ~ (twist|twisted) ((the|your)? (ch|chain))? ]? ,?)';
 const RING_JOIN_LEAD = phrase`(,|;|.|and|then)* ${NOT_TWISTED}?`;
 const CORD_END = phrase`([ ~ ])? (,|;|.|and|then)* (${FASTEN_OFF}|leave a)`;
 
 const EARLIER_WORK = phrase`(,|;|and|then)+ (skip ~ st|N? (slst|${BASIC}) (${IN} the? (same|next (st|sp|${BASIC})|each (st|${BASIC}))|around))`;
-const OTHER_WAY = `(or|alternate|alternative|alternatively) ~ (ch (2|3|4|5|6)|mr)`;
+const OTHER_WAY = `(or|alternate|alternately|alternative|alternatively) ~ (ch (2|3|4|5|6)|mr)`;
 const OTHER_START = phrase`[ ${OTHER_WAY} ~ ~ ]|${OTHER_WAY} ~ ~ $`;
 
 /** Reads a magic ring, or a chain that is joined into a ring. */

@@ -4,6 +4,7 @@ import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
+import {BASIC} from './fragments';
 import {findRowLabel} from './rowLabels';
 
 const MAX_NAME_LENGTH = 5;
@@ -22,6 +23,7 @@ const MEANINGS = new Map(
 );
 
 const BRACKETED_NAME = phrase`[ (or|abbreviated|aka)? {WORD (N tog|WORD WORD?)?} ] !(x N|N times|twice|around)`;
+const BRACKETED_NUMBER = phrase`[ N ] &(times|more|st|ch|${BASIC})`;
 const PADDING = phrase`very? (loosely|tightly !($))|[ (s|es|r DECIMAL|(see)? (photo|photos|pic|picture|pictures|image|fig|figure) .? (DECIMAL|WORD|-|,|and)*) ]`;
 const YARN_CHANGE = phrase`(join|joining|change|changing|switch|switching) color? to? color? _ !(_)`;
 const AT_ROW_END = phrase`(at|in|on) the? (end|last st) of (the? (last|this) ${ROW}|${ROW} #|# th ${ROW}|the? ${ROW} &($|,))|(in|on) the? last st $`;
@@ -46,6 +48,7 @@ export function dropGlosses(tokens: readonly Token[]): Token[] {
 
 function readGloss(scanner: Scanner): boolean {
   if (scanner.accept(PADDING)) return true;
+  if (scanner.peek(1) === scanner.peek(-1) && scanner.accept(BRACKETED_NUMBER)) return true;
   if (!scanner.isAt(BRACKETED_NAME) && !scanner.isAt(AT_ROW_END)) return false;
   const earlierWords = joinWords(scanner.sliceFrom(Math.max(scanner.index - MAX_NAME_LENGTH, 0)));
   const name = scanner.accept(BRACKETED_NAME)?.[0];

@@ -12,7 +12,7 @@ const MAX_SENTENCE_LENGTH = 80;
 const NOT = "(do not|don't|dont|did not|didn't|without|no need to|never)";
 const OMITTED_ACTION = `(join|joining|turn|turning|fastening off|cut|cutting|break|(a (starting|turning))? ch (1|up)?|${FASTEN_OFF})`;
 const IN_SPIRAL =
-  '((continue|continuing)? to? (work|working|worked|crochet|crocheting|crocheted) continuously? in (a|the|1)? (continuous|spiral|spirals))';
+  '((continue|continuing)? to? (work|working|worked|crochet|crocheting|crocheted) (this|it)? continuously? in (a|the|1)? (continuous|spiral|spirals))';
 /** Names the part that the next rows make. */
 const NEXT_PART =
   '((continue|proceed|move|go) on? (with|to|for|from|onto) (make|making|crochet|crocheting)? the? (first|second|N th)? (body|head|neck|leg|legs|brim|border|edging|crown) &($|,|:))';

@@ -15,12 +15,12 @@ import {
 } from './fragments';
 
 const STITCH_UNIT = `(total? (${SINGLE_STITCH} (N tog)? st?|st))`;
-const OTHER_UNIT = `(([ ~ ]|(N -?)? ${BASIC}? -?) (${CLUSTER} st?|${SHELL} st?|group|sets|corners) (of N -? ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|total? ch !(N)|petals|corners|picots|points|spokes)`;
+const OTHER_UNIT = `(([ ~ ]|(N -?)? ${BASIC}? -?) (${CLUSTER} (st|group)?|${SHELL} st?|group|sets|corners) (of N -? ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|total? ch !(N)|petals|corners|picots|points|spokes)`;
 const ITEM = `(N (-|x)? (${OTHER_UNIT}|${STITCH_UNIT}))`;
-const NOTE = `((total|made|complete|completed|around|across|now|in (total|all)|(per|in (each|the|this)?|each|for each) (row|round) !(N)|remaining|((at|by) the? end of|on) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
+const NOTE = `((total|made|complete|completed|around|across|now|in (total|all)|(per|in (each|the|this)?|each|for each) (row|round) !(N)|remaining|((at|by) the? end of|on|after) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
   |,? (not? including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;
 const ITEMS = `(${ITEM} ((,|;|and|plus|/|with)+ ${ITEM})* ${NOTE})`;
-const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|have? (end|ended) up with) now? (a total of)?|(for a)? total (st? count)? (of|:)?|st count :?|N (rows|rounds) of)`;
+const LEAD = `((you|you'll|we|there)? (will|should|now|still)* (have|be|are|have? (end|ended) up with) now? (a total of)?|(for a)? total (st? count)? (of|:)?|st count :?|this (row|round)? (creates|makes|gives you?|has)|N (rows|rounds) of)`;
 const ROW_END = `($|(,|;)? (turn|join|slst|ch N ,? and? turn|fasten|fo|finish|change|do not|stuff))`;
 
 const TYPED_COUNT = new RegExp(
@@ -28,7 +28,7 @@ const TYPED_COUNT = new RegExp(
   'g',
 );
 
-const COUNT_LIST = phrase`(ending with)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS} !(${IN} the? (next|each|same|last|first) !(row|round))`;
+const COUNT_LIST = phrase`(ending with|=)? !(N ${BASIC} (around|across|evenly|${IN} !(total|all|each (row|round)))) &(#) ${ITEMS} !(${IN} the? (next|each|same|last|first) !(row|round))`;
 const ROW_COUNT = phrase`(&([|<) _) ${LEAD}? &(#) (${ITEMS}|N ${NOTE}) .? (]|$)|!(N ch !(-? N? sp)) ${LEAD}? &(#) (${ITEMS}|N total) &(,|;|$|[)|for a total (st? count)? of # &(,|$)`;
 const TALLY_START = phrase`[ N`;
 const TALLY = phrase`(per|each) side|sections|blocks|repeats`;

@@ -74,11 +74,10 @@ export function closeRound(terms: Term[], isJoinImplied: boolean): Term[] {
   const followsFill =
     fill?.kind === 'group' && fill.extent.kind === 'toEnd' && fill.extent.reservedCount === 0;
   if (
-    followsFill &&
     isStitchTerm(last) &&
     last.stitchId === 'sl st' &&
     last.count === 1 &&
-    last.target.kind === 'stitch'
+    (last.target.kind === 'turningChain' || (followsFill && last.target.kind === 'stitch'))
   ) {
     return terms.map(term => (term === last ? {kind: 'join'} : term));
   }

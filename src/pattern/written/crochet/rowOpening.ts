@@ -11,10 +11,10 @@ import {skipCaption} from './captions';
 import {readChainNote, type ChainNote} from './chainNotes';
 import type {Vocabulary} from './CrochetStitchReader';
 import {readRing} from './foundations';
-import {BASIC, FIRST, FROM_HOOK, IN, ORDINAL, parseOrdinal} from './fragments';
+import {BASIC, FIRST, FROM_HOOK, IN, OF_PREVIOUS_ROW, ORDINAL, parseOrdinal} from './fragments';
 import {skipHandling} from './handling';
 import {readLoop} from './loops';
-import {readPieceJoin, readExternalTarget, readExternalSuffix} from './externalTargets';
+import {readLegJoin, readPieceJoin, readExternalTarget, readExternalSuffix} from './externalTargets';
 import {readAttachment, readSlips} from './rowMoves';
 
 export interface Opening {
@@ -29,6 +29,8 @@ export interface Opening {
   startOrdinal?: number;
   /** The row is worked along an edge or into earlier fabric, and not into the previous row. */
   isEdging?: boolean;
+  /** The round goes around two legs, and its chains lie between them. */
+  joinsLegs?: boolean;
   /** The row continues flat rows. */
   isFlat?: boolean;
   /** The row is worked along a foundation chain, and has no turning chain of its own. */
@@ -39,16 +41,16 @@ const MAX_ITEM_COUNT = 12;
 const MAX_TURNING_CHAIN_COUNT = 6;
 const SEPARATORS = createWordSet(', ; : . - / and then now plus');
 const PUNCTUATION = createWordSet(', : .');
-export const STARTING_IN = phrase`((start|starting|beginning|begin|working|work|crochet) (row 1)? (${IN}|from|at|with)|from|&(the? ${ORDINAL} ch ${FROM_HOOK} (,|:|and))) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
+export const STARTING_IN = phrase`((start|starting|beginning|begin|working|work|crochet) ((row|round) 1)? (${IN}|from|at|with)|from|&(the? ${ORDINAL} ch ${FROM_HOOK} (,|:|and))) the? {${ORDINAL}} (ch|st) ${FROM_HOOK}?`;
 const SKIPPED_CHAINS = phrase`skip the? ${FIRST}? #? ch !(-|N|sp) st? ${FROM_HOOK}?`;
-const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} st`;
+const STARTING_IN_FIRST = phrase`(starting|beginning) ${IN} the? ${FIRST} (st|${BASIC}) ${OF_PREVIOUS_ROW}?`;
 /** A row's title, its hook, or where on the piece it lies. */
 const PREAMBLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row|round) &(.|:|-)|(and|with|using) (a|an|the|size)* _? _? hook|(beginning|starting) at the? (lower edge|top|bottom|base|crown|center) (of the? WORD)? &(,)`;
 const WORKING = phrase`(turn to)? (work|working)`;
 const EARLIER_LOOPS = phrase`(work|working)? ${IN} the? (remaining|unworked|unused|free) (front|back)? loop only? &((of|from) (${ORDINAL}|row|round))`;
 const OTHER_PIECE = phrase`(hold|holding|with|fold|folding) (!(N ${BASIC}|${BASIC} ${IN}) ~ ~ ~) working through (both|all) (layers|thicknesses) ~ &(,)|with the? (rs|ws|(right|wrong) (side|sides)) (of !(the? work) ~ facing|tog)
   |(fold|flatten|pinch|press|hold|holding) (!(and|then|N|${BASIC}|slst) _)* (half|flat|tog|closed|opening|top) (of the? WORD)? (tog|flat|closed|in half)? &(,|and|then|. N? ${BASIC})`;
-const REVERSED = phrase`working from left to right (,? instead of from right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
+const REVERSED = phrase`working from left to right (,? instead of from? right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;
 
 /** Reads the items and the separators after them. `endIndex` is where the last item ends. */
@@ -84,7 +86,12 @@ function readItem(scanner: Scanner, vocabulary: Vocabulary, opening: Opening): b
       scanner.attempt(() => readSlips(scanner, vocabulary));
     if (moves) return opening.terms.push(...moves) >= 0;
   }
-  if (scanner.accept(STARTING_IN_FIRST) || scanner.accept(PREAMBLE) || scanner.accept(REVERSED)) return true;
+  if (scanner.accept(STARTING_IN_FIRST)) {
+    if (readExternalSuffix(scanner)) opening.isEdging = true;
+    return true;
+  }
+  if (readLegJoin(scanner)) return (opening.isEdging = opening.joinsLegs = true);
+  if (scanner.accept(PREAMBLE) || scanner.accept(REVERSED)) return true;
   if (readEdging(scanner)) return (opening.isEdging = true);
   if (scanner.accept(TURN)) return opening.terms.push({kind: 'turn'}) > 0;
   const ordinal = scanner.accept(STARTING_IN)?.[0];

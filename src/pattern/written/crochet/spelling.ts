@@ -16,7 +16,9 @@ const SPELLINGS_BY_WORDS: Record<string, string> = {
   htr: 'htrs htc',
   slst: 'ss slsts slipstitch slipstitches slipst sls sst',
   skip: 'sk skp miss skipping missing',
-  inc: 'incs',
+  inc: 'incs ınc',
+  // The Cyrillic letter.
+  x: '\u0445',
   dec: 'decs',
   inv: 'invisible invis',
   cluster: 'cl cls clus clusters',

@@ -14,6 +14,8 @@ const CAPTION = phrase`((for|the|a|left|right|first|second|center|top|bottom|gar
 const EXPLANATION = phrase`(this|these|that|it|which|thus|see|so|they) !(times|${ROW}? (is|are) (the|a|your) ${SIDE})|to (make|form|create|mark|keep)
   |(you|i) (can|may|might|could|like|prefer|used|use)|if (you|desired|needed|necessary)|(making|forming|creating|creates|makes|forms) (a|an|the)
   |(switch|change|changing|switching) to ~ (needle|dpn|dpns)`;
+/** Says where this row's stitches go. */
+const INSERTION = phrase`(is|are) all? (worked|crocheted|made|done) only? (in|into|through|around) ~ ((front|back|third) loop|post|posts|blo|flo)`;
 
 /** Skips a bracketed comment that cannot change the stitches. */
 export function skipAside(scanner: Scanner): boolean {
@@ -38,7 +40,7 @@ export function peekBracketed(scanner: Scanner): Token[] | null {
 function isAside(tokens: readonly Token[]): boolean {
   const words = joinWords(tokens);
   if (CAPTION.matchAt(words)) return true;
-  if (NOTATION.findIn(words)) return false;
+  if (NOTATION.findIn(words) ?? INSERTION.findIn(words)) return false;
   // One or two unknown words may be a stitch, and a number may be a count.
   return (
     EXPLANATION.matchAt(words) !== null ||

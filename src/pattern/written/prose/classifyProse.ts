@@ -73,7 +73,7 @@ function mayBeProse(statement: Statement): boolean {
   return (
     statement.kind === 'prose' ||
     (statement.kind === 'work' &&
-      !statement.label?.numbers.length &&
+      (!statement.label?.numbers.length || statement.label.isListItem === true) &&
       (statement.source?.kind ?? 'named') === 'named')
   );
 }

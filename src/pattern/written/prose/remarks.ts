@@ -31,6 +31,7 @@ const RULE_ACTION = phrase`k|p|sl|slipped|slipping|purled|knitted|inc|dec|increa
   |change|changing|alternate|alternating|ch|chain|turn`;
 const QUANTITY = phrase`N (more|WORD)? (${ROW}|times|ridges|repeats)|${ROW} N|until ~ (measures|${MEASUREMENT}|N st (remaining|left) !(on)|length)|(for|to) approximately? ${MEASUREMENT}|chart|(cast on|co|ch|chain) N|repeat from|across|to end`;
 const OTHER_PIECE = phrase`(pick|picking|k) up ~ st|same (as|way)|as given? (for|above|before)`;
+const SECOND_PASS = phrase`(repeat (for|on|along)|work) the? (other|second|opposite|lower|upper|remaining) (side|edge|end)`;
 const MORE_WORK = phrase`repeat|repeated|repeating|continue|continued|again|until|worked|${ROW}|alternate|alternating`;
 const LASTING_EFFECT = phrase`inc|dec|increasing|decreasing|increased|decreased|cast|co|bind|bo|bound|pick|tog|holder|hold|add|drop|marker|turn|(next|following) N? ${ROW}`;
 const EXCEPTION = phrase`except|omitting|omit|instead|reversing|increasing|decreasing`;
@@ -49,6 +50,7 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   if (isStandingRule(tokens)) return isLeadingImperative || phase === 'rowTail' ? 'instruction' : 'doubtful';
   if (!isImperative && OBSERVATION.matchAt(words)) return 'remark';
   if (phase === 'outside') {
+    if (SECOND_PASS.matchAt(words) && !OTHER_PIECE.findIn(words)) return 'doubtful';
     if (!isImperative || !(QUANTITY.findIn(words) ?? OTHER_PIECE.findIn(words))) return 'remark';
     return isLeadingImperative ? 'instruction' : 'doubtful';
   }
@@ -63,7 +65,7 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   if (
     phase === 'opening' &&
     FOUNDATION_TALK.findIn(words) &&
-    !/\d+ (?:\w+ )?(?:st|row|round)/.test(words) &&
+    !/\d+ (?:\w+ )?(?:st|row|round)| (?:tog|over) /.test(words) &&
     !isImperative
   )
     return 'remark';

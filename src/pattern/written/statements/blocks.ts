@@ -6,6 +6,7 @@ import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import {createWordSet} from '../text/vocabulary';
+import {readDetailLabel} from './details';
 import {readLabel} from './labels';
 
 /** A shorter line was not wrapped by a page's margin. In characters. */
@@ -24,11 +25,13 @@ const ABBREVIATION_HEAD = phrase`((c|t|m|cr|tw) N WORD|N / N WORD) : $`;
 /** A stitch's definition may stand on the line after its name. */
 const SPELLED_STITCH = phrase`~ insert (the|your)? hook`;
 const ROW_CONTINUATION = phrase`STAR (k|p|yo) !(N ${ROW})`;
+/** In lower case these words end a wrapped sentence, and are no label. */
+const ROW_ADVERBIAL = phrase`on (each|every) ${ROW} (,|.)`;
 const GLOSSARY_START = phrase`_ _? _? _? (=|:|- WORD)`;
 
 /** A row's number after one of these is a reference to it. */
 const REFERENCE_LEADS = createWordSet(
-  'repeat work as of from with to and through in after before on for the like all every each - [ a following',
+  'repeat work as of from with to and through in after before on for the like all every each - [ a following odd even numbered',
 );
 const INLINE_LABEL_STARTS = createWordSet('row rows round rounds r next');
 
@@ -51,7 +54,7 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   const last = previous[previous.length - 1];
   const isLowerCase = /[a-z]/.test(text[tokens[0].start]);
   const isUnfinished = UNFINISHED_ENDS.has(last.word) && previous[previous.length - 2]?.word !== 'cast';
-  const label = readLabel(scanner);
+  const label = isLowerCase && scanner.isAt(ROW_ADVERBIAL) && !hasLabel(previous) ? null : readLabel(scanner);
   if (label && (scanner.peek(-1) === ':' || !isUnfinished || /[,;]/.test(last.word))) return false;
   scanner.index = 0;
   if (isBareLabel(previous) || scanner.isAt(REPEAT_START)) return true;
@@ -90,7 +93,9 @@ function isBareLabel(tokens: readonly Token[]): boolean {
 function* splitAtLabels(tokens: Token[]): Generator<Scanner> {
   const scanner = new Scanner(tokens);
   let startIndex = 0;
-  for (let index = readLabel(scanner) ? scanner.index + 1 : 1; index < tokens.length; index++) {
+  // In "Gauge: Rounds 1-3 = 4 in" the rounds are the detail's value.
+  const hasOwnLabel = readLabel(scanner) !== null || readDetailLabel(scanner)?.field === 'gauge';
+  for (let index = hasOwnLabel ? scanner.index + 1 : 1; index < tokens.length; index++) {
     const previousWord = tokens[index - 1].word;
     const isSentenceStart =
       (previousWord === '.' ||

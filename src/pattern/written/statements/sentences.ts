@@ -12,6 +12,8 @@ import type {LabelReading} from './labels';
 import type {ReaderContext, RowLabel, Statement} from './statement';
 
 const STITCH_HEADING = phrase`(inc|dec) (:|$)`;
+const UNNAMED_YARN = phrase`(new|next) (color|yarn)`;
+const HEADING_END = phrase`(:|.)? !(_)`;
 const WITHIN_ROW = phrase`${ROW}|turn|if|then|when|after|:`;
 const MAX_INTRODUCTION_LENGTH = 40;
 const DESCRIPTION = phrase`is|are|was|were|will|should|of|has|have|form|forms|make (the|up)|create|creates|set|sets|establish|complete`;
@@ -112,7 +114,7 @@ function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
     colonIndex > 0 || (startIndex === 0 && scanner.isAtEnd) ? readHeading(headingTokens, context.text) : null;
   if (!heading) return [{kind: 'prose', tokens}];
   scanner.index = startIndex + headingTokens.length;
-  const yarnIndex = findYarn(new Scanner(headingTokens), context);
+  const yarnIndex = findYarn(new Scanner(headingTokens), context) ?? readSoleYarn(new Scanner(headingTokens), context);
   // "White yarn" on a line of its own names no section.
   if (yarnIndex !== undefined && headingTokens[1]?.word === 'yarn')
     return [{kind: 'yarnChange', yarnIndex, tokens: headingTokens}];
@@ -145,6 +147,15 @@ function readIntroducedFoundation(scanner: Scanner, context: ReaderContext): Sta
     ];
   }
   return null;
+}
+
+/** Reads a heading that is only a yarn, such as "Blue" or "New colour". */
+function readSoleYarn(scanner: Scanner, {yarns}: ReaderContext): number | undefined {
+  const yarnIndex = yarns.attempt(() => {
+    const index = scanner.accept(UNNAMED_YARN) ? yarns.addUnnamedYarn() : yarns.readYarn(scanner);
+    return scanner.isAt(HEADING_END) ? index : null;
+  });
+  return yarnIndex ?? undefined;
 }
 
 function findYarn(scanner: Scanner, {yarns}: ReaderContext): number | undefined {
