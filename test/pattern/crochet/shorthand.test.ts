@@ -24,7 +24,9 @@ test('"inc 3" is three increases where those fit', () => {
 });
 
 test("a slip stitch in a round's turning chain joins the round", () => {
-  expect(readLastRow(`${JOINED_12_DC}ch 3, dc in each st around, sl st in 3rd of 3 ch`)).toBe('ch 3 (counts as a st), 11 dc, join');
+  expect(readLastRow(`${JOINED_12_DC}ch 3, dc in each st around, sl st in 3rd of 3 ch`)).toBe(
+    'ch 3 (counts as a st), 11 dc, join',
+  );
 });
 
 test('the chain between two legs starts no new part', () => {
@@ -36,7 +38,9 @@ R2: 6 sc, 3 sc in ch, 6 sc, 3 sc in ch (18)`);
 });
 
 test('a seam of the first and last rows is understood', () => {
-  expect(listProblemKinds(`${ROW_OF_7}Fold the cuff and sl st the foundation chain and last row tog.`)).toEqual([]);
+  expect(
+    listProblemKinds(`${ROW_OF_7}Fold the cuff and sl st the foundation chain and last row tog.`),
+  ).toEqual([]);
 });
 
 test("a gauge's rounds are no rows", () => {
@@ -51,4 +55,13 @@ test('a line that is only a colour changes the yarn', () => {
 test('work on another edge after fastening off is asked about', () => {
   const {questions} = readPattern(`${ROW_OF_7}ch 1, sc across. Fasten off.\nRepeat for the lower edge.`);
   expect(questions.map(({kind}) => kind)).toEqual(['remark']);
+});
+
+test('a numbered assembly step that names rounds does not repeat them', () => {
+  const step = '1. Place eyes centered between rnds 2 and 3';
+  expect(readLastRow(`${SPIRAL_OF_12}dec x6\n${step}\nEar\nR1: 6 sc in MR`)).toBe('[sc2tog] 6 times');
+});
+
+test('a row through a folded piece is not read as a whole round', () => {
+  expect(listProblemKinds(`${SPIRAL_OF_12}fold and sew with sc (6)`)).toEqual([]);
 });

@@ -1,5 +1,13 @@
 import {readPattern} from '@pattern/written/readPattern';
-import {GRANNY_CENTER, JOINED_12_DC, listProblemKinds, listRows, readLastRow, ROW_OF_7, SPIRAL_OF_12} from './support';
+import {
+  GRANNY_CENTER,
+  JOINED_12_DC,
+  listProblemKinds,
+  listRows,
+  readLastRow,
+  ROW_OF_7,
+  SPIRAL_OF_12,
+} from './support';
 
 test.each([
   'close the round with a sl st in the first sc',
@@ -92,12 +100,17 @@ test.each([
 });
 
 test('a chain replaces the first post of a beginning cluster', () => {
-  const definition = 'Cluster: (yo, draw up a loop, yo and draw through 2 loops) 3 times, yo and draw through all loops';
-  expect(readLastRow(`${definition}\n${JOINED_12_DC}beg cluster, cluster in each st around, join`)).toBe('ch 2, 2-dc cl, [3-dc cl] 11 times, join');
+  const definition =
+    'Cluster: (yo, draw up a loop, yo and draw through 2 loops) 3 times, yo and draw through all loops';
+  expect(readLastRow(`${definition}\n${JOINED_12_DC}beg cluster, cluster in each st around, join`)).toBe(
+    'ch 2, 2-dc cl, [3-dc cl] 11 times, join',
+  );
 });
 
 test('the chain of a beginning decrease stands on the first stitch', () => {
-  expect(readLastRow(`${ROW_OF_7}ch 2, dc in next st (counts as dc2tog), dc in next 5 sts`)).toBe('ch 2, skip 1, 6 dc');
+  expect(readLastRow(`${ROW_OF_7}ch 2, dc in next st (counts as dc2tog), dc in next 5 sts`)).toBe(
+    'ch 2, skip 1, 6 dc',
+  );
 });
 
 test.each([
@@ -106,7 +119,10 @@ test.each([
   ['Row 1: fsc 8, turn\nRow 2: ch 1, sc across', 'ch 1, 8 sc'],
   ['Ch 5, close the chain with a sl st to make a circle\nRnd 1: ch 1, 8 sc', 'ch 1, 8 sc in ring'],
   ['Row 1: 6 sc in the ring', '6 sc in ring'],
-  ['Ch 4\n1. sc in 2nd ch from hook, sc, 3 sc in next ch, sc, inc', '2 sc, 3 sc in next st, on the other side of the chain, sc, inc'],
+  [
+    'Ch 4\n1. sc in 2nd ch from hook, sc, 3 sc in next ch, sc, inc',
+    '2 sc, 3 sc in next st, on the other side of the chain, sc, inc',
+  ],
   ['To begin, chain four (4). Join to form a ring.\nRnd 1: ch 1, 8 sc in ring', 'ch 1, 8 sc in ring'],
 ])('the start %j is read', (text, expected) => {
   expect(readLastRow(text)).toBe(expected);
@@ -115,7 +131,10 @@ test.each([
 test.each([
   ['ch 1, sc in each dc and 3 sc in each corner around', 'ch 1, [3 sc, 3 sc in next ch-sp] 4 times'],
   ['ch 1, 3 sc in each ch-2 sp, sc in each dc around', 'ch 1, [3 sc, 3 sc in next ch-sp] 4 times'],
-  ['ch 1, *sc in each dc across, 3 sc in next sp; rep from * around', 'ch 1, [3 sc, 3 sc in next ch-sp] 4 times'],
+  [
+    'ch 1, *sc in each dc across, 3 sc in next sp; rep from * around',
+    'ch 1, [3 sc, 3 sc in next ch-sp] 4 times',
+  ],
   ['ch 1, sc in each dc, sc in each ch around', 'ch 1, 20 sc'],
   ['*in next corner: 2 sc, ch 1, 2 sc; rep from * around', '[(2 sc, ch 1, 2 sc) in next ch-sp] 4 times'],
 ])('the granny round "%s" is %s', (row, expected) => {

@@ -98,7 +98,9 @@ export class StitchListReader {
   private readImpliedName(): Term[] | null {
     const {scanner} = this;
     const followsRing = /^m[rc]$/.test(scanner.peek(-2));
-    return followsRing || scanner.accept(COUNT_IN_TARGET) ? [createStitch(this.vocabulary.names.defaultBaseId)] : null;
+    return followsRing || scanner.accept(COUNT_IN_TARGET)
+      ? [createStitch(this.vocabulary.names.defaultBaseId)]
+      : null;
   }
 
   /** "sc inc" is an increase, or a stitch and an increase without their comma. */
@@ -106,7 +108,8 @@ export class StitchListReader {
     const {scanner} = this;
     const {names} = this.vocabulary;
     const isListed = scanner.peek(-1) === ',' || /^(?:,|in|over)$/.test(scanner.peek(2));
-    if (scanner.isAt(TRIPLE_SHAPING) && this.decisions.choose('triple shaping', [false, true], 1)) return names.readTripleShaping(scanner);
+    if (scanner.isAt(TRIPLE_SHAPING) && this.decisions.choose('triple shaping', [false, true], 1))
+      return names.readTripleShaping(scanner);
     if (scanner.isAt(BEGINNING_POST)) this.chainNote = {isCounted: false};
     if (
       !scanner.isAt(STITCH_THEN_SHAPING) ||

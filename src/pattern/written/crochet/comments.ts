@@ -28,7 +28,7 @@ const GLOSS_START =
 const CLAUSE_END = /^(?:[,;.:=[\]]|\*+|then)$/;
 /** Words that make, skip, repeat or count stitches are never a comment. */
 const INSTRUCTION = phrase`${ANY_STITCH} st? (${IN}|around|across|N)|N ${ANY_STITCH}|ch N !(sp|loop)|skip|repeat|times|twice|until|x N|fasten|fo|(front|back) loop|blo|flo|omit|omitting
-  |${ORDINAL} ch|increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
+  |${ORDINAL} ch|(fold|flatten|pinch) ~ (and|with)|increasing|decreasing|instead|except|N (st|rows|rounds|inch|cm)`;
 const STITCH_START = phrase`(and|work|make)* (${ANY_STITCH}|ch|turn|N|N? WORD st? ${IN} the? (next|each|same|first|last|N))`;
 
 /** True for a word of the row grammar, or an abbreviation that may be a stitch's. */

@@ -86,7 +86,8 @@ export function correctRow(tokens: readonly Token[], isKnownWord: (word: string)
   while (!scanner.isAtEnd) {
     const token = tokens[scanner.index];
     if (scanner.isAt(STITCH_IN_TARGET)) stitchName = token.word;
-    if (stitchName && CLAUSE_LINKS.has(scanner.peek(-1)) && scanner.isAt(BARE_COUNT)) result.push({...token, word: stitchName});
+    if (stitchName && CLAUSE_LINKS.has(scanner.peek(-1)) && scanner.isAt(BARE_COUNT))
+      result.push({...token, word: stitchName});
     const words = scanner.acceptRule(REWRITES) ?? correctWord(tokens[scanner.index++].word, isKnownWord);
     if (words === token.word) result.push(token);
     else if (words) result.push(...splitToken(token, words.split(' ')));

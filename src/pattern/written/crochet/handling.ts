@@ -24,7 +24,7 @@ const IDIOM = phrase`as (you|we|the? work) (work|crochet|go|continue|progresses)
   |turn WORD? WORD? (inside|right side|wrong side) out|work in (the|your|all)* (ends|tails)|(work|working|crochet|crocheting) (in|into|through) both loop !(of)|(the|your|of|my|keep|keeping) work|work (should|will|measures|with)|of working
   |${NEXT_PART}|(good|the|this|each|is|it's) times|(every|halfway through) few? ${ROW}|continue &(as you)|st in the? ends|(you|to) (cut|break) the yarn|continue to? (stuff|stuffing|add|adding|fill|filling|mark|move|moving)|make (sure|certain|it|a (knot|note)|the (mouth|nose) with)|to make|do (not|mark)|crochet (hook|thread|pattern|terms)
   |(change|switch) to _? _? _? _? hook|${DETERMINER} (N -?)? ((${ANY_STITCH} (N tog)?)+|ch (-? N)?|st|${ROW}|join)
-  |N WORD? (st|${ROW}) (apart|below|above|between|in between|away|from)`;
+  |between N th? and N th? ${ROW}|N WORD? (st|${ROW}) (apart|below|above|between|in between|away|from)`;
 const WORK = phrase`${ANY_STITCH}|ch N|N ch|yo|skip|repeat|repeating|times|twice|x N|turn|join|rejoin|${FASTEN_OFF}|blo|flo|(front|back|third) (loop|post)
   |increasing|decreasing|instead|except|omit|(count|counts) as|(change|changing|switch|switching) (to|color|yarn)|attach WORD? WORD? (yarn|color)
   |work|working|worked|crochet|crocheting|k|make|continue|do|proceed|(N|more|extra|additional|another|few) (st|${ROW}) !(marker)`;

@@ -62,7 +62,7 @@ const NOUN_RULES: Rule<Target>[] = [
   [phrase`(N -? ${BASIC} -?)? ${SHELL} sp?`, () => ({kind: 'groupCenter'})],
   [phrase`slst`, () => ({kind: 'stitch', type: 'sl st'})],
   [phrase`(dc|tr) N tog`, () => ({kind: 'stitch', type: 'cluster'})],
-  [phrase`st|(${POST_STITCH}|${VARIANT_STITCH}|${BASIC} N tog) st?`, () => NEXT_STITCH],
+  [phrase`st|(${POST_STITCH}|${VARIANT_STITCH}|fsc|fhdc|fdc|${BASIC} N tog) st?`, () => NEXT_STITCH],
 ];
 
 /** Reads "the next 3 dc", "each ch-2 sp" or "last st". */

@@ -15,7 +15,7 @@ import {
 } from './fragments';
 
 const STITCH_UNIT = `(total? (${SINGLE_STITCH} (N tog)? st?|st))`;
-const OTHER_UNIT = `(([ ~ ]|(N -?)? ${BASIC}? -?) (${CLUSTER} (st|group)?|${SHELL} st?|group|sets|corners) (of N -? ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|total? ch !(N)|petals|corners|picots|points|spokes)`;
+const OTHER_UNIT = `(([ ~ ]|(N -?)? ${BASIC}? -?) (${CLUSTER} (st|group)?|${SHELL} st?|group|sets|corners) (of N -? ${BASIC})?|corner? (${SIZED_CHAIN} -?)? corner? (sp|loop)|total? ch !(N)|ch -? N &(])|petals|corners|picots|points|spokes)`;
 const ITEM = `(N (-|x)? (${OTHER_UNIT}|${STITCH_UNIT}))`;
 const NOTE = `((total|made|complete|completed|around|across|now|in (total|all)|(per|in (each|the|this)?|each|for each) (row|round) !(N)|remaining|((at|by) the? end of|on|after) (the|this)? (last|${ORDINAL})? (row|round) (N|worked)?
   |,? (not? including|counting|incl|includes|plus|not counting) (${TURNING_CHAIN}|the? ${SIZED_CHAIN}))*)`;

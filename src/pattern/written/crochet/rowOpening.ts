@@ -49,6 +49,7 @@ const PREAMBLE = phrase`(eyelet|fold|folding|turning|inc|dec|joining|ridge) (row
 const WORKING = phrase`(turn to)? (work|working)`;
 const EARLIER_LOOPS = phrase`(work|working)? ${IN} the? (remaining|unworked|unused|free) (front|back)? loop only? &((of|from) (${ORDINAL}|row|round))`;
 const OTHER_PIECE = phrase`(hold|holding|with|fold|folding) (!(N ${BASIC}|${BASIC} ${IN}) ~ ~ ~) working through (both|all) (layers|thicknesses) ~ &(,)|with the? (rs|ws|(right|wrong) (side|sides)) (of !(the? work) ~ facing|tog)
+  |(fold|flatten) (it|the WORD)? (in half)? and (sew|close) it? (up|closed)? (with|working) &(N? ${BASIC})
   |(fold|flatten|pinch|press|hold|holding) (!(and|then|N|${BASIC}|slst) _)* (half|flat|tog|closed|opening|top) (of the? WORD)? (tog|flat|closed|in half)? &(,|and|then|. N? ${BASIC})`;
 const REVERSED = phrase`working from left to right (,? instead of from? right to left ,? as usual)? &(~ (reverse|rev) ${BASIC})`;
 const RING_CONTENT = phrase`(with|of) &(N)`;

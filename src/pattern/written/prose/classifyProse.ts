@@ -70,12 +70,10 @@ export function* classifyProse(
 
 /** "Finish stuffing the head" also reads as a verb and the name of a stitch pattern. */
 function mayBeProse(statement: Statement): boolean {
-  return (
-    statement.kind === 'prose' ||
-    (statement.kind === 'work' &&
-      (!statement.label?.numbers.length || statement.label.isListItem === true) &&
-      (statement.source?.kind ?? 'named') === 'named')
-  );
+  if (statement.kind !== 'work') return statement.kind === 'prose';
+  const {label, source} = statement;
+  if (label?.numbers.length && !label.isListItem) return false;
+  return !source || source.kind === 'named' || (source.kind === 'numbers' && Boolean(source.name));
 }
 
 function introducesWork(statements: readonly Statement[], headingIndex: number): boolean {

@@ -114,7 +114,8 @@ function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
     colonIndex > 0 || (startIndex === 0 && scanner.isAtEnd) ? readHeading(headingTokens, context.text) : null;
   if (!heading) return [{kind: 'prose', tokens}];
   scanner.index = startIndex + headingTokens.length;
-  const yarnIndex = findYarn(new Scanner(headingTokens), context) ?? readSoleYarn(new Scanner(headingTokens), context);
+  const yarnIndex =
+    findYarn(new Scanner(headingTokens), context) ?? readSoleYarn(new Scanner(headingTokens), context);
   // "White yarn" on a line of its own names no section.
   if (yarnIndex !== undefined && headingTokens[1]?.word === 'yarn')
     return [{kind: 'yarnChange', yarnIndex, tokens: headingTokens}];
