@@ -3,6 +3,7 @@ import {phrase} from '../text/Phrase';
 import type {Scanner} from '../text/Scanner';
 import {isInteger, joinWords, type Token} from '../text/tokens';
 import {hasCue, NOTATION} from './cues';
+import {INSERTION} from './remarkPhrases';
 
 const MAX_ASIDE_LENGTH = 60;
 
@@ -14,8 +15,6 @@ const CAPTION = phrase`((for|the|a|left|right|first|second|center|top|bottom|gar
 const EXPLANATION = phrase`(this|these|that|it|which|thus|see|so|they) !(times|${ROW}? (is|are) (the|a|your) ${SIDE})|to (make|form|create|mark|keep)
   |(you|i) (can|may|might|could|like|prefer|used|use)|if (you|desired|needed|necessary)|(making|forming|creating|creates|makes|forms) (a|an|the)
   |(switch|change|changing|switching) to ~ (needle|dpn|dpns)`;
-/** Says where this row's stitches go. */
-const INSERTION = phrase`(is|are) all? (worked|crocheted|made|done) only? (in|into|through|around) ~ ((front|back|third) loop|post|posts|blo|flo)`;
 
 /** Skips a bracketed comment that cannot change the stitches. */
 export function skipAside(scanner: Scanner): boolean {

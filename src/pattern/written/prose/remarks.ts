@@ -9,6 +9,7 @@ import {
   ANNOUNCEMENT,
   FOUNDATION_TALK,
   HARMLESS_ACTION,
+  INSERTION,
   LEAD,
   OBSERVATION,
   STATIVE_VERB,
@@ -48,6 +49,7 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   if (!hasNotation && !hasLaterImperative && isHarmless) return 'remark';
   if (!hasNotation && ANNOUNCEMENT.matchAt(words)) return 'remark';
   if (isStandingRule(tokens)) return isLeadingImperative || phase === 'rowTail' ? 'instruction' : 'doubtful';
+  if (!isImperative && phase !== 'outside' && INSERTION.findIn(words)) return 'doubtful';
   if (!isImperative && OBSERVATION.matchAt(words)) return 'remark';
   if (phase === 'outside') {
     if (SECOND_PASS.matchAt(words) && !OTHER_PIECE.findIn(words)) return 'doubtful';
