@@ -35,6 +35,7 @@ function LoadedProject({project}: {project: Project}): ReactElement {
   const {summary, showOverlay, editProject} = state;
   const {part, position} = summary;
   const {isFollowing} = project;
+  const sizeName = position.inPattern?.model.sizeName;
   const commands = useCountCommands(summary);
   useNextRowPreparation(position.inPattern);
   useKeepAwakeWhileFocused();
@@ -44,6 +45,7 @@ function LoadedProject({project}: {project: Project}): ReactElement {
       isEdgeToEdge
       isUserTitle
       title={project.name}
+      subtitle={sizeName && t('pattern.size', {name: sizeName})}
       actions={
         <>
           <HandsFreeControl isEnabled={state.overlay === null} onCommand={commands.runHandsFreeCommand} />

@@ -1,7 +1,8 @@
 import {configure, fireEvent, screen} from '@testing-library/react-native';
 import {parseChartText} from '@chart/chartText';
 import * as instructionItemModule from '@components/chart/InstructionItem';
-import {patternChartChanged} from '@store/patternsSlice';
+import {readPattern} from '@pattern/written/readPattern';
+import {patternChartChanged, writtenPatternSaved} from '@store/patternsSlice';
 import {createProjectPattern, indexById} from '../../dev/samples/projects';
 import {SAMPLE_TEXTS} from '../../dev/samples/writtenPatterns';
 import {createStockinetteText, PATTERN_ID, SCARF_TEXT} from '../support/projects';
@@ -51,6 +52,24 @@ test('a stitch without a lesson shows its meaning', async () => {
   await renderCounter({text: 'Cast on 8\nRow 1: k4, drop next st, k3', currentRow: 1});
   await press('drop');
   expect(screen.getByText('drop 1 loop off the needle')).toBeOnTheScreen();
+});
+
+test("the pattern's own abbreviation shows the author's definition", async () => {
+  const text =
+    'Cable\nAbbreviations\nC4F: slip 2 sts to cable needle and hold in front, k2, k2 from cable needle.\n\nCast on 8\nRow 1: k2, C4F, k2';
+  await renderCounter({text, currentRow: 1});
+  await press('C4F');
+  expect(screen.getByTestId('dialog')).toHaveTextContent(/slip 2 sts to cable needle/);
+});
+
+test('the header names the chosen size', async () => {
+  const text = SAMPLE_TEXTS.sizes;
+  const answers = {[readPattern(text).questions[0].id]: '1'};
+  const app = await renderCounter({text});
+  await app.dispatch(
+    writtenPatternSaved({id: PATTERN_ID, name: 'Cuff'}, {text, answers}, readPattern(text, answers)),
+  );
+  expect(screen.getByText('Size: M')).toBeOnTheScreen();
 });
 
 test('text without stitches offers no 3D', async () => {

@@ -10,9 +10,6 @@ import type {PatternPosition} from './position';
 
 type PatternRow = Pick<PatternPosition, 'model' | 'patternPart' | 'row'>;
 
-/** Matches "80 (88, 96)", of which only the chosen size's number applies. */
-const SIZE_LIST_PATTERN = /\d ?[([]\d/;
-
 interface RowTexts {
   groups?: RowGroup[];
   spokenText?: string;
@@ -54,9 +51,8 @@ export function listRemarks(
   // The text before a repeat's first row precedes the repeat, not each pass.
   if (stage !== 'before')
     return row.passIndex > 0 && row.row === sections[row.sectionIndex].rows[0] ? [] : remarks;
-  const needsCount = openingTexts.length === 0 || openingTexts.some(text => SIZE_LIST_PATTERN.test(text));
-  return needsCount && foundation?.kind === 'castOn'
-    ? [...openingTexts, i18n.getFixedT(language, 'chart')('castOn', {total: foundation.stitchCount})]
+  return openingTexts.length === 0 && foundation?.kind === 'castOn'
+    ? [i18n.getFixedT(language, 'chart')('castOn', {total: foundation.stitchCount})]
     : openingTexts;
 }
 

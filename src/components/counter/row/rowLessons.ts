@@ -1,9 +1,10 @@
 import type {Language} from '@constants/languages';
 import {LESSON_IDS, type LessonId} from '@lessons/lessonIds';
 import {CROCHET_NOTATIONS} from '@pattern/crochet/stitchText';
+import type {Definition} from '@pattern/model';
 import {fillTemplate} from '@pattern/notation';
 import {STITCHES} from '@pattern/stitches';
-import {getStitchAbbreviation} from '@pattern/stitchText';
+import {getStitchAbbreviation, getStitchMeaning} from '@pattern/stitchText';
 import type {PatternPosition} from '@store/projects/position';
 
 /** Maps each term of the row to its lesson, in working order. An author's terms are English, whatever `language` is. */
@@ -31,4 +32,33 @@ export function mapRowLessons(
     if (insertion.loop === 'back') lessonIdsByTerm.set(backLoopTerm, 'back-loop-crochet');
   }
   return lessonIdsByTerm;
+}
+
+/** Explains the row's terms that have no lesson. The author's definition of a term precedes the app's. */
+export function listRowDefinitions(inPattern: PatternPosition, language: Language): Definition[] {
+  const {
+    row: {row, stitches},
+    model,
+  } = inPattern;
+  const words = normalizeWords(row.text ?? '');
+  const authorDefinitions = (model.definitions ?? []).filter(({term}) =>
+    words.includes(normalizeWords(term)),
+  );
+  const stitchDefinitions = Array.from(new Set(stitches?.operations))
+    .filter(({stitchId}) => !STITCHES[stitchId].lessonId)
+    .map(({stitchId}) => ({
+      term: getStitchAbbreviation(stitchId, row.text === null ? language : 'en'),
+      meaning: getStitchMeaning(stitchId, language),
+    }));
+  const definitions = [...authorDefinitions, ...stitchDefinitions];
+  const lessonTerms = Array.from(mapRowLessons(inPattern, language).keys(), normalizeWords);
+  const terms = definitions.map(({term}) => normalizeWords(term));
+  return definitions.filter(
+    (_, index) => terms.indexOf(terms[index]) === index && !lessonTerms.includes(terms[index]),
+  );
+}
+
+/** The surrounding spaces make `includes` match whole words only. */
+function normalizeWords(text: string): string {
+  return ` ${text.toLowerCase().replace(/\W+/g, ' ').trim()} `;
 }
