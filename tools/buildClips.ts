@@ -1,22 +1,20 @@
-// Solves the clips named on the command line, or all of them, and writes them to src/engine/clips.
-import {writeFileSync} from 'node:fs';
+// Solves the clips named on the command line, or all of them, and writes those that pass to src/engine/clips.
+import {availableParallelism} from 'node:os';
+import {parseArgs} from 'node:util';
 
-import {getClipPath, getInputHash, getScriptPath, listClipIds} from './clipFiles';
-import type {BuiltClip} from './solver/ClipBuilder';
+import {bundleScript, getClipPath, listClipIds} from './clipFiles';
+import {solveClips} from './solver/solveClips';
 
-async function writeClip(clipId: string): Promise<void> {
-  const {buildClip}: {buildClip: () => BuiltClip} = await import(getScriptPath(clipId));
-  const {clip, problems} = buildClip();
-  const json = JSON.stringify({inputHash: getInputHash(clipId), ...clip});
-  writeFileSync(getClipPath(clipId), `${json}\n`);
-  console.log(`${clipId}: ${Math.round(json.length / 1024)} KB`);
-  problems.forEach(problem => console.error(`  ${problem}`));
-  if (problems.length > 0) process.exitCode = 1;
-}
+const {values, positionals} = parseArgs({allowPositionals: true, options: {workers: {type: 'string'}}});
+const workerCount = Number(values.workers ?? availableParallelism());
+if (!Number.isInteger(workerCount) || workerCount < 1)
+  throw new RangeError(`workers=${values.workers} is not a positive integer`);
 
-async function writeClips(clipIds: string[]): Promise<void> {
-  for (const clipId of clipIds) await writeClip(clipId);
-}
+const clipIds = positionals.length > 0 ? positionals : listClipIds();
+const jobs = clipIds.map(clipId => ({clipId, bundle: bundleScript(clipId), outputPath: getClipPath(clipId)}));
 
-const requestedIds = process.argv.slice(2);
-void writeClips(requestedIds.length > 0 ? requestedIds : listClipIds());
+void solveClips(jobs, workerCount, (clipId, problems) => {
+  if (problems.length === 0) return console.log(`${clipId}: written`);
+  console.error([`${clipId}: not written`, ...problems].join('\n  '));
+  process.exitCode = 1;
+});

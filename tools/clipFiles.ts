@@ -18,18 +18,22 @@ export function getClipPath(clipId: string): string {
   return join(__dirname, '../src/engine/clips', `${clipId}.json`);
 }
 
-/** Hashes the project code that a clip's script runs, without its comments and formatting. */
-export function getInputHash(clipId: string): string {
+/** Returns a CommonJS module of the project code that a clip's script runs, without comments and formatting. */
+export function bundleScript(clipId: string): string {
   const {outputFiles} = buildSync({
     entryPoints: [getScriptPath(clipId)],
     bundle: true,
     external: ['three'],
-    format: 'esm',
+    format: 'cjs',
     // Minified names depend on the letter frequency of every imported file, its unused code included.
     minifyIdentifiers: false,
     minifySyntax: true,
     minifyWhitespace: true,
     write: false,
   });
-  return createHash('sha256').update(outputFiles[0].contents).digest('hex').slice(0, 16);
+  return outputFiles[0].text;
+}
+
+export function getInputHash(bundle: string): string {
+  return createHash('sha256').update(bundle).digest('hex').slice(0, 16);
 }

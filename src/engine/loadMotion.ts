@@ -1,19 +1,22 @@
+import {getChartModel} from '@chart/chartModel';
 import type {ChartGrid} from '@chart/types';
+import type {Part} from '@pattern/model';
 
 import {createClipMotion} from './clip/createClipMotion';
 import {CHART_LESSONS} from './knitting/chartLessons';
 import {createChartLessonMotion} from './knitting/createChartLessonMotion';
-import {createChartMotion} from './knitting/createChartMotion';
+import {createPatternMotion} from './knitting/createPatternMotion';
 import {createSwatchMotion} from './knitting/createSwatchMotion';
 import {LESSON_CLIP_LOADERS} from './lessonClips';
 import type {Motion} from './types';
 
-/** `lessonId` names a technique lesson. A stitch pattern is played from its grid, which must be valid. */
-export type MotionSource = {lessonId: string} | {grid: ChartGrid};
+/** `lessonId` names a technique lesson. `part`, or the one part of `grid`, must satisfy canPlayPart. */
+export type MotionSource = {lessonId: string} | {part: Part} | {grid: ChartGrid};
 
 /** Does all the work needed before the first frame. */
 export function loadMotion(source: MotionSource): Motion {
-  if ('grid' in source) return createChartMotion(source.grid);
+  if ('part' in source) return createPatternMotion(source.part);
+  if ('grid' in source) return createPatternMotion(getChartModel(source.grid).parts[0]);
   const chartLesson = CHART_LESSONS[source.lessonId];
   if (chartLesson) return createChartLessonMotion(chartLesson);
   const loadClip = LESSON_CLIP_LOADERS[source.lessonId];

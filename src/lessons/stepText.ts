@@ -1,7 +1,9 @@
 import {getRowRange} from '@engine/playback';
 import type {Motion} from '@engine/types';
 import {i18n} from '@i18n/i18n';
-import {NOTATIONS} from '@pattern/notation';
+import type englishStrings from '@i18n/locales/en/player.json';
+import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
+import {getStitchAbbreviation} from '@pattern/stitchText';
 
 import {getSideWords, getStepCaption, type CaptionQuery} from './captions';
 import type {TechniqueLessonId} from './lessonIds';
@@ -13,12 +15,14 @@ export interface StepText {
   note: string | null;
 }
 
-const LEANING_OPERATIONS: readonly string[] = ['k2tog', 'p2tog', 'ssk', 'ssp', 'sk2p', 'sssp'];
+type CaptionedStitchId = keyof typeof englishStrings.operations;
+
+const CENTERED_DECREASES: readonly KnitStitchId[] = ['cdd', 'cddp'];
 
 interface StepTextQuery extends Pick<CaptionQuery, 'language' | 'handedness'> {
   motion: Motion;
   stepIndex: number;
-  /** Null when `motion` knits a chart. */
+  /** Null when `motion` knits a pattern. */
   techniqueId: TechniqueLessonId | null;
 }
 
@@ -35,14 +39,15 @@ export function getStepText({motion, stepIndex, techniqueId, language, handednes
   }
   const {operation, rowIndex, stitchIndex} = stitch!;
   const [start, end] = getRowRange(motion, rowIndex);
-  const caption = t(`operations.${operation}`, getSideWords(language, handedness));
+  const caption = t(`operations.${operation as CaptionedStitchId}`, getSideWords(language, handedness));
   const directionNote = stitchIndex === 0 ? t('leftHanded.direction') : null;
-  const leftHandedNote = LEANING_OPERATIONS.includes(operation) ? t('leftHanded.lean') : directionNote;
+  const isLeaning = KNIT_STITCHES[operation].group === 'decrease' && !CENTERED_DECREASES.includes(operation);
+  const leftHandedNote = isLeaning ? t('leftHanded.lean') : directionNote;
   return {
     heading: t('stitch', {
       number: stitchIndex + 1,
       total: end - start,
-      name: NOTATIONS[language].abbreviations[operation],
+      name: getStitchAbbreviation(operation, language),
     }),
     caption: stitchIndex === 0 && rowIndex > 0 ? t('afterTurn', {caption}) : caption,
     note: handedness === 'left' ? leftHandedNote : null,

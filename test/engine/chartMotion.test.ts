@@ -1,22 +1,21 @@
 import {parseChartText} from '@chart/chartText';
-import {createChartMotion} from '@engine/knitting/createChartMotion';
-import {sumDurations} from '@engine/knitting/phases';
+import type {ChartGrid} from '@chart/types';
+import {createPatternMotion, type PatternMotion} from '@engine/knitting/createPatternMotion';
 import {sampleCentreline} from '@engine/strand';
+import {MAX_ROLE_COUNT} from '@engine/types';
 
+import {getChartPart} from '../support/flatParts';
 import {BASE_CODES, createRandomChart} from '../support/randomCharts';
-import {findPenetrations, getJumpDistance, MAX_JUMP_DISTANCE} from '../support/yarn/motionChecks';
+import {
+  findPenetrations,
+  getMaxPhaseJump,
+  getMaxRoleCount,
+  MAX_JUMP_DISTANCE,
+} from '../support/yarn/motionChecks';
 import {findMisreadStitches} from '../support/yarn/stitchReading';
 
-/** Lists the positions at which one phase of playback hands over to the next. */
-function listPhaseBoundaries(motion) {
-  return Array.from({length: motion.stepCount}, (_, stepIndex) => {
-    const phases = motion.getPhases(stepIndex);
-    return phases.map(
-      (_phase, index) => stepIndex + sumDurations(phases.slice(0, index)) / sumDurations(phases),
-    );
-  })
-    .flat()
-    .slice(1);
+function createChartMotion(grid: ChartGrid): PatternMotion {
+  return createPatternMotion(getChartPart(grid));
 }
 
 describe.each([
@@ -39,8 +38,11 @@ describe.each([
   });
 
   it('does not jump between phases', () => {
-    const distances = listPhaseBoundaries(motion).map(position => getJumpDistance(motion, position));
-    expect(Math.max(...distances)).toBeLessThan(MAX_JUMP_DISTANCE);
+    expect(getMaxPhaseJump(motion)).toBeLessThan(MAX_JUMP_DISTANCE);
+  });
+
+  it('has no more role ranges than the renderer draws', () => {
+    expect(getMaxRoleCount(motion)).toBeLessThanOrEqual(MAX_ROLE_COUNT);
   });
 
   it("ends in the chart's stitches", () => {

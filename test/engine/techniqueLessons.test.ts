@@ -1,9 +1,15 @@
 import {loadMotion} from '@engine/loadMotion';
 import {sampleCentreline} from '@engine/strand';
+import {MAX_ROLE_COUNT} from '@engine/types';
 import {getStepIds} from '@lessons/captions';
 import {TECHNIQUE_LESSON_IDS} from '@lessons/lessonIds';
 
-import {findPenetrations, getJumpDistance, MAX_JUMP_DISTANCE} from '../support/yarn/motionChecks';
+import {
+  findPenetrations,
+  getJumpDistance,
+  getMaxRoleCount,
+  MAX_JUMP_DISTANCE,
+} from '../support/yarn/motionChecks';
 
 describe.each(TECHNIQUE_LESSON_IDS)('%s', lessonId => {
   const motion = loadMotion({lessonId});
@@ -20,6 +26,10 @@ describe.each(TECHNIQUE_LESSON_IDS)('%s', lessonId => {
   it('does not jump between steps', () => {
     const distances = stepIndices.slice(1).map(stepIndex => getJumpDistance(motion, stepIndex));
     expect(Math.max(...distances)).toBeLessThan(MAX_JUMP_DISTANCE);
+  });
+
+  it('has no more role ranges than the renderer draws', () => {
+    expect(getMaxRoleCount(motion)).toBeLessThanOrEqual(MAX_ROLE_COUNT);
   });
 
   it('gives the same frame in any scrub order', () => {

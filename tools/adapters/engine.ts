@@ -33,8 +33,10 @@ function convertLoops(loops: Loop[], sampleIndices: number[]): Loop[] {
   }));
 }
 
-export function loadMotion(source: MotionSource): InspectedMotion {
-  const motion = loadEngineMotion(source);
+export function loadMotion(source: MotionSource | {text: string}): InspectedMotion {
+  const motion = loadEngineMotion(
+    'text' in source ? {part: readPattern(source.text).model.parts[0]} : source,
+  );
   return {
     stepCount: motion.stepCount,
     yarnRadius: YARN_RADIUS,

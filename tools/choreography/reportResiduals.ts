@@ -11,6 +11,6 @@ export function reportResiduals<T extends Controls>(
 ): void {
   for (const [key, section] of Object.entries(sections)) {
     const residual = section.getResidual();
-    if (residual > maxResidual) builder.reportProblem(`section=${key} residual=${residual.toFixed(2)}`);
+    if (!(residual <= maxResidual)) builder.reportProblem(`section=${key} residual=${residual.toFixed(2)}`);
   }
 }

@@ -1,6 +1,6 @@
 import type {Vec3} from '@engine/vec3';
 
-/** A point of the yarn's centreline. Forces are displacements per substep. */
+/** A point of the yarn's centerline. Forces are displacements per substep. */
 export class Particle {
   x = NaN;
   y = NaN;

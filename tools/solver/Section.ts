@@ -73,7 +73,7 @@ export class Section {
     this.getRestLength = () => getPolylineLength(this.targets);
   }
 
-  /** Moves the particles from `particleIndex` on into a new section with the same behaviour. */
+  /** Moves the particles from `particleIndex` on into a new section with the same behavior. */
   splitAt(particleIndex: number): Section {
     const restRatio = this.getRestLength && this.getRestLength() / this.getLength();
     const second = new Section(this.particles.slice(particleIndex));

@@ -1,4 +1,4 @@
-import {encodePose} from '@engine/clip/poseCodec';
+import {encodePoses} from '@engine/clip/poseCodec';
 import type {PoseBlock} from '@engine/clip/types';
 import {POINT_STRIDE} from '@engine/types';
 
@@ -19,8 +19,8 @@ function smoothPoses(poses: readonly Float32Array[]): Float32Array[] {
       return pose;
     const smoothed = new Float32Array(pose.length);
     SMOOTHING_WEIGHTS.forEach((weight, offset) => {
-      const neighbour = poses[firstIndex + offset];
-      for (let index = 0; index < pose.length; index++) smoothed[index] += weight * neighbour[index];
+      const neighbor = poses[firstIndex + offset];
+      for (let index = 0; index < pose.length; index++) smoothed[index] += weight * neighbor[index];
     });
     return smoothed;
   });
@@ -87,7 +87,7 @@ export function buildPoseBlocks(poses: readonly Float32Array[], startSample: num
     return {
       pointCount: endIndex - startIndex,
       sampleIndices: keyIndices.map(keyIndex => startSample + keyIndex),
-      poses: keyIndices.map(keyIndex => encodePose(blockPoses[keyIndex])).join(''),
+      poses: encodePoses(keyIndices.map(keyIndex => blockPoses[keyIndex])),
     };
   });
 }

@@ -2,7 +2,7 @@ import type {Particle} from './Particle';
 import {MAX_SEGMENT_LENGTH} from './Section';
 
 export const CONTACT_DISTANCE = 2.05;
-/** Segments with less yarn than this between them are neighbours, not contacts. */
+/** Segments with less yarn than this between them are neighbors, not contacts. */
 const MIN_ARC_GAP = 2.9;
 const MAX_MIDPOINT_DISTANCE = Math.hypot(CONTACT_DISTANCE, MAX_SEGMENT_LENGTH);
 /** Adds the distance by which two segments can approach each other between two searches. */

@@ -1,13 +1,14 @@
 import {findFloorIndex} from '../search';
 import {addRoleRange} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
-import {decodePose} from './poseCodec';
+import {decodePoses, readPose} from './poseCodec';
 import type {PoseBlock, Track} from './types';
 
 export const ROLE_FADE_SAMPLE_COUNT = 10;
 
-/** The two key poses of a block that were read last. */
+/** A block's decoded bytes, and the two of its key poses that were read last. */
 interface DecodedInterval {
+  bytes: string;
   keyIndex: number;
   startPose: Float32Array;
   endPose: Float32Array;
@@ -84,13 +85,18 @@ export class YarnReader {
     let interval = this.intervals.get(block);
     if (!interval) {
       const length = block.pointCount * POINT_STRIDE;
-      interval = {keyIndex: NaN, startPose: new Float32Array(length), endPose: new Float32Array(length)};
+      interval = {
+        bytes: decodePoses(block.poses),
+        keyIndex: NaN,
+        startPose: new Float32Array(length),
+        endPose: new Float32Array(length),
+      };
       this.intervals.set(block, interval);
     }
     if (interval.keyIndex === keyIndex) return interval;
     if (interval.keyIndex + 1 === keyIndex) interval.startPose.set(interval.endPose);
-    else decodePose(block, keyIndex, interval.startPose);
-    decodePose(block, keyIndex + 1, interval.endPose);
+    else readPose(interval.bytes, keyIndex, interval.startPose);
+    readPose(interval.bytes, keyIndex + 1, interval.endPose);
     interval.keyIndex = keyIndex;
     return interval;
   }

@@ -6,7 +6,7 @@ import type {Clip, Controls} from './types';
 import {YarnReader} from './YarnReader';
 
 /** Yarn that the device adds before and after a clip's own. */
-export interface ClipSurroundings {
+export interface StrandExtension {
   /** Drawn before the clip's strand. */
   strands: Strand[];
   /** The number of points that beginStrand and endStrand add together. */
@@ -16,12 +16,12 @@ export interface ClipSurroundings {
 }
 
 /** Plays a clip that holds a whole scene: one piece of yarn, its tools and a `view` group of controls. */
-export function createClipMotion(clip: Clip, surroundings?: ClipSurroundings): Motion {
+export function createClipMotion(clip: Clip, extension?: StrandExtension): Motion {
   const runner = new ScriptRunner(clip.script);
   const yarnReader = new YarnReader(clip.yarns[0]);
-  const strand = createStrand(yarnReader.getMaxPointCount() + (surroundings?.extraPointCount ?? 0));
+  const strand = createStrand(yarnReader.getMaxPointCount() + (extension?.extraPointCount ?? 0));
   const frame: Frame = {
-    strands: [...(surroundings?.strands ?? []), strand],
+    strands: [...(extension?.strands ?? []), strand],
     isYarnCut: clip.swatch?.isYarnCut ?? false,
     tools: clip.tools.map(({kind, length}) => createTool(kind, length)),
     view: {x: 0, y: 0, z: 0, radius: 1, yaw: 0, pitch: 0},
@@ -37,9 +37,9 @@ export function createClipMotion(clip: Clip, surroundings?: ClipSurroundings): M
       const {startMs, durationMs} = steps[stepIndex];
       const sample = runner.seekTime(startMs + (position - stepIndex) * durationMs);
       clearStrand(strand);
-      surroundings?.beginStrand(strand, controls);
+      extension?.beginStrand(strand, controls);
       yarnReader.appendPoints(sample, strand);
-      surroundings?.endStrand(strand, controls);
+      extension?.endStrand(strand, controls);
       strand.endIndex = strand.pointCount - 1;
       clip.tools.forEach(({name}, toolIndex) => applyToolPose(frame.tools[toolIndex], controls[name]));
       Object.assign(frame.view, controls.view);

@@ -1,56 +1,62 @@
-// Key poses are fixed-width text in base 90, so one pose is read without decoding the rest of its clip. A pose
-// starts with five two-digit values: the yarn distance of its first and last point, and its first point. Each
-// further point is three digits, its offset from the point before.
+// A block's key poses are one base64 string. Each pose starts with five little-endian int16 values: the yarn
+// distance of its first and last point, and its first point. Each further point is three int8 values, its offset
+// from the point before. Poses have a fixed length, so one is read without reading the others.
 import {POINT_STRIDE} from '../types';
-import type {PoseBlock} from './types';
 
-const RADIX = 90;
-const FIRST_DIGIT_CODE = 35;
-const HEADER_LENGTH = 10;
-const ZERO_COORDINATE = (RADIX * RADIX) / 2;
-const ZERO_OFFSET_CODE = FIRST_DIGIT_CODE + RADIX / 2;
+const HEADER_BYTE_COUNT = 10;
 const COORDINATE_UNIT = 1 / 13;
 const DISTANCE_UNIT = 1 / 2;
 
-function encodeDigit(digit: number): string {
-  if (!(digit >= 0 && digit < RADIX)) throw new RangeError(`digit=${digit} is outside [0, ${RADIX})`);
-  return String.fromCharCode(FIRST_DIGIT_CODE + digit);
+/** Returns a signed little-endian integer as one character per byte. */
+function packInteger(value: number, byteCount: 1 | 2): string {
+  const limit = 2 ** (8 * byteCount - 1);
+  if (!(value >= -limit && value < limit))
+    throw new RangeError(`value=${value} is outside [${-limit}, ${limit})`);
+  return String.fromCharCode(value & 0xff, (value >> 8) & 0xff).slice(0, byteCount);
 }
 
-function encodePair(value: number): string {
-  return encodeDigit(Math.floor(value / RADIX)) + encodeDigit(value % RADIX);
+function readInt16(bytes: string, index: number): number {
+  return ((bytes.charCodeAt(index + 1) << 24) >> 16) | bytes.charCodeAt(index);
 }
 
-function decodePair(text: string, index: number): number {
-  return (text.charCodeAt(index) - FIRST_DIGIT_CODE) * RADIX + text.charCodeAt(index + 1) - FIRST_DIGIT_CODE;
-}
-
-/** `pose` holds control points of POINT_STRIDE floats. */
-export function encodePose(pose: Float32Array): string {
+function packPose(pose: Float32Array): string {
   const distances = [pose[3], pose[pose.length - 1]].map(distance => Math.round(distance / DISTANCE_UNIT));
   const coordinates = [...pose]
     .filter((_, index) => index % POINT_STRIDE < 3)
     .map(coordinate => Math.round(coordinate / COORDINATE_UNIT));
-  const header = [...distances, ...coordinates.slice(0, 3).map(coordinate => coordinate + ZERO_COORDINATE)];
+  const header = [...distances, ...coordinates.slice(0, 3)].map(value => packInteger(value, 2));
   const offsets = coordinates
     .slice(3)
-    .map((coordinate, index) => coordinate - coordinates[index] + RADIX / 2);
-  return [...header.map(encodePair), ...offsets.map(encodeDigit)].join('');
+    .map((coordinate, index) => packInteger(coordinate - coordinates[index], 1));
+  return [...header, ...offsets].join('');
 }
 
-export function decodePose({poses, pointCount}: PoseBlock, keyIndex: number, target: Float32Array): void {
-  let index = keyIndex * (HEADER_LENGTH + 3 * (pointCount - 1));
-  let distance = decodePair(poses, index) * DISTANCE_UNIT;
-  const spacing = (decodePair(poses, index + 2) * DISTANCE_UNIT - distance) / (pointCount - 1);
-  let x = decodePair(poses, index + 4) - ZERO_COORDINATE;
-  let y = decodePair(poses, index + 6) - ZERO_COORDINATE;
-  let z = decodePair(poses, index + 8) - ZERO_COORDINATE;
-  index += HEADER_LENGTH;
-  for (let offset = 0; offset < pointCount * POINT_STRIDE; offset += POINT_STRIDE) {
+/** Each pose holds the same number of control points, of POINT_STRIDE floats each. */
+export function encodePoses(poses: readonly Float32Array[]): string {
+  return btoa(poses.map(packPose).join(''));
+}
+
+/** Returns one character per byte, for readPose. */
+export function decodePoses(encodedPoses: string): string {
+  return atob(encodedPoses);
+}
+
+/** `target` must have the length of the poses that were encoded. */
+export function readPose(bytes: string, keyIndex: number, target: Float32Array): void {
+  const {length} = target;
+  const spanCount = length / POINT_STRIDE - 1;
+  let index = keyIndex * (HEADER_BYTE_COUNT + 3 * spanCount);
+  let distance = readInt16(bytes, index) * DISTANCE_UNIT;
+  const spacing = (readInt16(bytes, index + 2) * DISTANCE_UNIT - distance) / spanCount;
+  let x = readInt16(bytes, index + 4);
+  let y = readInt16(bytes, index + 6);
+  let z = readInt16(bytes, index + 8);
+  index += HEADER_BYTE_COUNT;
+  for (let offset = 0; offset < length; offset += POINT_STRIDE) {
     if (offset > 0) {
-      x += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
-      y += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
-      z += poses.charCodeAt(index++) - ZERO_OFFSET_CODE;
+      x += (bytes.charCodeAt(index++) << 24) >> 24;
+      y += (bytes.charCodeAt(index++) << 24) >> 24;
+      z += (bytes.charCodeAt(index++) << 24) >> 24;
       distance += spacing;
     }
     target[offset] = x * COORDINATE_UNIT;

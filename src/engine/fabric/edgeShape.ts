@@ -17,8 +17,8 @@ export interface EdgeShapes {
 // prettier-ignore
 export const WORKING_EDGES: EdgeShapes = {
   tail: [[11, -19, 0], [10.5, -13, 0.6], [8, -7.8, 0.3], [3.8, -5.2, 0.2]],
-  thumbLoopEntry: [[-0.32, -4, 0.37]],
-  thumbLoopExit: [[0.3, -4.28, 2.41], [-3.82, -5.18, 1.11]],
+  thumbLoopEntry: [[-0.32, -4, 0.1]],
+  thumbLoopExit: [[0.3, -4.28, 2.7], [-3.82, -5.18, 1.11]],
   castOnTurn: [[-4.31, -3.6, -0.96]],
   selvedgeExit: [[5.4, 0.5, -1.9]],
   selvedgeEntry: [[-4.47, -3.34, -1.42]],

@@ -1,10 +1,19 @@
 // Turns a graph and one frame per node into the yarn of the working fabric.
+import {isSlip, NO_NODE} from '../graph/stitchGraph';
 import {POINT_STRIDE, type Loop, type Strand} from '../types';
 import {WORKING_EDGES} from './edgeShape';
 import {getCourseDirection, type WorkingGraph} from './workingGraph';
-import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, FEET, HEAD_INDEX, HEADS, LOOP_POINT_COUNT} from './loopShape';
+import {
+  ENTRY_PORT_INDEX,
+  EXIT_PORT_INDEX,
+  FEET,
+  HEAD_INDEX,
+  HEADS,
+  LOOP_POINT_COUNT,
+  type Shape,
+} from './loopShape';
 import {writeMirroredShape, writeShape, type ShapeTarget} from './nodeFrames';
-import {writeWorkingLegs} from './workingLegs';
+import {lowerSinkers, writeWorkingLegs} from './workingLegs';
 
 export const SELVEDGE_POINT_COUNT = 2;
 
@@ -12,29 +21,68 @@ const TAIL_POINT_COUNT = 4;
 const THUMB_LOOP_POINT_COUNT = 9;
 const CAST_ON_TURN_POINT_COUNT = 1;
 
-/** Returns the first of a loop's LOOP_POINT_COUNT control points. The loop must belong to courseIndex. */
+/** From a slipped loop's legs, where they leave its feet, to a float on their side. */
+const FLOAT_CLEARANCE = 2.1;
+
+/** The +x half of a slip's float in its node's frame, by the index in FEET of the legs that it passes. */
+const FLOATS: readonly Shape[] = FEET.map(([, , [, , legZ]]) =>
+  Array.from({length: LOOP_POINT_COUNT / 2}, (_, index) => [
+    2.6 - 0.4 * index,
+    -1.9,
+    -legZ - FLOAT_CLEARANCE,
+  ]),
+);
+
+/** Returns the number of control points of a cast-on with this many selvedges and nodes, its own included. */
+export function countStrandPoints(castOnCount: number, selvedgeCount: number, nodeCount: number): number {
+  const castOnPointCount = TAIL_POINT_COUNT + castOnCount * THUMB_LOOP_POINT_COUNT + CAST_ON_TURN_POINT_COUNT;
+  return castOnPointCount + selvedgeCount * SELVEDGE_POINT_COUNT + nodeCount * LOOP_POINT_COUNT;
+}
+
+/** Returns the first of a node's LOOP_POINT_COUNT control points. The node must belong to courseIndex. */
 export function getLoopStartIndex(
   {courseStarts}: WorkingGraph,
   courseIndex: number,
   loopIndex: number,
 ): number {
-  const castOnPointCount =
-    TAIL_POINT_COUNT + courseStarts[1] * THUMB_LOOP_POINT_COUNT + CAST_ON_TURN_POINT_COUNT;
-  return castOnPointCount + courseIndex * SELVEDGE_POINT_COUNT + loopIndex * LOOP_POINT_COUNT;
+  return countStrandPoints(courseStarts[1], courseIndex, loopIndex);
 }
 
-/** Lists the control point ranges of all loops. */
-export function listLoops(graph: WorkingGraph): Loop[] {
-  const {courseCount, courseStarts} = graph;
-  const loops: Loop[] = [];
-  for (let courseIndex = 0; courseIndex < courseCount; courseIndex++) {
-    for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
-      const startIndex = getLoopStartIndex(graph, courseIndex, loopIndex);
-      const endIndex = startIndex + LOOP_POINT_COUNT - 1;
-      loops.push({rowIndex: courseIndex - 1, startIndex, headIndex: startIndex + HEAD_INDEX, endIndex});
-    }
-  }
-  return loops;
+/** Lists the control point ranges of all loops, counted from firstPointIndex. Course 1 is row firstRowIndex. */
+export function listLoops(graph: WorkingGraph, firstRowIndex = 0, firstPointIndex = 0): Loop[] {
+  return Array.from(graph.courseIndices).flatMap((courseIndex, loopIndex) => {
+    if (isSlip(graph.kinds[loopIndex])) return [];
+    const startIndex = getLoopStartIndex(graph, courseIndex, loopIndex) - firstPointIndex;
+    const endIndex = startIndex + LOOP_POINT_COUNT - 1;
+    return {
+      rowIndex: firstRowIndex + courseIndex - 1,
+      startIndex,
+      headIndex: startIndex + HEAD_INDEX,
+      endIndex,
+    };
+  });
+}
+
+/** A float has as many points as a loop. */
+export function writeFloat(
+  target: ShapeTarget,
+  {faces, sourceLoops, parentCounts}: WorkingGraph,
+  loopIndex: number,
+  startIndex: number,
+  direction: number,
+): void {
+  const sourceLoop = sourceLoops[loopIndex];
+  // A decrease's legs stand out only on its knit face.
+  const float = FLOATS[faces[sourceLoop] === -faces[loopIndex] ? parentCounts[sourceLoop] : 1];
+  writeMirroredShape(
+    target,
+    startIndex,
+    startIndex + LOOP_POINT_COUNT - 1,
+    float,
+    loopIndex,
+    direction,
+    faces[loopIndex],
+  );
 }
 
 function writeCastOn(target: ShapeTarget, {courseStarts, faces}: WorkingGraph): void {
@@ -74,44 +122,70 @@ function writeSelvedge(target: ShapeTarget, graph: WorkingGraph, courseIndex: nu
   writeShape(target, pointIndex + 1, WORKING_EDGES.selvedgeEntry, loopIndex, direction, faces[loopIndex]);
 }
 
+/** Of a loop that is slipped up to the last course, writes only the feet. */
 function writeClosedCourse(target: ShapeTarget, graph: WorkingGraph, courseIndex: number): void {
-  const {courseStarts, firstChildren, faces, layers, parentCounts} = graph;
+  const {courseStarts, firstChildren, faces, layers, parentCounts, sourceLoops, twists} = graph;
   const direction = getCourseDirection(courseIndex);
-  let startIndex = getLoopStartIndex(graph, courseIndex, courseStarts[courseIndex]);
+  const courseOffset = getLoopStartIndex(graph, courseIndex, 0);
   for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
-    const childIndex = firstChildren[loopIndex];
+    const startIndex = courseOffset + loopIndex * LOOP_POINT_COUNT;
+    if (sourceLoops[loopIndex] !== loopIndex) {
+      writeFloat(target, graph, loopIndex, startIndex, direction);
+      continue;
+    }
     const foot = FEET[parentCounts[loopIndex]];
-    const head = HEADS[parentCounts[childIndex] - 1][layers[loopIndex]];
     const endIndex = startIndex + LOOP_POINT_COUNT - 1;
+    writeMirroredShape(target, startIndex, endIndex, foot, loopIndex, direction, faces[loopIndex]);
+    lowerSinkers(target.points, graph, loopIndex, startIndex);
+    let parentIndex = loopIndex;
+    let childIndex = firstChildren[loopIndex];
+    while (childIndex !== NO_NODE && sourceLoops[childIndex] === loopIndex) {
+      parentIndex = childIndex;
+      childIndex = firstChildren[childIndex];
+    }
+    if (childIndex === NO_NODE) continue;
+    const head = HEADS[parentCounts[childIndex] - 1][layers[parentIndex]];
     const headStartIndex = startIndex + ENTRY_PORT_INDEX + 1;
     const headEndIndex = startIndex + EXIT_PORT_INDEX - 1;
-    writeMirroredShape(target, startIndex, endIndex, foot, loopIndex, direction, faces[loopIndex]);
-    writeMirroredShape(target, headStartIndex, headEndIndex, head, childIndex, direction, faces[childIndex]);
-    writeWorkingLegs(target, graph, loopIndex, startIndex, direction);
-    startIndex += LOOP_POINT_COUNT;
+    const headDirection = twists[childIndex] === 0 ? direction : -direction;
+    writeMirroredShape(
+      target,
+      headStartIndex,
+      headEndIndex,
+      head,
+      childIndex,
+      headDirection,
+      faces[childIndex],
+    );
+    writeWorkingLegs(target, graph, parentIndex, startIndex, direction);
   }
 }
 
-/** Writes everything before the last course's first loop: the tail, the cast-on, closed loops and selvWORKING_EDGES. */
-export function writeClosedCourses(target: ShapeTarget, graph: WorkingGraph): void {
+/** Writes everything before the live course's first loop: the tail, the cast-on, closed loops and selvedges. */
+export function writeClosedCourses(target: ShapeTarget, graph: WorkingGraph, liveCourseIndex: number): void {
   writeCastOn(target, graph);
-  for (let courseIndex = 0; courseIndex < graph.courseCount - 1; courseIndex++) {
+  for (let courseIndex = 0; courseIndex < liveCourseIndex; courseIndex++) {
     writeClosedCourse(target, graph, courseIndex);
     writeSelvedge(target, graph, courseIndex + 1);
   }
 }
 
-/** Marks all of a strand's points as valid and drawn, and sets each one's distance along the yarn. */
-export function completeStrand(strand: Strand): void {
+/** Marks the first pointCount points as valid and drawn, and sets each one's distance along the yarn. */
+export function completeStrand(strand: Strand, pointCount: number): void {
   const {points} = strand;
   let distance = 0;
-  for (let offset = POINT_STRIDE, length = points.length; offset < length; offset += POINT_STRIDE) {
+  for (
+    let offset = POINT_STRIDE, length = pointCount * POINT_STRIDE;
+    offset < length;
+    offset += POINT_STRIDE
+  ) {
     const deltaX = points[offset] - points[offset - 4];
     const deltaY = points[offset + 1] - points[offset - 3];
     const deltaZ = points[offset + 2] - points[offset - 2];
     distance += Math.sqrt(deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ);
     points[offset + 3] = distance;
   }
-  strand.pointCount = points.length / POINT_STRIDE;
-  strand.endIndex = strand.pointCount - 1;
+  strand.pointCount = pointCount;
+  strand.endIndex = pointCount - 1;
+  strand.version++;
 }

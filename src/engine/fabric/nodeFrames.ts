@@ -56,10 +56,10 @@ export function writeMirroredShape(
     let exitOffset = exitIndex * POINT_STRIDE + axis;
     for (let shapeIndex = 0; shapeIndex < shape.length; shapeIndex++) {
       const point = shape[shapeIndex];
-      const centre = origin + unitY * point[1] + unitZ * point[2];
+      const center = origin + unitY * point[1] + unitZ * point[2];
       const halfWidth = unitX * point[0];
-      points[entryOffset] = centre - halfWidth;
-      points[exitOffset] = centre + halfWidth;
+      points[entryOffset] = center - halfWidth;
+      points[exitOffset] = center + halfWidth;
       entryOffset += POINT_STRIDE;
       exitOffset -= POINT_STRIDE;
     }

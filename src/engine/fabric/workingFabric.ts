@@ -1,17 +1,27 @@
-// The piece as it hangs from the needles during playback, with its right side toward +z.
+// The piece as it hangs from the needles during playback, with its first row's side toward +z.
+import type {DrawableRow} from '../graph/drawableRows';
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
-import {completeStrand, getLoopStartIndex, writeClosedCourses} from './fabricStrand';
-import {getCourseDirection, type WorkingGraph} from './workingGraph';
-import {FEET, LIVE_HEAD, LIVE_PORT, LIVE_YARN_OVER_FOOT, LOOP_POINT_COUNT} from './loopShape';
+import {completeStrand, getLoopStartIndex, writeClosedCourses, writeFloat} from './fabricStrand';
+import {buildWorkingGraph, getCourseDirection, type WorkingGraph} from './workingGraph';
+import {
+  ENTRY_PORT_INDEX,
+  EXIT_PORT_INDEX,
+  FEET,
+  LIVE_HEAD,
+  LIVE_PORT,
+  LIVE_YARN_OVER_FOOT,
+  LOOP_POINT_COUNT,
+} from './loopShape';
 import {FRAME_STRIDE, writeMirroredShape} from './nodeFrames';
+import {measureShaping, type Shaping} from './shaping';
 import {computeWorkingLayout, type WorkingLayout} from './workingLayout';
 import {lowerSinkers} from './workingLegs';
 
 export interface WorkingFabric extends WorkingLayout {
   graph: WorkingGraph;
   frames: Float32Array;
-  /** The whole piece from the tail. Its last course is live and all others are closed. */
+  /** The yarn from the tail. Its last course is live and all others are closed. */
   strand: Strand;
 }
 
@@ -53,9 +63,33 @@ function createFrames(graph: WorkingGraph, layout: WorkingLayout): Float32Array 
   return frames;
 }
 
+/** Writes, from port to port, the loop that is on the needle at a node. Its points start at startIndex. */
+export function writeLiveSpan(
+  {graph, nodeX, courseY}: WorkingFabric,
+  loopIndex: number,
+  points: Float32Array,
+  startIndex: number,
+): void {
+  const {courseIndices, sourceLoops} = graph;
+  const direction = getCourseDirection(courseIndices[sourceLoops[loopIndex]]);
+  const x = nodeX[loopIndex];
+  const y = courseY[courseIndices[loopIndex]];
+  for (let legIndex = 0; legIndex < LIVE_LEG.length; legIndex++) {
+    const point = LIVE_LEG[legIndex];
+    const entry = (startIndex + ENTRY_PORT_INDEX + legIndex) * POINT_STRIDE;
+    const exit = (startIndex + EXIT_PORT_INDEX - legIndex) * POINT_STRIDE;
+    points[entry] = x - point[0] * direction;
+    points[exit] = x + point[0] * direction;
+    points[entry + 1] = points[exit + 1] = y + point[1];
+    points[entry + 2] = -point[2] * direction;
+    points[exit + 2] = point[2] * direction;
+  }
+}
+
 /**
  * Writes a course as live loops on a needle to `points`, from pointIndex on. The points correspond one to one
- * with the course's points in `fabric.strand`, and have the same distance along the yarn.
+ * with the course's points in `fabric.strand`, and keep their distance along the yarn. Of a slip, only the float
+ * belongs to this course.
  */
 export function writeLiveCourse(
   fabric: WorkingFabric,
@@ -63,46 +97,61 @@ export function writeLiveCourse(
   points: Float32Array,
   pointIndex: number,
 ): void {
-  const {graph, frames, nodeX, courseY, strand} = fabric;
-  const {courseStarts, faces, parentCounts} = graph;
+  const {graph, frames} = fabric;
+  const {courseStarts, faces, parentCounts, sourceLoops} = graph;
   const direction = getCourseDirection(courseIndex);
-  const sourceShift =
-    (getLoopStartIndex(graph, courseIndex, courseStarts[courseIndex]) - pointIndex) * POINT_STRIDE;
   const target = {points, frames};
   let startIndex = pointIndex;
   for (let loopIndex = courseStarts[courseIndex]; loopIndex < courseStarts[courseIndex + 1]; loopIndex++) {
-    const face = faces[loopIndex];
-    const foot = face === 0 ? LIVE_YARN_OVER_FOOT : FEET[parentCounts[loopIndex]];
-    const endIndex = startIndex + LOOP_POINT_COUNT - 1;
-    writeMirroredShape(target, startIndex, endIndex, foot, loopIndex, direction, face);
-    lowerSinkers(points, graph, loopIndex, startIndex);
-    for (let legIndex = 0; legIndex < LIVE_LEG.length; legIndex++) {
-      const point = LIVE_LEG[legIndex];
-      const entry = (startIndex + foot.length + legIndex) * POINT_STRIDE;
-      const exit = (endIndex - foot.length - legIndex) * POINT_STRIDE;
-      points[entry] = nodeX[loopIndex] - point[0] * direction;
-      points[exit] = nodeX[loopIndex] + point[0] * direction;
-      points[entry + 1] = points[exit + 1] = courseY[courseIndex] + point[1];
-      points[entry + 2] = -point[2] * direction;
-      points[exit + 2] = point[2] * direction;
-    }
-    for (let index = startIndex; index <= endIndex; index++) {
-      const distanceOffset = index * POINT_STRIDE + 3;
-      points[distanceOffset] = strand.points[distanceOffset + sourceShift];
+    if (sourceLoops[loopIndex] === loopIndex) {
+      const face = faces[loopIndex];
+      const foot = face === 0 ? LIVE_YARN_OVER_FOOT : FEET[parentCounts[loopIndex]];
+      writeMirroredShape(
+        target,
+        startIndex,
+        startIndex + LOOP_POINT_COUNT - 1,
+        foot,
+        loopIndex,
+        direction,
+        face,
+      );
+      lowerSinkers(points, graph, loopIndex, startIndex);
+      writeLiveSpan(fabric, loopIndex, points, startIndex);
+    } else {
+      writeFloat(target, graph, loopIndex, startIndex, direction);
     }
     startIndex += LOOP_POINT_COUNT;
   }
 }
 
-export function buildWorkingFabric(graph: WorkingGraph): WorkingFabric {
-  const layout = computeWorkingLayout(graph);
-  const lastCourseIndex = graph.courseCount - 1;
-  const strand = createStrand(getLoopStartIndex(graph, lastCourseIndex, graph.nodeCount));
+/** For `rows` that are an extract of a larger piece. */
+interface ExtractOptions {
+  /** The whole piece's. */
+  shaping: Shaping;
+  /** They follow `rows` in the graph and the layout, but have no yarn. */
+  laterRows: readonly DrawableRow[];
+  /** Is overwritten. */
+  strand: Strand;
+}
+
+/** See buildWorkingGraph for the requirements on `rows`. */
+export function buildWorkingFabric(rows: readonly DrawableRow[], options?: ExtractOptions): WorkingFabric {
+  const graph = buildWorkingGraph([...rows, ...(options?.laterRows ?? [])]);
+  const {courseStarts, courseIndices, sourceLoops} = graph;
+  const nodeCount = courseStarts[rows.length + 1];
+  const layout = computeWorkingLayout(graph, options?.shaping ?? measureShaping(rows));
+  const pointCount = getLoopStartIndex(graph, rows.length, nodeCount);
+  const strand = options?.strand ?? createStrand(pointCount);
   const frames = createFrames(graph, layout);
   const fabric = {...layout, graph, frames, strand};
-  writeClosedCourses({points: strand.points, frames}, graph);
-  const liveStartIndex = getLoopStartIndex(graph, lastCourseIndex, graph.courseStarts[lastCourseIndex]);
-  writeLiveCourse(fabric, lastCourseIndex, strand.points, liveStartIndex);
-  completeStrand(strand);
+  const getStartIndex = (loopIndex: number): number =>
+    getLoopStartIndex(graph, courseIndices[loopIndex], loopIndex);
+  writeClosedCourses({points: strand.points, frames}, graph, rows.length);
+  writeLiveCourse(fabric, rows.length, strand.points, getStartIndex(courseStarts[rows.length]));
+  for (let loopIndex = courseStarts[rows.length]; loopIndex < nodeCount; loopIndex++) {
+    const sourceLoop = sourceLoops[loopIndex];
+    if (sourceLoop !== loopIndex) writeLiveSpan(fabric, loopIndex, strand.points, getStartIndex(sourceLoop));
+  }
+  completeStrand(strand, pointCount);
   return fabric;
 }

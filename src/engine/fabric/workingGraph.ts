@@ -1,39 +1,44 @@
-// The stitch graph of a chart on straight needles, with the look-ups that playback makes for every loop.
-import {getChartModel} from '@chart/chartModel';
-import {isRightSideRow} from '@chart/operations';
-import type {ChartGrid, Operation} from '@chart/types';
-import {listWorkedRows} from '@pattern/workedRows';
+// The stitch graph of a piece on straight needles, with the look-ups that playback makes for every loop.
+import type {KnitStitchId} from '@pattern/knit/registry';
 
-import {selectDrawableRows} from '../graph/drawableRows';
+import type {DrawableRow} from '../graph/drawableRows';
 import {buildKnitGraph} from '../graph/knitGraph';
-import {NO_NODE, type StitchGraph} from '../graph/stitchGraph';
+import {BACK_FLOAT_SLIP, isSlip, NO_NODE, type StitchGraph} from '../graph/stitchGraph';
 
-/** In a chart every node is one loop, so arrays are indexed by loopIndex. */
+/**
+ * Every node is one loop on the needle, so arrays are indexed by loopIndex. A slip has the face of a stitch whose
+ * sinkers lie on the side of its float.
+ */
 export interface WorkingGraph extends StitchGraph {
   courseIndices: Uint16Array;
   /** Cast-on loops are 'k': each is knitted through a loop of the tail. */
-  operations: readonly Operation[];
+  operations: readonly KnitStitchId[];
   /** The parent at the left needle's tip, or NO_NODE. Parent n is firstParents[loopIndex] - n. */
   firstParents: Int32Array;
   /** A cast-on loop counts 1, for the tail's loop, which has no loopIndex. */
   parentCounts: Uint8Array;
+  /** The node that made the loop. It is loopIndex itself unless the loop was slipped. */
+  sourceLoops: Int32Array;
 }
 
-/** Returns the sign of x along a course. It is -1 for the courses worked from the right side. */
+/** Returns the sign of x along a course. It is -1 for the courses worked from the first row's side. */
 export function getCourseDirection(courseIndex: number): number {
-  return isRightSideRow(courseIndex + 1) ? -1 : 1;
+  return courseIndex % 2 === 1 ? -1 : 1;
 }
 
-/** Throws a RangeError that names the row if the chart is invalid. */
-export function buildWorkingGraph(grid: ChartGrid): WorkingGraph {
-  const {rows, firstUndrawable} = selectDrawableRows(listWorkedRows(getChartModel(grid).parts[0]));
-  if (firstUndrawable)
-    throw new RangeError(`rowIndex=${rows.length} cannot be knitted: ${firstUndrawable.reason}`);
-  const graph = buildKnitGraph(rows, {castOnYarnIndex: 0, ending: 'live'});
-  const {nodeCount, courseStarts, firstChildren} = graph;
+/**
+ * `rows` are flat, and each of their operations produces one stitch. The graph's right side is the one that faces
+ * the knitter in the first row.
+ */
+export function buildWorkingGraph(rows: readonly DrawableRow[]): WorkingGraph {
+  const graph = buildKnitGraph(
+    rows.map((row, rowIndex) => ({...row, side: rowIndex % 2 === 0 ? 'right' : 'wrong'})),
+    {castOnYarnIndex: 0, ending: 'live'},
+  );
+  const {nodeCount, courseStarts, firstChildren, kinds, faces} = graph;
   const castOnCount = courseStarts[1];
   // The cast-on is made knitwise, with the wrong side facing the knitter.
-  graph.faces.fill(-1, 0, castOnCount);
+  faces.fill(-1, 0, castOnCount);
   const courseIndices = new Uint16Array(nodeCount);
   rows.forEach((_, rowIndex) =>
     courseIndices.fill(rowIndex + 1, courseStarts[rowIndex + 1], courseStarts[rowIndex + 2]),
@@ -44,9 +49,15 @@ export function buildWorkingGraph(grid: ChartGrid): WorkingGraph {
     firstParents[firstChildren[loopIndex]] = loopIndex;
     parentCounts[firstChildren[loopIndex]]++;
   }
-  const rowOperations = rows.map(row => row.operations.map(({stitchId}) => stitchId as Operation));
-  const operations = new Array<Operation>(castOnCount).fill('k').concat(...rowOperations);
-  return {...graph, courseIndices, operations, firstParents, parentCounts};
+  const sourceLoops = new Int32Array(nodeCount);
+  for (let loopIndex = 0; loopIndex < nodeCount; loopIndex++) {
+    const isSlipped = isSlip(kinds[loopIndex]);
+    sourceLoops[loopIndex] = isSlipped ? sourceLoops[firstParents[loopIndex]] : loopIndex;
+    if (isSlipped) faces[loopIndex] = kinds[loopIndex] === BACK_FLOAT_SLIP ? 1 : -1;
+  }
+  const rowOperations = rows.map(row => row.operations.map(({stitchId}) => stitchId));
+  const operations = new Array<KnitStitchId>(castOnCount).fill('k').concat(...rowOperations);
+  return {...graph, courseIndices, operations, firstParents, parentCounts, sourceLoops};
 }
 
 /** Whether the sinker, the yarn from a node to loopIndex + side, crosses from one face to the other. */

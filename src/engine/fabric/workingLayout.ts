@@ -4,12 +4,13 @@ import {MathUtils} from 'three';
 import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
 import {NO_NODE} from '../graph/stitchGraph';
 import {fitIsotonic} from '../layout/isotonicRegression';
+import type {Shaping} from './shaping';
 import {getCourseDirection, type WorkingGraph} from './workingGraph';
 
 /** A loop's lean is the x distance from its node to its child's. Up to this lean it needs no extra height. */
 const FREE_LEAN = 2.1;
 const HEIGHT_PER_LEAN = 0.29;
-/** Legs that pass a neighbouring node run side by side, so lean beyond LONG_LEAN adds this much more. */
+/** Legs that pass a neighboring node run side by side, so lean beyond LONG_LEAN adds this much more. */
 const HEIGHT_PER_LONG_LEAN = 1.74;
 const LONG_LEAN = 7.9;
 /** Added for the crossing legs of a decrease. */
@@ -18,6 +19,13 @@ const DECREASE_HEIGHT_PER_LEAN = 0.56;
 const YARN_OVER_HEIGHT_PER_LEAN = 1.04;
 /** A leg that leaves a decrease for the other face must cross its stacked heads. */
 const HEIGHT_PER_CROSSED_LAYER = 1.87;
+/** The selvedge runs under all the yarn overs that start a row, and must clear their feet when the fabric bends. */
+const LEADING_YARN_OVERS_HEIGHT = 3;
+/** Added for the crossed legs of a twisted loop. */
+const TWIST_HEIGHT = 3;
+/** A slipped loop's legs run straight past its float's node. Beyond FREE_SLIP_LEAN they need a steeper angle. */
+const HEIGHT_PER_SLIP_LEAN = 2;
+const FREE_SLIP_LEAN = 3;
 
 const SPREAD_SWEEP_COUNT = 8;
 /** A lean this small pulls on nothing. */
@@ -62,14 +70,6 @@ function packCourses(
 
 function getExcessLean(lean: number): number {
   return lean > LEAN_TOLERANCE ? lean - LEAN_TOLERANCE : lean < -LEAN_TOLERANCE ? lean + LEAN_TOLERANCE : 0;
-}
-
-function getMaxLean({courseCount, courseStarts, firstChildren}: WorkingGraph, nodeX: Float32Array): number {
-  let maxLean = 0;
-  for (let loopIndex = courseStarts[courseCount - 1] - 1; loopIndex >= 0; loopIndex--) {
-    maxLean = Math.max(maxLean, Math.abs(nodeX[firstChildren[loopIndex]] - nodeX[loopIndex]));
-  }
-  return maxLean;
 }
 
 /** By courseIndex, how strongly a course is tied to the one below. It is 0 beyond the piece's two ends. */
@@ -139,10 +139,12 @@ function widenNodes(
 }
 
 function stackCourses(graph: WorkingGraph, nodeX: Float32Array): Float32Array {
-  const {courseCount, courseStarts, firstChildren, faces, parentCounts} = graph;
+  const {courseCount, courseStarts, firstChildren, faces, parentCounts, twists, sourceLoops} = graph;
   const courseY = new Float32Array(courseCount);
   for (let courseIndex = 1; courseIndex < courseCount; courseIndex++) {
-    let maxExtraHeight = 0;
+    const startIndex = courseStarts[courseIndex];
+    const hasLeadingYarnOvers = parentCounts[startIndex] === 0 && parentCounts[startIndex + 1] === 0;
+    let maxExtraHeight = hasLeadingYarnOvers ? LEADING_YARN_OVERS_HEIGHT : 0;
     for (let loopIndex = courseStarts[courseIndex - 1]; loopIndex < courseStarts[courseIndex]; loopIndex++) {
       const childIndex = firstChildren[loopIndex];
       const lean = Math.abs(nodeX[childIndex] - nodeX[loopIndex]);
@@ -155,6 +157,9 @@ function stackCourses(graph: WorkingGraph, nodeX: Float32Array): Float32Array {
       } else if (faces[childIndex - 1] === 0 || faces[childIndex + 1] === 0) {
         extraHeight = Math.max(extraHeight, lean * YARN_OVER_HEIGHT_PER_LEAN);
       }
+      if (twists[childIndex] !== 0) extraHeight += TWIST_HEIGHT;
+      if (sourceLoops[childIndex] !== childIndex)
+        extraHeight = Math.max(extraHeight, (lean - FREE_SLIP_LEAN) * HEIGHT_PER_SLIP_LEAN);
       if (extraHeight > maxExtraHeight) maxExtraHeight = extraHeight;
     }
     courseY[courseIndex] = courseY[courseIndex - 1] + COURSE_HEIGHT + maxExtraHeight;
@@ -162,18 +167,16 @@ function stackCourses(graph: WorkingGraph, nodeX: Float32Array): Float32Array {
   return courseY;
 }
 
-export function computeWorkingLayout(graph: WorkingGraph): WorkingLayout {
-  const maxLean = getMaxLean(graph, packCourses(graph, LOOP_SPACING));
-  const widthFactor = MathUtils.clamp(
-    1 + (maxLean - LOOP_SPACING) * WIDTH_FACTOR_PER_LEAN,
-    1,
-    MAX_WIDTH_FACTOR,
+export function getNodeSpacing({maxLean}: Shaping): number {
+  return (
+    LOOP_SPACING * MathUtils.clamp(1 + (maxLean - LOOP_SPACING) * WIDTH_FACTOR_PER_LEAN, 1, MAX_WIDTH_FACTOR)
   );
-  const nodeX = packCourses(graph, LOOP_SPACING * widthFactor);
+}
+
+export function computeWorkingLayout(graph: WorkingGraph, shaping: Shaping): WorkingLayout {
+  const nodeX = packCourses(graph, getNodeSpacing(shaping));
   // A few increases lean their own course. Spreading them would open ladders in the courses below.
-  const tolerance = graph.parentCounts.some(parentCount => parentCount > 1)
-    ? LEAN_TOLERANCE
-    : LOOP_SPACING + FREE_LEAN;
-  if (maxLean > tolerance) spreadLean(graph, nodeX);
+  const tolerance = shaping.hasDecreases ? LEAN_TOLERANCE : LOOP_SPACING + FREE_LEAN;
+  if (shaping.maxLean > tolerance) spreadLean(graph, nodeX);
   return {nodeX, nodeWidths: widenNodes(graph, nodeX), courseY: stackCourses(graph, nodeX)};
 }

@@ -15,13 +15,21 @@ const DECREASE_HEAD_LIFT = -0.18;
 const DECREASE_FOOT_LIFT = -0.12;
 
 /** In a tall course, a leg that leans under a crossing sinker first drops to this point below its head. */
-const DETOUR: Shape = [[1.69, -2.81, 2.25]];
-const MIN_DETOUR_RISE = 7.6;
+const SINKER_CLEARANCE_POINT: Shape = [[1.69, -2.81, 2.25]];
+const MIN_CLEARANCE_POINT_RISE = 7.6;
 /** The other leg's port then lies this far below its head, so the fabric's bend moves both legs alike. */
-const PORT_DEPTH_BESIDE_DETOUR = 5;
+const OPPOSITE_PORT_DEPTH = 5;
 
 /** A sinker that crosses from a double decrease runs almost along z, so it sags to pass under both nodes' heads. */
 const SINKER_SAG = 0.6;
+
+/** A slipped loop's leg, where it passes its float's node. */
+const SLIPPED_LEG: Shape = [[1.5, 0, 0]];
+/** Its leg just below the crossing instead, if it is then twisted. */
+const SLIPPED_CROSSING: Shape = [[0.4, 1.6, 0]];
+/** A twisted loop's legs cross at about this share of the way from its feet to its head, this far apart in z. */
+const CROSSING_SHARE = 0.35;
+const CROSSING_DEPTH = 2.8;
 
 /** Adjusts the feet of the live or closed loop that starts at startIndex. */
 export function lowerSinkers(
@@ -37,7 +45,7 @@ export function lowerSinkers(
 }
 
 /** `side` is the sign of the leg's x. */
-function needsDetour(
+function needsClearancePoint(
   graph: WorkingGraph,
   loopIndex: number,
   direction: number,
@@ -47,7 +55,16 @@ function needsDetour(
   return side * lean <= 0 && passesSinker(graph, loopIndex, side * direction);
 }
 
-export function writeWorkingLegs(
+/** Writes the point at offset `port` at footShare of the way from its head to its foot, which is footStep points on. */
+function interpolatePort(points: Float32Array, port: number, footStep: number, footShare: number): void {
+  const foot = port + footStep * POINT_STRIDE;
+  const head = 2 * port - foot;
+  for (let axis = 0; axis < 3; axis++) {
+    points[port + axis] = points[head + axis] + (points[foot + axis] - points[head + axis]) * footShare;
+  }
+}
+
+function writeOpenLegs(
   target: ShapeTarget,
   graph: WorkingGraph,
   loopIndex: number,
@@ -63,27 +80,47 @@ export function writeWorkingLegs(
     getLateralOffset(frames, loopIndex, childIndex) / getNodeDistance(frames, loopIndex, childIndex);
   const rise = frames[childIndex * FRAME_STRIDE + 1] - frames[loopIndex * FRAME_STRIDE + 1];
   const fan = ((headCount - 1) / 2 - graph.layers[loopIndex]) * FAN_PER_LAYER;
-  const hasDetour =
-    rise > MIN_DETOUR_RISE &&
-    (needsDetour(graph, loopIndex, direction, lean, -1) || needsDetour(graph, loopIndex, direction, lean, 1));
-  const footShare = hasDetour ? Math.min(PORT_DEPTH_BESIDE_DETOUR / rise, 0.5) : 0.5;
-  lowerSinkers(points, graph, loopIndex, startIndex);
+  const hasClearancePoint =
+    rise > MIN_CLEARANCE_POINT_RISE &&
+    (needsClearancePoint(graph, loopIndex, direction, lean, -1) ||
+      needsClearancePoint(graph, loopIndex, direction, lean, 1));
+  const footShare = hasClearancePoint ? Math.min(OPPOSITE_PORT_DEPTH / rise, 0.5) : 0.5;
   for (let side = -1; side <= 1; side += 2) {
     const pointIndex = startIndex + (side === direction ? EXIT_PORT_INDEX : ENTRY_PORT_INDEX);
-    if (hasDetour && needsDetour(graph, loopIndex, direction, lean, side)) {
-      writeShape(target, pointIndex, DETOUR, childIndex, side, headFace);
+    if (hasClearancePoint && needsClearancePoint(graph, loopIndex, direction, lean, side)) {
+      writeShape(target, pointIndex, SINKER_CLEARANCE_POINT, childIndex, side, headFace);
       continue;
     }
     const port = pointIndex * POINT_STRIDE;
-    const foot = port + side * direction * POINT_STRIDE;
-    const head = 2 * port - foot;
-    for (let axis = 0; axis < 3; axis++) {
-      points[port + axis] = points[head + axis] + (points[foot + axis] - points[head + axis]) * footShare;
-    }
+    const head = port - side * direction * POINT_STRIDE;
+    interpolatePort(points, port, side * direction, footShare);
     points[port] -= side * Math.abs(lean) * NARROWING_PER_LEAN;
     points[port + 2] =
       headCount > 1
         ? points[head + 2] + headFace * (fan + DECREASE_HEAD_LIFT) + footFace * DECREASE_FOOT_LIFT
         : points[port + 2] + ((footFace + headFace) / 2) * (BULGE + side * lean * ROLL_PER_LEAN);
+  }
+}
+
+/** Writes the ports of the closed loop that starts at startIndex, runs in `direction` and is worked at loopIndex. */
+export function writeWorkingLegs(
+  target: ShapeTarget,
+  graph: WorkingGraph,
+  loopIndex: number,
+  startIndex: number,
+  direction: number,
+): void {
+  const childIndex = graph.firstChildren[loopIndex];
+  const isTwisted = graph.twists[childIndex] !== 0;
+  const isSlipped = graph.sourceLoops[loopIndex] !== loopIndex;
+  if (!isTwisted && !isSlipped) return writeOpenLegs(target, graph, loopIndex, startIndex, direction);
+  for (let side = -1; side <= 1; side += 2) {
+    const pointIndex = startIndex + (side === direction ? EXIT_PORT_INDEX : ENTRY_PORT_INDEX);
+    const port = pointIndex * POINT_STRIDE;
+    if (isSlipped)
+      writeShape(target, pointIndex, isTwisted ? SLIPPED_CROSSING : SLIPPED_LEG, loopIndex, side, 1);
+    else interpolatePort(target.points, port, side * direction, 1 - CROSSING_SHARE);
+    // Working through the back loop brings the leg that was in front of the needle over the other.
+    if (isTwisted) target.points[port + 2] += (side * CROSSING_DEPTH) / 2;
   }
 }

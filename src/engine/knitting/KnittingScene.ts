@@ -1,36 +1,38 @@
 import {Matrix4} from 'three';
 
-import {applyGaps, blendTransform, getBendWeight, type Deformation} from '../deformation';
+import {blendTransform, deformPoint, getBendWeight, type Deformation} from '../deformation';
+import {LOOP_SPACING} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
-import type {WorkingFabric} from '../fabric/workingFabric';
+import {getNodeSpacing} from '../fabric/workingLayout';
+import {isSlip} from '../graph/stitchGraph';
 import {addRoleRange, clearStrand, createStrand} from '../strand';
 import {applyToolPose, createTool} from '../tools/pose';
 import {POINT_STRIDE, type Frame, type Strand} from '../types';
+import {FabricWindow} from './FabricWindow';
 import {CHART_VIEW} from './lessonViews';
+import type {PlayablePart} from './playablePart';
 import {computeRightMatrix, FOOT_DEPTH, getLiveBendWeight, getOldLoopTint} from './stage';
-import {colourFrom} from './strandWriting';
-import {JOINT_POINT_COUNT, WorkingRow} from './WorkingRow';
+import {addTrailingRoleRange} from './strandWriting';
+import {JOINT_POINT_COUNT, TIP_POINT_CAPACITY, WorkingRow, type LoopSource} from './WorkingRow';
 
 /** The live loops on each needle that lie where the fabric bends. They are recomputed in every frame. */
 const NEAR_LOOP_COUNT = 3;
-const MOVING_POINT_CAPACITY = 400;
 const NEEDLE_SPARE_LENGTH = 75;
 
 type Pose = Readonly<Record<string, number>>;
 
-function measureCourses({graph, nodeX}: WorkingFabric): {maxLoopCount: number; maxWidth: number} {
-  const starts = [...graph.courseStarts.subarray(0, graph.courseCount)];
-  const ends = graph.courseStarts.subarray(1);
-  return {
-    maxLoopCount: Math.max(...starts.map((start, index) => ends[index] - start)),
-    maxWidth: Math.max(...starts.map((start, index) => Math.abs(nodeX[ends[index] - 1] - nodeX[start]))),
-  };
+/** Appends the parts of a node of the left course to `scene.strand`. */
+export interface LoopWriter {
+  /** A foot, float or selvedge point, by its pointIndex in the row's strands. */
+  appendFabricPoint(pointIndex: number): void;
+  /** The loop from its left port to its right one. */
+  appendSpan(source: LoopSource): void;
 }
 
 /**
- * Assembles frames from five strands: the finished courses, the left needle's far loops, the moving loops near
- * its tip, the right needle's far loops, and the moving yarn near its tip. Only the moving two are rewritten,
- * so a frame costs the same in any chart. Callers append the moving yarn in yarn order.
+ * Assembles frames from these strands: the finished courses, those of each SlippedCourse, the left needle's far
+ * loops, the moving loops near its tip, the right needle's far loops, and the moving yarn near its tip. Callers
+ * append the moving yarn in the order of the left course's nodes, and then of the new course's.
  */
 export class KnittingScene {
   readonly frame: Frame;
@@ -39,26 +41,50 @@ export class KnittingScene {
   strand: Strand;
   private readonly deformation: Deformation = {gaps: [0, 0, 0, 0], gapApexY: 0, rightMatrix: new Matrix4()};
   private readonly fabricStrand: Strand;
-  private readonly leftTipStrand = createStrand(MOVING_POINT_CAPACITY);
-  private readonly rightTipStrand = createStrand(MOVING_POINT_CAPACITY);
+  private readonly leftTipStrand: Strand;
+  private readonly rightTipStrand = createStrand(TIP_POINT_CAPACITY);
   private originX = 0;
+  private lastLeftLoop = 0;
+
+  /** Writes a loop at rest on the left needle. */
+  readonly liveLoopWriter: LoopWriter = {
+    appendFabricPoint: pointIndex =>
+      this.bendWithFabric(this.appendStagePoint(this.row.leftStrand, pointIndex, 0)),
+    appendSpan: ({leftStrand, leftIndex, step}) => {
+      for (let shapeIndex = ENTRY_PORT_INDEX; shapeIndex <= EXIT_PORT_INDEX; shapeIndex++)
+        this.bendLivePoint(
+          this.appendStagePoint(leftStrand, leftIndex + step * shapeIndex, 0),
+          shapeIndex,
+          0,
+        );
+    },
+  };
 
   /** With colorsYarnOvers, a yarn over stays colored until the second stitch after it settles. */
   constructor(
-    fabric: WorkingFabric,
+    part: PlayablePart,
     private readonly colorsYarnOvers = false,
   ) {
-    const {maxLoopCount, maxWidth} = measureCourses(fabric);
-    this.row = new WorkingRow(fabric, maxLoopCount);
-    this.fabricStrand = fabric.strand;
-    this.strand = this.leftTipStrand;
-    const {leftStrand, rightStrand} = this.row;
-    fabric.strand.deformation = leftStrand.deformation = this.deformation;
+    const fabricWindow = new FabricWindow(part);
+    this.row = new WorkingRow(fabricWindow, part.maxSlipCount, this.deformation);
+    this.fabricStrand = fabricWindow.strand;
+    this.strand = this.leftTipStrand = createStrand(this.row.tipCapacity);
+    const {leftStrand, rightStrand, slippedCourses} = this.row;
+    this.fabricStrand.deformation = leftStrand.deformation = this.deformation;
     // Worked loops can lean across a gap's cut, so their matrix moves them aside as a whole instead.
     rightStrand.deformation = {...this.deformation, gaps: [0, 0, 0, 0]};
+    const maxWidth = (fabricWindow.maxStitchCount - 1) * getNodeSpacing(part.shaping) + part.shaping.maxLean;
     const needleLength = maxWidth + NEEDLE_SPARE_LENGTH;
+    const slippedStrands = [...slippedCourses].reverse().flatMap(course => course.strands);
     this.frame = {
-      strands: [fabric.strand, leftStrand, this.leftTipStrand, rightStrand, this.rightTipStrand],
+      strands: [
+        this.fabricStrand,
+        ...slippedStrands,
+        leftStrand,
+        this.leftTipStrand,
+        rightStrand,
+        this.rightTipStrand,
+      ],
       isYarnCut: false,
       tools: [createTool('needle', needleLength), createTool('needle', needleLength)],
       view: {...CHART_VIEW},
@@ -76,8 +102,9 @@ export class KnittingScene {
     applyToolPose(this.frame.tools[(row.courseIndex + 1) % 2], leftPose);
     applyToolPose(this.frame.tools[row.courseIndex % 2], rightPose);
 
-    fabricStrand.endIndex = row.fabricIndex + JOINT_POINT_COUNT - 1;
+    fabricStrand.endIndex = row.fabricEndIndex;
     fabricStrand.matrix.makeScale(row.sideSign, 1, row.sideSign).setPosition(-originX, -row.originY, 0);
+    row.slippedCourses.forEach(course => course.beginFrame(fabricStrand));
     row.leftStrand.matrix.copy(fabricStrand.matrix);
     row.rightStrand.matrix
       .copy(fabricStrand.matrix)
@@ -89,43 +116,43 @@ export class KnittingScene {
     this.strand = this.leftTipStrand;
   }
 
-  /** Appends the left needle's loops up to lastLoop, and colours those from firstOldLoop on by `strength`. */
+  /** Appends the left needle's loops up to lastLoop, and colors those from firstOldLoop on by `strength`. */
   appendLeftLoops(lastLoop: number, firstOldLoop: number, strength: number): void {
     const {row, strand} = this;
     const {leftStrand} = row;
     const firstLoop = Math.max(row.leftStart, lastLoop + 1 - NEAR_LOOP_COUNT);
     const hasFarLoops = firstLoop > row.leftStart;
+    this.lastLeftLoop = lastLoop;
     leftStrand.startIndex = JOINT_POINT_COUNT - 1;
     leftStrand.endIndex = hasFarLoops ? row.getFirstIndex(firstLoop) - 1 : leftStrand.startIndex;
-    this.appendFabricPoint(leftStrand.endIndex - 1);
-    this.appendFabricPoint(leftStrand.endIndex);
+    for (let index = leftStrand.endIndex - 1; index <= leftStrand.endIndex; index++)
+      deformPoint(this.deformation, strand.points, this.appendStagePoint(leftStrand, index, 0));
     strand.startIndex = 1;
     for (let loopIndex = firstLoop; loopIndex <= lastLoop; loopIndex++) {
-      const footIndex = strand.pointCount + row.getShapeIndex(loopIndex) - row.getFirstIndex(loopIndex);
-      this.appendLeftPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
-      if (loopIndex >= firstOldLoop)
-        this.addOldLoopRole(footIndex, strength * getOldLoopTint(lastLoop - loopIndex));
+      const tint = loopIndex >= firstOldLoop ? getOldLoopTint(lastLoop - loopIndex) : 0;
+      this.appendOldLoop(loopIndex, strength * tint, this.liveLoopWriter);
     }
   }
 
-  /** Colours the legs and head of the appended loop whose first foot point is at footIndex. */
-  addOldLoopRole(footIndex: number, strength: number): void {
-    const startIndex = footIndex + ENTRY_PORT_INDEX - 1;
-    addRoleRange(this.strand, {
-      role: 'oldLoop',
-      startIndex,
-      endIndex: footIndex + EXIT_PORT_INDEX + 1,
-      strength,
-    });
-  }
-
-  /** Appends the points [startIndex, endIndex) of a live loop on the left needle. */
-  appendLeftPoints(loopIndex: number, startIndex: number, endIndex: number): void {
-    const shapeIndex = this.row.getShapeIndex(loopIndex);
-    for (let index = startIndex; index < endIndex; index++) {
-      const offset = this.appendStagePoint(this.row.leftStrand, index, 0);
-      this.bendLivePoint(offset, index - shapeIndex, 0);
+  /** Appends a node of the left course and its loop, whose legs and head are colored by `strength`. */
+  appendOldLoop(loopIndex: number, strength: number, writer: LoopWriter): void {
+    const {row} = this;
+    const source = row.getLoopSource(loopIndex);
+    let pointIndex = row.getFirstIndex(loopIndex);
+    if (source.slippedCourse) {
+      this.strand = source.slippedCourse.beginLoop(source.leftIndex);
+    } else {
+      while (pointIndex < source.shapeIndex + ENTRY_PORT_INDEX) writer.appendFabricPoint(pointIndex++);
+      pointIndex = source.shapeIndex + EXIT_PORT_INDEX + 1;
     }
+    const {strand} = this;
+    const startIndex = strand.pointCount - 1;
+    writer.appendSpan(source);
+    if (strength > 0)
+      addRoleRange(strand, {role: 'oldLoop', startIndex, endIndex: strand.pointCount, strength});
+    this.strand = this.leftTipStrand;
+    const endIndex = row.getFirstIndex(loopIndex + 1);
+    while (pointIndex < endIndex) writer.appendFabricPoint(pointIndex++);
   }
 
   /**
@@ -136,10 +163,12 @@ export class KnittingScene {
     const {row} = this;
     const {rightStrand} = row;
     const firstLoop = Math.max(row.rightStart, newLoop - NEAR_LOOP_COUNT + 1);
-    rightStrand.startIndex = row.getFirstIndex(firstWorkedLoop);
+    let firstStaticLoop = firstWorkedLoop;
+    while (this.isWorkedLoopMoving(firstStaticLoop, firstLoop)) this.appendWorkedLoop(firstStaticLoop++);
+    rightStrand.startIndex = row.getFirstIndex(firstStaticLoop);
     rightStrand.endIndex = row.getFirstIndex(firstLoop) - 1;
     if (rightStrand.endIndex > rightStrand.startIndex) {
-      this.appendRightPoints(firstWorkedLoop, rightStrand.startIndex, rightStrand.startIndex + 2);
+      this.appendRightPoints(firstStaticLoop, rightStrand.startIndex, rightStrand.startIndex + 2);
       this.strand.endIndex = this.strand.pointCount - 2;
       this.strand = this.rightTipStrand;
       this.strand.startIndex = 1;
@@ -149,7 +178,12 @@ export class KnittingScene {
       const startIndex = this.strand.pointCount;
       this.appendRightPoints(loopIndex, row.getFirstIndex(loopIndex), row.getFirstIndex(loopIndex + 1));
       if (this.shouldKeepColor(loopIndex))
-        colourFrom(this.strand, startIndex, 'newLoop', loopIndex === newLoop - 1 ? 1 : farthestStrength);
+        addTrailingRoleRange(
+          this.strand,
+          startIndex,
+          'newLoop',
+          loopIndex === newLoop - 1 ? 1 : farthestStrength,
+        );
     }
   }
 
@@ -172,13 +206,20 @@ export class KnittingScene {
     return offset;
   }
 
-  bendPoint(offset: number, weight: number): void {
-    if (weight > 0) blendTransform(this.deformation.rightMatrix, weight, this.strand.points, offset);
+  /** Bends an appended point as the fabric bends at shiftX from it. */
+  bendWithFabric(offset: number, shiftX = 0): void {
+    const {points} = this.strand;
+    this.bendPoint(offset, getBendWeight(points[offset] + shiftX, points[offset + 1]));
   }
 
   endFrame(): Frame {
     this.strand.endIndex = this.strand.pointCount - 1;
+    this.row.slippedCourses.forEach(course => course.endFrame(this.lastLeftLoop));
     return this.frame;
+  }
+
+  private bendPoint(offset: number, weight: number): void {
+    if (weight > 0) blendTransform(this.deformation.rightMatrix, weight, this.strand.points, offset);
   }
 
   private bendLivePoint(offset: number, shapeIndex: number, needleWeight: number): void {
@@ -186,20 +227,40 @@ export class KnittingScene {
     this.bendPoint(offset, getLiveBendWeight(points[offset], points[offset + 1], shapeIndex, needleWeight));
   }
 
-  private appendRightPoints(loopIndex: number, startIndex: number, endIndex: number): void {
-    const {gaps} = this.deformation;
-    const shapeIndex = this.row.getShapeIndex(loopIndex);
-    for (let index = startIndex; index < endIndex; index++) {
-      const offset = this.appendStagePoint(this.row.rightStrand, index, gaps[1] + gaps[3]);
-      this.bendLivePoint(offset, index - shapeIndex, 1);
-    }
+  /** A static strand can neither hold a slipped loop near the right needle's tip nor move one aside across a cut. */
+  private isWorkedLoopMoving(loopIndex: number, firstNearLoop: number): boolean {
+    const {slippedCourses, rightStart, fabric, sideSign} = this.row;
+    if (slippedCourses.length === 0 || loopIndex === rightStart) return false;
+    const childIndex = fabric.graph.firstChildren[loopIndex];
+    const childX = sideSign * fabric.nodeX[childIndex] - this.originX;
+    return childIndex >= firstNearLoop || childX - LOOP_SPACING < this.deformation.gaps[0];
   }
 
-  /** Appends a point exactly where the left strand draws it. */
-  private appendFabricPoint(pointIndex: number): void {
-    const {points} = this.strand;
-    const offset = this.appendStagePoint(this.row.leftStrand, pointIndex, 0);
-    points[offset] = applyGaps(this.deformation, points[offset], points[offset + 1]);
-    this.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
+  private appendWorkedLoop(loopIndex: number): void {
+    const {kinds, firstChildren} = this.row.fabric.graph;
+    const isLive = isSlip(kinds[firstChildren[loopIndex]]);
+    this.appendOldLoop(loopIndex, 0, {
+      appendFabricPoint: pointIndex => this.appendRightPoint(this.row.rightStrand, pointIndex, null),
+      appendSpan: ({rightStrand, leftIndex, step}) => {
+        for (let shapeIndex = ENTRY_PORT_INDEX; shapeIndex <= EXIT_PORT_INDEX; shapeIndex++)
+          this.appendRightPoint(rightStrand, leftIndex + step * shapeIndex, isLive ? shapeIndex : null);
+      },
+    });
+  }
+
+  private appendRightPoints(loopIndex: number, startIndex: number, endIndex: number): void {
+    const {row} = this;
+    const shapeIndex = row.getShapeIndex(loopIndex);
+    const isFloat = isSlip(row.fabric.graph.kinds[loopIndex]);
+    for (let index = startIndex; index < endIndex; index++)
+      this.appendRightPoint(row.rightStrand, index, isFloat ? null : index - shapeIndex);
+  }
+
+  /** liveShapeIndex is null unless the point belongs to a loop on the right needle. */
+  private appendRightPoint(source: Strand, pointIndex: number, liveShapeIndex: number | null): void {
+    const {gaps} = this.deformation;
+    const offset = this.appendStagePoint(source, pointIndex, gaps[1] + gaps[3]);
+    if (liveShapeIndex === null) this.bendWithFabric(offset);
+    else this.bendLivePoint(offset, liveShapeIndex, 1);
   }
 }

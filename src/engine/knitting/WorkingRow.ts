@@ -1,19 +1,23 @@
 import {getArcLengths} from '../curve';
-import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
+import type {Deformation} from '../deformation';
+import {COURSE_HEIGHT} from '../dimensions';
 import {getLoopStartIndex, SELVEDGE_POINT_COUNT} from '../fabric/fabricStrand';
-import {getCourseDirection} from '../fabric/workingGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from '../fabric/loopShape';
-import {writeLiveCourse, type WorkingFabric} from '../fabric/workingFabric';
+import {writeLiveCourse, writeLiveSpan, type WorkingFabric} from '../fabric/workingFabric';
+import {getCourseDirection} from '../fabric/workingGraph';
 import {createStrand} from '../strand';
 import {POINT_STRIDE, type Strand} from '../types';
+import type {FabricWindow} from './FabricWindow';
 import {getLiveLoop} from './restShapes';
-import {REST_GAP} from './stage';
+import {listRestStates, type RestState} from './restStates';
+import {SlippedCourse} from './SlippedCourse';
+import {copyPoints} from './strandWriting';
 
-/** The row's strands start with this many points of the course below, where they join the static fabric. */
+/** The row's strands start with this many points of the course below, where they join it. */
 export const JOINT_POINT_COUNT = 2;
 const FIRST_SHAPE_INDEX = JOINT_POINT_COUNT + SELVEDGE_POINT_COUNT / 2;
-
-const BEYOND_EDGE_X = 1e4;
+/** Holds the loops near the tips and the yarn of any clip. */
+export const TIP_POINT_CAPACITY = 400;
 
 const LIVE_SPAN = getLiveLoop([0, 0, 0], 1, 1).slice(ENTRY_PORT_INDEX, EXIT_PORT_INDEX + 1);
 
@@ -22,150 +26,186 @@ const LIVE_SPAN_FRACTIONS = getArcLengths(LIVE_SPAN).map(
   (arcLength, _, arcLengths) => arcLength / arcLengths[arcLengths.length - 1],
 );
 
-/** The stage between two stitches. */
-export interface RestState {
-  /** The loopIndex at the left needle's tip. It is below `leftStart` once that needle is empty. */
-  tipLoop: number;
-  originX: number;
-  /** How far the right fabric is moved aside so that its newest loop clears the stage. */
-  gapWidth: number;
-  /** Where the fabric below parts. It lies beyond the piece's edge while all of it hangs from one needle. */
-  cutX: number;
+/** The points of a loop that is on the left needle before the row. */
+export interface LoopSource {
+  /** The loop before the row, and after it. */
+  leftStrand: Strand;
+  rightStrand: Strand;
+  /** The first of its LOOP_POINT_COUNT points in yarn order. */
+  shapeIndex: number;
+  /** Its leftmost point, and the step in pointIndex toward the knitter's right. */
+  leftIndex: number;
+  step: number;
+  /** Null unless the loop was slipped in the previous row. */
+  slippedCourse: SlippedCourse | null;
+}
+
+/** A clip spreads the plies evenly between a loop's ports, so a resting loop must do the same. */
+function spreadLiveDistances({points}: Strand, shapeIndex: number): void {
+  const entry = (shapeIndex + ENTRY_PORT_INDEX) * POINT_STRIDE + 3;
+  const length = points[entry + (LIVE_SPAN.length - 1) * POINT_STRIDE] - points[entry];
+  for (let index = 1; index < LIVE_SPAN.length - 1; index++) {
+    points[entry + index * POINT_STRIDE] = points[entry] + length * LIVE_SPAN_FRACTIONS[index];
+  }
 }
 
 /**
- * The two courses on the needles while one row is worked. Both strands index their points alike: the left
- * course, then the selvedge, then the new course.
+ * The courses on the needles while one row is worked. Both strands index their points alike: the left course,
+ * then the selvedge, then the new course. Call selectRow before reading the row.
  */
 export class WorkingRow {
   /** The left course as live loops. */
   readonly leftStrand: Strand;
   /** The left course as worked loops, and the new course as live loops. */
   readonly rightStrand: Strand;
-  readonly fabric: WorkingFabric;
+  /** The courses below the left course, the nearest first. */
+  readonly slippedCourses: SlippedCourse[];
+  /** The capacity of a strand that holds one course's moving loops. */
+  readonly tipCapacity: number;
+  fabric!: WorkingFabric;
   courseIndex = 0;
   /** The loopIndex at which the left course starts, and the one at which the new course starts. */
   leftStart = 0;
   rightStart = 0;
-  /** The fabric's control point that is point 0 of both strands. */
-  fabricIndex = 0;
-  /** +1 if the right side faces the knitter, else -1. It multiplies the fabric's x and z. */
+  /** The fabric's control point at which the courses on the needles start. */
+  fabricEndIndex = 0;
+  /** +1 if the first row's side faces the knitter, else -1. It multiplies the fabric's x and z. */
   sideSign = 1;
   originY = 0;
   /** How much taller than usual this row is. The left course's legs are longer by as much. */
   extraHeight = 0;
   /** One before each stitch, and one after the last. */
   restStates: RestState[] = [];
+  private rowIndex = -1;
+  private loopSources: LoopSource[] = [];
   private portLift = 0;
   private headLift = 0;
 
-  constructor(fabric: WorkingFabric, maxLoopCount: number) {
-    this.fabric = fabric;
-    const courseCapacity = FIRST_SHAPE_INDEX + maxLoopCount * LOOP_POINT_COUNT + SELVEDGE_POINT_COUNT;
-    this.leftStrand = createStrand(courseCapacity);
-    this.rightStrand = createStrand(2 * courseCapacity);
+  constructor(
+    private readonly fabricWindow: FabricWindow,
+    maxSlipCount: number,
+    deformation: Deformation,
+  ) {
+    const capacity =
+      FIRST_SHAPE_INDEX + fabricWindow.maxStitchCount * LOOP_POINT_COUNT + SELVEDGE_POINT_COUNT;
+    this.leftStrand = createStrand(capacity);
+    this.rightStrand = createStrand(2 * capacity);
+    // A slipped loop moves for as long as it leans across a gap's cut, which can be for a whole course.
+    this.tipCapacity = TIP_POINT_CAPACITY + (maxSlipCount > 0 ? capacity : 0);
+    this.slippedCourses = Array.from(
+      {length: maxSlipCount},
+      (_, index) => new SlippedCourse(capacity, this.tipCapacity, index % 2 === 0, deformation),
+    );
   }
 
-  selectCourse(courseIndex: number): void {
-    if (courseIndex === this.courseIndex) return;
-    const {graph, courseY} = this.fabric;
+  selectRow(rowIndex: number): void {
+    if (rowIndex === this.rowIndex) return;
+    const {fabric, courseIndex} = this.fabricWindow.loadRow(rowIndex);
+    const {graph, courseY} = fabric;
+    this.rowIndex = rowIndex;
+    this.fabric = fabric;
     this.courseIndex = courseIndex;
     this.leftStart = graph.courseStarts[courseIndex - 1];
     this.rightStart = graph.courseStarts[courseIndex];
-    this.fabricIndex = getLoopStartIndex(graph, courseIndex - 1, this.leftStart) - FIRST_SHAPE_INDEX;
     this.sideSign = -getCourseDirection(courseIndex);
     this.originY = courseY[courseIndex] - COURSE_HEIGHT;
     this.extraHeight = this.originY - courseY[courseIndex - 1];
     this.portLift = this.headLift = 0;
-    this.restStates = this.listRestStates();
-    this.fillStrand(this.leftStrand, courseIndex - 1, this.getFirstIndex(this.rightStart));
-    this.fillStrand(this.rightStrand, courseIndex, this.getFirstIndex(graph.courseStarts[courseIndex + 1]));
+    this.restStates = listRestStates(fabric, courseIndex);
+    const lowestCourseIndex = Math.max(0, courseIndex - 1 - this.slippedCourses.length);
+    this.fabricEndIndex = this.getJointIndex(lowestCourseIndex) + JOINT_POINT_COUNT - 1;
+    this.slippedCourses.forEach((course, index) => this.fillSlippedCourse(course, courseIndex - 2 - index));
+    this.loopSources = [];
+    for (let loopIndex = this.leftStart; loopIndex < this.rightStart; loopIndex++) {
+      const source = this.createLoopSource(loopIndex);
+      source.slippedCourse?.addLoop(loopIndex, source.leftIndex);
+      this.loopSources.push(source);
+    }
+    this.fillStrands('leftStrand', courseIndex - 1);
+    this.fillStrands('rightStrand', courseIndex);
   }
 
-  /** Returns the first of a loop's LOOP_POINT_COUNT points. */
+  /** Returns the first of a node's LOOP_POINT_COUNT points. */
   getShapeIndex(loopIndex: number): number {
     const selvedgeCount = loopIndex < this.rightStart ? 0 : SELVEDGE_POINT_COUNT;
     return FIRST_SHAPE_INDEX + (loopIndex - this.leftStart) * LOOP_POINT_COUNT + selvedgeCount;
   }
 
-  /** Returns the first point that moves with a loop. Half of each selvedge moves with the loop after it. */
+  /** Returns the first point that moves with a node. Half of each selvedge moves with the node after it. */
   getFirstIndex(loopIndex: number): number {
     const isCourseStart = loopIndex === this.leftStart || loopIndex === this.rightStart;
     return this.getShapeIndex(loopIndex) - (isCourseStart ? SELVEDGE_POINT_COUNT / 2 : 0);
   }
 
-  /** Returns a node's x as the knitter sees it. */
-  getNodeX(loopIndex: number): number {
-    return this.sideSign * this.fabric.nodeX[loopIndex];
+  getLoopSource(loopIndex: number): LoopSource {
+    return this.loopSources[loopIndex - this.leftStart];
   }
 
-  /** Raises the ports and the heads of the left course above their usual heights. */
+  /** Raises the ports and the heads of the left needle's loops above their usual heights. */
   liftLeftLoops(portLift: number, headLift: number): void {
     if (portLift === this.portLift && headLift === this.headLift) return;
     this.portLift = portLift;
     this.headLift = headLift;
-    const {points} = this.leftStrand;
     const nodeY = this.fabric.courseY[this.courseIndex - 1];
-    const endOffset = (this.getShapeIndex(this.rightStart) - SELVEDGE_POINT_COUNT) * POINT_STRIDE;
-    LIVE_SPAN.forEach((point, index) => {
-      const y = nodeY + point[1] + (index === 0 || index === LIVE_SPAN.length - 1 ? portLift : headLift);
-      const startOffset = (FIRST_SHAPE_INDEX + ENTRY_PORT_INDEX + index) * POINT_STRIDE + 1;
-      for (let offset = startOffset; offset < endOffset; offset += LOOP_POINT_COUNT * POINT_STRIDE)
-        points[offset] = y;
+    const lastIndex = LIVE_SPAN.length - 1;
+    const heights = LIVE_SPAN.map(
+      (point, index) => nodeY + point[1] + (index === 0 || index === lastIndex ? portLift : headLift),
+    );
+    this.loopSources.forEach(({leftStrand, shapeIndex}) => {
+      const {points} = leftStrand;
+      const startOffset = (shapeIndex + ENTRY_PORT_INDEX) * POINT_STRIDE + 1;
+      for (let index = 0; index <= lastIndex; index++)
+        points[startOffset + index * POINT_STRIDE] = heights[index];
+      leftStrand.version++;
     });
-    this.leftStrand.version++;
   }
 
-  /** Returns where the room that a node fills ends, on its left (side=-1) or its right (side=1). */
-  private getEdgeX(loopIndex: number, side: number): number {
-    return this.getNodeX(loopIndex) + (side * this.fabric.nodeWidths[loopIndex] * LOOP_SPACING) / 2;
+  /** Returns the fabric's control point that is point 0 of a strand that starts with this course. */
+  private getJointIndex(courseIndex: number): number {
+    const {graph} = this.fabric;
+    return getLoopStartIndex(graph, courseIndex, graph.courseStarts[courseIndex]) - FIRST_SHAPE_INDEX;
   }
 
-  /** Returns the state before newLoop is made. */
-  private getRestState(newLoop: number, tipLoop: number): RestState {
-    const maxOriginX =
-      newLoop === this.rightStart ? Infinity : this.getEdgeX(newLoop - 1, -1) - LOOP_SPACING / 2 - REST_GAP;
-    if (tipLoop < this.leftStart) return {tipLoop, originX: maxOriginX, gapWidth: 0, cutX: -BEYOND_EDGE_X};
-    const originX = this.getNodeX(tipLoop);
-    const cutX = tipLoop === this.rightStart - 1 ? BEYOND_EDGE_X : this.getEdgeX(tipLoop, 1);
-    return {
-      tipLoop,
-      originX,
-      gapWidth: Math.max(0, this.getEdgeX(tipLoop, 1) - LOOP_SPACING / 2 - maxOriginX),
-      cutX,
-    };
+  private fillSlippedCourse(course: SlippedCourse, courseIndex: number): void {
+    if (courseIndex < 0) return course.loadPoints(this.fabric.strand, 0, 0);
+    const startIndex = this.getJointIndex(courseIndex);
+    const endIndex = this.getJointIndex(courseIndex + 1) + FIRST_SHAPE_INDEX;
+    course.loadPoints(this.fabric.strand, startIndex, endIndex - startIndex);
   }
 
-  private listRestStates(): RestState[] {
-    const {courseStarts, parentCounts} = this.fabric.graph;
-    let tipLoop = this.rightStart - 1;
-    const states = [this.getRestState(this.rightStart, tipLoop)];
-    for (let loopIndex = this.rightStart; loopIndex < courseStarts[this.courseIndex + 1]; loopIndex++) {
-      tipLoop -= parentCounts[loopIndex];
-      states.push(this.getRestState(loopIndex + 1, tipLoop));
-    }
-    return states;
+  private createLoopSource(loopIndex: number): LoopSource {
+    const {sourceLoops, courseIndices, courseStarts} = this.fabric.graph;
+    const sourceLoop = sourceLoops[loopIndex];
+    const courseIndex = courseIndices[sourceLoop];
+    const slippedCourse =
+      sourceLoop === loopIndex ? null : this.slippedCourses[this.courseIndex - 2 - courseIndex];
+    const {leftStrand, rightStrand} = slippedCourse ?? this;
+    const shapeIndex = FIRST_SHAPE_INDEX + (sourceLoop - courseStarts[courseIndex]) * LOOP_POINT_COUNT;
+    const step = slippedCourse?.isReversed ? -1 : 1;
+    const leftIndex = step > 0 ? shapeIndex : shapeIndex + LOOP_POINT_COUNT - 1;
+    return {leftStrand, rightStrand, shapeIndex, leftIndex, step, slippedCourse};
   }
 
-  private fillStrand(strand: Strand, liveCourseIndex: number, pointCount: number): void {
-    const {points} = strand;
-    const {courseStarts} = this.fabric.graph;
-    const startOffset = this.fabricIndex * POINT_STRIDE;
-    points.set(this.fabric.strand.points.subarray(startOffset, startOffset + pointCount * POINT_STRIDE));
-    writeLiveCourse(this.fabric, liveCourseIndex, points, this.getShapeIndex(courseStarts[liveCourseIndex]));
-    // A clip spreads the plies evenly between a loop's ports, so the resting loop must do the same.
-    for (
-      let loopIndex = courseStarts[liveCourseIndex];
-      loopIndex < courseStarts[liveCourseIndex + 1];
-      loopIndex++
-    ) {
-      const entry = (this.getShapeIndex(loopIndex) + ENTRY_PORT_INDEX) * POINT_STRIDE + 3;
-      const length = points[entry + (LIVE_SPAN.length - 1) * POINT_STRIDE] - points[entry];
-      for (let index = 1; index < LIVE_SPAN.length - 1; index++) {
-        points[entry + index * POINT_STRIDE] = points[entry] + length * LIVE_SPAN_FRACTIONS[index];
+  /** Fills one strand of every course with the piece as it is while liveCourseIndex is on a needle. */
+  private fillStrands(key: 'leftStrand' | 'rightStrand', liveCourseIndex: number): void {
+    const {fabric} = this;
+    const {courseStarts, sourceLoops, firstParents} = fabric.graph;
+    const [startLoop, endLoop] = [courseStarts[liveCourseIndex], courseStarts[liveCourseIndex + 1]];
+    copyPoints(
+      fabric.strand,
+      this.getJointIndex(this.courseIndex - 1),
+      this.getFirstIndex(endLoop),
+      this[key],
+    );
+    writeLiveCourse(fabric, liveCourseIndex, this[key].points, this.getShapeIndex(startLoop));
+    for (let loopIndex = startLoop; loopIndex < endLoop; loopIndex++) {
+      if (sourceLoops[loopIndex] === loopIndex) {
+        spreadLiveDistances(this[key], this.getShapeIndex(loopIndex));
+      } else {
+        const source = this.getLoopSource(loopIndex < this.rightStart ? loopIndex : firstParents[loopIndex]);
+        writeLiveSpan(fabric, loopIndex, source[key].points, source.shapeIndex);
+        spreadLiveDistances(source[key], source.shapeIndex);
       }
     }
-    strand.pointCount = pointCount;
-    strand.version++;
   }
 }

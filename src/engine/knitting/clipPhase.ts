@@ -1,4 +1,3 @@
-import {getBendWeight} from '../deformation';
 import {NEEDLE_HEIGHT} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
 import {addRoleRange} from '../strand';
@@ -9,29 +8,24 @@ import {getOldLoopTint, getSelvedgePoint, REST_GAP} from './stage';
 import {appendPoint, measureDistances, spreadDistances} from './strandWriting';
 import {appendLead} from './workingYarn';
 
-/** Appends each worked loop: its feet from the chart's fabric, and the rest from the clip. */
+/** Appends each worked loop: its feet from the pattern's fabric, and the rest from the clip. */
 function appendOldLoops(scene: KnittingScene, {loops}: OperationClip, sample: number, tipLoop: number): void {
-  const {row, strand} = scene;
-  const {points} = row.leftStrand;
-  for (let loopIndex = tipLoop - loops.length + 1; loopIndex <= tipLoop; loopIndex++) {
-    const entryIndex = row.getShapeIndex(loopIndex) + ENTRY_PORT_INDEX;
-    const exitIndex = row.getShapeIndex(loopIndex) + EXIT_PORT_INDEX;
-    scene.appendLeftPoints(loopIndex, row.getFirstIndex(loopIndex), entryIndex);
-    const startIndex = strand.pointCount;
-    loops[tipLoop - loopIndex].appendPoints(sample, strand);
-    spreadDistances(
-      strand,
-      startIndex,
-      points[entryIndex * POINT_STRIDE + 3],
-      points[exitIndex * POINT_STRIDE + 3],
-    );
-    addRoleRange(strand, {
-      role: 'oldLoop',
-      startIndex: startIndex - 1,
-      endIndex: strand.pointCount,
-      strength: getOldLoopTint(tipLoop - loopIndex),
+  for (let parentIndex = loops.length - 1; parentIndex >= 0; parentIndex--) {
+    const loop = loops[parentIndex];
+    scene.appendOldLoop(tipLoop - parentIndex, getOldLoopTint(parentIndex), {
+      appendFabricPoint: scene.liveLoopWriter.appendFabricPoint,
+      appendSpan({leftStrand: {points}, leftIndex, step}) {
+        const {strand} = scene;
+        const startIndex = strand.pointCount;
+        loop.appendPoints(sample, strand);
+        spreadDistances(
+          strand,
+          startIndex,
+          points[(leftIndex + step * ENTRY_PORT_INDEX) * POINT_STRIDE + 3],
+          points[(leftIndex + step * EXIT_PORT_INDEX) * POINT_STRIDE + 3],
+        );
+      },
     });
-    scene.appendLeftPoints(loopIndex, exitIndex + 1, row.getFirstIndex(loopIndex + 1));
   }
 }
 
@@ -55,9 +49,8 @@ export function computeClipFrame(
   const {strand} = scene;
   const fabricEndIndex = strand.pointCount;
   if (stitchIndex === 0) {
-    const selvedgePoint = getSelvedgePoint(fabric.gap);
-    appendPoint(strand, selvedgePoint);
-    scene.bendPoint(fabricEndIndex * POINT_STRIDE, getBendWeight(selvedgePoint[0], selvedgePoint[1]));
+    appendPoint(strand, getSelvedgePoint(fabric.gap));
+    scene.bendWithFabric(fabricEndIndex * POINT_STRIDE);
   }
   addRoleRange(strand, {
     role: 'workingYarn',

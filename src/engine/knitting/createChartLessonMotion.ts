@@ -1,10 +1,11 @@
 import {MathUtils} from 'three';
 
+import {getChartModel} from '@chart/chartModel';
 import {parseChartText} from '@chart/chartText';
 
 import {STEP_END_MARGIN, WORKING_SPEED} from '../playback';
 import type {Motion, View} from '../types';
-import {createChartMotion, type ChartMotion} from './createChartMotion';
+import {createPatternMotion, type PatternMotion} from './createPatternMotion';
 import {blendViews} from './lessonViews';
 import {sumDurations, type Phase} from './phases';
 import {HALF_TURN_END} from './turnPhase';
@@ -18,7 +19,7 @@ export interface ChartLessonStep {
   endView?: View;
   /** Plays at working pace until this many stitches have been finished. Without it, plays one movement. */
   stitchCount?: number;
-  /** The last stitch keeps its colours as it settles. */
+  /** The last stitch keeps its colors as it settles. */
   endsInColor?: boolean;
 }
 
@@ -43,7 +44,7 @@ function getMovementDurations(phase: Phase): number[] {
   return [phase.durationMs];
 }
 
-function listMovements(chart: ChartMotion, stepIndex: number): Passage[] {
+function listMovements(chart: PatternMotion, stepIndex: number): Passage[] {
   const durations = chart.getPhases(stepIndex).flatMap(getMovementDurations);
   const totalMs = durations.reduce((sum, durationMs) => sum + durationMs);
   let elapsedMs = 0;
@@ -54,7 +55,7 @@ function listMovements(chart: ChartMotion, stepIndex: number): Passage[] {
   });
 }
 
-function listPassages(chart: ChartMotion, {start, steps}: ChartLesson): Passage[] {
+function listPassages(chart: PatternMotion, {start, steps}: ChartLesson): Passage[] {
   const firstStepIndex = chart.rowStartIndices[start.rowIndex] + start.stitchIndex;
   const movements = Array.from({length: chart.stepCount - firstStepIndex}, (_, offset) =>
     listMovements(chart, firstStepIndex + offset),
@@ -84,7 +85,8 @@ function getView(
 
 export function createChartLessonMotion(lesson: ChartLesson): Motion {
   const {steps} = lesson;
-  const chart = createChartMotion(parseChartText(lesson.rows.join('\n')), {colorsYarnOvers: true});
+  const [part] = getChartModel(parseChartText(lesson.rows.join('\n'))).parts;
+  const chart = createPatternMotion(part, {colorsYarnOvers: true});
   const passages = listPassages(chart, lesson);
   return {
     stepCount: steps.length,

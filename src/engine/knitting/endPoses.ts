@@ -1,51 +1,108 @@
-import type {Operation} from '@chart/types';
+import type {DrawLoop} from '@pattern/knit/primitives';
 
-import {COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
-import {DRAW_DIRECTIONS, PARENT_LAYERS} from './operationLayers';
-import {addVectors, subtractVectors, type Vec3} from '../vec3';
+import {CLIP_POINT_SPACING, COURSE_HEIGHT, LOOP_SPACING} from '../dimensions';
+import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX, LOOP_POINT_COUNT} from '../fabric/loopShape';
+import {addVectors, getDistance, lerpVectors, subtractVectors, type Vec3} from '../vec3';
+import type {StitchPrimitive} from './primitiveClips';
 import {getClosedHead, getLiveLoop} from './restShapes';
-import {getRestYarn, RIGHT_REST_NODE, YARN_SIDES} from './stage';
+import {BACK, FRONT, getRestYarn, REST_GAP, RIGHT_REST_NODE, type YarnSide} from './stage';
 
 /** The z distance between the ports of adjacent layers, which lets a decrease's legs cross. */
 const PORT_LAYER_DEPTH = 2.8;
+/** A twisted loop's right port lies this far in front, and its left port as far behind. */
+const TWISTED_PORT_DEPTH = 1.7;
+const TWISTED_NODE_LIFT = 2;
 
-/** The yarn at the end of an operation's clip. The solver pulls it here, and playback continues from here. */
+/** The gap between the two needles' fabric at the end of a slip. */
+export const SLIP_END_GAP = REST_GAP + 2;
+
+/** A loop that a clip has taken off the left needle. */
+export interface ParentPose {
+  /** Layer 0 lies on the new loop's knit face. */
+  layer: number;
+  /** From the end of its left leg to the end of its right leg. */
+  head: Vec3[];
+  portDepths: [left: number, right: number];
+}
+
+/** The yarn at the end of a primitive's clip. The solver pulls it here, and playback continues from here. */
 export interface EndPose {
-  /** The new loop's node, a little above its row. */
+  /** The new stitch's node, on or a little above its row. */
   node: Vec3;
+  /** +1 if the new loop was drawn toward the knitter, -1 if away, and 0 if none was drawn. */
+  face: number;
+  /** For a slip, the float. */
   newLoop: Vec3[];
   /** Counted from the left needle's tip. */
-  parents: {head: Vec3[]; portZ: number}[];
+  parents: ParentPose[];
+  yarnSide: YarnSide;
   anchor: Vec3;
   feed: Vec3;
 }
 
-function computeEndPose(operation: Operation): EndPose {
-  const layers = PARENT_LAYERS[operation];
-  const parentCount = layers.length;
-  const face = DRAW_DIRECTIONS[operation];
-  const side = YARN_SIDES[operation][1];
-  const raisedNode: Vec3 = [
-    1 - ((parentCount - 1) * LOOP_SPACING) / 2,
-    COURSE_HEIGHT - 0.3 + 2 * parentCount,
-    0,
-  ];
-  const node = parentCount === 0 ? RIGHT_REST_NODE : raisedNode;
-  const newLoop = getLiveLoop(node, parentCount, face);
+function getNewLoopPose(node: Vec3, face: number, parents: ParentPose[]): EndPose {
+  const yarnSide = face < 0 ? FRONT : BACK;
+  const newLoop = getLiveLoop(node, parents.length, face);
   return {
     node,
+    face,
     newLoop,
-    parents: layers.map(layer => ({
-      head: getClosedHead(node, parentCount, layer, face),
-      portZ: face * ((parentCount - 1) / 2 - layer) * PORT_LAYER_DEPTH,
-    })),
-    anchor: addVectors(newLoop[newLoop.length - 1], [-1, 0, 2 * side]),
-    feed: addVectors(getRestYarn(side)[1], subtractVectors(node, RIGHT_REST_NODE)),
+    parents,
+    yarnSide,
+    anchor: addVectors(newLoop[newLoop.length - 1], [-1, 0, 2 * yarnSide]),
+    feed: addVectors(getRestYarn(yarnSide)[1], subtractVectors(node, RIGHT_REST_NODE)),
   };
 }
 
-const endPoses: Partial<Record<Operation, EndPose>> = {};
+function getDrawnLoopPose({face: faceName, parentOrder, isTwisted}: DrawLoop): EndPose {
+  const parentCount = parentOrder.length;
+  const face = faceName === 'knit' ? 1 : -1;
+  const twistDepth = isTwisted ? TWISTED_PORT_DEPTH : 0;
+  const node: Vec3 = [
+    1 - ((parentCount - 1) * LOOP_SPACING) / 2,
+    COURSE_HEIGHT - 0.3 + 2 * parentCount + (isTwisted ? TWISTED_NODE_LIFT : 0),
+    0,
+  ];
+  const parents = parentOrder.map((_, parentIndex): ParentPose => {
+    const depth = parentOrder.indexOf(parentIndex);
+    const layer = face > 0 ? depth : parentCount - 1 - depth;
+    const head = getClosedHead(node, parentCount, layer, face);
+    const z = face * ((parentCount - 1) / 2 - layer) * PORT_LAYER_DEPTH;
+    return {layer, head: isTwisted ? head.reverse() : head, portDepths: [z - twistDepth, z + twistDepth]};
+  });
+  return getNewLoopPose(node, face, parents);
+}
 
-export function getEndPose(operation: Operation): EndPose {
-  return (endPoses[operation] ??= computeEndPose(operation));
+/** The float is still a part of the taut working yarn. */
+function getSlippedLoopPose(yarnSide: YarnSide): EndPose {
+  const node: Vec3 = [0, COURSE_HEIGHT, 0];
+  const [restAnchor, feed] = getRestYarn(yarnSide);
+  const root = addVectors(restAnchor, [SLIP_END_GAP - REST_GAP, 0, 0]);
+  const getYarnPoint = (distance: number): Vec3 =>
+    lerpVectors(root, feed, distance / getDistance(root, feed));
+  const head = getLiveLoop(node, 1, 0)
+    .slice(ENTRY_PORT_INDEX + 1, EXIT_PORT_INDEX)
+    .reverse();
+  return {
+    node,
+    face: 0,
+    newLoop: Array.from({length: LOOP_POINT_COUNT}, (_, index) =>
+      getYarnPoint((CLIP_POINT_SPACING * index) / LOOP_POINT_COUNT),
+    ),
+    parents: [{layer: 0, head, portDepths: [0, 0]}],
+    yarnSide,
+    anchor: getYarnPoint(CLIP_POINT_SPACING),
+    feed,
+  };
+}
+
+export function getEndPose(primitive: StitchPrimitive): EndPose {
+  switch (primitive.type) {
+    case 'drawLoop':
+      return getDrawnLoopPose(primitive);
+    case 'yarnOver':
+      return getNewLoopPose(RIGHT_REST_NODE, 0, []);
+    case 'slipLoop':
+      return getSlippedLoopPose(primitive.yarnSide === 'front' ? FRONT : BACK);
+  }
 }

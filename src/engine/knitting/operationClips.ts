@@ -1,47 +1,52 @@
-import type {Operation} from '@chart/types';
+import type {KnitStitchId} from '@pattern/knit/registry';
 
 import {ScriptRunner} from '../clip/ScriptRunner';
 import type {Clip, Controls} from '../clip/types';
 import {YarnReader} from '../clip/YarnReader';
-
-export type OperationClipId = Operation | 'yarnForward' | 'yarnBack';
-
-const CLIP_LOADERS: Record<OperationClipId, () => Clip> = {
-  k: () => require('../clips/operation-k.json'),
-  p: () => require('../clips/operation-p.json'),
-  yo: () => require('../clips/operation-yo.json'),
-  k2tog: () => require('../clips/operation-k2tog.json'),
-  p2tog: () => require('../clips/operation-p2tog.json'),
-  ssk: () => require('../clips/operation-ssk.json'),
-  ssp: () => require('../clips/operation-ssp.json'),
-  sk2p: () => require('../clips/operation-sk2p.json'),
-  sssp: () => require('../clips/operation-sssp.json'),
-  cdd: () => require('../clips/operation-cdd.json'),
-  cddp: () => require('../clips/operation-cddp.json'),
-  yarnForward: () => require('../clips/operation-yarn-forward.json'),
-  yarnBack: () => require('../clips/operation-yarn-back.json'),
-};
+import {getEndPose, type EndPose} from './endPoses';
+import {findPrimitiveClip} from './primitiveClips';
+import {BACK, FRONT, type YarnSide} from './stage';
 
 export interface OperationClip {
   runner: ScriptRunner;
+  startYarnSide: YarnSide;
   endControls: Controls;
   workingYarn: YarnReader;
   /** The worked loops from port to port, counted from the left needle's tip. */
   loops: YarnReader[];
 }
 
-const loadedClips = new Map<OperationClipId, OperationClip>();
-
-function loadOperationClip(clipId: OperationClipId): OperationClip {
-  const {script, yarns} = CLIP_LOADERS[clipId]();
-  const [workingYarn, ...loops] = yarns.map(tracks => new YarnReader(tracks));
-  const endRunner = new ScriptRunner(script);
-  endRunner.seekTime(endRunner.durationMs);
-  return {runner: new ScriptRunner(script), endControls: endRunner.controls, workingYarn, loops};
+export interface StitchClip extends OperationClip {
+  endPose: EndPose;
 }
 
-export function getOperationClip(clipId: OperationClipId): OperationClip {
-  const clip = loadedClips.get(clipId) ?? loadOperationClip(clipId);
-  loadedClips.set(clipId, clip);
-  return clip;
+const stitchClips: Partial<Record<KnitStitchId, StitchClip>> = {};
+const yarnPassClips: Partial<Record<YarnSide, OperationClip>> = {};
+
+function readOperationClip({script, yarns}: Clip): OperationClip {
+  const [workingYarn, ...loops] = yarns.map(tracks => new YarnReader(tracks));
+  const [runner, endRunner] = [new ScriptRunner(script), new ScriptRunner(script)];
+  runner.seekTime(0);
+  endRunner.seekTime(endRunner.durationMs);
+  const startYarnSide = runner.controls.fabric.yarnSide > 0 ? FRONT : BACK;
+  return {runner, startYarnSide, endControls: endRunner.controls, workingYarn, loops};
+}
+
+function loadStitchClip(stitchId: KnitStitchId): StitchClip {
+  const primitiveClip = findPrimitiveClip(stitchId);
+  if (!primitiveClip) throw new RangeError(`no clip for stitchId=${stitchId}`);
+  return {...readOperationClip(primitiveClip.loadClip()), endPose: getEndPose(primitiveClip.primitive)};
+}
+
+export function getStitchClip(stitchId: KnitStitchId): StitchClip {
+  return (stitchClips[stitchId] ??= loadStitchClip(stitchId));
+}
+
+/** Returns the clip that passes the working yarn between the needles to `side`. */
+export function getYarnPassClip(side: YarnSide): OperationClip {
+  return (yarnPassClips[side] ??= readOperationClip(
+    side === FRONT
+      ? require('../clips/operation-yarn-forward.json')
+      : require('../clips/operation-yarn-back.json'),
+  ));
 }

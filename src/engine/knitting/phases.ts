@@ -1,7 +1,6 @@
-import type {Operation} from '@chart/types';
+import type {KnitStitchId} from '@pattern/knit/registry';
 
-import {getOperationClip, type OperationClip, type OperationClipId} from './operationClips';
-import {FRONT, YARN_SIDES} from './stage';
+import {getStitchClip, getYarnPassClip, type OperationClip} from './operationClips';
 
 const TURN_DURATION_MS = 4800;
 const SETTLE_DURATION_MS = 1000;
@@ -9,23 +8,22 @@ const SETTLE_DURATION_MS = 1000;
 /** A part of one stitch's step. Durations are at teaching pace. */
 export type Phase = {durationMs: number} & ({kind: 'turn' | 'settle'} | {kind: 'clip'; clip: OperationClip});
 
-function createClipPhase(clipId: OperationClipId): Phase {
-  const clip = getOperationClip(clipId);
+function createClipPhase(clip: OperationClip): Phase {
   return {kind: 'clip', clip, durationMs: clip.runner.durationMs};
 }
 
-/** `previousOperation` is null for a chart's first stitch. Turning leaves the yarn on the side needed next. */
+/** `previousId` is null for a pattern's first stitch. Turning leaves the yarn on the side needed next. */
 export function listPhases(
-  operation: Operation,
-  previousOperation: Operation | null,
+  stitchId: KnitStitchId,
+  previousId: KnitStitchId | null,
   isRowStart: boolean,
 ): Phase[] {
-  const phases: Phase[] = [createClipPhase(operation), {kind: 'settle', durationMs: SETTLE_DURATION_MS}];
-  if (previousOperation === null) return phases;
+  const clip = getStitchClip(stitchId);
+  const phases: Phase[] = [createClipPhase(clip), {kind: 'settle', durationMs: SETTLE_DURATION_MS}];
+  if (previousId === null) return phases;
   if (isRowStart) return [{kind: 'turn', durationMs: TURN_DURATION_MS}, ...phases];
-  const side = YARN_SIDES[operation][0];
-  if (side === YARN_SIDES[previousOperation][1]) return phases;
-  return [createClipPhase(side === FRONT ? 'yarnForward' : 'yarnBack'), ...phases];
+  if (clip.startYarnSide === getStitchClip(previousId).endPose.yarnSide) return phases;
+  return [createClipPhase(getYarnPassClip(clip.startYarnSide)), ...phases];
 }
 
 export function sumDurations(items: readonly {durationMs: number}[]): number {

@@ -1,15 +1,15 @@
-// After its clip a stitch moves from the clip's last pose into the chart's own fabric, and the stage advances.
+// After its clip a stitch moves from the clip's last pose into the pattern's own fabric, and the stage advances.
 import {MathUtils} from 'three';
 
-import {getBendWeight} from '../deformation';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
+import {isSlip} from '../graph/stitchGraph';
 import {addRoleRange} from '../strand';
 import type {ToolPose} from '../tools/pose';
-import {POINT_STRIDE, type Frame} from '../types';
+import {POINT_STRIDE, type Frame, type Strand} from '../types';
 import {lerpVectors} from '../vec3';
-import type {KnittingScene} from './KnittingScene';
-import {getEndPose, type EndPose} from './endPoses';
-import {getOperationClip} from './operationClips';
+import type {KnittingScene, LoopWriter} from './KnittingScene';
+import type {EndPose} from './endPoses';
+import {getStitchClip} from './operationClips';
 import {
   getOldLoopTint,
   getRestYarn,
@@ -18,9 +18,8 @@ import {
   LEFT_REST_POSE,
   REST_GAP,
   RIGHT_REST_POSE,
-  YARN_SIDES,
 } from './stage';
-import {colourFrom, measureDistances, writePoint} from './strandWriting';
+import {addTrailingRoleRange, measureDistances, writePoint} from './strandWriting';
 import {appendWorkingYarn, getTautYarn} from './workingYarn';
 
 interface Settling {
@@ -40,10 +39,15 @@ function blendPose(start: Readonly<Record<string, number>>, end: ToolPose, t: nu
   return {...end, x: MathUtils.lerp(start.x, end.x, t), y: MathUtils.lerp(start.y, end.y, t)};
 }
 
-/** Moves the last appended point by t toward point `pointIndex` of the fabric. */
-function settlePoint(scene: KnittingScene, pointIndex: number, {t, nextGapWidth}: Settling): void {
+/** Moves the last appended point by t toward point `pointIndex` of `target`. */
+function settlePoint(
+  scene: KnittingScene,
+  target: Strand,
+  pointIndex: number,
+  {t, nextGapWidth}: Settling,
+): void {
   const {points} = scene.strand;
-  const end = scene.appendStagePoint(scene.row.rightStrand, pointIndex, nextGapWidth);
+  const end = scene.appendStagePoint(target, pointIndex, nextGapWidth);
   const start = end - POINT_STRIDE;
   for (let axis = 0; axis < POINT_STRIDE; axis++) {
     points[start + axis] += (points[end + axis] - points[start + axis]) * t;
@@ -51,36 +55,32 @@ function settlePoint(scene: KnittingScene, pointIndex: number, {t, nextGapWidth}
   scene.strand.pointCount--;
 }
 
-function appendOldLoop(
-  scene: KnittingScene,
-  loopIndex: number,
-  parentIndex: number,
-  settling: Settling,
-): void {
-  const {row, strand} = scene;
-  const {points} = strand;
-  const {head, portZ} = settling.endPose.parents[parentIndex];
-  const firstShapeIndex = row.getShapeIndex(loopIndex);
-  const footIndex = strand.pointCount + firstShapeIndex - row.getFirstIndex(loopIndex);
-  const endIndex = row.getFirstIndex(loopIndex + 1);
-  for (let index = row.getFirstIndex(loopIndex); index < endIndex; index++) {
-    const shapeIndex = index - firstShapeIndex;
-    const offset = scene.appendStagePoint(row.leftStrand, index, 0);
-    if (isHeadPoint(shapeIndex)) {
-      writePoint(strand, strand.pointCount - 1, head[shapeIndex - ENTRY_PORT_INDEX - 1]);
-      points[offset] += settling.advance;
-      settlePoint(scene, index, settling);
-    } else if (shapeIndex === ENTRY_PORT_INDEX || shapeIndex === EXIT_PORT_INDEX) {
-      points[offset + 2] = portZ;
-      settlePoint(scene, index, settling);
-      // Advancing under the raised right needle must not lift a port to its head, where the two legs would meet.
-      scene.bendPoint(offset, getBendWeight(points[offset] - settling.advance, points[offset + 1]));
-    } else {
-      settlePoint(scene, index, settling);
-      scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
-    }
-  }
-  scene.addOldLoopRole(footIndex, settling.roleStrength * getOldLoopTint(parentIndex));
+function createParentWriter(scene: KnittingScene, parentIndex: number, settling: Settling): LoopWriter {
+  const {head, portDepths} = settling.endPose.parents[parentIndex];
+  return {
+    appendFabricPoint(pointIndex) {
+      const offset = scene.appendStagePoint(scene.row.leftStrand, pointIndex, 0);
+      settlePoint(scene, scene.row.rightStrand, pointIndex, settling);
+      scene.bendWithFabric(offset);
+    },
+    appendSpan({leftStrand, rightStrand, leftIndex, step}) {
+      const {strand} = scene;
+      for (let shapeIndex = ENTRY_PORT_INDEX; shapeIndex <= EXIT_PORT_INDEX; shapeIndex++) {
+        const pointIndex = leftIndex + step * shapeIndex;
+        const offset = scene.appendStagePoint(leftStrand, pointIndex, 0);
+        if (isHeadPoint(shapeIndex)) {
+          writePoint(strand, strand.pointCount - 1, head[shapeIndex - ENTRY_PORT_INDEX - 1]);
+          strand.points[offset] += settling.advance;
+          settlePoint(scene, rightStrand, pointIndex, settling);
+        } else {
+          strand.points[offset + 2] = portDepths[shapeIndex === ENTRY_PORT_INDEX ? 0 : 1];
+          settlePoint(scene, rightStrand, pointIndex, settling);
+          // Advancing under the raised right needle must not lift a port to its head, where the two legs would meet.
+          scene.bendWithFabric(offset, -settling.advance);
+        }
+      }
+    },
+  };
 }
 
 function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settling): void {
@@ -94,8 +94,8 @@ function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settli
     const offset = scene.appendStagePoint(row.rightStrand, pointIndex, 0);
     writePoint(strand, strand.pointCount - 1, point);
     points[offset] += advance;
-    settlePoint(scene, pointIndex, settling);
-    if (index < selvedge.length) scene.bendPoint(offset, getBendWeight(points[offset], points[offset + 1]));
+    settlePoint(scene, row.rightStrand, pointIndex, settling);
+    if (index < selvedge.length) scene.bendWithFabric(offset);
   });
   measureDistances(strand, startIndex, 1 - t);
   const footIndex = startIndex + selvedge.length;
@@ -105,7 +105,8 @@ function appendNewLoop(scene: KnittingScene, loopIndex: number, settling: Settli
     endIndex: footIndex,
     strength: roleStrength,
   });
-  colourFrom(strand, footIndex, 'newLoop', scene.shouldKeepColor(loopIndex) ? 1 : roleStrength);
+  const role = isSlip(row.fabric.graph.kinds[loopIndex]) ? 'workingYarn' : 'newLoop';
+  addTrailingRoleRange(strand, footIndex, role, scene.shouldKeepColor(loopIndex) ? 1 : roleStrength);
 }
 
 /** Computes the frame at `progress` in [0, 1] after the clip of the stitch at stitchIndex. */
@@ -119,13 +120,13 @@ export function computeSettleFrame(
   const before = row.restStates[stitchIndex];
   const after = row.restStates[stitchIndex + 1];
   const newLoop = row.rightStart + stitchIndex;
-  const operation = row.fabric.graph.operations[newLoop];
-  const {left, right, fabric} = getOperationClip(operation).endControls;
+  const {endControls, endPose} = getStitchClip(row.fabric.graph.operations[newLoop]);
+  const {left, right, fabric} = endControls;
   const t = MathUtils.smoothstep(progress, 0, 1);
   const originX = MathUtils.lerp(before.originX, after.originX, t);
   const settling: Settling = {
     t,
-    endPose: getEndPose(operation),
+    endPose,
     advance: before.originX - originX,
     nextGapWidth: after.gapWidth,
     clipGap: fabric.gap,
@@ -144,13 +145,15 @@ export function computeSettleFrame(
   const firstNextOldLoop = (row.restStates[stitchIndex + 2] ?? after).tipLoop + 1;
   scene.appendLeftLoops(after.tipLoop, firstNextOldLoop, 1 - settling.roleStrength);
   for (let loopIndex = after.tipLoop + 1; loopIndex <= before.tipLoop; loopIndex++) {
-    appendOldLoop(scene, loopIndex, before.tipLoop - loopIndex, settling);
+    const parentIndex = before.tipLoop - loopIndex;
+    const strength = settling.roleStrength * getOldLoopTint(parentIndex);
+    scene.appendOldLoop(loopIndex, strength, createParentWriter(scene, parentIndex, settling));
   }
   scene.appendRightLoops(before.tipLoop + 1, newLoop, settling.roleStrength);
   appendNewLoop(scene, newLoop, settling);
 
-  const {anchor, feed} = settling.endPose;
-  const [restAnchor, restFeed] = getRestYarn(YARN_SIDES[operation][1]);
+  const {anchor, feed, yarnSide} = endPose;
+  const [restAnchor, restFeed] = getRestYarn(yarnSide);
   appendWorkingYarn(
     scene.strand,
     getTautYarn(lerpVectors(anchor, restAnchor, t), lerpVectors(feed, restFeed, t)),

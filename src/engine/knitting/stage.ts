@@ -2,8 +2,6 @@
 // Clips are solved on the stage and played on it, so one clip fits every position in every chart.
 import type {Matrix4} from 'three';
 
-import type {Operation} from '@chart/types';
-
 import {getBendWeight} from '../deformation';
 import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT} from '../dimensions';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '../fabric/loopShape';
@@ -15,21 +13,6 @@ import type {Vec3} from '../vec3';
 export type YarnSide = 1 | -1;
 export const FRONT: YarnSide = 1;
 export const BACK: YarnSide = -1;
-
-/** Where the working yarn lies [before, after] each operation. Stitches are slipped with it at the back. */
-export const YARN_SIDES: Record<Operation, readonly [YarnSide, YarnSide]> = {
-  k: [BACK, BACK],
-  p: [FRONT, FRONT],
-  yo: [FRONT, BACK],
-  k2tog: [BACK, BACK],
-  p2tog: [FRONT, FRONT],
-  ssk: [BACK, BACK],
-  ssp: [BACK, FRONT],
-  sk2p: [BACK, BACK],
-  sssp: [BACK, FRONT],
-  cdd: [BACK, BACK],
-  cddp: [BACK, FRONT],
-};
 
 /** How far the fabric of the two needles is held apart between stitches. */
 export const REST_GAP = 2;
@@ -87,7 +70,7 @@ export function computeRightMatrix(
   );
 }
 
-/** The strength of an old loop's colour. A decrease's second loop is paler, so that its loops can be told apart. */
+/** The strength of an old loop's color. A decrease's second loop is paler, so that its loops can be told apart. */
 export function getOldLoopTint(parentIndex: number): number {
   return parentIndex === 1 ? 0.7 : 1;
 }
@@ -99,7 +82,7 @@ export function isHeadPoint(shapeIndex: number): boolean {
 /** Returns the bend weight of a live loop's point: its needle's weight for the head, else the fabric's. */
 export function getLiveBendWeight(x: number, y: number, shapeIndex: number, needleWeight: number): number {
   if (isHeadPoint(shapeIndex)) return needleWeight;
-  // The right needle sinks toward its loops' feet, so their ports give way a little.
+  // The right needle sinks toward its loops' feet, so their ports take 0.3 of its remaining weight.
   const isPort = shapeIndex === ENTRY_PORT_INDEX || shapeIndex === EXIT_PORT_INDEX;
   const weight = getBendWeight(x, y);
   return isPort ? weight + 0.3 * needleWeight * (1 - weight) : weight;

@@ -20,8 +20,8 @@ export function appendPoint(strand: Strand, point: Vec3): void {
   writePoint(strand, strand.pointCount++, point);
 }
 
-/** Colours the points from startIndex to the last one. */
-export function colourFrom(strand: Strand, startIndex: number, role: YarnRole, strength = 1): void {
+/** Colors the points from startIndex to the last one. */
+export function addTrailingRoleRange(strand: Strand, startIndex: number, role: YarnRole, strength = 1): void {
   if (strength > 0) addRoleRange(strand, {role, startIndex, endIndex: strand.pointCount - 1, strength});
 }
 
@@ -48,5 +48,31 @@ export function spreadDistances(
   const spacing = (endDistance - startDistance) / (pointCount - 1 - startIndex);
   for (let index = startIndex; index < pointCount; index++) {
     points[index * POINT_STRIDE + 3] = startDistance + spacing * (index - startIndex);
+  }
+}
+
+/** Replaces the points of `target` with pointCount points of `source`, from startIndex on. */
+export function copyPoints(source: Strand, startIndex: number, pointCount: number, target: Strand): void {
+  target.points.set(
+    source.points.subarray(startIndex * POINT_STRIDE, (startIndex + pointCount) * POINT_STRIDE),
+  );
+  target.pointCount = pointCount;
+  target.version++;
+}
+
+/** Reverses the order of the points. Each role range keeps its points. */
+export function reverseStrand({points, pointCount, roles}: Strand): void {
+  const lastIndex = pointCount - 1;
+  for (let low = 0, high = lastIndex * POINT_STRIDE; low < high; low += POINT_STRIDE, high -= POINT_STRIDE) {
+    for (let axis = 0; axis < POINT_STRIDE; axis++) {
+      const value = points[low + axis];
+      points[low + axis] = points[high + axis];
+      points[high + axis] = value;
+    }
+  }
+  for (const range of roles) {
+    const {startIndex, endIndex} = range;
+    range.startIndex = lastIndex - endIndex;
+    range.endIndex = lastIndex - startIndex;
   }
 }

@@ -6,6 +6,7 @@ import {COURSE_HEIGHT, NEEDLE_HEIGHT} from '../dimensions';
 import type {Frame} from '../types';
 import {addVectors, getDistance, lerpVectors, subtractVectors, transformVector, type Vec3} from '../vec3';
 import type {KnittingScene} from './KnittingScene';
+import {getStitchClip} from './operationClips';
 import {
   getRestYarn,
   getSelvedgePoint,
@@ -13,7 +14,6 @@ import {
   REST_GAP,
   RIGHT_REST_NODE,
   RIGHT_REST_POSE,
-  YARN_SIDES,
 } from './stage';
 import {appendPoint, measureDistances, readPoint, writePoint} from './strandWriting';
 import {appendWorkingYarn, getTautYarn} from './workingYarn';
@@ -24,7 +24,7 @@ export const HALF_TURN_END = 0.65;
 const TIP_RETREAT = 5;
 
 /** How far the yarn's anchor swings out, so that it passes outside the selvedge. */
-const SELVEDGE_DETOUR = 4.5;
+const SELVEDGE_CLEARANCE = 4.5;
 
 const turnMatrix = new Matrix4();
 
@@ -53,14 +53,16 @@ function lowerOffset([x, y, z]: Vec3, turn: number): Vec3 {
 
 function appendTurningYarn({row, strand}: KnittingScene, turn: number, t: number): void {
   const {operations} = row.fabric.graph;
+  const lastClip = getStitchClip(operations[row.rightStart - 1]);
+  const nextClip = getStitchClip(operations[row.rightStart]);
   const toNewStage = updateTurnMatrix(row.extraHeight, 0).invert();
-  const startPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart - 1]][1])).map(point =>
+  const startPoints = getTautYarn(...getRestYarn(lastClip.endPose.yarnSide)).map(point =>
     transformVector(toNewStage, point),
   );
-  const endPoints = getTautYarn(...getRestYarn(YARN_SIDES[operations[row.rightStart]][0]));
+  const endPoints = getTautYarn(...getRestYarn(nextClip.startYarnSide));
   const changesSides = startPoints[0][2] * endPoints[0][2] < 0;
-  const detour = changesSides ? SELVEDGE_DETOUR * Math.sin(Math.PI * t) : 0;
-  const anchor = addVectors(lerpVectors(startPoints[0], endPoints[0], t), [detour, 0, 0]);
+  const clearance = changesSides ? SELVEDGE_CLEARANCE * Math.sin(Math.PI * t) : 0;
+  const anchor = addVectors(lerpVectors(startPoints[0], endPoints[0], t), [clearance, 0, 0]);
   const points = endPoints.map((endPoint, index) =>
     addVectors(
       anchor,

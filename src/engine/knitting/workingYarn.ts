@@ -3,7 +3,7 @@ import {MathUtils} from 'three';
 import {CLIP_POINT_SPACING} from '../dimensions';
 import type {Strand} from '../types';
 import {getDistance, lerpVectors, type Vec3} from '../vec3';
-import {appendPoint, colourFrom, measureDistances, readPoint} from './strandWriting';
+import {appendPoint, addTrailingRoleRange, measureDistances, readPoint} from './strandWriting';
 
 /** The yarn runs straight on this far beyond the feed point, so that its end is out of sight. */
 const LEAD_LENGTH = 45;
@@ -35,5 +35,5 @@ export function appendWorkingYarn(strand: Strand, points: readonly Vec3[]): void
   const startIndex = strand.pointCount;
   for (const point of points) appendPoint(strand, point);
   measureDistances(strand, startIndex);
-  colourFrom(strand, startIndex - 1, 'workingYarn');
+  addTrailingRoleRange(strand, startIndex - 1, 'workingYarn');
 }

@@ -5,12 +5,11 @@ import {
   GAP_APEX_WIDTH,
   GAP_WIDTH_PER_DEPTH,
 } from '@engine/deformation';
+import {MAX_ROLE_COUNT} from '@engine/types';
 
 import {declareFloats} from '../glsl';
 import {SPANS_PER_CHUNK} from './chunkGeometry';
 import {EXTRUSION_GLSL} from './extrusionShader';
-
-export const MAX_ROLE_COUNT = 12;
 
 /** The vec4 offsets of a strand's state, packed into one uniform array so that it costs one GL call. */
 export const STATE_OFFSETS = {

@@ -1,5 +1,12 @@
+import {getChartModel} from '@chart/chartModel';
 import {parseChartText} from '@chart/chartText';
 import type {ChartGrid} from '@chart/types';
+import type {DrawableRow} from '@engine/graph/drawableRows';
+import {getPlayablePart} from '@engine/knitting/playablePart';
+
+export function getChartRows(grid: ChartGrid): readonly DrawableRow[] {
+  return getPlayablePart(getChartModel(grid).parts[0]).rows;
+}
 
 /** Repeats a motif, given top row first. */
 export function tileChart(text: string, repeatsAcross: number, repeatsUp: number): ChartGrid {

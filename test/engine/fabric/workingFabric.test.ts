@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, NEEDLE_RADIUS, YARN_RADIUS} from '@engine/dimensions';
 import {getLoopStartIndex, listLoops} from '@engine/fabric/fabricStrand';
-import {buildWorkingGraph, getCourseDirection} from '@engine/fabric/workingGraph';
+import {getCourseDirection} from '@engine/fabric/workingGraph';
 import {NO_NODE} from '@engine/graph/stitchGraph';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {buildWorkingFabric, writeLiveCourse, type WorkingFabric} from '@engine/fabric/workingFabric';
@@ -12,12 +12,12 @@ import {POINT_STRIDE} from '@engine/types';
 import {createRandomChart, getValidChartArbitrary} from '../../support/randomCharts';
 import {getYarnClearance} from '../../support/yarn/clearance';
 import {findMisreadStitches} from '../../support/yarn/stitchReading';
-import {SPECIAL_CHARTS, tileChart} from './fixtures';
+import {getChartRows, SPECIAL_CHARTS, tileChart} from './fixtures';
 
 const texture = buildWorkingFabric(
-  buildWorkingGraph(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
+  getChartRows(createRandomChart({seed: 1, width: 10, height: 8, codes: ['K', 'P']})),
 );
-const lace = buildWorkingFabric(buildWorkingGraph(createRandomChart({seed: 2, width: 20, height: 10})));
+const lace = buildWorkingFabric(getChartRows(createRandomChart({seed: 2, width: 20, height: 10})));
 
 /** The piece at the moment when courseIndex is on the needle. */
 function getStrandAtCourse(fabric: WorkingFabric, courseIndex: number) {
@@ -58,7 +58,7 @@ function listLiveHeadPoints(fabric: WorkingFabric, courseIndex: number) {
 }
 
 describe.each(SPECIAL_CHARTS)('%s', (_, grid) => {
-  const fabric = buildWorkingFabric(buildWorkingGraph(grid));
+  const fabric = buildWorkingFabric(getChartRows(grid));
   const centrelines = Array.from(fabric.courseY, (_y, courseIndex) =>
     sampleCentreline([getStrandAtCourse(fabric, courseIndex)]),
   );
@@ -79,12 +79,12 @@ describe('random charts', () => {
   const grids = fc.sample(getValidChartArbitrary({maxWidth: 24, maxHeight: 8}), {seed: 3, numRuns: 20});
 
   test.each(grids)('$width×$height is clear of itself', grid => {
-    const {strand} = buildWorkingFabric(buildWorkingGraph(grid));
+    const {strand} = buildWorkingFabric(getChartRows(grid));
     expect(getYarnClearance(sampleCentreline([strand]).points)).toBeGreaterThan(1.2);
   });
 
   test.each(grids)('$width×$height reads back', grid => {
-    const {graph, strand} = buildWorkingFabric(buildWorkingGraph(grid));
+    const {graph, strand} = buildWorkingFabric(getChartRows(grid));
     expect(findMisreadStitches(grid, sampleCentreline([strand]), listLoops(graph))).toEqual([]);
   });
 });
@@ -101,7 +101,7 @@ test('knits and purls lie on a regular grid', () => {
 describe('Old Shale, which moves loops three stitches sideways', () => {
   const plainRow = '.'.repeat(18);
   const grid = tileChart(`${'-'.repeat(18)} ///.o.o.o.o.o.o/// ${plainRow} ${plainRow}`, 2, 3);
-  const {nodeX, courseY} = buildWorkingFabric(buildWorkingGraph(grid));
+  const {nodeX, courseY} = buildWorkingFabric(getChartRows(grid));
 
   test('is less than 30% wider than stockinette', () => {
     expect(Math.max(...nodeX) - Math.min(...nodeX)).toBeLessThan(1.3 * grid.width * LOOP_SPACING);

@@ -1,12 +1,12 @@
 import {parseChartText} from '@chart/chartText';
 import {buildWorkingGraph} from '@engine/fabric/workingGraph';
 import {NO_NODE} from '@engine/graph/stitchGraph';
-import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/knitting/operationLayers';
+import {getStitchClip} from '@engine/knitting/operationClips';
 
-import {SPECIAL_CHARTS} from './fixtures';
+import {getChartRows, SPECIAL_CHARTS} from './fixtures';
 
 // Loops 0-3 are the cast-on. Row 1 is k1 (4), yo (5), k2tog (6), p1 (7).
-const graph = buildWorkingGraph(parseChartText('.... -/o.'));
+const graph = buildWorkingGraph(getChartRows(parseChartText('.... -/o.')));
 
 test('the cast-on is the first course', () => {
   expect([...graph.courseStarts]).toEqual([0, 4, 8, 12]);
@@ -25,13 +25,15 @@ test('faces are those of the right side, whichever side a row is worked from', (
 });
 
 test('a row that does not consume the live loops is rejected', () => {
-  expect(() => buildWorkingGraph(parseChartText('../. ....'))).toThrow(
+  expect(() => buildWorkingGraph(getChartRows(parseChartText('../. ....')))).toThrow(
     'rowIndex=1 cannot be knitted: miscounted',
   );
 });
 
 test('a first row that consumes no loop is rejected', () => {
-  expect(() => buildWorkingGraph(parseChartText('.... oooo'))).toThrow('rowIndex=0 cannot be knitted');
+  expect(() => buildWorkingGraph(getChartRows(parseChartText('.... oooo')))).toThrow(
+    'rowIndex=0 cannot be knitted',
+  );
 });
 
 test('clips are solved for the faces and layers that the registry gives each operation', () => {
@@ -45,7 +47,7 @@ test('clips are solved for the faces and layers that the registry gives each ope
     courseDirections,
     courseIndices,
     courseStarts,
-  } = buildWorkingGraph(everyOperation);
+  } = buildWorkingGraph(getChartRows(everyOperation));
   const actual = operations.map((_, loopIndex) => [
     0 - faces[loopIndex] * courseDirections[courseIndices[loopIndex]],
     Array.from(
@@ -53,6 +55,9 @@ test('clips are solved for the faces and layers that the registry gives each ope
       (_layer, offset) => layers[firstParents[loopIndex] - offset],
     ),
   ]);
-  const expected = operations.map(operation => [DRAW_DIRECTIONS[operation], PARENT_LAYERS[operation]]);
+  const expected = operations.map(operation => {
+    const {face, parents} = getStitchClip(operation).endPose;
+    return [face, parents.map(parent => parent.layer)];
+  });
   expect(actual.slice(courseStarts[1])).toEqual(expected.slice(courseStarts[1]));
 });

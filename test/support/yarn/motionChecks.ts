@@ -1,6 +1,8 @@
 // Measures frames of a motion. Lengths are in yarn radii.
 import {Line3, Vector3} from 'three';
 
+import type {PatternMotion} from '@engine/knitting/createPatternMotion';
+import {sumDurations} from '@engine/knitting/phases';
 import {sampleCentreline} from '@engine/strand';
 import {getToolCapsules} from '@engine/tools/capsules';
 import type {Capsule, Frame, Motion} from '@engine/types';
@@ -12,6 +14,7 @@ const MIN_YARN_CLEARANCE = 1.2;
 const MIN_TOOL_CLEARANCE = 0.5;
 export const MAX_JUMP_DISTANCE = 0.55;
 const POSITION_EPSILON = 1e-7;
+const ROLE_SAMPLES_PER_STEP = 30;
 
 const closestPoint = new Vector3();
 
@@ -87,4 +90,23 @@ export function getJumpDistance(motion: Motion, position: number): number {
     getFarthestDistance(after.points, before.points),
     ...before.toolPoints.map((point, index) => getDistance(point, after.toolPoints[index])),
   );
+}
+
+/** Returns the largest jump at any position where one phase of a pattern's playback ends and the next starts. */
+export function getMaxPhaseJump(motion: PatternMotion): number {
+  const positions = Array.from({length: motion.stepCount}, (_, stepIndex) => {
+    const phases = motion.getPhases(stepIndex);
+    return phases.map(
+      (_phase, index) => stepIndex + sumDurations(phases.slice(0, index)) / sumDurations(phases),
+    );
+  }).flat();
+  return Math.max(...positions.slice(1).map(position => getJumpDistance(motion, position)));
+}
+
+/** Returns the most role ranges of any strand in any sampled frame. */
+export function getMaxRoleCount(motion: Motion): number {
+  const counts = Array.from({length: ROLE_SAMPLES_PER_STEP * motion.stepCount}, (_, index) =>
+    Math.max(...motion.computeFrame(index / ROLE_SAMPLES_PER_STEP).strands.map(({roles}) => roles.length)),
+  );
+  return Math.max(...counts);
 }

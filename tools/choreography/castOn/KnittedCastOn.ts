@@ -23,10 +23,10 @@ import {
   KNOT_COLLAR,
   KNOT_ROOT,
   OPEN_LOOP,
-  OPENING_CENTRE,
+  OPENING_CENTER,
   REST_LOOP,
   STITCH_SPACING,
-  TRANSFER_CENTRE,
+  TRANSFER_CENTER,
   TRANSFER_LOOP,
 } from './knittedShapes';
 import {HEAD, NEEDLE_LENGTH, reverseLoopShape, type LoopShape} from './needleLoop';
@@ -252,16 +252,16 @@ export class KnittedCastOn extends ClipBuilder<KnittedControls> {
   }
 
   private getInsertedPose(depth: number): Partial<ToolPose> {
-    return aimTool(this.getScenePoint(OPENING_CENTRE), depth, {yaw: INSERTION_YAW, pitch: INSERTION_PITCH});
+    return aimTool(this.getScenePoint(OPENING_CENTER), depth, {yaw: INSERTION_YAW, pitch: INSERTION_PITCH});
   }
 
   private getTransferPose(depth: number): Partial<ToolPose> {
-    return aimTool(getLoopPoint(this.parentIndex + 1, TRANSFER_CENTRE), depth, {yaw: 1.75, pitch: 0});
+    return aimTool(getLoopPoint(this.parentIndex + 1, TRANSFER_CENTER), depth, {yaw: 1.75, pitch: 0});
   }
 
   private getFeedPoint(direction: Vec3): Vec3 {
     return this.getScenePoint(
-      addVectors(OPENING_CENTRE, scaleVector(normalizeVector(direction), FEED_DISTANCE)),
+      addVectors(OPENING_CENTER, scaleVector(normalizeVector(direction), FEED_DISTANCE)),
     );
   }
 

@@ -74,7 +74,7 @@ export class LongTailCastOn extends SlingshotStage {
     yarn.setLength(loop.exitLeg, EXIT_LEG_LENGTH);
   }
 
-  /** Brings the caught strand back through the thumb's loop and seats it beside the previous stitch. */
+  /** Brings the caught strand back through the thumb's loop and mounts it beside the previous stitch. */
   drawLoop(): void {
     this.moveControls(
       [

@@ -215,7 +215,7 @@ export class SlingshotStage extends ClipBuilder<SlingshotControls> {
     yarn.shapeSection(this.grippedBallYarn, ballPath.end.map(getScenePoint), {force: REST_FORCE});
   }
 
-  /** Returns the pose of a level needle whose row of stitches is centred on the origin. */
+  /** Returns the pose of a level needle whose row of stitches is centered on the origin. */
   private getDisplayPose(yaw: number): Partial<ToolPose> {
     return {
       ...aimTool([0, 0, 0], (this.controls.edge.depth + TIP_OVERHANG / 2) / 2, {yaw, pitch: 0}),

@@ -10,9 +10,9 @@ import {TIGHT_KNOT} from './slipKnotShapes';
 export const STITCH_SPACING = 7.5;
 
 /** Where the right needle passes through a loop. */
-export const OPENING_CENTRE: Vec3 = [0, -7.8, 0];
+export const OPENING_CENTER: Vec3 = [0, -7.8, 0];
 /** The right needle's axis while it presents a loop to the left needle. */
-export const TRANSFER_CENTRE: Vec3 = [2.5, 6.5, 0];
+export const TRANSFER_CENTER: Vec3 = [2.5, 6.5, 0];
 
 /** The parts of both legs that lie in and behind the parent. */
 interface LoopRoot {

@@ -1,4 +1,4 @@
-// The stages of a slip knot, in yarn order from tail to ball. The origin is the centre of the finished loop,
+// The stages of a slip knot, in yarn order from tail to ball. The origin is the center of the finished loop,
 // the tool lies along x, and the yarn starts flat in the plane y = -6, as on a table.
 import type {Vec3} from '@engine/vec3';
 

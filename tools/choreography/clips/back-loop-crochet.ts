@@ -3,15 +3,17 @@ import {HOOK_DIRECTIONS} from '../crochet/hookPoses';
 import {openRowLesson, STARTED_STITCH_COUNT} from '../crochet/rowLesson';
 import {getSingleCrochetMovements} from '../crochet/stitchMovements';
 import {BACK_LOOP_SINGLE_CROCHET} from '../crochet/stitchShapes';
-import {placeInRow} from '../crochet/swatch';
+import {createRowStitch} from '../crochet/swatch';
 
 const STITCH_COUNT = 5;
 
 export function buildClip(): BuiltClip {
-  const row = Array.from({length: STITCH_COUNT}, (_, index) => placeInRow(BACK_LOOP_SINGLE_CROCHET, index));
+  const row = Array.from({length: STITCH_COUNT}, (_, index) =>
+    createRowStitch(BACK_LOOP_SINGLE_CROCHET, index),
+  );
   const {lesson, rowBelow} = openRowLesson(row);
   // The row below has been turned, so the loops that were made at its back are now in front.
-  const tops = rowBelow.slice(0, STITCH_COUNT).map(stitch => lesson.work.splitTop(stitch));
+  const tops = rowBelow.slice(0, STITCH_COUNT).map(stitch => lesson.fabric.splitTop(stitch));
   const frontLoops = tops.map(([frontLoop]) => frontLoop);
   const backLoops = tops.map(([, backLoop]) => backLoop);
   const movements = backLoops.map(loop => getSingleCrochetMovements([loop], HOOK_DIRECTIONS.insertBackLoop));

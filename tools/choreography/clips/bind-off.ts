@@ -5,7 +5,7 @@ import {addVectors, type Vec3} from '@engine/vec3';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import type {StageLoop} from '../knitting/KnittingStage';
-import {liftLoopsOver, pickUpLoops, releaseLoops} from '../knitting/slipMovements';
+import {pickUpLoops, releaseLoops, widenLoops} from '../knitting/slipMovements';
 import {beginMovement, beginRepetition, knitStitches} from '../swatch/swatchMovements';
 import {SwatchStage} from '../swatch/SwatchStage';
 
@@ -32,6 +32,19 @@ const CHAIN_LINK: Vec3[] = [
   [-1.2, 1.6, 1.2],
 ];
 
+/** The lifted loop as it passes the right needle's tip. It leans from its ports, so its legs curve into its head. */
+// prettier-ignore
+const LIFTED_LOOP: Vec3[] = [
+  [16, 6.6, 0], [11, 9, 2.7], [7.6, 12.5, 3.1], [5.8, 15.6, 0.6], [5.6, 17, -4], [7.2, 16, -9], [10.5, 12.6, -11.6],
+  [14.5, 8.8, -10.6],
+];
+/** The same loop once it has cleared the tip and hangs from the left needle, round the other stitch's neck. */
+// prettier-ignore
+const HANGING_LOOP: Vec3[] = [
+  [16, 6.6, -0.4], [11, 9, 2.4], [7.8, 12.5, 3], [6, 15, 0.6], [5, 14, -3.4], [6.2, 11.4, -7.6], [10, 8.4, -9.9],
+  [15, 6.4, -9],
+];
+
 function pickUpFirstStitch(stage: SwatchStage): StageLoop {
   const {head} = stage.rightLoops.at(-2)!;
   stage.yarn.setRole(stage.oldLoops[stage.tipColumn - 1], null);
@@ -49,6 +62,15 @@ function pickUpFirstStitch(stage: SwatchStage): StageLoop {
   };
   pickUpLoops(stage, [loop]);
   return loop;
+}
+
+function liftStitchOver(stage: SwatchStage, loop: StageLoop): void {
+  const tipX = stage.controls.right.x;
+  widenLoops(stage, [loop]);
+  stage.shapeLoop(loop, LIFTED_LOOP, {});
+  stage.moveControls({left: {x: tipX + 2.5}, right: {x: tipX + 2}}, {minSampleCount: 70, durationMs: 1000});
+  stage.shapeLoop(loop, HANGING_LOOP, {});
+  stage.moveControls({}, {minSampleCount: 30, durationMs: 400});
 }
 
 function dropStitch(stage: SwatchStage, loop: StageLoop): void {
@@ -100,14 +122,14 @@ export function buildClip(): BuiltClip {
   beginMovement(stage, 'pickUp', PASS_VIEW);
   const loop = pickUpFirstStitch(stage);
   beginMovement(stage, 'liftOver', {...PASS_VIEW, pitch: 0.9}, {...PASS_VIEW, yaw: 0.68, pitch: 1.12});
-  liftLoopsOver(stage, [loop]);
+  liftStitchOver(stage, loop);
   beginMovement(stage, 'drop', PASS_VIEW);
   dropStitch(stage, loop);
   beginRepetition(stage, 'repeat', EDGE_VIEW);
   while (stage.tipColumn < STITCH_COUNT) {
     knitStitches(stage, 1);
     const nextLoop = pickUpFirstStitch(stage);
-    liftLoopsOver(stage, [nextLoop]);
+    liftStitchOver(stage, nextLoop);
     dropStitch(stage, nextLoop);
   }
   beginMovement(stage, 'fastenOff', {...EDGE_VIEW, x: 16, y: 8, radius: 32, yaw: -0.7, pitch: 0.36});

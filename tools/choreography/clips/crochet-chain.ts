@@ -6,7 +6,7 @@ import {ClipBuilder, type BuiltClip} from '../../solver/ClipBuilder';
 import {tieSlipKnot} from '../castOn/slipKnot';
 import {HOOK_DEFINITION, INITIAL_CONTROLS} from '../crochet/controls';
 import {CrochetLesson} from '../crochet/CrochetLesson';
-import {FEED_OFFSETS, SEAT_DEPTH} from '../crochet/hookPoses';
+import {FEED_OFFSETS, CARRY_DEPTH} from '../crochet/hookPoses';
 import {getChainMovements} from '../crochet/stitchMovements';
 import {getLastPoint, type Stitch, type StitchEnd} from '../crochet/stitchPaths';
 import {CHAIN} from '../crochet/stitchShapes';
@@ -27,18 +27,18 @@ const KNOT_END: StitchEnd = {
 const FIRST_RISE: Vec3[] = [[3.2, -0.6, 4.7], [0.4, -2, 2.4], [-1.8, -2, 0.2], [-3.2, -0.8, -0.9]];
 
 /** The chain hangs from the hook with its Vs toward the crocheter. */
-function placeChain(chainIndex: number): Stitch {
+function createChain(chainIndex: number): Stitch {
   return {
     shape: {...CHAIN, liveLoopOffset: [-6.6, 1.5, 0], rise: chainIndex === 0 ? FIRST_RISE : CHAIN.rise},
-    placePoint: ([x, y, z]) => [-z, chainIndex * CHAIN_SPACING - x - 0.6, y - 1],
+    transformPoint: ([x, y, z]) => [-z, chainIndex * CHAIN_SPACING - x - 0.6, y - 1],
   };
 }
 
-function tieKnotOntoHook({builder, crocheter, work}: CrochetLesson): void {
+function tieKnotOntoHook({builder, controller, fabric}: CrochetLesson): void {
   const knot = tieSlipKnot(builder, {
     toolName: HOOK_DEFINITION.name,
     handleSide: 1,
-    depth: SEAT_DEPTH,
+    depth: CARRY_DEPTH,
     matrix: new Matrix4().makeScale(1, 1, -1),
     // prettier-ignore
     tailPath: [[-3.2, -11, -3.4], [-4, -18, -3], [-3, -30, -2]],
@@ -49,19 +49,19 @@ function tieKnotOntoHook({builder, crocheter, work}: CrochetLesson): void {
   const exit = builder.yarn.splitSection(loop, KNOT_END.exit[0]);
   const workingYarn = builder.yarn.splitSection(knot.workingYarn, getLastPoint(KNOT_END.exit));
   [knot.loop, exit, knot.workingYarn].forEach(section => builder.yarn.setRole(section, null));
-  work.live = {end: KNOT_END, loop, workingYarn};
-  crocheter.takeLiveYarn();
+  fabric.live = {end: KNOT_END, loop, workingYarn};
+  controller.takeLiveYarn();
   builder.settleYarn({durationMs: 400});
 }
 
 export function buildClip(): BuiltClip {
   const builder = new ClipBuilder([HOOK_DEFINITION], {
     ...INITIAL_CONTROLS,
-    guides: {...INITIAL_CONTROLS.guides, loopDepth: SEAT_DEPTH},
+    guides: {...INITIAL_CONTROLS.guides, loopDepth: CARRY_DEPTH},
     feed: convertToPosition(FEED_OFFSETS.raised),
   });
   const lesson = new CrochetLesson(builder);
-  const chains = Array.from({length: CHAIN_COUNT}, (_, chainIndex) => placeChain(chainIndex));
+  const chains = Array.from({length: CHAIN_COUNT}, (_, chainIndex) => createChain(chainIndex));
 
   tieKnotOntoHook(lesson);
   lesson.teachStitch(chains[0], getChainMovements());

@@ -2,13 +2,13 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {openRowLesson} from '../crochet/rowLesson';
 import {getDecreaseMovements, getSingleCrochetMovements} from '../crochet/stitchMovements';
 import {DECREASE, SINGLE_CROCHET} from '../crochet/stitchShapes';
-import {placeInRow} from '../crochet/swatch';
+import {createRowStitch} from '../crochet/swatch';
 
 export function buildClip(): BuiltClip {
-  const started = [placeInRow(SINGLE_CROCHET, 0, -1), placeInRow(SINGLE_CROCHET, 1, -3)];
-  const taught = placeInRow(DECREASE, 2, -1);
-  const plain = placeInRow(SINGLE_CROCHET, 4, 1);
-  const repeated = placeInRow(DECREASE, 5, 2.5);
+  const started = [createRowStitch(SINGLE_CROCHET, 0, -1), createRowStitch(SINGLE_CROCHET, 1, -3)];
+  const taught = createRowStitch(DECREASE, 2, -1);
+  const plain = createRowStitch(SINGLE_CROCHET, 4, 1);
+  const repeated = createRowStitch(DECREASE, 5, 2.5);
   const finishedRows = {shape: SINGLE_CROCHET, rowCount: 3, columnCount: 9};
   const {lesson, rowBelow} = openRowLesson([...started, taught, plain, repeated], finishedRows);
   const tops = lesson.getTops(rowBelow);

@@ -3,13 +3,16 @@ import {HOOK_DIRECTIONS} from '../crochet/hookPoses';
 import {openRowLesson} from '../crochet/rowLesson';
 import {getSingleCrochetMovements} from '../crochet/stitchMovements';
 import {FIRST_OF_INCREASE, SECOND_OF_INCREASE, SINGLE_CROCHET} from '../crochet/stitchShapes';
-import {placeInRow} from '../crochet/swatch';
+import {createRowStitch} from '../crochet/swatch';
 
 export function buildClip(): BuiltClip {
-  const started = [placeInRow(SINGLE_CROCHET, 0, 2.8), placeInRow(SINGLE_CROCHET, 1, 4.3)];
-  const taught = [placeInRow(FIRST_OF_INCREASE, 2, 2.2), placeInRow(SECOND_OF_INCREASE, 2, 2.2)];
-  const plain = placeInRow(SINGLE_CROCHET, 3, 0.2);
-  const repeated = [placeInRow(FIRST_OF_INCREASE, 4, -1.8), placeInRow(SECOND_OF_INCREASE, 4, -1.8)];
+  const started = [createRowStitch(SINGLE_CROCHET, 0, 2.8), createRowStitch(SINGLE_CROCHET, 1, 4.3)];
+  const taught = [createRowStitch(FIRST_OF_INCREASE, 2, 2.2), createRowStitch(SECOND_OF_INCREASE, 2, 2.2)];
+  const plain = createRowStitch(SINGLE_CROCHET, 3, 0.2);
+  const repeated = [
+    createRowStitch(FIRST_OF_INCREASE, 4, -1.8),
+    createRowStitch(SECOND_OF_INCREASE, 4, -1.8),
+  ];
   const {lesson, rowBelow} = openRowLesson([...started, ...taught, plain, ...repeated]);
   const tops = lesson.getTops(rowBelow);
 

@@ -8,7 +8,11 @@ const [WRAP, PULLED_LOOP, UPPER_LOOP] = DOUBLE_CROCHET.postLoops;
 /** Its loop is pulled up farther forward, so that the first draw-through clears the post of the last stitch. */
 const WORKED_SHAPE: StitchShape = {
   ...DOUBLE_CROCHET,
-  postLoops: [WRAP, {...PULLED_LOOP, seat: {centre: [-1.5, 14.7, 4.5], base: [0, 2, 3.8]}}, UPPER_LOOP],
+  postLoops: [
+    WRAP,
+    {...PULLED_LOOP, hookPosition: {center: [-1.5, 14.7, 4.5], base: [0, 2, 3.8]}},
+    UPPER_LOOP,
+  ],
 };
 
 export function buildClip(): BuiltClip {

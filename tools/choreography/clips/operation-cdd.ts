@@ -2,5 +2,5 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {buildSlipKnitPass} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildSlipKnitPass('cdd');
+  return buildSlipKnitPass(2);
 }

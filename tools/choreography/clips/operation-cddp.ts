@@ -1,6 +1,6 @@
 import type {BuiltClip} from '../../solver/ClipBuilder';
-import {buildCentredPurlDecrease} from '../knitting/operations';
+import {buildCenteredPurlDecrease} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildCentredPurlDecrease();
+  return buildCenteredPurlDecrease();
 }

@@ -2,5 +2,5 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {buildPlainStitch} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildPlainStitch('k2tog');
+  return buildPlainStitch('knit', 2);
 }

@@ -2,5 +2,5 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {buildPlainStitch} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildPlainStitch('p2tog');
+  return buildPlainStitch('purl', 2);
 }

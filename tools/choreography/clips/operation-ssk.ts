@@ -2,5 +2,5 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {buildSlipSlipKnit} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildSlipSlipKnit();
+  return buildSlipSlipKnit(2);
 }

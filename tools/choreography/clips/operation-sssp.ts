@@ -2,5 +2,5 @@ import type {BuiltClip} from '../../solver/ClipBuilder';
 import {buildSlipSlipPurl} from '../knitting/operations';
 
 export function buildClip(): BuiltClip {
-  return buildSlipSlipPurl('sssp');
+  return buildSlipSlipPurl(3);
 }

@@ -18,7 +18,9 @@ export function buildClip(): BuiltClip {
     ],
     {durationMs: 1400},
   );
-  const restPoints = getEndPose('yo').newLoop;
-  stage.finishStitch(splitNewLoop(stage.yarn, stage.workingYarn, restPoints[4], restPoints[9]), 'yo');
+  const restPoints = getEndPose({type: 'yarnOver'}).newLoop;
+  stage.finishStitch(splitNewLoop(stage.yarn, stage.workingYarn, restPoints[4], restPoints[9]), {
+    type: 'yarnOver',
+  });
   return stage.buildClip();
 }

@@ -2,7 +2,7 @@ import type {View} from '@engine/types';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {SpiralLesson} from '../rounds/SpiralLesson';
-import {placeRound, ROUND_THREE, ROUND_TWO} from '../rounds/spiralShapes';
+import {createRound, ROUND_THREE, ROUND_TWO} from '../rounds/spiralShapes';
 
 const VIEWS = {
   opening: {x: 0, y: 3, z: 0, radius: 27, yaw: 0, pitch: 0.15},
@@ -20,8 +20,8 @@ export function buildClip(): BuiltClip {
   const lesson = new SpiralLesson(VIEWS.opening);
   const {builder} = lesson;
   const roundOne = lesson.layOutClosedRing();
-  const roundTwo = placeRound(ROUND_TWO, roundOne);
-  const roundThree = placeRound(ROUND_THREE, roundTwo);
+  const roundTwo = createRound(ROUND_TWO, roundOne);
+  const roundThree = createRound(ROUND_THREE, roundTwo);
 
   builder.beginStep('countRing');
   lesson.countStitches([...roundOne].reverse(), VIEWS.roundOne);

@@ -3,9 +3,9 @@ import {addVectors, type Vec3} from '@engine/vec3';
 
 import {aimTool, type Direction} from '../poses';
 import {convertToVector, type CrochetChanges, type CrochetControls} from './controls';
-import {getCarryPose, HOOK_DIRECTIONS, OPEN_ROLL, SEAT_DEPTH} from './hookPoses';
+import {getCarryPose, HOOK_DIRECTIONS, OPEN_ROLL, CARRY_DEPTH} from './hookPoses';
 import {MIN_LOOP_DEPTH, type HookRig} from './HookRig';
-import type {Work} from './Work';
+import type {CrochetFabric} from './CrochetFabric';
 
 /** Takes the loop on the hook in front of the last stitch. */
 const CLEARING_OFFSET: Vec3 = [0, -2, 7];
@@ -27,18 +27,18 @@ const PITCH_PER_HEIGHT = 0.04;
 export class HookPlanner {
   private readonly controls: CrochetControls;
   private readonly rig: HookRig;
-  private readonly work: Work;
+  private readonly fabric: CrochetFabric;
 
-  constructor(controls: CrochetControls, rig: HookRig, work: Work) {
+  constructor(controls: CrochetControls, rig: HookRig, fabric: CrochetFabric) {
     this.controls = controls;
     this.rig = rig;
-    this.work = work;
+    this.fabric = fabric;
   }
 
   /** From the top of the last stitch to the front of `hole`. */
   planApproach(hole: Vec3, direction: Direction): CrochetChanges[] {
     const {rig} = this;
-    const clearPoint = addVectors(rig.getPoint(SEAT_DEPTH), CLEARING_OFFSET);
+    const clearPoint = addVectors(rig.getPoint(CARRY_DEPTH), CLEARING_OFFSET);
     return [
       {
         hook: aimTool(clearPoint, HOOK_SHAFT_START, HOOK_DIRECTIONS.lower),
@@ -60,10 +60,10 @@ export class HookPlanner {
 
   /** Under the working yarn, pivoting about the loop nearest the tip. */
   planSweep(): CrochetChanges[] {
-    const centre = this.rig.getPoint(SEAT_DEPTH);
+    const center = this.rig.getPoint(CARRY_DEPTH);
     const extraPitch = this.controls.hook.pitch - HOOK_DIRECTIONS.carry.pitch;
     return [HOOK_DIRECTIONS.dip, HOOK_DIRECTIONS.draw].map(({yaw, pitch}) => ({
-      hook: aimTool(centre, SEAT_DEPTH, {yaw, pitch: pitch + extraPitch}),
+      hook: aimTool(center, CARRY_DEPTH, {yaw, pitch: pitch + extraPitch}),
     }));
   }
 
@@ -75,9 +75,9 @@ export class HookPlanner {
     ];
   }
 
-  /** Carries the caught yarn to `centre`. The head first turns up and rises, so that both legs hang under it. */
-  planLift(centre: Vec3): CrochetChanges[] {
-    const target = aimTool(centre, LIFTED_LOOP_DEPTH, this.getCarryDirection(centre));
+  /** Carries the caught yarn to `center`. The head first turns up and rises, so that both legs hang under it. */
+  planLift(center: Vec3): CrochetChanges[] {
+    const target = aimTool(center, LIFTED_LOOP_DEPTH, this.getCarryDirection(center));
     const {x, y, pitch} = this.controls.hook;
     return [
       {hook: {y: y + 1, pitch: pitch - 0.18, roll: 0.2}},
@@ -86,10 +86,10 @@ export class HookPlanner {
     ];
   }
 
-  /** Forward, until the loop around `centre` is on the shaft. */
-  planSeating(centre: Vec3): CrochetChanges[] {
+  /** Forward, until the loop around `center` is on the shaft. */
+  planLoopMount(center: Vec3): CrochetChanges[] {
     return [
-      {...getCarryPose(centre, this.getCarryDirection(centre)), guides: this.rig.getLoopGuide(SEAT_DEPTH)},
+      {...getCarryPose(center, this.getCarryDirection(center)), guides: this.rig.getLoopGuide(CARRY_DEPTH)},
     ];
   }
 
@@ -99,8 +99,8 @@ export class HookPlanner {
     return waypoints.map(waypoint => {
       hook = {...hook, ...waypoint.hook};
       guides = {...guides, ...waypoint.guides};
-      const loopCentre = aimTool(convertToVector(hook), -this.rig.getLoopDepth(0, guides), hook);
-      return {...waypoint, lean: this.work.getLeanToward(convertToVector(loopCentre))};
+      const loopCenter = aimTool(convertToVector(hook), -this.rig.getLoopDepth(0, guides), hook);
+      return {...waypoint, lean: this.fabric.getLeanToward(convertToVector(loopCenter))};
     });
   }
 
@@ -110,13 +110,13 @@ export class HookPlanner {
     return {hook: aimTool(hole, holeDepth, direction), guides: {loopDepth: Math.max(loopDepth, crownDepth)}};
   }
 
-  private getCarryDirection(loopCentre: Vec3): Direction {
+  private getCarryDirection(loopCenter: Vec3): Direction {
     const {yaw, pitch} = HOOK_DIRECTIONS.carry;
-    return {yaw, pitch: pitch + PITCH_PER_HEIGHT * Math.max(0, this.getCrownHeightAbove(loopCentre))};
+    return {yaw, pitch: pitch + PITCH_PER_HEIGHT * Math.max(0, this.getCrownHeightAbove(loopCenter))};
   }
 
   private getCrownHeightAbove([, y]: Vec3): number {
-    const [, crownY] = this.work.mapToScene(this.work.getLiveCrown());
+    const [, crownY] = this.fabric.mapToScene(this.fabric.getLiveCrown());
     return crownY - y;
   }
 }

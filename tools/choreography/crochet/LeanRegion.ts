@@ -10,7 +10,7 @@ export type Lean = {x: number; z: number};
 export const NO_LEAN: Lean = {x: 0, z: 0};
 
 const MAX_LEAN_ANGLE = 0.75;
-/** From a crown to the centre of a snug loop on the hook. */
+/** From a crown to the center of a snug loop on the hook. */
 const SNUG_DISTANCE = 6;
 /** From the stitch's foot to the axis of the rotation. */
 const PIVOT_HEIGHT = 1.5;
@@ -32,13 +32,13 @@ export class LeanRegion {
   private readonly inverse: Matrix4;
   private readonly localCrown: Vec3;
 
-  constructor({shape, placePoint}: Stitch) {
-    const [rowX, rowY] = subtractVectors(placePoint([1, 0, 0]), placePoint([-1, 0, 0]));
+  constructor({shape, transformPoint}: Stitch) {
+    const [rowX, rowY] = subtractVectors(transformPoint([1, 0, 0]), transformPoint([-1, 0, 0]));
     this.matrix = new Matrix4()
       .makeRotationZ(Math.atan2(rowY, rowX))
-      .setPosition(...placePoint([0, PIVOT_HEIGHT, 0]));
+      .setPosition(...transformPoint([0, PIVOT_HEIGHT, 0]));
     this.inverse = this.matrix.clone().invert();
-    this.localCrown = transformVector(this.inverse, placePoint(shape.crown));
+    this.localCrown = transformVector(this.inverse, transformPoint(shape.crown));
   }
 
   /** Returns the share of a lean's angle, in [0, 1], by which `point` rotates. */
@@ -58,15 +58,15 @@ export class LeanRegion {
     return transformVector(this.matrix, [localX + offset.x, offset.y, offset.z]);
   }
 
-  /** Returns the least lean that brings the crown within SNUG_DISTANCE of `loopCentre`, up to MAX_LEAN_ANGLE. */
-  getLeanToward(loopCentre: Vec3): Lean {
+  /** Returns the least lean that brings the crown within SNUG_DISTANCE of `loopCenter`, up to MAX_LEAN_ANGLE. */
+  getLeanToward(loopCenter: Vec3): Lean {
     const [crownX, crownY, crownZ] = this.localCrown;
     const crown = new Vector3(0, crownY, crownZ);
-    const centre = new Vector3(...subtractVectors(transformVector(this.inverse, loopCentre), [crownX, 0, 0]));
+    const center = new Vector3(...subtractVectors(transformVector(this.inverse, loopCenter), [crownX, 0, 0]));
     const snugCosine =
-      (crown.lengthSq() + centre.lengthSq() - SNUG_DISTANCE ** 2) / (2 * crown.length() * centre.length());
-    const excessAngle = crown.angleTo(centre) - Math.acos(MathUtils.clamp(snugCosine, -1, 1));
-    const {x, z} = centre.setY(0).setLength(MathUtils.clamp(excessAngle, 0, MAX_LEAN_ANGLE));
+      (crown.lengthSq() + center.lengthSq() - SNUG_DISTANCE ** 2) / (2 * crown.length() * center.length());
+    const excessAngle = crown.angleTo(center) - Math.acos(MathUtils.clamp(snugCosine, -1, 1));
+    const {x, z} = center.setY(0).setLength(MathUtils.clamp(excessAngle, 0, MAX_LEAN_ANGLE));
     return {x, z};
   }
 }

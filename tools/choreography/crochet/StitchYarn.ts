@@ -8,7 +8,7 @@ import {checkRestShapes} from '../castOn/restShape';
 import type {CrochetBuilder} from './controls';
 import {getLastPoint, getStitchPaths, type Stitch, type StitchPaths} from './stitchPaths';
 import type {PostLoop} from './stitchShapes';
-import type {RestingSection, Work} from './Work';
+import type {RestingSection, CrochetFabric} from './CrochetFabric';
 
 const ARCH_RADIUS = 4.8;
 
@@ -16,19 +16,19 @@ const ARCH_RADIUS = 4.8;
 export class StitchYarn {
   readonly stitch: Stitch;
   private readonly builder: CrochetBuilder;
-  private readonly work: Work;
+  private readonly fabric: CrochetFabric;
   private readonly paths: StitchPaths;
   private readonly top: RestingSection;
   private readonly postLoops: RestingSection[] = [];
   /** Taut sections slide freely, so these hold each boundary between two of them. */
   private boundaryPins: Pin[] = [];
 
-  constructor(builder: CrochetBuilder, work: Work, stitch: Stitch) {
+  constructor(builder: CrochetBuilder, fabric: CrochetFabric, stitch: Stitch) {
     this.builder = builder;
-    this.work = work;
+    this.fabric = fabric;
     this.stitch = stitch;
-    this.paths = getStitchPaths(work.live.end, stitch);
-    this.top = {section: work.live.loop, path: this.paths.top};
+    this.paths = getStitchPaths(fabric.live.end, stitch);
+    this.top = {section: fabric.live.loop, path: this.paths.top};
   }
 
   getNextPostLoop(): PostLoop | undefined {
@@ -37,7 +37,7 @@ export class StitchYarn {
 
   /** Returns the point at `height` above the hole that the hook enters next, in work coordinates. */
   getHolePoint(height: number): Vec3 {
-    return this.stitch.placePoint(addVectors(this.getNextPostLoop()?.hole ?? [0, 0, 0], [0, height, 0]));
+    return this.stitch.transformPoint(addVectors(this.getNextPostLoop()?.hole ?? [0, 0, 0], [0, height, 0]));
   }
 
   /** Lifts `strands` by `height` from their rest shapes, where they pass over that hole. */
@@ -46,7 +46,7 @@ export class StitchYarn {
     const lift = subtractVectors(this.getHolePoint(height), hole);
     const archPoint = (point: Vec3): Vec3 =>
       addVectors(point, scaleVector(lift, Math.exp(-((getDistance(point, hole) / ARCH_RADIUS) ** 4))));
-    strands.forEach(({section, path}) => this.work.restSection({section, path: path.map(archPoint)}));
+    strands.forEach(({section, path}) => this.fabric.restSection({section, path: path.map(archPoint)}));
   }
 
   /** Makes the working yarn up to the scene point `end` the next post loop, and pins its end to `getTarget()`. */
@@ -68,14 +68,16 @@ export class StitchYarn {
   pinBoundaries(): void {
     this.releaseBoundaries();
     this.boundaryPins = this.postLoops.map(({section, path}) =>
-      this.builder.yarn.addPin(section, section.getPoint(1), () => this.work.mapWithLean(getLastPoint(path))),
+      this.builder.yarn.addPin(section, section.getPoint(1), () =>
+        this.fabric.mapWithLean(getLastPoint(path)),
+      ),
     );
   }
 
   /** Pulls loops that have left the hook to their rest shapes. */
   restLoops(sections: Section[]): void {
     for (const loop of [this.top, ...this.postLoops]) {
-      if (sections.includes(loop.section)) this.work.restSection(loop);
+      if (sections.includes(loop.section)) this.fabric.restSection(loop);
     }
   }
 
@@ -84,30 +86,30 @@ export class StitchYarn {
     const {yarn} = this.builder;
     const {end} = this.paths;
     const legs = this.getLegs(head);
-    const rise = {section: this.work.live.workingYarn, path: this.paths.rise};
+    const rise = {section: this.fabric.live.workingYarn, path: this.paths.rise};
     const loop = yarn.splitSection(rise.section, this.findNearestPoint(legs.back, end.backLeg[0]));
     const exit = {
       section: yarn.splitSection(loop, this.findNearestPoint(legs.front, end.exit[0])),
       path: end.exit,
     };
-    const workingYarn = yarn.splitSection(exit.section, this.work.mapToScene(getLastPoint(end.exit)));
+    const workingYarn = yarn.splitSection(exit.section, this.fabric.mapToScene(getLastPoint(end.exit)));
     this.releaseBoundaries();
-    this.work.restSection(rise);
-    this.work.restSection(exit);
-    this.work.addStitch(this.stitch, {top: this.top, post: [...this.postLoops, rise, exit]});
-    this.work.live = {end, loop, workingYarn};
+    this.fabric.restSection(rise);
+    this.fabric.restSection(exit);
+    this.fabric.addStitch(this.stitch, {top: this.top, post: [...this.postLoops, rise, exit]});
+    this.fabric.live = {end, loop, workingYarn};
     return loop;
   }
 
   /** Reports each section that cannot reach its rest shape, which means that the hook made another stitch. */
   checkTopology(): void {
-    const {top, post} = this.work.getSections(this.stitch);
+    const {top, post} = this.fabric.getSections(this.stitch);
     const postEntries = post.map(({section}, index) => [`post[${index}]`, section]);
     checkRestShapes(this.builder, {top: top.section, ...Object.fromEntries(postEntries)});
   }
 
   private splitPostLoop(end: Vec3): Section {
-    const {live} = this.work;
+    const {live} = this.fabric;
     const section = live.workingYarn;
     live.workingYarn = this.builder.yarn.splitSection(section, end);
     this.postLoops.push({section, path: this.paths.postLoops[this.postLoops.length]});
@@ -119,13 +121,13 @@ export class StitchYarn {
   }
 
   private getLegs(head: Particle): {back: Vec3[]; front: Vec3[]} {
-    const {workingYarn} = this.work.live;
+    const {workingYarn} = this.fabric.live;
     const headIndex = workingYarn.particles.indexOf(head);
     const points = workingYarn.getPoints();
     return {back: points.slice(0, headIndex), front: points.slice(headIndex + 1)};
   }
 
   private findNearestPoint(points: Vec3[], workPoint: Vec3): Vec3 {
-    return points[findNearestIndex(points, this.work.mapToScene(workPoint))];
+    return points[findNearestIndex(points, this.fabric.mapToScene(workPoint))];
   }
 }

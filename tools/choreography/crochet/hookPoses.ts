@@ -30,22 +30,22 @@ export const OPEN_ROLL = 0.5;
 export const DRAW_ROLL = 2.8;
 
 /** The depth of the loop nearest the tip, between movements. */
-export const SEAT_DEPTH = 15.5;
+export const CARRY_DEPTH = 15.5;
 
-/** From a crown to the centre of the loop that stands on it. */
+/** From a crown to the center of the loop that stands on it. */
 export const LIVE_LOOP_OFFSET: Vec3 = [0, 6.2, 0];
 
-/** The far end of the working yarn, relative to the hook's axis at SEAT_DEPTH. */
+/** The far end of the working yarn, relative to the hook's axis at CARRY_DEPTH. */
 export const FEED_OFFSETS = {
   raised: [-42, 22, -30],
   wrapped: [-53, 5, -19],
   wrappedBehindWork: [-42, -14, -32],
 } satisfies Record<string, Vec3>;
 
-/** Returns the pose between movements, with the loop nearest the tip around `centre`. */
-export function getCarryPose(centre: Vec3, direction: Direction = HOOK_DIRECTIONS.carry): CrochetChanges {
+/** Returns the pose between movements, with the loop nearest the tip around `center`. */
+export function getCarryPose(center: Vec3, direction: Direction = HOOK_DIRECTIONS.carry): CrochetChanges {
   return {
-    hook: {...aimTool(centre, SEAT_DEPTH, direction), opacity: 1},
-    feed: convertToPosition(addVectors(centre, FEED_OFFSETS.raised)),
+    hook: {...aimTool(center, CARRY_DEPTH, direction), opacity: 1},
+    feed: convertToPosition(addVectors(center, FEED_OFFSETS.raised)),
   };
 }

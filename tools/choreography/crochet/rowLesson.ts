@@ -3,8 +3,8 @@ import {CrochetLesson} from './CrochetLesson';
 import type {Movement} from './stitchMovements';
 import type {Stitch} from './stitchPaths';
 import {SINGLE_CROCHET, type StitchShape} from './stitchShapes';
-import {createSwatch, placeInRow, type FinishedRows} from './swatch';
-import type {RestingSection} from './Work';
+import {createSwatch, createRowStitch, type FinishedRows} from './swatch';
+import type {RestingSection} from './CrochetFabric';
 
 /** The number of stitches of the top row that are finished when a lesson opens. */
 export const STARTED_STITCH_COUNT = 2;
@@ -38,7 +38,7 @@ export function buildRowLesson({
   finishedRows,
 }: RowLessonOptions): BuiltClip {
   const row = Array.from({length: STARTED_STITCH_COUNT + 1 + repeatCount}, (_, index) =>
-    placeInRow(shape, index),
+    createRowStitch(shape, index),
   );
   const {lesson, rowBelow} = openRowLesson(row, finishedRows);
   const stitches = row.slice(STARTED_STITCH_COUNT);

@@ -1,7 +1,7 @@
 // Each stitch as a list of movements, so that a lesson can teach it one step at a time or work it in one go.
 import type {Direction} from '../poses';
-import type {Crocheter} from './Crocheter';
-import type {RestingSection} from './Work';
+import type {HookController} from './HookController';
+import type {RestingSection} from './CrochetFabric';
 
 /** What the viewer must see during a movement. */
 export type Subject = 'insertion' | 'hole' | 'behindWork' | 'yarnOver' | 'loops';
@@ -9,7 +9,7 @@ export type Subject = 'insertion' | 'hole' | 'behindWork' | 'yarnOver' | 'loops'
 export interface Movement {
   stepId: string;
   subject: Subject;
-  run: (crocheter: Crocheter) => void;
+  run: (controller: HookController) => void;
 }
 
 const TRANSLUCENT = {hook: {opacity: 0.55}};
@@ -19,24 +19,24 @@ function createInsertion(stepId: string, strands: RestingSection[], direction?: 
   return {
     stepId,
     subject: 'insertion',
-    run(crocheter) {
-      if (strands.length > 0) crocheter.colors.markTargets(strands.map(({section}) => section));
-      crocheter.insertHook(strands, direction);
+    run(controller) {
+      if (strands.length > 0) controller.colors.markTargets(strands.map(({section}) => section));
+      controller.insertHook(strands, direction);
     },
   };
 }
 
 function createYarnOver(stepId: string, subject: Subject): Movement {
-  return {stepId, subject, run: crocheter => crocheter.wrapYarn()};
+  return {stepId, subject, run: controller => controller.wrapYarn()};
 }
 
 function createDrawThrough(stepId: string, loopCount: number, subject: Subject = 'loops'): Movement {
   return {
     stepId,
     subject,
-    run(crocheter) {
-      crocheter.queueChanges(TRANSLUCENT);
-      crocheter.drawThroughLoops(loopCount);
+    run(controller) {
+      controller.queueChanges(TRANSLUCENT);
+      controller.drawThroughLoops(loopCount);
     },
   };
 }
@@ -44,33 +44,33 @@ function createDrawThrough(stepId: string, loopCount: number, subject: Subject =
 function prependAction(action: Movement['run'], movement: Movement): Movement {
   return {
     ...movement,
-    run(crocheter) {
-      action(crocheter);
-      movement.run(crocheter);
+    run(controller) {
+      action(controller);
+      movement.run(controller);
     },
   };
 }
 
 /** Only a stitch's first turn of the hook is a step of its own. */
 function addCatch(movement: Movement): Movement {
-  return prependAction(crocheter => crocheter.catchYarn(), movement);
+  return prependAction(controller => controller.catchYarn(), movement);
 }
 
 function getFirstCatch(subject: Subject): Movement[] {
   return [
     createYarnOver('yarnOver', subject),
-    {stepId: 'turnHook', subject, run: crocheter => crocheter.catchYarn()},
+    {stepId: 'turnHook', subject, run: controller => controller.catchYarn()},
   ];
 }
 
-const PULL_UP: Movement = {stepId: 'pullUpLoop', subject: 'hole', run: crocheter => crocheter.pullUpLoop()};
+const PULL_UP: Movement = {stepId: 'pullUpLoop', subject: 'hole', run: controller => controller.pullUpLoop()};
 
 const YARN_OVER_FIRST: Movement = {
   stepId: 'yarnOverFirst',
   subject: 'yarnOver',
-  run(crocheter) {
-    crocheter.wrapYarn();
-    crocheter.keepWrap();
+  run(controller) {
+    controller.wrapYarn();
+    controller.keepWrap();
   },
 };
 
@@ -88,7 +88,7 @@ function getFinish(loopCount: number): Movement[] {
 export function getChainMovements(): Movement[] {
   const [yarnOver, turnHook] = getFirstCatch('yarnOver');
   return [
-    prependAction(crocheter => crocheter.colors.markOldestLoop(), yarnOver),
+    prependAction(controller => controller.colors.markOldestLoop(), yarnOver),
     turnHook,
     createDrawThrough('finishStitch', 1),
   ];
@@ -99,7 +99,7 @@ export function getSlipStitchMovements(strands: RestingSection[]): Movement[] {
     createInsertion('insertHook', strands),
     ...getFirstCatch('behindWork'),
     prependAction(
-      crocheter => crocheter.colors.markOldestLoop(),
+      controller => controller.colors.markOldestLoop(),
       createDrawThrough('finishStitch', 1, 'hole'),
     ),
   ];

@@ -3,11 +3,11 @@ import {addVectors, type Vec3} from '@engine/vec3';
 import {translatePath, type StitchShape} from './stitchShapes';
 
 /** Maps a stitch's own coordinates to the work's. It may bend or shear the stitch, but not mirror it. */
-export type Placement = (point: Vec3) => Vec3;
+export type PointTransform = (point: Vec3) => Vec3;
 
 export interface Stitch {
   shape: StitchShape;
-  placePoint: Placement;
+  transformPoint: PointTransform;
 }
 
 /** What the next stitch continues from, in work coordinates. */
@@ -49,24 +49,26 @@ export function getLastPoint(path: readonly Vec3[]): Vec3 {
   return path[path.length - 1];
 }
 
-export function getStitchEnd({shape, placePoint}: Stitch): StitchEnd {
-  const frontLeg = translatePath(FRONT_LEG, shape.crown).map(placePoint);
+export function getStitchEnd({shape, transformPoint}: Stitch): StitchEnd {
+  const frontLeg = translatePath(FRONT_LEG, shape.crown).map(transformPoint);
   return {
-    backLeg: translatePath(BACK_LEG, shape.crown).map(placePoint),
+    backLeg: translatePath(BACK_LEG, shape.crown).map(transformPoint),
     frontLeg,
-    exit: [getLastPoint(frontLeg), ...shape.exit.map(placePoint)],
+    exit: [getLastPoint(frontLeg), ...shape.exit.map(transformPoint)],
   };
 }
 
 export function getStitchPaths(previous: StitchEnd, stitch: Stitch): StitchPaths {
-  const {shape, placePoint} = stitch;
+  const {shape, transformPoint} = stitch;
   const end = getStitchEnd(stitch);
   let path = previous.exit;
-  const postLoops = shape.postLoops.map(loop => (path = [getLastPoint(path), ...loop.path.map(placePoint)]));
+  const postLoops = shape.postLoops.map(
+    loop => (path = [getLastPoint(path), ...loop.path.map(transformPoint)]),
+  );
   return {
-    top: [...previous.backLeg, ...translatePath(HEAD, shape.crown).map(placePoint), ...previous.frontLeg],
+    top: [...previous.backLeg, ...translatePath(HEAD, shape.crown).map(transformPoint), ...previous.frontLeg],
     postLoops,
-    rise: [getLastPoint(path), ...shape.rise.map(placePoint), end.backLeg[0]],
+    rise: [getLastPoint(path), ...shape.rise.map(transformPoint), end.backLeg[0]],
     end,
   };
 }

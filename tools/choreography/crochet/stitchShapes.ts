@@ -9,8 +9,8 @@ export const STITCH_WIDTH = 9;
 /** A loop that is on the hook while its stitch is being made, and afterwards is part of the stitch's post. */
 export interface PostLoop {
   path: Vec3[];
-  /** The loop's centre while it is on the hook, and the point that it hangs from. A yarn over has neither. */
-  seat?: {centre: Vec3; base: Vec3};
+  /** The loop's center while it is on the hook, and the point that it hangs from. A yarn over has neither. */
+  hookPosition?: {center: Vec3; base: Vec3};
   /** The hole through which the loop is pulled up, if any. */
   hole?: Vec3;
 }
@@ -19,7 +19,7 @@ export interface PostLoop {
 export interface StitchShape {
   /** Where the next loop comes up through the stitch's top V. */
   crown: Vec3;
-  /** From the crown to the centre of that loop while it is on the hook. By default it is straight up. */
+  /** From the crown to the center of that loop while it is on the hook. By default it is straight up. */
   liveLoopOffset?: Vec3;
   /** The height by which the V of the stitch below stays arched. */
   holeStretch?: number;
@@ -72,7 +72,7 @@ function getPulledLoop(leadIn: Vec3, height: number): PostLoop {
   const legY = 3.3 + 0.4 * height;
   return {
     path: [leadIn, ...FOOT_IN, [1.2, legY, 3.9], ...raisePath(COLLAR, height), [-2.2, legY, 4], ...FOOT_OUT],
-    seat: {centre: [-1, 10.5 + 1.6 * height, 3.5], base: [0, 2, 3.8]},
+    hookPosition: {center: [-1, 10.5 + 1.6 * height, 3.5], base: [0, 2, 3.8]},
     hole: HOLE,
   };
 }
@@ -102,7 +102,7 @@ export const DOUBLE_CROCHET: StitchShape = {
         [-1.1, 3, -4.4], ...raisePath(COLLAR_RISE, 2.6), [-0.3, 12.8, 0.8], [0.6, 14.6, 2.4],
         ...raisePath(COLLAR, 11), [-3.1, 13.6, 2], ...raisePath(COLLAR_EXIT, 2.6).slice(0, -1), [-3.4, 8, -4.3],
       ],
-      seat: {centre: [-2, 21, 3], base: [-2, 12, 0.5]},
+      hookPosition: {center: [-2, 21, 3], base: [-2, 12, 0.5]},
     },
   ],
   rise: [[-2.8, 10.2, -5.1], [-1.7, 12.8, -4.9], ...raisePath(COLLAR_RISE, 11)],
@@ -130,7 +130,7 @@ function getIncreaseStitch(side: 1 | -1): StitchShape {
     postLoops: [
       {
         path,
-        seat: {centre: [legX - 2, 11, 3.5], base: [1.8 * side, 2, 3.8]},
+        hookPosition: {center: [legX - 2, 11, 3.5], base: [1.8 * side, 2, 3.8]},
         hole: [side - 0.9, 0.5 - 0.2 * side, 0],
       },
     ],
@@ -164,7 +164,7 @@ export const DECREASE: StitchShape = {
         ...translatePath(COLLAR, DECREASE_COLLAR_OFFSET).slice(0, -1), [-9.7, 4.8, 2.4], [-10.1, 3, 4],
         ...translatePath(FOOT_OUT, SECOND_HOLE),
       ],
-      seat: {centre: [-7, 11, 3], base: [-STITCH_WIDTH, 2, 3.8]},
+      hookPosition: {center: [-7, 11, 3], base: [-STITCH_WIDTH, 2, 3.8]},
       hole: SECOND_HOLE,
     },
   ],
@@ -200,7 +200,7 @@ export const BACK_LOOP_SINGLE_CROCHET: StitchShape = {
   postLoops: [
     {
       path: SINGLE_CROCHET.postLoops[0].path.map(moveToBackLoop),
-      seat: {centre: [-1, 10.5, 1.5], base: [0, 2, 0]},
+      hookPosition: {center: [-1, 10.5, 1.5], base: [0, 2, 0]},
       hole: [0, 1.8, -0.5],
     },
   ],

@@ -4,9 +4,9 @@ import {Euler, Vector3} from 'three';
 import {addVectors, subtractVectors, type Vec3} from '@engine/vec3';
 
 import {TIGHT_KNOT} from '../castOn/slipKnotShapes';
-import {getStitchEnd, getTopHole, type Placement, type Stitch} from './stitchPaths';
+import {getStitchEnd, getTopHole, type PointTransform, type Stitch} from './stitchPaths';
 import {CHAIN, STITCH_WIDTH, type StitchShape} from './stitchShapes';
-import type {WorkLayout} from './Work';
+import type {FabricLayout} from './CrochetFabric';
 
 /** The first chain's bump starts around the edge of the row below. */
 // prettier-ignore
@@ -28,16 +28,16 @@ export interface FinishedRows {
   columnCount: number;
 }
 
-export interface Swatch extends WorkLayout {
+export interface Swatch extends FabricLayout {
   /** The last finished row, by the column index of the top row. */
   rowBelow: Stitch[];
 }
 
 /** Column 0 is at the origin, on the crocheter's right. `lean` moves the stitch's top toward +x. */
-export function placeInRow(shape: StitchShape, columnIndex: number, lean: number = 0): Stitch {
+export function createRowStitch(shape: StitchShape, columnIndex: number, lean: number = 0): Stitch {
   return {
     shape,
-    placePoint: ([x, y, z]) => [x - columnIndex * STITCH_WIDTH + (lean * y) / shape.crown[1], y, z],
+    transformPoint: ([x, y, z]) => [x - columnIndex * STITCH_WIDTH + (lean * y) / shape.crown[1], y, z],
   };
 }
 
@@ -46,7 +46,7 @@ function getTurningChains(shape: StitchShape): Stitch[] {
   const chainCount = Math.max(1, Math.ceil((shape.crown[1] - FIRST_TURNING_CROWN[1]) / TURNING_CHAIN_HEIGHT));
   return Array.from({length: chainCount}, (_, index) => ({
     shape: index === 0 ? FIRST_TURNING_CHAIN : CHAIN,
-    placePoint(point) {
+    transformPoint(point) {
       const [x, y, z] = subtractVectors(point, CHAIN.crown);
       const bend = index === chainCount - 1 ? TURNING_CHAIN_CURVATURE * Math.max(0, -x) : 0;
       const offset = new Vector3(-z, -x * TURNING_CHAIN_SCALE, y).applyEuler(
@@ -57,20 +57,23 @@ function getTurningChains(shape: StitchShape): Stitch[] {
   }));
 }
 
-function moveStitches(stitches: Stitch[], placeRow: Placement): Stitch[] {
-  return stitches.map(({shape, placePoint}) => ({shape, placePoint: point => placeRow(placePoint(point))}));
+function moveStitches(stitches: Stitch[], transformRowPoint: PointTransform): Stitch[] {
+  return stitches.map(({shape, transformPoint}) => ({
+    shape,
+    transformPoint: point => transformRowPoint(transformPoint(point)),
+  }));
 }
 
 /** The slip knot takes the position of `chain`, with its collar in place of that chain's V. */
-function getSlipKnot(chain: Stitch): Pick<WorkLayout, 'leadPaths' | 'start'> {
+function getSlipKnot(chain: Stitch): Pick<FabricLayout, 'leadPaths' | 'start'> {
   const start = getStitchEnd(chain);
   const knot = [...TAIL, ...TIGHT_KNOT.collar].map(([x, y, z]) =>
-    chain.placePoint(addVectors([-x, y, -z], KNOT_OFFSET, CHAIN.crown)),
+    chain.transformPoint(addVectors([-x, y, -z], KNOT_OFFSET, CHAIN.crown)),
   );
   return {leadPaths: [[...knot, start.backLeg[0]]], start};
 }
 
-/** `startedRow` holds the first stitches of the top row, from `placeInRow`. */
+/** `startedRow` holds the first stitches of the top row, from `createRowStitch`. */
 export function createSwatch({shape, rowCount, columnCount}: FinishedRows, startedRow: Stitch[]): Swatch {
   const stitches = [...getTurningChains(startedRow[0].shape), ...startedRow];
   const rows: Stitch[][] = [];
@@ -80,16 +83,19 @@ export function createSwatch({shape, rowCount, columnCount}: FinishedRows, start
   for (let depth = 0; depth <= rowCount; depth++) {
     const isFoundation = depth === rowCount;
     const rowShape = isFoundation ? CHAIN : shape;
-    const row = Array.from({length: columnCount}, (_, columnIndex) => placeInRow(rowShape, columnIndex));
+    const row = Array.from({length: columnCount}, (_, columnIndex) => createRowStitch(rowShape, columnIndex));
     const turnPoint = ([x, y, z]: Vec3): Vec3 => (depth % 2 === 0 ? [-x, y, -z] : [x, y, z]);
     const rowOrigin = subtractVectors(
       origin,
-      turnPoint(row[columnCount - 1].placePoint(getTopHole(rowShape))),
+      turnPoint(row[columnCount - 1].transformPoint(getTopHole(rowShape))),
     );
-    const placeRow: Placement = point => addVectors(rowOrigin, turnPoint(point));
-    rows.push(moveStitches(row, placeRow));
-    stitches.unshift(...moveStitches(isFoundation ? [] : getTurningChains(shape), placeRow), ...rows[depth]);
-    [knotPosition] = moveStitches([placeInRow(CHAIN, -1)], placeRow);
+    const transformRowPoint: PointTransform = point => addVectors(rowOrigin, turnPoint(point));
+    rows.push(moveStitches(row, transformRowPoint));
+    stitches.unshift(
+      ...moveStitches(isFoundation ? [] : getTurningChains(shape), transformRowPoint),
+      ...rows[depth],
+    );
+    [knotPosition] = moveStitches([createRowStitch(CHAIN, -1)], transformRowPoint);
     origin = rowOrigin;
   }
   return {...getSlipKnot(knotPosition), stitches, rowBelow: rows[0].reverse()};

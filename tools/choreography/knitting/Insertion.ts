@@ -37,7 +37,7 @@ export class Insertion {
   readonly mount: Mount;
   /** True if the needle enters from the far side of the near leg, as for a knit, which opens loops to a figure eight. */
   readonly isCrosswise: boolean;
-  readonly centre: Vec3;
+  readonly center: Vec3;
   readonly yawDegrees: number;
 
   constructor(loops: readonly StageLoop[], side: EntrySide, mount: Mount = WESTERN) {
@@ -47,7 +47,7 @@ export class Insertion {
     this.isCrosswise = side === mount;
     const portSum = loops.reduce((sum, {ports}) => sum + ports[0][0] + ports[1][0], 0);
     const x = portSum / (2 * loops.length);
-    this.centre = [x, 4.8 + 1.1 * (loops.length - 1) ** 2 - 0.25 * x, 0];
+    this.center = [x, 4.8 + 1.1 * (loops.length - 1) ** 2 - 0.25 * x, 0];
     this.yawDegrees = side * (this.isCrosswise ? 55 : 42);
   }
 
@@ -57,7 +57,7 @@ export class Insertion {
   }
 
   getLeftY(): number {
-    return this.centre[1] + (this.isCrosswise ? 6 : 5.6);
+    return this.center[1] + (this.isCrosswise ? 6 : 5.6);
   }
 
   /** The depth at which the right needle's tip is just outside the loops. */
@@ -67,16 +67,16 @@ export class Insertion {
 
   /** The left needle's tip x that keeps all the loops on it. */
   getLeftTipX(): number {
-    return this.centre[0] + 5 + this.loops.length;
+    return this.center[0] + 5 + this.loops.length;
   }
 
   /** A pose on the right needle's way from rest to the loops, clear of the left needle. */
   getApproachPose(): NeedlePose {
-    return aimNeedle([this.centre[0] + 2.5, this.getLeftY() + 0.5, 6.8 * this.side], this.yawDegrees / 2, 0);
+    return aimNeedle([this.center[0] + 2.5, this.getLeftY() + 0.5, 6.8 * this.side], this.yawDegrees / 2, 0);
   }
 
   getRightPose(depth: number): NeedlePose {
-    return aimNeedle(this.centre, this.yawDegrees, depth);
+    return aimNeedle(this.center, this.yawDegrees, depth);
   }
 
   /** Over the next move, gathers the closed loops with one leg on either side of the right needle's path. */
@@ -92,27 +92,27 @@ export class Insertion {
   /** Over the next move, lets the loops hang side by side from the left needle alone. */
   closeLoops(stage: KnittingStage, rightPose: NeedlePose, spread = 1): void {
     this.loops.forEach((loop, loopIndex) => {
-      const centre: Vec3 = [this.centre[0] + this.getLoopOffset(loopIndex), this.getLeftY(), 0];
-      stage.shapeLoop(loop, getNeedleArc(centre, this.mount, spread), rightPose);
+      const center: Vec3 = [this.center[0] + this.getLoopOffset(loopIndex), this.getLeftY(), 0];
+      stage.shapeLoop(loop, getNeedleArc(center, this.mount, spread), rightPose);
     });
   }
 
   /** Swings the right needle, which has drawn a wrap through, clear of the loops, and pushes it into the wrap. */
-  seatWrap(stage: KnittingStage): void {
-    const {centre, side, loops} = this;
-    const seatedPose = aimNeedle(
-      [centre[0] + 1, centre[1] + 2.5, (6.6 + 0.6 * loops.length) * side],
+  mountWrap(stage: KnittingStage): void {
+    const {center, side, loops} = this;
+    const mountedPose = aimNeedle(
+      [center[0] + 1, center[1] + 2.5, (6.6 + 0.6 * loops.length) * side],
       12 * side,
       6,
     );
-    this.closeLoops(stage, seatedPose, 2);
+    this.closeLoops(stage, mountedPose, 2);
     stage.moveControls(
       [
         {
-          right: aimNeedle([centre[0] + 3.5, centre[1] + 0.8, (6.4 + loops.length) * side], 30 * side, 3.5),
+          right: aimNeedle([center[0] + 3.5, center[1] + 0.8, (6.4 + loops.length) * side], 30 * side, 3.5),
           wrap: {distance: 3.5},
         },
-        {right: seatedPose, left: {opacity: 1}, wrap: {distance: 6, radius: 2.9, angle: side * 1.25}},
+        {right: mountedPose, left: {opacity: 1}, wrap: {distance: 6, radius: 2.9, angle: side * 1.25}},
       ],
       {durationMs: 650},
     );
@@ -120,23 +120,23 @@ export class Insertion {
 
   /** `flare` scales how far the legs of a figure eight spread along the left needle. */
   protected shapeLoops(stage: KnittingStage, leftWidth: number, rightWidth: number, flare: number): void {
-    const {centre, side, isCrosswise} = this;
+    const {center, side, isCrosswise} = this;
     const yaw = MathUtils.degToRad(this.yawDegrees);
     const axis: Vec3 = [Math.cos(yaw), 0, Math.sin(yaw)];
     const lateral: Vec3 = [side * axis[2], 0, -side * axis[0]];
     this.loops.forEach((loop, loopIndex) => {
       const offset = this.getLoopOffset(loopIndex);
-      const x = centre[0] + offset;
-      const ringCentre = addVectors(centre, scaleVector(axis, isCrosswise ? -offset : offset));
+      const x = center[0] + offset;
+      const ringCenter = addVectors(center, scaleVector(axis, isCrosswise ? -offset : offset));
       const arc = getNeedleArc([x, this.getLeftY(), 0], this.mount, isCrosswise ? 2.6 * flare : 1);
       const getCrossing = (direction: number): Vec3[] =>
-        isCrosswise ? [[x + 3.9 * flare * direction, centre[1] + 2.7, 0.2 * direction * side]] : [];
+        isCrosswise ? [[x + 3.9 * flare * direction, center[1] + 2.7, 0.2 * direction * side]] : [];
       const waypoints = [
-        addVectors(ringCentre, scaleVector(lateral, -leftWidth)),
+        addVectors(ringCenter, scaleVector(lateral, -leftWidth)),
         ...getCrossing(-1),
         ...arc,
         ...getCrossing(1),
-        addVectors(ringCentre, scaleVector(lateral, rightWidth)),
+        addVectors(ringCenter, scaleVector(lateral, rightWidth)),
       ];
       stage.shapeLoop(loop, waypoints, this.getRightPose(0));
     });

@@ -1,8 +1,7 @@
-import type {Operation} from '@chart/types';
 import {COURSE_HEIGHT, LOOP_SPACING, NEEDLE_HEIGHT, YARN_RADIUS} from '@engine/dimensions';
-import {DRAW_DIRECTIONS, PARENT_LAYERS} from '@engine/knitting/operationLayers';
 import {ENTRY_PORT_INDEX, EXIT_PORT_INDEX} from '@engine/fabric/loopShape';
 import {getEndPose} from '@engine/knitting/endPoses';
+import type {StitchPrimitive} from '@engine/knitting/primitiveClips';
 import {getLiveLoop} from '@engine/knitting/restShapes';
 import {getLiveBendWeight, getRestYarn, isHeadPoint, REST_GAP, type YarnSide} from '@engine/knitting/stage';
 import {getTautYarn} from '@engine/knitting/workingYarn';
@@ -13,17 +12,17 @@ import type {MoveOptions} from '../../solver/ClipBuilder';
 import type {Section} from '../../solver/Section';
 import type {Pin} from '../../solver/Simulation';
 import {convertToPosition} from '../poses';
-import {createCapsuleChain, KnittingStage, type StageLoop} from './KnittingStage';
+import {createCapsuleChain, KnittingStage, type StageChanges, type StageLoop} from './KnittingStage';
 import type {NewLoop} from './newLoop';
-import {sampleRange, shapeStitch} from './stitchMovements';
+import {sampleRange, shapeNewLoop, shapeParent} from './stitchMovements';
 
 const PORT_PIN_FORCE = 1.3;
 const FINAL_HOLD_FORCE = 0.2;
 const MAX_RESIDUAL = 1;
 
 /**
- * The stage of one chart operation. It simulates only the loops to be worked and the working yarn, and keeps
- * them clear of the space that any chart's fabric could occupy.
+ * The stage of one primitive. It simulates only the loops to be worked and the working yarn, and keeps
+ * them clear of the space that any pattern's fabric could occupy.
  */
 export class OperationStage extends KnittingStage {
   /** Counted from the left needle's tip. */
@@ -44,35 +43,38 @@ export class OperationStage extends KnittingStage {
     this.getObstacles = () => [
       ...this.getFabricObstacles(),
       ...this.getLegObstacles(),
-      ...this.getNeighbourObstacles(),
+      ...this.getNeighborObstacles(),
     ];
   }
 
   /** Pulls the stitch into the pose from which playback settles it into the fabric. */
-  finishStitch(newLoop: NewLoop, operation: Operation): void {
-    const {node, anchor, feed, parents, newLoop: restPoints} = getEndPose(operation);
-    const face = DRAW_DIRECTIONS[operation];
-    const exitFoot = restPoints.slice(-2);
-    const layeredParents = parents.map((_, layer): StageLoop => {
-      const parentIndex = PARENT_LAYERS[operation].indexOf(layer);
-      const {section, ports} = this.loops[parentIndex];
-      const shift: Vec3 = [0, 0, parents[parentIndex].portZ];
-      return {section, ports: [addVectors(ports[0], shift), addVectors(ports[1], shift)]};
-    });
+  finishStitch(newLoop: NewLoop, primitive: StitchPrimitive): void {
+    const {node, face, anchor, feed, parents, newLoop: restPoints} = getEndPose(primitive);
+    const workingPath = sampleRange([...restPoints.slice(-2), ...getTautYarn(anchor, feed)], 1, 4);
     this.fabricPins.forEach(pin => this.yarn.removePin(pin));
-    const pullToRest = (force: number | undefined, options: MoveOptions): void => {
-      const right = shapeStitch(this, {newLoop, parents: layeredParents, face, node}, force);
-      this.yarn.shapeSection(
-        newLoop.workingYarn,
-        sampleRange([...exitFoot, ...getTautYarn(anchor, feed)], 1, 4),
-        {force},
-      );
-      this.moveControls({right, left: {y: NEEDLE_HEIGHT}, feed: convertToPosition(feed)}, options);
-    };
-    pullToRest(undefined, {durationMs: 900, minSampleCount: 90});
-    pullToRest(FINAL_HOLD_FORCE, {durationMs: 80, minSampleCount: 40});
+    this.pullToEndPose(force => {
+      const right = shapeNewLoop(this, {newLoop, parents: this.loops, face, node}, force);
+      parents.forEach(({head, portDepths}, parentIndex) => {
+        const {section, ports} = this.loops[parentIndex];
+        const [leftPort, rightPort] = ports.map((port, index) => addVectors(port, [0, 0, portDepths[index]]));
+        shapeParent(this, {section, ports: [leftPort, rightPort]}, head, right, force);
+      });
+      this.yarn.shapeSection(newLoop.workingYarn, workingPath, {force});
+      return {right, feed: convertToPosition(feed)};
+    });
+  }
+
+  /**
+   * Ends the clip exactly in a pose, and reports yarn that cannot reach it under collisions. `shapeYarn` holds
+   * the yarn in that pose with `force`, and returns the pose's controls.
+   */
+  pullToEndPose(shapeYarn: (force: number | undefined) => StageChanges): void {
+    const pullYarn = (force: number | undefined, options: MoveOptions): void =>
+      this.moveControls({left: {y: NEEDLE_HEIGHT}, ...shapeYarn(force)}, options);
+    pullYarn(undefined, {durationMs: 900, minSampleCount: 90});
+    pullYarn(FINAL_HOLD_FORCE, {durationMs: 80, minSampleCount: 40});
     this.checkResiduals(this.yarn.getSections(), MAX_RESIDUAL);
-    pullToRest(FINAL_HOLD_FORCE, {durationMs: 60, isKinematic: true});
+    pullYarn(FINAL_HOLD_FORCE, {durationMs: 60, isKinematic: true});
   }
 
   private getAnchor(): Vec3 {
@@ -121,7 +123,7 @@ export class OperationStage extends KnittingStage {
   }
 
   /** The nearest possible live loop on each needle. */
-  private getNeighbourObstacles(): Capsule[] {
+  private getNeighborObstacles(): Capsule[] {
     const {left, fabric} = this.controls;
     const bendLoop = (node: Vec3, needleWeight: number, lift: number): Vec3[] =>
       getLiveLoop(node, 1, 0).map((point, shapeIndex) => {

@@ -19,7 +19,7 @@ export type NewLoop = LoopSections & {workingYarn: Section};
 /** Yarn over a needle: its distance from the tip, its radius, and its angle from local +y toward local +z. */
 export type Wrap = {distance: number; radius: number; angle: number};
 
-/** From a needle's axis to the centreline of yarn that lies on its shaft. */
+/** From a needle's axis to the centerline of yarn that lies on its shaft. */
 export const WRAP_RADIUS = NEEDLE_RADIUS + YARN_RADIUS;
 export const WRAP_HOLD_FORCE = 0.14;
 export const EXIT_LEG_LENGTH = 9;

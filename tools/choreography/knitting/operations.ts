@@ -1,7 +1,6 @@
-// Each chart operation as a sequence of movements.
-import {CONSUMED_COUNTS} from '@chart/operations';
-import type {Operation} from '@chart/types';
-import {BACK, FRONT, YARN_SIDES, type YarnSide} from '@engine/knitting/stage';
+// The ways of drawing a loop through untwisted parents, each as a sequence of movements.
+import {BACK, FRONT, type YarnSide} from '@engine/knitting/stage';
+import {drawLoop, type DrawLoop, type Face} from '@pattern/knit/primitives';
 
 import type {BuiltClip} from '../../solver/ClipBuilder';
 import {FROM_BACK, FROM_FRONT, Insertion, REVERSED, WESTERN} from './Insertion';
@@ -37,15 +36,15 @@ function drawNewLoop(stage: OperationStage, insertion: Insertion): NewLoop {
   return newLoop;
 }
 
-function completeStitch(stage: OperationStage, insertion: Insertion, operation: Operation): BuiltClip {
-  stage.finishStitch(drawNewLoop(stage, insertion), operation);
+function completeStitch(stage: OperationStage, insertion: Insertion, primitive: DrawLoop): BuiltClip {
+  stage.finishStitch(drawNewLoop(stage, insertion), primitive);
   return stage.buildClip();
 }
 
-function workLoops(stage: OperationStage, insertion: Insertion, operation: Operation): BuiltClip {
+export function workLoops(stage: OperationStage, insertion: Insertion, primitive: DrawLoop): BuiltClip {
   stage.beginStep('insert');
   insertNeedle(stage, insertion);
-  return completeStitch(stage, insertion, operation);
+  return completeStitch(stage, insertion, primitive);
 }
 
 /** Slips the first `loopCount` loops knitwise, one at a time, which reverses their mount. */
@@ -65,31 +64,31 @@ function reverseMounts(stage: OperationStage, loopCount: number): void {
   passYarn(stage, FRONT);
 }
 
-export function buildPlainStitch(operation: 'k' | 'p' | 'k2tog' | 'p2tog'): BuiltClip {
-  const [yarnSide] = YARN_SIDES[operation];
-  const stage = new OperationStage(CONSUMED_COUNTS[operation], yarnSide);
-  return workLoops(stage, new Insertion(stage.loops, yarnSide === BACK ? FROM_FRONT : FROM_BACK), operation);
+/** Works the first `parentCount` loops together as they lie. */
+export function buildPlainStitch(face: Face, parentCount: number): BuiltClip {
+  const stage = new OperationStage(parentCount, face === 'knit' ? BACK : FRONT);
+  const insertion = new Insertion(stage.loops, face === 'knit' ? FROM_FRONT : FROM_BACK);
+  return workLoops(stage, insertion, drawLoop(face, [...stage.loops.keys()].reverse()));
 }
 
-export function buildSlipSlipKnit(): BuiltClip {
-  const stage = new OperationStage(2, BACK);
-  const slippedLoops = slipEachKnitwise(stage, 2);
+export function buildSlipSlipKnit(parentCount: number): BuiltClip {
+  const stage = new OperationStage(parentCount, BACK);
+  const slippedLoops = slipEachKnitwise(stage, parentCount);
   stage.beginStep('insert');
   const insertion = insertLeftNeedle(stage, slippedLoops, REVERSED);
   pushNeedle(stage, insertion);
-  return completeStitch(stage, insertion, 'ssk');
+  return completeStitch(stage, insertion, drawLoop('knit', [...stage.loops.keys()]));
 }
 
-export function buildSlipSlipPurl(operation: 'ssp' | 'sssp'): BuiltClip {
-  const parentCount = CONSUMED_COUNTS[operation];
+export function buildSlipSlipPurl(parentCount: number): BuiltClip {
   const stage = new OperationStage(parentCount, BACK);
   reverseMounts(stage, parentCount);
-  return workLoops(stage, new Insertion(stage.loops, FROM_BACK, REVERSED), operation);
+  const insertion = new Insertion(stage.loops, FROM_BACK, REVERSED);
+  return workLoops(stage, insertion, drawLoop('purl', [...stage.loops.keys()]));
 }
 
 /** sk2p slips one loop and cdd slips two together. The rest of the three are knitted. */
-export function buildSlipKnitPass(operation: 'sk2p' | 'cdd'): BuiltClip {
-  const slippedCount = operation === 'sk2p' ? 1 : 2;
+export function buildSlipKnitPass(slippedCount: 1 | 2): BuiltClip {
   const stage = new OperationStage(3, BACK);
   stage.beginStep('slip');
   const slippedLoops = slipLoops(stage, new Insertion(stage.loops.slice(0, slippedCount), FROM_FRONT));
@@ -109,19 +108,23 @@ export function buildSlipKnitPass(operation: 'sk2p' | 'cdd'): BuiltClip {
   pickUpLoops(stage, slippedLoops);
   liftLoopsOver(stage, slippedLoops);
   releaseLoops(stage, slippedLoops);
-  stage.finishStitch(newLoop, operation);
+  stage.finishStitch(newLoop, drawLoop('knit', slippedCount === 1 ? [0, 2, 1] : [1, 0, 2]));
   return stage.buildClip();
 }
 
 /** cddp: swaps the first two loops, so that purling all three leaves the middle one on the right side. */
-export function buildCentredPurlDecrease(): BuiltClip {
+export function buildCenteredPurlDecrease(): BuiltClip {
   const stage = new OperationStage(3, BACK);
   reverseMounts(stage, 2);
   stage.beginStep('slip');
   const swappedLoops = slipLoops(stage, new Insertion(stage.loops.slice(0, 2), FROM_BACK, REVERSED));
   stage.beginStep('return');
   returnLoops(stage, swappedLoops, WESTERN);
-  return workLoops(stage, new Insertion([...swappedLoops, stage.loops[2]], FROM_BACK), 'cddp');
+  return workLoops(
+    stage,
+    new Insertion([...swappedLoops, stage.loops[2]], FROM_BACK),
+    drawLoop('purl', [2, 0, 1]),
+  );
 }
 
 export function buildYarnPass(side: YarnSide): BuiltClip {

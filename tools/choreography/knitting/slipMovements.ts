@@ -27,13 +27,13 @@ function carryLoop(stage: KnittingStage, loop: StageLoop, x: number): SlippedLoo
 
 /** Takes the loops of `insertion` onto the right needle. `carriedCount` slipped loops are on it already. */
 export function slipLoops(stage: KnittingStage, insertion: Insertion, carriedCount = 0): SlippedLoop[] {
-  const {loops, centre, side} = insertion;
+  const {loops, center, side} = insertion;
   insertNeedle(stage, insertion, SLIP_DEPTH + loops.length);
   withdrawLeftNeedle(stage, loops);
   const slippedLoops = insertion
     .getEntryOrder()
     .map((loop, index) => carryLoop(stage, loop, 3.5 - 3 * (carriedCount + index)));
-  stage.moveControls({right: aimNeedle([centre[0], 10.5, 2 * side], 20 * side, 3)});
+  stage.moveControls({right: aimNeedle([center[0], 10.5, 2 * side], 20 * side, 3)});
   return slippedLoops;
 }
 
@@ -57,12 +57,12 @@ export function insertLeftNeedle(
 /** Passes slipped loops back to the left needle tip to tip, which keeps their order and their mount. */
 export function returnLoops(stage: KnittingStage, loops: readonly SlippedLoop[], mount: Mount): void {
   const insertion = insertLeftNeedle(stage, loops, mount);
-  const {centre, side} = insertion;
+  const {center, side} = insertion;
   stage.moveControls({right: insertion.getRightPose(insertion.getClearDepth() - 1)});
   const restPose = {...RIGHT_REST_POSE, x: RIGHT_REST_POSE.x + 2};
   insertion.closeLoops(stage, restPose);
   stage.moveControls([
-    {right: aimNeedle([centre[0] + 7, insertion.getLeftY(), 5.5 * side], 20 * side, 0)},
+    {right: aimNeedle([center[0] + 7, insertion.getLeftY(), 5.5 * side], 20 * side, 0)},
     {right: restPose},
   ]);
 }
@@ -108,11 +108,16 @@ export function pickUpLoops(stage: KnittingStage, loops: readonly StageLoop[]): 
   stage.moveControls({left: {x: tipX + 10 + getLeftOverhang(loops)}});
 }
 
+/** Opens picked-up loops until the right needle's first loop fits through them. */
+export function widenLoops(stage: KnittingStage, loops: readonly StageLoop[]): void {
+  spanNeedles(stage, loops, stage.controls.right.x + 8, 5.4);
+  stage.moveControls({}, {durationMs: 500});
+}
+
 /** Lifts picked-up loops over the right needle's first loop and off its tip. */
 export function liftLoopsOver(stage: KnittingStage, loops: readonly StageLoop[]): void {
   const tipX = stage.controls.right.x;
-  spanNeedles(stage, loops, tipX + 8, 5.4);
-  stage.moveControls({}, {durationMs: 500});
+  widenLoops(stage, loops);
   const liftedX = tipX + 0.5 - LOOP_PITCH * loops.length;
   spanNeedles(stage, loops, liftedX, 5.4);
   stage.moveControls(

@@ -26,8 +26,8 @@ const WRAP_DISTANCE = 7;
 const TRANSLUCENT_OPACITY = 0.5;
 
 /** Moves the feed to an offset from the loops, given for an entry from the front. */
-function getFeedChange({centre, side}: Insertion, [x, y, z]: Vec3): StageChanges {
-  return {feed: convertToPosition(addVectors(centre, scaleVector([x, y * side, z * side], 1.4)))};
+function getFeedChange({center, side}: Insertion, [x, y, z]: Vec3): StageChanges {
+  return {feed: convertToPosition(addVectors(center, scaleVector([x, y * side, z * side], 1.4)))};
 }
 
 /** Brings the right needle round the left needle's tip and into the loops. */
@@ -93,7 +93,7 @@ export function wrapYarn(stage: KnittingStage, insertion: Insertion, workingYarn
   stage.yarn.removePin(pin);
 }
 
-/** Draws the wrap back through the loops and seats it on the right needle. */
+/** Draws the wrap back through the loops and mounts it on the right needle. */
 export function drawThrough(stage: KnittingStage, insertion: Insertion, workingYarn: Section): NewLoop {
   const newLoop = catchWrap(stage.yarn, workingYarn, stage.tools.right.matrix, stage.controls.wrap);
   insertion.openLoops(stage, 4.6, 3.4);
@@ -102,7 +102,7 @@ export function drawThrough(stage: KnittingStage, insertion: Insertion, workingY
     {durationMs: 450},
   );
   stage.moveControls({right: insertion.getRightPose(insertion.getClearDepth() + 0.8)}, {durationMs: 800});
-  insertion.seatWrap(stage);
+  insertion.mountWrap(stage);
   return newLoop;
 }
 
@@ -130,25 +130,31 @@ export interface Stitch {
   entryPath?: readonly Vec3[];
 }
 
-/** Over the next move, closes the parents round the new loop. Returns the right needle's pose for that move. */
-export function shapeStitch(
+/** Over the next move, which ends at `rightPose`, pulls `parent` from its ports to the points of `head`. */
+export function shapeParent(
+  stage: KnittingStage,
+  parent: StageLoop,
+  head: readonly Vec3[],
+  rightPose: NeedlePose,
+  force?: number,
+): void {
+  const [leftPort, rightPort] = stage.getBentPorts(parent, rightPose);
+  const points = [
+    addVectors(leftPort, [0, -1, 0]),
+    leftPort,
+    ...head,
+    rightPort,
+    addVectors(rightPort, [0, -1, 0]),
+  ];
+  stage.yarn.shapeSection(parent.section, sampleRange(points, 1, points.length - 2), {force});
+}
+
+/** Over the next move, pulls the new loop to its rest shape. Returns the right needle's pose for that move. */
+export function shapeNewLoop(
   stage: KnittingStage,
   {newLoop, parents, face, node, entryPath = []}: Stitch,
   force?: number,
 ): NeedlePose {
-  const rightPose = aimNeedle(addVectors(node, [0, NEEDLE_HEIGHT, 0]), 0, TIP_OVERHANG);
-  parents.forEach((parent, layer) => {
-    const [leftPort, rightPort] = stage.getBentPorts(parent, rightPose);
-    const head = getClosedHead(node, parents.length, layer, face);
-    const points = [
-      addVectors(leftPort, [0, -1, 0]),
-      leftPort,
-      ...head,
-      rightPort,
-      addVectors(rightPort, [0, -1, 0]),
-    ];
-    stage.yarn.shapeSection(parent.section, sampleRange(points, 1, points.length - 2), {force});
-  });
   const points = getLiveLoop(node, parents.length, face);
   stage.yarn.shapeSection(newLoop.entryLeg, [...entryPath, ...sampleRange(points, 0, ENTRY_PORT_INDEX + 1)], {
     force,
@@ -159,5 +165,15 @@ export function shapeStitch(
   stage.yarn.shapeSection(newLoop.exitLeg, sampleRange(points, EXIT_PORT_INDEX - 1, points.length - 1), {
     force,
   });
+  return aimNeedle(addVectors(node, [0, NEEDLE_HEIGHT, 0]), 0, TIP_OVERHANG);
+}
+
+/** Over the next move, closes the parents round the new loop. Returns the right needle's pose for that move. */
+export function shapeStitch(stage: KnittingStage, stitch: Stitch, force?: number): NeedlePose {
+  const {parents, face, node} = stitch;
+  const rightPose = shapeNewLoop(stage, stitch, force);
+  parents.forEach((parent, layer) =>
+    shapeParent(stage, parent, getClosedHead(node, parents.length, layer, face), rightPose, force),
+  );
   return rightPose;
 }

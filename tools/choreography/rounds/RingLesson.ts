@@ -14,7 +14,7 @@ import {holdOnPath} from './animatedHold';
 import {getUnwoundPath, getWoundPath, WITHDRAWN_HAND, WRAP_ANGLES, WRAPPING_HAND} from './fingerWrap';
 import {getPinchPose, type HandPose} from './pinchPoses';
 import {getPolarPoint} from './polar';
-import {CLOSED_RING, getCrossingEnd, getFootAngle, getRingCentre, OPEN_RING} from './ringShapes';
+import {CLOSED_RING, getCrossingEnd, getFootAngle, getRingCenter, OPEN_RING} from './ringShapes';
 import {getStrandPath, type RingPose} from './ringStrand';
 import {RoundLesson, type RoundControls} from './RoundLesson';
 
@@ -29,7 +29,7 @@ const HIDDEN_HOOK = {x: 20, y: 14, z: 20, ...HOOK_DIRECTIONS.carry, opacity: 0};
 const READY_HOOK = {x: -4, y: 12.5, z: 4, opacity: 1};
 
 /** The scene point at which the hand holds the ring and the tail. The ring slides through it as it turns. */
-const RING_PINCH_POINT = addVectors(getRingCentre(OPEN_RING), getPolarPoint(OPEN_RING.radius, 1.7, 0));
+const RING_PINCH_POINT = addVectors(getRingCenter(OPEN_RING), getPolarPoint(OPEN_RING.radius, 1.7, 0));
 /** From a pinched point to where the open hand is clear of the yarn. */
 const APPROACH_OFFSET: Vec3 = [-12, -5, 0];
 const TURNING_POINT: Vec3 = [-34, -8, -12];
@@ -67,10 +67,10 @@ export class RingLesson extends RoundLesson {
     const strand = yarn.addYarn([...getWoundPath(controls.wrap.angle), end]);
     const workingYarn = yarn.splitSection(strand, start);
     // The chain starts with no loop on the hook, so the ring is the yarn that it continues from.
-    this.work.live = {end: getCrossingEnd(OPEN_RING), loop: strand, workingYarn};
+    this.fabric.live = {end: getCrossingEnd(OPEN_RING), loop: strand, workingYarn};
     holdOnPath(strand, () => getWoundPath(controls.wrap.angle));
     holdOnPath(workingYarn, () => getUnwoundPath(controls.wrap.angle));
-    this.crocheter.colors.markTargets([strand]);
+    this.controller.colors.markTargets([strand]);
     yarn.setRole(workingYarn, 'workingYarn');
     this.builder.settleYarn();
   }
@@ -83,11 +83,11 @@ export class RingLesson extends RoundLesson {
 
   /** Withdraws the fingers, turns the ring's crossing to the top, and pinches the ring beside it. */
   slideRingOff(view: View): void {
-    const {builder, crocheter, work, ringStrand} = this;
-    const feed = convertToPosition(work.live.workingYarn.getPoint(1));
+    const {builder, controller, fabric, ringStrand} = this;
+    const feed = convertToPosition(fabric.live.workingYarn.getPoint(1));
     builder.moveControls({hand: WITHDRAWN_HAND, feed, view: {yaw: -1, radius: 34}}, {durationMs: 1300});
-    crocheter.takeWorkingYarn();
-    builder.yarn.shapeSection(ringStrand, getStrandPath(FINGER_RING).map(work.mapToScene), {
+    controller.takeWorkingYarn();
+    builder.yarn.shapeSection(ringStrand, getStrandPath(FINGER_RING).map(fabric.mapToScene), {
       force: REST_FORCE,
     });
     builder.moveControls(
@@ -113,10 +113,10 @@ export class RingLesson extends RoundLesson {
     checkRestShapes(builder, {ringStrand});
   }
 
-  /** Colours the ring and turns it until the position of stitch `stitchIndex` is at the top. */
+  /** Colors the ring and turns it until the position of stitch `stitchIndex` is at the top. */
   turnToStitch(stitchIndex: number, lastStitch: Stitch): void {
     this.setWorkFrozen(false);
-    this.crocheter.colors.markTargets([this.ringStrand]);
+    this.controller.colors.markTargets([this.ringStrand]);
     this.builder.moveControls(this.getTurnWaypoint(getFootAngle(OPEN_RING, stitchIndex), lastStitch), {
       durationMs: 600,
     });
@@ -129,7 +129,7 @@ export class RingLesson extends RoundLesson {
     const waypoints = [RING_PINCH_POINT, point].map(target => ({
       hand: getPinchPose(addVectors(target, APPROACH_OFFSET), 'open'),
     }));
-    this.crocheter.colors.markTargets([this.ringStrand]);
+    this.controller.colors.markTargets([this.ringStrand]);
     builder.moveControls(blendChanges(builder.controls, waypoints, {view}), {durationMs: 1600});
     builder.moveControls({ring: {pull: 1}}, {durationMs: 900});
     builder.moveControls([{hand: getPinchPose(point, 'open')}, {hand: getPinchPose(point, 'oneStrand')}], {
@@ -146,7 +146,7 @@ export class RingLesson extends RoundLesson {
       return {ring, hand: getPinchPose(getTailPinchPoint(ring), 'oneStrand')};
     });
     const stitches = this.closeRing(openStitches, waypoints);
-    this.crocheter.colors.clearTargets();
+    this.controller.colors.clearTargets();
     return stitches;
   }
 }

@@ -11,18 +11,18 @@ import type {CrochetControls} from '../crochet/controls';
 import {CrochetLesson} from '../crochet/CrochetLesson';
 import {getCarryPose, LIVE_LOOP_OFFSET} from '../crochet/hookPoses';
 import {getStitchEnd, type Stitch} from '../crochet/stitchPaths';
-import type {RestingSection} from '../crochet/Work';
+import type {RestingSection} from '../crochet/CrochetFabric';
 import {holdOnPath} from './animatedHold';
-import {CLOSED_RING, getRestPaths, getRingCentre, getRingStitches} from './ringShapes';
+import {CLOSED_RING, getRestPaths, getRingCenter, getRingStitches} from './ringShapes';
 import {getStrandPath, type RingPose} from './ringStrand';
 
 export type RoundControls = CrochetControls & {ring: Record<keyof RingPose, number>};
 
-/** Maps work coordinates to the scene by turning the work about its centre. */
+/** Maps work coordinates to the scene by turning the work about its center. */
 function getWorkMatrix(pose: RingPose): Matrix4 {
-  const centre = getRingCentre(pose);
-  const rotation = new Matrix4().makeRotationZ(-pose.turn).setPosition(...centre);
-  return rotation.multiply(new Matrix4().makeTranslation(...scaleVector(centre, -1)));
+  const center = getRingCenter(pose);
+  const rotation = new Matrix4().makeRotationZ(-pose.turn).setPosition(...center);
+  return rotation.multiply(new Matrix4().makeTranslation(...scaleVector(center, -1)));
 }
 
 /** A crochet lesson whose work grows from a magic ring and turns under the hook. */
@@ -31,7 +31,7 @@ export class RoundLesson extends CrochetLesson {
 
   constructor(builder: ClipBuilder<RoundControls>) {
     super(builder);
-    const updateMatrix = (): Matrix4 => this.work.matrix.copy(getWorkMatrix(builder.controls.ring));
+    const updateMatrix = (): Matrix4 => this.fabric.matrix.copy(getWorkMatrix(builder.controls.ring));
     updateMatrix();
     builder.controlListeners.push(updateMatrix);
   }
@@ -43,7 +43,7 @@ export class RoundLesson extends CrochetLesson {
 
   /** Makes the ring strand follow the `ring` controls. */
   holdRingStrand(): void {
-    holdOnPath(this.ringStrand, () => getStrandPath(this.builder.controls.ring).map(this.work.mapToScene));
+    holdOnPath(this.ringStrand, () => getStrandPath(this.builder.controls.ring).map(this.fabric.mapToScene));
   }
 
   /** Frozen work does not follow the `ring` controls. */
@@ -54,30 +54,30 @@ export class RoundLesson extends CrochetLesson {
   /** Returns the waypoint that has the angle `turn` at the top, and the hook over `lastStitch`, raised by `lift`. */
   getTurnWaypoint(turn: number, lastStitch: Stitch, lift: number = 0): ControlChanges<RoundControls> {
     const matrix = getWorkMatrix({...this.builder.controls.ring, turn});
-    const crown = transformVector(matrix, lastStitch.placePoint(lastStitch.shape.crown));
+    const crown = transformVector(matrix, lastStitch.transformPoint(lastStitch.shape.crown));
     return {...getCarryPose(addVectors(crown, LIVE_LOOP_OFFSET, [0, lift, 0])), ring: {turn}};
   }
 
-  /** Colours the V of each of `stitches` in turn, and no other yarn on the hook or beyond it. */
+  /** Colors the V of each of `stitches` in turn, and no other yarn on the hook or beyond it. */
   countStitches(stitches: Stitch[], view: View): void {
-    const {builder, work} = this;
-    builder.yarn.setRole(work.live.loop, null);
-    builder.yarn.setRole(work.live.workingYarn, null);
+    const {builder, fabric} = this;
+    builder.yarn.setRole(fabric.live.loop, null);
+    builder.yarn.setRole(fabric.live.workingYarn, null);
     this.setWorkFrozen(true);
     builder.moveControls({view}, {durationMs: 1200});
     for (const [stitchIndex, stitch] of stitches.entries()) {
-      // Adjacent Vs in one colour would merge.
-      work.setStitchRoles(stitch, stitchIndex % 2 === 0 ? 'newLoop' : 'oldLoop', null);
+      // Adjacent Vs in one color would merge.
+      fabric.setStitchRoles(stitch, stitchIndex % 2 === 0 ? 'newLoop' : 'oldLoop', null);
       builder.settleYarn({durationMs: 550, minSampleCount: 2 * ROLE_FADE_SAMPLE_COUNT});
     }
   }
 
   clearCount(stitches: Stitch[]): void {
-    const {builder, work} = this;
-    stitches.forEach(stitch => work.setStitchRoles(stitch, null));
+    const {builder, fabric} = this;
+    stitches.forEach(stitch => fabric.setStitchRoles(stitch, null));
     builder.settleYarn({durationMs: 400, minSampleCount: ROLE_FADE_SAMPLE_COUNT});
-    builder.yarn.setRole(work.live.loop, 'newLoop');
-    builder.yarn.setRole(work.live.workingYarn, 'workingYarn');
+    builder.yarn.setRole(fabric.live.loop, 'newLoop');
+    builder.yarn.setRole(fabric.live.workingYarn, 'workingYarn');
     this.setWorkFrozen(false);
   }
 
@@ -89,12 +89,12 @@ export class RoundLesson extends CrochetLesson {
     openStitches: Stitch[],
     waypoints: ControlChanges<RoundControls>[] = [{ring: CLOSED_RING}],
   ): Stitch[] {
-    const {builder, work} = this;
+    const {builder, fabric} = this;
     const {ring} = builder.controls;
     const sections = this.getStitchSections();
     let paths = getRestPaths(ring);
     this.setWorkFrozen(false);
-    sections.forEach((section, index) => holdOnPath(section, () => paths[index].map(work.mapToScene)));
+    sections.forEach((section, index) => holdOnPath(section, () => paths[index].map(fabric.mapToScene)));
     builder.controlListeners.push(() => (paths = getRestPaths(ring)));
     builder.moveControls(waypoints, {durationMs: 4500});
     builder.controlListeners.pop();
@@ -102,23 +102,23 @@ export class RoundLesson extends CrochetLesson {
     checkRestShapes(builder, Object.fromEntries([this.ringStrand, ...sections].entries()));
 
     // The packed yarn differs slightly from its paths. Resting it as it lies removes the strain.
-    const restInPlace = ({section}: RestingSection): RestingSection => {
+    const restInCurrentShape = ({section}: RestingSection): RestingSection => {
       const restingSection = {section, path: section.getPoints()};
-      work.restSection(restingSection);
+      fabric.restSection(restingSection);
       return restingSection;
     };
     const stitches = getRingStitches(ring);
     stitches.forEach((stitch, index) => {
-      const {top, post} = work.getSections(openStitches[index]);
-      work.addStitch(stitch, {top: restInPlace(top), post: post.map(restInPlace)});
+      const {top, post} = fabric.getSections(openStitches[index]);
+      fabric.addStitch(stitch, {top: restInCurrentShape(top), post: post.map(restInCurrentShape)});
     });
-    work.live.end = getStitchEnd(stitches[stitches.length - 1]);
+    fabric.live.end = getStitchEnd(stitches[stitches.length - 1]);
     return stitches;
   }
 
   /** Returns the sections of the chain and of every finished stitch, in yarn order. */
   private getStitchSections(): Section[] {
-    const otherSections = [this.ringStrand, this.work.live.loop, this.work.live.workingYarn];
+    const otherSections = [this.ringStrand, this.fabric.live.loop, this.fabric.live.workingYarn];
     return this.builder.yarn.getSections().filter(section => !otherSections.includes(section));
   }
 }

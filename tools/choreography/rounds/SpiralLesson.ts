@@ -58,16 +58,16 @@ export class SpiralLesson extends RoundLesson {
   layOutClosedRing(): Stitch[] {
     const {ring} = this.builder.controls;
     const layout = getRingLayout(ring);
-    this.crocheter.layOutWork({...layout, leadPaths: [getStrandPath(ring), ...layout.leadPaths]});
+    this.controller.layOutWork({...layout, leadPaths: [getStrandPath(ring), ...layout.leadPaths]});
     this.holdRingStrand();
     const stitches = this.closeRing(layout.stitches);
     this.lastStitch = stitches[stitches.length - 1];
     return stitches;
   }
 
-  /** Colours the V that `stitch`, the first of its round, is worked into, and turns it to the top. */
+  /** Colors the V that `stitch`, the first of its round, is worked into, and turns it to the top. */
   showRoundStart(stitch: SpiralStitch, view: View): void {
-    this.work.beginRound();
+    this.fabric.beginRound();
     this.markTargets(this.getTops([stitch.below]));
     const feed = addVectors([0, Math.hypot(...getHolePoint(stitch.below)), 0], ROUND_START_FEED);
     this.turnToStitch(stitch, ROUND_START_LIFT, {view, feed: convertToPosition(feed)});
@@ -91,8 +91,8 @@ export class SpiralLesson extends RoundLesson {
   /** Slides the open marker under the V of `stitch`, from front to back. */
   threadMarker(stitch: SpiralStitch): void {
     const {builder} = this;
-    builder.yarn.setRole(this.work.live.loop, null);
-    this.work.setStitchRoles(stitch, 'newLoop', null);
+    builder.yarn.setRole(this.fabric.live.loop, null);
+    this.fabric.setStitchRoles(stitch, 'newLoop', null);
     builder.moveControls(
       {
         hook: this.getLiftedPose(MARKING_LIFT).hook,
@@ -111,10 +111,10 @@ export class SpiralLesson extends RoundLesson {
     const {hook, feed} = this.getLiftedPose(0);
     this.markedStitch = stitch;
     builder.moveControls({marker: {opening: 0}}, {durationMs: 1200});
-    this.work.setStitchRoles(stitch, null);
-    builder.yarn.setRole(this.work.live.loop, 'newLoop');
+    this.fabric.setStitchRoles(stitch, null);
+    builder.yarn.setRole(this.fabric.live.loop, 'newLoop');
     builder.moveControls({hook, marker: this.poseMarker(stitch, 'behind')}, {durationMs: 1800});
-    this.crocheter.queueChanges({feed});
+    this.controller.queueChanges({feed});
   }
 
   /** Opens the marker on `stitch` and draws it out toward the crocheter. */
@@ -152,7 +152,7 @@ export class SpiralLesson extends RoundLesson {
     this.setWorkFrozen(false);
     builder.moveControls(blendChanges(builder.controls, waypoints, changes), {durationMs: 1100});
     this.ringStrand.isFrozen = true;
-    this.work.freezeDistantStitches(stitch);
+    this.fabric.freezeDistantStitches(stitch);
     this.stitchBelow = stitch.below;
   }
 
@@ -169,7 +169,7 @@ export class SpiralLesson extends RoundLesson {
   }
 
   private getMarkerView(stitch: Stitch): View {
-    const target = addVectors(this.work.mapToScene(getHolePoint(stitch)), [0, 4, 1]);
+    const target = addVectors(this.fabric.mapToScene(getHolePoint(stitch)), [0, 4, 1]);
     return {...convertToPosition(target), radius: 21, yaw: 0.85, pitch: 0.1};
   }
 }

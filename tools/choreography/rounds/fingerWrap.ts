@@ -28,7 +28,7 @@ export const WRAPPING_HAND: HandPose = {
 /** Moved back along the fingers until their tips have left the ring. */
 export const WITHDRAWN_HAND = {x: WRAPPING_HAND.x + 6, z: WRAPPING_HAND.z - 28};
 
-const CENTRE_Y = -7.6;
+const CENTER_Y = -7.6;
 const HALF_WIDTH = 4.9;
 const HALF_HEIGHT = 8.2;
 /** The exponent of the superellipse that encloses two fingers. */
@@ -54,7 +54,7 @@ function getCoilPoint(angle: number): Vec3 {
     (Math.abs(x / HALF_WIDTH) ** SQUARENESS + Math.abs(y / HALF_HEIGHT) ** SQUARENESS) ** (-1 / SQUARENESS) +
     CROSSING_LIFT * Math.exp(-((secondAngle / 0.7) ** 2));
   const z = SPREAD * (Math.tanh(angle - CROSSING_ANGLE) - Math.tanh(secondAngle) - 1);
-  return [radius * x, CENTRE_Y + radius * y, z];
+  return [radius * x, CENTER_Y + radius * y, z];
 }
 
 function getCoil(endAngle: number): Vec3[] {

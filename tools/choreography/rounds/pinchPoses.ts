@@ -33,7 +33,7 @@ const PINCH_CHANGES = {
   turning: {yaw: -0.2, pitch: -1.2, thumbLift: 0.6, indexLift: 0.6, indexCurl: 0.7},
 } satisfies Record<string, Partial<HandPose>>;
 
-/** From the centre of the thumb's tip toward that of the index finger, which is thinner. */
+/** From the center of the thumb's tip toward that of the index finger, which is thinner. */
 const GAP_FRACTION = 0.53;
 
 /** Returns the pose in which the middle of the gap between the two digits is at `point`. */

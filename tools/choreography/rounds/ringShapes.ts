@@ -1,5 +1,5 @@
 // A magic ring with its securing chain and round 1, in work coordinates, at any stage of closing. The round's
-// last stitch is at angle 0 and does not move while the ring closes. The closed ring is centred on the origin.
+// last stitch is at angle 0 and does not move while the ring closes. The closed ring is centered on the origin.
 import {MathUtils} from 'three';
 
 import {addVectors, type Vec3} from '@engine/vec3';
@@ -7,12 +7,12 @@ import {addVectors, type Vec3} from '@engine/vec3';
 import {
   getSequencePaths,
   getStitchPaths,
-  type Placement,
+  type PointTransform,
   type Stitch,
   type StitchEnd,
 } from '../crochet/stitchPaths';
 import {COLLAR, SINGLE_CROCHET, type StitchShape} from '../crochet/stitchShapes';
-import type {WorkLayout} from '../crochet/Work';
+import type {FabricLayout} from '../crochet/CrochetFabric';
 import {getPolarPoint} from './polar';
 
 const RING_STITCH_COUNT = 6;
@@ -30,7 +30,7 @@ const CLOSED_TOP_PITCH = 1.02;
 const CLOSED_CHAIN_PITCH = 0.72;
 /** The slope by which a V's back loop stands above its front loop, so that the V faces the right side. */
 export const TOP_TILT = 0.2;
-/** Inside this radius a stitch narrows toward the centre. Outside it keeps its width. */
+/** Inside this radius a stitch narrows toward the center. Outside it keeps its width. */
 const TAPER_RADIUS = 4.7;
 
 /** The 14 legs do not fit side by side in the closed ring. These, counted from the chain's, fill its middle. */
@@ -54,7 +54,7 @@ export interface RingState {
   closure: number;
 }
 
-export function getRingCentre({closure}: RingState): Vec3 {
+export function getRingCenter({closure}: RingState): Vec3 {
   return [0, (1 - closure) * (CLOSED_RING.radius - OPEN_RING.radius), 0];
 }
 
@@ -69,15 +69,15 @@ function getTopAngle(state: RingState, stitchIndex: number): number {
   return (stitchIndex + 1 - RING_STITCH_COUNT) * getPitch(CLOSED_TOP_PITCH);
 }
 
-function createPlacement(state: RingState, stitchIndex: number): Placement {
+function createPointTransform(state: RingState, stitchIndex: number): PointTransform {
   const footAngle = getFootAngle(state, stitchIndex);
   const topAngle = getTopAngle(state, stitchIndex);
-  const centre = getRingCentre(state);
+  const center = getRingCenter(state);
   return ([x, y, z]) => {
     const topWeight = MathUtils.smoothstep(y, STRAND_Y, SINGLE_CROCHET.crown[1]);
     const radius = state.radius + y - STRAND_Y;
     const angle = MathUtils.lerp(footAngle, topAngle, topWeight) - x / Math.max(radius, TAPER_RADIUS);
-    return addVectors(centre, getPolarPoint(radius - TOP_TILT * topWeight * z, angle, z));
+    return addVectors(center, getPolarPoint(radius - TOP_TILT * topWeight * z, angle, z));
   };
 }
 
@@ -98,12 +98,12 @@ function getRingShape({closure}: RingState, stitchIndex: number): StitchShape {
 /** The securing chain. It is made like a single crochet, but with no loop on the hook before it, it has no V. */
 export function getRingChain(state: RingState): Stitch {
   const {closure} = state;
-  const placePoint = createPlacement(state, CHAIN_INDEX);
+  const transformPoint = createPointTransform(state, CHAIN_INDEX);
   return {
     shape: getRingShape(state, CHAIN_INDEX),
-    placePoint([x, y, z]) {
+    transformPoint([x, y, z]) {
       const weight = closure * MathUtils.smoothstep(y, 3, 9);
-      return placePoint([
+      return transformPoint([
         x * MathUtils.lerp(1, CLOSED_CHAIN_WIDTH, closure),
         y * MathUtils.lerp(1, CLOSED_CHAIN_HEIGHT, weight),
         z + CLOSED_CHAIN_Z * weight,
@@ -115,17 +115,17 @@ export function getRingChain(state: RingState): Stitch {
 export function getRingStitches(state: RingState): Stitch[] {
   return Array.from({length: RING_STITCH_COUNT}, (_, stitchIndex) => ({
     shape: getRingShape(state, stitchIndex),
-    placePoint: createPlacement(state, stitchIndex),
+    transformPoint: createPointTransform(state, stitchIndex),
   }));
 }
 
 /** Returns what the chain continues from: the crossing, with no loop. */
 export function getCrossingEnd(state: RingState): StitchEnd {
-  return {backLeg: [], frontLeg: [], exit: CROSSING.map(getRingChain(state).placePoint)};
+  return {backLeg: [], frontLeg: [], exit: CROSSING.map(getRingChain(state).transformPoint)};
 }
 
 /** Returns the layout of everything after the crossing. */
-export function getRingLayout(state: RingState): WorkLayout {
+export function getRingLayout(state: RingState): FabricLayout {
   const {postLoops, rise, end} = getStitchPaths(getCrossingEnd(state), getRingChain(state));
   return {leadPaths: [...postLoops, rise], start: end, stitches: getRingStitches(state)};
 }

@@ -14,7 +14,7 @@ import {getPolylineLength} from '../../solver/polyline';
 import {getLastPoint} from '../crochet/stitchPaths';
 import {translatePath} from '../crochet/stitchShapes';
 import {getPolarPoint} from './polar';
-import {getCrossingEnd, getFootAngle, getRingCentre, STRAND_Z, type RingState} from './ringShapes';
+import {getCrossingEnd, getFootAngle, getRingCenter, STRAND_Z, type RingState} from './ringShapes';
 
 /** It is constant, so the tail gains what the ring loses. */
 export const STRAND_LENGTH = 178;
@@ -56,7 +56,7 @@ export function getStrandPath(pose: RingPose): Vec3[] {
   const coil = Array.from({length: COIL_POINT_COUNT}, (_, index) => {
     const angle = MathUtils.lerp(chainAngle, tailAngle + 2 * Math.PI, (index + 1) / COIL_POINT_COUNT);
     const lane = MathUtils.smoothstep(angle, laneAngle - LANE_CHANGE_ANGLE, laneAngle);
-    return addVectors(getRingCentre(pose), getPolarPoint(radius, angle, STRAND_Z * (1 - 2 * lane)));
+    return addVectors(getRingCenter(pose), getPolarPoint(radius, angle, STRAND_Z * (1 - 2 * lane)));
   });
   const rotation = new Matrix4().makeRotationZ(turn);
   const blendTail = (hanging: Vec3, pulled: Vec3): Vec3 =>

@@ -42,7 +42,7 @@ const FIRST_AFTER_RING: StitchShape = {
 /** Its loop is pulled up higher, so that the hook's tip passes over the marker. */
 const LAST_BEFORE_MARKER: StitchShape = {
   ...SECOND_OF_INCREASE,
-  postLoops: [{...SECOND_LOOP, seat: {centre: [-3.5, 14.5, 3.5], base: [-1.8, 2, 3.8]}}],
+  postLoops: [{...SECOND_LOOP, hookPosition: {center: [-3.5, 14.5, 3.5], base: [-1.8, 2, 3.8]}}],
 };
 
 export const ROUND_TWO: Round = {
@@ -71,8 +71,8 @@ export interface SpiralStitch extends Stitch {
 }
 
 /** Returns the hole under a stitch's V. */
-export function getHolePoint({shape, placePoint}: Stitch): Vec3 {
-  return placePoint(addVectors(shape.crown, HOLE_OFFSET));
+export function getHolePoint({shape, transformPoint}: Stitch): Vec3 {
+  return transformPoint(addVectors(shape.crown, HOLE_OFFSET));
 }
 
 function bendIntoRamp({crown: [crownX, crownY]}: StitchShape, [x, y, z]: Vec3): Vec3 {
@@ -82,7 +82,12 @@ function bendIntoRamp({crown: [crownX, crownY]}: StitchShape, [x, y, z]: Vec3): 
 }
 
 /** Stands `shape` on `below`, leaning so that the crowns of `round` are evenly spaced. */
-function placeStitch(round: Round, stitchIndex: number, shape: StitchShape, below: Stitch): SpiralStitch {
+function createSpiralStitch(
+  round: Round,
+  stitchIndex: number,
+  shape: StitchShape,
+  below: Stitch,
+): SpiralStitch {
   const crownAngle = round.firstCrownAngle + stitchIndex * round.crownPitch;
   const heightScale = FIRST_HEIGHT_SCALE + stitchIndex * HEIGHT_SCALE_PER_STITCH;
   const hole = getHolePoint(below);
@@ -94,7 +99,7 @@ function placeStitch(round: Round, stitchIndex: number, shape: StitchShape, belo
     shape,
     below,
     holeAngle,
-    placePoint(point) {
+    transformPoint(point) {
       const [x, y, z] = stitchIndex === 0 ? bendIntoRamp(shape, point) : point;
       const angle = holeAngle + (lean * y) / crownY - x / getRadius(y);
       return getPolarPoint(getRadius(y) - TOP_TILT * z, angle, z);
@@ -103,8 +108,8 @@ function placeStitch(round: Round, stitchIndex: number, shape: StitchShape, belo
 }
 
 /** Returns the stitches of `round` that are worked into `stitchesBelow`. */
-export function placeRound(round: Round, stitchesBelow: Stitch[]): SpiralStitch[] {
+export function createRound(round: Round, stitchesBelow: Stitch[]): SpiralStitch[] {
   return round.shapesByHole
     .flatMap((shapes, holeIndex) => shapes.map(shape => ({shape, below: stitchesBelow[holeIndex]})))
-    .map(({shape, below}, stitchIndex) => placeStitch(round, stitchIndex, shape, below));
+    .map(({shape, below}, stitchIndex) => createSpiralStitch(round, stitchIndex, shape, below));
 }

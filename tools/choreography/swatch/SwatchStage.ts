@@ -119,7 +119,7 @@ export class SwatchStage extends KnittingStage {
     return Math.round(this.controls.swatch.workedCount);
   }
 
-  /** Colours a column's old loop, and returns it with the ports that it has at the left needle's tip. */
+  /** Colors a column's old loop, and returns it with the ports that it has at the left needle's tip. */
   takeTipLoop(columnIndex: number = this.tipColumn): StageLoop {
     const section = this.oldLoops[columnIndex];
     const path = this.getOldLoopPath(0, null);
@@ -127,7 +127,7 @@ export class SwatchStage extends KnittingStage {
     return {section, ports: [path[ENTRY_INDEX], path[EXIT_INDEX]]};
   }
 
-  /** Colours and returns the bar of yarn between the two needles' first columns. */
+  /** Colors and returns the bar of yarn between the two needles' first columns. */
   takeBar(): Section {
     const [start, end] = [
       this.getOldLoopPath(this.tipColumn, null).at(-1)!,
@@ -197,13 +197,13 @@ export class SwatchStage extends KnittingStage {
     );
   }
 
-  /** Exempts the loops that are coloured now from `clearRoles`. */
+  /** Exempts the loops that are colored now from `clearRoles`. */
   retainRoles(): void {
-    this.getColouredSections().forEach(section => this.retainedSections.add(section));
+    this.getColoredSections().forEach(section => this.retainedSections.add(section));
   }
 
   clearRoles(): void {
-    this.getColouredSections()
+    this.getColoredSections()
       .filter(section => !this.retainedSections.has(section))
       .forEach(section => this.yarn.setRole(section, null));
   }
@@ -237,7 +237,7 @@ export class SwatchStage extends KnittingStage {
   }
 
   /** Excludes the working yarn. */
-  private getColouredSections(): Section[] {
+  private getColoredSections(): Section[] {
     const sections = this.yarn.getSections();
     return sections
       .slice(0, sections.indexOf(this.workingYarn))
@@ -250,8 +250,14 @@ export class SwatchStage extends KnittingStage {
     const live = getLiveLoop([x, 0, 0], 1, 1).reverse();
     if (lean === null) return live;
     const head = getClosedHead([x + lean, COURSE_HEIGHT, 0], 1, 0, 1);
-    const getKnee = (side: number): Vec3 => [x + lean / 2 + 1.8 * side, COURSE_HEIGHT / 2, 1.65];
-    return [...live.slice(0, ENTRY_INDEX + 1), getKnee(-1), ...head, getKnee(1), ...live.slice(EXIT_INDEX)];
+    const getLegMidpoint = (side: number): Vec3 => [x + lean / 2 + 1.8 * side, COURSE_HEIGHT / 2, 1.65];
+    return [
+      ...live.slice(0, ENTRY_INDEX + 1),
+      getLegMidpoint(-1),
+      ...head,
+      getLegMidpoint(1),
+      ...live.slice(EXIT_INDEX),
+    ];
   }
 }
 

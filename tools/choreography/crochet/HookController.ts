@@ -12,7 +12,7 @@ import {
   HOOK_DIRECTIONS,
   LIVE_LOOP_OFFSET,
   OPEN_ROLL,
-  SEAT_DEPTH,
+  CARRY_DEPTH,
 } from './hookPoses';
 import {HookPlanner} from './HookPlanner';
 import {HookRig, LOOP_SPACING, WRAP_DEPTH} from './HookRig';
@@ -20,7 +20,7 @@ import {NO_LEAN} from './LeanRegion';
 import {StitchColors} from './StitchColors';
 import type {Stitch} from './stitchPaths';
 import {StitchYarn} from './StitchYarn';
-import {Work, type RestingSection, type WorkLayout} from './Work';
+import {CrochetFabric, type RestingSection, type FabricLayout} from './CrochetFabric';
 
 const TENSION = 0.05;
 /** A yarn over that stays on the shaft continues from its head to the underside of the hook. */
@@ -36,9 +36,9 @@ const WITHDRAWAL_SAMPLE_COUNT = 160;
  * The movements of the hook. Positions come from the current stitch's placement. Directions are in scene
  * coordinates, so that stitch must be about upright, with its row growing toward -x.
  */
-export class Crocheter {
+export class HookController {
   readonly builder: CrochetBuilder;
-  readonly work: Work;
+  readonly fabric: CrochetFabric;
   readonly rig: HookRig;
   readonly colors: StitchColors;
   private readonly planner: HookPlanner;
@@ -54,26 +54,26 @@ export class Crocheter {
 
   constructor(builder: CrochetBuilder) {
     this.builder = builder;
-    this.work = new Work(builder);
+    this.fabric = new CrochetFabric(builder);
     this.rig = new HookRig(builder);
-    this.planner = new HookPlanner(builder.controls, this.rig, this.work);
+    this.planner = new HookPlanner(builder.controls, this.rig, this.fabric);
     this.colors = new StitchColors(builder.yarn, this.rig);
   }
 
   /** Adds the yarn of `layout`, with its live loop on the hook. */
-  layOutWork(layout: WorkLayout): void {
+  layOutWork(layout: FabricLayout): void {
     const stitch = layout.stitches[layout.stitches.length - 1];
     const base = this.mapToScene(stitch.shape.crown, stitch);
-    this.moveHook([{...getCarryPose(this.getLiveLoopCentre(stitch)), guides: {loopDepth: SEAT_DEPTH}}]);
+    this.moveHook([{...getCarryPose(this.getLiveLoopCenter(stitch)), guides: {loopDepth: CARRY_DEPTH}}]);
     const loopPoints = [-1.7, -0.85, 0, 0.85, 1.7].map(angle => this.rig.getLoopPoint(0, base, angle));
-    this.work.addYarn(layout, loopPoints, convertToVector(this.builder.controls.feed));
+    this.fabric.addYarn(layout, loopPoints, convertToVector(this.builder.controls.feed));
     this.takeLiveYarn();
     this.builder.settleYarn();
   }
 
   /** Takes control of `work.live`, whose loop must be on the hook at `guides.loopDepth`. */
   takeLiveYarn(): void {
-    const {loop} = this.work.live;
+    const {loop} = this.fabric.live;
     this.builder.yarn.setTaut(loop, TENSION);
     this.builder.yarn.setRole(loop, 'newLoop');
     this.takeWorkingYarn();
@@ -84,7 +84,7 @@ export class Crocheter {
   /** Tensions the working yarn of `work.live` and leads it to the feed. */
   takeWorkingYarn(): void {
     const {yarn, controls} = this.builder;
-    const {workingYarn} = this.work.live;
+    const {workingYarn} = this.fabric.live;
     yarn.setTaut(workingYarn, TENSION);
     yarn.setRole(workingYarn, 'workingYarn');
     yarn.addPin(workingYarn, workingYarn.getPoint(1), () => convertToVector(controls.feed));
@@ -103,12 +103,12 @@ export class Crocheter {
   }
 
   mapToScene(point: Vec3, stitch: Stitch = this.stitchYarn.stitch): Vec3 {
-    return this.work.mapToScene(stitch.placePoint(point));
+    return this.fabric.mapToScene(stitch.transformPoint(point));
   }
 
   beginStitch(stitch: Stitch): void {
-    this.stitchYarn = new StitchYarn(this.builder, this.work, stitch);
-    this.work.freezeDistantStitches(stitch);
+    this.stitchYarn = new StitchYarn(this.builder, this.fabric, stitch);
+    this.fabric.freezeDistantStitches(stitch);
   }
 
   /** Inserts the hook from front to back into the stitch's next hole, under `strands`. */
@@ -124,13 +124,13 @@ export class Crocheter {
 
   /** Yarn over: lays the working yarn over the hook from back to front. */
   wrapYarn(): void {
-    const {workingYarn} = this.work.live;
+    const {workingYarn} = this.fabric.live;
     const feedOffset = this.isInserted ? FEED_OFFSETS.wrappedBehindWork : FEED_OFFSETS.wrapped;
     this.yarnPin = this.rig.addWrapPin(workingYarn);
     this.backPin = this.isInserted ? this.rig.addBackPin(workingYarn, this.yarnPin) : null;
     this.queueChanges({
       guides: {wrapCount: this.builder.controls.guides.wrapCount + 1},
-      feed: convertToPosition(addVectors(this.rig.getPoint(SEAT_DEPTH), feedOffset)),
+      feed: convertToPosition(addVectors(this.rig.getPoint(CARRY_DEPTH), feedOffset)),
     });
     this.moveHook(this.isInserted ? [{}] : this.planner.planSweep());
   }
@@ -139,19 +139,19 @@ export class Crocheter {
   keepWrap(): void {
     const {controls} = this.builder;
     const head = this.rig.getPoint(WRAP_DEPTH, 2);
-    const centre = this.rig.getPoint(controls.guides.loopDepth - this.rig.loopCount * LOOP_SPACING);
+    const center = this.rig.getPoint(controls.guides.loopDepth - this.rig.loopCount * LOOP_SPACING);
     const getBase = this.createLiveBaseGetter();
     const loopIndex = this.rig.loopCount;
     const getEnd = (): Vec3 => this.rig.getLoopPoint(loopIndex, getBase(), KEPT_WRAP_END_ANGLE);
     const section = this.stitchYarn.splitWrap(this.yarnPin.particle.getPosition(), getEnd);
     this.queueChanges({feed: {...controls.feed}});
-    this.seatLoop(section, centre, getBase, head);
+    this.mountLoop(section, center, getBase, head);
   }
 
   /** Catches a yarn over under the lip and rolls the hook toward the crocheter until its throat faces down. */
   catchYarn(): void {
     const wrapPin = this.yarnPin;
-    this.yarnPin = this.rig.addThroatPin(this.work.live.workingYarn);
+    this.yarnPin = this.rig.addThroatPin(this.fabric.live.workingYarn);
     this.builder.moveControls({hook: {roll: OPEN_ROLL + 0.4}}, {durationMs: 300});
     this.builder.yarn.removePin(wrapPin);
     if (this.backPin) this.builder.yarn.removePin(this.backPin);
@@ -164,7 +164,7 @@ export class Crocheter {
       minSampleCount: WITHDRAWAL_SAMPLE_COUNT,
     });
     this.closeHole();
-    this.seatPostLoop();
+    this.mountPostLoop();
   }
 
   /** Draws the caught yarn through `loopCount` loops, and first through the hole if the hook is in one. */
@@ -172,17 +172,17 @@ export class Crocheter {
     const {controls} = this.builder;
     this.rig.keptLoopCount = this.rig.loopCount - loopCount;
     const keptLength = this.rig.keptLoopCount * LOOP_SPACING;
-    const lastCentre = this.rig.getPoint(controls.guides.loopDepth - keptLength);
-    this.moveHook([{hook: aimTool(lastCentre, -1.5, controls.hook), guides: {loopDepth: keptLength - 1.5}}]);
+    const lastCenter = this.rig.getPoint(controls.guides.loopDepth - keptLength);
+    this.moveHook([{hook: aimTool(lastCenter, -1.5, controls.hook), guides: {loopDepth: keptLength - 1.5}}]);
     this.closeHole();
     const sections = this.rig.releaseLoops(loopCount);
     this.stitchYarn.restLoops(sections);
     if (this.rig.loopCount === 0) this.finishStitch();
-    else this.seatPostLoop(sections);
+    else this.mountPostLoop(sections);
   }
 
   private getEntryPoint(): Vec3 {
-    return this.work.mapToScene(this.stitchYarn.getHolePoint(ENTRY_HEIGHT));
+    return this.fabric.mapToScene(this.stitchYarn.getHolePoint(ENTRY_HEIGHT));
   }
 
   private closeHole(): void {
@@ -191,57 +191,59 @@ export class Crocheter {
     this.isInserted = false;
   }
 
-  private seatPostLoop(releasedLoops: Section[] = []): void {
+  private mountPostLoop(releasedLoops: Section[] = []): void {
     const {stitch} = this.stitchYarn;
-    const seat = this.stitchYarn.getNextPostLoop()?.seat;
-    if (!seat) throw new Error('the next post loop of the stitch shape has no seat');
-    this.liftYarn(this.mapToScene(seat.centre));
+    const hookPosition = this.stitchYarn.getNextPostLoop()?.hookPosition;
+    if (!hookPosition) throw new Error('the next post loop of the stitch shape has no hookPosition');
+    this.liftYarn(this.mapToScene(hookPosition.center));
     releasedLoops.forEach(loop => this.builder.yarn.setRole(loop, null));
     const section = this.stitchYarn.splitDrawnLoop(this.yarnPin.particle);
     this.colors.markOldestLoop();
-    this.seatLoop(section, this.mapToScene(seat.centre), () => this.mapToScene(seat.base, stitch));
+    this.mountLoop(section, this.mapToScene(hookPosition.center), () =>
+      this.mapToScene(hookPosition.base, stitch),
+    );
   }
 
   private finishStitch(): void {
     const {stitch} = this.stitchYarn;
     this.isLeaning = false;
     this.queueChanges({lean: NO_LEAN});
-    this.liftYarn(this.getLiveLoopCentre(stitch));
+    this.liftYarn(this.getLiveLoopCenter(stitch));
     const loop = this.stitchYarn.splitLiveLoop(this.yarnPin.particle);
-    this.work.setStitchRoles(stitch, null);
-    this.seatLoop(loop, this.getLiveLoopCentre(stitch), this.createLiveBaseGetter());
+    this.fabric.setStitchRoles(stitch, null);
+    this.mountLoop(loop, this.getLiveLoopCenter(stitch), this.createLiveBaseGetter());
     this.stitchYarn.checkTopology();
   }
 
-  /** Carries the caught yarn to `centre`. */
-  private liftYarn(centre: Vec3): void {
-    const legPins = this.rig.addLegPins(this.work.live.workingYarn, this.yarnPin.particle);
-    this.moveHook(this.planner.planLift(centre));
+  /** Carries the caught yarn to `center`. */
+  private liftYarn(center: Vec3): void {
+    const legPins = this.rig.addLegPins(this.fabric.live.workingYarn, this.yarnPin.particle);
+    this.moveHook(this.planner.planLift(center));
     legPins.forEach(pin => this.builder.yarn.removePin(pin));
     this.colors.clearTargets();
   }
 
-  /** Pushes the hook forward until the loop whose head is at `head` is on the shaft, around `centre`. */
-  private seatLoop(
+  /** Pushes the hook forward until the loop whose head is at `head` is on the shaft, around `center`. */
+  private mountLoop(
     section: Section,
-    centre: Vec3,
+    center: Vec3,
     getBase: () => Vec3,
     head: Vec3 = this.yarnPin.particle.getPosition(),
   ): void {
     this.builder.yarn.removePin(this.yarnPin);
     this.builder.yarn.setRole(section, 'newLoop');
     this.rig.addLoop(section, head, getBase);
-    this.moveHook(this.planner.planSeating(centre));
+    this.moveHook(this.planner.planLoopMount(center));
     this.rig.spreadLoop();
   }
 
-  private getLiveLoopCentre(stitch: Stitch): Vec3 {
+  private getLiveLoopCenter(stitch: Stitch): Vec3 {
     const {crown, liveLoopOffset = LIVE_LOOP_OFFSET} = stitch.shape;
     return this.mapToScene(addVectors(crown, liveLoopOffset), stitch);
   }
 
   private createLiveBaseGetter(): () => Vec3 {
-    const crown = this.work.getLiveCrown();
-    return () => this.work.mapWithLean(crown);
+    const crown = this.fabric.getLiveCrown();
+    return () => this.fabric.mapWithLean(crown);
   }
 }

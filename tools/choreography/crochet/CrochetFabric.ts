@@ -33,7 +33,7 @@ export interface LiveYarn {
   workingYarn: Section;
 }
 
-export interface WorkLayout {
+export interface FabricLayout {
   /** From the tail's end to the start of `start.backLeg`. Each path becomes one section. */
   leadPaths: Vec3[][];
   start: StitchEnd;
@@ -41,7 +41,7 @@ export interface WorkLayout {
 }
 
 /** A piece of crochet whose finished stitches are held in their rest shapes. */
-export class Work {
+export class CrochetFabric {
   /** Maps work coordinates to the scene. A control listener may change it to move the whole piece. */
   readonly matrix = new Matrix4();
   live!: LiveYarn;
@@ -63,9 +63,9 @@ export class Work {
   readonly mapWithLean = (point: Vec3): Vec3 =>
     this.mapToScene(this.leanRegion?.leanPoint(point, this.lean) ?? point);
 
-  /** Returns the lean that keeps the live loop snug around the scene point `loopCentre`. */
-  getLeanToward(loopCentre: Vec3): Lean {
-    return this.leanRegion?.getLeanToward(this.mapFromScene(loopCentre)) ?? NO_LEAN;
+  /** Returns the lean that keeps the live loop snug around the scene point `loopCenter`. */
+  getLeanToward(loopCenter: Vec3): Lean {
+    return this.leanRegion?.getLeanToward(this.mapFromScene(loopCenter)) ?? NO_LEAN;
   }
 
   /** Makes the finished stitches the round below, which does not lean. */
@@ -87,7 +87,7 @@ export class Work {
    * Adds the yarn of `layout`. The live loop passes through `loopPoints` and the yarn ends at `feedPoint`, both
    * in scene coordinates.
    */
-  addYarn({leadPaths, start, stitches}: WorkLayout, loopPoints: Vec3[], feedPoint: Vec3): void {
+  addYarn({leadPaths, start, stitches}: FabricLayout, loopPoints: Vec3[], feedPoint: Vec3): void {
     const {stitchPaths, yarnPaths, end} = getSequencePaths(start, stitches);
     const loopPath = [end.backLeg[0], ...loopPoints.map(point => this.mapFromScene(point)), end.exit[0]];
     const workingPath = [getLastPoint(end.exit), this.mapFromScene(feedPoint)];
@@ -105,12 +105,12 @@ export class Work {
   }
 
   /** Freezes the stitches that do not move while `stitch` is made. `matrix` must not change afterwards. */
-  freezeDistantStitches({shape, placePoint}: Stitch): void {
+  freezeDistantStitches({shape, transformPoint}: Stitch): void {
     const holes = shape.postLoops.flatMap(({hole}) => (hole ? [hole] : []));
-    const centres = [[0, 0, 0] as const, shape.crown, ...holes].map(placePoint);
+    const centers = [[0, 0, 0] as const, shape.crown, ...holes].map(transformPoint);
     const isActive = (point: Vec3): boolean =>
       (this.leanRegion?.getWeight(point) ?? 0) > MIN_ACTIVE_WEIGHT ||
-      centres.some(centre => getDistance(point, centre) <= ACTIVE_RADIUS);
+      centers.some(center => getDistance(point, center) <= ACTIVE_RADIUS);
     for (const {section} of [...this.stitches.values()].flatMap(({top, post}) => [top, ...post])) {
       section.isFrozen = !section.getPoints().some(point => isActive(this.mapFromScene(point)));
     }
@@ -123,7 +123,7 @@ export class Work {
 
   getSections(stitch: Stitch): StitchSections {
     const sections = this.stitches.get(stitch);
-    if (!sections) throw new Error(`the stitch at [${stitch.placePoint([0, 0, 0])}] is not finished`);
+    if (!sections) throw new Error(`the stitch at [${stitch.transformPoint([0, 0, 0])}] is not finished`);
     return sections;
   }
 

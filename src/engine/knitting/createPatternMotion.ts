@@ -1,20 +1,19 @@
-import type {ChartGrid} from '@chart/types';
+import type {Part} from '@pattern/model';
 
 import {listLoops} from '../fabric/fabricStrand';
-import {buildWorkingGraph} from '../fabric/workingGraph';
-import {buildWorkingFabric} from '../fabric/workingFabric';
 import {WORKING_SPEED} from '../playback';
 import {findFloorIndex} from '../search';
 import type {Frame, Motion, MotionStep} from '../types';
 import {computeClipFrame} from './clipPhase';
 import {KnittingScene} from './KnittingScene';
 import {listPhases, sumDurations, type Phase} from './phases';
+import {getPlayablePart} from './playablePart';
 import {computeSettleFrame} from './settlePhase';
 import {computeTurnFrame} from './turnPhase';
 
-export interface ChartMotion extends Motion {
+export interface PatternMotion extends Motion {
   getPhases(stepIndex: number): Phase[];
-  /** With keepsColors, a stitch's colours do not fade as it settles. */
+  /** With keepsColors, a stitch's colors do not fade as it settles. */
   computeFrame(position: number, keepsColors?: boolean): Frame;
 }
 
@@ -35,49 +34,57 @@ function computePhaseFrame(
   }
 }
 
-/** Knits a valid chart, one stitch per step, starting with the cast-on on the left needle. */
-export function createChartMotion(grid: ChartGrid, {colorsYarnOvers = false} = {}): ChartMotion {
-  const graph = buildWorkingGraph(grid);
-  const scene = new KnittingScene(buildWorkingFabric(graph), colorsYarnOvers);
-  const castOnCount = graph.courseStarts[1];
-  const operations = graph.operations.slice(castOnCount);
-  const rowStartIndices = Array.from(
-    graph.courseStarts.subarray(1, -1),
-    loopIndex => loopIndex - castOnCount,
-  );
+/**
+ * Knits a part, one stitch per step, starting with the cast-on on the left needle. Throws a RangeError that names
+ * the row unless canPlayPart(part).
+ */
+export function createPatternMotion(part: Part, {colorsYarnOvers = false} = {}): PatternMotion {
+  const playablePart = getPlayablePart(part);
+  const {rows} = playablePart;
+  const scene = new KnittingScene(playablePart, colorsYarnOvers);
+  let stepCount = 0;
+  const rowStartIndices = rows.map(({operations}) => (stepCount += operations.length) - operations.length);
 
   function getStitch(stepIndex: number): NonNullable<MotionStep['stitch']> {
     const rowIndex = findFloorIndex(rowStartIndices, stepIndex);
-    return {operation: operations[stepIndex], rowIndex, stitchIndex: stepIndex - rowStartIndices[rowIndex]};
+    const stitchIndex = stepIndex - rowStartIndices[rowIndex];
+    const {operations, side} = rows[rowIndex];
+    return {operation: operations[stitchIndex].stitchId, rowIndex, stitchIndex, side};
   }
 
   function getPhases(stepIndex: number): Phase[] {
+    const {operation, stitchIndex} = getStitch(stepIndex);
     return listPhases(
-      operations[stepIndex],
-      operations[stepIndex - 1] ?? null,
-      getStitch(stepIndex).stitchIndex === 0,
+      operation,
+      stepIndex > 0 ? getStitch(stepIndex - 1).operation : null,
+      stitchIndex === 0,
     );
   }
 
   return {
-    stepCount: operations.length,
+    stepCount,
     rowStartIndices,
     getPhases,
-    getFinalLoops: () => listLoops(graph),
+    getFinalLoops() {
+      scene.row.selectRow(rows.length - 1);
+      const {fabric, courseIndex} = scene.row;
+      return listLoops(fabric.graph, rows.length - courseIndex, fabric.strand.startIndex);
+    },
     getStep(stepIndex) {
       const phases = getPhases(stepIndex);
+      const stitch = getStitch(stepIndex);
       const totalMs = sumDurations(phases);
       return {
-        id: operations[stepIndex],
+        id: stitch.operation,
         durationMs: totalMs / WORKING_SPEED,
-        stitch: getStitch(stepIndex),
+        stitch,
         turnEnd: phases[0].kind === 'turn' ? phases[0].durationMs / totalMs : undefined,
       };
     },
     computeFrame(position, keepsColors = false) {
-      const stepIndex = Math.min(Math.floor(position), operations.length - 1);
+      const stepIndex = Math.min(Math.floor(position), stepCount - 1);
       const {rowIndex, stitchIndex} = getStitch(stepIndex);
-      scene.row.selectCourse(rowIndex + 1);
+      scene.row.selectRow(rowIndex);
       const phases = getPhases(stepIndex);
       let timeMs = (position - stepIndex) * sumDurations(phases);
       let phaseIndex = 0;

@@ -1,0 +1,60 @@
+import {countStrandPoints, getLoopStartIndex} from '../fabric/fabricStrand';
+import {buildWorkingFabric, type WorkingFabric} from '../fabric/workingFabric';
+import {createStrand} from '../strand';
+import type {Strand} from '../types';
+import type {PlayablePart} from './playablePart';
+
+/** A piece with at most this many loops, such as the largest drawn chart, is built whole. */
+const MAX_WHOLE_LOOP_COUNT = 5000;
+const BLOCK_ROW_COUNT = 4;
+const RETAINED_LOOP_COUNT = 1200;
+/** Exceeds the number of courses below the needles that can hold slipped loops. */
+const MIN_RETAINED_ROW_COUNT = 6;
+/** Lace spreads its lean to earlier rows. With this many later rows, consecutive windows nearly agree. */
+const LOOKAHEAD_ROW_COUNT = 5;
+
+/**
+ * The rows of a piece that are built. A large piece is divided into blocks of rows, and its window holds the
+ * block being knitted and some rows before it. Both counts are even, so every window starts from the same side.
+ */
+export class FabricWindow {
+  /** Every window is written to this strand. */
+  readonly strand: Strand;
+  readonly maxStitchCount: number;
+  private readonly blockRowCount: number;
+  private readonly retainedRowCount: number;
+  private current: {endIndex: number; fabric: WorkingFabric} | null = null;
+
+  constructor(private readonly part: PlayablePart) {
+    const counts = [part.castOnCount, ...part.rows.map(row => row.stitchCount)];
+    const loopCount = counts.reduce((sum, count) => sum + count);
+    const maxCount = Math.max(...counts);
+    this.maxStitchCount = maxCount;
+    this.blockRowCount = loopCount > MAX_WHOLE_LOOP_COUNT ? BLOCK_ROW_COUNT : part.rows.length;
+    this.retainedRowCount = Math.max(
+      MIN_RETAINED_ROW_COUNT,
+      2 * Math.floor(RETAINED_LOOP_COUNT / maxCount / 2),
+    );
+    const rowCount = Math.min(this.retainedRowCount + this.blockRowCount, part.rows.length);
+    this.strand = createStrand(
+      countStrandPoints(maxCount, rowCount, Math.min(loopCount, (rowCount + 1) * maxCount)),
+    );
+  }
+
+  /** Returns a fabric that holds the row, and the row's courseIndex in it. */
+  loadRow(rowIndex: number): {fabric: WorkingFabric; courseIndex: number} {
+    const {strand, blockRowCount} = this;
+    const {rows, shaping} = this.part;
+    const blockStartIndex = rowIndex - (rowIndex % blockRowCount);
+    const startIndex = Math.max(blockStartIndex - this.retainedRowCount, 0);
+    const endIndex = Math.min(blockStartIndex + blockRowCount, rows.length);
+    if (this.current?.endIndex !== endIndex) {
+      const laterRows = rows.slice(endIndex, endIndex + LOOKAHEAD_ROW_COUNT);
+      const fabric = buildWorkingFabric(rows.slice(startIndex, endIndex), {shaping, laterRows, strand});
+      // Only a window that starts at the first row shows the cast-on.
+      strand.startIndex = startIndex > 0 ? getLoopStartIndex(fabric.graph, 0, 0) : 0;
+      this.current = {endIndex, fabric};
+    }
+    return {fabric: this.current.fabric, courseIndex: rowIndex - startIndex + 1};
+  }
+}

@@ -1,0 +1,57 @@
+// Which clip shows each primitive of the stitch registry. Importing this module loads no clip.
+import type {KnitPrimitive} from '@pattern/knit/primitives';
+import {KNIT_STITCHES, type KnitStitchId} from '@pattern/knit/registry';
+
+import type {Clip} from '../clip/types';
+
+/** A primitive that adds one stitch to the right needle. */
+export type StitchPrimitive = Extract<KnitPrimitive, {type: 'drawLoop' | 'yarnOver' | 'slipLoop'}>;
+
+export interface PrimitiveClip {
+  primitive: StitchPrimitive;
+  loadClip: () => Clip;
+}
+
+const CLIP_LOADERS: Record<string, (() => Clip) | undefined> = {
+  yarnOver: () => require('../clips/operation-yo.json'),
+  'knit 0': () => require('../clips/operation-k.json'),
+  'purl 0': () => require('../clips/operation-p.json'),
+  'knit 1,0': () => require('../clips/operation-k2tog.json'),
+  'purl 1,0': () => require('../clips/operation-p2tog.json'),
+  'knit 0,1': () => require('../clips/operation-ssk.json'),
+  'purl 0,1': () => require('../clips/operation-ssp.json'),
+  'knit 2,1,0': () => require('../clips/operation-k3tog.json'),
+  'purl 2,1,0': () => require('../clips/operation-p3tog.json'),
+  'knit 0,1,2': () => require('../clips/operation-sssk.json'),
+  'purl 0,1,2': () => require('../clips/operation-sssp.json'),
+  'knit 0,2,1': () => require('../clips/operation-sk2p.json'),
+  'knit 1,0,2': () => require('../clips/operation-cdd.json'),
+  'purl 2,0,1': () => require('../clips/operation-cddp.json'),
+  'twisted knit 0': () => require('../clips/operation-k-tbl.json'),
+  'twisted purl 0': () => require('../clips/operation-p-tbl.json'),
+  'slip purlwise back': () => require('../clips/operation-slip-wyib.json'),
+  'slip purlwise front': () => require('../clips/operation-slip-wyif.json'),
+};
+
+function isStitchPrimitive(primitive: KnitPrimitive): primitive is StitchPrimitive {
+  return ['drawLoop', 'yarnOver', 'slipLoop'].includes(primitive.type);
+}
+
+function getClipKey(primitive: StitchPrimitive): string {
+  switch (primitive.type) {
+    case 'yarnOver':
+      return primitive.type;
+    case 'slipLoop':
+      return `slip ${primitive.isKnitwise ? 'knitwise' : 'purlwise'} ${primitive.yarnSide}`;
+    case 'drawLoop':
+      return `${primitive.isTwisted ? 'twisted ' : ''}${primitive.face} ${primitive.parentOrder.join()}`;
+  }
+}
+
+/** Returns null unless the stitch is one primitive that has a clip. */
+export function findPrimitiveClip(stitchId: KnitStitchId): PrimitiveClip | null {
+  const [primitive, ...otherPrimitives] = KNIT_STITCHES[stitchId].primitives;
+  if (otherPrimitives.length > 0 || !isStitchPrimitive(primitive)) return null;
+  const loadClip = CLIP_LOADERS[getClipKey(primitive)];
+  return loadClip ? {primitive, loadClip} : null;
+}

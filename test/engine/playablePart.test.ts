@@ -1,0 +1,36 @@
+import {LANGUAGES} from '@constants/languages';
+import {canPlayPart, getPlayablePart, PLAYABLE_STITCH_IDS} from '@engine/knitting/playablePart';
+import {getStitchPatternChart} from '@lessons/catalog';
+import {STITCH_PATTERN_IDS} from '@lessons/lessonIds';
+
+import {getChartPart, readFirstPart, readFlatPart} from '../support/flatParts';
+
+test('every bundled stitch pattern plays', () => {
+  expect(STITCH_PATTERN_IDS.filter(id => !canPlayPart(getChartPart(getStitchPatternChart(id))))).toEqual([]);
+});
+
+test.each([
+  ['the widest row', readFlatPart(400, 'k400', 'p400')],
+  ['a first row on the wrong side', readFirstPart('Cast on 4\nRow 1 (WS): p4\nRow 2 (RS): k4')],
+  ['lace with a slipped selvedge', readFlatPart(4, 'sl1 wyib, yo, k2tog, k1', 'sl1 wyif, p3')],
+])('%s plays', (_, part) => {
+  expect(canPlayPart(part)).toBe(true);
+});
+
+test.each([
+  ['stitchWithoutClip', 1, readFlatPart(4, 'k4', '2/2 RC')],
+  ['miscounted', 1, readFlatPart(4, 'k4', 'k3, k2tog')],
+  ['notUnderstood', 1, readFlatPart(4, 'k4', 'make a thistle')],
+  ['notTurned', 0, readFirstPart('Cast on 8\nJoin in the round\nRound 1: k8')],
+  ['severalYarns', 0, readFlatPart(4, 'k2 A, k2 B')],
+  ['decreaseOfSlippedLoop', 1, readFlatPart(3, 'k1, sl1 wyib, k1', 'p2tog, p1')],
+  ['tooManySlips', 4, readFlatPart(3, ...Array(5).fill('k1, sl1 wyib, k1'))],
+  ['tooManySlips', 1, readFlatPart(4, 'k1, sl1 wyib, k2tog', 'p1, sl1 wyif, p1')],
+])('a part is rejected as %s at rowIndex %i', (reason, rowIndex, part) => {
+  expect(() => getPlayablePart(part)).toThrow(`rowIndex=${rowIndex} cannot be knitted: ${reason}`);
+});
+
+test.each(LANGUAGES)('exactly the stitches that play have a caption in %s', language => {
+  const {operations} = require(`@i18n/locales/${language}/player.json`);
+  expect(new Set(Object.keys(operations))).toEqual(PLAYABLE_STITCH_IDS);
+});

@@ -1,0 +1,6 @@
+import type {BuiltClip} from '../../solver/ClipBuilder';
+import {buildPlainStitch} from '../knitting/operations';
+
+export function buildClip(): BuiltClip {
+  return buildPlainStitch('knit', 3);
+}
