@@ -1,4 +1,4 @@
-import type {ChartGrid, Operation, StitchCode} from './types';
+import type {ChartGrid, DisplayGrid, Operation, StitchCode} from './types';
 
 /** Each stitch code's [right-side operation, wrong-side operation]. */
 export const OPERATIONS_BY_CODE: Record<Exclude<StitchCode, 'NONE'>, readonly [Operation, Operation]> = {
@@ -32,12 +32,16 @@ export function isRightSideRow(rowIndex: number): boolean {
 }
 
 /** Returns the columns of a row's stitches in working order: right to left on the right side, else left to right. */
-export function getWorkedColumns({width, cells}: ChartGrid, rowIndex: number): number[] {
+export function getWorkedColumns(
+  {width, cells}: DisplayGrid,
+  rowIndex: number,
+  isRightSide = isRightSideRow(rowIndex),
+): number[] {
   const columnIndices: number[] = [];
   for (let columnIndex = 0; columnIndex < width; columnIndex++) {
     if (cells[rowIndex * width + columnIndex] !== 'NONE') columnIndices.push(columnIndex);
   }
-  return isRightSideRow(rowIndex) ? columnIndices.reverse() : columnIndices;
+  return isRightSide ? columnIndices.reverse() : columnIndices;
 }
 
 /** Returns a row's operations in working order. */

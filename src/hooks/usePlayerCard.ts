@@ -15,7 +15,7 @@ import {useLessonCompletion} from './useLessonCompletion';
 export function usePlayerCard(
   playback: PlaybackController,
   techniqueId: TechniqueLessonId | null,
-  {source, projectId}: RootStackParamList['Player'],
+  {source, partIndex, projectId}: RootStackParamList['Player'],
 ): ActionCardProps | null {
   const {t} = useTranslation('player');
   const dispatch = useAppDispatch();
@@ -30,7 +30,7 @@ export function usePlayerCard(
       icon: Check,
       message: t('completion.pattern'),
       actionLabel: t('completion.seeFabric'),
-      onPress: () => navigation.navigate('FabricView', {source, projectId}),
+      onPress: () => navigation.navigate('FabricView', {source, partIndex, projectId}),
     };
   }
   if (status === 'loading' || hasPlayed || stepByStepEnabled !== null) return null;

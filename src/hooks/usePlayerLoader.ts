@@ -18,12 +18,12 @@ export interface PlayerScene {
 
 /** Loads the motion, positioned at the requested row and stitch, or else where the lesson was left. */
 export function usePlayerLoader(
-  {lessonId, techniqueId, grid}: SceneContent,
+  {lessonId, techniqueId, part}: SceneContent,
   {rowIndex, stitchIndex = 0}: RootStackParamList['Player'],
 ): SceneLoader<PlayerScene> {
   const store = useAppStore();
   const loadScene = useCallback((): PlayerScene => {
-    const motion = loadMotion(grid ? {grid} : {lessonId: techniqueId});
+    const motion = loadMotion(part ? {part} : {lessonId: techniqueId});
     const progress = lessonId ? selectLessonProgress(store.getState(), lessonId) : undefined;
     const playback = new PlaybackController(store, motion, {
       initialStepIndex:
@@ -36,6 +36,6 @@ export function usePlayerLoader(
     const viewport = new Viewport(elapsedMs => playback.computeFrame(elapsedMs));
     playback.subscribe(() => viewport.requestFrame());
     return {playback, viewport};
-  }, [store, lessonId, techniqueId, grid, rowIndex, stitchIndex]);
+  }, [store, lessonId, techniqueId, part, rowIndex, stitchIndex]);
   return useSceneLoader(loadScene);
 }

@@ -21,8 +21,14 @@ export type RootStackParamList = {
   PartChart: {patternId: string; partIndex: number; rowIndex?: number};
   StitchPatternDetail: {lessonId: StitchPatternId};
   ProjectDetail: {projectId: string};
-  /** `stitchIndex` counts the stitches of row `rowIndex` in working order. */
-  Player: {source: SceneSource; rowIndex?: number; stitchIndex?: number; projectId?: string};
+  /** `rowIndex` counts the charted rows of part `partIndex`, and `stitchIndex` that row's stitches in working order. */
+  Player: {
+    source: SceneSource;
+    partIndex?: number;
+    rowIndex?: number;
+    stitchIndex?: number;
+    projectId?: string;
+  };
   /** With `projectId`, the piece starts grown to that project's row. */
   FabricView: {source: SceneSource; partIndex?: number; projectId?: string};
   /** `createdPostId` is set on return from PostPhoto, and reloads the list. */

@@ -25,7 +25,7 @@ const COMMAND_HANDLERS: Record<HandsFreeCommand, (playback: PlaybackController) 
 };
 
 export function PlayerScreen(props: RootScreenProps<'Player'>): ReactElement {
-  const content = useSceneContent(props.route.params.source);
+  const content = useSceneContent(props.route.params.source, props.route.params.partIndex);
   return content ? <AvailablePlayer {...props} content={content} /> : <UnavailablePattern />;
 }
 
@@ -39,8 +39,8 @@ function AvailablePlayer({
   const [visibleSheet, setVisibleSheet] = useState<PlayerSheet | null>(null);
   const loader = usePlayerLoader(content, params);
   const {scene} = loader;
-  const {source, projectId} = params;
-  const {title, lessonId, grid} = content;
+  const {source, partIndex, projectId} = params;
+  const {title, lessonId, part} = content;
   return (
     <Screen
       title={title}
@@ -55,11 +55,11 @@ function AvailablePlayer({
               onCommand={command => COMMAND_HANDLERS[command](scene.playback)}
             />
           )}
-          {grid && !loader.hasFailed && (
+          {part && !loader.hasFailed && (
             <IconButton
               icon={Shirt}
               label={t('fabric.title')}
-              onPress={() => navigation.navigate('FabricView', {source, projectId})}
+              onPress={() => navigation.navigate('FabricView', {source, partIndex, projectId})}
             />
           )}
           {lessonId && (

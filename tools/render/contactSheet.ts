@@ -22,6 +22,7 @@ const USAGE = `Usage: npm run sheet -- <lessonId | SAMPLE | FILE.chart | FILE.kn
   FILE.knit             or FILE.crochet: a written pattern, as its first part's finished piece
   FILE.ts               a module whose default export is a Motion
   --fabric              the chart's finished piece instead of its playback
+  --playback            a written pattern's playback instead of its finished piece
   --blocked             the finished piece after blocking
   --steps START,END     the range of positions (default: all)
   --per-step N          samples per step (default 3)
@@ -40,6 +41,7 @@ const {values: options, positionals} = parseArgs({
   options: {
     output: {type: 'string', short: 'o'},
     fabric: {type: 'boolean', default: false},
+    playback: {type: 'boolean', default: false},
     blocked: {type: 'boolean', default: false},
     steps: {type: 'string'},
     'per-step': {type: 'string', default: '3'},
@@ -74,8 +76,10 @@ function createChartSubject(grid: ChartGrid): Subject {
 function parseSubject(name: string): Subject {
   if (name.endsWith('.ts')) return {type: 'module'};
   if (name in SAMPLE_PIECES) return createPieceSubject(SAMPLE_PIECES[name]());
-  if (name.endsWith('.knit') || name.endsWith('.crochet'))
-    return createPieceSubject(readPattern(readFileSync(name, 'utf8')).model.parts[0]);
+  if (name.endsWith('.knit') || name.endsWith('.crochet')) {
+    const [part] = readPattern(readFileSync(name, 'utf8')).model.parts;
+    return options.playback ? {type: 'motion', source: {part}} : createPieceSubject(part);
+  }
   if (name.endsWith('.chart')) return createChartSubject(parseChartText(readFileSync(name, 'utf8')));
   if (isStitchPatternId(name)) return createChartSubject(getStitchPatternChart(name));
   return {type: 'motion', source: {lessonId: name}};

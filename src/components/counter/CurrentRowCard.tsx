@@ -6,7 +6,7 @@ import {ScrollView, View} from 'react-native';
 import {ChartRowStrip} from '@components/chart/ChartRowStrip';
 import {Card} from '@components/common/Card';
 import {isDrawnPattern} from '@storage/patternsCollection';
-import {canShowIn3d, getDisplayGrid} from '@store/patternGrids';
+import {canWatchPart, getDisplayGrid} from '@store/patternGrids';
 import {CardAction} from './CardAction';
 import {LessonChips} from './row/LessonChips';
 import {OpenRepeatBar} from './row/OpenRepeatBar';
@@ -21,7 +21,7 @@ export function CurrentRowCard(props: PatternRowProps): ReactElement {
   const {summary, inPattern, links} = props;
   const {pattern, link, rowIndex} = inPattern;
   const grid = getDisplayGrid(pattern, link.partIndex);
-  const canWatch = canShowIn3d(pattern);
+  const canWatch = canWatchPart(pattern, link.partIndex);
 
   return (
     <Card className="flex-1 p-0">

@@ -2,25 +2,27 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getCentredRegion} from '@chart/editing';
 import {getWorkedColumns} from '@chart/operations';
-import type {ChartGrid} from '@chart/types';
+import type {DisplayGrid} from '@chart/types';
 import {ChartImage} from '@components/chart/ChartImage';
+import type {Side} from '@pattern/model';
 import {useSceneLayout} from './useSceneLayout';
 
 const CELL_SIZE = 18;
 
 interface ChartInsetProps {
-  grid: ChartGrid;
+  grid: DisplayGrid;
   rowIndex: number;
   /** In working order. */
   stitchIndex: number;
+  side: Side;
   /** Flips the chart, to match a left-handed scene. */
   isMirrored: boolean;
 }
 
 /** The chart around the stitch being knitted, with its cell outlined. */
-export function ChartInset({grid, rowIndex, stitchIndex, isMirrored}: ChartInsetProps): ReactElement {
+export function ChartInset({grid, rowIndex, stitchIndex, side, isMirrored}: ChartInsetProps): ReactElement {
   const {isCompact} = useSceneLayout();
-  const columnIndex = getWorkedColumns(grid, rowIndex)[stitchIndex];
+  const columnIndex = getWorkedColumns(grid, rowIndex, side === 'right')[stitchIndex];
   const region = getCentredRegion(
     grid,
     {rowIndex, columnIndex},

@@ -3,19 +3,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {isRightSideRow} from '@chart/operations';
 import {AppText} from '@components/common/AppText';
 import {IconButton} from '@components/common/IconButton';
+import type {Side} from '@pattern/model';
 import {mergeClasses} from '@styles/mergeClasses';
 import {useSceneLayout} from './useSceneLayout';
 
 interface RowReadoutProps {
   rowIndex: number;
+  side: Side;
   rowCount: number;
   onSelectRow: (rowIndex: number) => void;
 }
 
-export function RowReadout({rowIndex, rowCount, onSelectRow}: RowReadoutProps): ReactElement {
+export function RowReadout({rowIndex, side, rowCount, onSelectRow}: RowReadoutProps): ReactElement {
   const {t} = useTranslation('player');
   const {isCompact} = useSceneLayout();
   const maxFontScale = isCompact ? 1.1 : 1.3;
@@ -50,7 +51,7 @@ export function RowReadout({rowIndex, rowCount, onSelectRow}: RowReadoutProps): 
           color="onOverlay"
           maxFontSizeMultiplier={maxFontScale}
           className="-mt-0.5 opacity-80">
-          {t(isRightSideRow(rowIndex) ? 'rightSide' : 'wrongSide')}
+          {t(side === 'right' ? 'rightSide' : 'wrongSide')}
         </AppText>
       </View>
       <IconButton

@@ -54,7 +54,8 @@ export function useWrittenPattern(
     handlers: {
       onEditText: isPreview => navigation.navigate('PastePattern', {patternId, isPreview}),
       onEditChart: grid => createPattern({name: getCopyName(pattern), grid}),
-      onWatch: rowIndex => navigation.navigate('Player', {source: {patternId}, rowIndex, projectId}),
+      onWatch: rowIndex =>
+        navigation.navigate('Player', {source: {patternId}, partIndex, rowIndex, projectId}),
     },
     viewFabric: () => navigation.navigate('FabricView', {source: {patternId}, partIndex, projectId}),
     enlargeChart: () => navigation.navigate('PartChart', {patternId, partIndex, rowIndex: currentRowIndex}),

@@ -24,7 +24,7 @@ import {useWrittenPattern} from '@hooks/chart/useWrittenPattern';
 import type {RootStackParamList} from '@navigation/types';
 import {useTheme} from '@providers/ThemeProvider';
 import type {WrittenPattern} from '@storage/patternsCollection';
-import {canShowIn3d} from '@store/patternGrids';
+import {canWatchPart} from '@store/patternGrids';
 
 interface WrittenPatternPageProps {
   pattern: WrittenPattern;
@@ -91,7 +91,7 @@ export function WrittenPatternPage({pattern, params}: WrittenPatternPageProps): 
             <InstructionItem
               instruction={item}
               highlightedRowIndex={highlightedRowIndex}
-              onPressRow={canShowIn3d(pattern) ? handlers.onWatch : undefined}
+              onPressRow={canWatchPart(pattern, partIndex) ? handlers.onWatch : undefined}
             />
           </View>
         )}

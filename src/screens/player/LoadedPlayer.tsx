@@ -72,14 +72,14 @@ export function LoadedPlayer({
           </>
         }
         bottomOverlay={
-          content.grid &&
           stitch && (
             <>
-              {!isSplit && (
+              {content.grid && !isSplit && (
                 <ChartInset grid={content.grid} isMirrored={player.appearance.isMirrored} {...stitch} />
               )}
               <RowReadout
                 rowIndex={stitch.rowIndex}
+                side={stitch.side}
                 rowCount={playback.motion.rowStartIndices.length}
                 onSelectRow={player.seekRow}
               />

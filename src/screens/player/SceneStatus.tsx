@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {InstructionList} from '@components/chart/InstructionList';
+import {PartInstructionList} from '@components/chart/InstructionList';
 import {SceneFallback} from '@components/player/SceneFallback';
 import {SceneLoading} from '@components/player/SceneLoading';
 import {StepList} from '@components/player/StepList';
 import type {SceneContent} from '@hooks/useSceneContent';
 import type {SceneLoader} from '@hooks/useSceneLoader';
 
-/** What a 3D screen shows without a scene: progress, or the written instructions after a failure. */
+/** What the Player shows without a scene: progress, or the written instructions after a failure. */
 export function SceneStatus({
   loader,
   content,
@@ -20,7 +20,11 @@ export function SceneStatus({
   if (!loader.hasFailed) return <SceneLoading />;
   return (
     <SceneFallback onRetry={loader.retryLoad}>
-      {content.grid ? <InstructionList grid={content.grid} /> : <StepList lessonId={content.techniqueId} />}
+      {content.part ? (
+        <PartInstructionList part={content.part} />
+      ) : (
+        <StepList lessonId={content.techniqueId} />
+      )}
       {children}
     </SceneFallback>
   );

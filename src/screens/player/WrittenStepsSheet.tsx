@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LayoutChangeEvent} from 'react-native';
-import {InstructionList} from '@components/chart/InstructionList';
+import {findInstructionRowIndex} from '@chart/instructions';
+import {PartInstructionList} from '@components/chart/InstructionList';
 import {Sheet} from '@components/common/Sheet';
 import {StepList} from '@components/player/StepList';
 import type {SceneContent} from '@hooks/useSceneContent';
@@ -9,7 +10,7 @@ import type {SceneContent} from '@hooks/useSceneContent';
 interface WrittenStepsSheetProps {
   isVisible: boolean;
   content: SceneContent;
-  /** A chart's rowIndex, or a technique lesson's stepIndex. */
+  /** A pattern's rowIndex, or a technique lesson's stepIndex. */
   currentIndex: number;
   onSelect: (index: number) => void;
   onClose: () => void;
@@ -34,10 +35,10 @@ export function WrittenStepsSheet({
 
   return (
     <Sheet isVisible={isVisible} title={t('writtenSteps')} scrollOffset={scrollOffset} onClose={onClose}>
-      {content.grid ? (
-        <InstructionList
-          grid={content.grid}
-          highlightedRowIndex={currentIndex}
+      {content.part ? (
+        <PartInstructionList
+          part={content.part}
+          highlightedRowIndex={findInstructionRowIndex(content.part, currentIndex)}
           onPressRow={handlePress}
           onHighlightLayout={handleCurrentLayout}
         />

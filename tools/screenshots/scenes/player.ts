@@ -1,5 +1,6 @@
 import type {LessonId} from '@lessons/lessonIds';
 import {settingsChanged, type Preferences} from '@store/settingsSlice';
+import {createTextPattern, indexById} from '../../../dev/samples/projects';
 import type {BrowserApp} from '../../browser/openApp';
 import {dragSlider, waitForScene} from '../../browser/playerActions';
 import type {Scene} from '../scene';
@@ -26,9 +27,26 @@ async function openWrittenSteps(app: BrowserApp, lessonId: LessonId, fraction: n
   await openSheet(app, 'player:writtenSteps');
 }
 
+const scarf = createTextPattern(
+  1,
+  `Cast on 81 sts.
+Row 1 (WS): sl1 wyif, *k1, p1 tbl; rep from * to end.
+Row 2: sl1 wyib, *p1, k1 tbl; rep from * to end.
+Repeat rows 1-2 99 more times.`,
+);
+
 export const scenes: Scene[] = [
   {name: 'lesson', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'knit', 0.52)},
   {name: 'chart', extraSizes: ['landscape', 'tablet'], arrange: app => openPlayer(app, 'basketweave', 0.54)},
+  {
+    name: 'written-pattern',
+    records: {patterns: indexById([scarf])},
+    async arrange(app) {
+      await app.dispatch(settingsChanged({gestureHintSeen: true, stepByStepEnabled: false}));
+      await app.navigate('Player', {source: {patternId: scarf.id}, rowIndex: 150, stitchIndex: 40});
+      await waitForScene(app);
+    },
+  },
   {name: 'first-use', arrange: app => openPlayer(app, 'knitted-cast-on', 0, {stepByStepEnabled: null})},
   {name: 'gesture-hint', arrange: app => openPlayer(app, 'garter', 0, {gestureHintSeen: false})},
   {

@@ -8,7 +8,7 @@ import {Chip} from '@components/common/Chip';
 import {IconButton} from '@components/common/IconButton';
 import {useAnnouncement} from '@components/common/useAnnouncement';
 import {useTheme} from '@providers/ThemeProvider';
-import {canShowIn3d} from '@store/patternGrids';
+import {canWatchPart} from '@store/patternGrids';
 import {findRowStep} from '@store/projects/rowSteps';
 import {getRowGroups, listRemarks} from '@store/projects/rowWords';
 import {OpenRepeatBar} from '../row/OpenRepeatBar';
@@ -65,7 +65,7 @@ export function RowStepper({
             onPress={() => onCount({stitchCount: step.previousStitchCount})}
           />
         )}
-        {canShowIn3d(inPattern.pattern) && (
+        {canWatchPart(inPattern.pattern, inPattern.link.partIndex) && (
           <Chip icon={Play} label={t('follow.watch')} onPress={links.watchRow} />
         )}
       </View>

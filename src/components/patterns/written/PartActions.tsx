@@ -10,7 +10,7 @@ import {ConfirmDialog} from '@components/common/ConfirmDialog';
 import {ListRow} from '@components/common/ListRow';
 import {RowGroup} from '@components/common/RowGroup';
 import type {WrittenPattern} from '@storage/patternsCollection';
-import {canShowIn3d} from '@store/patternGrids';
+import {canWatchPart} from '@store/patternGrids';
 import {getPatternModel} from '@store/patternsSlice';
 import {usePatternWarning} from '../usePatternWarning';
 
@@ -58,7 +58,7 @@ export function PartActions({
             onPress={() => (chart.hasSetUpRow ? setIsConfirming(true) : onEditChart(chart.grid))}
           />
         )}
-        {canShowIn3d(pattern) && (
+        {canWatchPart(pattern, partIndex) && (
           <ListRow hasChevron icon={Play} label={t('knit')} onPress={() => onWatch()} />
         )}
       </RowGroup>
