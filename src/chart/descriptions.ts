@@ -22,6 +22,7 @@ export interface Abbreviation {
   term: string;
   meaning: string;
   lessonId?: string;
+  isUserText?: boolean;
 }
 
 /** Describes the cells that `grid` uses, in palette order, and then its yarns. */
@@ -71,7 +72,10 @@ function listYarnEntries({cells, yarnIndices, yarnNames}: DisplayGrid, language:
 }
 
 /** Explains the terms in a pattern's rows. An author's rows are English, whatever `language` is. */
-export function listAbbreviations({parts, hasUkTerms}: PatternModel, language: Language): Abbreviation[] {
+export function listAbbreviations(
+  {parts, hasUkTerms, definitions = []}: PatternModel,
+  language: Language,
+): Abbreviation[] {
   const t = i18n.getFixedT(language, 'chart');
   const rows = parts.flatMap(getPartRows);
   const isDrawn = rows[0].row.text === null;
@@ -89,5 +93,6 @@ export function listAbbreviations({parts, hasUkTerms}: PatternModel, language: L
     term: `(${NOTATIONS[language][side]})`,
     meaning: t(side),
   }));
-  return isDrawn ? [...stitchEntries, ...sideEntries] : stitchEntries;
+  const authorEntries = definitions.map(definition => ({...definition, isUserText: true}));
+  return isDrawn ? [...stitchEntries, ...sideEntries] : [...authorEntries, ...stitchEntries];
 }

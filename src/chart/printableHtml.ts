@@ -69,7 +69,7 @@ ${grid ? renderChart(grid, options.symbolSet) + renderLegend(grid, options) : ''
 <h2>${t('patterns:instructions')}</h2><table>${rows.join('')}</table>`;
   });
   const abbreviations = listAbbreviations(model, language).map(
-    ({term, meaning}) => `<div><b>${term}</b>&ensp;${meaning}</div>`,
+    ({term, meaning}) => `<div><b>${escapeHtml(term)}</b>&ensp;${escapeHtml(meaning)}</div>`,
   );
   return `<!doctype html>
 <html lang="${language}">

@@ -25,8 +25,6 @@ const writtenPatternSchema = headerSchema.extend({
   /** The model that `text` and `answers` gave when they were saved. Launch does not parse it. */
   modelText: z.string(),
   openQuestionCount: z.int().min(0),
-  /** The author's name for the size that `answers` chose. */
-  sizeName: z.string().optional(),
 });
 
 export type DrawnPattern = z.infer<typeof drawnPatternSchema>;

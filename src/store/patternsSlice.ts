@@ -46,12 +46,6 @@ function createTimestamps(): Pick<Pattern, 'createdAt' | 'updatedAt'> {
   return {createdAt, updatedAt: createdAt};
 }
 
-function getChosenSize(questions: Reading['questions']): Pick<WrittenPattern, 'sizeName'> {
-  const question = questions.find(({kind}) => kind === 'size');
-  const sizeName = question?.choices.find(({value}) => value === question.answer)?.label;
-  return sizeName ? {sizeName} : {};
-}
-
 /** A pattern that replaces an earlier version keeps its `createdAt`. */
 function storePattern(patterns: RecordMap<Pattern>, {payload}: PayloadAction<Pattern>): void {
   patterns[payload.id] = {...payload, createdAt: (patterns[payload.id] ?? payload).createdAt};
@@ -85,7 +79,6 @@ export const patternsSlice = createSlice({
           answers,
           modelText: formatModelText(reading.model),
           openQuestionCount: reading.questions.filter(question => question.answer === null).length,
-          ...getChosenSize(reading.questions),
           ...createTimestamps(),
         },
       }),

@@ -65,6 +65,13 @@ describe('PDF', () => {
     ];
     expect(buildHtml({parts, yarnNames: [markup], details: {yarn: markup}})).not.toContain('<img');
   });
+
+  test("lists the author's definitions as text", () => {
+    const definitions = [{term: 'C4F', meaning: 'slip <2> sts'}];
+    expect(buildHtml({...readModel(SAMPLE_TEXTS.cables), definitions})).toContain(
+      'C4F</b>&ensp;slip &#60;2&#62; sts',
+    );
+  });
 });
 
 describe('pictures', () => {

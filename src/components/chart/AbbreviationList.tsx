@@ -31,16 +31,21 @@ export function AbbreviationList({model}: {model: PatternModel}): ReactElement |
   );
 }
 
-function AbbreviationRow({term, meaning, lessonId: registryLessonId}: Abbreviation): ReactElement {
+function AbbreviationRow({
+  term,
+  meaning,
+  isUserText,
+  lessonId: registryLessonId,
+}: Abbreviation): ReactElement {
   const {t} = useTranslation('chart');
   const navigation = useNavigation<RootNavigation>();
   const lessonId = LESSON_IDS.find(id => id === registryLessonId);
   const texts = (
     <View className="flex-1 flex-row flex-wrap gap-x-3">
-      <AppText variant="label" weight="bold" className="min-w-14 max-w-full">
+      <AppText variant="label" weight="bold" isUserText={isUserText} className="min-w-14 max-w-full">
         {term}
       </AppText>
-      <AppText variant="label" color="muted" className="max-w-full">
+      <AppText variant="label" color="muted" isUserText={isUserText} className="max-w-full">
         {meaning}
       </AppText>
     </View>

@@ -49,9 +49,9 @@ export function PartSummary({pattern, partIndex, onViewFabric}: PartSummaryProps
               ? formatPartName({...part, copyCount: 1}, partIndex, language)
               : pattern.name}
           </AppText>
-          {pattern.sizeName ? (
+          {model.sizeName ? (
             <AppText variant="label" weight="semibold" color="accent" isUserText>
-              {t('patterns:facts.chosenSize', {name: pattern.sizeName})}
+              {t('patterns:facts.chosenSize', {name: model.sizeName})}
             </AppText>
           ) : null}
           <FactList facts={listPartFacts(part, language)} />
