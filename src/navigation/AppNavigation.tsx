@@ -7,6 +7,7 @@ import {
 import {StatusBar} from 'expo-status-bar';
 import {useMemo, type ReactElement, type Ref} from 'react';
 import {SheetProvider} from '@components/common/SheetProvider';
+import {useWithdrawalSender} from '@hooks/gallery/useWithdrawalSender';
 import {useTheme} from '@providers/ThemeProvider';
 import {useAppDispatch} from '@store/hooks';
 import {flushWrites} from '@store/persistenceActions';
@@ -18,6 +19,7 @@ interface AppNavigationProps {
 }
 
 export function AppNavigation({ref}: AppNavigationProps): ReactElement {
+  useWithdrawalSender();
   const dispatch = useAppDispatch();
   const {colors, scheme} = useTheme();
   const navigationTheme = useMemo<Theme>(

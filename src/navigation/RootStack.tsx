@@ -1,6 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {useWithdrawalSender} from '@hooks/gallery/useWithdrawalSender';
 import {MainTabs} from './MainTabs';
 import type {RootStackParamList} from './types';
 
@@ -8,7 +7,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** `getComponent` defers a screen's modules, such as three.js and the clips, until the screen opens. */
 export function RootStack(): ReactElement {
-  useWithdrawalSender();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
