@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Backup} from '@storage/backup';
 import {Dialog} from '../common/Dialog';
-import {BackupSummary} from './BackupSummary';
+import {BackupContents} from './BackupContents';
 import {ConflictList, type ConflictListProps} from './ConflictList';
 
 export interface RestoreDialogProps {
@@ -30,7 +30,7 @@ export function RestoreDialog({prompt, onRestore, onDismiss}: RestoreDialogProps
 
   const {backup, ...listProps} = prompt;
   const hasConflicts = prompt.conflicts.patterns.size + prompt.conflicts.projects.size > 0;
-  const summary = <BackupSummary backup={backup} />;
+  const summary = <BackupContents backup={backup} />;
   return (
     <Dialog
       isVisible

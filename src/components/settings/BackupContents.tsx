@@ -6,7 +6,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import type {Backup} from '@storage/backup';
 import {AppText} from '../common/AppText';
 
-export function BackupSummary({backup}: {backup: Backup}): ReactElement {
+export function BackupContents({backup}: {backup: Backup}): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const {language} = useTheme();
   return (
