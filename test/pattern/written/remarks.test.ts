@@ -7,5 +7,7 @@ test('a join that works two stitches together is asked about', () => {
 });
 
 test('a wrapped sentence that goes on with "on each row" is no row', () => {
-  expect(readRows('It is helpful to have a pencil\non each row, to keep track.\nCast on 4\nRow 1: knit')).toBe('k4');
+  expect(
+    readRows('It is helpful to have a pencil\non each row, to keep track.\nCast on 4\nRow 1: knit'),
+  ).toBe('k4');
 });

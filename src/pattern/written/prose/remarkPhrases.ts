@@ -45,5 +45,6 @@ export const ACTION = phrase`k|p|knits|purls|knitting|purling|knitted|purled|wor
   |stockinette|in the round|flat|reverse|reversed|chart|ch|chain|sc|dc|hdc|tr|loop|count|counts|N WORD? (st|${ROW})|${ROW} N|(next|last|first|following) ${ROW}|${COLOR_NAME}|mc|cc`;
 
 export const FOUNDATION_TALK = phrase`(cast|casting) on|co|tail|method|multiple|multiples|join|twist|twisted`;
+
 /** Says where this row's stitches go. */
-export const INSERTION = phrase`(is|are) all? (worked|crocheted|made|done) only? (in|into|through|around) ~ ((front|back|third) loop|post|posts|blo|flo)`;
+export const INSERTION = phrase`(is|are|go|goes) all? WORD? only? (in|into|through|around) ~ ((front|back|third) loop|post|posts|blo|flo)`;

@@ -54,7 +54,9 @@ function isContinuation(text: string, {tokens: previous}: Line, {tokens, isDetac
   const last = previous[previous.length - 1];
   const isLowerCase = /[a-z]/.test(text[tokens[0].start]);
   const isUnfinished = UNFINISHED_ENDS.has(last.word) && previous[previous.length - 2]?.word !== 'cast';
-  const label = isLowerCase && scanner.isAt(ROW_ADVERBIAL) && !hasLabel(previous) ? null : readLabel(scanner);
+  if (isLowerCase && !isDetached && last.word !== '.' && scanner.isAt(ROW_ADVERBIAL) && !hasLabel(previous))
+    return true;
+  const label = readLabel(scanner);
   if (label && (scanner.peek(-1) === ':' || !isUnfinished || /[,;]/.test(last.word))) return false;
   scanner.index = 0;
   if (isBareLabel(previous) || scanner.isAt(REPEAT_START)) return true;
