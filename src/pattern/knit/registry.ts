@@ -5,8 +5,16 @@ import {EDGE_STITCHES} from './edgeStitches';
 import {INCREASES} from './increases';
 import {getLoopCounts, type LoopCounts} from './primitives';
 import {SINGLE_STITCHES} from './singleStitches';
+import {TEXTURED_STITCHES} from './texturedStitches';
 
-const DEFINITIONS = {...SINGLE_STITCHES, ...INCREASES, ...DECREASES, ...CABLES, ...EDGE_STITCHES};
+const DEFINITIONS = {
+  ...SINGLE_STITCHES,
+  ...INCREASES,
+  ...DECREASES,
+  ...CABLES,
+  ...EDGE_STITCHES,
+  ...TEXTURED_STITCHES,
+};
 
 /** What the knitter does, by its English abbreviation. Stored patterns refer to these ids. */
 export type KnitStitchId = keyof typeof DEFINITIONS;

@@ -20,6 +20,8 @@ test('rows that follow a length are worked', () => {
 test.each([
   `${START}Repeat rows 1-2 until it measures 9 cm stopping after row 1`,
   `${START}Repeat rows 1-2 until it is 9 cm long with WS facing for next row`,
+  `${START}Repeat rows 1-2 for 9 cm, ending ready to work a WS row`,
+  `${START}Repeat rows 1-2 for 9 cm, ending after a RS (right side) row`,
   'Cast on 4\nRow 1: purl\nRow 2: knit\nRepeat rows 1-2 for 9 cm, ending with a purl row',
 ])('a wrong-side row follows %j', text => {
   expect(listRows(`${text}\nNext row: k2, p2`).at(-1)?.side).toBe('wrong');
@@ -38,6 +40,10 @@ test.each(['you have three', 'the stitch count is 3', 'there are 3 loops on your
     ).toBe(3);
   },
 );
+
+test('"repeat to" a stitch count stops at that count', () => {
+  expect(listRows('Cast on 4\nRow 1: kfb, k to end\nRep last row to 7 sts.')).toHaveLength(3);
+});
 
 test('a range does not stretch the first of two single rows', () => {
   expect(formatRows('Cast on 4\nRows 1-4: knit 1 row, purl 1 row')).not.toContain('k4');
@@ -60,3 +66,20 @@ test.each(['and close the circle', 'using magic loop', 'on dpns'])(
     expect(readPattern(`Cast on 8 ${words}\nKnit 4 rows`).questions).toMatchObject([{kind: 'construction'}]);
   },
 );
+
+test('"odd" and "even" before a range select its alternate rows', () => {
+  expect(readRows('Cast on 4\nOdd rows 1-3: knit\nEven rows 2-4: purl')).toBe('k4|p4|k4|p4');
+});
+
+test.each([
+  'Work to the desired length',
+  'Do this for each row until it is 9 cm long',
+  'Rows 1 to 2 incl form patt.',
+])('%j is an open repeat', words => {
+  expect(readPattern(START + words).model.parts[0].sections).toMatchObject([{repeat: {kind: 'open'}}]);
+});
+
+test('a range of rounds continues a progression of decreases', () => {
+  const text = 'CO 12\nRnd 1: *k4, k2tog*\nRnd 2: *k3, k2tog*\nRnds 3-4: Continue in this way';
+  expect(listRows(text).map(({stitchCount}) => stitchCount)).toEqual([10, 8, 6, 4]);
+});

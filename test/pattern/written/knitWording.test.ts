@@ -84,3 +84,27 @@ test('the center stitch stays in the middle as a repeated row grows', () => {
     'k1, yo, k1, yo, k1|k2, yo, k1, yo, k2',
   );
 });
+
+test.each([
+  ['k2, make bobble, k to end', 'k2, mb, k5'],
+  ['k2, knit into the stitch below, k to end', 'k2, k1 below, k5'],
+  ['k2, RLI, k4, LLI, k2 (10 sts)', 'k2, rli, k4, lli, k2'],
+  ['k2, sl1, k2, psso, k to end (7 sts)', 'k2, skkp, k3'],
+  ['k2, sl1, k1, yo, psso, k to end (8 sts)', 'k2, skyp, k4'],
+])('counts the textured stitch of %j', (row, expected) => {
+  expect(readRows(createPattern(row))).toBe(expected);
+});
+
+test('asks what an undefined "k1b" means', () => {
+  expect(listChoiceLabels(createPattern('k1b, p7'))).toEqual(['k1 below, p7', 'k1 tbl, p7']);
+});
+
+test.each([
+  [
+    'C4B: put 2 sts on a cable needle, let it hang behind, knit 2 sts as usual and finally knit those 2',
+    '2/2 RC, k4',
+  ],
+  ['C4B: put 2 sts on a cable needle, let it hang behind, knit 2 sts as usual and finally purl those 2', '?'],
+])('takes only a plain cable from the definition %j', (definition, expected) => {
+  expect(formatRows(`${definition}\n${createPattern('C4B, k to end')}`)).toBe(expected);
+});

@@ -106,12 +106,12 @@ test.each([
 
 test.each([
   'k2, zq, k8',
-  'k5, (MB), k5',
+  'k5, (ZQ), k5',
   'k2, *p2, k2',
   'k1, (yo, k2tog, k7',
   'k9, (k1, p1) in last st',
   'k5, turn, p5',
-  'k1 below, k9',
+  'k1 three rows below, k9',
   'k10, wrapping the yarn twice',
   'knit backwards',
   'k1, m1 (yo), k to end',

@@ -1,3 +1,4 @@
+import {EDGE_STITCHES} from '../../knit/edgeStitches';
 import {KNIT_STITCH_IDS, KNIT_STITCHES} from '../../knit/registry';
 import type {Term} from '../../terms';
 import {createStitch} from '../row/termBuilders';
@@ -47,7 +48,7 @@ export function getStandardAbbreviations(): Abbreviations {
   standardAbbreviations = new Abbreviations();
   for (const stitchId of KNIT_STITCH_IDS) {
     const {group, aliases} = KNIT_STITCHES[stitchId];
-    if (group === 'plain' || group === 'slipped' || group === 'edge') continue;
+    if (group === 'plain' || group === 'slipped' || stitchId in EDGE_STITCHES) continue;
     for (const name of [stitchId, ...aliases])
       standardAbbreviations.set(tokenizeLine(name, 0), [createStitch(stitchId)]);
   }

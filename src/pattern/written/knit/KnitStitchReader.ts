@@ -39,6 +39,7 @@ const COUNT = phrase`(across|over)? the? (next|first|last|remaining|all|center)?
   |(in|into)? the? (next|first|last remaining?|final|1 th|center|middle) st|a st`;
 const ROWS_AHEAD = phrase`(for|the|additional|further)* (next|a|an|another|N)+ more? ${ROW} !(N !(st))|every ${ROW}`;
 const ALL_STITCHES = phrase`(across|in|into)? (all|every|each) (of? the)? remaining? st|(across|around) all &($|,)|all !(${ROW}|the way|across|around)|the? (remaining st|rest (of the? (st|row|round))?)|plain|(these|those) st? &($)|(the|this)? (whole|entire) (row|round)|the? (row|round) !(N)|even &(around|across)|(back|the? st) &($|across|to end)`;
+const BEFORE_LETTER_B = phrase`(k|p) 1 -? &(b)`;
 const ROW_END = phrase`$|[ N|- N`;
 const TARGET = phrase`(in|into|with) the? (next|first|last|1 &(st)) #? st`;
 const BACK_LOOP = phrase`{[?} -? (tbl|tbls|(through|in|into) the? back (loop (of the? st)?|of the? next? st))`;
@@ -165,6 +166,8 @@ export class KnitStitchReader implements StitchReader {
       readPatternRun(scanner, decisions, this.stitchCount === 0) ??
       readUnnamedShaping(scanner, decisions, this.previousFace);
     if (terms) return terms;
+    const letteredId = isPlain && this.readLetteredStitch(word);
+    if (letteredId) return [createStitch(letteredId)];
     if (isPlain || word === 'knitting' || word === 'purling') return this.readPlain(word[0] as 'k' | 'p');
     const cableId = readCable(scanner, decisions);
     if (cableId) return [createStitch(cableId)];
@@ -173,6 +176,18 @@ export class KnitStitchReader implements StitchReader {
     return (
       getStandardAbbreviations().read(scanner) ??
       (this.stitchCount > 0 && scanner.accept(WITHOUT_EFFECT) ? [] : null)
+    );
+  }
+
+  /** The "b" of "k1b" means "below" to some authors and "back loop" to others. */
+  private readLetteredStitch(face: 'k' | 'p'): KnitStitchId | null {
+    const {scanner} = this;
+    return scanner.attempt(() =>
+      scanner.accept(BEFORE_LETTER_B) &&
+      this.vocabulary.yarns.isAbbreviationLetter(scanner) &&
+      scanner.acceptWord('b')
+        ? this.decisions.choose('k1b', [`${face}1 below`, `${face}1 tbl`] as const)
+        : null,
     );
   }
 

@@ -29,7 +29,7 @@ export class StitchYarns {
   }
 
   /** The letter of "k1b" names a yarn only if it is a separate capital, or if the text names yarns by letter. */
-  private isAbbreviationLetter(scanner: Scanner): boolean {
+  isAbbreviationLetter(scanner: Scanner): boolean {
     if (!/^[a-j]$/.test(scanner.peek())) return false;
     const {text, lines} = this.context;
     const {start} = scanner.tokens[scanner.index];

@@ -13,6 +13,9 @@ const DIRECTION = '{f|b|l|r|front|forward|back|left|right}';
 const SPELLED_CABLE = phrase`(sl|place|put|move|transfer|hold) the? (next|first)? #? st? (purlwise|pwise)? (${ONTO_HOLDER} ${JOINER} (hold|leave|held|place|bring|keep|holding)? (it|them|(the|these)? st|${HOLDER})?)?
   (in|at|to)? the? {front|back|behind} (of? (the|your)? (work|knitting))? ${ONTO_HOLDER}? ${JOINER} {k|p} the? next? #? st? ${LEFT_NEEDLE}? ${JOINER} {k|p} the? #? (held|slipped)? st? (from|off of?|on) ${HOLDER}`;
 
+const DESCRIBED_CABLE = phrase`(sl|place|put|move|transfer|hold|take) ~ ${HOLDER}`;
+const OTHER_OPERATION = phrase`p|tog|tbl|loop|yo|ssk|m|inc|dec|kfb|rib|pattern|last|second`;
+
 const PURL_CROSSES_BY_WIDTH: Record<string, string[]> = {
   2: ['1/1'],
   3: ['2/1'],
@@ -77,6 +80,23 @@ export function readSpelledCable(scanner: Scanner): KnitStitchId | null {
       ? id
       : null;
   });
+}
+
+/** Finds an even knit cable in a definition of any wording, from its one stitch count and its one side. */
+export function findDescribedCable(words: string): KnitStitchId | null {
+  const steps = DESCRIBED_CABLE.findIn(words);
+  const text = steps && words.slice(steps.index);
+  if (!text || OTHER_OPERATION.findIn(text)) return null;
+  const counts = text.match(/\d+/g) ?? [];
+  const sides = new Set(text.replace(/behind/g, 'back').match(/\b(?:front|back)\b/g));
+  const id = `${counts[0]}/${counts[0]} ${sides.has('front') ? 'L' : 'R'}C`;
+  return counts.length > 1 &&
+    new Set(counts).size === 1 &&
+    sides.size === 1 &&
+    text.match(/\bk /g)?.length === 2 &&
+    isStitchId(id)
+    ? id
+    : null;
 }
 
 /** "C4F" is 2/2 in most patterns and 4/4 in some. */

@@ -8,15 +8,16 @@ import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
 import {joinWords, type Token} from '../text/tokens';
 import {getStandardAbbreviations} from './Abbreviations';
-import {readSpelledCable} from './cableWords';
+import {findDescribedCable, readSpelledCable} from './cableWords';
 import {KnitStitchReader, type KnitVocabulary} from './KnitStitchReader';
-import {COMPOUND_RULES, FRONT_AND_BACK_RULE} from './stitchWords';
+import {BELOW_RULE, COMPOUND_RULES, FRONT_AND_BACK_RULE} from './stitchWords';
 
 const MAX_MEANING_LENGTH = 120;
 const MAX_TERM_COUNT = 20;
 
 const BASIC_ENTRY = phrase`(k|p|sl|s|co|bo|slwyif|slwyib) N? (wyif|wyib|k|p|st)? $`;
 const RESULT_NOTE = phrase`(.|,|-|[)+ N st? (have been)? (increased|decreased|inc|dec|inc'd|dec'd) .? ]?`;
+const BOBBLE = phrase`(make a?)? bobble (:|-|[|,|$|as follows|by)`;
 const TWIST = phrase`(rt|lt) $`;
 const VAGUE_SHAPING = phrase`(inc|dec) N? $`;
 const ROW_WORDS = phrase`(cast on|co) N|across|around $|to (end|last)|(N|every) ${ROW}|until`;
@@ -40,7 +41,10 @@ export function defineStitch(
   const scanner = new Scanner(meaning.slice(0, MAX_MEANING_LENGTH));
   if (!isStandard && ROW_WORDS.findIn(scanner.words)) return false;
   const isAbbreviation = ABBREVIATION.test(nameScanner.words);
-  const terms = readWholeMeaning(scanner, vocabulary) ?? findDefiningStitch(scanner);
+  const terms =
+    readWholeMeaning(scanner, vocabulary) ??
+    findDefiningStitch(scanner) ??
+    findDescribedStitch(scanner.words);
   const isOneStitch =
     terms?.length === 1 && terms[0].kind === 'stitch' && !/^(?:k|p|co|bo|pu)$/.test(terms[0].stitchId);
   if (!isStandard && !isAbbreviation && !isOneStitch) return false;
@@ -51,6 +55,11 @@ export function defineStitch(
     (TWIST.matchAt(nameScanner.words) && !/\bp /.test(joinWords(meaning)));
   if (isOneStitch || !isWellKnown) vocabulary.definitions.set(name, terms);
   return true;
+}
+
+function findDescribedStitch(words: string): Term[] | null {
+  const stitchId = BOBBLE.matchAt(words) ? 'mb' : findDescribedCable(words);
+  return stitchId && [createStitch(stitchId)];
 }
 
 function readWholeMeaning(scanner: Scanner, vocabulary: KnitVocabulary): Term[] | null {
@@ -73,9 +82,9 @@ function findDefiningStitch(scanner: Scanner): Term[] | null {
     const cableId = readSpelledCable(scanner);
     const terms = cableId
       ? [createStitch(cableId)]
-      : scanner.acceptRule([FRONT_AND_BACK_RULE, ...COMPOUND_RULES]);
+      : scanner.acceptRule([FRONT_AND_BACK_RULE, BELOW_RULE, ...COMPOUND_RULES]);
     if (terms)
-      return scanner.isAtSentenceEnd || /^[[\]-]$/.test(scanner.peek()) || scanner.peek(1) === ''
+      return scanner.isAtSentenceEnd || /^[[\]:-]$/.test(scanner.peek()) || scanner.peek(1) === ''
         ? terms
         : null;
   }

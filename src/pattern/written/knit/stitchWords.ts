@@ -16,6 +16,7 @@ export const YARN_IN_BACK =
 export const CAST_ON_METHOD = `(the|a|your)? (long tail|backward|backwards|loop|cable|cabled|knitted|k|e -? wrap|thumb|provisional|tubular|stretchy|german|twisted|favorite|favourite|preferred|any)+ (cast on|co)? method?`;
 
 const SLIP_ONE = `(wyib? (sl|s) the? next? 1? st? ([? (${KNITWISE}|${PURLWISE}) ]?|k &(,))? wyib?)`;
+const KNITWISE_SLIP = `(sl (1 st?)? (${KNITWISE}|k &(,))?)`;
 const PASS_OVER = `(psso|p 2 sso|pass (the|both)? N? (slipped|sl) st? over (the? (k N? tog? st?|st just k|it))?)`;
 const FRONT_AND_BACK =
   '(in|into|through)? (the|both)* front (loop)? (and|,) then? (in|into)? the? back loop? (of (the|a)? (next|first|last|same|1)? st|of &(each|every))?';
@@ -34,15 +35,26 @@ export const FRONT_AND_BACK_RULE: Rule<Term[]> = [
   ([face]) => listStitch(`${face[0]}fb`),
 ];
 
+export const BELOW_RULE: Rule<Term[]> = [
+  phrase`{k|p} (1|the? next)? st? ((in|into) the? (center of the)? (st (in|of|1) the? row|row|st))? below`,
+  ([face]) => listStitch(`${face}1 below`),
+];
+
 /** Tried before the abbreviations, since each starts with one. */
 export const COMPOUND_RULES: Rule<Term[]>[] = [
   createRule(`${SLIP_ONE} ${JOINER} k 2 st? tog ${JOINER} ${PASS_OVER}`, 'sk2p'),
   createRule(`${SLIP_ONE} ${JOINER} k 1? st? ${JOINER} ${PASS_OVER}`, 'ssk'),
   createRule(`(sl|s) the? next? 2 st? (tog|${KNITWISE})* ${JOINER} k 1? ${JOINER} ${PASS_OVER}`, 'cdd'),
   [
-    phrase`${SLIP_ONE} ${JOINER} ${SLIP_ONE} ${JOINER} {k|p} ((the|these|those|both|them)* 2? slipped? st? tog (tbl|through the? back loop)?|!(N|to|across|until))`,
+    phrase`${KNITWISE_SLIP} ${JOINER} ${KNITWISE_SLIP} ${JOINER} {k|p} (the|these|those|both|them)* 2? slipped? st? tog (tbl|through the? back loop)?`,
     ([face]) => listStitch(`ss${face}`),
   ],
+  [phrase`sl ${JOINER} sl ${JOINER} {k|p} !(N|to|across|until)`, ([face]) => listStitch(`ss${face}`)],
+  createRule(`${SLIP_ONE} ${JOINER} k 2 st? ${JOINER} ${PASS_OVER} (both st?|the k 2)?`, 'skkp'),
+  createRule(
+    `${SLIP_ONE} ${JOINER} k 1 ${JOINER} (yo|yfwd) ${JOINER} ${PASS_OVER} (both st?|the k 1 and the? yo)?`,
+    'skyp',
+  ),
   createRule(`${SLIP_ONE} ${JOINER} ssk ${JOINER} ${PASS_OVER}`, 'sssk'),
   [phrase`yo twice &(a|b|c|d|e|f|g|h)`, () => listStitch('yo', 2)],
   // Before a purl, bringing the yarn forward is part of the one yarn over.
@@ -60,6 +72,7 @@ export const SPELLED_RULES: Rule<Term[]>[] = [
     ([face, ...counts]) => listStitch(`${face[0]}${counts.join('')}tog`),
   ],
   FRONT_AND_BACK_RULE,
+  BELOW_RULE,
   createRule(
     '(yarn (over|forward|round|around) (the? needle)?|yarnover|y /? o|yfd) !(to (the|front|p))',
     'yo',

@@ -60,12 +60,15 @@ export class SourceResolver {
   /** Returns the rows of "continue in this manner until 8 sts remain", if the counts change from pass to pass. */
   findProgression(statement: WorkStatement, source: Source): RowDefinition[] | null {
     const {targetStitchCount, isProgressive = false} = statement;
-    const isVague = source.kind === 'established' || (source.kind === 'previous' && !source.rowCount);
-    if (targetStitchCount === undefined || !(isVague || isProgressive)) return null;
+    const isVague =
+      (source.kind === 'established' && !statement.isEven) ||
+      (source.kind === 'previous' && !source.rowCount);
+    const rowCount = getLabelSpan(statement);
+    if ((targetStitchCount === undefined && rowCount < 2) || !(isVague || isProgressive)) return null;
     return extendProgression(
       this.steps,
       this.define({...statement, label: null}, null)[0],
-      targetStitchCount,
+      targetStitchCount === undefined ? {rowCount} : {stitchCount: targetStitchCount},
       isProgressive,
     );
   }

@@ -8,27 +8,32 @@ import type {StepList} from './StepList';
 const MAX_PASS_LENGTH = 4;
 const MAX_PASS_COUNT = 40;
 
+interface ProgressionTarget {
+  stitchCount?: number;
+  rowCount?: number;
+}
+
 type WrittenRow = Pick<Row, 'text' | 'terms'>;
 
 /**
- * Returns the rows that lead to `targetCount` stitches, or null if the last rows form no progression that does.
+ * Returns the rows that lead to `target`, or null if the last rows form no progression that does.
  * With `isStated`, the text says that each pass has one stitch fewer between decreases, so one pass is enough.
  */
 export function extendProgression(
   steps: StepList,
   base: RowDefinition,
-  targetCount: number,
+  target: ProgressionTarget,
   isStated: boolean,
 ): RowDefinition[] | null {
   for (let passLength = 1; passLength <= MAX_PASS_LENGTH; passLength++) {
     const rows = listFurtherRows(steps, passLength, false);
-    const definitions = rows && takeUntilCount(steps, rows, base, targetCount);
+    const definitions = rows && takeUntilCount(steps, rows, base, target);
     if (definitions) return definitions;
   }
   // Plain rows before the shaping row are the piece's body, and those after it belong to the pass.
   const passLength = [1, 2, 3].find(age => steps.getEarlierStitchCount(age) !== steps.stitchCount);
   const rows = isStated && passLength ? listFurtherRows(steps, passLength, true) : null;
-  return rows && takeUntilCount(steps, rows, base, targetCount);
+  return rows && takeUntilCount(steps, rows, base, target);
 }
 
 function listFurtherRows(steps: StepList, passLength: number, isStated: boolean): WrittenRow[] | null {
@@ -66,7 +71,7 @@ function takeUntilCount(
   steps: StepList,
   rows: readonly WrittenRow[],
   base: RowDefinition,
-  targetCount: number,
+  target: ProgressionTarget,
 ): RowDefinition[] | null {
   if (rows.length === 0) return null;
   const section = {
@@ -75,7 +80,10 @@ function takeUntilCount(
     rows: rows.map(row => ({...row, number: null, count: 1, yarnIndex: 0})),
   };
   const worked = steps.preview(section);
-  const lastIndex = worked.findIndex(({problem, stitchCount}) => problem || stitchCount === targetCount);
+  const lastIndex = worked.findIndex(
+    ({problem, stitchCount}, index) =>
+      problem || stitchCount === target.stitchCount || index + 1 === target.rowCount,
+  );
   if (lastIndex < 0 || worked[lastIndex].problem) return null;
   return rows.slice(0, lastIndex + 1).map(({text, terms}) => ({
     ...base,

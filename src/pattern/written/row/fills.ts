@@ -9,7 +9,7 @@ const THE_ROW = '((the|this|each|every|your)? (entire|whole|full|complete)? (row
 const OF_ROW = `((of|in|on) (${THE_ROW}|the? (left|lh) hand? needle))?`;
 const ACROSS = `((all (the? way)?)? (across|around|along) (${THE_ROW}|(all|the)* remaining? st|the? rest of ${THE_ROW})?|all (the way)? round)`;
 const UNTIL = `(${ACROSS}? up? (to|until) (there|the|are|is|you|you've|you're|have|reach|reached|get|come|to|within|only|just|at)*)`;
-const MARKER = '((the|a)? (next|first)? st? (marker|m !(N)))';
+const MARKER = '((the|a)? (next|first|1 th)? st? (marker|m !(N)))';
 const END = `(the? (end ${OF_ROW} marker?|eor|bor (marker|m)?|(beginning|start) of ${THE_ROW} marker?))`;
 const BEFORE = '((remaining|left)? (before|from|of|prior to))';
 
@@ -22,7 +22,7 @@ const RULES: Rule<Fill>[] = [
   [phrase`${UNTIL} last? #? st? ${BEFORE} ${MARKER}`, ([count]) => createFill('toMarker', count || 1)],
   [phrase`${UNTIL} last? #? st? ${BEFORE} ${END}`, ([count]) => createFill('toEnd', count || 1)],
   [
-    phrase`${UNTIL} (last|final) (# ([ N ])? st?|st) ${OF_ROW} :?`,
+    phrase`${UNTIL} (last|final) (# ([ N ])? st?|st|&(, (k|p) 1 $)) ${OF_ROW} :?`,
     ([count]) => createFill('toEnd', count || 1),
   ],
   [

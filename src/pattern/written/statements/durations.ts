@@ -42,8 +42,8 @@ const ROW_COUNT_RULES: Rule<Modifiers>[] = [
 
 const OTHER_RULES: Rule<Modifiers>[] = [
   [
-    phrase`until (the|your)? st count (is|reaches|equals) #|${UNTIL} a single st is? (remaining|left)?|to # st $`,
-    counts => ({targetStitchCount: Number(counts.join('') || 1)}),
+    phrase`until (the|your)? st count (is|reaches|equals) #|${UNTIL} a single st is? (remaining|left)?`,
+    ([count]) => ({targetStitchCount: Number(count || 1)}),
   ],
   [phrase`(${UNTIL}|through) ${DONE}? (row|round) # &($|,)`, ([number]) => ({finalNumber: Number(number)})],
   [

@@ -11,7 +11,7 @@ const ADJECTIVE = `(next|last|final|following|set up|setup|foundation|base|prepa
   |border|pattern|cable|turning|rib|ribbing|short|shaping|buttonhole|picot|plain|starting|beginning)`;
 const NOT_A_NAME = `(repeat|work|k|p|as|the|this|these|in|of|for|to|each|every|all|a|and|on|per|after|before|join|${ROW})`;
 
-const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N (:|-)))? &(N)`;
+const NUMBERED_HEAD = phrase`(for|on)? {${ADJECTIVE}*|!(${NOT_A_NAME}|odd|even) WORD &(${ROW} N ~ :)} (${ROW}|r) (: &(N (:|-)))? &(N)`;
 const NUMBERS_FIRST = phrase`(N (row|round)|N (-|to|and) N ${ROW}) :`;
 const NEXT_ROWS = phrase`(for|on)? the? (next|last|final|first) # ${ROW} &(:|-|[|,)`;
 const NAMED_ROW = phrase`(for|on|1 more)? the? {${ADJECTIVE}+} (row|round) !(N|is|will|of)|{(!(${NOT_A_NAME}) WORD)? !(${NOT_A_NAME}) WORD} (row|round) &(:|[ ${SIDE})`;
@@ -22,7 +22,7 @@ const PLAIN_ROW_STARTS = createWordSet('k p sl yo ssk *');
 const ROW_WORD = phrase`${ROW}`;
 const ROUND_WORD = phrase`round|rounds`;
 const AND = phrase`(,|:)? and`;
-const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive`;
+const EXCEPTION = phrase`,? unless (otherwise (stated|noted|specified)|(stated|noted) otherwise)|inclusive|incl`;
 const QUALIFIER_START = phrase`(:|.|,|-)* [ !((inc|dec) ] (,? (x|STAR|N (times|x)|repeat|around|twice|in)|$))`;
 const QUALIFIER_FILLER = phrase`(,|;|-|and|on|the|this is|facing|only|with N st|${ADJECTIVE}|${ROW})+`;
 const ONWARD = phrase`(and? (onwards|onward)|and (on|up|beyond)|(-|to) end|[ or more ]|until (!(:) WORD)+) &(:|-)|plus`;

@@ -20,6 +20,9 @@ const FACING_END = phrase`(of the? work)? (facing you?|row)? ]?`;
 const SIDE_NOTE = phrase`[ (this is (the|a|your)|on the?)? &(${SIDE} row? ])|on the? &(${SIDE} $)`;
 const ENDING = phrase`{[?} (and|but)? ((making|make|being|be) sure (to|you)|always)? (end|ending|ended|finish|finishing|stopping|last ${ROW} worked? &(is)|&(with the? ${SIDE} facing for)) {(the? (last|final) repeat)?} (with|on|after|at|by|is|&(having|rs|ws)) (having)? (working|completing|completed|worked)? (a|an|the)? pattern?`;
 const ENDING_ROW = phrase`${ROW} # (of the? WORD? WORD? (pattern st?|repeat|panel|st))?`;
+const READY_FOR_SIDE = phrase`(ending|finishing)? (so that? you are)? ready (for|to (work|begin|start)) (a|an) {${SIDE}} row`;
+const WHOLE_PASS = phrase`(complete|full|whole) pattern? repeat`;
+const SIDE_GLOSS = phrase`[ (${SIDE}|k|p) ]`;
 const OTHER_ENDING_ROWS = phrase`(, N)* ,? or ${ROW}? N`;
 const ROW_WORD = phrase`pattern? ${ROW} (of the? pattern)?`;
 const NEXT_ROW_FACING = phrase`facing (for the? next row)?`;
@@ -48,7 +51,7 @@ const SIMPLE_RULES: Rule<Modifiers>[] = [
     ([next, interval]) => ({interval: Number(interval || 2), startsInterval: next !== ''}),
   ],
   [
-    phrase`[? (with|knitting|working|having|k)? 1 ((less|fewer) k? st?|k? st (less|fewer)) ((before|between) (each|the|every)? (dec|decreases|k 2 tog))? ((on|in)? (each|every) (other|dec)? (${ROW}|times))? ]?`,
+    phrase`[? (with|knitting|working|having|k)? 1 ((less|fewer) k? st?|k? st (less|fewer)) ((before|between) (each|the|every)? (dec|decreases|k 2 tog))? ((on|in)? (each|every) (other|dec)? (${ROW}|times))? ((before|between) (each|the)? (dec|decreases|k 2 (tog|togs|tog's)))? ]?`,
     () => ({isProgressive: true}),
   ],
   [
@@ -162,6 +165,8 @@ function readSideToEnd(scanner: Scanner): Modifiers {
 
 /** Reads "ending with row 4", "ending with a WS row" or "ending with RS facing". */
 function readEnding(scanner: Scanner): Modifiers | null {
+  const nextSide = scanner.accept(READY_FOR_SIDE)?.[0];
+  if (nextSide) return {lastSide: nextSide.startsWith('r') ? 'wrong' : 'right'};
   return scanner.attempt(() => {
     const captures = scanner.accept(ENDING);
     const ending = captures && readEndingRow(scanner);
@@ -172,6 +177,7 @@ function readEnding(scanner: Scanner): Modifiers | null {
 }
 
 function readEndingRow(scanner: Scanner): Modifiers | null {
+  if (scanner.accept(WHOLE_PASS)) return {};
   const number = scanner.accept(ENDING_ROW)?.[0];
   if (number) return scanner.accept(OTHER_ENDING_ROWS) ? {} : {lastNumber: Number(number)};
   const lastNumber = readOrdinal(scanner);
@@ -180,6 +186,7 @@ function readEndingRow(scanner: Scanner): Modifiers | null {
   const lastFace = /^[kp]$/.test(scanner.peek()) ? scanner.peek() : undefined;
   const side =
     readSide(scanner) ?? (scanner.acceptWord('p') ? 'wrong' : scanner.acceptWord('k') ? 'right' : null);
+  scanner.accept(SIDE_GLOSS);
   if (side && scanner.accept(NEXT_ROW_FACING)) return {lastSide: side === 'right' ? 'wrong' : 'right'};
   return side && (scanner.accept(ROW_WORD) || scanner.peek(-1).length > 1)
     ? {lastSide: side, lastFace}

@@ -12,7 +12,7 @@ const PLAIN_ROWS = `(N|every|each|all) (${ROW}|st)`;
 const VERB = phrase`(continue|keep|carry) on? (to|by)? (repeat|repeating|work|working|knitting !(${PLAIN_ROWS})|crocheting|going|follow|following &(the pattern)|alternating|k &(in)|the? (decreasing|increasing|decreases|increases|dec|inc) !(N|${ROW}))?
   |(begin|start|finish|end|change|switch) (to|by|with)? (work|working|knitting !(${PLAIN_ROWS}))?|repeat|repeating|alternate|work|working|do|complete|proceed|follow|go back to ${ROW} 1 ,? and repeat`;
 const KNIT_VERB = phrase`(k|crochet|make) !(N (,|p|tog))`;
-const SAME_AS = phrase`(the? same)? (as for?|like)|same`;
+const SAME_AS = phrase`(the? same)? (as (for|(described|given|written)? (in|for))?|like)|same`;
 const PREPOSITION = phrase`(even|straight)? (in|of|with|as) (plain &(k))?`;
 const AS_FOLLOWS = phrase`,? (as follows|thus|like (so|this)|in the following (way|manner)|as below) (:|-|,|;)*|:`;
 const LEADING_LENGTH = phrase`approximately? {${MEASUREMENT}} ([ ${MEASUREMENT} ])? &(in|of)`;
@@ -22,6 +22,7 @@ const FOR_PURPOSE = phrase`${PURPOSE}`;
 const WHEN_MEASURED = phrase`(when|once|after) {~ (measures|is|reaches|reached|reach|have) ~ (${MEASUREMENT}|length|long enough|size) ~} &(,)`;
 /** "Rows 3, 4: knit, purl" may be one row of each, or a rib. */
 const TWO_PLAIN_ROWS = phrase`(k|p) (,|and|then)+ (k|p) $`;
+const TO_STITCH_COUNT = phrase`to # st $`;
 const EVEN = phrase`even|straight|as (set|established)`;
 
 type Body = Pick<Work, 'source' | 'isRepeatVerb'> & Modifiers;
@@ -73,6 +74,8 @@ function readReferenceBody(scanner: Scanner, context: ReaderContext, label: RowL
   // "Knit" is a verb in "knit 4 rows in rib", and a stitch in "knit 4 rows".
   const isKnitVerb = !hasVerb && scanner.accept(KNIT_VERB) !== null;
   const finishBody = (source: Source, modifiers: Modifiers): Body => {
+    const target = isRepeatVerb && scanner.accept(TO_STITCH_COUNT);
+    if (target) modifiers.targetStitchCount = Number(target[0]);
     readTrailingModifiers(scanner, context, modifiers);
     // "Repeat rows 1-6 for the cable" has no end, like "for pattern".
     if (isRepeatVerb && (source.kind === 'numbers' || 'rowCount' in source) && scanner.accept(FOR_PURPOSE)) {
