@@ -22,9 +22,9 @@ import {selectPatternById} from '@store/patternsSlice';
 export function PartChartScreen({route, navigation}: RootScreenProps<'PartChart'>): ReactElement {
   const {patternId, partIndex, rowIndex} = route.params;
   const pattern = useAppSelector(state => selectPatternById(state, patternId));
-  const grid = pattern && getDisplayGrid(pattern, partIndex);
+  const grid = pattern ? getDisplayGrid(pattern, partIndex) : null;
   useKeepAwakeWhileFocused();
-  if (!grid) return <MissingPattern onBack={navigation.goBack} />;
+  if (!pattern || grid === null) return <MissingPattern onBack={navigation.goBack} />;
   const currentRowIndex = rowIndex !== undefined && rowIndex < grid.height ? rowIndex : undefined;
   return <PartChart name={pattern.name} grid={grid} currentRowIndex={currentRowIndex} />;
 }
