@@ -5,7 +5,7 @@ import type {WorkedRow} from '@pattern/workedRows';
 
 import {buildCrochetGraph} from './graph/crochetGraph';
 import {selectCrochetRows} from './graph/drawableRows';
-import type {CrochetGraph} from './graph/types';
+import {isStitchOpening, type CrochetGraph} from './graph/types';
 import type {CrochetLayout} from './layout/layout';
 import {measureRestShape} from './layout/restShape';
 import {measureSheet} from './layout/sheet';
@@ -20,6 +20,8 @@ const LOOP_LENGTHS = {
   slipThrough: 6,
   gatherHeads: 0,
 };
+/** What a post gains by passing around a whole chain. */
+const SPACE_POST_LENGTH = 16;
 
 /** Returns a flat piece's width or a circular one's greatest circumference, and the height along its surface. */
 export function measureCrochetPiece({graph, sheet, poses}: CrochetLayout): [width: number, height: number] {
@@ -36,8 +38,9 @@ export function measureCrochetPiece({graph, sheet, poses}: CrochetLayout): [widt
 /** Returns the length of each yarn, without tails. */
 export function countCrochetYarnLengths({nodes, yarnCount}: CrochetGraph): number[] {
   const lengths = new Array<number>(yarnCount).fill(0);
-  for (const {role, stitchId, yarnIndex} of nodes) {
+  for (const {role, stitchId, yarnIndex, posts} of nodes) {
     if (role === 'ring') continue;
+    for (const {opening} of posts) if (!isStitchOpening(opening)) lengths[yarnIndex] += SPACE_POST_LENGTH;
     for (const {type} of CROCHET_STITCHES[stitchId].primitives) lengths[yarnIndex] += LOOP_LENGTHS[type];
   }
   return lengths;

@@ -8,7 +8,7 @@ import type {FinishedPiece} from './FinishedPiece';
 import {finishTask} from './slicedTask';
 
 /** A span is sampled at its middle, as the contact solver does, and a long span more often. */
-const MAX_SAMPLE_SPACING = 1.75;
+const MAX_SAMPLE_SPACING = 1.65;
 const SLIP_FLOAT = getTemplateId('slipFloat');
 
 export interface PieceCenterline {

@@ -1,5 +1,6 @@
+import {canDrawPart} from '@engine/piece/canDrawPart';
 import {samplePiece} from '@engine/piece/centerline';
-import {canDrawPart, createPiece} from '@engine/piece/createPiece';
+import {createPiece} from '@engine/piece/createPiece';
 import {countPieceYarn, estimatePiece} from '@engine/piece/estimates';
 import {CELL_KINDS, CELL_OFFSETS, CELL_STRIDE} from '@engine/piece/types';
 
@@ -10,8 +11,9 @@ import {crochetText} from './fixtures';
 const FIRST_ROW = 'sc in 2nd ch from hook and in each ch across';
 
 test.each([
-  ['ch 1, 2 sc, 3-dc cl in next st, 3 sc', 'crochet'],
+  ['ch 1, 2 sc, 5-dc pc in next st, 3 sc', 'crochet'],
   ['ch 1, 2 sc, fpdc around next st, 3 sc', 'crochet'],
+  ['ch 1, 2 sc, esc in next st, 3 sc', 'crochet'],
   ['work the squirrel motif', 'notUnderstood'],
 ])('a piece stops before "%s"', (rowText, reason) => {
   const {piece, firstUndrawable} = createPiece(readFirstPart(formatRows(7, [FIRST_ROW, rowText])));

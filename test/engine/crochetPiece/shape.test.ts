@@ -90,8 +90,17 @@ test('rounds along a chain make a flat oval', () => {
   expect(getExtent(crowns, 1)).toBeLessThan(1);
 });
 
-test('a granny square has corners', () => {
-  expect(getRadiusRatio(getCrowns(crochetText(formatGrannySquare(4)), 3))).toBeGreaterThan(1.25);
+test.each([4, 16])('a granny square of %i rounds has corners', roundCount => {
+  expect(
+    getRadiusRatio(getCrowns(crochetText(formatGrannySquare(roundCount)), roundCount - 1)),
+  ).toBeGreaterThan(1.25);
+});
+
+test('a granny square lies with its sides along the axes', () => {
+  const edge = getCrowns(crochetText(formatGrannySquare(4)), 3);
+  const center = getCentroid(edge);
+  const diagonal = 2 * Math.max(...edge.map(point => getDistance(point, center)));
+  expect(diagonal / getExtent(edge, 0)).toBeGreaterThan(1.2);
 });
 
 test('a round in the back loops keeps a stuffed base flat', () => {

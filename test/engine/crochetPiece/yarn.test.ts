@@ -6,7 +6,12 @@ import {POINT_STRIDE} from '@engine/types';
 import {CROCHET_TEMPLATES} from '@engine/yarn/templates';
 
 import {listCrochetSamples} from '../../../tools/templates/crochetSamples';
-import {CROCHET_TEXTS} from '../../../tools/templates/crochetTexts';
+import {
+  CROCHET_TEXTS,
+  formatGrannySquare,
+  formatRounds,
+  listIncreaseRounds,
+} from '../../../tools/templates/crochetTexts';
 import {getTemplateInputHash} from '../../../tools/templates/inputHashes';
 import {getYarnClearance} from '../../support/yarn/clearance';
 import {LinkReader} from '../../support/yarn/crochetLinks';
@@ -51,6 +56,28 @@ describe.each(Object.entries(CROCHET_TEXTS))('the yarn of %s', (_, text) => {
     });
     expect(outside).toEqual([]);
   });
+});
+
+test.each([
+  [
+    'a neck of six stitches',
+    formatRounds([...listIncreaseRounds(3), '(sc, dec) x6', '(dec) x6', '(inc) x6', '(sc, inc) x6']),
+  ],
+  [
+    'a round along one side of a chain',
+    formatRounds(['sc in 2nd ch from hook and in each ch across, sl st in first sc'], 'Ch 25'),
+  ],
+  [
+    'a round of double crochet in one chain',
+    formatRounds(['11 dc in 4th ch from hook, sl st in top of ch-3'], 'Ch 4'),
+  ],
+  [
+    'yarn that is attached in a corner',
+    formatGrannySquare(2).replace('sl st in next 2 dc, sl st in next ch-2 sp', 'join B in any ch-2 sp'),
+  ],
+])('%s has no yarn through other yarn', (_, text) => {
+  const {points, strandStarts} = samplePiece(crochetText(text));
+  expect(getYarnClearance(points, strandStarts)).toBeGreaterThan(MIN_CLEARANCE);
 });
 
 test('a color that returns is a new strand', () => {

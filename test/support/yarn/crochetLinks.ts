@@ -104,13 +104,20 @@ export class LinkReader {
     return strand.slice(1).some((point, index) => this.isHeld([strand[index], point], node));
   }
 
-  /** A foot is closed into a loop through the top of its stitch. */
-  private isHeld(strand: Vec3[], {index}: CrochetNode): boolean {
+  /** A foot is closed into a loop through the top of its stitch. The last join has no top, so it is closed above its target. */
+  private isHeld(strand: Vec3[], {index, role, posts}: CrochetNode): boolean {
+    const isLastJoin = role === 'join' && this.footArcs[index].length === 1;
+    const frameIndex = isLastJoin ? posts[0].opening.nodes[0].index : index;
     const [origin, , up, front] = [0, 1, 2, 3].map(rank =>
-      new Vector3().fromArray(this.placed.frames, index * FRAME_STRIDE + 3 * rank),
+      new Vector3().fromArray(this.placed.frames, frameIndex * FRAME_STRIDE + 3 * rank),
     );
     const raisePoint = (point: Vec3): Vec3 =>
-      new Vector3(...point).sub(origin).projectOnVector(front).add(origin).add(up).toArray();
+      new Vector3(...point)
+        .sub(origin)
+        .projectOnVector(front)
+        .add(origin)
+        .addScaledVector(up, isLastJoin ? 5 : 1)
+        .toArray();
     return this.footArcs[index].some(arcIndex => {
       const foot = this.sampleYarn(this.placed.pointStarts[arcIndex], getTemplateEnd(this.placed, arcIndex));
       return countPasses(strand, [...foot, raisePoint(foot[foot.length - 1]), raisePoint(foot[0])]) !== 0;

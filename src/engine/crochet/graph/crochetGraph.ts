@@ -5,6 +5,9 @@ import type {CrochetRow} from './drawableRows';
 import {GraphBuilder} from './GraphBuilder';
 import type {Course, CrochetGraph} from './types';
 
+/** A foundation this short, with its slip knot, is a center that the first round surrounds. */
+const MAX_CENTER_NODE_COUNT = 4;
+
 export interface GraphOptions {
   foundation: Foundation;
   isGathered: boolean;
@@ -33,6 +36,10 @@ export function buildCrochetGraph(
     firstChildren[index] = (node.opening ?? node.space)?.posts[0].node.index ?? NO_NODE;
     if (node.yarnIndex >= yarnCount) yarnCount = node.yarnIndex + 1;
   }
+  // A round along one side of a chain bends the chain into a ring.
+  const [{nodes: chain}] = courses;
+  courses[0].isRound ||=
+    rows[0].isCircular && chain.length > MAX_CENTER_NODE_COUNT && !chain.some(({underside}) => underside);
   return {
     nodes,
     courses,

@@ -1,5 +1,5 @@
 import type {Insertion, Placement} from '@pattern/crochet/placement';
-import {CROCHET_STITCHES, type CrochetStitchId} from '@pattern/crochet/registry';
+import {BASIC_STITCH_IDS, CROCHET_STITCHES, type CrochetStitchId} from '@pattern/crochet/registry';
 import {flattenTerms} from '@pattern/crochet/termQueries';
 import type {RowStitches} from '@pattern/interpreter';
 import type {Operation} from '@pattern/stitches';
@@ -11,6 +11,8 @@ import {takeDrawableRows, type DrawableRows} from '../../graph/drawableRows';
 const MAX_STITCH_COUNT = 25_000;
 /** The most loops that one yarn over closes, besides the stitch's top V. */
 export const MAX_LAYER_COUNT = 6;
+
+const SINGLE_STITCH_IDS = new Set<CrochetStitchId>([...BASIC_STITCH_IDS, 'ch', 'sl st', 'inv dec']);
 
 export interface CrochetRow extends Pick<WorkedRow, 'side' | 'isCircular' | 'sectionIndex'> {
   operations: readonly Operation[];
@@ -38,7 +40,9 @@ export function selectCrochetRows(workedRows: Iterable<WorkedRow>): DrawableRows
       if (!isDrawable) return 'crochet';
       scannedStitches.add(stitches);
       const attachesYarn = flattenTerms(row.terms ?? []).some(({kind}) => kind === 'attachYarn');
-      return {operations, placements, side, isCircular, sectionIndex, attachesYarn};
+      // A round that turns without a join is open, as a flap's rows are.
+      const isOpen = stitches.isTurned && !placements.some(({role}) => role === 'join');
+      return {operations, placements, side, isCircular: isCircular && !isOpen, sectionIndex, attachesYarn};
     },
   );
 }
@@ -46,7 +50,7 @@ export function selectCrochetRows(workedRows: Iterable<WorkedRow>): DrawableRows
 function canDraw(stitchId: CrochetStitchId, {role, insertions}: Placement): boolean {
   const {family, primitives} = CROCHET_STITCHES[stitchId];
   const closing = primitives[primitives.length - 1];
-  if (family === 'cluster' || family === 'popcorn' || stitchId === 'rev sc') return false;
+  if (family !== 'decrease' && !SINGLE_STITCH_IDS.has(stitchId)) return false;
   if (closing.type === 'drawThrough' && closing.loopCount > MAX_LAYER_COUNT + 1) return false;
   return role !== 'branch' && (role !== 'space' || stitchId === 'ch') && insertions.every(canInsert);
 }

@@ -6,6 +6,9 @@ import type {Pose} from './pose';
 import {relaxPoses} from './relaxation';
 import {measureRestShape, type RestNode} from './restShape';
 import {measureSheet, type Sheet} from './sheet';
+import {alignCorners, squareDisc} from './squares';
+
+const MIN_SQUARE_NODE_COUNT = 20;
 
 export interface CrochetLayout {
   craft: 'crochet';
@@ -23,6 +26,11 @@ export function computeCrochetLayout(graph: CrochetGraph, isStuffed: boolean): C
     graph.isCircular || graph.courses[0].isRound
       ? placeRounds(graph, shape, sheet, isStuffed && graph.isCircular)
       : placeRows(graph, sheet);
+  const {courses} = graph;
+  const outline = courses[courses.length - 1].nodes.map(({index}) => poses[index]);
+  const canBeSquare = courses.every(({isRound}) => isRound) && outline.length >= MIN_SQUARE_NODE_COUNT;
+  if (canBeSquare) squareDisc(courses, sheet, poses);
   relaxPoses(poses, new Links(graph, shape, sheet, poses));
+  if (canBeSquare) alignCorners(poses, outline);
   return {craft: 'crochet', graph, sheet, shape, poses};
 }

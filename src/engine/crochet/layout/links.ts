@@ -78,7 +78,8 @@ export class Links {
       ((posts.length === 0) !== (previous.posts.length === 0) && this.isArchEnd(node));
     this.addCourseLink(previous.index, node, width, isHinged);
     const climbs = role === 'turningChain' || (previous.side !== side && posts.length === 0);
-    if (climbs && previous.role !== 'turningChain') this.holdAbove(previous, node, 0, width);
+    if (climbs && previous.role === 'join') this.holdOnJoinTarget(previous, node, width);
+    else if (climbs && previous.role !== 'turningChain') this.holdAbove(previous, node, 0, width);
   }
 
   private isArchEnd({index, posts}: CrochetNode): boolean {
@@ -113,14 +114,14 @@ export class Links {
 
   /** A join rides on its target, and below it the round's two ends continue each other. */
   private linkJoin(node: CrochetNode): void {
-    const {index, previousIndex, courseIndex, side} = node;
+    const {index, previousIndex, courseIndex} = node;
     const {nodes, courses} = this.graph;
     const {spans} = this.sheet;
     const {width, posts} = this.shape[index];
     const [{target, height, lean}] = posts;
     const setback = OPENING_OFFSET - lean;
     this.addCourseLink(previousIndex, node, Math.hypot(width + spans[target.index] - setback, height), true);
-    this.holdAbove(target, node, side * setback, height);
+    this.holdOnJoinTarget(node, node, 0);
 
     const first = courses[courseIndex].nodes.find(({role}) => role === 'body');
     if (!first || first.index === previousIndex) return;
@@ -129,6 +130,11 @@ export class Links {
       arcLength += spans[other];
     const diameter = this.sheet.courses[courseIndex].length / Math.PI;
     this.addCourseLink(previousIndex, first, diameter * Math.sin(arcLength / diameter), false);
+  }
+
+  private holdOnJoinTarget({index, side}: CrochetNode, node: CrochetNode, lift: number): void {
+    const [{target, height, lean}] = this.shape[index].posts;
+    this.holdAbove(target, node, side * (OPENING_OFFSET - lean), height + lift);
   }
 
   /** Holds `node` at a fixed offset in the axes of `base`. */

@@ -8,11 +8,15 @@ import {roundProfile, type ProfilePoint} from './stuffing';
 /** Between these changes of radius per unit of wale, stitches give enough for the fabric to lie flat. */
 const MIN_FLAT_SLOPE = 0.87;
 const MAX_FLAT_SLOPE = 1.3;
+/** The rounds around it hold one round flat down to this slope. */
+const MIN_HELD_SLOPE = 0.6;
 /** The first rounds stretch by up to this radius to pass around the bulk of their ring or chain. */
 const MAX_CENTER_SLACK = 4;
 /** Stuffing shortens the spine by this much per unit of wale, once the rounds grow at less than MAX_WALL_SLOPE. */
 const SPINE_RELEASE = 0.4;
 const MAX_WALL_SLOPE = 0.5;
+/** The most that the slope reverses in one round. In a sharper fold the two layers would overlap. */
+const MAX_FOLD = 1.2;
 
 export interface ProfileRound extends ProfilePoint {
   halfSpine: number;
@@ -29,12 +33,14 @@ export function computeProfile(graph: CrochetGraph, sheet: Sheet, isStuffed: boo
   const profile = measureRounds(graph, sheet, isStuffed);
   const restRadii = profile.map(({radius}) => radius);
   const centerCount = widenCenter(profile, restRadii);
+  flattenDiscs(profile);
   for (let start = 0, end = 1; isStuffed && end < profile.length; end++) {
     if (end < profile.length - 1 && !sheet.courses[end + 1].isCreased) continue;
     if (roundProfile(profile.slice(start, end + 1)))
       for (const round of profile.slice(Math.max(start + 1, centerCount), end + 1)) round.flatSlope = 1;
     start = end;
   }
+  openFolds(profile);
   const getPerimeter = ({halfSpine}: ProfileRound, radius: number): number =>
     2 * Math.PI * radius + 4 * halfSpine;
   for (let index = 1; index < profile.length; index++) {
@@ -45,6 +51,26 @@ export function computeProfile(graph: CrochetGraph, sheet: Sheet, isStuffed: boo
     round.fullness = perimeter / getPerimeter(round, round.radius);
   }
   return profile;
+}
+
+function flattenDiscs(profile: ProfileRound[]): void {
+  const slopes = profile.slice(1).map(({radius, pitch}, index) => (radius - profile[index].radius) / pitch);
+  slopes.forEach((slope, index) => {
+    const nearSlopes = slopes.slice(Math.max(index - 1, 0), index + 2);
+    const isHeld = nearSlopes.reduce((sum, value) => sum + value) >= MIN_FLAT_SLOPE * nearSlopes.length;
+    if (isHeld) profile[index + 1].flatSlope = clamp(slope, MIN_HELD_SLOPE, MIN_FLAT_SLOPE);
+  });
+}
+
+/** Widens each neck, and narrows each rim, that folds more sharply than MAX_FOLD. */
+function openFolds(profile: ProfileRound[]): void {
+  for (let index = 1; index < profile.length - 1; index++) {
+    const [lower, round, upper] = profile.slice(index - 1, index + 2);
+    const lowerSlope = (round.radius - lower.radius) / round.pitch;
+    const upperSlope = (upper.radius - round.radius) / upper.pitch;
+    const excess = upperSlope - lowerSlope - clamp(upperSlope - lowerSlope, -MAX_FOLD, MAX_FOLD);
+    if (lowerSlope * upperSlope < 0) round.radius += excess / (1 / round.pitch + 1 / upper.pitch);
+  }
 }
 
 function measureRounds(graph: CrochetGraph, {courses}: Sheet, isStuffed: boolean): ProfileRound[] {

@@ -15,19 +15,23 @@ const NORMAL_INERTIA = 20;
 const NEIGHBOR_WEIGHT = 8;
 /** Relaxation ends once the root mean square move of a sweep is below this, or after this many node visits. */
 const SETTLED_MOVE = 0.03;
+/** A larger piece is seen from farther away, so above this node count that move grows in proportion, up to a limit. */
+const SETTLED_NODE_COUNT = 450;
+const MAX_SETTLED_SCALE = 4;
 const VISIT_BUDGET = 100_000;
-const MIN_SWEEP_COUNT = 6;
+const MIN_SWEEP_COUNT = 4;
 const MAX_SWEEP_COUNT = 200;
 
 export function relaxPoses(poses: Pose[], {courseLinks, postLinks, chains}: Links): void {
   const sweepCount = clamp(VISIT_BUDGET / poses.length, MIN_SWEEP_COUNT, MAX_SWEEP_COUNT);
+  const settledMove = SETTLED_MOVE * clamp(poses.length / SETTLED_NODE_COUNT, 1, MAX_SETTLED_SCALE);
   for (let sweep = 1; sweep <= sweepCount; sweep++) {
     pullCourseLinks(courseLinks);
     pullPostLinks(postLinks);
     blendChainNormals(chains);
     fitAxes(poses);
     const move = movePoses(poses, Math.min(sweep / (sweep + 3), MAX_INERTIA));
-    if (sweep >= MIN_SWEEP_COUNT && move < SETTLED_MOVE) return;
+    if (sweep >= MIN_SWEEP_COUNT && move < settledMove) return;
   }
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../graph/types';
 import {clamp} from '../../scalars';
 import {locateInSpace, type Anchor} from './anchors';
-import {CHAIN_WIDTH, OPENING_OFFSET, STITCH_HEIGHTS, STITCH_WIDTH} from './stitchSizes';
+import {CHAIN_CAPACITY, CHAIN_WIDTH, OPENING_OFFSET, STITCH_HEIGHTS, STITCH_WIDTH} from './stitchSizes';
 
 /** A crown lies this far beyond its foot. It is less than OPENING_OFFSET, so wales slant in the round. */
 const POST_LEAN = 1.1;
@@ -27,17 +27,18 @@ const ROUND_TURNING_CHAIN_WIDTH = 3.8;
 const GATHERED_WIDTH = 5;
 /** What each post after the second adds to the V that it enters. */
 const WIDTH_PER_SHARED_POST = 0.7;
-const MAX_SHARED_WIDTH = 10;
+const MAX_SHARED_WIDTH = 13;
 /** The least length of chain or ring that one post takes. */
-const MIN_POST_SPACING = 2.4;
+const MIN_POST_SPACING = STITCH_WIDTH / 3;
 /** The part of a V that lies above its own post. */
 const GAP_MARGIN = 4;
 /** The distance from the centerline of a ring to the feet inside it. */
-const MAGIC_RING_DEPTH = 1.3;
-const CHAIN_RING_DEPTH = 2.3;
+const MAGIC_RING_DEPTH = 1.5;
+const CHAIN_RING_DEPTH = 2.6;
 /** What posts gain on a foundation chain's other side and ends, and lose on a magic ring, which is thinner than a V. */
 const UNDERSIDE_HEIGHT = 2.5;
 const MAGIC_RING_HEIGHT = -1.2;
+const HEIGHT_PER_CENTER_POST = 0.4;
 
 export interface RestPost extends Anchor {
   /** From the anchor to the crown: up the wale, and in the working direction. */
@@ -61,7 +62,13 @@ export function measureRestShape({nodes, courses, isGathered}: CrochetGraph): Re
     posts: node.posts.map(measure),
   }));
   for (let index = 0; index < nodes.length; index++) {
-    const {space} = nodes[index];
+    const {space, role, posts} = nodes[index];
+    const isSingleChain =
+      role === 'body' &&
+      posts.length === 0 &&
+      nodes[index - 1].posts.length > 0 &&
+      nodes[index + 1]?.posts.length > 0;
+    if (isSingleChain) shape[index].width = Math.max(shape[index].width, STITCH_WIDTH);
     if (space) shape[index].width = Math.max(shape[index].width, getMinLength(space) / space.nodes.length);
   }
   if (isGathered)
@@ -110,7 +117,9 @@ function measurePost(
   // These posts radiate from the chain, and all but the first in an opening pass around its bulk.
   if (isOval && target.courseIndex === 0) {
     const passesChain = rank > 0 || opening.kind === 'underside';
-    return {target, share, height: passesChain ? height + UNDERSIDE_HEIGHT : height, lean: POST_LEAN};
+    const gain =
+      (passesChain ? UNDERSIDE_HEIGHT : 0) + HEIGHT_PER_CENTER_POST * Math.max(postCount - CHAIN_CAPACITY, 0);
+    return {target, share, height: height + gain, lean: POST_LEAN};
   }
   if (node.role === 'join') return {target, share, height: JOIN_HEIGHT, lean: JOIN_LEAN};
   const lean = POST_LEAN + fanLean;

@@ -5,7 +5,7 @@ import type {RestNode, RestPost} from './restShape';
 import {STITCH_HEIGHTS, STITCH_WIDTH} from './stitchSizes';
 
 /** The share of its length that a chain space spans, by its number of chains. A longer one arches more. */
-const CHAIN_SPAN_SHARES = [1, 0.95, 0.85, 0.8, 0.72];
+const CHAIN_SPAN_SHARES = [1, 1, 0.85, 0.8, 0.72];
 /** A turning chain that is worked into lies diagonally. */
 const TOP_CHAIN_SPAN_SHARE = 0.8;
 /** A chain within the round takes the least room that keeps it clear of the stitch before it. */

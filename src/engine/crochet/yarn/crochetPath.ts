@@ -107,7 +107,7 @@ class PathTracer {
   /** The last loop is pulled through whole, so only its first leg remains. */
   private fastenOff(node: CrochetNode): void {
     this.addSteps(getStitchPlan(node.stitchId).rise, node, NO_STAGES);
-    this.addNamedArc('fastenOff', node);
+    this.addNamedArc('fastenOff', node.role === 'join' ? this.layout.graph.nodes[node.previousIndex] : node);
   }
 
   private addTopLoop(node: CrochetNode, before: CrochetNode): void {
@@ -117,13 +117,16 @@ class PathTracer {
     const {rise, exit} =
       before.role === 'turningChain' && !before.opening ? TURNING_LEGS : getStitchPlan(before.stitchId);
     const climb = startsOnRing ? 0 : this.frames.projectOrigin(before.index, index, 2);
+    // A turning chain twists, which also carries one leg of its next V below its head.
+    const isTwisted = before.role === 'turningChain' && node.role === 'turningChain';
+    const isBent = climb < (isTwisted ? MIN_CLIMB : -MIN_BEND_DROP);
     if (startsOnRing) this.addNamedArc('ringRise', node);
     else this.addSteps(rise, before, NO_STAGES);
     path.loopArcs[3 * index] = path.arcCount - 1;
-    if (climb < -MIN_BEND_DROP) this.addNamedArc('backBend', before);
+    if (isBent) this.addNamedArc('backBend', before);
     path.loopArcs[3 * index + 1] = path.arcCount;
     path.addArc(this.selectHead(node), index, 0, index);
-    if (climb < -MIN_BEND_DROP) this.addNamedArc('frontBend', before);
+    if (isBent) this.addNamedArc('frontBend', before);
     path.loopArcs[3 * index + 2] = path.arcCount;
     if (startsOnRing) this.addNamedArc('ringExit', node);
     else this.addSteps(exit, before, NO_STAGES);

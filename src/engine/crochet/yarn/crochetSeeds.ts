@@ -104,8 +104,8 @@ const FIXED_POINTS: Record<string, Vec3[]> = {
   // The V after a turning chain may leave in any direction, so its legs first clear the chain's head.
   turnRise: [[2, -2.4, -0.3], [0.3, -1, -0.65], [-0.2, 1.6, -0.8]],
   turnExit: [[-0.5, 1.6, 0.8], [0, -1, 0.7], [-1, -2.5, 0.5]],
-  slipRise: [[1.1, -1.7, 1], [0.5, -0.2, -0.6], [-0.9, 1.2, -0.85]],
-  slipExit: [[-1, 1.2, 0.85], [-0.1, -0.4, 0.6], [-0.6, -2.1, 1.6]],
+  slipRise: [[1.1, -1.7, 1], [0.5, -0.2, -0.6], [-0.7, 1.7, -0.85]],
+  slipExit: [[-0.8, 1.7, 0.85], [-0.1, -0.4, 0.6], [-0.6, -2.1, 1.6]],
   ringTail: [[0, 2, -6], [0, 0.6, -4.6], [0, 0, -2.6]],
   ringBack: [[0, 0, -0.7]],
   ringFront: [[0, 0, 0.7]],

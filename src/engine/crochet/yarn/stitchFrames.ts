@@ -15,7 +15,7 @@ import {FRAME_STRIDE} from '../../yarn/nodeFrames';
 import type {CrochetNode} from '../graph/types';
 import type {CrochetLayout} from '../layout/layout';
 import {getNormal, getPosition, sampleAnchor, type Pose} from '../layout/pose';
-import {LAYER_HEIGHT, STITCH_HEIGHTS, STITCH_WIDTH} from '../layout/stitchSizes';
+import {CHAIN_CAPACITY, LAYER_HEIGHT, STITCH_HEIGHTS, STITCH_WIDTH} from '../layout/stitchSizes';
 import type {FrameTable} from './FrameTable';
 import type {Stage, StitchPlan} from './stitchPlans';
 
@@ -36,7 +36,7 @@ const MIN_STAGE_WIDTH_SCALE = 0.5;
 /** The distance between the tops of a decrease's posts. */
 const JOINED_POST_SPACING = 2.6;
 /** A slip stitch's legs come up in front of the V that it holds, and draw its crown that way. */
-const MIN_SLIP_HEIGHT = 4.5;
+const MIN_SLIP_HEIGHT = 4.9;
 const SLIP_DEPTH = 1.1;
 
 export function writeCrownFrames(layout: CrochetLayout, courseIndex: number, frames: FrameTable): void {
@@ -100,18 +100,24 @@ function writeStitchFrame(layout: CrochetLayout, node: CrochetNode, values: Floa
   values[offset + 11] = normalZ * side;
 }
 
-/** A slip stitch is too short to lean, so it stands square on its foot. */
-function getSlipFrame({poses, shape}: CrochetLayout, {index, side}: CrochetNode): Vec3[] {
+/**
+ * A slip stitch is too short to lean along its course, so it stands square on its foot. One that ends the yarn lies
+ * down toward the front.
+ */
+function getSlipFrame(layout: CrochetLayout, {index, side}: CrochetNode): Vec3[] {
+  const {poses, shape} = layout;
   const [anchor] = shape[index].posts;
   const crown = getPosition(poses[index]);
   const foot = sampleAnchor(poses, anchor, getPosition);
-  const yAxis = normalizeVector(subtractVectors(crown, foot));
-  const xAxis = normalizeVector(
-    getCrossProduct(yAxis, scaleVector(sampleAnchor(poses, anchor, getNormal), side)),
-  );
+  const front = scaleVector(sampleAnchor(poses, anchor, getNormal), side);
+  const up = normalizeVector(subtractVectors(crown, foot));
+  const isLast = getNextIndex(layout, index) === index;
+  const yAxis = isLast ? normalizeVector(addVectors(up, front)) : up;
+  const xAxis = normalizeVector(getCrossProduct(yAxis, front));
   const zAxis = getCrossProduct(xAxis, yAxis);
-  const height = Math.max(getDistance(crown, foot), MIN_SLIP_HEIGHT);
-  return [addVectors(foot, scaleVector(yAxis, height), scaleVector(zAxis, SLIP_DEPTH)), xAxis, yAxis, zAxis];
+  const height = isLast ? MIN_SLIP_HEIGHT : Math.max(getDistance(crown, foot), MIN_SLIP_HEIGHT);
+  const origin = addVectors(foot, scaleVector(yAxis, height), scaleVector(zAxis, isLast ? 0 : SLIP_DEPTH));
+  return [origin, xAxis, yAxis, zAxis];
 }
 
 /**
@@ -134,13 +140,10 @@ function getChainFrame(
   const yAxis = isTurning
     ? normalizeVector(subtractVectors(getCrossProduct(xAxis, up), scaleVector(up, inwardShare)))
     : up;
-  const xScale = getWidthScale(measureGap(poses[index], poses[previousIndex]));
-  return [
-    origin,
-    scaleVector(xAxis, xScale),
-    scaleVector(yAxis, space ? WRAPPED_CHAIN_SCALE : 1),
-    getCrossProduct(xAxis, yAxis),
-  ];
+  const loadScale = Math.sqrt((opening?.posts.length ?? 0) / CHAIN_CAPACITY);
+  const xScale = Math.max(getWidthScale(measureGap(poses[index], poses[previousIndex])), loadScale);
+  const yScale = space ? WRAPPED_CHAIN_SCALE : Math.max(loadScale, 1);
+  return [origin, scaleVector(xAxis, xScale), scaleVector(yAxis, yScale), getCrossProduct(xAxis, yAxis)];
 }
 
 /** Adds the frames of a stitch's stages, along the lines from its crown to its feet. Returns their indices. */
