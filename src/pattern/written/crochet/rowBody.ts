@@ -45,6 +45,8 @@ const ENDING_WITH = phrase`(end|ending|finish|finishing) (the (row|round))? (wit
 /** The maker decides where these go. */
 const EVEN_SHAPING = phrase`(increasing|decreasing|(making|working|with) &(N (inc|dec|increases|decreases))) (by|to)? N (st|${SINGLE_STITCH}|inc|dec|increases|decreases)? evenly spaced? ((around|across) (the? (row|round|hat))?)?`;
 const PERIODIC_INCREASE = phrase`increasing (1 st?)? ${EVERY_NTH} (around|across)?`;
+/** No row starts so. Without this check, each clause of a long list of chains would read the rest of the list. */
+const CHAIN_LIST = phrase`ch N , ch N , ch N , ch N`;
 const FINAL_STARS = phrase`STAR !(_)`;
 const OMISSION = phrase`(omit|omitting) the? (last|final) #? (${SINGLE_STITCH}|st) ((at the? end)? (of|on|in) the? (last|final) repeat)?`;
 
@@ -54,6 +56,7 @@ export function readRowBody(
   vocabulary: Vocabulary,
   opening: Opening,
 ): RowBody | null {
+  if (scanner.isAt(CHAIN_LIST)) return null;
   const startIndex = scanner.index;
   const reader = new CrochetStitchReader(scanner, decisions, vocabulary);
   const {motifs} = reader;
