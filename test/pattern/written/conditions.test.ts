@@ -83,3 +83,7 @@ test('a range of rounds continues a progression of decreases', () => {
   const text = 'CO 12\nRnd 1: *k4, k2tog*\nRnd 2: *k3, k2tog*\nRnds 3-4: Continue in this way';
   expect(listRows(text).map(({stitchCount}) => stitchCount)).toEqual([10, 8, 6, 4]);
 });
+
+test('"ending with a knit row" states no side in garter stitch', () => {
+  expect(listRows('Cast on 4\nWork 4 rows in garter stitch, ending with a knit row')[0].side).toBe('right');
+});

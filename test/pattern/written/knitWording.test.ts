@@ -108,3 +108,7 @@ test.each([
 ])('takes only a plain cable from the definition %j', (definition, expected) => {
   expect(formatRows(`${definition}\n${createPattern('C4B, k to end')}`)).toBe(expected);
 });
+
+test('an "MB" that moves a bead is no bobble', () => {
+  expect(formatRows(`MB: move bead up and slip 1\n${createPattern('k2, MB, k to end')}`)).toBe('?');
+});

@@ -48,9 +48,9 @@ export function defineStitch(
   const isOneStitch =
     terms?.length === 1 && terms[0].kind === 'stitch' && !/^(?:k|p|co|bo|pu)$/.test(terms[0].stitchId);
   if (!isStandard && !isAbbreviation && !isOneStitch) return false;
-  // The steps of a well-known stitch are no reason to doubt its name.
+  // The steps of a well-known stitch are no reason to doubt its name, but "MB" may also move a bead.
   const isWellKnown =
-    isStandard ||
+    (isStandard && !/\bbeads? /.test(scanner.words)) ||
     VAGUE_SHAPING.matchAt(nameScanner.words) ||
     (TWIST.matchAt(nameScanner.words) && !/\bp /.test(joinWords(meaning)));
   if (isOneStitch || !isWellKnown) vocabulary.definitions.set(name, terms);

@@ -21,7 +21,8 @@ export function findFaceSide(
     if (2 * operations.filter(({stitchId}) => stitchId === lastFace).length > operations.length)
       sides.add(side);
   }
-  return sides.size === 1 ? Array.from(sides)[0] : lastSide;
+  // In garter stitch the face names neither side.
+  return sides.size > 1 ? undefined : (Array.from(sides)[0] ?? lastSide);
 }
 
 /** "Bind off after row 4" ends a repeat that has gone on for as long as the maker likes. "On row 4" replaces that row. */
