@@ -96,6 +96,10 @@ test.each([4, 16])('a granny square of %i rounds has corners', roundCount => {
   ).toBeGreaterThan(1.25);
 });
 
+test('a blanket’s corners do not reach beyond a square’s', () => {
+  expect(getRadiusRatio(getCrowns(crochetText(formatGrannySquare(22)), 21))).toBeLessThan(1.46);
+});
+
 test('a granny square lies with its sides along the axes', () => {
   const edge = getCrowns(crochetText(formatGrannySquare(4)), 3);
   const center = getCentroid(edge);

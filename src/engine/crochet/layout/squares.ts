@@ -28,20 +28,22 @@ export function squareDisc(courses: readonly Course[], sheet: Sheet, poses: read
   const growth = sheet.courses[courses.length - 1].length - sheet.courses[1].length;
   const amplitudeSum = harmonics.slice(2).reduce((sum, {amplitude}) => sum + amplitude, 0);
   if (4 * Math.PI * amplitudeSum <= MIN_CORNER_SHARE * growth) return;
-  for (const {index, courseIndex} of courses.slice(2).flatMap(({nodes}) => nodes)) {
+  for (const {index, courseIndex, role} of courses.slice(2).flatMap(({nodes}) => nodes)) {
     const sideCount = (2 * Math.PI * fractions[index] - harmonics[courseIndex].cornerAngle) / QUARTER_TURN;
-    straightenPose(poses[index], (sideCount - Math.floor(sideCount) - 0.5) * QUARTER_TURN);
+    // The arches of successive corners add up to a lift that the square already accounts for.
+    const excessRadius = role === 'body' ? sheet.lifts[index] : 0;
+    straightenPose(poses[index], (sideCount - Math.floor(sideCount) - 0.5) * QUARTER_TURN, excessRadius);
   }
 }
 
 /** Moves a pose from its circle to the square of the same perimeter. `angle` counts from the middle of its side. */
-function straightenPose(pose: Pose, angle: number): void {
+function straightenPose(pose: Pose, angle: number, excessRadius: number): void {
   const {x, z, tangentX, tangentZ} = pose;
   const radius = Math.hypot(x, z);
   const sine = Math.sin(angle);
   const cosine = Math.cos(angle);
-  const outward = (Math.PI / 4) * cosine + angle * sine;
-  const backward = radius * ((Math.PI / 4) * sine - angle * cosine);
+  const outward = (1 - excessRadius / radius) * ((Math.PI / 4) * cosine + angle * sine);
+  const backward = (radius - excessRadius) * ((Math.PI / 4) * sine - angle * cosine);
   pose.x = x * outward + tangentX * backward;
   pose.z = z * outward + tangentZ * backward;
   pose.tangentX = tangentX * cosine - (x * sine) / radius;
