@@ -19,7 +19,11 @@ interface NumberedLayout {
   labels: {number: number; x: number; y: number}[];
 }
 
-export type NumberedChart = Pick<DisplayGrid, 'width' | 'height' | 'rowSides'>;
+export type NumberedChart = Pick<DisplayGrid, 'width' | 'height' | 'rowSides' | 'rowNumbers'>;
+
+export function getRowNumber({rowNumbers}: NumberedChart, rowIndex: number): number {
+  return rowNumbers?.[rowIndex] ?? rowIndex + 1;
+}
 
 /** A row's number stands at the edge where the row starts. Rows are skipped when `cellSize` (dp) is small. */
 export function listLabelledRowIndices(
@@ -32,6 +36,7 @@ export function listLabelledRowIndices(
   let previousIndex = -Infinity;
   // Counting from row 1 keeps the same rows labelled wherever the region lies.
   for (let rowIndex = 0; rowIndex < region.rowIndex + region.height; rowIndex++) {
+    if (chart.rowNumbers?.[rowIndex] === null) continue;
     const startsAtEdge = (getRowSide(chart, rowIndex) === 'right') === (edge === 'right');
     if (!startsAtEdge || (rowIndex - previousIndex) * cellSize < MIN_ROW_LABEL_SPACING) continue;
     previousIndex = rowIndex;
@@ -71,7 +76,7 @@ export function getNumberedLayout(
   const originY = bottomY - (chart.height - region.rowIndex) * cellSize;
   const rowLabels = (['left', 'right'] as const).flatMap(edge =>
     listLabelledRowIndices(chart, region, cellSize, edge).map(rowIndex => ({
-      number: rowIndex + 1,
+      number: getRowNumber(chart, rowIndex),
       x: (edge === 'left' ? 0 : rightX) + ROW_NUMBER_MARGIN / 2,
       y: originY + (chart.height - rowIndex - 0.5) * cellSize + BASELINE_OFFSET,
     })),

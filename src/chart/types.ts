@@ -27,6 +27,8 @@ export interface DisplayGrid extends ChartSize {
   cells: readonly CellCode[];
   /** By default the rows alternate, starting on the right side. */
   rowSides?: readonly Side[];
+  /** The author's number for each row, null where it has none. By default the rows count from 1. */
+  rowNumbers?: readonly (number | null)[];
   /** Parallel to `cells`. Absent when the chart has one yarn. */
   yarnIndices?: ArrayLike<number>;
   yarnNames?: readonly string[];

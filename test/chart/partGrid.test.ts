@@ -4,7 +4,7 @@ import {formatChartText} from '@chart/chartText';
 import {listLegendEntries} from '@chart/descriptions';
 import {getChartBounds} from '@chart/editing';
 import {getRowInstructions} from '@chart/instructions';
-import {listLabelledRowIndices} from '@chart/numbering';
+import {getNumberedLayout, listLabelledRowIndices} from '@chart/numbering';
 import {buildEditableChart} from '@chart/part/editableGrid';
 import {getPartGrid} from '@chart/part/partGrid';
 import {findPartRowIndex} from '@chart/part/partRows';
@@ -144,4 +144,11 @@ describe('Edit as chart', () => {
 test('a later pass of an open repeat maps to its charted row', () => {
   const [part] = createModel(4, [KNIT_ROW, PURL_ROW], {repeat: {kind: 'open'}}).parts;
   expect(findPartRowIndex(part, {sectionIndex: 0, sectionOffset: 7})).toBe(1);
+});
+
+test("rows are labelled with the author's numbers, and a set-up row has none", () => {
+  const rows = [createRow(KNIT_ROW), createRow(KNIT_ROW, {number: 11, count: 2})];
+  const grid = getPartGrid({parts: [createPart(1, [createSection(rows, {isCircular: true})])]}, 0);
+  // The last label is that of stitch 1.
+  expect(getNumberedLayout(grid, 20).labels.map(label => label.number)).toEqual([11, 12, 1]);
 });

@@ -55,7 +55,8 @@ export function buildPartGrid(part: Part, rows: WorkedRow[], yarnNames: string[]
     }
   });
   const hasOneYarn = (usedYarnBits & (usedYarnBits - 1)) === 0;
-  const grid = {width, height: rows.length, cells, rowSides: rows.map(row => row.side)};
+  const rowNumbers = rows.some(row => row.number !== null) ? rows.map(row => row.number) : undefined;
+  const grid = {width, height: rows.length, cells, rowSides: rows.map(row => row.side), rowNumbers};
   return hasOneYarn ? grid : {...grid, yarnIndices, yarnNames};
 }
 

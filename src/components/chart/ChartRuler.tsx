@@ -2,7 +2,12 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import {getCentredRegion} from '@chart/editing';
-import {listLabelledRowIndices, listLabelledStitchNumbers, type NumberedChart} from '@chart/numbering';
+import {
+  getRowNumber,
+  listLabelledRowIndices,
+  listLabelledStitchNumbers,
+  type NumberedChart,
+} from '@chart/numbering';
 import type {CellRectangle} from '@chart/types';
 import type {ChartError} from '@chart/validation';
 import type {Viewport} from '@chart/viewport';
@@ -45,8 +50,8 @@ export const ChartRuler = memo(function ChartRuler({
             <RulerLabel
               key={rowIndex}
               edge={edge}
-              number={rowIndex + 1}
-              cellCount={chart.height}
+              number={getRowNumber(chart, rowIndex)}
+              cellOffset={chart.height - 1 - rowIndex}
               isInvalid={errors?.some(error => error.rowIndex === rowIndex)}
               liveViewport={liveViewport}
             />
@@ -61,7 +66,7 @@ export const ChartRuler = memo(function ChartRuler({
             key={number}
             edge="bottom"
             number={number}
-            cellCount={chart.width}
+            cellOffset={chart.width - number}
             liveViewport={liveViewport}
           />
         ))}
@@ -73,8 +78,8 @@ export const ChartRuler = memo(function ChartRuler({
 interface RulerLabelProps {
   edge: Edge;
   number: number;
-  /** The number of cells along the ruler. */
-  cellCount: number;
+  /** The number of cells above a row's label, or to the left of a stitch's. */
+  cellOffset: number;
   isInvalid?: boolean;
   liveViewport: SharedValue<Viewport>;
 }
@@ -82,13 +87,13 @@ interface RulerLabelProps {
 const RulerLabel = memo(function RulerLabel({
   edge,
   number,
-  cellCount,
+  cellOffset,
   isInvalid,
   liveViewport,
 }: RulerLabelProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
     const {x, y, cellSize} = liveViewport.get();
-    const centerOffset = (cellCount - number + 0.5) * cellSize;
+    const centerOffset = (cellOffset + 0.5) * cellSize;
     if (edge === 'bottom')
       return {transform: [{translateX: x + centerOffset}, {translateY: -Math.max(y, 0)}]};
     return {

@@ -74,6 +74,7 @@ export function ChartSurface({
       <ChartRuler
         {...layout.chart}
         rowSides={grid.rowSides}
+        rowNumbers={grid.rowNumbers}
         visibleRegion={region}
         cellSize={viewport.cellSize}
         liveViewport={liveViewport}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Rect} from 'react-native-svg';
 import {getChartBounds, getRowBounds} from '@chart/editing';
+import {getRowNumber} from '@chart/numbering';
 import {getPathBox} from '@chart/paths';
 import type {DisplayGrid} from '@chart/types';
 import {revealRowStart} from '@chart/viewport';
@@ -45,7 +46,9 @@ export function ZoomableChart({grid, chartViewport, currentRowIndex}: ZoomableCh
         accessible
         role="img"
         aria-label={t('chartLabel', {width: grid.width, height: grid.height})}
-        aria-valuetext={hasCurrentRow ? t('currentRow', {row: currentRowIndex + 1}) : undefined}
+        aria-valuetext={
+          hasCurrentRow ? t('currentRow', {row: getRowNumber(grid, currentRowIndex)}) : undefined
+        }
         collapsable={false}
         style={{flex: 1}}
         onLayout={measureCanvas}>
