@@ -168,7 +168,8 @@ export class Hook {
   joinRound({stitchId, isInTurningChain = false}: JoinTerm): boolean {
     const operation = this.row.findJoinTarget(isInTurningChain);
     if (!operation || this.endKind !== 'open') return false;
-    this.row.addAuxiliary(stitchId ?? 'sl st', this.context.yarnIndex, stitchId ? 'space' : 'join', {
+    const {yarnIndex} = this.row.operations.at(-1) ?? this.context;
+    this.row.addAuxiliary(stitchId ?? 'sl st', yarnIndex, stitchId ? 'space' : 'join', {
       kind: 'stitch',
       operation,
       loop: 'both',

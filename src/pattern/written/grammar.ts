@@ -26,6 +26,8 @@ export interface RowState {
   edge: LiveEdge | null;
   /** An offset within the statement that works the row, which may be far from the row's own words. */
   textOffset: number;
+  /** The text offset at which the previous part's rows and ending stop. 0 in the first part. */
+  previousPartEnd: number;
   /** The row is one of a stitch pattern that the text defines outside its parts. */
   isStitchPattern: boolean;
   /**

@@ -15,6 +15,7 @@ import {collectDetails, findTitle} from './summary';
 import {iterateLines, type Line} from './text/lines';
 import {selectSize} from './text/sizes';
 import {getRange} from './text/tokens';
+import {removeUnusedYarns} from './unusedYarns';
 import {Yarns} from './Yarns';
 
 /** Reads an English knitting or crochet pattern. It accepts any text. */
@@ -53,7 +54,8 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   const builtParts = yield* buildParts(statements, context);
 
   const isUndecided = questions.asked.some(({kind, answer}) => kind === 'size' && answer === null);
-  const parts = builtParts.map(({part}) => (isUndecided ? removeStitches(part) : part));
+  const used = removeUnusedYarns({parts: builtParts.map(({part}) => part), yarnNames: yarns.listNames()});
+  const parts = isUndecided ? used.parts.map(removeStitches) : used.parts;
   const sizeName = findSizeName(questions.asked);
   const sortedQuestions = sortByRange(questions.asked);
   const notUnderstood = new Set(builtParts.flatMap(({findings}) => Array.from(findings.notUnderstood)));
@@ -75,7 +77,7 @@ export function* readPatternInSteps(text: string, answers: Answers = {}): Genera
   return {
     model: {
       parts: parts.length > 0 ? parts : [{...createTextOnlyModel(text).parts[0], craft: grammar.craft}],
-      yarnNames: yarns.listNames(),
+      yarnNames: used.yarnNames,
       ...collectDetails(text, statements),
       ...(sizeName && {sizeName}),
       ...(definitions.length > 0 && {definitions}),

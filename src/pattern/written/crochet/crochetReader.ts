@@ -27,6 +27,7 @@ const INCREASE_WORDS = phrase`inc|2 ${BASIC} ${IN}`;
 const STITCH_IN_TURNING_CHAIN = phrase`${BASIC} ${IN} (${TURNING_CHAIN_TOP}|${TURNING_CHAIN})`;
 const MAX_LOOKBACK_LENGTH = 60;
 const FASTENING = phrase`${FASTEN_OFF}|make N ]`;
+const FINAL_FASTENING = phrase`${FASTEN_OFF} off? (,|-|[)* !(_)`;
 const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
 export const crochetReader: CraftReader = {
@@ -59,8 +60,9 @@ function createGrammar(context: GrammarContext): Grammar {
     evenRow: createEvenRow(words, vocabulary.names),
     readRow(scanner) {
       const isLabeled = followsLabel(scanner);
-      // In "Fasten off. 12 dc." the last words are the row's count.
+      // In "Fasten off. 12 dc." and "fasten off, (12 dc)" the last words are the row's count.
       if (!isLabeled && scanner.peek(-1) === '.' && isAtPrintedCount(scanner)) return null;
+      if (isAtPrintedCount(scanner) && followsEnding(scanner)) return null;
       const reading = commentedRows.readRow(scanner, isLabeled);
       if (reading && hasUkTerms === null) return {...reading, listCandidates: () => null};
       return reading && !isLabeled ? requireFit(reading) : reading;
@@ -109,6 +111,13 @@ function createGrammar(context: GrammarContext): Grammar {
     define: (name, meaning) => defineStitch(name, meaning, vocabulary),
     getModelFields: () => (hasUkTerms ? {hasUkTerms} : {}),
   };
+}
+
+function followsEnding(scanner: Scanner): boolean {
+  return (
+    FINAL_FASTENING.findIn(joinWords(scanner.sliceFrom(Math.max(scanner.index - MAX_LOOKBACK_LENGTH, 0)))) !==
+    null
+  );
 }
 
 function followsLabel({tokens, index}: Scanner): boolean {

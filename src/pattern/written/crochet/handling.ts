@@ -3,7 +3,7 @@ import {peekBracketed} from '../prose/asides';
 import {ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
-import {joinWords, type Token} from '../text/tokens';
+import {isInteger, joinWords, type Token} from '../text/tokens';
 import {ANY_STITCH, CLAUSE_END, FASTEN_OFF} from './fragments';
 
 const MAX_CLAUSE_LENGTH = 30;
@@ -36,6 +36,8 @@ const HANDLING_START = phrase`(but|always|do)? ((place|placing|put|putting|inser
 /** These say how the fabric is held while the stitches are made. */
 const POSITION = phrase`(work|working) (behind|over|in (front|back) of)|holding &(~ (behind|in front|forward))`;
 const GLOSS_START = phrase`(the|this|that|these|it|which|where|behind|next to|ie|at|see|you|your|we|middle|corner|center|top of|work should|${SIDE}) !(~ (below|down|loop|not))`;
+/** Continues "marking 80 and 142 sts", and is no printed count. */
+const NEXT_POSITION = phrase`and N st`;
 const AT_CLAUSE_END = phrase`${CLAUSE_END}`;
 
 const TOPIC = phrase`both loop|stuff|stuffing|stuffed|fill|filling|fiberfill|polyfill|eye|eyes|nose|mouth|embroider|embroidery|sew|sewing|sewn|whipstitch|glue|felt|weave|weaving
@@ -64,7 +66,9 @@ export function skipHandling(scanner: Scanner): boolean {
   if (!scanner.accept(POSITION) && !scanner.isAt(HANDLING_START)) return false;
   const wordsIndex = scanner.index;
   const isAtEnd = (): boolean =>
-    scanner.isAt(AT_CLAUSE_END) && !(scanner.peek() === '-' && scanner.peek(-1) === 'ch');
+    scanner.isAt(AT_CLAUSE_END) &&
+    !(scanner.peek() === '-' && scanner.peek(-1) === 'ch') &&
+    !(isInteger(scanner.peek(-1)) && scanner.isAt(NEXT_POSITION));
   while (!isAtEnd() && scanner.index < startIndex + MAX_CLAUSE_LENGTH) scanner.index++;
   const isHarmless = isAtEnd() && !namesWork(scanner.sliceFrom(wordsIndex));
   if (!isHarmless) scanner.index = startIndex;

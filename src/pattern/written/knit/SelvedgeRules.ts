@@ -40,7 +40,7 @@ export class SelvedgeRules {
       ...reading,
       listCandidates: state => {
         const candidates = reading.listCandidates(state);
-        const selvedge = state.isCircular ? null : this.findSelvedge(state.textOffset);
+        const selvedge = state.isCircular ? null : this.findSelvedge(state);
         return selvedge && candidates
           ? candidates.flatMap(candidate => applySelvedge(candidate, selvedge, state))
           : candidates;
@@ -48,16 +48,12 @@ export class SelvedgeRules {
     };
   }
 
-  /** A rule that follows a cast-on ends with its part. */
-  recordBindOff(offset: number): void {
-    for (const rule of this.rules.values())
-      if (rule.start >= this.firstCastOnOffset) rule.end = Math.min(rule.end, offset);
-  }
-
   /** A rule for every row that stands after the last row applies to those before it. */
-  private findSelvedge(offset: number): Selvedge | null {
+  private findSelvedge({textOffset: offset, previousPartEnd}: RowState): Selvedge | null {
     let result: Selvedge | null = null;
     for (const {selvedge, scope, start, end} of this.rules.values()) {
+      // A rule that follows a cast-on ends with its part.
+      if (start >= this.firstCastOnOffset && start < previousPartEnd) continue;
       const isRetroactive = scope === 'everyRow' && start > this.lastRowOffset;
       if (offset >= (isRetroactive ? 0 : start) && offset < end) result = {...(result ?? {}), ...selvedge};
     }

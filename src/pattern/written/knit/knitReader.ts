@@ -83,9 +83,7 @@ class KnitGrammar implements Grammar {
   }
 
   readEnding(scanner: Scanner): Ending | null {
-    const ending = readBindOff(scanner);
-    if (ending) this.selvedges.recordBindOff(getLastOffset(scanner));
-    return ending;
+    return readBindOff(scanner);
   }
 
   readFabric(scanner: Scanner): Fabric | null {

@@ -27,6 +27,7 @@ export class RowWriter {
     private readonly steps: StepList,
     private readonly findings: Findings,
     private readonly panels: Panels,
+    private readonly previousPartEnd: number,
   ) {}
 
   get stitchCount(): number | null {
@@ -123,6 +124,7 @@ export class RowWriter {
       side: steps.getNextSide(isCircular),
       edge: base.startCount === undefined ? (steps.workedRows.at(-1)?.stitches?.edge ?? null) : null,
       textOffset: statement.tokens[statement.tokens.length - 1].start,
+      previousPartEnd: this.previousPartEnd,
       isStitchPattern: panels.isPatternRow(definition),
       findPanelTerms: (name, number) =>
         panels.findTerms({name, number: isAdvanced ? undefined : number, state, positions}),

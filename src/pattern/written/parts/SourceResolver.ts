@@ -13,6 +13,8 @@ const MIN_BORDER_LENGTH = 3;
 const MAX_SHAPED_PASS_LENGTH = 8;
 
 const VAGUE_KNIT = phrase`k (even|straight|on)? (until|for|to desired)`;
+/** After shaping rows, these words do not say whether the shaping continues. */
+const PLAIN_CONTINUATION = phrase`(continue|keep) (knitting|crocheting) (in the round|around)? (for|until)`;
 
 /** Finds the rows that a statement works, and remembers them for later statements. */
 export class SourceResolver {
@@ -138,7 +140,9 @@ export class SourceResolver {
           : null;
       case 'group': {
         const rowCount = this.steps.workedRows.length - (this.groupStartRowCount ?? Infinity);
-        return rowCount > 0 ? this.steps.listLastDefinitions(rowCount) : null;
+        const rows = rowCount > 0 ? this.steps.listLastDefinitions(rowCount) : [];
+        // Unread text without a number stands for an unknown number of rows.
+        return rows.some(({reading, number}) => !reading && number === null) ? null : rows;
       }
       case 'established':
         return this.findEstablishedRows(statement);
@@ -161,6 +165,11 @@ export class SourceResolver {
       (this.isRunClosed || !this.isRunLabeled)
     )
       return this.continuePass(pattern);
+    // An unread row may be a set-up or shaping row. Only pairs of flat rows are then taken as the pattern.
+    const isPaired =
+      run.length % 2 === 0 && !steps.last?.section.isCircular && run.every(({number}) => number !== null);
+    if (run.length > 1 && !isPaired && !steps.last?.section.repeat && run.some(({reading}) => !reading))
+      return null;
     const isShaped =
       steps.stitchCount !== steps.getEarlierStitchCount(run.length) && steps.stitchCount !== null;
     if (!isShaped || statement.targetStitchCount !== undefined) {
@@ -174,6 +183,7 @@ export class SourceResolver {
       return isHalfPattern ? this.defineEvenRow(statement) : this.continuePass(this.chooseRun(statement));
     }
     if (statement.isEven || this.isRunClosed || run[0]?.number === null) return this.defineEvenRow(statement);
+    if (PLAIN_CONTINUATION.findIn(joinWords(statement.tokens))) return null;
     return run[0]?.number === 1 && run.length <= MAX_SHAPED_PASS_LENGTH ? this.chooseRun(statement) : null;
   }
 

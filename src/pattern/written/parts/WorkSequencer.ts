@@ -20,7 +20,9 @@ import {
   findFaceSide,
   getFirstFaceSide,
   isEndless,
+  isNextRowOfSide,
   isSuperseded,
+  summarizesRows,
 } from './workRules';
 import type {RowDefinition} from './RowLibrary';
 import type {RowWriter} from './RowWriter';
@@ -57,12 +59,16 @@ export class WorkSequencer {
       reading?.isCircular ??
       (writer.isCircular && side !== 'wrong');
     this.checkNumber(statement);
+    const isOtherSideNext =
+      side && this.numbering && !steps.isSideLost && steps.getNextSide(writer.isCircular) !== side;
+    const skipsRow = isOtherSideNext && isNextRowOfSide(statement);
+    if (skipsRow) steps.isSideLost = true;
     const conventionalSide = source?.kind === 'named' ? source.fabric?.firstSide : undefined;
     if (side) this.stateSide(tokens, side);
     else if (!writer.isCircular && (conventionalSide || (label?.numbers[0] === 1 && !label.name)))
       steps.alignSide(conventionalSide ?? 'right', 'conventional');
 
-    if (!source || (statement.firstFace && !side) || !this.addSource(statement, source, next))
+    if (!source || skipsRow || (statement.firstFace && !side) || !this.addSource(statement, source, next))
       this.addTextRows(statement);
     if (!findings.stitchCounts.has(tokens)) findings.stitchCounts.set(tokens, writer.stitchCount);
     if (steps.last?.section.repeat?.kind === 'open') this.numbering = null;
@@ -127,7 +133,7 @@ export class WorkSequencer {
     const {sources, steps, writer, panels, context} = this.part;
     if (statement.isRetrospective && steps.last?.section.repeat?.kind === 'open' && !steps.last.isImplicit)
       return true;
-    if (announcesRows(statement, source, next)) {
+    if (announcesRows(statement, source, next) || summarizesRows(statement, next, this.getNextNumber())) {
       writer.addRemark(statement);
       return true;
     }

@@ -18,6 +18,8 @@ export interface PartOptions {
   patterns: RowLibrary | null;
   /** The number of rows after which the part's statements are kept as text. */
   maxRowCount: number;
+  /** See `RowState.previousPartEnd`. */
+  previousPartEnd: number;
 }
 
 export interface BuiltPart {
@@ -52,7 +54,7 @@ export function* buildPart(
   const findings = new Findings();
   const library = new RowLibrary(options.library);
   const panels = new Panels(options.patterns, steps, context.sizedText);
-  const writer = new RowWriter(context, steps, findings, panels);
+  const writer = new RowWriter(context, steps, findings, panels, options.previousPartEnd);
   const state = {
     context,
     steps,
@@ -67,7 +69,15 @@ export function* buildPart(
 
   const milestones = statements.filter(({kind}) => kind === 'work' || kind === 'ending');
   let milestoneCount = 0;
-  for (const statement of statements) {
+  const lastWorkIndex = statements.findLastIndex(({kind}) => kind === 'work');
+  let hasOpeningHeading = false;
+  for (const [index, statement] of statements.entries()) {
+    if (statement.kind === 'heading' && index > lastWorkIndex) {
+      writer.addRemark(statement);
+    } else if (statement.kind === 'heading' && !steps.last && !isTitle(statement, context)) {
+      part.openingTexts.push(...writer.takeRemarks());
+      hasOpeningHeading = true;
+    }
     if (statement === milestones[milestoneCount]) milestoneCount++;
     if (statement.opensGroup && !findings.stitchCounts.has(statement.tokens))
       state.sources.groupStartRowCount = steps.workedRows.length;
@@ -77,7 +87,9 @@ export function* buildPart(
       findings.notUnderstood.add(statement.tokens);
       writer.addRemark(statement);
     } else {
-      if (!steps.last) part.openingTexts.push(...writer.takeRemarks());
+      // The words between a section's heading and its first row stay with that row.
+      if (!steps.last && !(hasOpeningHeading && writer.sectionName))
+        part.openingTexts.push(...writer.takeRemarks());
       sequencer.addWork(
         options.maxRowCount > 0 ? statement : {...statement, label: null, source: null},
         milestones[milestoneCount],
@@ -92,6 +104,10 @@ export function* buildPart(
     if (tokens) findings.addProblem(tokens, problem);
   }
   return {part, workedRows: steps.workedRows, findings, library};
+}
+
+function isTitle({tokens}: Statement, {lines}: ReaderContext): boolean {
+  return tokens[0] === lines[0][0];
 }
 
 function findPartName(statements: readonly Statement[]): string | null {

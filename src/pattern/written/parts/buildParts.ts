@@ -1,11 +1,17 @@
 import {MAX_COUNT} from '@constants/projects';
+import type {Part} from '../../model';
 import {Questions} from '../Questions';
 import type {ReaderContext, Statement} from '../statements/statement';
+import {phrase} from '../text/Phrase';
+import {getRange, joinWords} from '../text/tokens';
 import {buildPart, type BuiltPart, type PartOptions} from './buildPart';
 import {chooseConstruction, chooseFoundation} from './foundations';
 import {moveIntroductions} from './moveIntroductions';
 import {orderRows} from './orderRows';
 import {splitParts} from './splitParts';
+
+/** The last line of a list of materials also reads as a heading. A section's name has at most two words. */
+const FRONT_MATTER = phrase`WORD WORD WORD|N|yarn|wool|need|materials|pattern|directions|instructions`;
 
 /** Returns the parts that have rows. All of them together work at most about MAX_COUNT rows. */
 export function* buildParts(
@@ -13,7 +19,13 @@ export function* buildParts(
   context: ReaderContext,
 ): Generator<void, BuiltPart[]> {
   const {parts, definitions} = splitParts(statements);
-  const options: PartOptions = {foundation: null, isCircular: false, patterns: null, maxRowCount: MAX_COUNT};
+  const options: PartOptions = {
+    foundation: null,
+    isCircular: false,
+    patterns: null,
+    maxRowCount: MAX_COUNT,
+    previousPartEnd: 0,
+  };
   if (definitions.length > 0) {
     const {library} = yield* buildPart(
       orderRows(definitions),
@@ -31,7 +43,21 @@ export function* buildParts(
     if (built.part.sections.length > 0) builtParts.push(built);
     options.library = built.library;
     options.maxRowCount -= built.workedRows.length;
+    const lastStatement = group.findLast(({kind}) => kind === 'work' || kind === 'ending');
+    if (lastStatement) options.previousPartEnd = getRange(lastStatement.tokens).end;
   }
-  if (builtParts.length === 1 && builtParts[0].part.copyCount === 1) builtParts[0].part.name = null;
+  if (builtParts.length === 1 && builtParts[0].part.copyCount === 1)
+    removePartName(builtParts[0].part, statements);
   return builtParts;
+}
+
+/** A sole part has no name. If it has named sections, the heading above its foundation names the first ones. */
+function removePartName(part: Part, statements: readonly Statement[]): void {
+  const opening = statements.slice(1, statements.findIndex(({kind}) => kind === 'foundation') + 1);
+  const heading = opening.findLast(({kind}) => kind === 'heading' || kind === 'remark' || kind === 'detail');
+  const isSectionName = heading?.kind === 'heading' && !FRONT_MATTER.findIn(joinWords(heading.tokens));
+  const namedIndex = part.sections.findIndex(({name}) => name !== null);
+  if (namedIndex > 0 && isSectionName)
+    for (const section of part.sections.slice(0, namedIndex)) section.name = part.name;
+  part.name = null;
 }

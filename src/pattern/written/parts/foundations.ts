@@ -18,7 +18,9 @@ const MAX_CHOICE_COUNT = 6;
 
 const IN_THE_ROUND = phrase`(worked|k|knitted|knitting|crocheted|made|join|joined) ~ in (the round|rounds|a spiral|continuous rounds)|end of the? round|dpn|dpns|double pointed|magic loop|(form|close) (a|the)? (circle|ring|tube)|each of N needle|k around|(join|joining) ~ (st|twist|twisted|twisting|circle|round)`;
 
-/** Returns null while the count is an unanswered question. */
+const EARLIER_FABRIC = phrase`(join|rejoin|attach) ~ (any|corner)|(on|along|around) the (first|second|other) (leg|piece)`;
+
+/** Returns null while the count is an unanswered question, and for crochet that starts in an earlier part. */
 export function* chooseFoundation(
   statements: readonly Statement[],
   context: ReaderContext,
@@ -45,6 +47,8 @@ export function* chooseFoundation(
   if (counts.length === 1) return createFoundation(counts[0]);
 
   if (counts.length === 0) {
+    const isLaterCrochet = !reading && context.grammar.craft === 'crochet' && options.previousPartEnd > 0;
+    if (isLaterCrochet && opening.some(({tokens}) => EARLIER_FABRIC.findIn(joinWords(tokens)))) return null;
     const {part} = yield* buildPart(statements, {...context, questions: new Questions({})}, options);
     if (!part.sections[0]?.rows[0].terms) return null;
     const multiple = opening.map(({tokens}) => findMultiple(tokens)).findLast(Boolean);

@@ -1,7 +1,33 @@
 import type {Repeat, Section, Side} from '../../model';
 import {OPPOSITE_SIDES, type WorkedRow} from '../../workedRows';
 import type {Source, Statement, WorkStatement} from '../statements/statement';
+import {SIDE} from '../text/fragments';
+import {phrase} from '../text/Phrase';
 import {joinWords} from '../text/tokens';
+
+const NEXT_ROW_OF_SIDE = phrase`(next|following) ${SIDE} row`;
+const COUNTED_CONDITION = phrase`until ~ N`;
+
+/** True for "Next RS row", which may follow an unwritten row. "Next row (RS)" states the side instead. */
+export function isNextRowOfSide({tokens, labelLength = 0}: WorkStatement): boolean {
+  return NEXT_ROW_OF_SIDE.findIn(joinWords(tokens.slice(0, labelLength))) !== null;
+}
+
+/** "Continue until 11 blocks are complete" makes no rows if a range from `nextNumber` then works the repeat. */
+export function summarizesRows(
+  {source, label, openness, length, tokens}: WorkStatement,
+  next: Statement | undefined,
+  nextNumber: number | null,
+): boolean {
+  if (source?.kind !== 'established' || label || openness !== 'conditional' || length) return false;
+  return (
+    next?.kind === 'work' &&
+    next.source?.kind === 'numbers' &&
+    next.label?.numbers[0] === nextNumber &&
+    next.label.numbers.length > 1 &&
+    COUNTED_CONDITION.findIn(joinWords(tokens)) !== null
+  );
+}
 
 /** Returns the side that "starting with a purl row" implies. */
 export function getFirstFaceSide({firstFace, source}: WorkStatement): Side | undefined {

@@ -1,5 +1,5 @@
 import type {ReaderContext, Statement} from '../statements/statement';
-import {judgeProse, mayAffectLaterRows, type Phase, type Verdict} from './remarks';
+import {judgeProse, mayAffectLaterRows, worksStitches, type Phase, type Verdict} from './remarks';
 
 const MAX_INTRODUCTION_LENGTH = 12;
 const CHOICES = [{value: 'instruction'}, {value: 'remark'}];
@@ -17,12 +17,19 @@ export function* classifyProse(
     ),
   );
   const lastWorkIndex = statements.findLastIndex(({kind}) => kind === 'work' || kind === 'ending');
+  const firstEndingIndex = statements.findIndex(({kind}) => kind === 'ending');
   const result: Statement[] = [];
   let phase: Phase = 'outside';
   let rowIndex = -1;
   for (const [index, statement] of statements.entries()) {
     const {kind, tokens, isInline, isClause} = statement;
     if (!isInline) rowIndex = -1;
+    const previous = result.at(-1);
+    // Stitches that are added to unread ones are not the part's whole count.
+    if (kind === 'foundation' && isInline && previous?.kind === 'unknown' && worksStitches(previous.tokens)) {
+      result.push({kind: 'unknown', isWithinWork: phase !== 'outside', tokens, isInline, isClause});
+      continue;
+    }
     if (kind === 'foundation') phase = 'opening';
     if (kind === 'work') phase = 'rows';
     // Without a bind-off, the work is taken to end at the first heading after the last row.
@@ -40,6 +47,9 @@ export function* classifyProse(
       tokens,
       isRowTail ? 'rowTail' : phase === 'rows' && index > lastWorkIndex && rowIndex < 0 ? 'afterRows' : phase,
     );
+    const isBetweenParts =
+      phase === 'outside' && firstEndingIndex >= 0 && index > firstEndingIndex && index < lastWorkIndex;
+    if (verdict === 'remark' && isBetweenParts && worksStitches(tokens)) verdict = 'doubtful';
     if (verdict === 'doubtful')
       verdict = (questions.ask({kind: 'remark', tokens, choices: CHOICES}) as Verdict | null) ?? verdict;
     // A later clause of a sentence, or a later sentence of a row's paragraph, may change that row.

@@ -1,5 +1,5 @@
 // Decides whether words that no phrase matches can change the work. With a cue word, a remark needs evidence.
-import {MEASUREMENT, ROW, SIDE} from '../text/fragments';
+import {COLOR_NAME, MEASUREMENT, ROW, SIDE} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {joinWords, type Token} from '../text/tokens';
 import {hasCue, NOTATION} from './cues';
@@ -37,6 +37,11 @@ const MORE_WORK = phrase`repeat|repeated|repeating|continue|continued|again|unti
 const LASTING_EFFECT = phrase`inc|dec|increasing|decreasing|increased|decreased|cast|co|bind|bo|bound|pick|tog|holder|hold|add|drop|marker|turn|(next|following) N? ${ROW}`;
 const EXCEPTION = phrase`except|omitting|omit|instead|reversing|increasing|decreasing`;
 const CHANGE = phrase`(change|switch|changing|switching) (to|yarn|yarns)|(join|add|attach|rejoin) ~ (yarn|strand)|(double|halve|drop) the|N more|another N|ditto|x N $|split|divide|buttonhole|buttonholes|holder|(begin|start) ~ pattern`;
+const YARN = `((the|your)? (mc|cc|color (a|b|c|d|N)|${COLOR_NAME}))`;
+const YARN_CHOICE = phrase`(using|with) ${YARN} N? yarn? ,? (start|begin)|(and|then) (change|switch) to ${YARN}`;
+const WHOLE_ROW = phrase`(sc|hdc|dc|htr|tr) (in|into) (each|every) _ (around|across)`;
+const LATER_ENDING = phrase`(and|then) (fo|fasten off)`;
+const COUNTED_STITCHES = phrase`(k|p) the? N (st|tog)`;
 
 export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   const words = joinWords(tokens);
@@ -46,12 +51,14 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   const isImperative = isLeadingImperative || hasLaterImperative;
   if (ADVICE.matchAt(words)) return phase !== 'outside' && hasNotation ? 'doubtful' : 'remark';
   const isHarmless = HARMLESS_ACTION.matchAt(words) !== null;
+  if (phase === 'rowTail' && LATER_ENDING.findIn(words)) return 'doubtful';
   if (!hasNotation && !hasLaterImperative && isHarmless) return 'remark';
   if (!hasNotation && ANNOUNCEMENT.matchAt(words)) return 'remark';
   if (isStandingRule(tokens)) return isLeadingImperative || phase === 'rowTail' ? 'instruction' : 'doubtful';
   if (!isImperative && phase !== 'outside' && INSERTION.findIn(words)) return 'doubtful';
   if (!isImperative && OBSERVATION.matchAt(words)) return 'remark';
   if (phase === 'outside') {
+    if (YARN_CHOICE.findIn(words) ?? WHOLE_ROW.findIn(words)) return 'doubtful';
     if (SECOND_PASS.matchAt(words) && !OTHER_PIECE.findIn(words)) return 'doubtful';
     if (!isImperative || !(QUANTITY.findIn(words) ?? OTHER_PIECE.findIn(words))) return 'remark';
     return isLeadingImperative ? 'instruction' : 'doubtful';
@@ -74,6 +81,14 @@ export function judgeProse(tokens: readonly Token[], phase: Phase): Verdict {
   return phase === 'rowTail' || hasCue(tokens) || OTHER_PIECE.findIn(words) || CHANGE.findIn(words)
     ? 'doubtful'
     : 'remark';
+}
+
+/** True for words such as "knit the 16 sts from the holder". */
+export function worksStitches(tokens: readonly Token[]): boolean {
+  const words = joinWords(tokens);
+  return Boolean(
+    COUNTED_STITCHES.findIn(words) && (IMPERATIVE.matchAt(words) ?? LATER_IMPERATIVE.findIn(words)),
+  );
 }
 
 /** True for words that may apply to every row, such as "the first stitch is always slipped". */

@@ -11,7 +11,7 @@ const ENTRY_START = phrase`!(psso|[|then|and|row|rows|round|rounds|next) (WORD|N
 /** Abbreviations of both crafts, which the tokenizer or the phrases know already. */
 const COMMON_ENTRY = phrase`(st|repeat|round|rs|ws|beginning|remaining|continue|pattern|alternate|approximately|following|tog|mc|cc|pm|sm|dpn|dpns|cn|lh|rh|bor|mm|cm|oz|co|bo|tbl|wyif|wyib|psso)
   ([ s ])? (=|:|-|.)? (st|repeat|round|rounds|right|wrong|left|begin|beginning|remaining|continue|pattern|alternate|approximately|following|tog|main|contrast|contrasting|place|sl marker|double|cable needle|cast (on|off) $|bind off $|through|with yarn|pass) !(~ N)
-  |(STAR|[|]|-|.)* =|STAR (-|:) repeat`;
+  |(STAR|[|]|-|.)* =|STAR (-|:) repeat|(k k|p p) $`;
 
 /** Offers the entries of a block to `grammar`. If the block is part of a glossary, consumes it and returns true. */
 export function readGlossary(scanner: Scanner, context: ReaderContext, followsGlossary: boolean): boolean {

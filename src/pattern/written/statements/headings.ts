@@ -13,10 +13,14 @@ const MAX_NAME_LENGTH = 7;
 /** More words before a full stop are a sentence. */
 const MAX_STOPPED_NAME_LENGTH = 3;
 
-const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]|[ {2|4} ]`;
+const COPY_COUNT = phrase`(make|k|work|crochet|x) # &(]|:|,|$|alike|the same|pieces|in|with|using)|[ # (x|pieces) ]`;
+const BARE_COPY_COUNT = phrase`[ {2|4} ]`;
+/** A bare number after such a name counts its stitches. */
+const STITCH_GROUP = phrase`(garter|stockinette|stocking|seed|moss|rib|ribbing|lace|cable|border|edge|edging|selvedge|selvage|center|body|section|st) $`;
+const LATER_WORK = phrase`(and|then) (k|p|work|repeat|bind|cast|sl|inc|dec|ch|sc|hdc|dc)`;
 const SUFFIX_START = phrase`[|(-|,|:)? (make|x) N|(-|,|:) (over a)? multiple|(as follows)? (:|.|-)+ $`;
-const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
-  |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn $|(k|p) (the|to|all|every|until|as|~ ${ROW}))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
+const SENTENCE_START = phrase`${FINISHING_VERB} !($)|(repeat !((rows|rounds) $)|work|continue|keep|do|if|i|you|we|it|this|that|then|use|using|with|change|switch|join|place|put
+  |note|notes|nb|tip|hint|optional|option|or|at|as|same|reverse &(shaping)|pick|sl &(N|the|all)|turn (the|your)? work? ($|and|then|to)|(k|p) (the|to|all|every|until|as|~ ${ROW}))|(inc|dec) !(for|section|${ROW}|$|the? (crown|top))`;
 /** A number of stitches or rows makes an instruction, and a size makes a condition. */
 const INSTRUCTION = phrase`N (st|${ROW}|times|more)|${ROW} N|only|for !(all) ~ (size|sizes)|again|ditto|twice|another|as before|size _|(cast on|co) N|mm|is|are|was|will|should|every|(needle|hook|marker|scissors) $|same as|=|;|. _|STAR|,`;
 const COUNTED_WORK = phrase`(repeat|work|k|p|inc|dec) ~ (N|every|each)|only`;
@@ -44,8 +48,12 @@ export function readHeading(
   )
     return null;
   const suffix = tokens.slice(nameTokens.length);
-  if (suffix[0]?.word === '.' && nameTokens.length > MAX_STOPPED_NAME_LENGTH) return null;
-  const copyCount = Number(COPY_COUNT.findIn(joinWords(suffix))?.slice(1).join(''));
+  if (suffix[0]?.word === '.' && (nameTokens.length > MAX_STOPPED_NAME_LENGTH || LATER_WORK.findIn(words)))
+    return null;
+  const copyMatch =
+    COPY_COUNT.findIn(joinWords(suffix)) ??
+    (STITCH_GROUP.findIn(words) ? null : BARE_COPY_COUNT.findIn(joinWords(suffix)));
+  const copyCount = Number(copyMatch?.slice(1).join(''));
   const hasCopies = copyCount > 0 && copyCount < 1000;
   if (!hasCopies && !findMultiple(suffix) && COUNTED_WORK.findIn(joinWords(suffix))) return null;
   return {

@@ -4,6 +4,7 @@ import {ADVICE} from '../prose/remarkPhrases';
 import {ROW} from '../text/fragments';
 import {phrase} from '../text/Phrase';
 import {Scanner} from '../text/Scanner';
+import {joinWords} from '../text/tokens';
 import {SENTENCE_END, skipSentence} from './clauseLists';
 import {readClauses} from './retries';
 import {readModifierClause} from './clauses';
@@ -13,6 +14,8 @@ import type {ReaderContext, RowLabel, Statement} from './statement';
 
 const STITCH_HEADING = phrase`(inc|dec) (:|$)`;
 const UNNAMED_YARN = phrase`(new|next) (color|yarn)`;
+/** A list of materials or a glossary, whose first word changes no yarn. */
+const YARN_DESCRIPTION = phrase`WORD yarn for|(a|b|c|d|e|f|g|h|j) : !(k|p|cast|co|work|repeat|with|ch|sc|hdc|dc|${ROW}) WORD`;
 const HEADING_END = phrase`(:|.)? !(_)`;
 const WITHIN_ROW = phrase`${ROW}|turn|if|then|when|after|:`;
 const MAX_INTRODUCTION_LENGTH = 40;
@@ -112,7 +115,7 @@ function readSentence(scanner: Scanner, context: ReaderContext): Statement[] {
   const headingTokens = colonIndex > 0 ? tokens.slice(0, colonIndex + 1) : tokens;
   const heading =
     colonIndex > 0 || (startIndex === 0 && scanner.isAtEnd) ? readHeading(headingTokens, context.text) : null;
-  if (!heading) return [{kind: 'prose', tokens}];
+  if (!heading || YARN_DESCRIPTION.matchAt(joinWords(tokens))) return [{kind: 'prose', tokens}];
   scanner.index = startIndex + headingTokens.length;
   const yarnIndex =
     findYarn(new Scanner(headingTokens), context) ?? readSoleYarn(new Scanner(headingTokens), context);

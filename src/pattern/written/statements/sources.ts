@@ -12,6 +12,9 @@ const NAME = `${NAME_WORD} ${NAME_WORD}? ${NAME_WORD}? ${NAME_WORD}?`;
 
 const NUMBERS_HEAD = phrase`the? {(${NAME})?} (${ROW}|r|step|steps) &(N)|&(N (-|and|to|through) N !(times|more|inch|cm|${ROW} !(N (times|more)|twice|once)))`;
 const OF_NAME = phrase`(of|from) the? {${NAME}}`;
+const RANGE_END = phrase`(-|to|through|and) N`;
+/** "In the round" is a construction, and does not refer to the last round. */
+const THE_ROUND = phrase`the round !(N|above|before|below)`;
 const ROW_WORD = phrase`${ROW}`;
 const NAMED = phrase`(the|your|a)? {${NAME} (and ${NAME} &(pattern|st))? (pattern|st)?} (row|round)? !(N !(times|more|x))`;
 
@@ -38,7 +41,7 @@ const RUN_RULES: Rule<Source>[] = [
     () => createRun('previous', '1'),
   ],
   [
-    phrase`(the|these|those|above|same|all)* pattern? (rows|rounds|steps) !(N !(times|more))`,
+    phrase`!((rows|rounds) :? !(_)) (the|these|those|above|same|all)* pattern? (rows|rounds|steps) !(N !(times|more))`,
     () => createRun('previous'),
   ],
 ];
@@ -47,6 +50,7 @@ const ESTABLISHED = phrase`(the|this|that|your|same|established|set|above|entire
 
 /** Reads "rows 1-4", "border rows 1 and 2", "1st and 2nd rows" or "the last 2 rows". */
 export function readRowReference(scanner: Scanner): Source | null {
+  if (scanner.peek(-1) === 'in' && scanner.isAt(THE_ROUND)) return null;
   return scanner.acceptRule(RUN_RULES) ?? scanner.attempt(() => readNumberedRows(scanner));
 }
 
@@ -71,8 +75,10 @@ function readNumberedRows(scanner: Scanner): Source | null {
     return list && scanner.accept(ROW_WORD) && list;
   });
   const head = ordinals ? null : scanner.accept(NUMBERS_HEAD);
+  const isPlural = /^(?:rows|rounds)$/.test(scanner.peek(-1));
   const numbers = ordinals ?? (head && readNumberList(scanner));
-  if (!numbers) return null;
+  // In "rows 13-14 times" the second number may end the range or count the passes.
+  if (!numbers || (isPlural && numbers.length === 1 && scanner.isAt(RANGE_END))) return null;
   if (!ordinals) scanner.acceptWord('rows');
   return {
     kind: 'numbers',

@@ -11,7 +11,7 @@ import {createWordSet} from './vocabulary';
 const VALUE = '((k|p)? DECIMAL (N / N|DECIMAL)? (inch|in|cm)?|-)';
 const BRACKETED = `([ [? ${VALUE} ((,|;|:|/|-) ${VALUE})* ((,|;|:|/|-) ${VALUE})* ] (] &(and|st|$))?)`;
 const AUDIENCE = '(for (!(or|and) WORD)+|[ WORD+ ])';
-const SIZE_LIST = phrase`DECIMAL (N / N|¼|½|¾)? (inch|in|cm|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st|$)|N st ${AUDIENCE} ((,|;)? (or|and)? N st? ${AUDIENCE})+`;
+const SIZE_LIST = phrase`DECIMAL (N / N|¼|½|¾)? (inch|in|cm|st)? ${BRACKETED} (,? (DECIMAL ,?)* ${BRACKETED})* (N &(st))?|N (/ N)+ !(rc|lc|rpc|lpc)|N (, N)* ,? or N &(st !(apart)|$)|N st ${AUDIENCE} ((,|;)? (or|and)? N st? ${AUDIENCE})+`;
 const SIZE_NAMES = phrase`(finished|available)? (size|sizes|to fit) (:|-)?`;
 const LIST_UNITS = createWordSet('st inch in cm');
 const COUNT_LEADS = createWordSet('on co ch chain');
@@ -98,12 +98,14 @@ function findSizeLists(line: Line): SizeList[] {
     const values = listValues(tokens);
     const stitchWords = tokens.filter(token => token.word === 'k' || token.word === 'p');
     const hasUnit = COUNT_UNITS.has(scanner.peek());
-    const isCount = COUNT_LEADS.has(lead) || hasUnit || (values.length > 2 && (lead === 'k' || lead === 'p'));
+    // In "top of ch 3 (48)" the chain is a target, and 48 the printed count.
+    const hasLead = COUNT_LEADS.has(lead) && line.tokens[startIndex - 2]?.word !== 'of';
+    const isCount = hasLead || hasUnit || (values.length > 2 && (lead === 'k' || lead === 'p'));
     // "k2 (p1, k1) twice" is a repeat, "1/2" a fraction, and "k2 (24)" at the end of a row its printed count.
     const isRepeat =
       stitchWords.some(token => token.word !== lead) ||
       (stitchWords.length > 0 && /^(?:\d|x|twice)/.test(scanner.peek()));
-    const isFraction = tokens[1].word === '/' && values.length === 2 && !isCount;
+    const isFraction = tokens[1].word === '/' && values.length === 2 && (!isCount || isInteger(lead));
     const isConversion =
       new Set(tokens.map(token => token.word).filter(unit => LIST_UNITS.has(unit))).size > 1;
     if (isRepeat || isFraction || isConversion || isDistribution(values)) continue;
