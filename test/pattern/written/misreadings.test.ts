@@ -157,3 +157,16 @@ describe('numbers', () => {
     ).toBeUndefined();
   });
 });
+
+describe('an unread sentence between two consecutive rows', () => {
+  const sentence = 'Knit loosely here so the wiggle shows.';
+  const text = `${STOCKINETTE}${sentence}\nRow 3: knit\nRow 4: purl`;
+
+  test('does not flip the later sides', () => {
+    expect(listRows(text).map(({side}) => side)).toEqual(['right', 'wrong', 'right', 'wrong']);
+  });
+
+  test('is shown with the row after it', () => {
+    expect(listRows(text)[2].row.remarks).toEqual([sentence]);
+  });
+});

@@ -69,7 +69,7 @@ export class WorkSequencer {
       steps.alignSide(conventionalSide ?? 'right', 'conventional');
 
     if (!source || skipsRow || (statement.firstFace && !side) || !this.addSource(statement, source, next))
-      this.addTextRows(statement);
+      this.addUnreadText(statement, next);
     if (!findings.stitchCounts.has(tokens)) findings.stitchCounts.set(tokens, writer.stitchCount);
     if (steps.last?.section.repeat?.kind === 'open') this.numbering = null;
     const number = label?.numbers[label.numbers.length - 1];
@@ -112,10 +112,16 @@ export class WorkSequencer {
     steps.isSideLost = true;
   }
 
-  private addTextRows(statement: WorkStatement): void {
-    const {sources, steps, findings} = this.part;
+  /** Text between rows n and n + 1 is not a row. Counting it as one would flip every later side. */
+  private addUnreadText(statement: WorkStatement, next: Statement | undefined): void {
+    const {sources, steps, writer, findings} = this.part;
     findings.notUnderstood.add(statement.tokens);
-    this.addWrittenRows(statement, sources.define(statement, null, getLabelSpan(statement) || 1));
+    if (!statement.label && next?.kind === 'work' && next.label?.numbers[0] === this.getNextNumber()) {
+      writer.addRemark(statement);
+      writer.startCount = null;
+    } else {
+      this.addWrittenRows(statement, sources.define(statement, null, getLabelSpan(statement) || 1));
+    }
     if (!statement.label) steps.isSideLost = true;
   }
 
