@@ -5,6 +5,9 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 import {useHasLargeText} from './useHasLargeText';
 
+/** At a larger scale, an 11-letter word in a wide system font overflows the card of a 320 dp screen. */
+const MAX_TITLE_SCALE = 1.6;
+
 interface ListCardProps extends Omit<PressableProps, 'children' | 'style' | 'className'> {
   /** Text that the user typed. */
   title: string;
@@ -59,7 +62,13 @@ export function ListCard({
               {caption}
             </AppText>
           ) : null}
-          <AppText variant="title" color={textColor} isUserText numberOfLines={2} className="leading-6">
+          <AppText
+            variant="title"
+            color={textColor}
+            isUserText
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            className="leading-6">
             {title}
           </AppText>
           {children}
