@@ -1,4 +1,6 @@
-// The globals that React Native adds to a bare JavaScript runtime, as far as the renderer uses them.
+// The globals that Hermes and React Native add to a bare JavaScript runtime, as far as the renderer uses them.
+import 'core-js/actual/atob';
+
 const callbacks = new Map();
 let lastRequestId = 0;
 let displayTime = 0;
