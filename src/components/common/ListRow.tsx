@@ -14,6 +14,8 @@ export interface ListRowProps
   description?: string;
   /** True when the user typed `description`. */
   isUserDescription?: boolean;
+  /** Truncates a `description` that has no space at which to wrap. */
+  descriptionLineCount?: number;
   icon?: LucideIcon;
   /** The current value, shown at the trailing edge. */
   value?: string;
@@ -28,6 +30,7 @@ export function ListRow({
   label,
   description,
   isUserDescription,
+  descriptionLineCount,
   icon: Icon,
   value,
   isDestructive = false,
@@ -70,7 +73,11 @@ export function ListRow({
             {label}
           </AppText>
           {description ? (
-            <AppText variant="label" color="muted" isUserText={isUserDescription}>
+            <AppText
+              variant="label"
+              color="muted"
+              isUserText={isUserDescription}
+              numberOfLines={descriptionLineCount}>
               {description}
             </AppText>
           ) : null}
