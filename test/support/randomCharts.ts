@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {MAX_CHART_HEIGHT, MAX_CHART_WIDTH, MIN_CHART_HEIGHT, MIN_CHART_WIDTH} from '@chart/limits';
-import {CONSUMED_COUNTS, OPERATIONS_BY_CODE} from '@chart/operations';
+import {CONSUMED_COUNTS, OPERATIONS_BY_CODE} from './chartOperations';
 import {STITCH_CODES, type ChartGrid, type StitchCode} from '@chart/types';
 
 export const BASE_CODES: readonly StitchCode[] = ['K', 'P', 'YO', 'K2TOG', 'NONE'];

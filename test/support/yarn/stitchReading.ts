@@ -1,5 +1,5 @@
 // Reads stitches back from a yarn centreline, using only its geometry.
-import {CONSUMED_COUNTS, getRowOperations} from '@chart/operations';
+import {CONSUMED_COUNTS, getRowOperations} from '../chartOperations';
 import type {ChartGrid, Operation} from '@chart/types';
 import type {Centreline} from '@engine/strand';
 import type {Loop} from '@engine/types';
